@@ -1,0 +1,35 @@
+import {z} from 'zod';
+
+export const editions = ['blind', 'wheelchair'] as const;
+export const editionSchema = z.enum(editions);
+export type Edition = z.infer<typeof editionSchema>;
+
+/** Wheelchair access. `unknown` is the usual state, and means neither yes nor no. */
+export const accessStates = ['yes', 'limited', 'no', 'unknown'] as const;
+export const accessSchema = z.enum(accessStates);
+export type Access = z.infer<typeof accessSchema>;
+
+export const idSchema = z.string().min(1).max(120);
+export const latSchema = z.number().min(-90).max(90);
+export const lngSchema = z.number().min(-180).max(180);
+
+/** Floor 0 is the ground floor; null means that the data does not say. */
+export const floorSchema = z.int().min(-20).max(200).nullable();
+
+export const latLngSchema = z.object({lat: latSchema, lng: lngSchema});
+export type LatLng = z.infer<typeof latLngSchema>;
+
+export const lngLatSchema = z.tuple([lngSchema, latSchema]);
+export type LngLat = z.infer<typeof lngLatSchema>;
+
+/** West, south, east, north. */
+export const boundsSchema = z.tuple([
+  lngSchema,
+  latSchema,
+  lngSchema,
+  latSchema,
+]);
+export type Bounds = z.infer<typeof boundsSchema>;
+
+export const errorSchema = z.object({code: z.string(), message: z.string()});
+export type ErrorBody = z.infer<typeof errorSchema>;

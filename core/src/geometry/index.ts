@@ -1,0 +1,2 @@
+export * from './plane';
+export * from './sphere';

@@ -1,0 +1,5 @@
+export * from './contract';
+export * from './geometry';
+export * from './phrases';
+export * from './positioning';
+export * from './speech';
