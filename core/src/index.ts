@@ -1,5 +1,6 @@
 export * from './contract';
 export * from './geometry';
+export * from './layers';
 export * from './phrases';
 export * from './positioning';
 export * from './speech';

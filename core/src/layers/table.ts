@@ -1,0 +1,56 @@
+import {
+  type Access,
+  accessStates,
+  type Edition,
+  type FacilityType,
+} from '../contract';
+
+interface LayerRow {
+  edition: Edition;
+  key: string;
+  name: string;
+  type: FacilityType;
+  /** The states of access that the layer shows. */
+  shows: readonly Access[];
+  /** Those of unknown access are too many to draw, so they are only counted. */
+  countsUnknown?: true;
+}
+
+export interface Layer extends LayerRow {
+  /** Names the edition, so that each edition keeps its own choice: `wheelchair.toilets`. */
+  id: string;
+}
+
+const USABLE: readonly Access[] = ['yes', 'limited'];
+const MAYBE_USABLE: readonly Access[] = [...USABLE, 'unknown'];
+
+// prettier-ignore
+const ROWS: readonly LayerRow[] = [
+  {edition: 'wheelchair', key: 'entrances', name: 'Accessible entrances', type: 'entrance', shows: USABLE, countsUnknown: true},
+  {edition: 'wheelchair', key: 'toilets', name: 'Toilets', type: 'toilet', shows: MAYBE_USABLE},
+  {edition: 'wheelchair', key: 'lifts', name: 'Lifts', type: 'lift', shows: MAYBE_USABLE},
+  {edition: 'wheelchair', key: 'ramps', name: 'Ramps', type: 'ramp', shows: MAYBE_USABLE},
+  {edition: 'wheelchair', key: 'parking', name: 'Accessible parking', type: 'parking', shows: USABLE},
+  {edition: 'blind', key: 'entrances', name: 'Entrances', type: 'entrance', shows: accessStates},
+  {edition: 'blind', key: 'toilets', name: 'Toilets', type: 'toilet', shows: accessStates},
+  {edition: 'blind', key: 'lifts', name: 'Lifts', type: 'lift', shows: accessStates},
+  {edition: 'blind', key: 'ramps', name: 'Ramps', type: 'ramp', shows: accessStates},
+  {edition: 'blind', key: 'tactile_paths', name: 'Tactile paths', type: 'tactile_path', shows: accessStates},
+  {edition: 'blind', key: 'service_desks', name: 'Service desks', type: 'service_desk', shows: accessStates},
+];
+
+const LAYERS: readonly Layer[] = ROWS.map(row => ({
+  ...row,
+  id: `${row.edition}.${row.key}`,
+}));
+
+export const ALL_LAYER_IDS: string[] = LAYERS.map(layer => layer.id);
+
+const LAYERS_BY_EDITION: Record<Edition, readonly Layer[]> = {
+  wheelchair: LAYERS.filter(layer => layer.edition === 'wheelchair'),
+  blind: LAYERS.filter(layer => layer.edition === 'blind'),
+};
+
+export function layersOf(edition: Edition): readonly Layer[] {
+  return LAYERS_BY_EDITION[edition];
+}
