@@ -1,1 +1,3 @@
+export * from './queue';
+export * from './speakingTime';
 export * from './utterance';

@@ -1,0 +1,9 @@
+/** About 160 words a minute, the usual pace of a phone's voice. */
+const CHARACTERS_PER_SECOND = 15;
+
+/** An estimate. `rate` is a multiple of normal speed. */
+export function speakingTimeMs(text: string, rate: number): number {
+  // A digit is read as a whole word.
+  const characters = text.replace(/\d/g, 'four').length;
+  return (1000 * characters) / (CHARACTERS_PER_SECOND * rate);
+}
