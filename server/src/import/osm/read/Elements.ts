@@ -1,0 +1,117 @@
+import {InputError} from '../../../InputError';
+import {
+  MISSING_NODE,
+  type OsmExtract,
+  type OsmNodes,
+  type OsmRelation,
+  type OsmWay,
+  type Tags,
+} from '../extract';
+import {assembleAreas} from './assembleAreas';
+import {cityBounds} from './cityBounds';
+import {CUT_SMALLER, MAX_ELEMENTS} from './limits';
+
+/** Gathers a file's elements, in any order and with repeats, into an extract. */
+export class Elements {
+  private count = 0;
+  private readonly ids: number[] = [];
+  private readonly lats: number[] = [];
+  private readonly lngs: number[] = [];
+  private readonly nodeTags = new Map<number, Tags>();
+  private readonly ways = new Map<number, OsmWay>();
+  private readonly relations = new Map<number, OsmRelation>();
+
+  addNode(id: number, lat: number, lng: number, tags?: Tags): void {
+    if (!(Math.abs(lat) <= 90 && Math.abs(lng) <= 180)) {
+      throw new InputError(`Node ${id} has no valid latitude and longitude.`);
+    }
+    this.countOne();
+    this.ids.push(id);
+    this.lats.push(lat);
+    this.lngs.push(lng);
+    if (tags) {
+      this.nodeTags.set(id, tags);
+    }
+  }
+
+  /** `nodes` holds node ids here; `toExtract` turns them into indices. */
+  addWay(way: OsmWay): void {
+    this.add(this.ways, way);
+  }
+
+  addRelation(relation: OsmRelation): void {
+    this.add(this.relations, relation);
+  }
+
+  toExtract(): OsmExtract {
+    const nodes = this.sortedNodes();
+    const ways = [...this.ways.values()].sort(byId);
+    const relations = [...this.relations.values()].sort(byId);
+    for (const way of ways) {
+      way.nodes = way.nodes.map(id => indexOfNode(nodes.id, id));
+    }
+    return {
+      nodes,
+      ways,
+      relations,
+      areas: assembleAreas(ways, relations, id => this.ways.get(id)),
+      bounds: cityBounds(nodes, ways),
+    };
+  }
+
+  private add<T extends OsmWay | OsmRelation>(all: Map<number, T>, one: T) {
+    this.countOne();
+    // Overpass repeats an element without its tags when another one refers to it.
+    if (!all.has(one.id) || Object.keys(one.tags).length > 0) {
+      all.set(one.id, one);
+    }
+  }
+
+  private countOne(): void {
+    if (++this.count > MAX_ELEMENTS) {
+      throw new InputError(
+        `The file holds more than ${MAX_ELEMENTS / 1e6} million elements. ${CUT_SMALLER}`,
+      );
+    }
+  }
+
+  private sortedNodes(): OsmNodes {
+    const {ids} = this;
+    const order = ids
+      .map((_, at) => at)
+      .sort((a, b) => ids[a] - ids[b])
+      .filter((at, rank, all) => rank === 0 || ids[at] !== ids[all[rank - 1]]);
+    const nodes: OsmNodes = {
+      id: new Float64Array(order.length),
+      lat: new Float64Array(order.length),
+      lng: new Float64Array(order.length),
+      tags: new Map(),
+    };
+    order.forEach((at, index) => {
+      nodes.id[index] = ids[at];
+      nodes.lat[index] = this.lats[at];
+      nodes.lng[index] = this.lngs[at];
+      const tags = this.nodeTags.get(ids[at]);
+      if (tags) {
+        nodes.tags.set(index, tags);
+      }
+    });
+    return nodes;
+  }
+}
+
+const byId = (a: {id: number}, b: {id: number}) => a.id - b.id;
+
+function indexOfNode(sortedIds: Float64Array, id: number): number {
+  let low = 0;
+  let high = sortedIds.length - 1;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (sortedIds[middle] < id) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return sortedIds[low] === id ? low : MISSING_NODE;
+}

@@ -1,0 +1,15 @@
+const MEGABYTE = 1024 * 1024;
+
+/** Each is some 30 times a city of 250,000 people, and keeps an import within Node's default heap. */
+export const MAX_PBF_BYTES = 128 * MEGABYTE;
+export const MAX_UNPACKED_PBF_BYTES = 384 * MEGABYTE;
+export const MAX_XML_BYTES = 2048 * MEGABYTE;
+export const MAX_ELEMENTS = 12_000_000;
+
+/** Set by the PBF format. */
+export const MAX_BLOCK_BYTES = 32 * MEGABYTE;
+
+export const megabytes = (bytes: number) => `${Math.ceil(bytes / MEGABYTE)} MB`;
+
+export const CUT_SMALLER =
+  'Cut the city out of it first, for example with "osmium extract".';

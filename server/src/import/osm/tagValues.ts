@@ -1,0 +1,61 @@
+import {floorSchema, type Access} from '@navmap/core';
+
+import type {Tags} from './extract';
+
+const LEVEL = String.raw`[-+]?\d+(?:\.\d+)?`;
+const LEVEL_OR_RANGE = new RegExp(`^(${LEVEL})(?:\\s*-\\s*(${LEVEL}))?$`);
+
+const isLevel = (level: number) =>
+  floorSchema.safeParse(Math.trunc(level)).success;
+
+/** Reads `1`, `0;-1`, `-1-3` and `-0.5` into ascending levels. What is no level is skipped. */
+export function parseLevels(value: string | undefined): number[] {
+  if (value === undefined) {
+    return [];
+  }
+  const levels = new Set<number>();
+  // A comma separates levels, except in a half level such as `0,5`.
+  for (const part of value.replace(/^(-?[0-3]),5$/, '$1.5').split(/[;,]/)) {
+    const [, from, to = from] = LEVEL_OR_RANGE.exec(part.trim()) ?? [];
+    const low = Math.min(Number(from), Number(to));
+    const high = Math.max(Number(from), Number(to));
+    if (isLevel(low) && isLevel(high)) {
+      levels.add(low).add(high);
+      for (let level = Math.ceil(low); level < high; level++) {
+        levels.add(level);
+      }
+    }
+  }
+  return [...levels].sort((a, b) => a - b);
+}
+
+/** Every level that an element is on, `repeat_on` included. */
+export function levelsOf({level, repeat_on: repeats}: Tags): number[] {
+  return parseLevels(repeats ? `${level ?? ''};${repeats}` : level);
+}
+
+/** The one whole floor that an element is on, else null. */
+export function floorOf(tags: Tags): number | null {
+  const levels = levelsOf(tags);
+  return levels.length === 1 && Number.isInteger(levels[0]) ? levels[0] : null;
+}
+
+/** Reads a `wheelchair` value. */
+export function parseAccess(value: string | undefined): Access {
+  switch (value) {
+    case 'yes':
+    case 'designated':
+      return 'yes';
+    case 'limited':
+    case 'no':
+      return value;
+    default:
+      return 'unknown';
+  }
+}
+
+export const isLift = (tags: Tags) =>
+  tags.highway === 'elevator' ||
+  tags.room === 'elevator' ||
+  tags.indoor === 'elevator' ||
+  tags['building:part'] === 'elevator';
