@@ -3,4 +3,5 @@ export * from './geometry';
 export * from './layers';
 export * from './phrases';
 export * from './positioning';
+export * from './radar';
 export * from './speech';

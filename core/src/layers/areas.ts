@@ -1,0 +1,50 @@
+import type {Bounds, LatLng} from '../contract';
+
+/** Facilities are loaded and saved by fixed squares of the globe, so that any view can reuse them. */
+export interface Area {
+  column: number;
+  row: number;
+}
+
+const AREAS_PER_DEGREE = 100;
+/** About 5 km. A wider view would cost dozens of requests for a blur of clusters. */
+const WIDEST_VIEW_DEG = 0.05;
+
+const gridLine = (degrees: number) => Math.floor(degrees * AREAS_PER_DEGREE);
+
+export function areaBounds({column, row}: Area): Bounds {
+  return [
+    column / AREAS_PER_DEGREE,
+    row / AREAS_PER_DEGREE,
+    (column + 1) / AREAS_PER_DEGREE,
+    (row + 1) / AREAS_PER_DEGREE,
+  ];
+}
+
+/** A point on the line between two areas comes back for both, and belongs to one. */
+export function areaHolds({column, row}: Area, {lat, lng}: LatLng): boolean {
+  return gridLine(lng) === column && gridLine(lat) === row;
+}
+
+export type AreaPlan = Area[] | 'outside_city' | 'too_wide';
+
+/** The areas to load for a view, or why there are none. */
+export function planAreas(view: Bounds, city: Bounds): AreaPlan {
+  const west = Math.max(view[0], city[0]);
+  const south = Math.max(view[1], city[1]);
+  const east = Math.min(view[2], city[2]);
+  const north = Math.min(view[3], city[3]);
+  if (west > east || south > north) {
+    return 'outside_city';
+  }
+  if (Math.max(east - west, north - south) > WIDEST_VIEW_DEG) {
+    return 'too_wide';
+  }
+  const areas: Area[] = [];
+  for (let row = gridLine(south); row <= gridLine(north); row++) {
+    for (let column = gridLine(west); column <= gridLine(east); column++) {
+      areas.push({column, row});
+    }
+  }
+  return areas;
+}
