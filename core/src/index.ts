@@ -1,5 +1,6 @@
 export * from './contract';
 export * from './geometry';
+export * from './guidance';
 export * from './layers';
 export * from './phrases';
 export * from './positioning';

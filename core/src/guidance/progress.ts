@@ -1,0 +1,117 @@
+import {distanceM, turnDeg, bearingDeg} from '../geometry';
+import type {Fix} from '../positioning';
+import {bearingOnward, type Course, pointAlong} from './course';
+
+/** Only this stretch of the course, around where the traveller was, is matched. */
+const WINDOW_BEHIND_M = 50;
+const WINDOW_AHEAD_M = 50;
+/** A path may wind this many times the straight distance between two fixes. */
+const WINDING_FACTOR = 3;
+const BRISK_SPEED_MPS = 1.5;
+const TYPICAL_ERROR_M = 4;
+/** In the units of a fix's own cost, which is 0.5 at one typical error from the path. */
+const LEAP_COST_PER_M = 0.5;
+const BACKWARD_COST_PER_M = 0.5;
+
+/**
+ * Where along the course the traveller is. Every metre of the window keeps the cost of the
+ * likeliest walk that ends on it (Viterbi). Walking on is free, so at a hairpin the way back
+ * beats walking backwards on the way out, and cannot be reached without passing the bend.
+ */
+export interface Progress {
+  alongM: number;
+  /** From the last fix to the closest point of the window. */
+  offsetM: number;
+  /** How far the last fix was behind the start of the course. */
+  beforeStartM: number;
+  fix: Fix | null;
+  windowFromM: number;
+  costs: Float64Array;
+}
+
+export function progressAt(alongM: number, fix: Fix | null = null): Progress {
+  return {
+    alongM,
+    offsetM: 0,
+    beforeStartM: 0,
+    fix,
+    windowFromM: alongM,
+    costs: Float64Array.of(0),
+  };
+}
+
+/** Turns the cost of having been at each metre into the cost of being there one move later. */
+function spread(costs: Float64Array, freeM: number) {
+  // Each pass doubles the stretch that the minimum is taken over.
+  for (let covered = 0; covered < freeM;) {
+    const shift = Math.min(covered + 1, freeM - covered);
+    for (let i = costs.length - 1; i >= shift; i--) {
+      costs[i] = Math.min(costs[i], costs[i - shift]);
+    }
+    covered += shift;
+  }
+  for (let i = 1; i < costs.length; i++) {
+    costs[i] = Math.min(costs[i], costs[i - 1] + LEAP_COST_PER_M);
+  }
+  for (let i = costs.length - 2; i >= 0; i--) {
+    costs[i] = Math.min(costs[i], costs[i + 1] + BACKWARD_COST_PER_M);
+  }
+}
+
+function metresBeforeStart(course: Course, fix: Fix): number {
+  const start = pointAlong(course, 0);
+  const angle = turnDeg(bearingOnward(course, 0), bearingDeg(start, fix));
+  return Math.max(
+    0,
+    -distanceM(start, fix) * Math.cos((angle * Math.PI) / 180),
+  );
+}
+
+export function matchFix(course: Course, before: Progress, fix: Fix): Progress {
+  const {plane, xs, ys} = course;
+  const movedM = distanceM(
+    before.fix ?? pointAlong(course, before.alongM),
+    fix,
+  );
+  const elapsedS = before.fix ? Math.max(0, fix.at - before.fix.at) / 1000 : 0;
+  const freeM = Math.ceil(Math.max(movedM, BRISK_SPEED_MPS * elapsedS));
+  const fromM = Math.max(
+    0,
+    Math.floor(before.alongM - WINDOW_BEHIND_M - movedM),
+  );
+  const toM = Math.min(
+    xs.length - 1,
+    before.alongM + WINDOW_AHEAD_M + WINDING_FACTOR * freeM,
+  );
+
+  const costs = new Float64Array(toM - fromM + 1);
+  for (let i = 0; i < costs.length; i++) {
+    costs[i] = before.costs[fromM + i - before.windowFromM] ?? Infinity;
+  }
+  spread(costs, Math.min(freeM, costs.length));
+
+  const x = plane.x(fix.lng);
+  const y = plane.y(fix.lat);
+  const weight = 0.5 / Math.max(TYPICAL_ERROR_M, fix.accuracyM / 2) ** 2;
+  let best = 0;
+  let closest = Infinity;
+  for (let i = 0; i < costs.length; i++) {
+    const dx = xs[fromM + i] - x;
+    const dy = ys[fromM + i] - y;
+    const squared = dx * dx + dy * dy;
+    closest = Math.min(closest, squared);
+    costs[i] += weight * squared;
+    if (costs[i] < costs[best]) {
+      best = i;
+    }
+  }
+  const alongM = fromM + best;
+  return {
+    alongM,
+    offsetM: Math.sqrt(closest),
+    beforeStartM: alongM === 0 ? metresBeforeStart(course, fix) : 0,
+    fix,
+    windowFromM: fromM,
+    costs,
+  };
+}

@@ -1,0 +1,88 @@
+import {distanceM} from '../geometry';
+import {SIGNAL_WORDS} from '../phrases/guidance';
+import type {Position} from '../positioning';
+import {
+  alerting,
+  type Guidance,
+  type GuidanceChange,
+  quietly,
+  type Signal,
+} from './state';
+
+const WORST_USABLE_ACCURACY_M = 25;
+const OLDEST_USABLE_FIX_MS = 5000;
+/** A fix may be this far from the last, and this much more for each second between them. */
+const PLAUSIBLE_JUMP_M = 12;
+const PLAUSIBLE_SPEED_MPS = 2;
+const OUTAGE_MS = 8000;
+
+const sameFix = (a: Position | null, b: Position) =>
+  a?.at === b.at && a.lat === b.lat && a.lng === b.lng;
+
+/** Which fixes are now to be believed, oldest first: none, this one, or a suspect and this one. */
+export function vetFix(
+  signal: Signal,
+  fix: Position,
+  now: number,
+): {signal: Signal; believed: Position[]} {
+  const {position, suspect} = signal;
+  if (
+    now - fix.at > OLDEST_USABLE_FIX_MS ||
+    sameFix(position, fix) ||
+    sameFix(suspect, fix)
+  ) {
+    return {signal, believed: []};
+  }
+  if (fix.accuracyM > WORST_USABLE_ACCURACY_M) {
+    return {signal: {...signal, heardAt: now}, believed: []};
+  }
+  const heard = {...signal, heardAt: now, usableAt: now};
+  const believe = (...believed: Position[]) => ({
+    signal: {...heard, position: fix, suspect: null},
+    believed,
+  });
+  if (!position) {
+    return believe(fix);
+  }
+  const jumpM = distanceM(position, fix);
+  const elapsedS = (fix.at - position.at) / 1000;
+  if (jumpM <= PLAUSIBLE_JUMP_M + PLAUSIBLE_SPEED_MPS * elapsedS) {
+    return believe(fix);
+  }
+  return suspect && distanceM(suspect, fix) < jumpM
+    ? believe(suspect, fix)
+    : {signal: {...heard, suspect: fix}, believed: []};
+}
+
+const withStatus = (state: Guidance, status: Signal['status']): Guidance => ({
+  ...state,
+  signal: {...state.signal, status},
+});
+
+export function noteSignalGood(state: Guidance): GuidanceChange {
+  const {status} = state.signal;
+  if (status === 'good') {
+    return quietly(state);
+  }
+  const good = withStatus(state, 'good');
+  return status === 'waiting'
+    ? quietly(good)
+    : alerting(good, 'signal', SIGNAL_WORDS.found);
+}
+
+export function noteDenied(state: Guidance): GuidanceChange {
+  return state.signal.status === 'denied'
+    ? quietly(state)
+    : alerting(withStatus(state, 'denied'), 'signal', SIGNAL_WORDS.denied);
+}
+
+/** An outage is said once, however it wavers between weak and lost. */
+export function noticeOutage(state: Guidance): GuidanceChange {
+  const {signal, now} = state;
+  const working = signal.status === 'good' || signal.status === 'waiting';
+  if (!working || now - signal.usableAt < OUTAGE_MS) {
+    return quietly(state);
+  }
+  const status = signal.heardAt > signal.usableAt ? 'weak' : 'lost';
+  return alerting(withStatus(state, status), 'signal', SIGNAL_WORDS[status]);
+}
