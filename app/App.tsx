@@ -1,0 +1,46 @@
+import {QueryClientProvider} from '@tanstack/react-query';
+import {createStore, Provider as StoreProvider} from 'jotai';
+import {useState} from 'react';
+import {StatusBar} from 'react-native';
+import {ThemeProvider} from 'react-native-paper';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+
+import type {Api} from '@/api/Api';
+import {createQueryClient} from '@/api/createQueryClient';
+import {ApiContext} from '@/api/useApi';
+import AppServices from '@/AppServices';
+import {tokenAtom} from '@/atoms/session';
+import {paperTheme} from '@/constant/theme';
+import type {Device} from '@/device/types';
+import {DeviceContext} from '@/device/useDevice';
+import Navigation, {askToSignIn} from '@/navigation/Navigation';
+
+export default function App({api, device}: {api: Api; device: Device}) {
+  const [store] = useState(createStore);
+  const [queryClient] = useState(() =>
+    createQueryClient(() => {
+      store.set(tokenAtom, null);
+      askToSignIn();
+    }),
+  );
+  return (
+    <StoreProvider store={store}>
+      <ApiContext value={api}>
+        <DeviceContext value={device}>
+          <QueryClientProvider client={queryClient}>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <ThemeProvider theme={paperTheme}>
+                <StatusBar barStyle="dark-content" />
+                <AppServices />
+                <Navigation />
+              </ThemeProvider>
+            </SafeAreaProvider>
+          </QueryClientProvider>
+        </DeviceContext>
+      </ApiContext>
+    </StoreProvider>
+  );
+}

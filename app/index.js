@@ -1,0 +1,18 @@
+import {createElement} from 'react';
+import {AppRegistry} from 'react-native';
+import Config from 'react-native-config';
+
+import {createHttpApi} from '@/api/createHttpApi';
+import {createDevice} from '@/device/createDevice';
+
+import App from './App';
+import {name} from './app.json';
+import './global.css';
+
+const api = createHttpApi(Config.NAVMAP_API_URL);
+const device = createDevice();
+
+AppRegistry.registerComponent(
+  name,
+  () => () => createElement(App, {api, device}),
+);

@@ -1,0 +1,20 @@
+import {useStore} from 'jotai';
+import {useEffect} from 'react';
+
+import {dropExpiredAnswers} from '@/api/savedAnswers';
+import {speechRateAtom} from '@/atoms/settings';
+import {useDevice} from '@/device/useDevice';
+
+/** What runs for as long as the app is open, whichever screen is in front. */
+export default function AppServices() {
+  const {speaker} = useDevice();
+  const store = useStore();
+  // Not through a render, so that the very next words already have the new rate.
+  useEffect(() => {
+    const applyRate = () => speaker.setRate(store.get(speechRateAtom));
+    applyRate();
+    return store.sub(speechRateAtom, applyRate);
+  }, [speaker, store]);
+  useEffect(dropExpiredAnswers, []);
+  return null;
+}

@@ -1,0 +1,29 @@
+import {type ErrorBody, NEEDS_CONNECTION} from '@navmap/core';
+
+export class ApiError extends Error {
+  readonly code: string;
+
+  /** `status` is null when no answer came from our backend. */
+  constructor(
+    readonly status: number | null,
+    {code, message}: ErrorBody,
+  ) {
+    super(message);
+    this.code = code;
+  }
+}
+
+export const unreachable = () =>
+  new ApiError(null, {code: 'unreachable', message: NEEDS_CONNECTION});
+
+/** The backend is out of reach, overloaded or failing, so the same call may work later. */
+export function isOffline(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    (error.status === null || error.status === 429 || error.status >= 500)
+  );
+}
+
+export function hasStatus(error: unknown, status: number): boolean {
+  return error instanceof ApiError && error.status === status;
+}

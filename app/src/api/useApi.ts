@@ -1,0 +1,9 @@
+import {createContext} from 'react';
+
+import {useProvided} from '@/hooks/useProvided';
+
+import type {Api} from './Api';
+
+export const ApiContext = createContext<Api | null>(null);
+
+export const useApi = () => useProvided(ApiContext);

@@ -1,0 +1,12 @@
+import {useCity} from '@/hooks/useCity';
+
+import Words from './Words';
+
+export default function CityCredit() {
+  const {data: city} = useCity();
+  return city ? (
+    <Words
+      variant="small"
+      tone="muted">{`${city.name}. ${city.attribution}`}</Words>
+  ) : null;
+}

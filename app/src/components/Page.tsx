@@ -1,0 +1,93 @@
+import {mdiArrowLeft} from '@mdi/js';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactNode, type Ref, useState} from 'react';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useFocusOnArrival} from '@/hooks/useFocusOnArrival';
+
+import {classes} from './classes';
+import Heading from './Heading';
+import IconButton from './IconButton';
+
+/** The frame at the root of every screen: safe area, title bar, content, and a fixed bar for the main action. */
+export default function Page({
+  title,
+  header,
+  action,
+  footer,
+  scroll = true,
+  scrollRef,
+  takesFocus = true,
+  children,
+}: {
+  title: string;
+  /** Replaces the title bar. */
+  header?: ReactNode;
+  /** Sits at the end of the title bar. */
+  action?: ReactNode;
+  footer?: ReactNode;
+  /** False for a screen that holds a map or its own list. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** False where a field or a section takes the focus instead. */
+  takesFocus?: boolean;
+  children: ReactNode;
+}) {
+  const navigation = useNavigation();
+  const [hasBack] = useState(() => navigation.canGoBack());
+  const {top, right, bottom, left} = useSafeAreaInsets();
+  const frame = useFocusOnArrival(takesFocus);
+  return (
+    <View
+      ref={frame}
+      role="main"
+      aria-label={title}
+      tabIndex={-1}
+      className="flex-1 bg-white"
+      style={{
+        paddingTop: top,
+        paddingRight: right,
+        paddingBottom: bottom,
+        paddingLeft: left,
+      }}>
+      <KeyboardAvoidingView behavior="padding" style={{flex: 1}}>
+        {header ?? (
+          <View
+            className={classes(
+              'min-h-14 flex-row items-center gap-1 py-1 pr-2',
+              hasBack ? 'pl-2' : 'pl-5',
+            )}>
+            {hasBack && (
+              <IconButton
+                label="Back"
+                icon={mdiArrowLeft}
+                onPress={navigation.goBack}
+              />
+            )}
+            <Heading level={1} className="flex-1">
+              {title}
+            </Heading>
+            {action}
+          </View>
+        )}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow pb-6">
+            {children}
+          </ScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {footer && (
+          <View className="gap-2 border-t border-hairline px-5 py-3">
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

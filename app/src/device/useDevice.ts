@@ -1,0 +1,9 @@
+import {createContext} from 'react';
+
+import {useProvided} from '@/hooks/useProvided';
+
+import type {Device} from './types';
+
+export const DeviceContext = createContext<Device | null>(null);
+
+export const useDevice = () => useProvided(DeviceContext);

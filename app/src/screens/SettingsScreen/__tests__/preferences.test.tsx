@@ -1,0 +1,76 @@
+import {screen} from '@testing-library/react-native';
+import {openApp, press} from '@testing/openApp';
+import {act} from 'react';
+import {Dimensions} from 'react-native';
+
+import {deviceStorage} from '@/atoms/storedAtom';
+
+async function openSettings(stored = {}) {
+  const app = await openApp({stored: {edition: 'blind', ...stored}});
+  await press('Settings');
+  return app;
+}
+
+function setSystemTextScale(fontScale: number) {
+  act(() => Dimensions.set({window: {...Dimensions.get('window'), fontScale}}));
+}
+
+afterEach(() => setSystemTextScale(1));
+
+test('a changed setting is spoken, and survives a restart', async () => {
+  const {phone, restart} = await openSettings();
+  await press('Increase announcement distance');
+  expect(phone.heard).toEqual(['Announcement distance 40 metres']);
+  await restart();
+  await press('Settings');
+  expect(screen.getByText('40 metres')).toBeOnTheScreen();
+});
+
+test('a setting stops at the end of its range', async () => {
+  await openSettings({radarRadiusM: 500});
+  await press('Increase radar radius, at its limit');
+  expect(screen.getByText('500 metres')).toBeOnTheScreen();
+});
+
+test('a new speech rate is heard at that rate', async () => {
+  const {phone} = await openSettings();
+  await press('Increase speech rate');
+  expect(phone.heard).toEqual(['Speech rate 125%']);
+  expect(phone.voice.rate).toBe(1.25);
+});
+
+test('a damaged setting falls back alone', async () => {
+  deviceStorage.set('speechRate', '{broken');
+  await openSettings({
+    announceDistanceM: 5000,
+    radarRadiusM: 350,
+    textScale: 1.5,
+  });
+  for (const value of ['100%', '30 metres', '350 metres', '150%']) {
+    expect(screen.getByText(value)).toBeOnTheScreen();
+  }
+});
+
+test.each([
+  [1.5, 1.25, 24],
+  [1.25, 2, 32],
+  [3.1, 1, 32],
+  [0.8, 1, 16],
+])(
+  'system text size %s with the setting at %s gives %s dp',
+  async (system, textScale, fontSize) => {
+    setSystemTextScale(system);
+    await openSettings({textScale});
+    expect(screen.getByText('Text size')).toHaveStyle({fontSize});
+  },
+);
+
+test.each(['off', 'denied'] as const)(
+  'Settings says that beacons are skipped when Bluetooth is %s',
+  async state => {
+    const {phone} = await openSettings();
+    expect(screen.queryByText(/beacons are skipped/)).toBeNull();
+    phone.setBluetooth(state);
+    expect(screen.getByText(/beacons are skipped/)).toBeOnTheScreen();
+  },
+);

@@ -1,0 +1,71 @@
+import {mdiMinus, mdiPlus} from '@mdi/js';
+import {useAtom, type WritableAtom} from 'jotai';
+import {View} from 'react-native';
+
+import type {SettingRange} from '@/atoms/settings';
+import IconButton from '@/components/IconButton';
+import Words from '@/components/Words';
+import {useDevice} from '@/device/useDevice';
+import {useEdition} from '@/hooks/useEdition';
+
+/** Two buttons rather than a slider, which is hard to drag with a tremor or without sight. */
+export default function Stepper({
+  name,
+  setting,
+  range: {min, max, step},
+  words,
+  alwaysSpoken = false,
+}: {
+  name: string;
+  setting: WritableAtom<number, [number], void>;
+  range: SettingRange;
+  words: (value: number) => string;
+  alwaysSpoken?: boolean;
+}) {
+  const [stored, store] = useAtom(setting);
+  const {speaker} = useDevice();
+  const spoken = useEdition() === 'blind' || alwaysSpoken;
+  const value = Math.max(min, stored);
+  const change = (steps: number) => {
+    const next = Math.max(
+      min,
+      Math.min(max, (Math.round(value / step) + steps) * step),
+    );
+    store(next);
+    if (spoken) {
+      speaker.cancel('setting');
+      speaker.say({
+        text: `${name} ${words(next)}`,
+        priority: 'info',
+        topic: 'setting',
+      });
+    }
+  };
+  // At a limit the button stays enabled, since disabling it would throw the focus off.
+  const button = (
+    verb: string,
+    icon: string,
+    steps: number,
+    atLimit: boolean,
+  ) => (
+    <IconButton
+      label={`${verb} ${name.toLowerCase()}${atLimit ? ', at its limit' : ''}`}
+      icon={icon}
+      tone={atLimit ? 'outline' : 'deep'}
+      className={atLimit ? 'bg-field' : 'bg-tint'}
+      onPress={() => change(steps)}
+    />
+  );
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-2 border-b border-hairline py-3">
+      <View accessible className="shrink">
+        <Words variant="label">{name}</Words>
+        <Words tone="muted">{words(value)}</Words>
+      </View>
+      <View className="ml-auto flex-row gap-2">
+        {button('Decrease', mdiMinus, -1, value <= min)}
+        {button('Increase', mdiPlus, 1, value >= max)}
+      </View>
+    </View>
+  );
+}

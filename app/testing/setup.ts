@@ -1,0 +1,18 @@
+import {Dimensions} from 'react-native';
+
+import {answerStorage, stampStorage} from '@/api/savedAnswers';
+import {deviceStorage} from '@/atoms/storedAtom';
+
+jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1}});
+
+beforeEach(() => {
+  [deviceStorage, answerStorage, stampStorage].forEach(storage =>
+    storage.clearAll(),
+  );
+});
