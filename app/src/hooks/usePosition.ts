@@ -1,0 +1,53 @@
+import type {Position} from '@navmap/core';
+import {useIsFocused} from '@react-navigation/native';
+import {useAtomValue, useStore} from 'jotai';
+import {useEffect, useState} from 'react';
+
+import {
+  positionAtom,
+  positioningAtom,
+  positionWatchersAtom,
+} from '@/atoms/position';
+import type {PositionNeed} from '@/device/types';
+import {useDevice} from '@/device/useDevice';
+
+import {useAppInFront} from './useAppInFront';
+
+type Status = 'locating' | 'found' | 'denied' | 'unavailable';
+
+/** Watches while its screen is in front; for guidance, also in a pocket. `position` is null unless `found`. */
+export function usePosition(
+  need: PositionNeed,
+  enabled = true,
+): {status: Status; position: Position | null} {
+  const device = useDevice();
+  const store = useStore();
+  const position = useAtomValue(positionAtom);
+  const [satellites, setSatellites] = useState<Status>('locating');
+  const screenInFront = useIsFocused();
+  const appInFront = useAppInFront();
+  // A denied watch starts over on the way back from the phone's settings.
+  const inPocket = need === 'guidance' && satellites !== 'denied';
+  const watching = enabled && (inPocket || (screenInFront && appInFront));
+
+  useEffect(() => {
+    if (!watching) {
+      return;
+    }
+    store.set(positionWatchersAtom, count => count + 1);
+    const stop = device.position.watch(need, event => {
+      if (event.type === 'fix') {
+        store.set(positioningAtom, {...event, at: Date.now()});
+      }
+      setSatellites(event.type === 'fix' ? 'found' : event.type);
+    });
+    return () => {
+      stop();
+      store.set(positionWatchersAtom, count => count - 1);
+    };
+  }, [device, store, need, watching]);
+
+  const byBeacon = position?.source === 'beacon' && position.beacon !== null;
+  const status = byBeacon && satellites !== 'denied' ? 'found' : satellites;
+  return {status, position: status === 'found' ? position : null};
+}
