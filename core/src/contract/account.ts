@@ -1,10 +1,9 @@
 import {z} from 'zod';
 
-import {editionSchema, idSchema} from './common';
+import {editionSchema, idSchema, storableTextSchema} from './common';
 
 export const codeRequestSchema = z.object({
-  contact: z
-    .string()
+  contact: storableTextSchema
     .trim()
     .min(1, 'Enter an e-mail address or a phone number')
     .max(254),
@@ -25,8 +24,7 @@ export type TokenAnswer = z.infer<typeof tokenAnswerSchema>;
 export const FAVOURITE_LABEL_MAX = 40;
 
 export const favouriteRenameSchema = z.object({
-  label: z
-    .string()
+  label: storableTextSchema
     .trim()
     .min(1, 'Enter a name')
     .max(FAVOURITE_LABEL_MAX, `Use at most ${FAVOURITE_LABEL_MAX} characters`),
@@ -60,8 +58,7 @@ export const feedbackRequestSchema = z.object({
   /** Chosen by the sender and kept across retries, so that a retry is stored once. */
   id: z.uuid().optional(),
   category: z.enum(feedbackCategories),
-  text: z
-    .string()
+  text: storableTextSchema
     .trim()
     .min(5, 'Write at least 5 characters')
     .max(1000, 'Use at most 1,000 characters'),

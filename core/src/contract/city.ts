@@ -60,3 +60,10 @@ export type NearbyAnswer = z.infer<typeof nearbyAnswerSchema>;
 
 export const beaconsAnswerSchema = z.object({beacons: z.array(beaconSchema)});
 export type BeaconsAnswer = z.infer<typeof beaconsAnswerSchema>;
+
+export const healthAnswerSchema = z.object({
+  /** `degraded`: the map and routes work, but accounts and feedback have no database. */
+  status: z.enum(['ok', 'degraded']),
+  /** Goes up with each import. */
+  cityVersion: z.int(),
+});

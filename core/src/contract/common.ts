@@ -9,7 +9,15 @@ export const accessStates = ['yes', 'limited', 'no', 'unknown'] as const;
 export const accessSchema = z.enum(accessStates);
 export type Access = z.infer<typeof accessSchema>;
 
-export const idSchema = z.string().min(1).max(120);
+/** Text that every database keeps as it is: no NUL, and no half of a surrogate pair. */
+export const storableTextSchema = z
+  .string()
+  .refine(
+    text => !/[\0\ud800-\udfff]/u.test(text),
+    'Remove the characters that are not text',
+  );
+
+export const idSchema = storableTextSchema.min(1).max(120);
 export const latSchema = z.number().min(-90).max(90);
 export const lngSchema = z.number().min(-180).max(180);
 

@@ -1,0 +1,19 @@
+/** What the API takes and gives. Past one of these comes a refusal that names it. */
+export const LIMITS = {
+  bodyBytes: 16 * 1024,
+  searchTextLength: 200,
+  searchResults: 30,
+  nearbyRadiusM: 1000,
+  nearbyPlaces: 200,
+  facilitiesBoxSideM: 25_000,
+  beaconRadiusM: 1000,
+  favouritesPerUser: 500,
+  /** For one client of one server, unless `NAVMAP_RATE_LIMIT` says otherwise. */
+  requestsPerMinute: 1200,
+  codeLifetimeMinutes: 10,
+  triesPerCode: 5,
+  codesPerContactPerHour: 5,
+  codesPerContactPerDay: 20,
+  codesPerClientPerHour: 60,
+  feedbackPerClientPerHour: 120,
+} as const;
