@@ -1,12 +1,13 @@
 // Bundles the navmap command, with core, and the browser preview into dist/.
-import {build} from 'esbuild';
+import esbuild from 'esbuild';
 import {readFileSync} from 'node:fs';
 
 import {root, run} from './run.mjs';
+import {build} from './upToDate.mjs';
 
 const {dependencies} = JSON.parse(readFileSync(`${root}/package.json`, 'utf8'));
 
-await build({
+await esbuild.build({
   absWorkingDir: root,
   entryPoints: ['server/src/cli/main.ts'],
   outfile: 'dist/navmap.mjs',
@@ -23,3 +24,4 @@ run('npx', [
   '--mode',
   'production',
 ]);
+build.markDone();

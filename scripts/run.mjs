@@ -5,11 +5,10 @@ import {fileURLToPath} from 'node:url';
 export const root = path.resolve(fileURLToPath(import.meta.url), '../..');
 
 /** Runs a command in the project's root. If it fails, so does this process. */
-export function run(command, args, env = {}) {
+export function run(command, args) {
   const {status, error} = spawnSync(command, args, {
     cwd: root,
-    stdio: ['inherit', 'inherit', 'inherit'],
-    env: {...process.env, ...env},
+    stdio: 'inherit',
     // On Windows, npm and npx are batch files.
     shell: process.platform === 'win32' && !path.isAbsolute(command),
   });

@@ -6,7 +6,6 @@ import path from 'node:path';
 import {promisify} from 'node:util';
 
 const root = path.resolve(__dirname, '../..');
-const navmap = path.join(root, 'dist/navmap.mjs');
 
 export async function townFiles() {
   const folder = path.join(root, 'sample-town/files');
@@ -17,6 +16,7 @@ export async function townFiles() {
 export async function startServer(
   files: string[],
   env: Record<string, string> = {},
+  navmap = path.join(root, 'dist/navmap.mjs'),
 ) {
   const data = await mkdtemp(path.join(tmpdir(), 'navmap-e2e-'));
   const options = {

@@ -1,0 +1,7 @@
+import {execSync} from 'node:child_process';
+
+import {chromiumLaunch} from './chromium';
+
+if (chromiumLaunch.executablePath === undefined) {
+  execSync('npx playwright install --only-shell chromium', {stdio: 'inherit'});
+}
