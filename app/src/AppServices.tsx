@@ -4,6 +4,7 @@ import {useEffect} from 'react';
 import {dropExpiredAnswers} from '@/api/savedAnswers';
 import {speechRateAtom} from '@/atoms/settings';
 import {useDevice} from '@/device/useDevice';
+import {useBeaconAnnouncements} from '@/hooks/useBeaconAnnouncements';
 
 /** What runs for as long as the app is open, whichever screen is in front. */
 export default function AppServices() {
@@ -16,5 +17,6 @@ export default function AppServices() {
     return store.sub(speechRateAtom, applyRate);
   }, [speaker, store]);
   useEffect(dropExpiredAnswers, []);
+  useBeaconAnnouncements();
   return null;
 }

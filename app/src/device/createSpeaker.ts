@@ -36,7 +36,7 @@ export function createSpeaker(voice: Voice): Speaker {
         SLOW_VOICE_FACTOR * speakingTimeMs(utterance.text, rate),
     );
     listeners.forEach(listener => listener(utterance));
-    voice.speak(utterance.text, rate, finish);
+    voice.speak(utterance.text, rate, finish, utterance.priority === 'turn');
   }
 
   function handle(event: SpeechEvent) {

@@ -53,8 +53,6 @@ function take(state: Guidance, event: GuidanceEvent): GuidanceChange {
       return quietly(noteSpoken(state, event.id, event.outcome));
     case 'routed':
       return takeAnswer(state, event.id, event.answer);
-    case 'announceDistance':
-      return quietly({...state, announceDistanceM: event.metres});
     case 'repeat':
       return quietly({...state, owed: 'repeat'});
     case 'next':

@@ -1,5 +1,6 @@
 import {bearingDeg, distanceM, turnDeg} from '../geometry';
 import {arrivalWords} from '../phrases/guidance';
+import type {Utterance} from '../speech';
 import {bearingUpTo, pointAlong} from './course';
 import {isInLift} from './following';
 import {
@@ -51,22 +52,20 @@ export function noticeArrival(state: Guidance): GuidanceChange {
     doorM < SHORTEST_BEARING_M
       ? pointAlong(course, course.lengthM - SHORTEST_BEARING_M)
       : position;
-  const words = arrivalWords(
-    course.route,
-    doorM,
-    turnDeg(bearingUpTo(course, progress.alongM), bearingDeg(from, entrance)),
-  );
+  const door = {
+    distanceM: doorM,
+    angleDeg: turnDeg(
+      bearingUpTo(course, progress.alongM),
+      bearingDeg(from, entrance),
+    ),
+  };
+  const utterance: Utterance = {
+    text: arrivalWords(course.route, door),
+    priority: 'turn',
+    topic: GUIDANCE_TOPICS.steps,
+  };
   return {
-    state: {...state, phase: {state: 'arrived', words}, owed: null},
-    effects: [
-      {
-        type: 'say',
-        utterance: {
-          text: words,
-          priority: 'turn',
-          topic: GUIDANCE_TOPICS.steps,
-        },
-      },
-    ],
+    state: {...state, phase: {state: 'arrived', door}, owed: null},
+    effects: [{type: 'say', utterance}],
   };
 }

@@ -1,4 +1,4 @@
-import {WRONG_WAY} from '../phrases/guidance';
+import {WRONG_WAY_WORDS} from '../phrases/guidance';
 import type {Position} from '../positioning';
 import {matchFix} from './progress';
 import {alerting, type Guidance, type GuidanceChange, quietly} from './state';
@@ -104,7 +104,7 @@ export function noticeWrongWay(state: Guidance): GuidanceChange {
     return quietly(state);
   }
   const walking = {way: 'back', farthestM: atM} as const;
-  return alerting({...state, walking}, 'route', WRONG_WAY);
+  return alerting({...state, walking}, 'route', WRONG_WAY_WORDS);
 }
 
 /** Next and Previous. The matcher stays where it was, and takes over when the signal is back. */

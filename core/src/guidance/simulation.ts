@@ -15,13 +15,14 @@ export type SimulationEvent =
   {type: 'pause' | 'resume' | 'skip'} | {type: 'spoken'; stepIndex: number};
 
 /** Each step of the route with what is read for it. */
-export function simulationScript(route: Route) {
+export function simulationScript(route: Route, startNote?: string) {
   const course = layOutCourse(route);
+  const opening = startNote ? `${startNote.replace(/\.$/, '')}. ` : '';
   return course.steps.map((step, index) => {
     const legM = (course.steps[index + 1] ?? step).alongM - step.alongM;
     const words =
       index === 0
-        ? setOffWords(bearingOnward(course, 0), null, step)
+        ? `${opening}${setOffWords(bearingOnward(course, 0), null, step)}`
         : `${step.instruction}.`;
     return {
       step,

@@ -1,7 +1,8 @@
 import {
+  arrivalWords,
   RECALCULATING,
   REROUTE_FAILURE_WORDS,
-  WRONG_WAY,
+  WRONG_WAY_WORDS,
 } from '../phrases/guidance';
 import type {SpeechOutcome, Utterance} from '../speech';
 import {isInLift} from './following';
@@ -44,7 +45,7 @@ function instruct(
 function repeated(state: Guidance): Prompt {
   const {phase, signal, told} = state;
   if (phase.state === 'arrived') {
-    return {text: phase.words, told};
+    return {text: arrivalWords(state.course.route, phase.door), told};
   }
   if (isByHand(state) || !signal.position) {
     return currentPrompt(state);
@@ -56,7 +57,7 @@ function repeated(state: Guidance): Prompt {
     return {text, told};
   }
   return state.walking.way === 'back'
-    ? {text: WRONG_WAY, told}
+    ? {text: WRONG_WAY_WORDS, told}
     : currentPrompt(state);
 }
 

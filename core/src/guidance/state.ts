@@ -1,4 +1,5 @@
 import type {Route, RouteRefusal, RouteRequest} from '../contract';
+import type {DoorSighting} from '../phrases/guidance';
 import type {Position} from '../positioning';
 import type {SpeechOutcome, Utterance} from '../speech';
 import {type Course, layOutCourse} from './course';
@@ -24,7 +25,7 @@ export type Phase =
       /** Why there is no new route yet, and where the way back was last said. */
       failure: {reason: RerouteFailure; toldAt: Position} | null;
     }
-  | {state: 'arrived'; words: string}
+  | {state: 'arrived'; door: DoorSighting}
   | {state: 'cancelled'};
 
 export interface Signal {
@@ -82,7 +83,6 @@ export type GuidanceInput =
   | {type: 'tick'}
   | {type: 'spoken'; id: number; outcome: SpeechOutcome}
   | {type: 'routed'; id: number; answer: Route | RerouteFailure}
-  | {type: 'announceDistance'; metres: number}
   | {type: 'repeat' | 'next' | 'previous' | 'end'};
 
 export type GuidanceEvent = GuidanceInput & {at: number};

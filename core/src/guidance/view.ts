@@ -1,65 +1,86 @@
 import type {Route, RouteStep} from '../contract';
 import {
+  ARRIVED,
+  doorWords,
   RECALCULATING,
   REROUTE_FAILURE_WORDS,
   SIGNAL_WORDS,
   WRONG_WAY,
 } from '../phrases/guidance';
+import {AT_STEP_M} from './following';
 import {standingAtM} from './prompts';
-import {type Guidance, isByHand, type Phase, type Signal} from './state';
+import {wayBack} from './rerouting';
+import {type Guidance, isByHand, type Phase} from './state';
 
 /** What the screen shows of live guidance. */
 export interface GuidanceView {
   state: Phase['state'];
-  signal: Signal['status'];
   route: Route;
   step: RouteStep;
-  toStepM: number;
+  following: RouteStep | null;
+  /** Null when the step is at hand. */
+  toStepM: number | null;
   remainingM: number;
   floor: number | null;
   /** Stands in the place of the step, which does not hold for now. */
-  instead: string | null;
-  /** Why the traveller has to step through by hand. */
-  signalNote: string | null;
-  hasPrevious: boolean;
-  hasNext: boolean;
+  instead: {title: string; detail?: string} | null;
+  /** Set while there is no position to go by. */
+  byHand: {
+    note: string;
+    denied: boolean;
+    hasPrevious: boolean;
+    hasNext: boolean;
+  } | null;
 }
 
-function insteadOfStep(state: Guidance): string | null {
-  const {phase, walking} = state;
+function insteadOfStep(state: Guidance): GuidanceView['instead'] {
+  const {phase, walking, course} = state;
+  const {position} = state.signal;
   if (phase.state === 'arrived') {
-    return phase.words;
+    return {title: ARRIVED, detail: doorWords(course.route, phase.door)};
   }
-  if (isByHand(state)) {
+  if (isByHand(state) || !position) {
     return null;
   }
-  if (phase.state === 'rerouting') {
-    return phase.failure
-      ? REROUTE_FAILURE_WORDS[phase.failure.reason]
-      : RECALCULATING;
+  if (phase.state !== 'rerouting') {
+    return walking.way === 'back' ? WRONG_WAY : null;
   }
-  return walking.way === 'back' ? WRONG_WAY : null;
+  return phase.failure
+    ? {
+        title: REROUTE_FAILURE_WORDS[phase.failure.reason],
+        detail: wayBack(state, position),
+      }
+    : {title: RECALCULATING};
+}
+
+function byHand(state: Guidance): GuidanceView['byHand'] {
+  const {course, stepIndex, phase} = state;
+  const {status} = state.signal;
+  if (phase.state === 'arrived' || status === 'good' || status === 'waiting') {
+    return null;
+  }
+  return {
+    note: SIGNAL_WORDS[status],
+    denied: status === 'denied',
+    hasPrevious: stepIndex > 1,
+    hasNext: stepIndex < course.steps.length - 1,
+  };
 }
 
 export function guidanceView(state: Guidance): GuidanceView {
-  const {course, stepIndex, phase} = state;
-  const {status, position} = state.signal;
+  const {course, stepIndex, phase, signal} = state;
   const step = course.steps[stepIndex];
   const atM = standingAtM(state);
-  const stepping =
-    phase.state !== 'arrived' && status !== 'good' && status !== 'waiting';
-  const measuredFloor = status === 'good' ? position?.floor : null;
+  const measuredFloor = isByHand(state) ? null : signal.position?.floor;
   return {
     state: phase.state,
-    signal: status,
     route: course.route,
     step,
-    toStepM: Math.max(0, step.alongM - atM),
+    following: course.steps[stepIndex + 1] ?? null,
+    toStepM: step.alongM - atM > AT_STEP_M ? step.alongM - atM : null,
     remainingM: Math.max(0, course.lengthM - atM),
     floor: measuredFloor ?? course.steps[stepIndex - 1].floor,
     instead: insteadOfStep(state),
-    signalNote: stepping ? SIGNAL_WORDS[status] : null,
-    hasPrevious: stepping && stepIndex > 1,
-    hasNext: stepping && stepIndex < course.steps.length - 1,
+    byHand: byHand(state),
   };
 }

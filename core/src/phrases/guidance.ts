@@ -1,6 +1,6 @@
 import type {Route, RouteStep} from '../contract';
 import type {RerouteFailure} from '../guidance/state';
-import {NEEDS_CONNECTION} from './connection';
+import {LOCATION_PROBLEMS, NEEDS_CONNECTION} from './connection';
 import {
   clockHour,
   compassPoint,
@@ -16,21 +16,22 @@ const BEHIND_DEG = 135;
 
 export const RECALCULATING = 'Recalculating';
 export const BACK_ON_ROUTE = 'Back on the route.';
-export const WRONG_WAY = 'You are going the wrong way. Turn around.';
+export const ARRIVED = 'You have arrived';
+export const WRONG_WAY = {title: 'Wrong way', detail: 'Turn around.'};
+export const WRONG_WAY_WORDS = `You are going the wrong way. ${WRONG_WAY.detail}`;
 
 const BY_HAND = 'Use Next and Previous to hear the instructions.';
 export const SIGNAL_WORDS = {
   weak: `Weak location signal. ${BY_HAND}`,
   lost: `Location signal lost. ${BY_HAND}`,
-  denied:
-    'Location permission is denied, so guidance cannot follow you. Allow it in Settings.',
+  denied: `${LOCATION_PROBLEMS.denied.title}. ${LOCATION_PROBLEMS.denied.reason}`,
   found: 'Location signal is back.',
 };
 
 const NO_NEW_ROUTE = 'No new route from here';
 export const REROUTE_FAILURE_WORDS: Record<RerouteFailure, string> = {
   offline: NEEDS_CONNECTION,
-  no_step_free_route: 'No step-free route from here. Go back the way you came',
+  no_step_free_route: 'No step-free route from here',
   no_mapped_path: NO_NEW_ROUTE,
   outside_city: 'You are outside the mapped city',
   far_from_path: 'No mapped path near you',
@@ -114,18 +115,21 @@ function sideWords(angle: number): string {
   return size < BEHIND_DEG ? `on your ${side}` : 'behind you';
 }
 
-/** `angle` is from the way the traveller was walking, right positive. */
-export function arrivalWords(
-  {placeName, entrance}: Route,
-  distance: number,
-  angle: number,
-): string {
-  const arrived =
-    entrance.name === placeName
-      ? 'You have arrived.'
-      : `You have arrived at ${placeName}.`;
-  const where = `${entrance.name} is ${metres(distance)} away, ${sideWords(angle)}.`;
+/** `angleDeg` is from the way that the traveller was walking, right positive. */
+export interface DoorSighting {
+  distanceM: number;
+  angleDeg: number;
+}
+
+export function doorWords({entrance}: Route, door: DoorSighting): string {
+  const where = `${entrance.name} is ${metres(door.distanceM)} away, ${sideWords(door.angleDeg)}.`;
   return entrance.approximate
-    ? `${arrived} ${where} The door is not mapped, so this spot is approximate.`
-    : `${arrived} ${where}`;
+    ? `${where} The door is not mapped, so this spot is approximate.`
+    : where;
+}
+
+export function arrivalWords(route: Route, door: DoorSighting): string {
+  const {placeName, entrance} = route;
+  const place = entrance.name === placeName ? '' : ` at ${placeName}`;
+  return `${ARRIVED}${place}. ${doorWords(route, door)}`;
 }
