@@ -42,5 +42,8 @@ export interface OsmExtract {
   relations: OsmRelation[];
   /** Every whole, tagged closed way and multipolygon. The tags say whether it is a surface or a loop. */
   areas: OsmArea[];
+  /** Where the paths and buildings are, without ways that stray far outside. */
   bounds: Bounds;
+  /** The credit that an XML file asks for. */
+  copyright?: string;
 }

@@ -59,3 +59,23 @@ export const isLift = (tags: Tags) =>
   tags.room === 'elevator' ||
   tags.indoor === 'elevator' ||
   tags['building:part'] === 'elevator';
+
+const CLOSED_TO_THE_PUBLIC =
+  /^(private|no|delivery|employees|staff|residents|military|emergency)$/;
+
+export const isClosedAccess = (value: string | undefined) =>
+  CLOSED_TO_THE_PUBLIC.test(value ?? '');
+
+/** Not for a member of the public on foot. */
+export const isPrivate = ({access, foot}: Tags) =>
+  isClosedAccess(foot ?? access);
+
+export const isOutOfUse = (tags: Tags) =>
+  tags.disused === 'yes' ||
+  tags.abandoned === 'yes' ||
+  /^(closed|off)$/.test(tags.opening_hours ?? '');
+
+export const isUnderground = (tags: Tags) =>
+  tags.location === 'underground' ||
+  tags.tunnel === 'yes' ||
+  parseLevels(tags.level).some(level => level < 0);

@@ -13,6 +13,7 @@ import {CUT_SMALLER, MAX_ELEMENTS} from './limits';
 
 /** Gathers a file's elements, in any order and with repeats, into an extract. */
 export class Elements {
+  copyright?: string;
   private count = 0;
   private readonly ids: number[] = [];
   private readonly lats: number[] = [];
@@ -56,6 +57,7 @@ export class Elements {
       relations,
       areas: assembleAreas(ways, relations, id => this.ways.get(id)),
       bounds: cityBounds(nodes, ways),
+      copyright: this.copyright,
     };
   }
 

@@ -83,6 +83,7 @@ function createParser(into: Elements): SaxesParser {
     if (!rootSeen) {
       checkRoot(name);
       rootSeen = true;
+      into.copyright = attributes.copyright;
     } else if (isElementType(name)) {
       open = {attributes, tags: {}, nodes: [], members: []};
     } else if (open) {

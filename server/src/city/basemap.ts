@@ -1,0 +1,118 @@
+import {fromGeojsonVt} from '@maplibre/vt-pbf';
+import {boundsOf, type Bounds, type LngLat} from '@navmap/core';
+import Flatbush from 'flatbush';
+import type {Feature} from 'geojson';
+import geojsonvt from 'geojson-vt';
+
+import {BASEMAP_KINDS, type Basemap, type BasemapKind} from './basemapData';
+
+const MIN_ZOOM = 10;
+const MAX_ZOOM = 16;
+const EXTENT = 4096;
+const BUFFER = 64;
+const CACHED_TILES = 200;
+
+const STYLES: Record<BasemapKind, {layer: string; minZoom: number}> = {
+  water: {layer: 'water', minZoom: MIN_ZOOM},
+  parks: {layer: 'parks', minZoom: 11},
+  buildings: {layer: 'buildings', minZoom: 14},
+  major: {layer: 'streets', minZoom: MIN_ZOOM},
+  rail: {layer: 'streets', minZoom: 11},
+  minor: {layer: 'streets', minZoom: 13},
+  path: {layer: 'streets', minZoom: 14},
+  steps: {layer: 'streets', minZoom: 14},
+};
+
+function tileBounds(z: number, x: number, y: number): Bounds {
+  const margin = BUFFER / EXTENT;
+  const lng = (column: number) => (column / 2 ** z) * 360 - 180;
+  const lat = (row: number) =>
+    (Math.atan(Math.sinh(Math.PI * (1 - (2 * row) / 2 ** z))) * 180) / Math.PI;
+  return [
+    lng(x - margin),
+    lat(y + 1 + margin),
+    lng(x + 1 + margin),
+    lat(y - margin),
+  ];
+}
+
+/** Cuts each tile from the shapes that touch it, so that a server starts at once and holds no pyramid. */
+export function createBasemap(basemap: Basemap) {
+  const {starts, points, firstLines, kinds, nameIndices, names} = basemap;
+  const cache = new Map<string, Uint8Array | null>();
+  let index: Flatbush | undefined;
+
+  function linesOf(shape: number): LngLat[][] {
+    const lines: LngLat[][] = [];
+    for (let line = firstLines[shape]; line < firstLines[shape + 1]; line++) {
+      const positions: LngLat[] = [];
+      for (let at = starts[line]; at < starts[line + 1]; at++) {
+        positions.push([points[2 * at], points[2 * at + 1]]);
+      }
+      lines.push(positions);
+    }
+    return lines;
+  }
+
+  function shapesIn(bounds: Bounds): number[] {
+    if (!index && kinds.length > 0) {
+      index = new Flatbush(kinds.length);
+      for (const shape of kinds.keys()) {
+        index.add(...boundsOf(linesOf(shape).flat()));
+      }
+      index.finish();
+    }
+    return index?.search(...bounds) ?? [];
+  }
+
+  function featureOf(shape: number, kind: BasemapKind): Feature {
+    const name = names[nameIndices[shape]];
+    const isStreet = STYLES[kind].layer === 'streets';
+    return {
+      type: 'Feature',
+      properties: {...(isStreet && {kind}), ...(name && {name})},
+      geometry: {
+        type: isStreet ? 'MultiLineString' : 'Polygon',
+        coordinates: linesOf(shape),
+      },
+    };
+  }
+
+  function cut(z: number, x: number, y: number): Uint8Array | null {
+    const byLayer: Record<string, Feature[]> = {};
+    for (const shape of shapesIn(tileBounds(z, x, y))) {
+      const kind = BASEMAP_KINDS[kinds[shape]];
+      if (z >= STYLES[kind].minZoom) {
+        (byLayer[STYLES[kind].layer] ??= []).push(featureOf(shape, kind));
+      }
+    }
+    const layers = Object.entries(byLayer).flatMap(([layer, features]) => {
+      const tile = geojsonvt(
+        {type: 'FeatureCollection', features},
+        {maxZoom: MAX_ZOOM, indexMaxZoom: 0, extent: EXTENT, buffer: BUFFER},
+      ).getTile(z, x, y);
+      return tile?.features.length ? [[layer, tile]] : [];
+    });
+    return layers.length > 0
+      ? fromGeojsonVt(Object.fromEntries(layers), {version: 2, extent: EXTENT})
+      : null;
+  }
+
+  return {
+    /** A Mapbox vector tile, or null where there is nothing to draw. */
+    tile(z: number, x: number, y: number): Uint8Array | null {
+      if (z < MIN_ZOOM || z > MAX_ZOOM) {
+        return null;
+      }
+      const key = `${z}/${x}/${y}`;
+      const tile = cache.has(key) ? cache.get(key)! : cut(z, x, y);
+      // A Map keeps its order, so the least recently used comes first.
+      cache.delete(key);
+      cache.set(key, tile);
+      if (cache.size > CACHED_TILES) {
+        cache.delete(cache.keys().next().value!);
+      }
+      return tile;
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import {
+  BASEMAP_KINDS,
+  type Basemap,
+  type BasemapKind,
+} from '../../city/basemapData';
+import {polygonsOf, type Feature} from './ground/features';
+import type {Point} from './ground/geometry';
+import {isBuilding, type Ground} from './ground/Ground';
+import {packLines} from './packed';
+import {isUnderground} from './tagValues';
+
+const STREET_KINDS: [RegExp, BasemapKind][] = [
+  [/^(motorway|trunk|primary|secondary|tertiary)(_link)?$/, 'major'],
+  [
+    /^(residential|unclassified|living_street|pedestrian|service|road|busway)$/,
+    'minor',
+  ],
+  [/^(footway|path|cycleway|track|bridleway)$/, 'path'],
+  [/^steps$/, 'steps'],
+];
+const GREEN =
+  /^(park|garden|playground|pitch|common|grass|village_green|recreation_ground|cemetery|allotments|meadow|forest|wood|scrub|grassland)$/;
+
+function kindOf({shape, tags}: Feature): BasemapKind | undefined {
+  if (
+    shape === 'node' ||
+    (tags.indoor ?? 'no') !== 'no' ||
+    isUnderground(tags)
+  ) {
+    return undefined;
+  }
+  if (shape === 'line') {
+    return /^(rail|light_rail|tram|narrow_gauge|funicular)$/.test(
+      tags.railway ?? '',
+    )
+      ? 'rail'
+      : STREET_KINDS.find(([pattern]) => pattern.test(tags.highway ?? ''))?.[1];
+  }
+  if (isBuilding(tags)) {
+    return 'buildings';
+  }
+  if (
+    tags.natural === 'water' ||
+    tags.waterway === 'riverbank' ||
+    tags.landuse === 'reservoir'
+  ) {
+    return 'water';
+  }
+  if (tags.highway === 'pedestrian' || tags.highway === 'footway') {
+    return 'path';
+  }
+  return [tags.leisure, tags.landuse, tags.natural].some(value =>
+    GREEN.test(value ?? ''),
+  )
+    ? 'parks'
+    : undefined;
+}
+
+export function buildBasemap(ground: Ground): Basemap {
+  const lines: Point[][] = [];
+  const firstLines = [0];
+  const kinds: number[] = [];
+  const nameIndices: number[] = [];
+  const names = new Map([['', 0]]);
+  for (const feature of ground.features) {
+    const kind = kindOf(feature);
+    if (!kind) {
+      continue;
+    }
+    const name =
+      kind === 'buildings' || kind === 'rail' ? '' : (feature.tags.name ?? '');
+    names.set(name, names.get(name) ?? names.size);
+    for (const shape of feature.shape === 'area'
+      ? polygonsOf(feature)
+      : [feature.parts]) {
+      firstLines.push(lines.push(...shape));
+      kinds.push(BASEMAP_KINDS.indexOf(kind));
+      nameIndices.push(names.get(name)!);
+    }
+  }
+  return {
+    ...packLines(ground, lines),
+    firstLines: Uint32Array.from(firstLines),
+    kinds: Uint8Array.from(kinds),
+    nameIndices: Uint32Array.from(nameIndices),
+    names: [...names.keys()],
+  };
+}

@@ -1,0 +1,106 @@
+import type {Feature} from '../ground/features';
+import {
+  between,
+  closestOn,
+  metresBetween,
+  ringsContain,
+  type Point,
+} from '../ground/geometry';
+import type {Ground} from '../ground/Ground';
+
+/** Off the wall, so that the spot is plainly outdoors. */
+const STAND_OFF_M = 0.5;
+/** A spot on a corner would face no street in particular. */
+const CORNER_MARGIN_M = 1.5;
+const SPOT_SPACING_M = 15;
+const LONGEST_LINK_M = 30;
+/** What a metre between the place and its spot costs, where a metre of link costs 1. */
+const COST_PER_METRE_FROM_PLACE = {node: 1, line: 0.3, area: 0.3};
+const BACK_WAY_COST_M = 10;
+const OTHER_STREET_COST_M = 15;
+
+/** Spots along the outer walls: one facing the place on each, and more on long ones. */
+function spotsAround(outline: Feature, place: Point) {
+  const spots: {onWall: Point; a: Point; b: Point}[] = [];
+  for (const ring of outline.parts.slice(0, outline.outerRings || undefined)) {
+    for (let at = 1; at < ring.length; at++) {
+      const [a, b] = [ring[at - 1], ring[at]];
+      const metres = metresBetween(a, b);
+      if (metres > 0) {
+        const margin = Math.min(0.5, CORNER_MARGIN_M / metres);
+        const facing = closestOn(
+          between(a, b, margin),
+          between(b, a, margin),
+          place,
+        );
+        spots.push({onWall: facing, a, b});
+        const count = Math.floor(metres / SPOT_SPACING_M);
+        for (let step = 0.5; step < count; step++) {
+          spots.push({onWall: between(a, b, step / count), a, b});
+        }
+      }
+    }
+  }
+  return spots;
+}
+
+function stepOutside(outline: Feature, onWall: Point, a: Point, b: Point) {
+  const scale = STAND_OFF_M / metresBetween(a, b);
+  const [dx, dy] = [(b.y - a.y) * scale, (a.x - b.x) * scale];
+  const right = {x: onWall.x + dx, y: onWall.y + dy};
+  return ringsContain(outline.parts, right)
+    ? {x: onWall.x - dx, y: onWall.y - dy}
+    : right;
+}
+
+/**
+ * The spot just outside `outline` where a door of `place` is likeliest: close to the place, with a
+ * short, clear link to a path, on the street of its address if it has one.
+ */
+export function streetSide(
+  ground: Ground,
+  place: Feature,
+  outline: Feature,
+  street: string | undefined,
+): Point {
+  const spots = spotsAround(outline, place.point)
+    .map(spot => ({
+      ...spot,
+      cost:
+        metresBetween(spot.onWall, place.point) *
+        COST_PER_METRE_FROM_PLACE[place.shape],
+    }))
+    .sort((one, other) => one.cost - other.cost);
+
+  let best: {point: Point; cost: number} | undefined;
+  for (const {onWall, a, b, cost: costSoFar} of spots) {
+    const toBeat = best?.cost ?? Infinity;
+    if (costSoFar >= toBeat) {
+      break;
+    }
+    const point = stepOutside(outline, onWall, a, b);
+    const link = ground.pathIndex.nearest(
+      point,
+      Math.min(LONGEST_LINK_M, toBeat - costSoFar),
+    );
+    if (link && ground.isClear(point, link.point)) {
+      const isBackWay = /^(service|track)$/.test(link.line.tags.highway ?? '');
+      const cost =
+        costSoFar +
+        link.distanceM +
+        (isBackWay ? BACK_WAY_COST_M : 0) +
+        (street && ground.streetAt(point) !== street ? OTHER_STREET_COST_M : 0);
+      best = cost < toBeat ? {point, cost} : best;
+    }
+  }
+  if (best || spots.length === 0) {
+    return best?.point ?? place.point;
+  }
+  const path = ground.pathIndex.nearest(place.point, 10 * LONGEST_LINK_M);
+  const facing = path?.point ?? place.point;
+  const {onWall, a, b} = spots.sort(
+    (one, other) =>
+      metresBetween(one.onWall, facing) - metresBetween(other.onWall, facing),
+  )[0];
+  return stepOutside(outline, onWall, a, b);
+}

@@ -1,0 +1,65 @@
+import type {Access, FacilityType} from '@navmap/core';
+
+import type {Tags} from '../extract';
+import type {Feature} from '../ground/features';
+import type {Point} from '../ground/geometry';
+import {
+  feeWords,
+  hoursWords,
+  keyWords,
+  levelWords,
+  mappersWords,
+  noteOf,
+} from '../notes';
+import {floorOf, isOutOfUse, isPrivate, levelsOf} from '../tagValues';
+
+/** A facility before it has an id and a place. */
+export interface Finding {
+  type: Exclude<FacilityType, 'entrance'>;
+  /** The element that maps it, or whose tags mention it. */
+  feature: Feature;
+  /** All the elements that it is drawn with. */
+  members: Feature[];
+  /** Only mentioned in another thing's tags, so its exact spot is not known. */
+  mentioned: boolean;
+  point: Point;
+  floor: number | null;
+  access: Access;
+  note: string;
+}
+
+export const isOpenToAll = (tags: Tags) =>
+  !isPrivate(tags) && !isOutOfUse(tags);
+
+/** `tags` are the facility's own, and give the floor, fee, key and hours. */
+export function finding(
+  type: Finding['type'],
+  feature: Feature,
+  access: Access,
+  tags: Tags,
+  ...details: Parameters<typeof noteOf>
+): Finding {
+  return {
+    type,
+    feature,
+    members: [feature],
+    mentioned: false,
+    point: feature.point,
+    floor: floorOf(tags),
+    access,
+    note: noteOf(
+      ...details,
+      levelWords(levelsOf(tags)),
+      tags.access === 'customers' && 'For customers',
+      feeWords(tags),
+      keyWords(tags),
+      hoursWords(tags),
+      ...mappersWords(tags),
+    ),
+  };
+}
+
+export const mention = (...given: Parameters<typeof finding>): Finding => ({
+  ...finding(...given),
+  mentioned: true,
+});

@@ -1,0 +1,82 @@
+import type {Access} from '@navmap/core';
+
+import type {Tags} from '../extract';
+import {holds, type Feature} from '../ground/features';
+import {metresBetween} from '../ground/geometry';
+import type {Ground} from '../ground/Ground';
+import {FeatureIndex} from '../ground/indexes';
+import {isLift, levelsOf, parseAccess} from '../tagValues';
+import {finding, isOpenToAll, mention, type Finding} from './finding';
+
+/** No two shafts are as close as this. */
+const SAME_SHAFT_M = 1;
+const LARGEST_FIRST = ['area', 'line', 'node'];
+const WORST_FIRST: Access[] = ['no', 'limited', 'yes'];
+
+export function worstKnown(states: Access[]): Access {
+  return WORST_FIRST.find(state => states.includes(state)) ?? 'unknown';
+}
+
+function isSameShaft(larger: Feature, smaller: Feature): boolean {
+  // Two outlines that share a wall are two lifts.
+  const shareNode =
+    smaller.shape !== 'area' &&
+    smaller.vertices.some(vertex => larger.vertices.includes(vertex));
+  return (
+    shareNode ||
+    holds(larger, smaller) ||
+    metresBetween(larger.point, smaller.point) < SAME_SHAFT_M
+  );
+}
+
+/** One lift may be an outline on each floor, with a line or a node inside. Each shaft ends on its smallest element. */
+function shaftsOf(lifts: Feature[]): Feature[][] {
+  const ordered = LARGEST_FIRST.flatMap(shape =>
+    lifts.filter(lift => lift.shape === shape),
+  );
+  const index = new FeatureIndex(ordered);
+  const shafts = new Map<Feature, Feature[]>();
+  for (const lift of ordered) {
+    const {ref} = lift.tags;
+    const [west, south, east, north] = lift.box;
+    const shaft = index
+      .touching([
+        west - SAME_SHAFT_M,
+        south - SAME_SHAFT_M,
+        east + SAME_SHAFT_M,
+        north + SAME_SHAFT_M,
+      ])
+      .filter(other => isSameShaft(other, lift))
+      .map(other => shafts.get(other))
+      .find(members =>
+        members?.every(({tags}) => !ref || (tags.ref ?? ref) === ref),
+      );
+    shaft?.push(lift);
+    shafts.set(lift, shaft ?? [lift]);
+  }
+  return [...new Set(shafts.values())];
+}
+
+export function mappedLifts(ground: Ground): Finding[] {
+  return shaftsOf(ground.tagged(isLift))
+    .filter(members => members.every(({tags}) => isOpenToAll(tags)))
+    .map(members => {
+      const tags: Tags = Object.assign({}, ...members.map(lift => lift.tags), {
+        level: members.flatMap(lift => levelsOf(lift.tags)).join(';'),
+      });
+      const access = worstKnown(
+        members.map(lift => parseAccess(lift.tags.wheelchair)),
+      );
+      const isForGoods = tags.goods === 'designated' && 'Goods lift';
+      return {
+        ...finding('lift', members.at(-1)!, access, tags, isForGoods),
+        members,
+      };
+    });
+}
+
+export function mentionedLift(feature: Feature, tags: Tags) {
+  const isMentioned = /^(yes|wheelchair)$/.test(tags.elevator ?? '');
+  const access = tags.elevator === 'wheelchair' ? 'yes' : 'unknown';
+  return isMentioned ? mention('lift', feature, access, {}) : undefined;
+}

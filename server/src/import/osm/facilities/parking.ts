@@ -1,0 +1,82 @@
+import {counted} from '@navmap/core';
+
+import type {Tags} from '../extract';
+import type {Feature} from '../ground/features';
+import type {Ground} from '../ground/Ground';
+import {FeatureIndex} from '../ground/indexes';
+import {isClosedAccess, isOutOfUse, parseAccess} from '../tagValues';
+import {finding, type Finding} from './finding';
+
+const reservation = (tags: Tags) => tags['access:disabled'] ?? tags.disabled;
+
+const hasSpaces = (tags: Tags) =>
+  /^(yes|0*[1-9])/.test(tags['capacity:disabled'] ?? '');
+
+function isReserved(tags: Tags): boolean {
+  if (tags.amenity === 'parking_space') {
+    return (
+      tags.parking_space === 'disabled' ||
+      parseAccess(reservation(tags)) === 'yes' ||
+      parseAccess(tags.wheelchair) === 'yes'
+    );
+  }
+  return tags.amenity === 'parking' && reservation(tags) === 'designated';
+}
+
+/** A reserved bay is tagged `access=no` with an exception, which does not make it private. */
+const isOpen = (tags: Tags) =>
+  !isOutOfUse(tags) &&
+  (!isClosedAccess(tags.access) || (tags.access === 'no' && isReserved(tags)));
+
+function spacesWords(tags: Tags) {
+  const count = Number(
+    tags['capacity:disabled'] ?? (isReserved(tags) ? tags.capacity : NaN),
+  );
+  return count > 0 && counted(count, 'accessible space');
+}
+
+export function mappedParking(ground: Ground): Finding[] {
+  const carParks = new FeatureIndex(
+    ground.tagged(tags => tags.amenity === 'parking'),
+  );
+  const carParkOf = (feature: Feature) =>
+    feature.tags.amenity === 'parking'
+      ? undefined
+      : carParks.holding(feature)[0];
+  const found = ground
+    .tagged(
+      tags =>
+        (hasSpaces(tags) || isReserved(tags)) &&
+        !/^(bicycle|motorcycle)_/.test(tags.amenity ?? ''),
+    )
+    // On any other kind of place, capacity counts seats or beds.
+    .filter(
+      ({tags}) =>
+        /^parking/.test(tags.amenity ?? tags.building ?? '') || tags.highway,
+    );
+  const isBay = ({tags}: Feature) => tags.amenity === 'parking_space';
+  const withBays = new Set(found.filter(isBay).map(carParkOf));
+
+  return found.flatMap(feature => {
+    const carPark = carParkOf(feature);
+    const {access, fee, charge, opening_hours} = carPark?.tags ?? {};
+    const tags: Tags = {access, fee, charge, opening_hours, ...feature.tags};
+    // Bays say where the spaces are; failing them the car park does, and only then its gate.
+    const isRepeat =
+      withBays.has(feature) ||
+      (!isBay(feature) &&
+        carPark &&
+        (hasSpaces(carPark.tags) || withBays.has(carPark)));
+    if (isRepeat || !isOpen(tags)) {
+      return [];
+    }
+    const said = parseAccess(tags.wheelchair);
+    return finding(
+      'parking',
+      feature,
+      said === 'unknown' ? 'yes' : said,
+      tags,
+      spacesWords(tags),
+    );
+  });
+}

@@ -1,0 +1,109 @@
+import type {Access} from '@navmap/core';
+
+import type {Tags} from '../extract';
+import type {Feature} from '../ground/features';
+import {lengthOf} from '../ground/geometry';
+import type {Ground} from '../ground/Ground';
+import {connectedRuns} from '../ground/groups';
+import {LineIndex} from '../ground/indexes';
+import {parseAccess} from '../tagValues';
+import {finding, isOpenToAll, mention, type Finding} from './finding';
+import {worstKnown} from './lifts';
+
+/** A longer slope is a hill. */
+const LONGEST_UNNAMED_RAMP_M = 60;
+const BESIDE_STAIRS_M = 15;
+const OTHER_USES = ['ramp:stroller', 'ramp:bicycle', 'ramp:luggage'];
+
+/** What the `ramp` tags promise a wheelchair user. Undefined for no ramp, or a mere rail for prams or bicycles. */
+function rampAccess(tags: Tags): Access | undefined {
+  const forWheelchairs = tags['ramp:wheelchair'];
+  if (forWheelchairs !== undefined) {
+    const access =
+      forWheelchairs === 'separate' ? 'yes' : parseAccess(forWheelchairs);
+    return access === 'no' ? undefined : access;
+  }
+  const isForOthers = OTHER_USES.some(key => (tags[key] ?? 'no') !== 'no');
+  return /^(yes|separate)$/.test(tags.ramp ?? '') && !isForOthers
+    ? 'unknown'
+    : undefined;
+}
+
+const isSloped = ({incline = 'no'}: Tags) =>
+  incline !== 'no' && parseFloat(incline) !== 0;
+
+function isRampWay({tags, shape, vertices}: Feature): boolean {
+  if (
+    shape === 'node' ||
+    !/^(footway|path|pedestrian|corridor)$/.test(tags.highway ?? '')
+  ) {
+    return false;
+  }
+  const isSlopeForWheelchairs =
+    isSloped(tags) &&
+    /^(yes|designated|limited)$/.test(tags.wheelchair ?? '') &&
+    lengthOf(vertices) <= LONGEST_UNNAMED_RAMP_M;
+  return (
+    tags.conveying === undefined &&
+    (tags.footway === 'ramp' ||
+      rampAccess(tags) !== undefined ||
+      isSlopeForWheelchairs)
+  );
+}
+
+function slopeWords({incline = ''}: Tags) {
+  const [, slope] = /^[-+]?(\d[\d.,]*\s*[%°])$/.exec(incline) ?? [];
+  return slope && `Slope ${slope}`;
+}
+
+function ownRamp(run: Feature[]): Finding {
+  const access = worstKnown(
+    run.map(({tags}) =>
+      tags.wheelchair
+        ? parseAccess(tags.wheelchair)
+        : (rampAccess(tags) ?? 'unknown'),
+    ),
+  );
+  const slopes = run.map(({tags}) => slopeWords(tags));
+  return {
+    ...finding('ramp', run[0], access, run[0].tags, ...slopes),
+    members: run,
+  };
+}
+
+function rampBesideStairs(run: Feature[]): Finding {
+  const [{tags, vertices}] = run;
+  const states = run.map(stairs => rampAccess(stairs.tags)!);
+  const access = states.includes('unknown') ? 'unknown' : worstKnown(states);
+  const doubt = access === 'unknown' && 'It may be meant for prams or bicycles';
+  return {
+    ...finding('ramp', run[0], access, tags, 'Beside stairs', doubt),
+    members: run,
+    // At the foot: a wheelchair cannot be sent to the middle of a staircase.
+    point: vertices.at(tags.incline === 'down' ? -1 : 0)!,
+  };
+}
+
+export function mappedRamps(ground: Ground): Finding[] {
+  const ways = ground.tagged(tags => tags.highway && isOpenToAll(tags));
+  const rampWays = ways.filter(isRampWay);
+  const index = new LineIndex(rampWays);
+  const stairs = ways.filter(
+    ({shape, tags}) =>
+      shape !== 'node' && tags.highway === 'steps' && rampAccess(tags),
+  );
+  return [
+    ...connectedRuns(rampWays).map(ownRamp),
+    ...connectedRuns(stairs)
+      .filter(
+        run => !run.some(({point}) => index.nearest(point, BESIDE_STAIRS_M)),
+      )
+      .map(rampBesideStairs),
+  ];
+}
+
+/** A ramp that a place or a door speaks of. */
+export function mentionedRamp(feature: Feature, tags: Tags) {
+  const access = rampAccess(tags);
+  return access && mention('ramp', feature, access, {}, 'At the entrance');
+}

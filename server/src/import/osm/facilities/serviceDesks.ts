@@ -1,0 +1,30 @@
+import type {Tags} from '../extract';
+import type {Ground} from '../ground/Ground';
+import {isInformationOffice} from '../places/categories';
+import {parseAccess} from '../tagValues';
+import {finding, isOpenToAll, type Finding} from './finding';
+
+function kindOf(tags: Tags) {
+  if (tags.amenity === 'reception_desk') {
+    return 'Reception';
+  }
+  return (
+    (tags.amenity === 'help_desk' || isInformationOffice(tags)) && 'Information'
+  );
+}
+
+export function mappedServiceDesks(ground: Ground): Finding[] {
+  return ground
+    .tagged(tags => kindOf(tags) && isOpenToAll(tags))
+    .map(desk => {
+      const {tags} = desk;
+      const name = !isInformationOffice(tags) && tags.name;
+      return finding(
+        'service_desk',
+        desk,
+        parseAccess(tags.wheelchair),
+        tags,
+        name || kindOf(tags),
+      );
+    });
+}

@@ -1,0 +1,58 @@
+import type {Tags} from '../extract';
+import type {Feature} from '../ground/features';
+import {lowest, metresBetween} from '../ground/geometry';
+import type {Ground} from '../ground/Ground';
+import {FeatureIndex} from '../ground/indexes';
+import {oneLine} from '../notes';
+
+export const streetOf = (tags: Tags) =>
+  tags['addr:street'] ?? tags['addr:place'];
+
+/** "Markt 40". Only a whole address counts. */
+export function addressOf(tags: Tags): string | undefined {
+  const street = streetOf(tags);
+  const number = tags['addr:housenumber'];
+  const address =
+    street && number
+      ? `${street} ${number.replace(/\s*[;,]\s*/g, ', ')}`
+      : tags['addr:full'];
+  return address && oneLine(address);
+}
+
+export class AddressBook {
+  readonly addressed: Feature[];
+  private readonly nodes: FeatureIndex;
+
+  constructor(private readonly ground: Ground) {
+    this.addressed = ground.tagged(
+      tags =>
+        (tags['addr:housenumber'] ?? tags['addr:full']) && addressOf(tags),
+    );
+    this.nodes = new FeatureIndex(
+      this.addressed.filter(({shape}) => shape === 'node'),
+    );
+  }
+
+  /** Its own address, else its building's, else only its street. */
+  find(feature: Feature, tags: Tags, building?: Feature): string {
+    const street = streetOf(tags);
+    const onItsStreet = (other: Feature) =>
+      addressOf(other.tags) && (!street || street === streetOf(other.tags));
+    const borrowed = () => {
+      if (!building || onItsStreet(building)) {
+        return building;
+      }
+      // Many cities put the address on a door, or on a node inside the building.
+      return lowest(this.nodes.heldBy(building).filter(onItsStreet), node =>
+        metresBetween(node.point, feature.point),
+      );
+    };
+    const address =
+      addressOf(tags) ?? addressOf(borrowed()?.tags ?? {}) ?? street;
+    if (address) {
+      return address;
+    }
+    const nearest = this.ground.streetAt(feature.point);
+    return nearest && nearest !== tags.name ? `Near ${nearest}` : '';
+  }
+}

@@ -1,0 +1,118 @@
+import {boundsContain, type Bounds} from '@navmap/core';
+
+import type {Tags} from '../extract';
+import {holds, type Feature} from '../ground/features';
+import type {Ground} from '../ground/Ground';
+import {groupedBy} from '../ground/groups';
+import {FeatureIndex} from '../ground/indexes';
+import {isUnderground} from '../tagValues';
+import {identityOf, isStation, useOf} from './categories';
+
+/** A place, while it still has its shape and tags. */
+export interface Site {
+  feature: Feature;
+  /** The feature's, with those of any twin. */
+  tags: Tags;
+  name: string;
+  category: string;
+  /** The building that it is, or that holds it. */
+  building?: Feature;
+  /** Other elements that map the same place. */
+  twins: Feature[];
+}
+
+export class Sites {
+  private readonly byFeature: Map<Feature, Site>;
+  private readonly byBuilding: Map<Feature | undefined, Site[]>;
+  private readonly areas: FeatureIndex;
+
+  constructor(readonly all: Site[]) {
+    this.byFeature = new Map(
+      all.flatMap(site =>
+        [site.feature, ...site.twins].map(feature => [feature, site] as const),
+      ),
+    );
+    this.byBuilding = groupedBy(all, site => site.building);
+    this.areas = new FeatureIndex(
+      all.map(site => site.feature).filter(({shape}) => shape === 'area'),
+    );
+  }
+
+  of(feature: Feature): Site | undefined {
+    return this.byFeature.get(feature);
+  }
+
+  /** The places in a building, without the building itself. */
+  tenantsOf(building: Feature): Site[] {
+    const sites = this.byBuilding.get(building) ?? [];
+    return sites.filter(site => site.feature !== building);
+  }
+
+  /** Smallest first. */
+  holding(feature: Feature): Site[] {
+    return this.areas.holding(feature).flatMap(area => this.of(area) ?? []);
+  }
+}
+
+/** The building has the doors, so it stands for the place; then grounds; then a node. */
+function rankOf({feature, building}: Site): number {
+  return feature === building ? 0 : feature.shape === 'node' ? 2 : 1;
+}
+
+/** One school is often mapped three times: as its grounds, its building and a node. */
+function isTwin(kept: Site, other: Site): boolean {
+  const uses = [useOf(kept.tags), useOf(other.tags)];
+  return (
+    kept.name === other.name &&
+    rankOf(kept) < rankOf(other) &&
+    (uses[0] === uses[1] || uses.includes(undefined)) &&
+    (holds(kept.feature, other.feature) || holds(other.feature, kept.feature))
+  );
+}
+
+function withoutTwins(sites: Site[]): Site[] {
+  const every = new Sites(sites);
+  const index = new FeatureIndex(sites.map(site => site.feature));
+  return sites.filter(site => {
+    const candidates = index.touching(site.feature.box).map(f => every.of(f)!);
+    const kept = candidates
+      .filter(other => isTwin(other, site))
+      .sort((a, b) => rankOf(a) - rankOf(b));
+    // Grounds with several buildings of the same name are a place of their own.
+    if (
+      kept.length === 0 ||
+      (site.feature.shape === 'area' && kept.length > 1)
+    ) {
+      return true;
+    }
+    kept[0].twins.push(site.feature, ...site.twins);
+    kept[0].category = useOf(kept[0].tags) ?? site.category;
+    kept[0].tags = {...site.tags, ...kept[0].tags};
+    return false;
+  });
+}
+
+/** An underground station lies beneath whatever stands above it, and does not share its doors. */
+const liesBeneath = (tags: Tags) =>
+  isStation(tags) && (tags.station === 'subway' || isUnderground(tags));
+
+export function findSites(ground: Ground, bounds: Bounds): Sites {
+  const sites: Site[] = [];
+  for (const feature of ground.features) {
+    const {tags, shape, point} = feature;
+    const isStreet = shape === 'line' && tags.highway !== undefined;
+    const identity = isStreet ? undefined : identityOf(tags);
+    if (identity && boundsContain(bounds, ground.latLng(point))) {
+      const building = ground.buildingOf(feature);
+      sites.push({
+        feature,
+        tags,
+        ...identity,
+        building:
+          building !== feature && liesBeneath(tags) ? undefined : building,
+        twins: [],
+      });
+    }
+  }
+  return new Sites(withoutTwins(sites));
+}
