@@ -36,7 +36,13 @@ export interface BeaconScanner {
 /** Says one text at a time. Only `Speaker` calls it. */
 export interface Voice {
   /** `rate` is a multiple of normal speed. `onDone` follows the end or a failure, but a platform may lose it. */
-  speak(text: string, rate: number, onDone: () => void): void;
+  speak(
+    text: string,
+    rate: number,
+    onDone: () => void,
+    /** Said again if the screen reader cuts it off. */
+    mustBeHeard?: boolean,
+  ): void;
   stop(): void;
 }
 

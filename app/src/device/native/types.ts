@@ -1,0 +1,31 @@
+import type {BeaconSighting, LatLng} from '@navmap/core';
+
+import type {Unsubscribe} from '../types';
+
+export type SpeechEnd = 'finished' | 'cut';
+
+/** Starts a sentence. Stopping it silences it, and `onEnd` is then never called. */
+export type Say = (
+  text: string,
+  rate: number,
+  onEnd: (end: SpeechEnd) => void,
+) => Unsubscribe;
+
+/** The parts of the device that Android and iOS do differently. */
+export interface Phone {
+  /** Prompts the first time only. True only for precise location. */
+  allowLocation(): Promise<boolean>;
+  allowBluetooth(): Promise<boolean>;
+  watchHeading(
+    listener: (headingDeg: number | null) => void,
+    lastPosition: () => LatLng | null,
+  ): Unsubscribe;
+  /** Reports each beacon with one of these lower-case UUIDs about once a second. */
+  rangeBeacons(
+    uuids: readonly string[],
+    listener: (sighting: BeaconSighting) => void,
+  ): Unsubscribe;
+  runInBackground(): Unsubscribe;
+  /** Speaks after the system screen reader has finished. */
+  createSay(): Say;
+}
