@@ -1,0 +1,49 @@
+import {moved} from '@navmap/core';
+
+import {createDirectory} from '../createDirectory';
+
+export const HERE = {lat: 50.7766, lng: 6.0837};
+export const east = (metres: number) => moved(HERE, 90, metres);
+
+const record = (fields: any) => ({
+  ...HERE,
+  access: 'unknown',
+  accessible: fields.access === 'yes',
+  ...fields,
+});
+
+export const place = (id: string, name: string, fields = {}) =>
+  record({
+    id,
+    name,
+    address: '',
+    category: 'shop',
+    buildingId: null,
+    standalone: false,
+    ...fields,
+  });
+
+export const door = (id: string, placeId: string, fields = {}) =>
+  record({id, placeId, floor: 0, approximate: false, note: '', ...fields});
+
+export const facility = (
+  id: string,
+  placeId: string,
+  type: string,
+  fields = {},
+) => record({id, placeId, type, editions: ['blind', 'wheelchair'], ...fields});
+
+export const directoryOf = (records: any) =>
+  createDirectory(
+    {
+      places: [],
+      entrances: [],
+      facilities: [],
+      beacons: [],
+      indoorMaps: [],
+      ...records,
+    },
+    HERE,
+  );
+
+export const ids = (records: {id: string}[]) => records.map(({id}) => id);

@@ -1,0 +1,144 @@
+import {
+  type Bounds,
+  distanceM,
+  type Edition,
+  editions,
+  type Entrance,
+  type Facility,
+  facilityTypes,
+  type FoundPlace,
+  type LatLng,
+  LIMITS,
+  type NamedFacility,
+  type NearbyQuery,
+  type Place,
+  type PlaceDetail,
+  type SearchQuery,
+} from '@navmap/core';
+
+import {groupedBy} from '../import/osm/ground/groups';
+import {PointIndex} from './PointIndex';
+import type {CityRecords} from './records';
+import {createPlaceSearch} from './search/createPlaceSearch';
+
+function doorAsFacility(door: Entrance): Facility {
+  const {id, placeId, lat, lng, floor, access, accessible, note} = door;
+  return {
+    id,
+    placeId,
+    type: 'entrance',
+    lat,
+    lng,
+    floor,
+    access,
+    accessible,
+    note,
+    editions: [...editions],
+  };
+}
+
+const inEdition = (edition?: Edition) => (facility: Facility) =>
+  !edition || facility.editions.includes(edition);
+
+const withDistance = (from: LatLng) => (place: Place) => ({
+  ...place,
+  distanceM: Math.round(distanceM(from, place) * 10) / 10,
+});
+
+/** Answers every question about a city's records from memory. */
+export function createDirectory(records: CityRecords, centre: LatLng) {
+  const places = new Map(records.places.map(place => [place.id, place]));
+  const indoorMaps = new Map(
+    records.indoorMaps.map(map => [map.buildingId, map]),
+  );
+  // A guessed spot is no door, and a stand-alone facility's spot is that facility.
+  const doors = records.entrances
+    .filter(door => !door.approximate && !places.get(door.placeId)?.standalone)
+    .map(doorAsFacility);
+  const entrancesOf = groupedBy(records.entrances, ({placeId}) => placeId);
+  const facilitiesOf = groupedBy(
+    [...doors, ...records.facilities],
+    ({placeId}) => placeId,
+  );
+  // A door that places share is drawn once, as its owner's, whose record comes first.
+  const ownDoors = [...groupedBy(doors, ({id}) => id).values()].map(
+    ([owners]) => owners,
+  );
+  const facilityIndex = new PointIndex<NamedFacility>(
+    [...ownDoors, ...records.facilities].map(facility => ({
+      ...facility,
+      placeName: places.get(facility.placeId)?.name ?? '',
+    })),
+  );
+  const placeIndex = new PointIndex(
+    records.places.filter(place => !place.standalone),
+  );
+  const beaconIndex = new PointIndex(records.beacons);
+  const searchPlaces = createPlaceSearch(records.places);
+
+  const facilitiesIn = (place: Place, edition?: Edition) =>
+    facilitiesOf.get(place.id)?.filter(inEdition(edition)) ?? [];
+
+  function filterFor({category, edition}: SearchQuery) {
+    if (facilityTypes.some(type => type === category)) {
+      // `no` is about wheelchairs: to a blind traveller, such a toilet is still a toilet.
+      return (place: Place) =>
+        facilitiesIn(place, edition).some(
+          ({type, access}) =>
+            type === category && (access !== 'no' || edition === 'blind'),
+        );
+    }
+    if (category === 'place') {
+      return (place: Place) => !place.standalone;
+    }
+    return (place: Place) =>
+      (!category || place.category === category) &&
+      (!place.standalone || facilitiesIn(place, edition).length > 0);
+  }
+
+  return {
+    placeName: (id: string) => places.get(id)?.name ?? null,
+
+    place(id: string, edition?: Edition): PlaceDetail | undefined {
+      const place = places.get(id);
+      return (
+        place && {
+          ...place,
+          facilities: facilitiesIn(place, edition),
+          entrances: entrancesOf.get(id) ?? [],
+          hasIndoorMap:
+            place.buildingId !== null && indoorMaps.has(place.buildingId),
+        }
+      );
+    },
+
+    search(query: SearchQuery): FoundPlace[] {
+      const {q: text = '', lat, lng} = query;
+      const from = lat === undefined || lng === undefined ? null : {lat, lng};
+      const found = searchPlaces({
+        text,
+        from: from ?? centre,
+        accepts: filterFor(query),
+      });
+      return from ? found.map(withDistance(from)) : found;
+    },
+
+    nearby({radius, edition, ...from}: NearbyQuery) {
+      const near = placeIndex.within(from, radius);
+      return {
+        places: near.slice(0, LIMITS.nearbyPlaces).map(withDistance(from)),
+        facilities: facilityIndex
+          .within(from, radius)
+          .filter(inEdition(edition)),
+        truncated: near.length > LIMITS.nearbyPlaces,
+      };
+    },
+
+    facilities: (box: Bounds, edition?: Edition) =>
+      facilityIndex.inBox(box).filter(inEdition(edition)),
+
+    beacons: (from: LatLng) => beaconIndex.within(from, LIMITS.beaconRadiusM),
+
+    indoorMap: (buildingId: string) => indoorMaps.get(buildingId),
+  };
+}

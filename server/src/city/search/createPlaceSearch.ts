@@ -1,0 +1,155 @@
+import {distanceM, type LatLng, LIMITS, type Place} from '@navmap/core';
+import FlatQueue from 'flatqueue';
+
+import {groupedBy} from '../../import/osm/ground/groups';
+import {FIT, WordIndex} from './WordIndex';
+import {isUnspaced, spellingsOf, wordsOf} from './words';
+
+/** A score is the text's fit, from 0 to 1, plus these. */
+const BONUS = {
+  wholeName: 10,
+  atTheSpot: 0.3,
+  /** For a name that the text covers fully: "Theater Aachen" over "Theater Aachen Box Office". */
+  coverage: 0.15,
+  wordsInARow: 0.1,
+};
+const HALF_NEARNESS_M = 500;
+const FIELD_WEIGHT = {name: 1, category: 0.9, address: 0.55};
+const MOST_WORDS = 16;
+/** In a name this long, one wrong character is a typo. */
+const SHORTEST_FORGIVEN_UNSPACED = 3;
+
+interface Criteria {
+  text: string;
+  from: LatLng;
+  accepts(place: Place): boolean;
+}
+
+/** The places with the highest scores, best first. */
+function best(
+  places: Place[],
+  offer: (consider: (index: number, score: number) => void) => void,
+): Place[] {
+  const worstFirst = new FlatQueue<number>();
+  offer((index, score) => {
+    if (worstFirst.length < LIMITS.searchResults) {
+      worstFirst.push(index, score);
+    } else if (score > worstFirst.peekValue()!) {
+      worstFirst.pop();
+      worstFirst.push(index, score);
+    }
+  });
+  return Array.from(
+    {length: worstFirst.length},
+    () => places[worstFirst.pop()!],
+  ).reverse();
+}
+
+const withOneLetterLess = (text: string) =>
+  text
+    .split('')
+    .map((_, at) => text.slice(0, at) + text.slice(at + 1))
+    .filter(Boolean);
+
+export function createPlaceSearch(places: Place[]) {
+  const fields = (['name', 'category', 'address'] as const).map(field => {
+    const index = new WordIndex();
+    places.forEach((place, at) => index.add(at, wordsOf(place[field])));
+    return {index, weight: FIELD_WEIGHT[field]};
+  });
+  // Without spaces, so that "citylibrary" and "Rat haus" are whole names too.
+  const joinedNames = places.map(({name}) =>
+    spellingsOf(wordsOf(name).join('')),
+  );
+  const byWholeName = groupedBy(
+    joinedNames.flatMap((names, at) => names.map(name => ({name, at}))),
+    ({name}) => name,
+  );
+
+  const placesNamed = (names: string[]) =>
+    names.flatMap(name => byWholeName.get(name) ?? []).map(({at}) => at);
+
+  /** For each place, how many of the words it has, and the sum of their fits. */
+  function matchWords(words: string[]) {
+    const counts = new Uint8Array(places.length);
+    const totals = new Float32Array(places.length);
+    const fits = new Float32Array(places.length);
+    for (const word of words) {
+      fits.fill(0);
+      for (const {index, weight} of fields) {
+        index.match(word, (matches, fit) => {
+          for (const at of matches) {
+            const gain = fit * weight - fits[at];
+            if (gain > 0) {
+              counts[at] += fits[at] === 0 ? 1 : 0;
+              totals[at] += gain;
+              fits[at] += gain;
+            }
+          }
+        });
+      }
+    }
+    return {counts, totals};
+  }
+
+  function searchWords(allWords: string[], {from, accepts}: Criteria) {
+    const words = allWords.slice(0, MOST_WORDS);
+    const joined = spellingsOf(allWords.join(''));
+    const wholeNames = new Set(placesNamed(joined));
+    const {counts, totals} = matchWords(words);
+    // A letter typed for a space joins two words, which no single word's typo explains.
+    for (const at of placesNamed(withOneLetterLess(joined[0]))) {
+      if (counts[at] < words.length) {
+        counts[at] = words.length;
+        totals[at] = words.length * FIT.typo;
+      }
+    }
+    for (const at of wholeNames) {
+      counts[at] = totals[at] = words.length;
+    }
+
+    const score = (at: number) => {
+      const [name = ''] = joinedNames[at];
+      const nearness = 1 / (1 + distanceM(from, places[at]) / HALF_NEARNESS_M);
+      const coverage = Math.min(1, joined[0].length / name.length);
+      return (
+        totals[at] / words.length +
+        BONUS.atTheSpot * nearness +
+        (wholeNames.has(at) ? BONUS.wholeName : 0) +
+        (name.includes(joined[0])
+          ? BONUS.wordsInARow + BONUS.coverage * coverage
+          : 0)
+      );
+    };
+    const having = (wordCount: number) =>
+      best(places, consider => {
+        for (let at = 0; at < places.length; at++) {
+          if (counts[at] >= wordCount && accepts(places[at])) {
+            consider(at, score(at));
+          }
+        }
+      });
+
+    const found = having(words.length);
+    return found.length === 0 &&
+      words.filter(isUnspaced).length >= SHORTEST_FORGIVEN_UNSPACED
+      ? having(words.length - 1)
+      : found;
+  }
+
+  /** With no text, the nearest places. */
+  return (criteria: Criteria): Place[] => {
+    const {text, from, accepts} = criteria;
+    if (text.trim() === '') {
+      return best(places, consider =>
+        places.forEach((place, at) => {
+          if (accepts(place)) {
+            consider(at, -distanceM(from, place));
+          }
+        }),
+      );
+    }
+    const words = wordsOf(text).filter(word => spellingsOf(word).length > 0);
+    return words.length === 0 ? [] : searchWords(words, criteria);
+  };
+}

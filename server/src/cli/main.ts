@@ -1,0 +1,65 @@
+import {fileURLToPath} from 'node:url';
+
+import {Command, InvalidArgumentError} from 'commander';
+
+import {version} from '../../../package.json';
+import {InputError} from '../InputError';
+import {DatabaseDownError} from '../store/database';
+
+const HIGHEST_PORT = 65_535;
+
+function readPort(text: string): number {
+  if (!/^\d+$/.test(text) || Number(text) > HIGHEST_PORT) {
+    throw new InvalidArgumentError(`Give a number up to ${HIGHEST_PORT}.`);
+  }
+  return Number(text);
+}
+
+const program = new Command('navmap')
+  .description('An accessible city map with spoken navigation')
+  .version(version)
+  .showHelpAfterError('Run it with --help to see what it takes.');
+
+const command = (name: string, description: string) =>
+  program
+    .command(name)
+    .description(description)
+    .option(
+      '--data <dir>',
+      'the folder that holds the database, unless DATABASE_URL is set',
+      'navmap-data',
+    );
+
+// Each command is loaded when it is run, so that none waits for another's libraries.
+command('import', 'load a map, a timetable or your own records')
+  .argument('<files...>', '.osm.pbf, .osm, GTFS .zip, .csv or indoor .geojson')
+  .option('--name <name>', "the city's name, where the map gives a wrong one")
+  .action(async (files, options) =>
+    (await import('./importCommand')).importCommand(files, options),
+  );
+
+command('serve', 'serve the API and, at /, the preview')
+  .option('--port <number>', '0 picks a free one', readPort, 8080)
+  .option('--host <address>', 'the address to listen on', '127.0.0.1')
+  .option(
+    '--preview <dir>',
+    'the built preview',
+    fileURLToPath(new URL('preview', import.meta.url)),
+  )
+  .action(async options =>
+    (await import('./serveCommand')).serveCommand(options),
+  );
+
+// `navmap export | head` closes the pipe early, which is no fault.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') {
+    throw error;
+  }
+});
+
+program.parseAsync().catch(error => {
+  const isExplained =
+    error instanceof InputError || error instanceof DatabaseDownError;
+  console.error(isExplained ? `navmap: ${error.message}` : error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,110 @@
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import {LIMITS} from '@navmap/core';
+import Fastify from 'fastify';
+import {
+  jsonSchemaTransform,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+
+import {version} from '../../../package.json';
+import {Refusal} from '../Refusal';
+import {addFeedbackRoute, addSignInRoutes} from './accountRoutes';
+import type {Api, Services} from './api';
+import {addCityRoutes} from './cityRoutes';
+import {errorHandler, found} from './errors';
+import {addFavouriteRoutes} from './favouriteRoutes';
+import {addPreviewRoutes} from './previewRoutes';
+
+const SLOW_REQUEST_MS = 15_000;
+const CLIENTS_REMEMBERED = 100_000;
+/** An id of 120 characters, each of them percent-encoded. */
+const LONGEST_PATH_PART = 1200;
+
+async function limitRate(api: Api, {settings, log}: Services) {
+  await api.register(rateLimit, {
+    max: settings.rateLimit,
+    timeWindow: 60_000,
+    cache: CLIENTS_REMEMBERED,
+    errorResponseBuilder: (_request, {max, after}) =>
+      new Refusal(
+        429,
+        'too_many_requests',
+        `The limit is ${max} requests a minute. Try again in ${after}.`,
+      ),
+  });
+  let hasWarned = settings.trustedProxies.length > 0;
+  api.addHook('onRequest', ({headers}, _reply, done) => {
+    if (!hasWarned && headers['x-forwarded-for']) {
+      hasWarned = true;
+      log(
+        'A request seems to have come through a proxy. Set NAVMAP_TRUST_PROXY, or all its clients share one rate limit.',
+      );
+    }
+    done();
+  });
+}
+
+/** Many clients name a content type on every call, even on a DELETE that has no body. */
+function readJsonBodies(api: Api) {
+  const parse = api.getDefaultJsonParser('error', 'error');
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) =>
+      body === '' ? done(null) : parse(request, body, done),
+  );
+}
+
+export async function buildApi(
+  services: Services,
+  previewDir: string,
+): Promise<Api> {
+  const {settings, log} = services;
+  const api = Fastify({
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: SLOW_REQUEST_MS,
+    routerOptions: {maxParamLength: LONGEST_PATH_PART},
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    frameworkErrors: errorHandler(log),
+    return503OnClosing: false,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.setValidatorCompiler(validatorCompiler);
+  // The compiler and the tests hold answers to the contract. Checking each again would cost more than making it.
+  api.setSerializerCompiler(() => JSON.stringify);
+  api.setErrorHandler(errorHandler(log));
+  api.setNotFoundHandler(() => found(null, 'call'));
+  readJsonBodies(api);
+  api.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header('x-content-type-options', 'nosniff');
+    // Otherwise a connection that was busy at shut-down would be kept alive, and hold it up.
+    if (!api.server.listening) {
+      reply.header('connection', 'close');
+    }
+    done();
+  });
+  if (settings.rateLimit > 0) {
+    await limitRate(api, services);
+  }
+
+  await api.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: {title: 'navmap', version},
+      components: {
+        securitySchemes: {session: {type: 'http', scheme: 'bearer'}},
+      },
+    },
+    transform: jsonSchemaTransform,
+  });
+  api.get('/openapi.json', {schema: {hide: true}}, () => api.swagger());
+  addCityRoutes(api, services.city);
+  addSignInRoutes(api, services);
+  addFavouriteRoutes(api, services);
+  addFeedbackRoute(api, services);
+  await addPreviewRoutes(api, previewDir);
+  return api;
+}

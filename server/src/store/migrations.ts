@@ -1,0 +1,115 @@
+import {
+  type ColumnDefinitionBuilder,
+  type Kysely,
+  type Migration,
+  Migrator,
+} from 'kysely';
+
+import {InputError} from '../InputError';
+import type {Tables} from './tables';
+
+type BytesType = 'blob' | 'bytea';
+
+const key = (column: ColumnDefinitionBuilder) => column.primaryKey().notNull();
+const required = (column: ColumnDefinitionBuilder) => column.notNull();
+const ownedBy = (owner: string) => (column: ColumnDefinitionBuilder) =>
+  column.notNull().references(owner).onDelete('cascade');
+
+async function createCityTables(db: Kysely<Tables>, bytesType: BytesType) {
+  await db.schema
+    .createTable('city_parts')
+    .addColumn('id', 'text', key)
+    .addColumn('format', 'integer', required)
+    .addColumn('bytes', 'integer', required)
+    .addColumn('created_at', 'text', required)
+    .execute();
+  await db.schema
+    .createTable('city_chunks')
+    .addColumn('part_id', 'text', ownedBy('city_parts.id'))
+    .addColumn('position', 'integer', required)
+    .addColumn('content', bytesType, required)
+    .addPrimaryKeyConstraint('city_chunks_key', ['part_id', 'position'])
+    .execute();
+  await db.schema
+    .createTable('current_city')
+    .addColumn('version', 'integer', key)
+    .addColumn('map', 'text', column => column.references('city_parts.id'))
+    .addColumn('timetable', 'text', column =>
+      column.references('city_parts.id'),
+    )
+    .addColumn('team', 'text', column => column.references('city_parts.id'))
+    .execute();
+  await db.insertInto('current_city').values({version: 0}).execute();
+}
+
+async function createAccountTables({schema}: Kysely<Tables>) {
+  const statements = [
+    schema
+      .createTable('users')
+      .addColumn('id', 'text', key)
+      .addColumn('contact_hash', 'text', column => column.notNull().unique())
+      .addColumn('created_at', 'text', required),
+    schema
+      .createTable('sessions')
+      .addColumn('token_hash', 'text', key)
+      .addColumn('user_id', 'text', ownedBy('users.id'))
+      .addColumn('created_at', 'text', required),
+    schema.createIndex('sessions_by_user').on('sessions').column('user_id'),
+    schema
+      .createTable('sign_in_codes')
+      .addColumn('contact_hash', 'text', key)
+      .addColumn('salt', 'text', required)
+      .addColumn('code_hash', 'text', required)
+      .addColumn('tries', 'integer', required)
+      .addColumn('expires_at', 'text', required),
+    schema
+      .createTable('quotas')
+      .addColumn('name', 'text', key)
+      .addColumn('used', 'integer', required)
+      .addColumn('expires_at', 'text', required),
+    schema
+      .createTable('favourites')
+      .addColumn('id', 'text', key)
+      .addColumn('user_id', 'text', ownedBy('users.id'))
+      .addColumn('place_id', 'text', required)
+      .addColumn('label', 'text', required)
+      .addColumn('created_at', 'text', required)
+      .addUniqueConstraint('one_favourite_a_place', ['user_id', 'place_id']),
+    schema
+      .createTable('feedback')
+      .addColumn('id', 'text', key)
+      .addColumn('user_id', 'text', column =>
+        column.references('users.id').onDelete('set null'),
+      )
+      .addColumn('category', 'text', required)
+      .addColumn('text', 'text', required)
+      .addColumn('place_id', 'text')
+      .addColumn('app_edition', 'text', required)
+      .addColumn('created_at', 'text', required),
+    schema.createIndex('feedback_by_user').on('feedback').column('user_id'),
+  ];
+  for (const statement of statements) {
+    await statement.execute();
+  }
+}
+
+/** A released migration is never edited: a change is a new entry. */
+const migrations = (bytesType: BytesType): Record<string, Migration> => ({
+  '001-city': {up: db => createCityTables(db, bytesType)},
+  '002-accounts': {up: createAccountTables},
+});
+
+export async function migrate(db: Kysely<Tables>, bytesType: BytesType) {
+  const {error} = await new Migrator({
+    db,
+    provider: {getMigrations: async () => migrations(bytesType)},
+  }).migrateToLatest();
+  if (/previously executed migration .* is missing/.test(String(error))) {
+    throw new InputError(
+      'This database was written by a newer navmap. Update navmap to open it.',
+    );
+  }
+  if (error) {
+    throw error;
+  }
+}

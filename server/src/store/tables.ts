@@ -1,0 +1,45 @@
+/**
+ * Columns hold text, numbers and bytes only: libsql aborts the process when it is handed a boolean.
+ * Times are ISO 8601 text in UTC, which both databases compare alike.
+ */
+export interface Tables {
+  /** One row: the parts that make up the city that is being served. */
+  current_city: {
+    version: number;
+    map: string | null;
+    timetable: string | null;
+    team: string | null;
+  };
+  city_parts: {id: string; format: number; bytes: number; created_at: string};
+  city_chunks: {
+    part_id: string;
+    position: number;
+    content: Uint8Array | ArrayBuffer;
+  };
+  users: {id: string; contact_hash: string; created_at: string};
+  sessions: {token_hash: string; user_id: string; created_at: string};
+  sign_in_codes: {
+    contact_hash: string;
+    salt: string;
+    code_hash: string;
+    tries: number;
+    expires_at: string;
+  };
+  quotas: {name: string; used: number; expires_at: string};
+  favourites: {
+    id: string;
+    user_id: string;
+    place_id: string;
+    label: string;
+    created_at: string;
+  };
+  feedback: {
+    id: string;
+    user_id: string | null;
+    category: string;
+    text: string;
+    place_id: string | null;
+    app_edition: string;
+    created_at: string;
+  };
+}
