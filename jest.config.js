@@ -9,6 +9,7 @@ const esmPackages = [
   'fastify-type-provider-zod',
   'supercluster',
   'kdbush',
+  'content-disposition',
 ];
 
 module.exports = {
