@@ -8,6 +8,7 @@ import {errorKind, type Log} from './log';
 import {repeat} from './repeat';
 import type {Settings} from './settings';
 import {openDatabase} from './store/database';
+import {watchBusFeed} from './transit/watchBusFeed';
 
 const TIDY_EVERY_MS = 10 * 60 * 1000;
 /** The app gives up on a call after 10 s, so nobody is waiting for a later answer. */
@@ -49,7 +50,9 @@ export async function startServer(options: ServerOptions) {
   try {
     const database = await openDatabase({...settings, dataDir});
     started.push(database.close);
-    const city = await watchCity(database, log);
+    const busFeed = watchBusFeed(settings.busFeedUrl, log);
+    started.push(busFeed.stop);
+    const city = await watchCity(database, busFeed, log);
     started.push(city.stop);
     started.push(
       // The city's watcher reports a database that is down.

@@ -89,6 +89,9 @@ export const facilitiesQuerySchema = editionQuerySchema.extend({
 
 export const idParamsSchema = z.object({id: idSchema});
 
+/** Stop ids are the transit agency's own. */
+export const stopParamsSchema = z.object({id: z.string().max(255)});
+
 const tileIndex = decimalText.pipe(z.int().min(0));
 export const tileParamsSchema = z
   .object({z: tileIndex, x: tileIndex, y: tileIndex})

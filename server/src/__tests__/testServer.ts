@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {mkdtempSync, readdirSync, rmSync} from 'node:fs';
+import {mkdtempSync, readdirSync, rmSync, writeFileSync} from 'node:fs';
 import {createServer} from 'node:http';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
@@ -45,6 +45,12 @@ export function scratchFolder() {
   const folder = mkdtempSync(path.join(tmpdir(), 'navmap-test-'));
   afterThisFile(() => rmSync(folder, {recursive: true, force: true}));
   return folder;
+}
+
+export function writeFile(name: string, content: string | Buffer) {
+  const file = path.join(scratchFolder(), name);
+  writeFileSync(file, content);
+  return file;
 }
 
 async function onPostgres(statement: string) {
@@ -124,6 +130,8 @@ export async function serve(store: any, {env, count, ...options}: any = {}) {
     afterThisFile(server.stop);
     servers.push(server);
   }
+  // What they say as they start is not what a test is about.
+  logged.length = 0;
   const call = clientOf(...servers.map(({url}) => url));
   const lastCode = () => /^Sign-in code: (\d{6})$/.exec(printed.at(-1))[1];
   async function signIn(contact = `${randomUUID()}@example.org`) {

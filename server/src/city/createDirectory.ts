@@ -16,15 +16,16 @@ import {
   type SearchQuery,
 } from '@navmap/core';
 
-import {groupedBy} from '../import/osm/ground/groups';
+import {groupBy} from './groupBy';
 import {PointIndex} from './PointIndex';
 import type {CityRecords} from './records';
 import {createPlaceSearch} from './search/createPlaceSearch';
 
-function doorAsFacility(door: Entrance): Facility {
+function doorAsFacility(door: Entrance, takenIds: Set<string>): Facility {
   const {id, placeId, lat, lng, floor, access, accessible, note} = door;
   return {
-    id,
+    // A lift can be a station's door too.
+    id: takenIds.has(id) ? `${id}-entrance` : id,
     placeId,
     type: 'entrance',
     lat,
@@ -51,17 +52,18 @@ export function createDirectory(records: CityRecords, centre: LatLng) {
   const indoorMaps = new Map(
     records.indoorMaps.map(map => [map.buildingId, map]),
   );
+  const facilityIds = new Set(records.facilities.map(({id}) => id));
   // A guessed spot is no door, and a stand-alone facility's spot is that facility.
   const doors = records.entrances
     .filter(door => !door.approximate && !places.get(door.placeId)?.standalone)
-    .map(doorAsFacility);
-  const entrancesOf = groupedBy(records.entrances, ({placeId}) => placeId);
-  const facilitiesOf = groupedBy(
+    .map(door => doorAsFacility(door, facilityIds));
+  const entrancesOf = groupBy(records.entrances, ({placeId}) => placeId);
+  const facilitiesOf = groupBy(
     [...doors, ...records.facilities],
     ({placeId}) => placeId,
   );
   // A door that places share is drawn once, as its owner's, whose record comes first.
-  const ownDoors = [...groupedBy(doors, ({id}) => id).values()].map(
+  const ownDoors = [...groupBy(doors, ({id}) => id).values()].map(
     ([owners]) => owners,
   );
   const facilityIndex = new PointIndex<NamedFacility>(

@@ -1,10 +1,15 @@
 import type {StoredCity} from '../store/cityVersions';
+import {createBusService} from '../transit/createBusService';
+import type {BusFeed} from '../transit/watchBusFeed';
 import {createBasemap} from './basemap';
 import {createDirectory} from './createDirectory';
 import {createLocator} from './createLocator';
 
 /** Builds the indexes that answer requests. Undefined until a map has been imported. */
-export function loadCity({version, parts: {map}}: StoredCity) {
+export function loadCity(
+  {version, parts: {map, timetable}}: StoredCity,
+  busFeed: BusFeed,
+) {
   if (!map) {
     return undefined;
   }
@@ -14,6 +19,7 @@ export function loadCity({version, parts: {map}}: StoredCity) {
     info: map.info,
     directory: createDirectory(records, map.info.centre),
     locate: createLocator(map.addresses, map.streets),
+    buses: createBusService(timetable, busFeed),
     tile: createBasemap(map.basemap).tile,
   };
 }

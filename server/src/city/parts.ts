@@ -1,8 +1,9 @@
 import type {OsmCity} from '../import/osm/buildOsmCity';
+import type {Timetable} from '../transit/timetable';
 
 /** Each is imported, and stored, without touching the others. */
 export interface CityParts {
   map?: OsmCity;
-  timetable?: unknown;
+  timetable?: Timetable;
   team?: unknown;
 }

@@ -3,6 +3,7 @@ import {Refusal} from '../Refusal';
 import {repeat} from '../repeat';
 import {readCity} from '../store/cityVersions';
 import {type Database, DatabaseDownError} from '../store/database';
+import type {BusFeed} from '../transit/watchBusFeed';
 import {type City, loadCity} from './loadCity';
 
 const POLL_MS = 500;
@@ -17,10 +18,11 @@ export interface LiveCity {
 /** Keeps the newest imported city in memory. Whatever goes wrong later, the last good one goes on being served. */
 export async function watchCity(
   database: Database,
+  busFeed: BusFeed,
   log: Log,
 ): Promise<LiveCity> {
   let stored = await readCity(database);
-  let city = loadCity(stored);
+  let city = loadCity(stored, busFeed);
   let databaseIsUp = true;
   let lastFault = '';
 
@@ -34,7 +36,7 @@ export async function watchCity(
       lastFault = '';
       if (newest !== stored) {
         stored = newest;
-        city = loadCity(newest) ?? city;
+        city = loadCity(newest, busFeed) ?? city;
         log(`Picked up import ${newest.version}.`);
       }
     } catch (error) {

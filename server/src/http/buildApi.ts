@@ -16,11 +16,12 @@ import {addCityRoutes} from './cityRoutes';
 import {errorHandler, found} from './errors';
 import {addFavouriteRoutes} from './favouriteRoutes';
 import {addPreviewRoutes} from './previewRoutes';
+import {addTravelRoutes} from './travelRoutes';
 
 const SLOW_REQUEST_MS = 15_000;
 const CLIENTS_REMEMBERED = 100_000;
-/** An id of 120 characters, each of them percent-encoded. */
-const LONGEST_PATH_PART = 1200;
+/** Above any id, so that one that is too long is told so, and not merely not found. */
+const LONGEST_PATH_PART = 4096;
 
 async function limitRate(api: Api, {settings, log}: Services) {
   await api.register(rateLimit, {
@@ -102,6 +103,7 @@ export async function buildApi(
   });
   api.get('/openapi.json', {schema: {hide: true}}, () => api.swagger());
   addCityRoutes(api, services.city);
+  addTravelRoutes(api, services.city);
   addSignInRoutes(api, services);
   addFavouriteRoutes(api, services);
   addFeedbackRoute(api, services);

@@ -4,6 +4,7 @@ import type {CityParts} from '../city/parts';
 import {InputError} from '../InputError';
 import {changeCity, type StoredCity} from '../store/cityVersions';
 import type {Database} from '../store/database';
+import {readGtfs} from './gtfs/readGtfs';
 import {buildOsmCity} from './osm/buildOsmCity';
 import {readOsm} from './osm/readOsm';
 
@@ -61,8 +62,12 @@ export async function importFiles(
   files: string[],
   options: ImportOptions = {},
 ): Promise<StoredCity> {
-  const {mapFile} = sortFiles(files);
+  const {mapFile, timetableFile} = sortFiles(files);
   const read: CityParts = {};
+  if (timetableFile) {
+    options.onProgress?.(`Reading ${path.basename(timetableFile)}`);
+    read.timetable = await readGtfs(timetableFile);
+  }
   if (mapFile) {
     read.map = await readMap(mapFile, options);
   }

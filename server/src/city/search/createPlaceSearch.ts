@@ -1,7 +1,7 @@
 import {distanceM, type LatLng, LIMITS, type Place} from '@navmap/core';
 import FlatQueue from 'flatqueue';
 
-import {groupedBy} from '../../import/osm/ground/groups';
+import {groupBy} from '../groupBy';
 import {FIT, WordIndex} from './WordIndex';
 import {isUnspaced, spellingsOf, wordsOf} from './words';
 
@@ -61,7 +61,7 @@ export function createPlaceSearch(places: Place[]) {
   const joinedNames = places.map(({name}) =>
     spellingsOf(wordsOf(name).join('')),
   );
-  const byWholeName = groupedBy(
+  const byWholeName = groupBy(
     joinedNames.flatMap((names, at) => names.map(name => ({name, at}))),
     ({name}) => name,
   );

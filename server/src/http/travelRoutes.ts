@@ -1,0 +1,36 @@
+import {
+  arrivalsAnswerSchema,
+  busStopsAnswerSchema,
+  positionQuerySchema,
+  stopParamsSchema,
+} from '@navmap/core';
+
+import type {LiveCity} from '../city/watchCity';
+import {answers, type Api} from './api';
+import {found} from './errors';
+
+export function addTravelRoutes(api: Api, city: LiveCity) {
+  api.get(
+    '/bus/stops',
+    {
+      schema: {
+        summary: 'The bus stops around a position',
+        querystring: positionQuerySchema,
+        response: answers({200: busStopsAnswerSchema}),
+      },
+    },
+    ({query}) => ({stops: city.current().buses.stopsNear(query)}),
+  );
+
+  api.get(
+    '/bus/stops/:id/arrivals',
+    {
+      schema: {
+        summary: 'The next buses at a stop',
+        params: stopParamsSchema,
+        response: answers({200: arrivalsAnswerSchema}),
+      },
+    },
+    ({params}) => found(city.current().buses.arrivals(params.id), 'bus stop'),
+  );
+}
