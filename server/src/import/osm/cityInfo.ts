@@ -1,5 +1,6 @@
 import {boundsContain, type CityInfo} from '@navmap/core';
 
+import {groupBy} from '../../city/groupBy';
 import type {OsmExtract} from './extract';
 import type {Feature} from './ground/features';
 import {
@@ -11,7 +12,7 @@ import {
   type Point,
 } from './ground/geometry';
 import type {Ground} from './ground/Ground';
-import {connectedRuns, groupedBy} from './ground/groups';
+import {connectedRuns} from './ground/groups';
 import {LineIndex} from './ground/indexes';
 import type {Sites} from './places/findSites';
 
@@ -21,7 +22,7 @@ const DETOUR_FOR_A_FOOTWAY_M = 100;
 
 function commonestCity(ground: Ground): string | undefined {
   const addressed = ground.tagged(tags => tags['addr:city']);
-  const byCity = groupedBy(addressed, ({tags}) => tags['addr:city']);
+  const byCity = groupBy(addressed, ({tags}) => tags['addr:city']);
   return lowest(byCity, ([, features]) => -features.length)?.[0];
 }
 

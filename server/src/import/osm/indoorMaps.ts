@@ -6,27 +6,16 @@ import {
   type IndoorMap,
 } from '@navmap/core';
 
+import {groupBy} from '../../city/groupBy';
 import type {Tags} from './extract';
 import {isToilet} from './facilities/toilets';
 import {nodesOn, polygonsOf, type Feature} from './ground/features';
 import type {Point} from './ground/geometry';
 import type {Ground} from './ground/Ground';
-import {groupedBy} from './ground/groups';
 import {FeatureIndex} from './ground/indexes';
 import {oneLine} from './notes';
+import {BOTTOM_TO_TOP} from './recordRules';
 import {isLift, isPrivate, levelsOf} from './tagValues';
-
-/** Drawn in this order, so that nothing small is covered. */
-const BOTTOM_TO_TOP: IndoorKind[] = [
-  'outline',
-  'corridor',
-  'area',
-  'room',
-  'stairs',
-  'toilet',
-  'lift',
-  'door',
-];
 
 const isSpace = ({shape, tags}: Feature) =>
   shape === 'area' && /^(room|corridor|area|shop)$/.test(tags.indoor ?? '');
@@ -99,7 +88,7 @@ function floorPlan(
     .filter(isSpace)
     .flatMap(nodesOn)
     .filter(node => isDoor(node.tags) && floorsOf(node).length === 0);
-  const byKind = groupedBy(new Set([...onFloor, ...roomDoors]), kindOf);
+  const byKind = groupBy(new Set([...onFloor, ...roomDoors]), kindOf);
   if (!byKind.has('outline')) {
     byKind.set('outline', [building]);
   }
@@ -126,7 +115,7 @@ export function indoorMaps(ground: Ground): IndoorMap[] {
     .tagged(tags => tags.level ?? tags.repeat_on)
     .filter(feature => kindOf(feature) && floorsOf(feature).length > 0);
   const maps: IndoorMap[] = [];
-  for (const [building, inside] of groupedBy(levelled, feature =>
+  for (const [building, inside] of groupBy(levelled, feature =>
     ground.buildingOf(feature),
   )) {
     const levels = [...new Set(inside.filter(isSpace).flatMap(floorsOf))];

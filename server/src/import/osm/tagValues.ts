@@ -58,6 +58,7 @@ export const isLift = (tags: Tags) =>
   tags.highway === 'elevator' ||
   tags.room === 'elevator' ||
   tags.indoor === 'elevator' ||
+  (tags.indoor === 'room' && tags.elevator === 'yes') ||
   tags['building:part'] === 'elevator';
 
 const CLOSED_TO_THE_PUBLIC =

@@ -1,10 +1,11 @@
 import {capitalised, compassPoint} from '@navmap/core';
 
+import {groupBy} from '../../../city/groupBy';
 import {bearingBetween, boxCentre, boxOf, type Point} from '../ground/geometry';
 import type {Ground} from '../ground/Ground';
-import {groupedBy} from '../ground/groups';
 import {oneLine} from '../notes';
 import {streetOf} from '../places/addresses';
+import {useOf} from '../places/categories';
 import type {Site} from '../places/findSites';
 import {isShopDoor} from './doorTags';
 import type {Door} from './findDoors';
@@ -40,7 +41,9 @@ function nameOf(ground: Ground, site: Site, door: Door, hasMain: boolean) {
   const {tags, point, vertices} = door.node;
   const mapped = tags.name && oneLine(tags.name);
   if (mapped && mapped !== site.name) {
-    return door.shared ? `Building's entrance, ${mapped}` : mapped;
+    const {ref = ''} = tags;
+    const label = mapped.includes(ref) ? mapped : `${mapped} ${ref}`;
+    return door.shared ? `Building's entrance, ${label}` : label;
   }
   const {parts = [], outerRings = 0} = site.building ?? {};
   const inCourtyard = parts
@@ -50,7 +53,7 @@ function nameOf(ground: Ground, site: Site, door: Door, hasMain: boolean) {
   const where = street ? `on ${street}` : whereWords(ground, site, point);
   // The ref of a door that is also a shop is the shop's.
   const words =
-    tags.ref && !mapped
+    tags.ref && !useOf(tags)
       ? `${isMain(door) ? 'main entrance' : 'entrance'} ${tags.ref}`
       : `${kindOf(door, hasMain)} ${inCourtyard ? 'in the courtyard' : where}`;
   return oneLine(door.shared ? `Building's ${words}` : capitalised(words));
@@ -77,7 +80,7 @@ function positionWords(points: Point[]): string[] {
 export function doorNames(ground: Ground, site: Site, doors: Door[]): string[] {
   const hasMain = doors.some(isMain);
   const names = doors.map(door => nameOf(ground, site, door, hasMain));
-  for (const alike of groupedBy(names.keys(), at =>
+  for (const alike of groupBy(names.keys(), at =>
     names[at].toLowerCase(),
   ).values()) {
     if (alike.length > 1) {

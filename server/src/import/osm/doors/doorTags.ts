@@ -26,7 +26,7 @@ export function isPublicDoor(tags: Tags, ofRoom = false): boolean {
     kinds.every(kind => PUBLIC_KIND.test(kind.trim())) &&
     !ONLY_FOR_SOME.test(tags.door ?? '') &&
     tags.exit !== 'emergency' &&
-    tags.amenity !== 'parking_entrance' &&
+    !/^(parking_entrance|toilets)$/.test(tags.amenity ?? '') &&
     tags['addr:flats'] === undefined &&
     tags.locked !== 'yes' &&
     !isPrivate(tags) &&

@@ -1,22 +1,15 @@
-import type {Access, Entrance} from '@navmap/core';
+import type {Entrance} from '@navmap/core';
 
 import type {Ground} from '../ground/Ground';
-import {accessFields, noteOf, oneLine} from '../notes';
+import {accessFields, oneLine} from '../notes';
 import {streetOf} from '../places/addresses';
 import type {Site} from '../places/findSites';
+import {asSharedDoor} from '../recordRules';
 import {floorOf, parseAccess} from '../tagValues';
 import {doorNames, whereWords} from './doorNames';
 import {doorAccess, doorNote} from './doorTags';
 import type {Door} from './findDoors';
-import {streetSide} from './streetSide';
-
-/** Getting into the building is no use where the place inside it is marked as worse. */
-function accessThrough(door: Access, place: Access): Access {
-  const isBetter =
-    (place === 'no' && (door === 'yes' || door === 'limited')) ||
-    (place === 'limited' && door === 'yes');
-  return isBetter ? place : door;
-}
+import {openAirSpot, streetSide} from './streetSide';
 
 function mappedEntrance(
   ground: Ground,
@@ -24,43 +17,40 @@ function mappedEntrance(
   {node, shared}: Door,
   name: string,
 ) {
-  const door = doorAccess(node.tags);
-  const place = parseAccess(site.tags.wheelchair);
-  const access = shared ? accessThrough(door.access, place) : door.access;
-  const lowered = access !== door.access;
+  const door = {...doorAccess(node.tags), note: doorNote(node.tags)};
+  const seen = shared
+    ? asSharedDoor(door, parseAccess(site.tags.wheelchair))
+    : {...door, ...accessFields(door.access)};
   const entrance: Entrance = {
     id: node.id,
     placeId: site.feature.id,
     name,
     ...ground.latLng(node.point),
     floor: floorOf(node.tags),
-    ...accessFields(access),
-    stepFree: door.stepFree && !lowered && !(shared && place === 'no'),
+    ...seen,
     approximate: false,
     shared,
-    note: noteOf(
-      lowered &&
-        `The building's door is ${door.access === 'yes' ? '' : 'partly '}accessible, but this place is marked ${place === 'no' ? 'not' : 'only partly'} accessible`,
-      doorNote(node.tags),
-    ),
   };
-  return {entrance, rank: !shared ? 0 : lowered ? 2 : 1};
+  return {entrance, rank: !shared ? 0 : seen.access === door.access ? 1 : 2};
+}
+
+function likelySpot(ground: Ground, {feature, building, tags, category}: Site) {
+  const outline = building ?? feature;
+  return outline.shape === 'node' || category === 'square'
+    ? openAirSpot(ground, feature)
+    : streetSide(
+        ground,
+        feature,
+        outline,
+        streetOf(tags) ?? streetOf(outline.tags),
+      );
 }
 
 function approximateEntrance(ground: Ground, site: Site): Entrance {
   const {feature, building, tags} = site;
-  const outline = building ?? feature;
   // Outside any building, a place on a floor of its own is in a station or an arcade.
   const floor = building ? null : floorOf(tags);
-  const point =
-    outline.shape === 'node' || floor
-      ? feature.point
-      : streetSide(
-          ground,
-          feature,
-          outline,
-          streetOf(tags) ?? streetOf(outline.tags),
-        );
+  const point = floor ? feature.point : likelySpot(ground, site);
   return {
     id: `${feature.id}-door`,
     placeId: feature.id,

@@ -1,5 +1,5 @@
 import type {OsmRelation} from '../extract';
-import {nodesOn, type Feature} from '../ground/features';
+import {holds, nodesOn, type Feature} from '../ground/features';
 import {lowest, metresBetween} from '../ground/geometry';
 import type {Ground} from '../ground/Ground';
 import {addressOf} from '../places/addresses';
@@ -49,6 +49,16 @@ export function doorFinder(
   const servesOnlyAnother = (node: Feature, site: Site) =>
     (sites.of(node) ?? site) !== site;
 
+  /** A square or a yard is often drawn along its neighbours' walls, through their doors. */
+  const leadsElsewhere = (node: Feature, {feature, building}: Site) => {
+    const behind =
+      !building &&
+      feature.shape === 'area' &&
+      !isStationDoor(node.tags) &&
+      ground.buildingOf(node);
+    return behind && !holds(feature, behind);
+  };
+
   function ownDoors(site: Site): Feature[] {
     const isRoom =
       site.feature.shape === 'area' && site.tags.indoor !== undefined;
@@ -62,7 +72,10 @@ export function doorFinder(
         ...(ofStations.get(site) ?? []),
       ]),
     ].filter(
-      node => isPublicDoor(node.tags, isRoom) && !servesOnlyAnother(node, site),
+      node =>
+        isPublicDoor(node.tags, isRoom) &&
+        !servesOnlyAnother(node, site) &&
+        !leadsElsewhere(node, site),
     );
   }
 

@@ -13,7 +13,9 @@ const STAND_OFF_M = 0.5;
 /** A spot on a corner would face no street in particular. */
 const CORNER_MARGIN_M = 1.5;
 const SPOT_SPACING_M = 15;
+const SHORT_LINK_M = 10;
 const LONGEST_LINK_M = 30;
+const FARTHEST_PATH_M = 200;
 /** What a metre between the place and its spot costs, where a metre of link costs 1. */
 const COST_PER_METRE_FROM_PLACE = {node: 1, line: 0.3, area: 0.3};
 const BACK_WAY_COST_M = 10;
@@ -51,6 +53,14 @@ function stepOutside(outline: Feature, onWall: Point, a: Point, b: Point) {
   return ringsContain(outline.parts, right)
     ? {x: onWall.x - dx, y: onWall.y - dy}
     : right;
+}
+
+/** A place in the open air is reached where it stands, unless that is on the tracks or in the water. */
+export function openAirSpot(ground: Ground, {point}: Feature): Point {
+  const link = ground.pathIndex.nearest(point, FARTHEST_PATH_M);
+  const isInReach =
+    link && link.distanceM <= SHORT_LINK_M && ground.isClear(point, link.point);
+  return link && !isInReach ? link.point : point;
 }
 
 /**
@@ -96,7 +106,7 @@ export function streetSide(
   if (best || spots.length === 0) {
     return best?.point ?? place.point;
   }
-  const path = ground.pathIndex.nearest(place.point, 10 * LONGEST_LINK_M);
+  const path = ground.pathIndex.nearest(place.point, FARTHEST_PATH_M);
   const facing = path?.point ?? place.point;
   const {onWall, a, b} = spots.sort(
     (one, other) =>

@@ -1,11 +1,8 @@
 import {
   capitalised,
-  editions,
   FACILITY_NOUNS,
-  type Edition,
   type Entrance,
   type Facility,
-  type FacilityType,
   type Place,
 } from '@navmap/core';
 
@@ -15,12 +12,8 @@ import {nodesOn} from '../ground/features';
 import type {Ground} from '../ground/Ground';
 import {accessFields} from '../notes';
 import {streetOf, type AddressBook} from '../places/addresses';
+import {editionsOf} from '../recordRules';
 import type {PlacedFinding} from './findFacilities';
-
-const ONE_EDITION: Partial<Record<FacilityType, Edition[]>> = {
-  parking: ['wheelchair'],
-  tactile_path: ['blind'],
-};
 
 /** The spot itself; for a facility that is a building, its door or its street side. */
 function wayIn(ground: Ground, {feature, point}: PlacedFinding) {
@@ -67,7 +60,7 @@ export function facilityRecords(
       type,
       floor,
       note,
-      editions: [...(ONE_EDITION[type] ?? editions)],
+      editions: editionsOf(type),
     });
     if (site) {
       continue;

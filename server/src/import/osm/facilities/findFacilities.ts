@@ -2,7 +2,7 @@ import {boundsContain, type Bounds} from '@navmap/core';
 
 import type {Door} from '../doors/findDoors';
 import {holds, nodesOn, type Feature} from '../ground/features';
-import {metresBetween} from '../ground/geometry';
+import {metresBetween, widened} from '../ground/geometry';
 import type {Ground} from '../ground/Ground';
 import {BoxIndex} from '../ground/indexes';
 import type {Site, Sites} from '../places/findSites';
@@ -22,6 +22,8 @@ export interface PlacedFinding extends Finding {
 
 /** How far from a place that is only a node its own toilet or ramp may be mapped. */
 const NODE_PLACE_REACH_M = 15;
+/** Beyond this, a building's only mapped place is unlikely to be its only occupant. */
+const SOLE_TENANT_REACH_M = 30;
 
 /** Returns a function that gives the place that a mapped facility belongs to. */
 function ownerFinder(
@@ -47,7 +49,11 @@ function ownerFinder(
       const building = ground.buildingOf(feature);
       const tenants =
         building && building !== feature ? sites.tenantsOf(building) : [];
-      return tenants.length === 1 ? tenants[0] : undefined;
+      return tenants.length === 1 &&
+        metresBetween(tenants[0].feature.point, feature.point) <=
+          SOLE_TENANT_REACH_M
+        ? tenants[0]
+        : undefined;
     };
     const ledTo = () =>
       type === 'ramp'
@@ -121,10 +127,9 @@ function absorbed(
         (found.floor ?? 0) === (floorOf(feature.tags) ?? found.floor ?? 0))
     );
   };
-  const [west, south, east, north] = (site?.building ?? feature).box;
-  const reach = NODE_PLACE_REACH_M;
+
   const same = mapped
-    .touching([west - reach, south - reach, east + reach, north + reach])
+    .touching(widened((site?.building ?? feature).box, NODE_PLACE_REACH_M))
     .filter(found => found.type === type && isInside(found));
   if (same.length === 1 && (same[0].access !== 'no' || access === 'no')) {
     same[0].access = same[0].access === 'unknown' ? access : same[0].access;

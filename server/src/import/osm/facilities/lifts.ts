@@ -2,7 +2,7 @@ import type {Access} from '@navmap/core';
 
 import type {Tags} from '../extract';
 import {holds, type Feature} from '../ground/features';
-import {metresBetween} from '../ground/geometry';
+import {metresBetween, widened} from '../ground/geometry';
 import type {Ground} from '../ground/Ground';
 import {FeatureIndex} from '../ground/indexes';
 import {isLift, levelsOf, parseAccess} from '../tagValues';
@@ -38,14 +38,9 @@ function shaftsOf(lifts: Feature[]): Feature[][] {
   const shafts = new Map<Feature, Feature[]>();
   for (const lift of ordered) {
     const {ref} = lift.tags;
-    const [west, south, east, north] = lift.box;
+
     const shaft = index
-      .touching([
-        west - SAME_SHAFT_M,
-        south - SAME_SHAFT_M,
-        east + SAME_SHAFT_M,
-        north + SAME_SHAFT_M,
-      ])
+      .touching(widened(lift.box, SAME_SHAFT_M))
       .filter(other => isSameShaft(other, lift))
       .map(other => shafts.get(other))
       .find(members =>

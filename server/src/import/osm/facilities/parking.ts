@@ -76,6 +76,8 @@ export function mappedParking(ground: Ground): Finding[] {
       feature,
       said === 'unknown' ? 'yes' : said,
       tags,
+      tags.amenity === 'parking_entrance' &&
+        `Entrance to ${tags.name ?? 'a car park'}`,
       spacesWords(tags),
     );
   });

@@ -83,16 +83,21 @@ export function mentionedToilet(feature: Feature, tags: Tags) {
   if (!isOpenToAll(own)) {
     return undefined;
   }
+  if (access === 'no' && !exists) {
+    return mention(
+      'toilet',
+      feature,
+      access,
+      {},
+      'No accessible toilet; the map does not say if there is another',
+    );
+  }
+  const isOutOfReach = access !== 'no' && tags.wheelchair === 'no';
   return mention(
     'toilet',
     feature,
     access,
     own,
-    access === 'no' &&
-      !exists &&
-      'No accessible toilet; the map does not say if there is another',
-    access !== 'no' &&
-      tags.wheelchair === 'no' &&
-      'The place itself is marked not accessible',
+    isOutOfReach && 'The place itself is marked not accessible',
   );
 }

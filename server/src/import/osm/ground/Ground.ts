@@ -24,11 +24,13 @@ const isStreet = ({shape, tags}: Feature) =>
   tags.name !== undefined &&
   tags.highway !== undefined &&
   !NOT_A_STREET.test(tags.highway) &&
+  tags.public_transport === undefined &&
   isOutdoors(tags);
 
 const isOpenPath = ({shape, tags}: Feature) =>
   shape !== 'node' &&
   WALKABLE_HIGHWAY.test(tags.highway ?? '') &&
+  tags.railway !== 'platform' &&
   tags.foot !== 'no' &&
   tags.wheelchair !== 'no' &&
   tags.bridge === undefined &&

@@ -23,16 +23,23 @@ export const closestOn = (a: Point, b: Point, to: Point) =>
 export const bearingBetween = (from: Point, to: Point) =>
   ((Math.atan2(to.x - from.x, to.y - from.y) * 180) / Math.PI + 360) % 360;
 
-export function boxOf(points: readonly Point[], marginM = 0): Box {
+export function boxOf(points: readonly Point[]): Box {
   const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
   for (const {x, y} of points) {
-    box[0] = Math.min(box[0], x - marginM);
-    box[1] = Math.min(box[1], y - marginM);
-    box[2] = Math.max(box[2], x + marginM);
-    box[3] = Math.max(box[3], y + marginM);
+    box[0] = Math.min(box[0], x);
+    box[1] = Math.min(box[1], y);
+    box[2] = Math.max(box[2], x);
+    box[3] = Math.max(box[3], y);
   }
   return box;
 }
+
+export const widened = ([west, south, east, north]: Box, byM: number): Box => [
+  west - byM,
+  south - byM,
+  east + byM,
+  north + byM,
+];
 
 export const boxArea = ([west, south, east, north]: Box) =>
   (east - west) * (north - south);

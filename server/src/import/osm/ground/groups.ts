@@ -1,16 +1,7 @@
+import {groupBy} from '../../../city/groupBy';
 import type {Feature, Vertex} from './features';
 
-export function groupedBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K) {
-  const groups = new Map<K, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) {
-      groups.set(key, [item]);
-    }
-  }
-  return groups;
-}
-
+export {groupBy as groupedBy};
 /** The features that reach one another through shared nodes. */
 export function connectedRuns(features: readonly Feature[]): Feature[][] {
   const parents = features.map((_, at) => at);
@@ -32,7 +23,7 @@ export function connectedRuns(features: readonly Feature[]): Feature[][] {
       }
     }
   });
-  return [...groupedBy(features.keys(), rootOf).values()].map(run =>
+  return [...groupBy(features.keys(), rootOf).values()].map(run =>
     run.map(at => features[at]),
   );
 }

@@ -39,8 +39,8 @@ export class BoxIndex<T> {
       .map(at => this.items[at]);
   }
 
-  around(point: Point, radiusM: number): T[] {
-    return this.touching(boxOf([point], radiusM));
+  around({x, y}: Point, radiusM: number): T[] {
+    return this.touching([x - radiusM, y - radiusM, x + radiusM, y + radiusM]);
   }
 }
 

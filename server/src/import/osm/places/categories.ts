@@ -27,6 +27,10 @@ const NAMELESS = new Map([
   ['hospital', 'Hospital'],
   ['library', 'Library'],
   ['supermarket', 'Supermarket'],
+  ['cafe', 'Café'],
+  ['restaurant', 'Restaurant'],
+  ['cinema', 'Cinema'],
+  ['doctors', 'Doctor'],
   ['taxi', 'Taxi rank'],
 ]);
 

@@ -1,12 +1,15 @@
 import {boundsContain, type Bounds} from '@navmap/core';
 
+import {groupBy} from '../../../city/groupBy';
 import type {Tags} from '../extract';
 import {holds, type Feature} from '../ground/features';
+import {lowest, metresBetween, widened} from '../ground/geometry';
 import type {Ground} from '../ground/Ground';
-import {groupedBy} from '../ground/groups';
-import {FeatureIndex} from '../ground/indexes';
+import {BoxIndex, FeatureIndex} from '../ground/indexes';
 import {isUnderground} from '../tagValues';
 import {identityOf, isStation, useOf} from './categories';
+
+const STATION_BUILDING_REACH_M = 100;
 
 /** A place, while it still has its shape and tags. */
 export interface Site {
@@ -32,7 +35,7 @@ export class Sites {
         [site.feature, ...site.twins].map(feature => [feature, site] as const),
       ),
     );
-    this.byBuilding = groupedBy(all, site => site.building);
+    this.byBuilding = groupBy(all, site => site.building);
     this.areas = new FeatureIndex(
       all.map(site => site.feature).filter(({shape}) => shape === 'area'),
     );
@@ -66,16 +69,17 @@ function isTwin(kept: Site, other: Site): boolean {
     kept.name === other.name &&
     rankOf(kept) < rankOf(other) &&
     (uses[0] === uses[1] || uses.includes(undefined)) &&
-    (holds(kept.feature, other.feature) || holds(other.feature, kept.feature))
+    (other.building === kept.feature ||
+      holds(kept.feature, other.feature) ||
+      holds(other.feature, kept.feature))
   );
 }
 
 function withoutTwins(sites: Site[]): Site[] {
-  const every = new Sites(sites);
-  const index = new FeatureIndex(sites.map(site => site.feature));
+  const index = new BoxIndex(sites, site => site.feature.box);
   return sites.filter(site => {
-    const candidates = index.touching(site.feature.box).map(f => every.of(f)!);
-    const kept = candidates
+    const kept = index
+      .touching((site.building ?? site.feature).box)
       .filter(other => isTwin(other, site))
       .sort((a, b) => rankOf(a) - rankOf(b));
     // Grounds with several buildings of the same name are a place of their own.
@@ -92,24 +96,45 @@ function withoutTwins(sites: Site[]): Site[] {
   });
 }
 
-/** An underground station lies beneath whatever stands above it, and does not share its doors. */
-const liesBeneath = (tags: Tags) =>
-  isStation(tags) && (tags.station === 'subway' || isUnderground(tags));
+/** Returns a function that gives the building whose doors lead to a place. */
+function buildingFinder(ground: Ground) {
+  const stationBuildings = new FeatureIndex(
+    ground.tagged(tags => tags.building === 'train_station'),
+  );
+  return (feature: Feature): Feature | undefined => {
+    const {tags, point} = feature;
+    const building = ground.buildingOf(feature);
+    if (building === feature || !isStation(tags)) {
+      return building;
+    }
+    // It does not share the doors of whatever stands above it.
+    if (tags.station === 'subway' || isUnderground(tags)) {
+      return undefined;
+    }
+    // A railway station is mapped on its tracks, beside its building.
+    const beside =
+      tags.railway && !tags.station
+        ? stationBuildings.touching(
+            widened(feature.box, STATION_BUILDING_REACH_M),
+          )
+        : [];
+    return lowest(beside, hall => metresBetween(hall.point, point)) ?? building;
+  };
+}
 
 export function findSites(ground: Ground, bounds: Bounds): Sites {
+  const buildingOf = buildingFinder(ground);
   const sites: Site[] = [];
   for (const feature of ground.features) {
     const {tags, shape, point} = feature;
     const isStreet = shape === 'line' && tags.highway !== undefined;
     const identity = isStreet ? undefined : identityOf(tags);
     if (identity && boundsContain(bounds, ground.latLng(point))) {
-      const building = ground.buildingOf(feature);
       sites.push({
         feature,
         tags,
         ...identity,
-        building:
-          building !== feature && liesBeneath(tags) ? undefined : building,
+        building: buildingOf(feature),
         twins: [],
       });
     }
