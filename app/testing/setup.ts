@@ -4,6 +4,8 @@ import {answerStorage, stampStorage} from '@/api/savedAnswers';
 import {deviceStorage} from '@/atoms/storedAtom';
 
 jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('react-native-config', () => ({GOOGLE_MAPS_API_KEY: 'stand-in'}));
+jest.mock('react-native-maps', () => require('./standInMaps'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -89,8 +89,8 @@ function answersFrom(data: StandInData): Api {
       ),
       truncated: false,
     }),
-    facilities: async (bounds, edition) => ({
-      facilities: facilitiesOf(edition).filter(facility =>
+    facilities: async bounds => ({
+      facilities: data.facilities.filter(facility =>
         boundsContain(bounds, facility),
       ),
     }),

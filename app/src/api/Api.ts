@@ -35,7 +35,7 @@ export interface Api {
   }): Promise<SearchAnswer>;
   place(id: string, edition: Edition): Promise<PlaceDetail>;
   nearby(at: LatLng, radiusM: number, edition: Edition): Promise<NearbyAnswer>;
-  facilities(bounds: Bounds, edition: Edition): Promise<FacilitiesAnswer>;
+  facilities(bounds: Bounds): Promise<FacilitiesAnswer>;
   indoor(buildingId: string): Promise<IndoorMap>;
   beacons(near: LatLng): Promise<BeaconsAnswer>;
   /** That there is no route is an answer, not a failure. */

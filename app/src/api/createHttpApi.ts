@@ -50,8 +50,7 @@ export function createHttpApi(baseURL: string): Api {
     place: (id, edition) => get(`/places/${segment(id)}`, {edition}),
     nearby: (at, radius, edition) =>
       get('/nearby', {...coordinates(at), radius, edition}),
-    facilities: (bounds, edition) =>
-      get('/facilities', {bbox: bounds.join(','), edition}),
+    facilities: bounds => get('/facilities', {bbox: bounds.join(',')}),
     indoor: buildingId => get(`/indoor/${segment(buildingId)}`),
     beacons: near => get('/beacons', coordinates(near)),
     route: ({origin, ...request}) =>

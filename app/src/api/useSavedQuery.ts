@@ -1,4 +1,8 @@
-import {useQuery} from '@tanstack/react-query';
+import {
+  queryOptions,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type {z} from 'zod';
 
 import {hasStatus, isOffline} from './ApiError';
@@ -7,23 +11,26 @@ import {
   isFresh,
   readSavedAnswer,
   saveAnswer,
+  type Saved,
 } from './savedAnswers';
+import {useSteadyError} from './useSteadyError';
 
 const ASK_AGAIN_AFTER_MS = 30_000;
 
-/** A read that shows its saved answer at once, refreshes it, and keeps it for 7 days while offline. */
-export function useSavedQuery<Value>({
-  key,
-  schema,
-  fetch,
-  enabled = true,
-}: {
+interface SavedRead<Value> {
   key: string;
   schema: z.ZodType<Value>;
   fetch: () => Promise<Value>;
   enabled?: boolean;
-}) {
-  const query = useQuery({
+}
+
+export function savedQuery<Value>({
+  key,
+  schema,
+  fetch,
+  enabled = true,
+}: SavedRead<Value>) {
+  return queryOptions({
     queryKey: ['saved', key],
     enabled,
     // An answer saved by an earlier run is always refreshed.
@@ -43,6 +50,9 @@ export function useSavedQuery<Value>({
       }
     },
   });
+}
+
+export function savedResult<Value>(query: UseQueryResult<Saved<Value>>) {
   const offline = isOffline(query.error);
   const usable =
     query.data && isFresh(query.data.savedAt) && (offline || !query.error);
@@ -53,4 +63,12 @@ export function useSavedQuery<Value>({
     showingSaved: offline && data !== undefined,
     refetch: query.refetch,
   };
+}
+
+/** A read that shows its saved answer at once, refreshes it, and keeps it for 7 days while offline. */
+export function useSavedQuery<Value>(read: SavedRead<Value>) {
+  const query = useQuery(savedQuery(read));
+  const {error, retry} = useSteadyError(query);
+  const result = savedResult(query);
+  return {...result, error: result.data ? null : error, refetch: retry};
 }

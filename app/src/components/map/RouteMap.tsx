@@ -1,0 +1,78 @@
+import {mdiFitToScreenOutline} from '@mdi/js';
+import {boundsOf, type LatLng, type Route} from '@navmap/core';
+import {useMemo} from 'react';
+import {View} from 'react-native';
+
+import {cameraFitting, STREET_ZOOM} from './camera';
+import LayeredMap from './LayeredMap';
+import MapButtons from './MapButtons';
+import MapCredit from './MapCredit';
+import {mapProblem} from './mapProblem';
+import NoMap from './NoMap';
+import RouteMarkers from './RouteMarkers';
+import TravellerMarker from './TravellerMarker';
+import {useCamera} from './useCamera';
+import {useFacilitiesInView} from './useFacilitiesInView';
+import {useMapSize} from './useMapSize';
+
+const FOLLOWING_ZOOM = STREET_ZOOM + 1;
+/** Keeps the ends of the route clear of the buttons. */
+const MARGIN_DP = {x: 72, y: 36};
+/** Below this the three buttons do not fit one above another. */
+const TALL_ENOUGH_DP = 200;
+
+/** Fills its parent. It shows the whole route, or with `follow` stays with the traveller. */
+export default function RouteMap({
+  route,
+  position,
+  heading,
+  follow = false,
+}: {
+  route: Route;
+  position?: LatLng | null;
+  heading?: number | null;
+  follow?: boolean;
+}) {
+  const {size, onLayout} = useMapSize();
+  const following = follow && position;
+  const {camera, moveTo, zoomBy, rest} = useCamera(
+    following
+      ? {centre: position, zoom: FOLLOWING_ZOOM}
+      : cameraFitting(boundsOf(route.path), size, MARGIN_DP),
+  );
+  const problem = mapProblem();
+  const {shown} = useFacilitiesInView(problem ? null : camera, size);
+  // The destination's own marker stands for its door.
+  const facilities = useMemo(
+    () => shown.filter(({id}) => id !== route.entranceId),
+    [shown, route.entranceId],
+  );
+  if (problem) {
+    return <NoMap reason={problem} />;
+  }
+  return (
+    <View className="flex-1 overflow-hidden bg-field" onLayout={onLayout}>
+      <View
+        className={`absolute bottom-6 right-3 z-10 gap-2 ${size.height < TALL_ENOUGH_DP ? 'flex-row' : ''}`}>
+        <MapButtons
+          zoom={camera.zoom}
+          restLabel={following ? 'My position' : 'Whole route'}
+          restIcon={following ? undefined : mdiFitToScreenOutline}
+          onZoom={zoomBy}
+          onRest={rest}
+        />
+      </View>
+      <LayeredMap
+        label="Map of the route"
+        camera={camera}
+        size={size}
+        line={route.path}
+        facilities={facilities}
+        onMove={moveTo}>
+        <RouteMarkers route={route} />
+        {position && <TravellerMarker at={position} heading={heading} />}
+      </LayeredMap>
+      <MapCredit />
+    </View>
+  );
+}

@@ -1,0 +1,112 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import {
+  type GeoJSONSource,
+  Map as MapLibre,
+  Marker,
+  setWorkerUrl,
+} from 'maplibre-gl';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+
+import {useTextScale} from '@/hooks/useTextScale';
+
+import {type Camera, MAX_ZOOM, MIN_ZOOM, sameView} from '../camera';
+import {CAMERA_MOVE_MS, type MapSurfaceProps} from '../surfaceTypes';
+import {baseMapStyle, lineData} from './baseMapStyle';
+import {type Pin, PinContext} from './pinContext';
+
+setWorkerUrl('/assets/maplibre-gl-worker.mjs');
+
+/** MapLibre's world is 512 px wide at zoom 0, twice Google's. */
+const ZOOM_OFFSET = 1;
+
+const viewOf = ({centre, zoom}: Camera) => ({
+  center: centre,
+  zoom: zoom - ZOOM_OFFSET,
+});
+
+function pinOn(map: MapLibre, element: HTMLElement): Pin {
+  const marker = new Marker({element}).setLngLat(map.getCenter()).addTo(map);
+  return {
+    moveTo: at => void marker.setLngLat(at),
+    remove: () => void marker.remove(),
+  };
+}
+
+export default function BrowserMap({
+  label,
+  camera,
+  onMove,
+  line,
+  children,
+}: MapSurfaceProps) {
+  const container = useRef<HTMLDivElement>(null);
+  const shown = useRef(camera);
+  const [map, setMap] = useState<MapLibre | null>(null);
+  const interactive = Boolean(onMove);
+  const textScale = useTextScale();
+
+  const reportMove = useEffectEvent((moved: Camera) => {
+    shown.current = moved;
+    onMove?.(moved);
+  });
+
+  useLayoutEffect(() => {
+    const created = new MapLibre({
+      container: container.current!,
+      style: baseMapStyle(textScale),
+      ...viewOf(shown.current),
+      minZoom: MIN_ZOOM - ZOOM_OFFSET,
+      maxZoom: MAX_ZOOM - ZOOM_OFFSET,
+      maxPitch: 0,
+      interactive,
+      dragRotate: false,
+      attributionControl: false,
+      locale: {'Map.Title': label},
+    });
+    created.touchZoomRotate.disableRotation();
+    created.keyboard.disableRotation();
+    // A tile that fails leaves a gap, under the markers; the screen already says that it is offline.
+    created.on('error', () => {});
+    created.on('moveend', ({originalEvent}) => {
+      if (originalEvent) {
+        const {lat, lng} = created.getCenter();
+        reportMove({centre: {lat, lng}, zoom: created.getZoom() + ZOOM_OFFSET});
+      }
+    });
+    setMap(created);
+    return () => created.remove();
+  }, [interactive, label, textScale]);
+
+  useEffect(() => {
+    if (map && !sameView(shown.current, camera)) {
+      shown.current = camera;
+      map.easeTo({...viewOf(camera), duration: CAMERA_MOVE_MS});
+    }
+  }, [map, camera]);
+
+  useEffect(() => {
+    const draw = () =>
+      map?.getSource<GeoJSONSource>('route')?.setData(lineData(line));
+    draw();
+    return map?.on('style.load', draw).unsubscribe;
+  }, [map, line]);
+
+  const addPin = useMemo(
+    () => map && ((element: HTMLElement) => pinOn(map, element)),
+    [map],
+  );
+
+  return (
+    <div ref={container} style={{position: 'absolute', inset: 0, zIndex: 0}}>
+      <PinContext value={addPin}>{children}</PinContext>
+    </div>
+  );
+}

@@ -1,0 +1,61 @@
+import {mdiDotsHorizontal} from '@mdi/js';
+import type {FacilityType} from '@navmap/core';
+import Svg, {Rect, Text} from 'react-native-svg';
+
+import {FACILITY_ICONS} from '@/constant/facilityIcons';
+import {colour, TARGET_DP} from '@/constant/theme';
+import tokens from '@/constant/tokens.json';
+
+import Glyph from './Glyph';
+
+const GLYPHS = 3;
+const GLYPH_DP = 13;
+
+/** The count over the commonest glyphs. It is neutral, because it makes no claim about access. */
+export default function ClusterFace({
+  count,
+  types,
+}: {
+  count: number;
+  types: FacilityType[];
+}) {
+  const icons = types.map(type => FACILITY_ICONS[type]);
+  const glyphs =
+    icons.length > GLYPHS
+      ? [...icons.slice(0, GLYPHS - 1), mdiDotsHorizontal]
+      : icons;
+  const width = glyphs.length < GLYPHS && count < 1000 ? 40 : 46;
+  return (
+    <Svg aria-hidden width={TARGET_DP} height={TARGET_DP}>
+      <Rect
+        x={(TARGET_DP - width) / 2}
+        y={4}
+        width={width}
+        height={40}
+        rx={13}
+        fill={colour.white}
+        stroke={colour.deep}
+        strokeWidth={1.5}
+      />
+      <Text
+        x={24}
+        y={22}
+        textAnchor="middle"
+        fontFamily={tokens.font.bold}
+        fontSize={15}
+        fill={colour.deep}>
+        {count}
+      </Text>
+      {glyphs.map((path, index) => (
+        <Glyph
+          key={index}
+          path={path}
+          x={24 + (index - (glyphs.length - 1) / 2) * GLYPH_DP}
+          y={32.5}
+          size={GLYPH_DP}
+          tone="deep"
+        />
+      ))}
+    </Svg>
+  );
+}
