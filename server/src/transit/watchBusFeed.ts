@@ -1,0 +1,148 @@
+import type {ArrivalsAnswer} from '@navmap/core';
+
+import {InputError} from '../InputError';
+import {errorKind, type Log} from '../log';
+import {repeat} from '../repeat';
+import {decodeFeed, type FeedReports} from './decodeFeed';
+
+const POLL_MS = 10_000;
+const TIME_OUT_MS = 8_000;
+const MAX_FEED_BYTES = 32 * 1024 * 1024;
+
+export interface FeedState {
+  status: ArrivalsAnswer['feed'];
+  /** The last good answer of each address. They stay, and age, while the feed is down. */
+  reports: FeedReports[];
+}
+
+export interface BusFeed {
+  /** The same object until a poll brings a change. */
+  current(): FeedState;
+  stop(): Promise<void>;
+}
+
+interface Source {
+  url: URL;
+  /** Undefined until the first poll ends. */
+  answering?: boolean;
+  bytes?: Buffer;
+  reports?: FeedReports;
+}
+
+class FeedFault extends Error {}
+
+function parseAddresses(setting = ''): URL[] {
+  // A comma may also be part of an address, as in `?routes=1,2`.
+  const addresses = setting.split(/\s*,\s*(?=\w+:\/\/|$)/).filter(Boolean);
+  return addresses.map(address => {
+    const url = URL.canParse(address) ? new URL(address) : undefined;
+    if (!url || !/^https?:$/.test(url.protocol) || url.username) {
+      throw new InputError(
+        'NAVMAP_GTFS_RT_URL must list addresses like https://example.org/trip-updates?key=KEY, with commas between them and no user name.',
+      );
+    }
+    return url;
+  });
+}
+
+async function download(url: URL, signal: AbortSignal): Promise<Buffer> {
+  const response = await fetch(url, {signal});
+  if (!response.ok) {
+    await response.body?.cancel();
+    throw new FeedFault(`status ${response.status}`);
+  }
+  const chunks: Uint8Array[] = [];
+  let bytes = 0;
+  for await (const chunk of response.body ?? []) {
+    bytes += chunk.length;
+    if (bytes > MAX_FEED_BYTES) {
+      throw new FeedFault(`larger than ${MAX_FEED_BYTES / 2 ** 20} MB`);
+    }
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks);
+}
+
+function stateOf(sources: Source[]): FeedState {
+  const reports = sources.flatMap(source => source.reports ?? []);
+  // Times come from trip updates, so the feed is of use while they arrive.
+  const isUp =
+    sources.every(source => source.answering) ||
+    sources.some(source => source.answering && source.reports?.trips.length);
+  const kind = reports.some(({simulated}) => simulated) ? 'simulated' : 'live';
+  return {status: !sources.length ? 'none' : isUp ? kind : 'down', reports};
+}
+
+/** Polls the operator's GTFS-Realtime addresses, once for all travellers. */
+export function watchBusFeed(
+  setting: string | undefined,
+  log: Log,
+  {now = Date.now, pollMs = POLL_MS, timeOutMs = TIME_OUT_MS} = {},
+): BusFeed {
+  const sources: Source[] = parseAddresses(setting).map(url => ({url}));
+  const downloads = new Set<AbortController>();
+  let state = stateOf(sources);
+  let stopped = false;
+
+  async function refresh(source: Source): Promise<void> {
+    const request = new AbortController();
+    const timer = setTimeout(
+      () => request.abort(new FeedFault('no answer in time')),
+      timeOutMs,
+    );
+    downloads.add(request);
+    const bytes = await download(source.url, request.signal).finally(() => {
+      clearTimeout(timer);
+      downloads.delete(request);
+    });
+    // A frozen feed must age, even if it has no time of its own.
+    if (!source.bytes?.equals(bytes)) {
+      try {
+        source.reports = decodeFeed(bytes, now() / 1000);
+      } catch {
+        throw new FeedFault('the answer is not GTFS-Realtime');
+      }
+      source.bytes = bytes;
+    }
+  }
+
+  async function poll(source: Source, index: number): Promise<void> {
+    // The rest of the address may hold a key.
+    const name = `Bus feed ${index + 1} (${source.url.host})`;
+    try {
+      await refresh(source);
+      if (source.answering === false) {
+        log(`${name} is answering again.`);
+      }
+      source.answering = true;
+    } catch (error) {
+      if (source.answering !== false && !stopped) {
+        const cause =
+          error instanceof FeedFault ? error.message : errorKind(error);
+        log(`${name} is down: ${cause}. Travellers get the timetable.`);
+      }
+      source.answering = false;
+    }
+    state = stateOf(sources);
+  }
+
+  const stoppers = sources.map((source, index) => {
+    const first = poll(source, index);
+    const stop = repeat(pollMs, async () => {
+      await first;
+      if (!stopped) {
+        await poll(source, index);
+      }
+    });
+    return () => Promise.all([first, stop()]);
+  });
+
+  return {
+    current: () => state,
+    async stop() {
+      stopped = true;
+      downloads.forEach(request => request.abort());
+      await Promise.all(stoppers.map(stop => stop()));
+    },
+  };
+}
