@@ -1,0 +1,95 @@
+import {screen} from '@testing-library/react-native';
+import {CENTRE, spot} from '@testing/fixtures';
+import {openApp, pass, press, settle} from '@testing/openApp';
+
+const stored = {edition: 'blind'};
+
+async function ask() {
+  await press('Where am I');
+  await pass(1000);
+}
+
+describe('Where am I', () => {
+  test('It says the address and the facing once, and Repeat says them as they are now', async () => {
+    const {phone} = await openApp({stored, heading: 40});
+    await ask();
+    phone.face(180);
+    phone.moveTo(spot(0, -10));
+    await pass(2000);
+    expect(phone.heard).toEqual([
+      'Near 2 Market Street. Facing north-east, road ahead.',
+    ]);
+    expect(screen.getByText('Facing south, road behind you')).toBeVisible();
+    await press('Repeat');
+    expect(phone.heard[1]).toBe(
+      'Near 2 Market Street. Facing south, road behind you.',
+    );
+    await press('Back');
+    expect(phone.voice.speaking).toBe(false);
+    expect(phone.held).toEqual([]);
+  });
+
+  test('With no compass it says the position alone', async () => {
+    const {phone} = await openApp({stored, heading: null});
+    await ask();
+    expect(phone.heard).toEqual(['Near 2 Market Street.']);
+  });
+
+  test('It waits a moment for a compass that is slow to start', async () => {
+    const {phone} = await openApp({stored, heading: null});
+    await press('Where am I');
+    phone.face(0);
+    await pass(1000);
+    expect(phone.heard).toEqual([
+      'Near 2 Market Street. Facing north, road ahead.',
+    ]);
+  });
+
+  test('Indoors it says the floor and the zone, with no connection too', async () => {
+    const beacon = {
+      ...CENTRE,
+      id: 'uuid:1:5',
+      placeId: 'p1',
+      floor: 1,
+      announceText: 'Reading room',
+    };
+    const {backend, phone} = await openApp({
+      stored,
+      at: 'unavailable',
+      data: {beacons: [beacon]},
+    });
+    backend.network.offline = true;
+    await ask();
+    phone.sightBeacon(beacon.id);
+    await settle();
+    await pass(2000);
+    expect(phone.heard).toContain('Floor 1, Reading room. Facing north.');
+  });
+
+  test('Offline it still gives the facing, and Repeat finds the address once it can', async () => {
+    const {backend, phone} = await openApp({stored});
+    Object.assign(backend.network, {offline: true, delayMs: 1500});
+    await ask();
+    expect(screen.getByRole('progressbar')).toBeVisible();
+    await pass(1000);
+    await settle();
+    expect(phone.heard).toEqual([
+      'Needs connection to find the address. Facing north.',
+    ]);
+    Object.assign(backend.network, {offline: false, delayMs: 0});
+    await press('Repeat');
+    expect(phone.heard.at(-1)).toBe(
+      'Near 2 Market Street. Facing north, road ahead.',
+    );
+  });
+
+  test('Denied location is shown and spoken, with a Settings button', async () => {
+    const {phone} = await openApp({stored, at: 'denied'});
+    await ask();
+    expect(phone.heard).toEqual([
+      expect.stringMatching(/^Location is not allowed/),
+    ]);
+    await press(/^Settings/);
+    expect(phone.device.openSystemSettings).toHaveBeenCalled();
+  });
+});
