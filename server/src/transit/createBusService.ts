@@ -6,7 +6,7 @@ import {
   type LatLng,
 } from '@navmap/core';
 
-import {groupedBy} from '../import/osm/ground/groups';
+import {groupBy} from '../city/groupBy';
 import {PointIndex} from '../city/PointIndex';
 import {
   DAY_S,
@@ -152,9 +152,9 @@ function nextBuses(arrivals: Arrival[]): Arrival[] {
   const bySoonest = (a: Arrival, b: Arrival) => a.etaS - b.etaS;
   // A bus that passes twice on a loop is listed for its next visit.
   const once = [
-    ...groupedBy(arrivals.sort(bySoonest), ({tripId}) => tripId).values(),
+    ...groupBy(arrivals.sort(bySoonest), ({tripId}) => tripId).values(),
   ].map(([next]) => next);
-  return [...groupedBy(once, one => `${one.lineId}\n${one.headsign}`).values()]
+  return [...groupBy(once, one => `${one.lineId}\n${one.headsign}`).values()]
     .flatMap(buses => buses.slice(0, NEXT_BUSES))
     .sort(bySoonest);
 }

@@ -1,4 +1,4 @@
-import {groupedBy} from '../import/osm/ground/groups';
+import {groupBy} from '../city/groupBy';
 import {runsOn, type ServiceDay} from './calendar';
 import type {
   FeedReports,
@@ -22,7 +22,7 @@ export interface Run {
 export function createRunMatcher(timetable: Timetable) {
   const {trips, lines, services, calls} = timetable;
   const tripsById = new Map(trips.map(trip => [trip.id, trip]));
-  const tripsByLine = groupedBy(trips, trip => lines[trip.line].id);
+  const tripsByLine = groupBy(trips, trip => lines[trip.line].id);
 
   function tripsNamed({tripId, lineId, direction, startS}: RunName): Trip[] {
     if (tripId) {
@@ -81,6 +81,6 @@ export function createRunMatcher(timetable: Timetable) {
       feed.trips.forEach(report => attach('report', report));
       feed.vehicles.forEach(report => attach('vehicle', report));
     }
-    return groupedBy(runs.values(), run => run.trip);
+    return groupBy(runs.values(), run => run.trip);
   };
 }

@@ -6,6 +6,8 @@ const DECIMAL = /^[-+]?(\d+([.,]\d*)?|[.,]\d+)(e[-+]?\d+)?$/i;
 const GARBLED =
   /\uFFFD|[^\P{Cc}\t\r\n]|Ã[\u00A1-\u00BFŸœ–„‰]|Â[\u00A0-\u00BF]|â€|[ä-é][\u00A1-\u00BFŸœŒšŠ‰ˆ†‡‹›‚]{2}/u;
 
+export const isGarbled = (text: string) => GARBLED.test(text);
+
 /** `Place ID`, `place_id` and `placeId` are one column. */
 export const columnKey = (name: string) =>
   name.toLowerCase().replace(/[\s_-]/g, '');
@@ -78,7 +80,7 @@ export class Row {
   /** A cell that travellers will read or hear. */
   text(column: string): string {
     const text = this.cell(column);
-    return GARBLED.test(text)
+    return isGarbled(text)
       ? this.reject(column, 'is garbled. Save the file as "CSV UTF-8".')
       : text;
   }

@@ -1,0 +1,163 @@
+import {capitalised, type Entrance, FACILITY_NOUNS} from '@navmap/core';
+
+import type {CityRecords} from '../../city/records';
+import {groupBy} from '../../city/groupBy';
+import {editionsOf} from '../osm/recordRules';
+import {
+  type Correction,
+  FIELDS,
+  type Fields,
+  type Floor,
+  type Kind,
+  type TeamRecords,
+} from './teamRecords';
+
+const byId = <T extends {id: string}>(records: T[]) =>
+  new Map(records.map(record => [record.id, record]));
+
+/** What a new record has where the team says nothing. */
+function defaultsFor(kind: Kind, {type = 'toilet'}: Correction): Correction {
+  const common = {floor: null, access: 'unknown', note: ''} as const;
+  return {
+    place: {
+      address: '',
+      category: 'place',
+      buildingId: null,
+      access: common.access,
+      accessibilityNote: '',
+    },
+    entrance: {...common, name: 'Entrance', stepFree: false},
+    facility: {...common, editions: editionsOf(type)},
+    beacon: {floor: null},
+  }[kind];
+}
+
+/** The team's records laid over the map's, one record at a time. */
+export class Overlay {
+  /** Mapped doors alone: a guessed spot, or that of a stand-alone facility, follows its place. */
+  readonly mapDoors: Map<string, Entrance[]>;
+  readonly mapPlaces;
+  private readonly mapped: Record<Kind, Map<string, Correction>>;
+
+  constructor(
+    readonly map: CityRecords,
+    readonly team: TeamRecords,
+  ) {
+    this.mapPlaces = byId(map.places);
+    this.mapDoors = groupBy(
+      map.entrances.filter(
+        door =>
+          !door.approximate && !this.mapPlaces.get(door.placeId)?.standalone,
+      ),
+      door => door.id,
+    );
+    this.mapped = {
+      place: this.mapPlaces,
+      entrance: byId([...this.mapDoors.values()].map(([first]) => first)),
+      facility: byId(map.facilities),
+      beacon: byId(map.beacons),
+    };
+  }
+
+  ids(kind: Kind): string[] {
+    const {corrections} = this.team;
+    const standingAlone =
+      kind === 'place'
+        ? [...corrections.facility.keys()].filter(id => this.standsAlone(id))
+        : [];
+    return [
+      ...new Set([
+        ...this.mapped[kind].keys(),
+        ...corrections[kind].keys(),
+        ...standingAlone,
+      ]),
+    ];
+  }
+
+  /** Whether the id is that of a facility which is its own place. */
+  standsAlone(id: string): boolean {
+    const isOrdinaryPlace = this.mapPlaces.has(id)
+      ? !this.mapPlaces.get(id)!.standalone
+      : this.team.corrections.place.get(id)?.lat !== undefined;
+    return !isOrdinaryPlace && this.current('facility', id)?.placeId === id;
+  }
+
+  /** The record as it would be without the team's correction. */
+  original(kind: Kind, id: string): Correction | undefined {
+    const mapped = this.mapped[kind].get(id);
+    if (mapped || kind !== 'place' || !this.standsAlone(id)) {
+      return mapped;
+    }
+    const {type, lat, lng} = this.current('facility', id)!;
+    const name = capitalised(FACILITY_NOUNS[type]);
+    return {...defaultsFor(kind, {}), name, lat, lng};
+  }
+
+  /** What is known of the record: all of it, or only a correction where the map no longer has it. */
+  known(kind: Kind, id: string): Correction | undefined {
+    return this.current(kind, id) ?? this.team.corrections[kind].get(id);
+  }
+
+  /** The whole record, removed or not. It has only the fields of its kind. */
+  current(kind: Kind, id: string): Fields | undefined {
+    const original = this.original(kind, id);
+    const correction = this.team.corrections[kind].get(id);
+    if (!correction) {
+      return original as Fields | undefined;
+    }
+    if (!original && !FIELDS[kind].needed.every(field => field in correction)) {
+      return undefined;
+    }
+    return {
+      ...(original ?? defaultsFor(kind, correction)),
+      // What the map knew of steps does not outlive a correction of the door's access.
+      ...(kind === 'entrance' &&
+        correction.access && {stepFree: correction.access === 'yes'}),
+      ...correction,
+    } as Fields;
+  }
+
+  /** The places that a door serves, its owner first. */
+  usersOf(doorId: string): string[] {
+    const changes = this.team.doorUsers.get(doorId) ?? new Map();
+    const owner = this.current('entrance', doorId)?.placeId;
+    const mapped = this.mapDoors.get(doorId)?.map(door => door.placeId) ?? [];
+    return owner === undefined
+      ? []
+      : [...new Set([owner, ...mapped, ...changes.keys()])].filter(
+          placeId => changes.get(placeId) !== false,
+        );
+  }
+
+  buildingIds(): Set<string | null | undefined> {
+    return new Set([
+      ...this.map.indoorMaps.map(({buildingId}) => buildingId),
+      ...this.ids('place').map(id => this.current('place', id)?.buildingId),
+    ]);
+  }
+
+  mapFloors(buildingId: string): Floor[] {
+    return (
+      this.map.indoorMaps.find(map => map.buildingId === buildingId)?.floors ??
+      []
+    );
+  }
+
+  buildingsWithFloors(): string[] {
+    const mapped = this.map.indoorMaps.map(({buildingId}) => buildingId);
+    return [...new Set([...mapped, ...this.team.floors.keys()])];
+  }
+
+  /** From the bottom up, with null for a floor that the team has removed. */
+  levels(buildingId: string): [level: number, Floor | null][] {
+    const levels = new Map<number, Floor | null>([
+      ...this.mapFloors(buildingId).map(one => [one.level, one] as const),
+      ...(this.team.floors.get(buildingId) ?? []),
+    ]);
+    return [...levels].sort(([a], [b]) => a - b);
+  }
+
+  floors(buildingId: string): Floor[] {
+    return this.levels(buildingId).flatMap(([, floor]) => floor ?? []);
+  }
+}

@@ -1,0 +1,154 @@
+import type {Beacon, Entrance, Facility, Place} from '@navmap/core';
+
+import type {CityRecords} from '../../city/records';
+import {accessFields} from '../osm/notes';
+import {asSharedDoor} from '../osm/recordRules';
+import {Overlay} from './Overlay';
+import type {Fields, Kind, TeamRecords} from './teamRecords';
+
+type Places = Map<string, Place>;
+
+/** The city's records as travellers get them. What belongs to a place that has gone is left out. */
+export function applyTeamRecords(
+  map: CityRecords,
+  team: TeamRecords | undefined,
+): CityRecords {
+  if (!team) {
+    return map;
+  }
+  const overlay = new Overlay(map, team);
+  const places: Places = new Map(
+    standing(overlay, 'place').flatMap(({id, ...fields}) => {
+      const place = placeOf(overlay, id, fields);
+      return place ? [[id, place]] : [];
+    }),
+  );
+  const inAPlace = (kind: Kind) =>
+    standing(overlay, kind).filter(({placeId}) => places.has(placeId));
+  const doors = standing(overlay, 'entrance').flatMap(({id, ...door}) =>
+    entrancesAt(overlay, id, door, places),
+  );
+  return {
+    places: [...places.values()],
+    entrances: [...doors, ...spotsFor(overlay, places, doors)],
+    facilities: inAPlace('facility').map((one): Facility => ({
+      ...one,
+      ...accessFields(one.access),
+    })),
+    beacons: inAPlace('beacon') satisfies Beacon[],
+    indoorMaps: overlay
+      .buildingsWithFloors()
+      .map(buildingId => ({buildingId, floors: overlay.floors(buildingId)}))
+      .filter(({floors}) => floors.length > 0),
+  };
+}
+
+function standing(overlay: Overlay, kind: Kind) {
+  return overlay.ids(kind).flatMap(id => {
+    const record = overlay.current(kind, id);
+    if (!record || record.removed) {
+      return [];
+    }
+    const {removed: _removed, ...fields} = record;
+    return {...fields, id};
+  });
+}
+
+type Standing = Omit<Fields, 'removed'>;
+
+function placeOf(overlay: Overlay, id: string, fields: Standing) {
+  const place: Place = {
+    ...fields,
+    id,
+    ...accessFields(fields.access),
+    standalone: overlay.standsAlone(id),
+  };
+  if (!place.standalone) {
+    // Its facility has been put inside another place.
+    return overlay.mapPlaces.get(id)?.standalone ? undefined : place;
+  }
+  const facility = overlay.current('facility', id)!;
+  const {lat, lng, type, access, note, removed} = facility;
+  return removed
+    ? undefined
+    : {
+        ...place,
+        lat,
+        lng,
+        category: type,
+        ...accessFields(access),
+        accessibilityNote: note,
+        // One that the team added has no time of its own, and takes the map's.
+        updatedAt: place.updatedAt ?? overlay.map.places[0]?.updatedAt ?? '',
+      };
+}
+
+/** A record for each place that the door serves. The one that tells the door as it is comes first. */
+function entrancesAt(
+  overlay: Overlay,
+  id: string,
+  door: Standing,
+  places: Places,
+): Entrance[] {
+  const {corrections} = overlay.team;
+  const correction = corrections.entrance.get(id);
+  const isLowered = ({access}: Entrance) => Number(access !== door.access);
+  return overlay
+    .usersOf(id)
+    .filter(placeId => places.has(placeId))
+    .map((placeId): Entrance => {
+      const mapped = overlay.mapDoors
+        .get(id)
+        ?.find(one => one.placeId === placeId);
+      if (mapped && !correction && !corrections.place.get(placeId)?.access) {
+        return mapped;
+      }
+      const shared = mapped?.shared ?? placeId !== door.placeId;
+      return {
+        ...door,
+        id,
+        placeId,
+        name: correction?.name ?? mapped?.name ?? door.name,
+        approximate: false,
+        shared,
+        ...accessFields(door.access),
+        ...(shared && asSharedDoor(door, places.get(placeId)!.access)),
+      };
+    })
+    .sort((a, b) => isLowered(a) - isLowered(b));
+}
+
+/** Where to lead a traveller to each place that has no door. */
+function spotsFor(overlay: Overlay, places: Places, doors: Entrance[]) {
+  const served = new Set(doors.map(({placeId}) => placeId));
+  const mapSpots = new Map(
+    overlay.map.entrances
+      .filter(({id}) => !overlay.mapDoors.has(id))
+      .map(spot => [spot.placeId, spot]),
+  );
+  return [...places.values()]
+    .filter(({id}) => !served.has(id))
+    .map((place): Entrance => {
+      const {id, standalone} = place;
+      const kind = standalone ? 'facility' : 'place';
+      const isMoved = overlay.team.corrections[kind].get(id)?.lat !== undefined;
+      const mapped = isMoved ? undefined : mapSpots.get(id);
+      const access = standalone ? place.access : 'unknown';
+      const {lat, lng} = mapped ?? place;
+      return {
+        id: standalone ? id : `${id}-door`,
+        placeId: id,
+        name: standalone ? place.name : (mapped?.name ?? 'Entrance'),
+        lat,
+        lng,
+        floor: standalone
+          ? overlay.current('facility', id)!.floor
+          : (mapped?.floor ?? null),
+        ...accessFields(access),
+        stepFree: access === 'yes',
+        approximate: !standalone,
+        shared: false,
+        note: '',
+      };
+    });
+}

@@ -1,0 +1,150 @@
+import {
+  accessStates,
+  editions,
+  facilityTypes,
+  floorSchema,
+  idSchema,
+} from '@navmap/core';
+
+import {oneLine} from '../osm/notes';
+import {columnKey, type Row} from '../table/Row';
+import {unguardText} from './spreadsheetCsv';
+import type {Field, Fields} from './teamRecords';
+
+/** A blank cell changes nothing, so this word stands for "no value". */
+export const NONE = '(none)';
+
+const MAX_NAME_LENGTH = 200;
+const MAX_NOTE_LENGTH = 1000;
+/** About a centimetre, and as much as a spreadsheet keeps. */
+const DEGREE_DECIMALS = 7;
+
+/** With the words that spreadsheets in other languages save for TRUE and FALSE. */
+const YES = /^(yes|y|true|1([.,]0+)?|wahr|vrai|verdadero|vero|waar|tosi)$/i;
+const NO = /^(no|n|false|0([.,]0+)?|falsch|faux|falso|onwaar|epätosi)$/i;
+const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|REF!|VALUE!|DIV\/0!|NUM!|ERROR!|#+)$/;
+const BEACON_ID =
+  /^([\da-f]{8})-?([\da-f]{4})-?([\da-f]{4})-?([\da-f]{4})-?([\da-f]{12})[-:+_/ ](\d+)[-:+_/ ](\d+)$/i;
+const MAX_BEACON_NUMBER = 65_535;
+
+export const isNone = (row: Row, column: string) =>
+  row.cell(column).toLowerCase() === NONE;
+
+export function yesOrNo(row: Row, column: string): boolean {
+  const cell = row.cell(column);
+  return (
+    YES.test(cell) ||
+    (NO.test(cell) ? false : row.reject(column, 'is not yes or no.'))
+  );
+}
+
+export function oneOf<T extends string>(
+  row: Row,
+  column: string,
+  choices: readonly T[],
+): T {
+  const key = columnKey(row.cell(column));
+  return (
+    choices.find(choice => columnKey(choice) === key) ??
+    row.reject(column, `is not one of: ${choices.join(', ')}.`)
+  );
+}
+
+function text(row: Row, column: string, maxLength: number): string {
+  const value = oneLine(unguardText(row.text(column))).normalize();
+  if (SPREADSHEET_ERROR.test(value)) {
+    row.reject(column, "is a spreadsheet's error, not a value.");
+  }
+  if (isNone(row, column) || value === '') {
+    row.fail(column, 'It cannot be emptied.');
+  }
+  return value.length <= maxLength
+    ? value
+    : row.reject(column, `is longer than ${maxLength} characters.`);
+}
+
+const name = (row: Row, column: string) => text(row, column, MAX_NAME_LENGTH);
+const note = (row: Row, column: string) =>
+  isNone(row, column) ? '' : text(row, column, MAX_NOTE_LENGTH);
+
+export function idIn(row: Row, column: string): string {
+  if (/^\d[.,]\d+e\+\d+$/i.test(row.required(column))) {
+    row.reject(column, 'is a long number that a spreadsheet has rounded.');
+  }
+  // Room is left for the ending that an unmapped door's id gets.
+  return text(row, column, idSchema.maxLength! - '-door'.length);
+}
+
+/** In the form that phones report: `uuid:major:minor`. */
+export function beaconIdOf(id: string): string | undefined {
+  const parts = BEACON_ID.exec(id)?.slice(1) ?? [];
+  const numbers = parts.splice(-2).map(Number);
+  return parts.length > 0 && Math.max(...numbers) <= MAX_BEACON_NUMBER
+    ? [parts.join('-').toLowerCase(), ...numbers].join(':')
+    : undefined;
+}
+
+function editionsIn(row: Row, column: string) {
+  const words: string[] =
+    row
+      .cell(column)
+      .toLowerCase()
+      .match(/\p{L}+/gu) ?? [];
+  const named = editions.filter(
+    edition => words.includes(edition) || words.includes('both'),
+  );
+  const known = [...editions, 'both', 'and'];
+  return named.length > 0 && words.every(word => known.includes(word))
+    ? named
+    : row.reject(column, 'is not blind, wheelchair or both.');
+}
+
+function accessIn(row: Row, column: string) {
+  const cell = row.cell(column);
+  if (YES.test(cell) || NO.test(cell)) {
+    return YES.test(cell) ? 'yes' : 'no';
+  }
+  return oneOf(row, column, accessStates);
+}
+
+const degrees = (value: number) => Number(value.toFixed(DEGREE_DECIMALS));
+const floors = floorSchema.unwrap();
+
+type Readers = {
+  [F in Exclude<Field, 'updatedAt'>]: (row: Row, column: F) => Fields[F];
+};
+
+/** How a cell that is not blank is read. */
+export const READERS: Readers = {
+  placeId: idIn,
+  type: (row, column) => oneOf(row, column, facilityTypes),
+  name,
+  address: note,
+  category: (row, column) =>
+    name(row, column).toLowerCase().replaceAll(' ', '_'),
+  buildingId: (row, column) => (isNone(row, column) ? null : idIn(row, column)),
+  floor: (row, column) =>
+    isNone(row, column)
+      ? null
+      : row.integer(column, floors.minValue!, floors.maxValue!) + 0,
+  lat: (row, column) => degrees(row.latitude(column)),
+  lng: (row, column) => degrees(row.longitude(column)),
+  access: accessIn,
+  stepFree: yesOrNo,
+  editions: editionsIn,
+  note,
+  accessibilityNote: note,
+  announceText: name,
+  removed: yesOrNo,
+};
+
+/** A value as `READERS` takes it back. */
+export function cellOf(value: Fields[Field]): string | number {
+  if (typeof value === 'boolean') {
+    return value ? 'yes' : 'no';
+  }
+  if (typeof value === 'number') {
+    return degrees(value);
+  }
+  return Array.isArray(value) ? value.join(' ') : value || NONE;
+}

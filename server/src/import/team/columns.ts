@@ -1,0 +1,132 @@
+import {columnKey, type Header, type Row} from '../table/Row';
+import {beaconIdOf, idIn, oneOf} from './cells';
+import type {Overlay} from './Overlay';
+import {FIELDS, type Kind, KINDS} from './teamRecords';
+
+/** Says a row's kind, where one file holds several. */
+export const RECORD_COLUMN = 'record';
+/** A row of this kind holds one shape of an indoor floor, as GeoJSON. */
+export const INDOOR = {kind: 'indoor', column: 'geojson'} as const;
+/** A heading that starts with this is the team's own, and its column is not read. */
+export const COMMENT_MARK = '#';
+
+export const ALIASES = {
+  latitude: 'lat',
+  longitude: 'lng',
+  lon: 'lng',
+  long: 'lng',
+};
+
+function columnsOf(kind: Kind): string[] {
+  const {all} = FIELDS[kind];
+  return ['id', ...all, ...(all.includes('access') ? ['accessible'] : [])];
+}
+
+const RECORD_COLUMNS = [...new Set(KINDS.flatMap(columnsOf))];
+const KNOWN_KEYS = [...RECORD_COLUMNS, RECORD_COLUMN, INDOOR.column].map(
+  columnKey,
+);
+
+/** A misspelt heading would otherwise lose its whole column unseen. */
+export function checkHeader(header: Header): void {
+  const stranger = header.names.find(
+    (name, index) =>
+      name &&
+      !name.startsWith(COMMENT_MARK) &&
+      !KNOWN_KEYS.includes(header.keyAt(index)),
+  );
+  if (stranger) {
+    throw header.fault(
+      stranger,
+      `No record has this column. Start its heading with ${COMMENT_MARK} to have it skipped, or use one of: ${RECORD_COLUMNS.join(', ')}.`,
+    );
+  }
+}
+
+export function statedKind(row: Row) {
+  return row.cell(RECORD_COLUMN)
+    ? oneOf(row, RECORD_COLUMN, [...KINDS, INDOOR.kind])
+    : undefined;
+}
+
+/** The kinds that have the most of these columns. */
+function bestFitting(columns: string[], kinds: readonly Kind[]): Kind[] {
+  const fit = (kind: Kind) =>
+    columnsOf(kind).filter(column => columns.includes(column)).length;
+  const best = Math.max(...kinds.map(fit));
+  return kinds.filter(kind => fit(kind) === best);
+}
+
+function kindOf(row: Row, id: string, overlay: Overlay): Kind {
+  const present = RECORD_COLUMNS.filter(column => row.header.has(column));
+  const fitting = bestFitting(present, KINDS);
+  const existing = fitting.filter(kind =>
+    overlay.known(kind, kind === 'beacon' ? (beaconIdOf(id) ?? id) : id),
+  );
+  if (
+    existing.length === 1 ||
+    (existing.length > 0 && overlay.standsAlone(id))
+  ) {
+    return existing[0];
+  }
+  const possible = fitting.filter(kind =>
+    FIELDS[kind].needed.every(field => row.header.has(field)),
+  );
+  const candidates = [existing, fitting.length > 1 ? possible : fitting].find(
+    kinds => kinds.length > 0,
+  );
+  if (!candidates) {
+    row.reject('id', `is not the id of any ${fitting.join(' or ')}.`);
+  }
+  return candidates.length === 1
+    ? candidates[0]
+    : row.reject(
+        'id',
+        `could mean: ${candidates.join(', ')}. Say which in a column named ${RECORD_COLUMN}.`,
+      );
+}
+
+export interface Subject {
+  row: Row;
+  kind: Kind;
+  id: string;
+}
+
+/** Which record a row is about: by its `record` cell, else by the file's columns, else by its id. */
+export function subjectOf(
+  row: Row,
+  stated: Kind | undefined,
+  overlay: Overlay,
+): Subject {
+  const id = idIn(row, 'id');
+  const named = stated ?? kindOf(row, id, overlay);
+  // An entrance's facility is derived from the entrance, so that is the record to change.
+  const isDoor =
+    named === 'facility' &&
+    (row.cell('type')
+      ? columnKey(row.cell('type')) === 'entrance'
+      : !overlay.known(named, id) && overlay.known('entrance', id));
+  const kind = isDoor ? 'entrance' : named;
+  const stray = RECORD_COLUMNS.find(
+    column => row.cell(column) && !columnsOf(named).includes(column),
+  );
+  if (stray) {
+    row.fail(
+      stray,
+      `This row is about a record of kind ${named}, which has no ${stray}.`,
+    );
+  }
+  if (kind !== 'beacon') {
+    return {row, kind, id};
+  }
+  return {
+    row,
+    kind,
+    id:
+      beaconIdOf(id) ??
+      row.reject(
+        'id',
+        'is not UUID:major:minor, with major and minor from 0 to 65535.',
+      ),
+  };
+}

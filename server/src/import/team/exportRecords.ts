@@ -1,0 +1,130 @@
+import type {CityRecords} from '../../city/records';
+import {cellOf, NONE} from './cells';
+import {COMMENT_MARK, INDOOR, RECORD_COLUMN} from './columns';
+import {Overlay} from './Overlay';
+import {type SpreadsheetRow, toSpreadsheetCsv} from './spreadsheetCsv';
+import {
+  FIELDS,
+  type Floor,
+  type Kind,
+  noTeamRecords,
+  STANDALONE_FIELDS,
+  type TeamRecords,
+} from './teamRecords';
+
+const KIND_OF = {
+  places: 'place',
+  entrances: 'entrance',
+  facilities: 'facility',
+  beacons: 'beacon',
+} as const satisfies Record<string, Kind>;
+
+export type ExportChoice = keyof typeof KIND_OF | 'indoor';
+export const exportChoices = [
+  ...Object.keys(KIND_OF),
+  'indoor',
+] as ExportChoice[];
+
+/** Only to find a row by. */
+const PLACE_NAME_COLUMN = `${COMMENT_MARK}place`;
+// prettier-ignore
+const ALL_COLUMNS = [
+  RECORD_COLUMN, 'id', 'placeId', PLACE_NAME_COLUMN, 'name', 'type', 'category', 'address', 'buildingId', 'floor', 'lat', 'lng',
+  'access', 'stepFree', 'editions', 'note', 'accessibilityNote', 'announceText', 'removed', 'updatedAt', INDOOR.column,
+];
+
+/**
+ * The city's records, for `navmap import` to take back. With no choice it is one CSV, which holds all
+ * that the team has ever said.
+ */
+export function exportRecords(
+  map: CityRecords,
+  team: TeamRecords | undefined,
+  only?: ExportChoice,
+): string {
+  const overlay = new Overlay(map, team ?? noTeamRecords());
+  if (only === 'indoor') {
+    return indoorGeoJson(overlay);
+  }
+  if (only) {
+    const kind = KIND_OF[only];
+    const own = ['id', ...FIELDS[kind].all];
+    const columns = ALL_COLUMNS.filter(column =>
+      own.includes(column === PLACE_NAME_COLUMN ? 'placeId' : column),
+    );
+    return toSpreadsheetCsv(columns, rowsOf(overlay, kind));
+  }
+  const shapes = [...overlay.team.floors].flatMap(([buildingId, levels]) =>
+    [...levels].flatMap(([level, floor]) =>
+      featuresOf(buildingId, level, floor),
+    ),
+  );
+  return toSpreadsheetCsv(ALL_COLUMNS, [
+    ...Object.values(KIND_OF).flatMap(kind => rowsOf(overlay, kind)),
+    ...shapes.map(shape => ({
+      [RECORD_COLUMN]: INDOOR.kind,
+      [INDOOR.column]: JSON.stringify(shape),
+    })),
+  ]);
+}
+
+function rowsOf(overlay: Overlay, kind: Kind): SpreadsheetRow[] {
+  const rowFor = (id: string, placeId: string | undefined) => ({
+    [RECORD_COLUMN]: kind,
+    id,
+    placeId,
+    [PLACE_NAME_COLUMN]: placeId && overlay.current('place', placeId)?.name,
+  });
+  return overlay.ids(kind).flatMap(id => {
+    const record = overlay.known(kind, id)!;
+    const correction = overlay.team.corrections[kind].get(id) ?? {};
+    const fields =
+      kind === 'place' && overlay.standsAlone(id)
+        ? STANDALONE_FIELDS
+        : FIELDS[kind].all;
+    const cells = fields.flatMap(field => {
+      const value = record[field];
+      const cell = value === undefined ? NONE : cellOf(value);
+      // Left blank, step-free follows a change of access, which it would otherwise contradict.
+      const isImplied = cell === NONE || field === 'stepFree';
+      return isImplied && !(field in correction) ? [] : [[field, cell]];
+    });
+    const users = kind === 'entrance' ? overlay.team.doorUsers.get(id) : [];
+    return [
+      {...rowFor(id, record.placeId), ...Object.fromEntries(cells)},
+      ...[...(users ?? [])].map(([placeId, serves]) => ({
+        ...rowFor(id, placeId),
+        removed: serves ? undefined : cellOf(true),
+      })),
+    ];
+  });
+}
+
+function featuresOf(buildingId: string, level: number, floor: Floor | null) {
+  const where = {buildingId, level};
+  return floor
+    ? floor.geojson.features.map(({type, properties, geometry}): object => ({
+        type,
+        properties: {...where, floorName: floor.name, ...properties},
+        geometry,
+      }))
+    : [
+        {
+          type: 'Feature',
+          properties: {...where, removed: true},
+          geometry: null,
+        },
+      ];
+}
+
+function indoorGeoJson(overlay: Overlay): string {
+  const features = overlay
+    .buildingsWithFloors()
+    .flatMap(buildingId =>
+      overlay
+        .levels(buildingId)
+        .flatMap(([level, floor]) => featuresOf(buildingId, level, floor)),
+    );
+  const lines = features.map(feature => JSON.stringify(feature));
+  return `{"type":"FeatureCollection","features":[\n${lines.join(',\n')}\n]}\n`;
+}

@@ -1,0 +1,180 @@
+import type {Bounds} from '@navmap/core';
+
+import type {CityRecords} from '../../city/records';
+import {groupBy} from '../../city/groupBy';
+import {quoted, Row} from '../table/Row';
+import {applyTeamRecords} from './applyTeamRecords';
+import {INDOOR, statedKind, type Subject, subjectOf} from './columns';
+import {
+  correctRecord,
+  fieldsIn,
+  isSame,
+  type Outcome,
+  shareDoor,
+} from './correctRecord';
+import {mergeFloors} from './mergeFloors';
+import {Overlay} from './Overlay';
+import {type Shape, shapesInRow} from './readShapes';
+import {readStatement} from './readStatement';
+import type {TeamRow} from './readTeamFiles';
+import {
+  type Correction,
+  KINDS,
+  noTeamRecords,
+  type TeamRecords,
+} from './teamRecords';
+
+interface Statement {
+  subject: Subject;
+  stated: Correction;
+}
+
+const OUTCOMES: Outcome[] = ['added', 'corrected', 'removed', 'unchanged'];
+
+/** The team's records once the rows are taken in. It throws at the first fault, and never changes `team`. */
+export function mergeTeamRecords(
+  {records, bounds}: {records: CityRecords; bounds: Bounds},
+  team: TeamRecords | undefined,
+  rows: TeamRow[],
+): {team: TeamRecords; summary: string} {
+  const overlay = new Overlay(
+    records,
+    structuredClone(team ?? noTeamRecords()),
+  );
+  const context = {bounds, now: new Date().toISOString()};
+  const {subjects, shapes} = sortRows(rows, overlay);
+  const outcomes: Outcome[] = [];
+  const changed: Statement[] = [];
+
+  for (const kind of KINDS) {
+    const ofKind = subjects.filter(subject => subject.kind === kind);
+    for (const [id, same] of groupBy(ofKind, subject => subject.id)) {
+      const before = overlay.known(kind, id);
+      const statements = same.map(subject => ({
+        subject,
+        stated: readStatement(subject, before),
+      }));
+      const sharings =
+        kind === 'entrance' ? takeSharings(statements, before) : [];
+      checkAgreement(statements);
+      // A new record may be spread over rows, so they are taken together.
+      const stated = Object.assign({}, ...statements.map(one => one.stated));
+      const results = [
+        {
+          statement: {subject: same[0], stated},
+          outcome: correctRecord(overlay, same[0], stated, context),
+        },
+        ...sharings.map(statement => {
+          const {placeId, removed} = statement.stated;
+          return {
+            statement,
+            outcome: shareDoor(overlay, id, placeId!, !removed),
+          };
+        }),
+      ].filter(({outcome}) => outcome !== 'unchanged');
+      outcomes.push(results[0]?.outcome ?? 'unchanged');
+      changed.push(...results.map(({statement}) => statement));
+    }
+  }
+  checkPlaces(overlay, changed);
+  checkDoorNames(overlay, changed);
+
+  const counts = groupBy(
+    [...outcomes, ...mergeFloors(overlay, shapes, bounds)],
+    outcome => outcome,
+  );
+  return {
+    team: overlay.team,
+    summary: OUTCOMES.map(
+      outcome => `${counts.get(outcome)?.length ?? 0} ${outcome}`,
+    ).join(', '),
+  };
+}
+
+function sortRows(rows: TeamRow[], overlay: Overlay) {
+  const subjects: Subject[] = [];
+  const shapes: Shape[] = [];
+  for (const row of rows) {
+    if (!(row instanceof Row)) {
+      shapes.push(row);
+      continue;
+    }
+    const kind = statedKind(row);
+    if (kind === INDOOR.kind) {
+      shapes.push(...shapesInRow(row));
+    } else {
+      subjects.push(subjectOf(row, kind, overlay));
+    }
+  }
+  return {subjects, shapes};
+}
+
+/** Where a door's row names another place than its owner, `placeId` and `removed` are about that place alone. */
+function takeSharings(statements: Statement[], door?: Correction): Statement[] {
+  let owner = door?.placeId;
+  return statements.flatMap(statement => {
+    const {placeId, removed, ...ofDoor} = statement.stated;
+    owner ??= placeId;
+    if (placeId === undefined || placeId === owner) {
+      return [];
+    }
+    statement.stated = ofDoor;
+    return {subject: statement.subject, stated: {placeId, removed}};
+  });
+}
+
+function checkAgreement(statements: Statement[]): void {
+  const firstToSay = new Map<string, Statement>();
+  for (const statement of statements) {
+    for (const field of fieldsIn(statement.stated)) {
+      const earlier = firstToSay.get(field) ?? statement;
+      firstToSay.set(field, earlier);
+      if (!isSame(field, earlier.stated, statement.stated)) {
+        const {row, id} = earlier.subject;
+        statement.subject.row.fail(
+          field,
+          `${row.header.file}, row ${row.number}, gives ${id} another ${field}.`,
+        );
+      }
+    }
+  }
+}
+
+/** After all rows, so that files and rows may come in any order. */
+function checkPlaces(overlay: Overlay, changed: Statement[]): void {
+  for (const {subject, stated} of changed) {
+    const {placeId, removed} = stated;
+    if (placeId && !removed && !overlay.current('place', placeId)) {
+      subject.row.reject('placeId', 'is not the id of any place.');
+    }
+  }
+}
+
+/** A traveller who hears two doors by one name cannot choose between them. */
+function checkDoorNames(overlay: Overlay, changed: Statement[]): void {
+  const {map, team} = overlay;
+  const named = changed.filter(
+    ({subject: {kind, id}}) =>
+      kind === 'entrance' &&
+      (team.corrections.entrance.get(id)?.name || !overlay.mapDoors.has(id)),
+  );
+  if (named.length === 0) {
+    return;
+  }
+  const {entrances} = applyTeamRecords(map, team);
+  const doors = groupBy(entrances, ({id}) => id);
+  const keyOf = (door: {placeId: string; name: string}) =>
+    `${door.placeId}\n${door.name.toLowerCase()}`;
+  const namesakes = groupBy(entrances, keyOf);
+  for (const {subject} of named.toReversed()) {
+    for (const door of doors.get(subject.id) ?? []) {
+      const twin = namesakes.get(keyOf(door))!.find(({id}) => id !== door.id);
+      if (twin) {
+        subject.row.fail(
+          'name',
+          `Door ${twin.id} of ${door.placeId} is called ${quoted(twin.name)} too. Give this one a name of its own.`,
+        );
+      }
+    }
+  }
+}

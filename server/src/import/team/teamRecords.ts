@@ -1,0 +1,85 @@
+import type {Access, Edition, Facility, IndoorMap} from '@navmap/core';
+
+/** Facilities come first, as one that stands alone makes a place. */
+export const KINDS = ['facility', 'place', 'entrance', 'beacon'] as const;
+export type Kind = (typeof KINDS)[number];
+
+/** Everything that the team can say about a record of any kind. */
+export interface Fields {
+  placeId: string;
+  type: Facility['type'];
+  name: string;
+  address: string;
+  category: string;
+  buildingId: string | null;
+  floor: number | null;
+  lat: number;
+  lng: number;
+  access: Access;
+  stepFree: boolean;
+  editions: Edition[];
+  note: string;
+  accessibilityNote: string;
+  announceText: string;
+  removed: boolean;
+  updatedAt: string;
+}
+export type Field = keyof Fields;
+
+/** Only what differs from the map, so that the rest follows a new map. For a new record, all that it has. */
+export type Correction = Partial<Fields>;
+
+export type Floor = IndoorMap['floors'][number];
+
+/** What the team has added and corrected. It is stored apart from the map, and laid over it. */
+export interface TeamRecords {
+  corrections: Record<Kind, Map<string, Correction>>;
+  /** By door: the further places that it serves (true), or no longer serves (false). */
+  doorUsers: Map<string, Map<string, boolean>>;
+  /** By building and level. Null takes out one of the map's floors. */
+  floors: Map<string, Map<number, Floor | null>>;
+}
+
+export const noTeamRecords = (): TeamRecords => ({
+  corrections: {
+    facility: new Map(),
+    place: new Map(),
+    entrance: new Map(),
+    beacon: new Map(),
+  },
+  doorUsers: new Map(),
+  floors: new Map(),
+});
+
+/** For each kind: its fields, in the order of its columns, and those that a new record needs. */
+// prettier-ignore
+export const FIELDS: Record<Kind, {all: Field[]; needed: Field[]}> = {
+  place: {
+    all: ['name', 'address', 'category', 'buildingId', 'lat', 'lng', 'access', 'accessibilityNote', 'removed', 'updatedAt'],
+    needed: ['name', 'lat', 'lng'],
+  },
+  entrance: {
+    all: ['placeId', 'name', 'floor', 'lat', 'lng', 'access', 'stepFree', 'note', 'removed'],
+    needed: ['placeId', 'lat', 'lng'],
+  },
+  facility: {
+    all: ['placeId', 'type', 'floor', 'lat', 'lng', 'access', 'editions', 'note', 'removed'],
+    needed: ['type', 'placeId', 'lat', 'lng'],
+  },
+  beacon: {
+    all: ['placeId', 'floor', 'lat', 'lng', 'announceText', 'removed'],
+    needed: ['placeId', 'lat', 'lng', 'announceText'],
+  },
+};
+
+/** The rest of a stand-alone place follows its facility. */
+export const STANDALONE_FIELDS: Field[] = [
+  'name',
+  'address',
+  'buildingId',
+  'updatedAt',
+];
+
+export function innerMap<K, V>(outer: Map<string, Map<K, V>>, key: string) {
+  return outer.get(key) ?? outer.set(key, new Map()).get(key)!;
+}
