@@ -77,3 +77,15 @@ export function readSavedAnswer<Value>(
   const value = readStored(answerStorage, key, schema);
   return value === undefined ? undefined : {value, savedAt: stamp.savedAt};
 }
+
+/** Every fresh answer whose key starts with the prefix. */
+export function readSavedAnswers<Value>(
+  prefix: string,
+  schema: z.ZodType<Value>,
+): Value[] {
+  return stampStorage
+    .getAllKeys()
+    .filter(key => key.startsWith(prefix))
+    .flatMap(key => readSavedAnswer(key, schema) ?? [])
+    .map(({value}) => value);
+}

@@ -15,7 +15,13 @@ export const ACCESS_LOOKS = {
   unknown: {icon: mdiHelp, tone: 'muted', surface: 'bg-field'},
 } as const;
 
-export default function AccessBadge({access}: {access: Access}) {
+export default function AccessBadge({
+  access,
+  text,
+}: {
+  access: Access;
+  text?: string;
+}) {
   const edition = useEdition();
   const {icon, tone, surface} = ACCESS_LOOKS[access];
   return (
@@ -26,7 +32,7 @@ export default function AccessBadge({access}: {access: Access}) {
       )}>
       <Icon path={icon} tone={tone} size={14} />
       <Words variant="tag" tone={tone} className="shrink">
-        {accessWords(access, edition)}
+        {text ?? accessWords(access, edition)}
       </Words>
     </View>
   );

@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useFocusOnArrival} from '@/hooks/useFocusOnArrival';
 
+import BeaconCaption from './BeaconCaption';
 import {classes} from './classes';
 import Heading from './Heading';
 import IconButton from './IconButton';
@@ -14,6 +15,7 @@ import IconButton from './IconButton';
 export default function Page({
   title,
   header,
+  showsTitle = true,
   action,
   footer,
   scroll = true,
@@ -24,6 +26,8 @@ export default function Page({
   title: string;
   /** Replaces the title bar. */
   header?: ReactNode;
+  /** False where the content opens with the title. */
+  showsTitle?: boolean;
   /** Sits at the end of the title bar. */
   action?: ReactNode;
   footer?: ReactNode;
@@ -65,9 +69,9 @@ export default function Page({
                 onPress={navigation.goBack}
               />
             )}
-            <Heading level={1} className="flex-1">
-              {title}
-            </Heading>
+            <View className="flex-1">
+              {showsTitle && <Heading level={1}>{title}</Heading>}
+            </View>
             {action}
           </View>
         )}
@@ -82,6 +86,7 @@ export default function Page({
         ) : (
           <View className="flex-1">{children}</View>
         )}
+        <BeaconCaption />
         {footer && (
           <View className="gap-2 border-t border-hairline px-5 py-3">
             {footer}

@@ -1,0 +1,78 @@
+import {mdiNavigationVariant} from '@mdi/js';
+import {SHOWING_SAVED_DATA} from '@navmap/core';
+import {useState} from 'react';
+
+import Button from '@/components/Button';
+import Failure from '@/components/Failure';
+import Loading from '@/components/Loading';
+import Page from '@/components/Page';
+import SpokenNotice from '@/components/SpokenNotice';
+import {usePlace} from '@/hooks/usePlace';
+import {usePosition} from '@/hooks/usePosition';
+import type {ScreenProps} from '@/navigation/screens';
+
+import EntranceChooser from './components/EntranceChooser';
+import AccessSection from './sections/AccessSection';
+import EntrancesSection from './sections/EntrancesSection';
+import FacilitiesSection from './sections/FacilitiesSection';
+import IntroSection from './sections/IntroSection';
+import LinksSection from './sections/LinksSection';
+
+export default function PlaceDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'PlaceDetail'>) {
+  const {placeId, facilityId} = route.params;
+  const {data: place, error, showingSaved, refetch} = usePlace(placeId);
+  const {position} = usePosition('ambient');
+  const [choosing, setChoosing] = useState(false);
+
+  if (!place) {
+    return (
+      <Page title="Place">
+        {error ? (
+          <Failure error={error} onRetry={refetch} />
+        ) : (
+          <Loading label="Loading the place" />
+        )}
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title={place.name}
+      showsTitle={false}
+      footer={
+        <Button
+          title="Go"
+          icon={mdiNavigationVariant}
+          onPress={() => setChoosing(true)}
+        />
+      }>
+      {showingSaved && (
+        <SpokenNotice text={SHOWING_SAVED_DATA} className="mx-5 mb-3" />
+      )}
+      <IntroSection place={place} from={position} facilityId={facilityId} />
+      {!place.standalone && (
+        <>
+          <AccessSection place={place} />
+          <EntrancesSection place={place} />
+        </>
+      )}
+      <FacilitiesSection place={place} />
+      <LinksSection place={place} />
+      {choosing && (
+        <EntranceChooser
+          place={place}
+          position={position}
+          askedForId={facilityId}
+          onClose={() => setChoosing(false)}
+          onChoose={entranceId => {
+            setChoosing(false);
+            navigation.navigate('RoutePreview', {placeId, entranceId});
+          }}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,28 @@
+import {accessSummary, type PlaceDetail} from '@navmap/core';
+import {View} from 'react-native';
+
+import Section from '@/components/Section';
+import Words from '@/components/Words';
+import {useEdition} from '@/hooks/useEdition';
+
+export default function AccessSection({place}: {place: PlaceDetail}) {
+  const edition = useEdition();
+  return (
+    <Section title="Accessibility">
+      {place.accessibilityNote !== '' && (
+        <Words className="pb-2">{place.accessibilityNote}</Words>
+      )}
+      {accessSummary(place, edition).map(({subject, finding}) => (
+        <View
+          key={subject}
+          accessible
+          className="flex-row flex-wrap justify-between gap-x-4 py-2">
+          <Words tone="muted">{subject}</Words>
+          <Words variant="label" className="shrink">
+            {finding}
+          </Words>
+        </View>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,57 @@
+import {
+  categoryWords,
+  distanceM,
+  type LatLng,
+  type PlaceDetail,
+  writtenDistance,
+} from '@navmap/core';
+import {View} from 'react-native';
+
+import AccessBadge from '@/components/AccessBadge';
+import Heading from '@/components/Heading';
+import PlaceMap from '@/components/map/PlaceMap';
+import PlaceFacilityRow from '@/components/PlaceFacilityRow';
+import Words from '@/components/Words';
+import {useEdition} from '@/hooks/useEdition';
+
+export default function IntroSection({
+  place,
+  from,
+  facilityId,
+}: {
+  place: PlaceDetail;
+  from: LatLng | null;
+  /** The facility whose marker or Radar entry opened the place. */
+  facilityId?: string;
+}) {
+  const edition = useEdition();
+  const facts = [
+    !place.standalone && categoryWords(place),
+    from && `${writtenDistance(distanceM(from, place))} away`,
+    place.address,
+  ].filter(Boolean);
+  const opened = place.facilities.find(({id}) => id === facilityId);
+  return (
+    <View className="gap-1 border-b-8 border-field px-5 pb-5">
+      <AccessBadge access={place.access} />
+      <Heading level={1} variant="title" className="pt-1">
+        {place.name}
+      </Heading>
+      {facts.length > 0 && <Words tone="muted">{facts.join(' · ')}</Words>}
+      {opened && !place.standalone && (
+        <View role="group" aria-label="Selected facility" className="pt-3">
+          <PlaceFacilityRow
+            facility={opened}
+            title={place.entrances.find(({id}) => id === facilityId)?.name}
+            className="rounded-xl border border-brand px-4"
+          />
+        </View>
+      )}
+      {edition === 'wheelchair' && (
+        <View className="mt-3 min-h-40 overflow-hidden rounded-xl">
+          <PlaceMap point={opened ?? place} label={place.name} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import {mdiArrowLeft, mdiCloseCircle} from '@mdi/js';
+import {LIMITS} from '@navmap/core';
+import {useNavigation} from '@react-navigation/native';
+import {useRef} from 'react';
+import {type TextInput, View} from 'react-native';
+
+import IconButton from '@/components/IconButton';
+import Input from '@/components/Input';
+
+export default function SearchBar({
+  text,
+  onChange,
+}: {
+  text: string;
+  onChange: (text: string) => void;
+}) {
+  const navigation = useNavigation();
+  const field = useRef<TextInput>(null);
+  return (
+    <View className="mx-5 mt-2 flex-row items-center rounded-lg bg-field">
+      <IconButton
+        label="Back"
+        icon={mdiArrowLeft}
+        onPress={navigation.goBack}
+      />
+      <Input
+        ref={field}
+        aria-label="Search"
+        placeholder="Place or street"
+        autoFocus
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={LIMITS.searchTextLength}
+        value={text}
+        onChangeText={onChange}
+        className="min-w-0 flex-1 px-2"
+      />
+      {text !== '' && (
+        <IconButton
+          label="Clear text"
+          icon={mdiCloseCircle}
+          tone="muted"
+          onPress={() => {
+            onChange('');
+            field.current?.focus();
+          }}
+        />
+      )}
+    </View>
+  );
+}

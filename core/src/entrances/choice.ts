@@ -1,0 +1,37 @@
+import type {Entrance, LatLng} from '../contract';
+import {distanceM} from '../geometry';
+
+/** Best first. A real door of unknown access beats a guessed spot, and both beat a known barrier. */
+const PREFERENCE: readonly ((door: Entrance) => boolean)[] = [
+  door => door.access === 'yes' && door.stepFree,
+  door => door.access === 'yes',
+  door => door.access === 'limited',
+  door => door.access === 'unknown' && !door.approximate,
+  door => door.access === 'unknown',
+  door => door.access === 'no',
+];
+
+const rank = (door: Entrance) => PREFERENCE.findIndex(holds => holds(door));
+
+/** The most usable door first, and the nearest of equals. With no position, equals keep their order. */
+export function rankEntrances(
+  entrances: readonly Entrance[],
+  from: LatLng | null,
+): Entrance[] {
+  return [...entrances].sort(
+    (a, b) =>
+      rank(a) - rank(b) || (from ? distanceM(from, a) - distanceM(from, b) : 0),
+  );
+}
+
+/** The door that the traveller came for, as from its marker, or else the best one. */
+export function preselectedEntrance(
+  entrances: readonly Entrance[],
+  from: LatLng | null,
+  askedForId?: string,
+): Entrance | undefined {
+  return (
+    entrances.find(({id}) => id === askedForId) ??
+    rankEntrances(entrances, from).at(0)
+  );
+}
