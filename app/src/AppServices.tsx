@@ -5,6 +5,7 @@ import {dropExpiredAnswers} from '@/api/savedAnswers';
 import {speechRateAtom} from '@/atoms/settings';
 import {useDevice} from '@/device/useDevice';
 import {useBeaconAnnouncements} from '@/hooks/useBeaconAnnouncements';
+import {useForgetFavouritesOnSignOut} from '@/hooks/useFavourites';
 
 /** What runs for as long as the app is open, whichever screen is in front. */
 export default function AppServices() {
@@ -18,5 +19,6 @@ export default function AppServices() {
   }, [speaker, store]);
   useEffect(dropExpiredAnswers, []);
   useBeaconAnnouncements();
+  useForgetFavouritesOnSignOut();
   return null;
 }

@@ -27,3 +27,10 @@ export function isOffline(error: unknown): boolean {
 export function hasStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
 }
+
+/** For `catch`, where this status means that the work is already done. */
+export const unlessStatus = (status: number) => (error: Error) => {
+  if (!hasStatus(error, status)) {
+    throw error;
+  }
+};

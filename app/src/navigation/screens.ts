@@ -19,7 +19,7 @@ export type ScreenParameters = {
   SignIn: undefined;
   Settings: {section: 'layers'} | undefined;
   Help: undefined;
-  HelpTopic: {topic: string};
+  HelpTopic: {title: string; paragraphs: string[]};
   Feedback: {place: {id: string; name: string}} | undefined;
 };
 

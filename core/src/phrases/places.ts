@@ -1,11 +1,12 @@
-import type {
-  Access,
-  Edition,
-  Entrance,
-  Facility,
-  FacilityType,
-  Place,
-  PlaceDetail,
+import {
+  type Access,
+  type Edition,
+  type Entrance,
+  type Facility,
+  type FacilityType,
+  FAVOURITE_LABEL_MAX,
+  type Place,
+  type PlaceDetail,
 } from '../contract';
 import {rankEntrances} from '../entrances';
 import {accessWords, FACILITY_NOUNS} from './access';
@@ -90,4 +91,13 @@ export function accessSummary(place: PlaceDetail, edition: Edition) {
     {subject: 'Toilet', finding: bestOf('toilet')},
     {subject: 'Lift', finding: bestOf('lift')},
   ];
+}
+
+/** A place's name, cut to fit a favourite's label without splitting a surrogate pair. */
+export function favouriteLabel(name: string): string {
+  if (name.length <= FAVOURITE_LABEL_MAX) {
+    return name;
+  }
+  const start = name.slice(0, FAVOURITE_LABEL_MAX - 1);
+  return `${start.replace(/[\ud800-\udbff]$/, '').trimEnd()}…`;
 }

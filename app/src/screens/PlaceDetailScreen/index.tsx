@@ -7,11 +7,13 @@ import Failure from '@/components/Failure';
 import Loading from '@/components/Loading';
 import Page from '@/components/Page';
 import SpokenNotice from '@/components/SpokenNotice';
+import {useEdition} from '@/hooks/useEdition';
 import {usePlace} from '@/hooks/usePlace';
 import {usePosition} from '@/hooks/usePosition';
 import type {ScreenProps} from '@/navigation/screens';
 
 import EntranceChooser from './components/EntranceChooser';
+import FavouriteStar from './components/FavouriteStar';
 import AccessSection from './sections/AccessSection';
 import EntrancesSection from './sections/EntrancesSection';
 import FacilitiesSection from './sections/FacilitiesSection';
@@ -24,6 +26,7 @@ export default function PlaceDetailScreen({
 }: ScreenProps<'PlaceDetail'>) {
   const {placeId, facilityId} = route.params;
   const {data: place, error, showingSaved, refetch} = usePlace(placeId);
+  const edition = useEdition();
   const {position} = usePosition('ambient');
   const [choosing, setChoosing] = useState(false);
 
@@ -38,16 +41,23 @@ export default function PlaceDetailScreen({
       </Page>
     );
   }
+  const go = (
+    <Button
+      title="Go"
+      icon={mdiNavigationVariant}
+      onPress={() => setChoosing(true)}
+    />
+  );
   return (
     <Page
       title={place.name}
       showsTitle={false}
       footer={
-        <Button
-          title="Go"
-          icon={mdiNavigationVariant}
-          onPress={() => setChoosing(true)}
-        />
+        edition === 'blind' ? (
+          <FavouriteStar place={place}>{go}</FavouriteStar>
+        ) : (
+          go
+        )
       }>
       {showingSaved && (
         <SpokenNotice text={SHOWING_SAVED_DATA} className="mx-5 mb-3" />
