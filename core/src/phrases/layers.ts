@@ -73,7 +73,7 @@ export function undrawnWords(
 /** Why counts are missing or may be too low. */
 export const COVERAGE_WORDS: Record<Exclude<Coverage, 'complete'>, string> = {
   loading: 'Loading facilities',
-  offline: `${NEEDS_CONNECTION}. Some of this area is not saved, so there may be more.`,
+  offline: `${NEEDS_CONNECTION}: part of this area is not saved`,
   too_wide: 'Zoom in to see facilities',
   outside_city: 'Outside the mapped city',
   no_position: 'Your position is not known',
@@ -81,7 +81,7 @@ export const COVERAGE_WORDS: Record<Exclude<Coverage, 'complete'>, string> = {
 
 export const EMPTY_VIEW_WORDS: Record<EmptyReason, string> = {
   ...COVERAGE_WORDS,
-  offline: `${NEEDS_CONNECTION}. You are offline, and this area is not saved.`,
+  offline: `${NEEDS_CONNECTION}: you are offline, and this area is not saved`,
   layers_off: 'Layers are off',
   none_mapped: 'None mapped here',
 };

@@ -1,4 +1,9 @@
-import {mdiCrosshairsGps, mdiMinus, mdiPlus} from '@mdi/js';
+import {
+  mdiCrosshairsGps,
+  mdiFitToScreenOutline,
+  mdiMinus,
+  mdiPlus,
+} from '@mdi/js';
 
 import IconButton from '../IconButton';
 import {MAX_ZOOM, MIN_ZOOM} from './camera';
@@ -6,17 +11,20 @@ import {MAX_ZOOM, MIN_ZOOM} from './camera';
 /** Whatever floats over the map. */
 export const FLOATING = 'border border-hairline bg-white shadow-md';
 
+const RESTS = {
+  traveller: {label: 'My position', icon: mdiCrosshairsGps},
+  route: {label: 'Whole route', icon: mdiFitToScreenOutline},
+};
+
 /** So that no pinch or drag is needed. The parent lays them out. */
 export default function MapButtons({
   zoom,
-  restLabel,
-  restIcon = mdiCrosshairsGps,
+  restsOn = 'traveller',
   onZoom,
   onRest,
 }: {
   zoom: number;
-  restLabel: string;
-  restIcon?: string;
+  restsOn?: keyof typeof RESTS;
   onZoom: (steps: number) => void;
   onRest: () => void;
 }) {
@@ -37,8 +45,7 @@ export default function MapButtons({
         onPress={() => onZoom(-1)}
       />
       <IconButton
-        label={restLabel}
-        icon={restIcon}
+        {...RESTS[restsOn]}
         tone="action"
         className={FLOATING}
         onPress={onRest}

@@ -1,4 +1,3 @@
-import {mdiFitToScreenOutline} from '@mdi/js';
 import {boundsOf, type LatLng, type Route} from '@navmap/core';
 import {useMemo} from 'react';
 import {View} from 'react-native';
@@ -56,8 +55,7 @@ export default function RouteMap({
         className={`absolute bottom-6 right-3 z-10 gap-2 ${size.height < TALL_ENOUGH_DP ? 'flex-row' : ''}`}>
         <MapButtons
           zoom={camera.zoom}
-          restLabel={following ? 'My position' : 'Whole route'}
-          restIcon={following ? undefined : mdiFitToScreenOutline}
+          restsOn={following ? 'traveller' : 'route'}
           onZoom={zoomBy}
           onRest={rest}
         />

@@ -29,13 +29,13 @@ const PAINT = {
 /** Pixels at a town's zoom, a street's and a doorstep's. */
 const widening = (
   town: number,
-  street: number,
+  road: number,
   door: number,
 ): ExpressionSpecification => [
   'interpolate',
   ['exponential', 1.7],
   ['zoom'],
-  ...[12, town, 16, street, 19, door],
+  ...[12, town, 16, road, 19, door],
 ];
 
 const ROUND = {'line-cap': 'round', 'line-join': 'round'} as const;

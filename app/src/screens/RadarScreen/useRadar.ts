@@ -1,0 +1,63 @@
+import {
+  COVERAGE_WORDS,
+  filterByLayers,
+  hiddenWords,
+  type LatLng,
+  RADAR_PLACES_CUT,
+  radarEntries,
+  radarSummary,
+  SHOWING_SAVED_DATA,
+} from '@navmap/core';
+import {useMemo} from 'react';
+
+import {useFacilitiesAround} from '@/hooks/useFacilitiesAround';
+import {useLayers} from '@/hooks/useLayers';
+
+import {useNearbyPlaces} from './useNearbyPlaces';
+
+/** What is around the traveller, and everything that qualifies it. */
+export function useRadar(position: LatLng) {
+  const {choice} = useLayers();
+  const around = useFacilitiesAround(position);
+  const {facilities, coverage, radiusM} = around;
+  const nearby = useNearbyPlaces(position, radiusM);
+
+  // It reaches past the radius, so that a held list keeps its rows.
+  const entries = useMemo(
+    () =>
+      radarEntries(
+        position,
+        nearby.places,
+        filterByLayers(facilities, choice).shown,
+      ),
+    [position, nearby.places, facilities, choice],
+  );
+  const inRange = useMemo(
+    () => entries.filter(entry => entry.distanceM <= radiusM),
+    [entries, radiusM],
+  );
+
+  const loading = nearby.loading || coverage === 'loading';
+  const caveats = [
+    (around.showingSaved || nearby.showingSaved) && SHOWING_SAVED_DATA,
+    coverage === 'outside_city' && COVERAGE_WORDS.outside_city,
+    (coverage === 'offline' || nearby.failed) && COVERAGE_WORDS.offline,
+    nearby.truncated && RADAR_PLACES_CUT,
+  ].filter(caveat => caveat !== false);
+  const complete =
+    coverage === 'complete' && !(loading || nearby.failed || nearby.truncated);
+
+  return {
+    entries,
+    inRange,
+    radiusM,
+    loading,
+    caveats,
+    summary: radarSummary(inRange.length, radiusM, complete),
+    hidden: hiddenWords(around.hidden, coverage),
+    /** Changes when the traveller asks for something else. */
+    request: `${radiusM} ${choice.layersOn.join()}`,
+  };
+}
+
+export type Radar = ReturnType<typeof useRadar>;

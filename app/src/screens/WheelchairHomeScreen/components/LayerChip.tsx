@@ -1,0 +1,69 @@
+import {
+  countFigure,
+  countInView,
+  type Coverage,
+  type Layer,
+} from '@navmap/core';
+import {memo} from 'react';
+import {View} from 'react-native';
+
+import {classes} from '@/components/classes';
+import Control from '@/components/Control';
+import Icon from '@/components/Icon';
+import Words from '@/components/Words';
+import {FACILITY_ICONS} from '@/constant/facilityIcons';
+import {textStyle} from '@/constant/theme';
+import {useTextScale} from '@/hooks/useTextScale';
+
+/** Room for "On · 123" under a short name. */
+const STATE_WIDTH_DP = 48;
+
+export default memo(function LayerChip({
+  layer,
+  on,
+  count,
+  coverage,
+  onTurn,
+}: {
+  layer: Layer;
+  on: boolean;
+  count: number;
+  coverage: Coverage;
+  onTurn: (layers: Layer[], on: boolean) => void;
+}) {
+  const scale = useTextScale();
+  const state = textStyle('caption', scale);
+  return (
+    <Control
+      role="checkbox"
+      label={`${layer.name}, ${countInView(count, coverage)}`}
+      checked={on}
+      onPress={() => onTurn([layer], !on)}
+      className={classes(
+        'grow flex-row items-center gap-1 rounded-full border py-0.5 pl-2 pr-2',
+        on ? 'border-brand bg-tint' : 'border-dashed border-outline',
+      )}>
+      <Icon
+        path={FACILITY_ICONS[layer.type]}
+        size={18 * Math.sqrt(scale)}
+        tone={on ? 'action' : 'outline'}
+      />
+      <View
+        style={{
+          minWidth: STATE_WIDTH_DP * scale,
+          paddingBottom: state.lineHeight,
+        }}>
+        <Words variant="tag" tone={on ? 'deep' : 'ink'}>
+          {layer.name}
+        </Words>
+        {/* Out of the flow: a count that widened a chip could add a row, which would move the map. */}
+        <Words
+          variant="caption"
+          tone={on ? 'deep' : 'muted'}
+          className="absolute -right-6 bottom-0 left-0">
+          {`${on ? 'On' : 'Off'} · ${countFigure(count, coverage)}`}
+        </Words>
+      </View>
+    </Control>
+  );
+});

@@ -1,0 +1,59 @@
+import type {Coverage} from '@navmap/core';
+import {View} from 'react-native';
+
+import Control from '@/components/Control';
+import Words from '@/components/Words';
+import {useLayers} from '@/hooks/useLayers';
+import {useTextScale} from '@/hooks/useTextScale';
+
+import LayerChip from './LayerChip';
+import SidewaysRow from './SidewaysRow';
+
+/** Past this text size, wrapped chips would take too much from the map. */
+const LARGEST_WRAPPING_SCALE = 1.3;
+/** Fits "All off" and "All on" alike, so that the chips do not shift. */
+const ALL_WIDTH_DP = 54;
+
+export default function LayerChips({
+  counts,
+  coverage,
+}: {
+  counts: Record<string, number>;
+  coverage: Coverage;
+}) {
+  const {layers, isOn, turn} = useLayers();
+  const scale = useTextScale();
+  const allOn = layers.every(isOn);
+  const allTitle = allOn ? 'All off' : 'All on';
+  const chips = (
+    <>
+      <Control
+        role="button"
+        label={allTitle}
+        onPress={() => turn(layers, !allOn)}
+        style={{width: ALL_WIDTH_DP * scale}}
+        className="items-center rounded-full bg-field">
+        <Words variant="tag">{allTitle}</Words>
+      </Control>
+      {layers.map(layer => (
+        <LayerChip
+          key={layer.id}
+          layer={layer}
+          on={isOn(layer)}
+          count={counts[layer.id]}
+          coverage={coverage}
+          onTurn={turn}
+        />
+      ))}
+    </>
+  );
+  return (
+    <View role="group" aria-label="Layers">
+      {scale > LARGEST_WRAPPING_SCALE ? (
+        <SidewaysRow>{chips}</SidewaysRow>
+      ) : (
+        <View className="flex-row flex-wrap gap-1.5 px-2">{chips}</View>
+      )}
+    </View>
+  );
+}

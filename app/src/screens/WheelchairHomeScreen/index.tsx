@@ -1,0 +1,56 @@
+import type {NamedFacility} from '@navmap/core';
+import {useCallback, useState} from 'react';
+import {View} from 'react-native';
+
+import Failure from '@/components/Failure';
+import Loading from '@/components/Loading';
+import {mapProblem} from '@/components/map/mapProblem';
+import Page from '@/components/Page';
+import type {ScreenProps} from '@/navigation/screens';
+
+import FacilityList from './components/FacilityList';
+import FacilityMap from './components/FacilityMap';
+import LayerChips from './components/LayerChips';
+import SearchBar from './components/SearchBar';
+import {useHomeMap} from './useHomeMap';
+
+export default function WheelchairHomeScreen({
+  navigation,
+}: ScreenProps<'Home'>) {
+  const home = useHomeMap();
+  const {camera, city, view} = home;
+  const hasMap = mapProblem() === null;
+  const [asList, setAsList] = useState(!hasMap);
+  const switchView = useCallback(() => setAsList(was => !was), []);
+  const open = useCallback(
+    ({placeId, id}: NamedFacility) =>
+      navigation.navigate('PlaceDetail', {placeId, facilityId: id}),
+    [navigation],
+  );
+  const Facilities = asList ? FacilityList : FacilityMap;
+
+  return (
+    <Page
+      title="Home"
+      scroll={false}
+      header={
+        <View className="gap-2 border-b border-hairline py-2">
+          <SearchBar
+            asList={asList}
+            onSwitch={hasMap ? switchView : undefined}
+          />
+          <LayerChips counts={view.counts} coverage={view.coverage} />
+        </View>
+      }>
+      <View className="flex-1" onLayout={home.onLayout}>
+        {camera ? (
+          <Facilities home={home} camera={camera} onOpen={open} />
+        ) : city.error ? (
+          <Failure error={city.error} onRetry={city.refetch} />
+        ) : (
+          <Loading label="Loading the map" />
+        )}
+      </View>
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+import {LOCATION_PROBLEMS} from '@navmap/core';
+import {useState} from 'react';
+
+import {STREET_ZOOM} from '@/components/map/camera';
+import {useCamera} from '@/components/map/useCamera';
+import {useFacilitiesInView} from '@/components/map/useFacilitiesInView';
+import {useMapSize} from '@/components/map/useMapSize';
+import {useCity} from '@/hooks/useCity';
+import {useSpoken} from '@/hooks/useSpoken';
+import {useSteadyPosition} from '@/hooks/useSteadyPosition';
+
+/** Where Home is looking, and what is there. The list has a view too, so both read the same facilities. */
+export function useHomeMap() {
+  const city = useCity();
+  const {status, position} = useSteadyPosition();
+  const centre = position ?? city.data?.centre;
+  const {size, onLayout} = useMapSize();
+  const steering = useCamera(centre ? {centre, zoom: STREET_ZOOM} : null);
+
+  const [dismissed, setDismissed] = useState(false);
+  const problem =
+    !dismissed &&
+    (status === 'denied' || status === 'unavailable') &&
+    LOCATION_PROBLEMS[status];
+  const locationProblem = problem
+    ? `${problem.title}. ${problem.reason}`
+    : null;
+  useSpoken(locationProblem, 'location');
+
+  return {
+    ...steering,
+    rest() {
+      steering.rest();
+      setDismissed(false);
+    },
+    city,
+    size,
+    onLayout,
+    view: useFacilitiesInView(steering.camera, size),
+    traveller: status === 'found' ? position : null,
+    locationProblem,
+    dismissLocationProblem: () => setDismissed(true),
+  };
+}
+
+export type HomeMap = ReturnType<typeof useHomeMap>;
