@@ -7,6 +7,8 @@ export const LIMITS = {
   nearbyPlaces: 200,
   facilitiesBoxSideM: 25_000,
   beaconRadiusM: 1000,
+  /** From the start to the door, in a straight line. */
+  routeLengthM: 20_000,
   favouritesPerUser: 500,
   /** For one client of one server, unless `NAVMAP_RATE_LIMIT` says otherwise. */
   requestsPerMinute: 1200,

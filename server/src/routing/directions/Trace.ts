@@ -1,0 +1,165 @@
+import {turnDeg} from '@navmap/core';
+
+import {between, headingOf, metresBetween, type XY} from '../geometry';
+import {PLAIN_POINT} from '../network/readPoint';
+import {Traffic, type Graph, type Point, type Way} from '../network/types';
+import {SAME_NODE_M} from '../search/anchors';
+import type {Walk} from '../search/PathFinder';
+
+/** Where a path runs this far up to a road's middle with no node, one is put in, so that the crossing is told at the kerb. */
+const LONG_APPROACH_M = 15;
+const KERB_TO_MIDDLE_M = 5;
+
+/** One vertex of a route's path, and the way that leads on from it. */
+export interface Spot extends XY {
+  atM: number;
+  point: Point;
+  /** Of the graph, or -1. */
+  vertex: number;
+  way: Way;
+  /** The arc that leads on. */
+  arc: number;
+}
+
+export const isCrossed = ({traffic, rails}: Point) =>
+  traffic >= Traffic.service || rails !== null;
+
+/** A walk laid out vertex by vertex. */
+export class Trace {
+  readonly spots: Spot[] = [];
+  /** The last spot on the network. Any beyond it is the door, at the end of an unmapped link. */
+  readonly lastMapped: number;
+
+  constructor(
+    readonly graph: Graph,
+    {from, to, arcs}: Walk,
+    door: XY,
+  ) {
+    const {firstShape, shapeX, shapeY, arcTail} = graph;
+    this.add(from.x, from.y, -1, arcs[0]);
+    arcs.forEach((arc, i) => {
+      const first = firstShape[arc >> 1];
+      const last = firstShape[(arc >> 1) + 1] - 1;
+      const backwards = arc & 1;
+      const step = backwards ? -1 : 1;
+      const head = backwards ? first : last;
+      const isLast = i === arcs.length - 1;
+      const begin = i === 0 ? from.shape + backwards : backwards ? last : first;
+      const end = isLast ? to.shape + backwards : head;
+      for (let shape = begin + step; (end - shape) * step >= 0; shape += step) {
+        const vertex = shape === head ? arcTail[arc ^ 1] : -1;
+        this.add(
+          shapeX[shape],
+          shapeY[shape],
+          vertex,
+          shape === head ? arcs[i + 1] : arc,
+        );
+      }
+    });
+    this.add(to.x, to.y, -1, arcs[arcs.length - 1]);
+    this.lastMapped = this.spots.length - 1;
+    if (this.lastMapped > 0) {
+      this.end.way = this.spots[this.lastMapped - 1].way;
+    }
+    if (this.lastMapped === 0 || metresBetween(to, door) > SAME_NODE_M) {
+      const atM = this.end.atM + metresBetween(this.end, door);
+      this.spots.push({
+        ...this.end,
+        ...door,
+        atM,
+        point: PLAIN_POINT,
+        vertex: -1,
+      });
+    } else {
+      Object.assign(this.end, door);
+    }
+  }
+
+  get end(): Spot {
+    return this.spots[this.spots.length - 1];
+  }
+
+  private add(x: number, y: number, vertex: number, arc: number) {
+    const {ways, edgeWay, points, vertexPoint} = this.graph;
+    const point = vertex < 0 ? PLAIN_POINT : points[vertexPoint[vertex]];
+    const spot = {
+      x,
+      y,
+      atM: 0.5,
+      point,
+      vertex,
+      way: ways[edgeWay[arc >> 1]],
+      arc,
+    };
+    const last: Spot | undefined = this.end;
+    const gapM = last ? metresBetween(last, spot) : 0;
+    spot.atM = (last?.atM ?? 0) + gapM;
+    if (last && gapM <= SAME_NODE_M && (vertex < 0 || last.vertex < 0)) {
+      // An anchor that stands on a node is that node.
+      if (vertex >= 0) {
+        this.spots[this.spots.length - 1] = spot;
+      }
+      return;
+    }
+    if (
+      gapM > LONG_APPROACH_M &&
+      isCrossed(point) &&
+      last.way.kind !== 'road' &&
+      last.way.kind !== 'crossing'
+    ) {
+      this.spots.push({
+        ...last,
+        ...between(spot, last, KERB_TO_MIDDLE_M / gapM),
+        atM: spot.atM - KERB_TO_MIDDLE_M,
+        point: PLAIN_POINT,
+        vertex: -1,
+      });
+    }
+    this.spots.push(spot);
+  }
+
+  /** The position this many metres on from a spot, or back where negative. */
+  positionFrom(index: number, metres: number): XY {
+    const {spots} = this;
+    const atM = spots[index].atM + metres;
+    let i = Math.min(index, spots.length - 2);
+    while (i > 0 && spots[i].atM > atM) {
+      i--;
+    }
+    while (i < spots.length - 2 && spots[i + 1].atM < atM) {
+      i++;
+    }
+    const fraction = (atM - spots[i].atM) / (spots[i + 1].atM - spots[i].atM);
+    return between(
+      spots[i],
+      spots[i + 1],
+      Math.max(0, Math.min(1, fraction || 0)),
+    );
+  }
+
+  headingInto(index: number, overM: number): number {
+    return headingOf(this.positionFrom(index, -overM), this.spots[index]);
+  }
+
+  headingFrom(index: number, overM: number): number {
+    return headingOf(this.spots[index], this.positionFrom(index, overM));
+  }
+
+  /** The ways that the route does not take at a spot, each with its angle from the one it takes: left is negative. */
+  otherArms(index: number): {way: Way; angleDeg: number}[] {
+    const {firstArc, arcs, arcHeading, ways, edgeWay} = this.graph;
+    const {vertex, arc: out} = this.spots[index];
+    const back = this.spots[index - 1].arc ^ 1;
+    const ahead = arcHeading[back] + 180;
+    const taken = turnDeg(ahead, arcHeading[out]);
+    const arms = [];
+    for (let slot = firstArc[vertex]; slot < firstArc[vertex + 1]; slot++) {
+      const arc = arcs[slot];
+      if (arc !== out && arc !== back) {
+        const angleDeg = turnDeg(ahead, arcHeading[arc]) - taken;
+        arms.push({way: ways[edgeWay[arc >> 1]], angleDeg});
+      }
+    }
+    return arms;
+  }
+}

@@ -1,0 +1,72 @@
+import {
+  routeNotices,
+  type Entrance,
+  type LngLat,
+  type LocalPlane,
+  type Profile,
+  type Route,
+} from '@navmap/core';
+
+import {LIFT_S, RULES} from '../rules/profiles';
+import {findCorners} from './corners';
+import {findCautions, findFlights, findLifts, type Feature} from './features';
+import {findCrossings} from './findCrossings';
+import {findMoves, withNameChanges} from './moves';
+import {routeFacts} from './routeFacts';
+import type {Trace} from './Trace';
+import {toDecimetre, writeSteps} from './writeSteps';
+
+/** A shorter link is no more than the door's own step back from the path. */
+const SHORTEST_LINK_M = 0.5;
+
+/** As OpenStreetMap stores positions, so that a vertex reads exactly as its node does. */
+const toSevenDecimals = (degrees: number) => Math.round(degrees * 1e7) / 1e7;
+
+interface Trip {
+  profile: Profile;
+  entrance: Entrance;
+  placeName: string;
+  startGapM: number;
+}
+
+/** All that a route says of its path. */
+export function describeRoute(
+  trace: Trace,
+  plane: LocalPlane,
+  {profile, entrance, placeName, startGapM}: Trip,
+): Pick<Route, 'distanceM' | 'durationS' | 'steps' | 'path' | 'notices'> {
+  const {spots, lastMapped, end} = trace;
+  const isBlind = profile === 'walk_blind';
+  const isLinked = end.atM - spots[lastMapped].atM >= SHORTEST_LINK_M;
+  const features: Feature[] = [
+    ...findCrossings(trace, isBlind),
+    ...findFlights(trace),
+    ...findLifts(trace),
+    ...(isBlind ? findCautions(trace) : []),
+    ...(isLinked
+      ? [{type: 'unmapped', from: lastMapped, to: lastMapped} as const]
+      : []),
+  ].sort((a, b) => a.from - b.from);
+  const moves = withNameChanges(
+    trace,
+    findMoves(trace, findCorners(trace), features, isBlind),
+  );
+  const facts = routeFacts(trace, features, startGapM);
+  const path = spots.map(({x, y}): LngLat => [
+    toSevenDecimals(plane.lng(x)),
+    toSevenDecimals(plane.lat(y)),
+  ]);
+  return {
+    distanceM: toDecimetre(end.atM),
+    durationS: Math.round(
+      end.atM / RULES[profile].speedMps + facts.lifts * LIFT_S,
+    ),
+    steps: writeSteps(trace, moves, path, entrance, placeName),
+    path,
+    notices: routeNotices(
+      isLinked ? facts : {...facts, unmappedM: 0},
+      profile,
+      entrance,
+    ),
+  };
+}

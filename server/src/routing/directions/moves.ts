@@ -1,0 +1,263 @@
+import {STRAIGHT_UNDER_DEG, turnDeg} from '@navmap/core';
+
+import {headingOf, metresBetween} from '../geometry';
+import type {Corner} from './corners';
+import type {Feature} from './features';
+import type {Trace} from './Trace';
+
+/** Headings are taken over this much of the path on each side of a turn. */
+const HEADING_SPAN_M = 10;
+const SHORTEST_SPAN_M = 2;
+/** Corners this close are one turn, or a jog. */
+const SAME_TURN_M = 7;
+/** A step between a road's middle and its sidewalk is this long at most, and is no turn for someone on foot. */
+const ROAD_JOG_M = 14;
+const LONGEST_TURN_M = 16;
+/** A corner this soon after the start is part of setting off. */
+const SETTING_OFF_M = 3;
+/** Gentler bends in a way with no fork need no word. */
+const BEND_DEG = 25;
+const FORK_DEG = 50;
+const NOTABLE_SHIFT_M = 4;
+
+/** One thing that the traveller does: a turn, a feature, or both at one spot. */
+export interface Move {
+  /** The spots at which it begins, and at which its turning is done. */
+  from: number;
+  turned: number;
+  feature: Feature | null;
+  angleDeg: number;
+  /** How far right the path steps where it carries on as before. */
+  shiftM: number;
+}
+
+/** The spot up to which a corner is still the turn into the feature, not one after it. */
+const entryOf = (feature: Feature) =>
+  feature.type === 'crossing'
+    ? Math.max(feature.from, feature.middle - 1)
+    : feature.from;
+
+function groupCorners(trace: Trace, corners: Corner[], features: Feature[]) {
+  const {spots} = trace;
+  const gapM = (from: number, to: number) => spots[to].atM - spots[from].atM;
+  const isRoad = (index: number) => spots[index].way.kind === 'road';
+  const moves: Move[] = [];
+  const joinable = (index: number, reachM: number) => {
+    const last = moves.at(-1);
+    return last &&
+      gapM(last.turned, index) <= reachM &&
+      gapM(last.from, index) <= LONGEST_TURN_M
+      ? last
+      : null;
+  };
+
+  let next = 0;
+  const takeFeaturesUpTo = (index: number) => {
+    for (; features[next]?.from <= index; next++) {
+      const feature = features[next];
+      const last =
+        feature.type === 'lift' ? null : joinable(feature.from, SAME_TURN_M);
+      if (last && !last.feature && !isWeak(feature)) {
+        Object.assign(last, {
+          feature,
+          turned: feature.from,
+          angleDeg: last.angleDeg,
+        });
+      } else if (!(last && isWeak(feature))) {
+        moves.push({
+          from: feature.from,
+          turned: feature.from,
+          feature,
+          angleDeg: 0,
+          shiftM: 0,
+        });
+      }
+    }
+  };
+  for (const {index, angleDeg} of corners) {
+    takeFeaturesUpTo(index);
+    const previous = moves.at(-1);
+    const isRoadJog =
+      previous &&
+      previous.from > 0 &&
+      previous.angleDeg * angleDeg < 0 &&
+      isRoad(previous.from - 1) !== isRoad(index);
+    const last = joinable(index, isRoadJog ? ROAD_JOG_M : SAME_TURN_M);
+    if (
+      previous?.feature?.type === 'lift' &&
+      gapM(previous.feature.to, index) <= SETTING_OFF_M
+    ) {
+      continue;
+    }
+    if (
+      last &&
+      (!last.feature ||
+        isPassing(last.feature) ||
+        index <= entryOf(last.feature))
+    ) {
+      last.turned = index;
+      last.angleDeg += angleDeg;
+    } else if (spots[index].atM > SETTING_OFF_M) {
+      moves.push({
+        from: index,
+        turned: index,
+        feature: null,
+        angleDeg,
+        shiftM: 0,
+      });
+    }
+  }
+  takeFeaturesUpTo(Infinity);
+  return moves;
+}
+
+/** It is dropped where there is something else to say at the same spot. */
+const isWeak = ({type}: Feature) => type === 'sideStreet';
+/** It holds for a stretch, so a turn just inside it can be told with it. */
+const isPassing = ({type}: Feature) =>
+  type === 'sideStreet' || type === 'noSidewalk' || type === 'platform';
+
+function hasFork(trace: Trace, {from, turned}: Move): boolean {
+  for (let i = from; i <= turned; i++) {
+    if (
+      trace.spots[i].vertex >= 0 &&
+      trace
+        .otherArms(i)
+        .some(
+          ({way, angleDeg}) =>
+            way.kind !== 'square' && Math.abs(angleDeg) < FORK_DEG,
+        )
+    ) {
+      return true;
+    }
+  }
+  return false;
+}
+
+function measure(trace: Trace, move: Move, previous?: Move, following?: Move) {
+  const {spots} = trace;
+  const span = (metres: number) =>
+    Math.max(SHORTEST_SPAN_M, Math.min(HEADING_SPAN_M, metres));
+  if (move.feature?.type === 'lift' || (move.from === 0 && move.turned === 0)) {
+    move.angleDeg = 0;
+    return;
+  }
+  const start = spots[move.from];
+  const end = spots[move.turned];
+  const lastTurned =
+    previous?.feature?.type === 'lift'
+      ? previous.feature.to
+      : (previous?.turned ?? 0);
+  const before =
+    move.from === 0
+      ? trace.headingFrom(0, SHORTEST_SPAN_M)
+      : trace.headingInto(move.from, span(start.atM - spots[lastTurned].atM));
+  const after = trace.headingFrom(
+    move.turned,
+    span((following ? spots[following.from] : trace.end).atM - end.atM),
+  );
+  const angleDeg = turnDeg(before, after);
+  // Round a hairpin, the corners know which way the path turns.
+  const isHairpin = Math.abs(angleDeg - move.angleDeg) > 270;
+  move.angleDeg = isHairpin
+    ? Math.sign(move.angleDeg) * 180
+    : Math.round(angleDeg) || 0;
+  const offDeg = turnDeg(before, headingOf(start, end));
+  move.shiftM = metresBetween(start, end) * Math.sin((offDeg * Math.PI) / 180);
+}
+
+/** The turns and features worth telling, in order. `features` must be in order too. */
+export function findMoves(
+  trace: Trace,
+  corners: Corner[],
+  features: Feature[],
+  isBlind: boolean,
+): Move[] {
+  const {spots} = trace;
+  const moves = groupCorners(trace, corners, features);
+  moves.forEach((move, i) => measure(trace, move, moves[i - 1], moves[i + 1]));
+  return moves.filter(move => {
+    const size = Math.abs(move.angleDeg);
+    if (move.feature && isWeak(move.feature) && size >= BEND_DEG) {
+      move.feature = null;
+    }
+    if (move.feature || size >= BEND_DEG) {
+      return true;
+    }
+    const before = spots[move.from - 1].way;
+    const after = spots[move.turned].way;
+    if (size >= STRAIGHT_UNDER_DEG) {
+      return before.name !== after.name || hasFork(trace, move);
+    }
+    const isOffRoad = [before, spots[move.from].way, after].every(
+      way => way.kind !== 'road',
+    );
+    return isBlind && isOffRoad && Math.abs(move.shiftM) >= NOTABLE_SHIFT_M;
+  });
+}
+
+/** Adds a move wherever the way takes a new name for a good stretch, with no move to tell of it. */
+export function withNameChanges(trace: Trace, moves: Move[]): Move[] {
+  const {spots, lastMapped} = trace;
+  const all: Move[] = [];
+  for (let m = 0; m <= moves.length; m++) {
+    const legStart = m === 0 ? 0 : moves[m - 1].turned;
+    const legEnd = moves[m]?.from ?? lastMapped;
+    let told = spots[mainSpot(trace, legStart, legEnd)].way.name;
+    for (let from = legStart, to = from; from < legEnd; from = to) {
+      const {name} = spots[from].way;
+      while (to < legEnd && spots[to].way.name === name) {
+        to++;
+      }
+      if (
+        name !== '' &&
+        name !== told &&
+        spots[to].atM - spots[from].atM >= NEW_NAME_M &&
+        spots[from].atM - spots[legStart].atM >= LONGEST_TURN_M
+      ) {
+        const move = {
+          from,
+          turned: from,
+          feature: null,
+          angleDeg: 0,
+          shiftM: 0,
+        };
+        measure(trace, move);
+        all.push(move);
+        told = name;
+      }
+    }
+    if (m < moves.length) {
+      all.push(moves[m]);
+    }
+  }
+  return all;
+}
+
+const NEW_NAME_M = 40;
+const FIRST_STRETCH_M = 30;
+
+/** The spot whose way best stands for the first stretch of a leg. */
+export function mainSpot({spots}: Trace, from: number, to: number): number {
+  const limitM = spots[from].atM + FIRST_STRETCH_M;
+  let best = from;
+  let bestM = 0;
+  for (let i = from, end = i; i < to && spots[i].atM < limitM; i = end) {
+    const {name, kind} = spots[i].way;
+    while (
+      end < to &&
+      spots[end].way.name === name &&
+      (name !== '' || spots[end].way.kind === kind)
+    ) {
+      end++;
+    }
+    const metres = Math.min(limitM, spots[end].atM) - spots[i].atM;
+    const weight =
+      name !== '' ? 2 : kind === 'crossing' || kind === 'stairs' ? 0.1 : 1;
+    if (metres * weight > bestM) {
+      best = i;
+      bestM = metres * weight;
+    }
+  }
+  return best;
+}

@@ -1,0 +1,111 @@
+import type {Entrance} from '@navmap/core';
+
+import {metresBetween, type XY} from '../geometry';
+import {anchorAt, SAME_NODE_M, type Anchor} from '../search/anchors';
+import {findLink, isOnFloor, linesNear, type NearbyLine} from './links';
+import {isFlight, type Terrain} from './Terrain';
+
+const LONGEST_LINK_M = 30;
+/** A door placed by hand may be this far inside its building's wall. */
+const WALL_SLACK_M = 3;
+/** A way is plainly the door's own where every other is twice as far, and this much more. */
+const PLAINLY_NEARER_M = 4;
+
+/** The anchors by which a door is reached, or why there are none. */
+export type Approach = Anchor[] | 'obstructed' | 'unmapped';
+
+function linkDoor(
+  terrain: Terrain,
+  start: Anchor,
+  entrance: Entrance,
+  door: XY,
+): Approach {
+  const {ground, costs} = terrain;
+  const {obstacles, network} = ground;
+  const canReach = terrain.reachFrom(start);
+  const lines = linesNear(ground, door, LONGEST_LINK_M);
+  const floor = entrance.floor || null;
+  // On a hillside, a door in the outer wall one floor up or down opens on the street.
+  const mayOpenOnStreet =
+    Math.abs(floor ?? 0) === 1 && obstacles.isOnWall(door);
+  const isLevel = ({way}: NearbyLine) =>
+    isOnFloor(way, floor) || (mayOpenOnStreet && isOnFloor(way, null));
+  const isConnected = ({edge}: NearbyLine) =>
+    terrain.pieceOf(edge) === terrain.pieceOf(start.edge);
+  const reachable = new Set(
+    lines.filter(line => canReach(anchorAt(network, line.shape, line.closest))),
+  );
+  const search = {
+    from: door,
+    floor,
+    radiusM: LONGEST_LINK_M,
+    lines,
+    wayOut: {
+      buildings: obstacles.buildingsAround(door),
+      withinM: entrance.approximate ? Infinity : WALL_SLACK_M,
+    },
+  };
+
+  const link = findLink(ground, {
+    ...search,
+    handicapM: line =>
+      reachable.has(line) &&
+      isLevel(line) &&
+      line.way.kind !== 'lift' &&
+      line.way.oneWay === 0
+        ? 0
+        : Infinity,
+    isInTheWay: line =>
+      isFlight(line.way) ||
+      !costs.isUsable(line.edge) ||
+      (isConnected(line) && !reachable.has(line)),
+  });
+  if (!link) {
+    return 'unmapped';
+  }
+  // A longer link must not stand in for the stairs or the cut-off terrace that plainly serves the door.
+  const ownWay =
+    entrance.access !== 'yes' &&
+    !entrance.approximate &&
+    findLink(ground, {
+      ...search,
+      handicapM: line =>
+        line.metres * 2 + PLAINLY_NEARER_M < link.metres &&
+        !reachable.has(line) &&
+        isConnected(line) &&
+        isLevel(line) &&
+        line.way.permission === 'public'
+          ? 0
+          : Infinity,
+      isInTheWay: () => false,
+    });
+  return ownWay && ownWay.metres * 2 + PLAINLY_NEARER_M < link.metres
+    ? 'obstructed'
+    : [link.anchor];
+}
+
+/** How a traveller who starts at `start` gets to the door. */
+export function joinDoor(
+  terrain: Terrain,
+  start: Anchor,
+  entrance: Entrance,
+  door: XY,
+): Approach {
+  const {ground} = terrain;
+  const own = linesNear(ground, door, SAME_NODE_M).filter(
+    ({a, b}) =>
+      Math.min(metresBetween(door, a), metresBetween(door, b)) <= SAME_NODE_M,
+  );
+  const anchors = own
+    .map(({shape, closest}) => anchorAt(ground.network, shape, closest))
+    .filter(terrain.reachFrom(start));
+  if (anchors.length > 0) {
+    return anchors;
+  }
+  // A corridor behind a street door is not the way to it.
+  const paths = own.filter(({way}) => !way.indoor || !isOnFloor(way, null));
+  const isStreetDoor = paths.length === 0 && ground.obstacles.isOnWall(door);
+  return !isStreetDoor && own.some(({edge}) => terrain.isObstructed(edge))
+    ? 'obstructed'
+    : linkDoor(terrain, start, entrance, door);
+}

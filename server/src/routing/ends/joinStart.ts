@@ -1,0 +1,106 @@
+import type {XY} from '../geometry';
+import {
+  findLink,
+  HALF_WIDTH_M,
+  isOnFloor,
+  linesNear,
+  type Link,
+  type NearbyLine,
+} from './links';
+import {isFlight, type Terrain} from './Terrain';
+
+export const FARTHEST_START_M = 120;
+/** Most starts are beside a path, so a small circle is searched first. */
+const RADII_M = [15, 45, FARTHEST_START_M];
+
+/** How much nearer such a way must be than an ordinary one before the traveller is taken to be on it. */
+const HANDICAP_M = {
+  stairs: 3,
+  carriageway: 8,
+  stranded: 8,
+  private: 15,
+  fragment: 30,
+  bridge: 40,
+  otherFloor: 80,
+};
+/** Nobody is on a bridge, or on another floor, who is not right by its way. */
+const OTHER_LEVEL_REACH_M = 12;
+
+/** Where a traveller joins the network: at their own level, and through no wall, fence or water. */
+export function joinStart(
+  terrain: Terrain,
+  from: XY,
+  floor: number | null,
+): Link | null {
+  const {ground, costs} = terrain;
+
+  function levelHandicapM({way, metres}: NearbyLine): number {
+    if (isOnFloor(way, floor)) {
+      return 0;
+    }
+    if (isOnFloor(way, null)) {
+      // No path is mapped on the traveller's floor, so the route starts in the street.
+      return HANDICAP_M.bridge;
+    }
+    if (metres > OTHER_LEVEL_REACH_M) {
+      return Infinity;
+    }
+    return way.tier === 'bridge' && floor === null
+      ? HANDICAP_M.bridge
+      : HANDICAP_M.otherFloor;
+  }
+
+  function handicapM(line: NearbyLine): number {
+    const {edge, way} = line;
+    if (!costs.isUsable(edge) || way.kind === 'lift' || way.oneWay !== 0) {
+      return Infinity;
+    }
+    let metres = levelHandicapM(line);
+    if (terrain.isFragment(edge)) {
+      metres += HANDICAP_M.fragment;
+    } else if (terrain.isStranded(edge)) {
+      metres += HANDICAP_M.stranded;
+    }
+    return (
+      metres +
+      (isFlight(way) ? HANDICAP_M.stairs : 0) +
+      (way.sidewalk === 'separate' ? HANDICAP_M.carriageway : 0) +
+      (way.permission === 'private' ? HANDICAP_M.private : 0)
+    );
+  }
+
+  function isInTheWay({edge, way, metres}: NearbyLine, target: NearbyLine) {
+    if (isFlight(way) || !costs.isUsable(edge)) {
+      // A position right on a way that the traveller cannot be on is simply a little off.
+      return metres > HALF_WIDTH_M;
+    }
+    // Leaving a cut-off path by a straight line would pass whatever cuts it off.
+    return (
+      terrain.isStranded(edge) &&
+      !terrain.isFragment(edge) &&
+      !terrain.isStranded(target.edge)
+    );
+  }
+
+  const wayOut = {
+    buildings: ground.obstacles.buildingsAround(from),
+    withinM: Infinity,
+  };
+  let link: Link | null = null;
+  for (const radiusM of RADII_M) {
+    const lines = linesNear(ground, from, radiusM);
+    link = findLink(ground, {
+      from,
+      floor,
+      radiusM,
+      lines,
+      wayOut,
+      handicapM,
+      isInTheWay,
+    });
+    if (link && link.score <= radiusM) {
+      break;
+    }
+  }
+  return link;
+}

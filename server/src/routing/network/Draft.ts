@@ -1,0 +1,109 @@
+import type {LocalPlane} from '@navmap/core';
+
+import {
+  MISSING_NODE,
+  type OsmExtract,
+  type OsmNodes,
+} from '../../import/osm/extract';
+import type {XY} from '../geometry';
+import {readPoint, PLAIN_POINT} from './readPoint';
+import type {Point, RecordLink, Way} from './types';
+
+export interface Joint extends XY {
+  point: Point;
+  segments: Segment[];
+}
+
+export interface Segment {
+  from: Joint;
+  to: Joint;
+  way: Way;
+}
+
+export const otherEnd = ({from, to}: Segment, joint: Joint) =>
+  from === joint ? to : from;
+
+export function amend(joint: Joint, facts: Partial<Point>) {
+  joint.point = {...joint.point, ...facts};
+}
+
+/** The network while it is being built: a joint for every node, easy to change. */
+export class Draft {
+  readonly segments: Segment[] = [];
+  readonly joints: Joint[] = [];
+  private readonly nodes: OsmNodes;
+  private readonly jointOfNode: Int32Array;
+
+  constructor(
+    extract: OsmExtract,
+    private readonly plane: LocalPlane,
+    private readonly records: Map<string, RecordLink>,
+  ) {
+    this.nodes = extract.nodes;
+    this.jointOfNode = new Int32Array(extract.nodes.id.length).fill(-1);
+  }
+
+  recordOf(id: string): RecordLink | null {
+    return this.records.get(id) ?? null;
+  }
+
+  positionOf(node: number): XY {
+    return {
+      x: this.plane.x(this.nodes.lng[node]),
+      y: this.plane.y(this.nodes.lat[node]),
+    };
+  }
+
+  /** The node's joint, if a way runs through it. */
+  find(node: number): Joint | undefined {
+    const index = node === MISSING_NODE ? -1 : this.jointOfNode[node];
+    return index < 0 ? undefined : this.joints[index];
+  }
+
+  jointAt(node: number): Joint {
+    const known = this.find(node);
+    if (known) {
+      return known;
+    }
+    const tags = this.nodes.tags.get(node);
+    this.jointOfNode[node] = this.joints.length;
+    return this.addJoint(
+      this.positionOf(node),
+      tags && readPoint(tags, this.recordOf(`n${this.nodes.id[node]}`)),
+    );
+  }
+
+  addJoint({x, y}: XY, point = PLAIN_POINT): Joint {
+    const joint = {x, y, point, segments: []};
+    this.joints.push(joint);
+    return joint;
+  }
+
+  connect(from: Joint, to: Joint, way: Way): Segment {
+    const segment = {from, to, way};
+    this.segments.push(segment);
+    from.segments.push(segment);
+    to.segments.push(segment);
+    return segment;
+  }
+
+  /** Never joins across a node that was clipped out of the file. */
+  addLine(nodes: number[], way: Way) {
+    for (let i = 1; i < nodes.length; i++) {
+      const from = nodes[i - 1];
+      const to = nodes[i];
+      if (from !== MISSING_NODE && to !== MISSING_NODE && from !== to) {
+        this.connect(this.jointAt(from), this.jointAt(to), way);
+      }
+    }
+  }
+
+  /** Ends the segment at the joint, and returns the rest of it. */
+  split(segment: Segment, joint: Joint): Segment {
+    const {to, way} = segment;
+    to.segments.splice(to.segments.indexOf(segment), 1);
+    segment.to = joint;
+    joint.segments.push(segment);
+    return this.connect(joint, to, way);
+  }
+}

@@ -1,0 +1,84 @@
+import {localPlane} from '@navmap/core';
+
+import type {CityRecords} from '../../city/records';
+import type {OsmExtract, Tags} from '../../import/osm/extract';
+import {accessByRecord} from '../rules/corrections';
+import {RULES} from '../rules/profiles';
+import {buildLandmarks} from '../search/landmarks';
+import {markCrossings} from './crossings';
+import {Draft} from './Draft';
+import {addLiftOutlines, type LiftOutline} from './lifts';
+import {ObstacleMap} from './ObstacleMap';
+import {buildObstacles} from './obstacles';
+import {packGraph} from './packGraph';
+import {readWay} from './readWay';
+import {pairSidewalks} from './sidewalks';
+import {markLongSlopes} from './slopes';
+import {addSquares, type Square} from './squares';
+import type {Network} from './types';
+import {isLift} from '../../import/osm/tagValues';
+
+/** A closed way is a loop, unless its tags make it a surface. */
+const isSurface = (id: string, tags: Tags) =>
+  id.startsWith('r') ||
+  tags.area === 'yes' ||
+  isLift(tags) ||
+  (tags.area !== 'no' &&
+    (!tags.highway || tags.highway === 'platform' || tags.indoor === 'area'));
+
+/** Turns an extract into the walking network. All that is slow happens here, at import. */
+export function buildNetwork(
+  extract: OsmExtract,
+  records: CityRecords,
+): Network {
+  const [west, south, east, north] = extract.bounds;
+  const origin = {lat: (south + north) / 2, lng: (west + east) / 2};
+  const links = [...accessByRecord(records)].map(
+    ([id, access]) => [id, {id, access}] as const,
+  );
+  const draft = new Draft(extract, localPlane(origin), new Map(links));
+
+  const squares: Square[] = [];
+  const lifts: LiftOutline[] = [];
+  const surfaces = new Set<string>();
+  for (const area of extract.areas) {
+    const {id, tags, outer} = area;
+    const way = isSurface(id, tags) && readWay(tags, true, draft.recordOf(id));
+    if (way) {
+      surfaces.add(id);
+      if (way.kind === 'lift') {
+        lifts.push({nodes: outer[0], way});
+      } else {
+        squares.push({area, way});
+      }
+    }
+  }
+  for (const {id, nodes, tags} of extract.ways) {
+    const way =
+      tags.building && !tags.highway
+        ? null
+        : readWay(tags, false, draft.recordOf(`w${id}`));
+    if (way && !surfaces.has(`w${id}`)) {
+      draft.addLine(nodes, way);
+    }
+  }
+
+  const obstacles = buildObstacles(extract, draft);
+  const obstacleMap = new ObstacleMap(obstacles);
+  markLongSlopes(draft);
+  pairSidewalks(draft, obstacleMap);
+  addSquares(draft, squares, obstacleMap);
+  addLiftOutlines(draft, lifts);
+  markCrossings(draft, extract);
+
+  const graph = packGraph(draft);
+  return {
+    ...graph,
+    origin,
+    obstacles,
+    landmarks: {
+      wheelchair: buildLandmarks(graph, RULES.wheelchair),
+      walk_blind: buildLandmarks(graph, RULES.walk_blind),
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import type {XY} from '../geometry';
+import {amend, type Draft, type Joint} from './Draft';
+import type {Way} from './types';
+
+export interface LiftOutline {
+  nodes: number[];
+  way: Way;
+}
+
+/** Whether ways of different floors meet here, as they do at a lift's one door drawn for every floor. */
+function joinsFloors({segments}: Joint): boolean {
+  const floors = segments
+    .filter(({way}) => way.kind !== 'lift' && way.floors.length === 1)
+    .map(({way}) => way.floors[0]);
+  return new Set(floors).size > 1;
+}
+
+/** Joins the ways that meet a lift's outline through its middle. */
+export function addLiftOutlines(draft: Draft, outlines: LiftOutline[]) {
+  for (const {nodes, way} of outlines) {
+    const corners = nodes.slice(1).map(node => draft.positionOf(node));
+    const mean = (axis: keyof XY) =>
+      corners.reduce((sum, corner) => sum + corner[axis], 0) / corners.length;
+    const doors = nodes.slice(1).flatMap(node => draft.find(node) ?? []);
+    for (const door of doors.filter(joinsFloors)) {
+      amend(door, {
+        lift: true,
+        floors: way.floors,
+        record: way.record,
+        permission:
+          way.permission === 'public' ? door.point.permission : way.permission,
+        wheelchair: way.wheelchair === 'no' ? 'no' : door.point.wheelchair,
+      });
+    }
+    if (doors.length > 1) {
+      const middle = draft.addJoint({x: mean('x'), y: mean('y')});
+      doors.forEach(door => draft.connect(door, middle, way));
+    }
+  }
+}

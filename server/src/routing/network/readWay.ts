@@ -1,0 +1,161 @@
+import type {Tags} from '../../import/osm/extract';
+import {isLift} from '../../import/osm/tagValues';
+import {parseSlope, parseWidthM} from './measures';
+import {isSet, oneOf, readPassage, tierOf} from './readTags';
+import {Traffic, type RecordLink, type Way} from './types';
+
+const isBigRoad = oneOf(
+  'motorway motorway_link trunk trunk_link primary primary_link secondary secondary_link tertiary tertiary_link busway',
+);
+const isStreet = oneOf('residential unclassified living_street road');
+const isFootway = oneOf(
+  'footway path pedestrian steps corridor cycleway bridleway track platform crossing construction',
+);
+const needsLeaveToWalk = oneOf('motorway motorway_link busway bridleway');
+const isDriveway = oneOf(
+  'driveway parking_aisle drive-through emergency_access',
+);
+const isSoft = oneOf(
+  'unpaved ground dirt earth soil grass grass_paver mud sand gravel pebblestone woodchips mulch snow ice rock stepping_stones',
+);
+const isCobbled = oneOf(
+  'cobblestone sett unhewn_cobblestone cobblestone:flattened',
+);
+const isImpassable = oneOf('very_bad horrible very_horrible impassable');
+const isSoftTrack = oneOf('grade3 grade4 grade5');
+const isNone = oneOf('no none');
+
+const isPlatform = (tags: Tags) =>
+  tags.highway === 'platform' ||
+  tags.railway === 'platform' ||
+  tags.public_transport === 'platform';
+
+function trafficOf({highway, service}: Tags): number {
+  if (isBigRoad(highway)) {
+    return Traffic.big;
+  }
+  if (isStreet(highway)) {
+    return Traffic.street;
+  }
+  if (highway === 'service') {
+    return isDriveway(service) ? Traffic.driveway : Traffic.service;
+  }
+  return highway === 'cycleway' ? Traffic.cycles : Traffic.none;
+}
+
+function kindOf(tags: Tags, isArea: boolean): Way['kind'] | null {
+  const {highway} = tags;
+  if (isLift(tags)) {
+    return 'lift';
+  }
+  if (trafficOf(tags) >= Traffic.driveway) {
+    return 'road';
+  }
+  if (highway === 'steps' || (highway && Number(tags.step_count) > 0)) {
+    return isSet(tags.conveying) ? 'escalator' : 'stairs';
+  }
+  if (isPlatform(tags)) {
+    return 'platform';
+  }
+  if (!isFootway(highway)) {
+    return null;
+  }
+  if (isSet(tags.conveying)) {
+    return 'travelator';
+  }
+  const roles = [highway, tags.footway, tags.cycleway, tags.path];
+  if (roles.includes('crossing')) {
+    return 'crossing';
+  }
+  if (isArea) {
+    return 'square';
+  }
+  return roles.includes('sidewalk') ? 'sidewalk' : 'path';
+}
+
+function sidewalkOf(tags: Tags): Way['sidewalk'] {
+  const both = tags['sidewalk:both'] ?? tags.sidewalk;
+  const sides = [tags['sidewalk:left'] ?? both, tags['sidewalk:right'] ?? both];
+  if (sides.every(isNone)) {
+    return 'no';
+  }
+  if (sides.some(side => side && side !== 'separate' && !isNone(side))) {
+    return 'yes';
+  }
+  return sides.includes('separate') ? 'separate' : 'unknown';
+}
+
+/** What a road says of its sidewalks, or a shared path of its walkers' half. */
+const underfoot = (tags: Tags, key: string) =>
+  tags[`sidewalk:both:${key}`] ??
+  tags[`sidewalk:${key}`] ??
+  tags[`sidewalk:right:${key}`] ??
+  tags[`sidewalk:left:${key}`] ??
+  tags[`footway:${key}`];
+
+function surfaceOf(tags: Tags): Way['surface'] {
+  const surface = underfoot(tags, 'surface') ?? tags.surface;
+  const smoothness = underfoot(tags, 'smoothness') ?? tags.smoothness;
+  if (
+    isSoft(surface) ||
+    isImpassable(smoothness) ||
+    isSet(tags.ford) ||
+    (!surface && (isSoftTrack(tags.tracktype) || isSet(tags.sac_scale)))
+  ) {
+    return 'soft';
+  }
+  if (isCobbled(surface)) {
+    return 'cobbles';
+  }
+  const mayBeUnmade = tags.highway === 'track' || tags.informal === 'yes';
+  return smoothness === 'bad' || (!surface && mayBeUnmade) ? 'rough' : 'firm';
+}
+
+function oneWayOf(tags: Tags): number {
+  const value = tags['oneway:foot'] ?? tags.conveying;
+  if (value === 'forward' || tags['oneway:foot'] === 'yes') {
+    return 1;
+  }
+  return value === 'backward' || value === '-1' ? -1 : 0;
+}
+
+/**
+ * Null for what is no way at all. A way that is barred to walkers stays, marked closed,
+ * as a route may have to cross it and a door may lie on it.
+ */
+export function readWay(
+  tags: Tags,
+  isArea: boolean,
+  record: RecordLink | null,
+): Way | null {
+  const kind = kindOf(tags, isArea);
+  if (kind === null) {
+    return null;
+  }
+  const passage = readPassage(tags, record);
+  const slope = parseSlope(tags.incline);
+  const isBarred =
+    tags.highway === 'construction' ||
+    (!tags.foot && (needsLeaveToWalk(tags.highway) || isSet(tags.motorroad)));
+  return {
+    ...passage,
+    permission: isBarred ? 'closed' : passage.permission,
+    widthM: parseWidthM(underfoot(tags, 'width')) ?? passage.widthM,
+    // On a road these describe its edges, which nobody walking along it crosses.
+    kerb: kind === 'road' ? null : passage.kerb,
+    crossing: kind === 'crossing' ? (passage.crossing ?? 'unknown') : null,
+    kind,
+    name: kind === 'lift' ? '' : (tags.name?.trim() ?? ''),
+    borrowedName: false,
+    traffic: trafficOf(tags),
+    sidewalk: kind === 'road' ? sidewalkOf(tags) : 'unknown',
+    surface: surfaceOf(tags),
+    slopePercent: slope.percent,
+    longSlope: false,
+    rise: slope.rise,
+    oneWay: oneWayOf(tags),
+    tier: tierOf(tags),
+    indoor: isSet(tags.indoor) || tags.highway === 'corridor',
+    stepCount: Number.parseInt(tags.step_count ?? '', 10) || null,
+  };
+}

@@ -1,0 +1,72 @@
+import type {Graph, Point, Way} from '../network/types';
+import type {Rules} from '../rules/types';
+
+/** One profile's rule table, applied to a graph. Costs are in metres of easy walking. */
+export class Costs {
+  /** For each way description. */
+  private readonly perMetre: Float32Array;
+  /** For each arc, its share of the cost of the spot that it leaves. */
+  readonly atTail: Float32Array;
+
+  constructor(
+    readonly graph: Graph,
+    readonly rules: Rules,
+  ) {
+    this.perMetre = Float32Array.from(graph.ways, way =>
+      rules.ways.reduce(
+        (sum, [, extra, when]) => (when(way) ? sum + extra : sum),
+        1,
+      ),
+    );
+    this.atTail = new Float32Array(graph.arcTail.length);
+    for (let arc = 0; arc < this.atTail.length; arc++) {
+      const point = this.pointAt(graph.arcTail[arc]);
+      const farPoint = this.pointAt(graph.arcTail[arc ^ 1]);
+      const way = this.wayOf(arc >> 1);
+      for (const rule of rules.points) {
+        if (rule[2](point, way, farPoint)) {
+          this.atTail[arc] += rule[1] / 2;
+        }
+      }
+    }
+  }
+
+  wayOf(edge: number): Way {
+    return this.graph.ways[this.graph.edgeWay[edge]];
+  }
+
+  pointAt(vertex: number): Point {
+    return this.graph.points[this.graph.vertexPoint[vertex]];
+  }
+
+  /** Whether the way itself may be used, whatever stands at its ends. */
+  isUsable(edge: number): boolean {
+    return this.perMetre[this.graph.edgeWay[edge]] < Infinity;
+  }
+
+  isPrivate(edge: number): boolean {
+    const {arcTail} = this.graph;
+    return (
+      this.wayOf(edge).permission === 'private' ||
+      this.pointAt(arcTail[edge * 2]).permission === 'private' ||
+      this.pointAt(arcTail[edge * 2 + 1]).permission === 'private'
+    );
+  }
+
+  /** Of part of an arc, without its ends. */
+  along(arc: number, metres: number): number {
+    const edge = arc >> 1;
+    const isAgainst = this.wayOf(edge).oneWay === (arc & 1 ? 1 : -1);
+    return !this.isUsable(edge) || (isAgainst && metres > 0)
+      ? Infinity
+      : metres * this.perMetre[this.graph.edgeWay[edge]];
+  }
+
+  ofArc(arc: number): number {
+    return (
+      this.along(arc, this.graph.edgeLengthM[arc >> 1]) +
+      this.atTail[arc] +
+      this.atTail[arc ^ 1]
+    );
+  }
+}

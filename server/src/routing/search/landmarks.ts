@@ -1,0 +1,75 @@
+import FlatQueue from 'flatqueue';
+
+import type {Graph} from '../network/types';
+import {corrected} from '../rules/corrections';
+import type {Rules} from '../rules/types';
+import {Costs} from './Costs';
+import {groupVertices, measureGroups} from './groups';
+
+export const LANDMARKS = 16;
+
+function costsFrom(
+  {firstArc, arcs, arcTail, vertexPoint}: Graph,
+  edgeCost: Float64Array,
+  source: number,
+): Float64Array {
+  const cost = new Float64Array(vertexPoint.length).fill(Infinity);
+  const queue = new FlatQueue(arcs.length + 1);
+  cost[source] = 0;
+  queue.push(source, 0);
+  while (queue.length > 0) {
+    const reached = queue.values[0];
+    const vertex = queue.ids[0];
+    queue.pop();
+    if (reached > cost[vertex]) {
+      continue;
+    }
+    for (let slot = firstArc[vertex]; slot < firstArc[vertex + 1]; slot++) {
+      const arc = arcs[slot];
+      const next = arcTail[arc ^ 1];
+      const total = reached + edgeCost[arc >> 1];
+      if (total < cost[next]) {
+        cost[next] = total;
+        queue.push(next, total);
+      }
+    }
+  }
+  return cost;
+}
+
+/**
+ * The cost from every vertex to each of a few far-flung ones, `LANDMARKS` numbers a vertex. The difference between
+ * two vertices' costs is a lower bound on the cost between them. Every door, lift and ramp counts as open, so
+ * that the bound holds whatever the team corrects. Vertices off the main network get zeros, which bound nothing.
+ */
+export function buildLandmarks(graph: Graph, rules: Rules): Float32Array {
+  const costs = new Costs(
+    corrected(graph, () => 'yes'),
+    rules,
+  );
+  const edgeCost = Float64Array.from(graph.edgeLengthM, (_, edge) =>
+    Math.min(costs.ofArc(edge * 2), costs.ofArc(edge * 2 + 1)),
+  );
+  const group = groupVertices(graph, edge => edgeCost[edge] < Infinity);
+  const {largest} = measureGroups(graph, group);
+  const {vertexX, vertexY} = graph;
+
+  const table = new Float32Array(group.length * LANDMARKS);
+  for (let landmark = 0; landmark < LANDMARKS; landmark++) {
+    // Each is the vertex farthest out in its own compass direction.
+    const east = Math.sin((landmark / LANDMARKS) * 2 * Math.PI);
+    const north = Math.cos((landmark / LANDMARKS) * 2 * Math.PI);
+    const reach = (v: number) => vertexX[v] * east + vertexY[v] * north;
+    let farthest = largest;
+    for (let v = 0; v < group.length; v++) {
+      if (group[v] === largest && reach(v) > reach(farthest)) {
+        farthest = v;
+      }
+    }
+    const cost = costsFrom(graph, edgeCost, farthest);
+    for (let v = 0; v < group.length; v++) {
+      table[v * LANDMARKS + landmark] = cost[v] < Infinity ? cost[v] : 0;
+    }
+  }
+  return table;
+}
