@@ -34,12 +34,20 @@ export async function bundle(platform: Platform, out: string): Promise<Bundle> {
   };
 }
 
+/** Hermes refuses the same code unoptimised, in a sixth of the time. */
 export async function compileWithHermes({file}: Bundle) {
   const hermesc = inRoot(
     'node_modules/hermes-compiler/hermesc',
     HERMESC[process.platform],
   );
-  await run(hermesc, ['-w', '-O', '-emit-binary', '-out', `${file}.hbc`, file]);
+  await run(hermesc, [
+    '-w',
+    '-O0',
+    '-emit-binary',
+    '-out',
+    `${file}.hbc`,
+    file,
+  ]);
 }
 
 export function previewProblems({platform, sources}: Bundle): string[] {
