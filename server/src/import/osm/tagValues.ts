@@ -80,3 +80,19 @@ export const isUnderground = (tags: Tags) =>
   tags.location === 'underground' ||
   tags.tunnel === 'yes' ||
   parseLevels(tags.level).some(level => level < 0);
+
+const OTHER_RAMP_USES = ['ramp:stroller', 'ramp:bicycle', 'ramp:luggage'];
+
+/** What the `ramp` tags promise a wheelchair user. Undefined for no ramp, or a mere rail for prams or bicycles. */
+export function rampAccess(tags: Tags): Access | undefined {
+  const forWheelchairs = tags['ramp:wheelchair'];
+  if (forWheelchairs !== undefined) {
+    const access =
+      forWheelchairs === 'separate' ? 'yes' : parseAccess(forWheelchairs);
+    return access === 'no' ? undefined : access;
+  }
+  const isForOthers = OTHER_RAMP_USES.some(key => (tags[key] ?? 'no') !== 'no');
+  return /^(yes|separate)$/.test(tags.ramp ?? '') && !isForOthers
+    ? 'unknown'
+    : undefined;
+}

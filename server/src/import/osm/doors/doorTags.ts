@@ -2,7 +2,7 @@ import {counted, type Access} from '@navmap/core';
 
 import type {Tags} from '../extract';
 import {keyWords, mappersWords, noteOf} from '../notes';
-import {isOutOfUse, isPrivate, parseAccess} from '../tagValues';
+import {isOutOfUse, isPrivate, parseAccess, rampAccess} from '../tagValues';
 
 /** Any other kind is an exit, or an emergency, service, garage, staircase or home door. */
 const PUBLIC_KIND =
@@ -44,10 +44,11 @@ function stepCountOf(tags: Tags): number | undefined {
 
 /** A bare `ramp=yes` may be a rail for prams, so it counts only where wheelchairs are said to get in. */
 function hasWheelchairRamp(tags: Tags): boolean {
-  const ramp = tags['ramp:wheelchair'];
-  return ramp === undefined
-    ? tags.ramp === 'yes' && parseAccess(tags.wheelchair) === 'yes'
-    : ramp === 'yes';
+  const ramp = rampAccess(tags);
+  return (
+    ramp === 'yes' ||
+    (ramp === 'unknown' && parseAccess(tags.wheelchair) === 'yes')
+  );
 }
 
 export function doorAccess(tags: Tags): {access: Access; stepFree: boolean} {
@@ -55,8 +56,7 @@ export function doorAccess(tags: Tags): {access: Access; stepFree: boolean} {
   const steps = stepCountOf(tags);
   if (steps && !hasWheelchairRamp(tags)) {
     // `yes` is spoken as "step-free", which counted steps contradict.
-    const mayHaveRamp = tags.ramp === 'yes' && !tags['ramp:wheelchair'];
-    const unsaid = mayHaveRamp ? 'unknown' : 'no';
+    const unsaid = rampAccess(tags) ? 'unknown' : 'no';
     return {
       access: said === 'yes' ? 'limited' : said === 'unknown' ? unsaid : said,
       stepFree: false,

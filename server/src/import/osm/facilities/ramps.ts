@@ -1,33 +1,16 @@
-import type {Access} from '@navmap/core';
-
 import type {Tags} from '../extract';
 import type {Feature} from '../ground/features';
 import {lengthOf} from '../ground/geometry';
 import type {Ground} from '../ground/Ground';
 import {connectedRuns} from '../ground/groups';
 import {LineIndex} from '../ground/indexes';
-import {parseAccess} from '../tagValues';
+import {parseAccess, rampAccess} from '../tagValues';
 import {finding, isOpenToAll, mention, type Finding} from './finding';
 import {worstKnown} from './lifts';
 
 /** A longer slope is a hill. */
 const LONGEST_UNNAMED_RAMP_M = 60;
 const BESIDE_STAIRS_M = 15;
-const OTHER_USES = ['ramp:stroller', 'ramp:bicycle', 'ramp:luggage'];
-
-/** What the `ramp` tags promise a wheelchair user. Undefined for no ramp, or a mere rail for prams or bicycles. */
-function rampAccess(tags: Tags): Access | undefined {
-  const forWheelchairs = tags['ramp:wheelchair'];
-  if (forWheelchairs !== undefined) {
-    const access =
-      forWheelchairs === 'separate' ? 'yes' : parseAccess(forWheelchairs);
-    return access === 'no' ? undefined : access;
-  }
-  const isForOthers = OTHER_USES.some(key => (tags[key] ?? 'no') !== 'no');
-  return /^(yes|separate)$/.test(tags.ramp ?? '') && !isForOthers
-    ? 'unknown'
-    : undefined;
-}
 
 const isSloped = ({incline = 'no'}: Tags) =>
   incline !== 'no' && parseFloat(incline) !== 0;
