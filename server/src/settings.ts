@@ -4,12 +4,20 @@ import {z} from 'zod';
 import {InputError} from './InputError';
 
 const url = (protocol: RegExp, example: string) =>
-  z.url({protocol, error: `must be an address like ${example}`}).optional();
+  z
+    .url({protocol, error: `must be an address like ${example}`})
+    .refine(
+      address => !/%(?![\da-f]{2})/i.test(address),
+      'must write a % as %25',
+    )
+    .optional();
 
-const proxySchema = z.union(
-  [z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
-  'must list addresses, ranges such as 10.0.0.0/8, or the word loopback',
-);
+const proxySchema = z
+  .union(
+    [z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+    'must list addresses, ranges such as 10.0.0.0/8, or the word loopback',
+  )
+  .refine(range => !range.endsWith('/0'), 'must not trust every address');
 
 const environmentSchema = z.object({
   DATABASE_URL: z

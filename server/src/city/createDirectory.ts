@@ -11,6 +11,7 @@ import {
   LIMITS,
   type NamedFacility,
   type NearbyQuery,
+  offersFacility,
   type Place,
   type PlaceDetail,
   type SearchQuery,
@@ -82,13 +83,9 @@ export function createDirectory(records: CityRecords, centre: LatLng) {
     facilitiesOf.get(place.id)?.filter(inEdition(edition)) ?? [];
 
   function filterFor({category, edition}: SearchQuery) {
-    if (facilityTypes.some(type => type === category)) {
-      // `no` is about wheelchairs: to a blind traveller, such a toilet is still a toilet.
+    if (category && facilityTypes.some(type => type === category)) {
       return (place: Place) =>
-        facilitiesIn(place, edition).some(
-          ({type, access}) =>
-            type === category && (access !== 'no' || edition === 'blind'),
-        );
+        offersFacility(facilitiesIn(place, edition), category, edition);
     }
     if (category === 'place') {
       return (place: Place) => !place.standalone;

@@ -1,9 +1,12 @@
 import type {OsmCity} from '../import/osm/buildOsmCity';
+import type {TeamRecords} from '../import/team/teamRecords';
+import type {Network} from '../routing/network/types';
 import type {Timetable} from '../transit/timetable';
 
 /** Each is imported, and stored, without touching the others. */
 export interface CityParts {
-  map?: OsmCity;
+  map?: OsmCity & {network: Network};
   timetable?: Timetable;
-  team?: unknown;
+  /** Laid over the map's records whenever the city is loaded, so that they outlive a new map. */
+  team?: TeamRecords;
 }

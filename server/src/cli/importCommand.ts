@@ -1,5 +1,6 @@
 import {importFiles} from '../import/importFiles';
 import {progressPrinter} from './progress';
+import {summarise, warningsFor} from './summary';
 import {withDatabase} from './withDatabase';
 
 export async function importCommand(
@@ -7,8 +8,14 @@ export async function importCommand(
   {data, name}: {data: string; name?: string},
 ) {
   const progress = progressPrinter(process.stderr);
-  const {parts} = await withDatabase(data, database =>
+  const {parts, teamChanges} = await withDatabase(data, database =>
     importFiles(database, files, {name, onProgress: progress.show}),
   ).finally(progress.end);
-  console.log(`${parts.map?.records.places.length} places`);
+  if (teamChanges) {
+    console.log(`Your records: ${teamChanges}.`);
+  }
+  console.log(summarise(parts));
+  for (const warning of warningsFor(parts)) {
+    console.error(`Warning: ${warning}`);
+  }
 }

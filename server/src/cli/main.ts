@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import {fileURLToPath} from 'node:url';
 
 import {Command, InvalidArgumentError} from 'commander';
@@ -50,6 +51,28 @@ command('serve', 'serve the API and, at /, the preview')
     (await import('./serveCommand')).serveCommand(options),
   );
 
+command('export', 'write the records as CSV, to edit and import again')
+  .argument('[file]', 'where to write; standard output if left out')
+  .option(
+    '--only <kind>',
+    'places, entrances, facilities, beacons, or indoor (as GeoJSON)',
+  )
+  .action(async (file, options) =>
+    (await import('./exportCommand')).exportCommand(file, options),
+  );
+
+command('feedback', "write travellers' feedback as CSV")
+  .argument('[file]', 'where to write; standard output if left out')
+  .action(async (file, options) =>
+    (await import('./feedbackCommand')).feedbackCommand(file, options),
+  );
+
+command('backup', 'copy the SQLite database, even while it is being served')
+  .argument('<dir>', 'a new data folder')
+  .action(async (folder, options) =>
+    (await import('./backupCommand')).backupCommand(folder, options),
+  );
+
 // `navmap export | head` closes the pipe early, which is no fault.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {
   if (error.code !== 'EPIPE') {
@@ -59,7 +82,10 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
 
 program.parseAsync().catch(error => {
   const isExplained =
-    error instanceof InputError || error instanceof DatabaseDownError;
+    error instanceof InputError ||
+    error instanceof DatabaseDownError ||
+    // The system's own, such as a folder that is missing or a disk that is full.
+    error.syscall;
   console.error(isExplained ? `navmap: ${error.message}` : error);
   process.exitCode = 1;
 });

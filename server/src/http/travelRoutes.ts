@@ -2,6 +2,9 @@ import {
   arrivalsAnswerSchema,
   busStopsAnswerSchema,
   positionQuerySchema,
+  routeRefusalSchema,
+  routeRequestSchema,
+  routeSchema,
   stopParamsSchema,
 } from '@navmap/core';
 
@@ -10,6 +13,22 @@ import {answers, type Api} from './api';
 import {found} from './errors';
 
 export function addTravelRoutes(api: Api, city: LiveCity) {
+  api.post(
+    '/routes',
+    {
+      schema: {
+        summary: 'A route to an entrance, or why there is none',
+        body: routeRequestSchema,
+        response: answers({200: routeSchema, 422: routeRefusalSchema}),
+      },
+    },
+    ({body}, reply) => {
+      const answer = found(city.current().router.route(body), 'entrance');
+      reply.code('code' in answer ? 422 : 200);
+      return answer;
+    },
+  );
+
   api.get(
     '/bus/stops',
     {

@@ -2,13 +2,16 @@ import path from 'node:path';
 
 import type {CityParts} from '../city/parts';
 import {InputError} from '../InputError';
-import {changeCity, type StoredCity} from '../store/cityVersions';
+import {buildNetwork} from '../routing/network/buildNetwork';
+import {changeCity} from '../store/cityVersions';
 import type {Database} from '../store/database';
 import {readGtfs} from './gtfs/readGtfs';
 import {buildOsmCity} from './osm/buildOsmCity';
 import {readOsm} from './osm/readOsm';
+import {mergeTeamRecords} from './team/mergeTeamRecords';
+import {readTeamFiles} from './team/readTeamFiles';
 
-export interface ImportOptions {
+interface ImportOptions {
   /** Overrules the name that the map gives the city. */
   name?: string;
   /** `share` runs from 0 to 1, for the steps that can tell. */
@@ -53,7 +56,12 @@ async function readMap(file: string, {name, onProgress}: ImportOptions) {
   );
   onProgress?.('Finding places, entrances and facilities');
   const city = buildOsmCity(extract, {name: fileName.split('.')[0]});
-  return {...city, info: {...city.info, name: name ?? city.info.name}};
+  onProgress?.('Building the walking network');
+  return {
+    ...city,
+    info: {...city.info, name: name ?? city.info.name},
+    network: buildNetwork(extract, city.records),
+  };
 }
 
 /** Reads and checks every file before anything is stored, so a fault in one leaves the city as it was. */
@@ -61,16 +69,43 @@ export async function importFiles(
   database: Database,
   files: string[],
   options: ImportOptions = {},
-): Promise<StoredCity> {
-  const {mapFile, timetableFile} = sortFiles(files);
+) {
+  const {name, onProgress} = options;
+  const {mapFile, timetableFile, teamFiles} = sortFiles(files);
+  if (name !== undefined && !(mapFile && name.trim())) {
+    throw new InputError('--name needs a name, and a map to give it to.');
+  }
+
+  // The quickest first, so that a slip in a spreadsheet is not found after a long wait.
+  const rows = teamFiles.length > 0 && (await readTeamFiles(teamFiles));
   const read: CityParts = {};
   if (timetableFile) {
-    options.onProgress?.(`Reading ${path.basename(timetableFile)}`);
+    onProgress?.(`Reading ${path.basename(timetableFile)}`);
     read.timetable = await readGtfs(timetableFile);
   }
   if (mapFile) {
     read.map = await readMap(mapFile, options);
   }
-  options.onProgress?.('Storing the city');
-  return changeCity(database, () => read);
+
+  onProgress?.('Checking and storing the city');
+  let teamChanges: string | undefined;
+  const {parts} = await changeCity(database, current => {
+    if (!rows) {
+      return read;
+    }
+    const map = read.map ?? current.map;
+    if (!map) {
+      throw new InputError(
+        'Your records add to a map, and there is none yet. Import a map (.osm.pbf or .osm) first, or with them.',
+      );
+    }
+    const {team, summary} = mergeTeamRecords(
+      {records: map.records, bounds: map.info.bounds},
+      current.team,
+      rows,
+    );
+    teamChanges = summary;
+    return {...read, team};
+  });
+  return {parts, teamChanges};
 }

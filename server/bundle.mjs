@@ -1,0 +1,25 @@
+// node server/bundle.mjs DIR: bundles the navmap command, with core, as DIR/navmap.mjs.
+import esbuild from 'esbuild';
+import {readFileSync, rmSync} from 'node:fs';
+import path from 'node:path';
+import {fileURLToPath} from 'node:url';
+
+const root = fileURLToPath(new URL('..', import.meta.url));
+const outdir = path.resolve(process.argv[2]);
+const {dependencies} = JSON.parse(readFileSync(`${root}/package.json`, 'utf8'));
+
+rmSync(path.join(outdir, 'commands'), {recursive: true, force: true});
+await esbuild.build({
+  absWorkingDir: root,
+  entryPoints: {navmap: 'server/src/cli/main.ts'},
+  outdir,
+  outExtension: {'.js': '.mjs'},
+  bundle: true,
+  // So that a command loads only its own libraries.
+  splitting: true,
+  chunkNames: 'commands/[name]-[hash]',
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  external: Object.keys(dependencies),
+});

@@ -1,0 +1,20 @@
+import {exportChoices, exportRecords} from '../import/team/exportRecords';
+import {InputError} from '../InputError';
+import {readCity} from '../store/cityVersions';
+import {withExistingDatabase} from './withDatabase';
+import {writeOut} from './writeOut';
+
+export async function exportCommand(
+  file: string | undefined,
+  {data, only}: {data: string; only?: string},
+) {
+  const choice = exportChoices.find(one => one === only);
+  if (choice !== only) {
+    throw new InputError(`--only takes one of: ${exportChoices.join(', ')}.`);
+  }
+  const {map, team} = (await withExistingDatabase(data, readCity)).parts;
+  if (!map) {
+    throw new InputError('There is nothing to export. Import a map first.');
+  }
+  await writeOut(file, exportRecords(map.records, team, choice));
+}

@@ -1,0 +1,62 @@
+import {boundsContain, facilityTypes} from '@navmap/core';
+
+import type {CityParts} from '../city/parts';
+import type {CityRecords} from '../city/records';
+import {applyTeamRecords} from '../import/team/applyTeamRecords';
+import {dormantRecords} from '../import/team/dormantRecords';
+import {hasRunOut} from '../transit/calendar';
+import type {Timetable} from '../transit/timetable';
+
+const counted = (count: number, one: string, many = `${one}s`) =>
+  `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+
+function describeRecords(records: CityRecords): string[] {
+  const {places, entrances, facilities, beacons, indoorMaps} = records;
+  const spots = new Set(places.filter(p => p.standalone).map(({id}) => id));
+  const doors = entrances.filter(
+    door => !door.approximate && !spots.has(door.placeId),
+  );
+  const distinct = (some: typeof doors) => new Set(some.map(({id}) => id)).size;
+  const byType = facilityTypes.flatMap(type => {
+    const count = facilities.filter(one => one.type === type).length;
+    return count > 0 ? counted(count, type.replace('_', ' ')) : [];
+  });
+  const doorless = entrances.filter(door => door.approximate).length;
+  return [
+    `${counted(places.length - spots.size, 'place')}, ${doorless.toLocaleString('en')} of them with no mapped door`,
+    `${counted(distinct(doors), 'entrance')}, ${distinct(doors.filter(door => door.accessible)).toLocaleString('en')} of them known to be accessible`,
+    counted(facilities.length, 'facility', 'facilities') +
+      (byType.length > 0 ? `: ${byType.join(', ')}` : ''),
+    `${counted(indoorMaps.length, 'indoor map')}, ${counted(beacons.length, 'beacon')}`,
+  ];
+}
+
+const describeTimetable = ({stops, lines, trips, lastDay}: Timetable) =>
+  `${counted(stops.length, 'bus stop')}, ${counted(lines.length, 'line')}, ${counted(trips.length, 'trip')}, until ${lastDay}`;
+
+/** The closing count: what travellers now get, the team's corrections included. */
+export function summarise({map, timetable, team}: CityParts): string {
+  return [
+    `${map?.info.name ?? 'The city'} now has:`,
+    ...(map ? describeRecords(applyTeamRecords(map.records, team)) : []),
+    ...(timetable ? [describeTimetable(timetable)] : []),
+  ].join('\n  ');
+}
+
+export function warningsFor({map, timetable, team}: CityParts): string[] {
+  const warnings = map
+    ? dormantRecords(map.records, team)
+    : ['There is no map yet, so nothing can be served.'];
+  if (timetable && hasRunOut(timetable, Date.now())) {
+    warnings.push(`The timetable ran out on ${timetable.lastDay}.`);
+  }
+  if (
+    map &&
+    timetable?.stops.every(at => !boundsContain(map.info.bounds, at))
+  ) {
+    warnings.push(
+      "No bus stop is on the map. The timetable may be another city's, or have stop_lat and stop_lon swapped.",
+    );
+  }
+  return warnings;
+}
