@@ -4,5 +4,6 @@ module.exports = {
     // zod uses `export * as`, which the React Native preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
     ['module-resolver', {alias: {'@': './src'}, cwd: __dirname}],
+    './babel.inlineIcons.js',
   ],
 };

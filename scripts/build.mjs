@@ -1,22 +1,8 @@
-// Bundles the navmap command, with core, and the browser preview into dist/.
-import esbuild from 'esbuild';
-import {readFileSync} from 'node:fs';
-
-import {root, run} from './run.mjs';
+// Bundles the navmap command and the browser preview into dist/.
+import {run} from './run.mjs';
 import {build} from './upToDate.mjs';
 
-const {dependencies} = JSON.parse(readFileSync(`${root}/package.json`, 'utf8'));
-
-await esbuild.build({
-  absWorkingDir: root,
-  entryPoints: ['server/src/cli/main.ts'],
-  outfile: 'dist/navmap.mjs',
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  external: Object.keys(dependencies),
-});
+run(process.execPath, ['server/bundle.mjs', 'dist']);
 run('npx', [
   'webpack',
   '--config',

@@ -46,7 +46,7 @@ export const install = step('node_modules/.navmap-stamp', [
 
 export const build = step('dist/.stamp', [
   'package-lock.json',
-  'scripts/build.mjs',
+  'server/bundle.mjs',
   'core/src',
   'server/src',
   ...[
