@@ -7,6 +7,10 @@ const compiledPackages = [
   'nativewind',
   'supercluster',
   'kdbush',
+  'polylabel',
+  'tinyqueue',
+  'robust-predicates',
+  'uuid',
 ];
 
 module.exports = {

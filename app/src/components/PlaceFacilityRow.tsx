@@ -1,4 +1,4 @@
-import {type Facility, facilityWords} from '@navmap/core';
+import {type Facility, facilityWords, type PlaceDetail} from '@navmap/core';
 
 import {FACILITY_ICONS} from '@/constant/facilityIcons';
 
@@ -8,17 +8,21 @@ import RowIcon from './RowIcon';
 
 export default function PlaceFacilityRow({
   facility,
-  title = facilityWords(facility),
+  place,
   className,
 }: {
   facility: Facility;
-  title?: string;
+  place: PlaceDetail;
   className?: string;
 }) {
-  const {type, access, note} = facility;
+  const {id, type, access, note} = facility;
+  const door =
+    type === 'entrance'
+      ? place.entrances.find(one => one.id === id)
+      : undefined;
   return (
     <Row
-      title={title}
+      title={door?.name ?? facilityWords(facility)}
       detail={note}
       leading={<RowIcon path={FACILITY_ICONS[type]} />}
       className={className}>

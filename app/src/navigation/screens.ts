@@ -6,7 +6,7 @@ export type ScreenParameters = {
   Home: undefined;
   Search: undefined;
   PlaceDetail: {placeId: string; facilityId?: string};
-  IndoorPreview: {placeId: string};
+  IndoorPreview: {placeId: string; buildingId: string};
   RoutePreview: {placeId: string; entranceId: string};
   LiveNavigation: {route: Route};
   /** `startNote` says where the route starts, when that is not where the traveller is. */

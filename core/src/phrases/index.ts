@@ -2,6 +2,7 @@ export * from './access';
 export * from './bus';
 export * from './connection';
 export * from './instructions';
+export * from './indoor';
 export * from './layers';
 export * from './measures';
 export * from './notices';

@@ -18,7 +18,7 @@ export default function FacilitiesSection({place}: {place: PlaceDetail}) {
         <Words tone="muted">None are mapped. There may still be some.</Words>
       )}
       {facilities.map(facility => (
-        <PlaceFacilityRow key={facility.id} facility={facility} />
+        <PlaceFacilityRow key={facility.id} facility={facility} place={place} />
       ))}
     </Section>
   );

@@ -42,7 +42,7 @@ export default function IntroSection({
         <View role="group" aria-label="Selected facility" className="pt-3">
           <PlaceFacilityRow
             facility={opened}
-            title={place.entrances.find(({id}) => id === facilityId)?.name}
+            place={place}
             className="rounded-xl border border-brand px-4"
           />
         </View>

@@ -7,15 +7,17 @@ import Button from '@/components/Button';
 
 export default function LinksSection({place}: {place: PlaceDetail}) {
   const navigation = useNavigation();
-  const {id, name, hasIndoorMap} = place;
+  const {id, name, buildingId, hasIndoorMap} = place;
   return (
     <View className="gap-2 px-5 pt-6">
-      {hasIndoorMap && (
+      {hasIndoorMap && buildingId !== null && (
         <Button
           title="Indoor preview"
           icon={mdiFloorPlan}
           look="secondary"
-          onPress={() => navigation.navigate('IndoorPreview', {placeId: id})}
+          onPress={() =>
+            navigation.navigate('IndoorPreview', {placeId: id, buildingId})
+          }
         />
       )}
       <Button
