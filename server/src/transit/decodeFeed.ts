@@ -1,12 +1,17 @@
-import {transit_realtime as realtime} from 'gtfs-realtime-bindings';
+import bindings, {
+  type transit_realtime as realtime,
+} from 'gtfs-realtime-bindings';
 
 import {type DayNumber, parseClock} from './timetable';
 
 /** A feed whose header gives this as its version is shown to travellers as simulated. */
 export const SIMULATED_FEED_VERSION = 'simulated';
 
-const TripState = realtime.TripDescriptor.ScheduleRelationship;
-const StopState = realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
+// The package is CommonJS, so Node offers only its default export.
+const {FeedMessage, TripDescriptor, TripUpdate, VehiclePosition} =
+  bindings.transit_realtime;
+const TripState = TripDescriptor.ScheduleRelationship;
+const StopState = TripUpdate.StopTimeUpdate.ScheduleRelationship;
 
 /** How the feed names one run of a trip. */
 export interface RunName {
@@ -97,7 +102,7 @@ const EXTRA = [TripState.ADDED, TripState.DUPLICATED, TripState.NEW];
 
 /** Throws where the bytes are not a whole GTFS-Realtime feed. */
 export function decodeFeed(bytes: Uint8Array, fetchedS: number): FeedReports {
-  const {header, entity} = realtime.FeedMessage.decode(bytes);
+  const {header, entity} = FeedMessage.decode(bytes);
   // A report is never fresher than the feed that holds it, whatever a wrong clock says.
   const feedS = Math.min(fetchedS, Number(header.timestamp) || Infinity);
   const reportedS = ({timestamp}: {timestamp?: unknown}) =>
@@ -128,7 +133,7 @@ export function decodeFeed(bytes: Uint8Array, fetchedS: number): FeedReports {
         stopId: vehicle.stopId || undefined,
         stopped:
           vehicle.currentStatus ===
-          realtime.VehiclePosition.VehicleStopStatus.STOPPED_AT,
+          VehiclePosition.VehicleStopStatus.STOPPED_AT,
       });
     }
   }
