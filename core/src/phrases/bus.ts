@@ -74,6 +74,6 @@ export const BUS_PHRASES = {
   noStops: 'No bus stops nearby',
   noBuses: 'No buses are due',
   timetableEnded: 'The timetable has run out',
-  simulatedFeed: 'Simulated live data: these are not real buses.',
+  simulatedFeed: 'Simulated feed, not real buses',
   feedDown: 'The live feed is not answering.',
 };

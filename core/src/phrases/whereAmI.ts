@@ -40,7 +40,11 @@ function addressWords(here: Here | null): string {
   if (!here) {
     return `${NEEDS_CONNECTION} to find the address`;
   }
-  const name = here.address ?? here.street;
+  const {address, street} = here;
+  if (address && street && !address.includes(street)) {
+    return `Near ${address}, by ${street}`;
+  }
+  const name = address ?? street;
   return name ? `Near ${name}` : 'No address or street is mapped here';
 }
 
@@ -58,7 +62,8 @@ function roadWords(position: Position, here: Here | null, heading: number) {
   }
   const turn = turnDeg(heading, bearingDeg(position, here.streetPoint));
   const sides = ['ahead', 'on your right', 'behind you', 'on your left'];
-  return `road ${sides[(Math.round(turn / 90) + 4) % 4]}`;
+  // Named, since it is only the nearest one, and may be a square.
+  return `road ${sides[(Math.round(turn / 90) + 4) % 4]}: ${here.street}`;
 }
 
 function noteWords(position: Position): string | null {

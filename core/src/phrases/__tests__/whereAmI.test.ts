@@ -35,7 +35,7 @@ test.each([
   'Facing %d degrees with the road to the north-east is "%s"',
   (heading, words) => {
     expect(said({}, roadAt(45, 12), heading)).toBe(
-      `Near 2 Markt. Facing ${words}.`,
+      `Near 2 Markt. Facing ${words}: Markt.`,
     );
   },
 );
@@ -48,6 +48,12 @@ test('The road is left out where it is far, or nearer than the position is exact
 
 test('With no compass it gives the position alone', () => {
   expect(said({}, roadAt(0, 12), null)).toBe('Near 2 Markt.');
+});
+
+test('An address on another street is given with the street that the traveller is by', () => {
+  expect(said({}, {...roadAt(0, 1), address: 'Hof 3'}, null)).toBe(
+    'Near Hof 3, by Markt.',
+  );
 });
 
 test('It falls back to the street, then says that nothing is mapped', () => {

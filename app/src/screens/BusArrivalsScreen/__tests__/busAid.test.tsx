@@ -66,7 +66,7 @@ describe('Bus aid', () => {
       await pass(POLL_MS);
       await pass(POLL_MS);
       expect(phone.heard.filter(text => text === TWO_STOPS)).toHaveLength(1);
-      expect(screen.getByText(TWO_STOPS)).toBeVisible();
+      expect(screen.getByText(`Last said: ${TWO_STOPS}`)).toBeVisible();
     },
   );
 
@@ -134,7 +134,7 @@ describe('Bus aid', () => {
     });
     await openStop();
     expect(screen.getByText('scheduled')).toBeVisible();
-    expect(screen.getByText(/^Simulated live data/)).toBeVisible();
+    expect(screen.getByText(/^Simulated feed/)).toBeVisible();
     feed = 'down';
     await pass(POLL_MS);
     expect(screen.getByText('The live feed is not answering.')).toBeVisible();

@@ -64,7 +64,7 @@ export default function LineTimes({
       />
       {latest && (
         <Notice
-          text={latest.text}
+          text={`Last said: ${latest.text}`}
           kind={watching && !latest.watch.hasLiveData ? 'caution' : 'info'}
         />
       )}

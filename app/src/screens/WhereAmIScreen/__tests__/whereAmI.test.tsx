@@ -17,12 +17,14 @@ describe('Where am I', () => {
     phone.moveTo(spot(0, -10));
     await pass(2000);
     expect(phone.heard).toEqual([
-      'Near 2 Market Street. Facing north-east, road ahead.',
+      'Near 2 Market Street. Facing north-east, road ahead: Market Street.',
     ]);
-    expect(screen.getByText('Facing south, road behind you')).toBeVisible();
+    expect(
+      screen.getByText('Facing south, road behind you: Market Street'),
+    ).toBeVisible();
     await press('Repeat');
     expect(phone.heard[1]).toBe(
-      'Near 2 Market Street. Facing south, road behind you.',
+      'Near 2 Market Street. Facing south, road behind you: Market Street.',
     );
     await press('Back');
     expect(phone.voice.speaking).toBe(false);
@@ -41,7 +43,7 @@ describe('Where am I', () => {
     phone.face(0);
     await pass(1000);
     expect(phone.heard).toEqual([
-      'Near 2 Market Street. Facing north, road ahead.',
+      'Near 2 Market Street. Facing north, road ahead: Market Street.',
     ]);
   });
 
@@ -79,7 +81,7 @@ describe('Where am I', () => {
     Object.assign(backend.network, {offline: false, delayMs: 0});
     await press('Repeat');
     expect(phone.heard.at(-1)).toBe(
-      'Near 2 Market Street. Facing north, road ahead.',
+      'Near 2 Market Street. Facing north, road ahead: Market Street.',
     );
   });
 
