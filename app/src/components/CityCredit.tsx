@@ -5,8 +5,8 @@ import Words from './Words';
 export default function CityCredit() {
   const {data: city} = useCity();
   return city ? (
-    <Words
-      variant="small"
-      tone="muted">{`${city.name}. ${city.attribution}`}</Words>
+    <Words variant="small" tone="muted">
+      {city.attribution}
+    </Words>
   ) : null;
 }

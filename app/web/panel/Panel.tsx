@@ -45,7 +45,7 @@ export default function Panel({api}: {api: Api}) {
           <button onClick={() => move(0, STEP_M)}>Forward {STEP_M} m</button>
           <button onClick={() => turn(TURN_DEG)}>Turn right</button>
           <button disabled={!hasRoute} onClick={() => setWalking(!walking)}>
-            {walking ? 'Stand still' : 'Walk the route'}
+            {walking ? 'Stand still' : 'Walk route'}
           </button>
           <button onClick={() => move(180, STEP_M)}>Reverse {STEP_M} m</button>
           <button disabled={!hasRoute} onClick={() => move(90, STRAY_M)}>

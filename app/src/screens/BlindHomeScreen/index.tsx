@@ -13,68 +13,36 @@ import Control from '@/components/Control';
 import Icon from '@/components/Icon';
 import Page from '@/components/Page';
 import Words from '@/components/Words';
+import {useCity} from '@/hooks/useCity';
 import type {ScreenProps} from '@/navigation/screens';
 
 const FUNCTIONS = [
-  {
-    screen: 'WhereAmI',
-    name: 'Where am I',
-    summary: 'Your address and the way you face',
-    icon: mdiCrosshairsGps,
-  },
-  {
-    screen: 'Radar',
-    name: 'Radar',
-    summary: 'What is around you',
-    icon: mdiRadar,
-  },
-  {
-    screen: 'Search',
-    name: 'Search',
-    summary: 'Find a place and go to its door',
-    icon: mdiMagnify,
-  },
-  {
-    screen: 'BusStops',
-    name: 'Bus',
-    summary: 'Stops nearby and their arrivals',
-    icon: mdiBus,
-  },
-  {
-    screen: 'Favourites',
-    name: 'Favourites',
-    summary: 'Places you have saved',
-    icon: mdiStarOutline,
-  },
-  {
-    screen: 'Settings',
-    name: 'Settings',
-    summary: 'Layers, speech and help',
-    icon: mdiCogOutline,
-  },
+  {screen: 'WhereAmI', name: 'Where am I', icon: mdiCrosshairsGps},
+  {screen: 'Radar', name: 'Radar', icon: mdiRadar},
+  {screen: 'Search', name: 'Search', icon: mdiMagnify},
+  {screen: 'BusStops', name: 'Bus', icon: mdiBus},
+  {screen: 'Favourites', name: 'Favourites', icon: mdiStarOutline},
+  {screen: 'Settings', name: 'Settings', icon: mdiCogOutline},
 ] as const;
 
 export default function BlindHomeScreen({navigation}: ScreenProps<'Home'>) {
+  const {data: city} = useCity();
   return (
-    <Page title="Home">
+    <Page title={city?.name ?? 'Home'}>
       <View className="grow gap-3 px-5">
-        {FUNCTIONS.map(({screen, name, summary, icon}) => (
+        {FUNCTIONS.map(({screen, name, icon}) => (
           <Control
             key={screen}
             role="button"
             label={name}
-            hint={summary}
             onPress={() => navigation.navigate(screen)}
             className="min-h-20 grow flex-row items-center gap-4 rounded-xl bg-tint px-4 py-3">
             <View className="rounded-full bg-action p-3">
               <Icon path={icon} size={28} tone="white" />
             </View>
-            <View className="flex-1">
-              <Words variant="title">{name}</Words>
-              <Words variant="small" tone="muted">
-                {summary}
-              </Words>
-            </View>
+            <Words variant="title" className="flex-1">
+              {name}
+            </Words>
           </Control>
         ))}
         <CityCredit />

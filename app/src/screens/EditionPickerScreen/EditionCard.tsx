@@ -15,21 +15,20 @@ export default function EditionCard({
 }) {
   const {name, summary, icon} = EDITIONS[edition];
   return (
-    <Control
-      role="button"
-      label={name}
-      hint={summary}
-      onPress={onPress}
-      className="min-h-28 flex-row items-center gap-4 rounded-xl bg-action p-5">
-      <Icon path={icon} size={40} tone="white" />
-      <View className="flex-1 gap-1">
-        <Words variant="title" tone="white">
+    <View className="gap-2 pb-2">
+      <Control
+        role="button"
+        label={name}
+        onPress={onPress}
+        className="min-h-20 flex-row items-center gap-4 rounded-xl bg-action px-5 py-3">
+        <Icon path={icon} size={40} tone="white" />
+        <Words variant="title" tone="white" className="flex-1">
           {name}
         </Words>
-        <Words variant="small" tone="white">
-          {summary}
-        </Words>
-      </View>
-    </Control>
+      </Control>
+      <Words variant="small" tone="muted">
+        {summary}
+      </Words>
+    </View>
   );
 }

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {openApp, press} from '@testing/openApp';
 import {act} from 'react';
 import {Dimensions} from 'react-native';
+import MapView from 'react-native-maps';
 
 import {deviceStorage} from '@/atoms/storedAtom';
 
@@ -74,3 +75,20 @@ test.each(['off', 'denied'] as const)(
     expect(screen.getByText(/beacons are skipped/)).toBeOnTheScreen();
   },
 );
+
+test('Acceptance check 1: a fresh install opens on the Edition picker, and Wheelchair leads to the map with layer chips', async () => {
+  const {restart} = await openApp();
+  expect(screen.getByRole('button', {name: 'Blind edition'})).toBeOnTheScreen();
+  await press('Wheelchair edition');
+  expect(screen.getAllByRole('checkbox', {checked: true})).toHaveLength(5);
+  expect(screen.UNSAFE_getByType(MapView).props.provider).toBe('google');
+  await restart();
+  expect(screen.queryByRole('button', {name: 'Blind edition'})).toBeNull();
+});
+
+test('the edition can be changed in Settings', async () => {
+  await openSettings();
+  await press('Wheelchair edition', 'radio');
+  await press('Back');
+  expect(screen.getByRole('checkbox', {name: /^Toilets/})).toBeOnTheScreen();
+});
