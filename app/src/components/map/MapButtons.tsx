@@ -9,7 +9,7 @@ import IconButton from '../IconButton';
 import {MAX_ZOOM, MIN_ZOOM} from './camera';
 
 /** Whatever floats over the map. */
-export const FLOATING = 'border border-hairline bg-white shadow-md';
+export const FLOATING = 'border border-hairline bg-white shadow-sm';
 
 const RESTS = {
   traveller: {label: 'My position', icon: mdiCrosshairsGps},

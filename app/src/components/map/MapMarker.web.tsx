@@ -35,7 +35,7 @@ export default function MapMarker({
         role="button"
         label={label}
         onPress={onPress}
-        className="items-center rounded-xl">
+        className="items-center rounded-full">
         {children}
       </Control>
     ) : (

@@ -13,8 +13,8 @@ import {
 export type Cluster = NamedFacility[];
 
 export const MAX_MARKERS = 120;
-/** Far enough that two 48 dp targets cannot overlap, even corner to corner. */
-const MARKER_SPACING_DP = 68;
+/** Far enough that two round 48 dp targets cannot overlap. */
+const MARKER_SPACING_DP = 52;
 const ZOOM_PER_PRESS = {least: 1, most: 2};
 
 /** Wider on a large screen, so that even the tightest packing stays within MAX_MARKERS. */

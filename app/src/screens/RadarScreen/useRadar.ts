@@ -3,7 +3,6 @@ import {
   filterByLayers,
   hiddenWords,
   type LatLng,
-  RADAR_PLACES_CUT,
   radarEntries,
   radarSummary,
   SHOWING_SAVED_DATA,
@@ -42,7 +41,6 @@ export function useRadar(position: LatLng) {
     (around.showingSaved || nearby.showingSaved) && SHOWING_SAVED_DATA,
     coverage === 'outside_city' && COVERAGE_WORDS.outside_city,
     (coverage === 'offline' || nearby.failed) && COVERAGE_WORDS.offline,
-    nearby.truncated && RADAR_PLACES_CUT,
   ].filter(caveat => caveat !== false);
   const complete =
     coverage === 'complete' && !(loading || nearby.failed || nearby.truncated);
@@ -53,6 +51,7 @@ export function useRadar(position: LatLng) {
     radiusM,
     loading,
     caveats,
+    placesCut: nearby.truncated,
     summary: radarSummary(inRange.length, radiusM, complete),
     hidden: hiddenWords(around.hidden, coverage),
     /** Changes when the traveller asks for something else. */

@@ -9,7 +9,7 @@ import tokens from '@/constant/tokens.json';
 import Glyph from './Glyph';
 
 const GLYPHS = 3;
-const GLYPH_DP = 13;
+const GLYPH_DP = 12;
 
 /** The count over the commonest glyphs. It is neutral, because it makes no claim about access. */
 export default function ClusterFace({
@@ -32,18 +32,18 @@ export default function ClusterFace({
         y={4}
         width={width}
         height={40}
-        rx={13}
-        fill={colour.white}
-        stroke={colour.deep}
-        strokeWidth={1.5}
+        rx={14}
+        fill={colour.action}
+        stroke={colour.white}
+        strokeWidth={2}
       />
       <Text
         x={24}
-        y={22}
+        y={21.5}
         textAnchor="middle"
         fontFamily={tokens.font.bold}
-        fontSize={15}
-        fill={colour.deep}>
+        fontSize={14}
+        fill={colour.white}>
         {count}
       </Text>
       {glyphs.map((path, index) => (
@@ -51,9 +51,9 @@ export default function ClusterFace({
           key={index}
           path={path}
           x={24 + (index - (glyphs.length - 1) / 2) * GLYPH_DP}
-          y={32.5}
+          y={32}
           size={GLYPH_DP}
-          tone="deep"
+          tone="white"
         />
       ))}
     </Svg>

@@ -37,7 +37,7 @@ export default memo(function RadarRow({
       label={[title, bearing, ...facts].join(', ')}
       leading={<Icon path={icon} tone="action" />}
       onPress={() => navigation.navigate('PlaceDetail', target)}>
-      <Words variant="heading" tone="deep">
+      <Words variant="label" tone="deep">
         {bearing}
       </Words>
       <Words variant="small" tone="muted">

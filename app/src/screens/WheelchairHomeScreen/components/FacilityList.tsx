@@ -49,7 +49,7 @@ export default function FacilityList({
         : 'Distances are from the middle of the map, not from you'),
     rows.length > 0 && hiddenWords(hidden, coverage),
     undrawnWords(undrawn, coverage),
-  ].filter(Boolean);
+  ].filter(remark => typeof remark === 'string');
 
   return (
     <>
@@ -71,11 +71,11 @@ export default function FacilityList({
                   {capitalised(countInView(rows.length, coverage))}
                 </Heading>
               )}
-              {remarks.length > 0 && (
-                <Words variant="small" tone="muted">
-                  {`${remarks.join('. ')}.`}
+              {remarks.map(remark => (
+                <Words key={remark} variant="small" tone="muted">
+                  {remark}
                 </Words>
-              )}
+              ))}
             </View>
           </View>
         }

@@ -16,7 +16,7 @@ import {textStyle} from '@/constant/theme';
 import {useTextScale} from '@/hooks/useTextScale';
 
 /** Room for "On · 123" under a short name. */
-const STATE_WIDTH_DP = 48;
+const STATE_WIDTH_DP = 44;
 
 export default memo(function LayerChip({
   layer,
@@ -40,7 +40,7 @@ export default memo(function LayerChip({
       checked={on}
       onPress={() => onTurn([layer], !on)}
       className={classes(
-        'grow flex-row items-center gap-1 rounded-full border py-0.5 pl-2 pr-2',
+        'grow flex-row items-center gap-1 rounded-full border px-1.5 py-0.5',
         on ? 'border-brand bg-tint' : 'border-dashed border-outline',
       )}>
       <Icon

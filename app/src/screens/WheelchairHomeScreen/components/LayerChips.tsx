@@ -52,7 +52,9 @@ export default function LayerChips({
       {scale > LARGEST_WRAPPING_SCALE ? (
         <SidewaysRow>{chips}</SidewaysRow>
       ) : (
-        <View className="flex-row flex-wrap gap-1.5 px-2">{chips}</View>
+        <View className="flex-row flex-wrap gap-x-1 gap-y-1.5 px-2">
+          {chips}
+        </View>
       )}
     </View>
   );

@@ -1,0 +1,345 @@
+import {aFacility, CENTRE, spot} from '@testing/fixtures';
+import {openApp, pass, press, settle} from '@testing/openApp';
+import {animateCamera} from '@testing/standInMaps';
+import {fireEvent, screen} from '@testing-library/react-native';
+import Config from 'react-native-config';
+
+import {RETRY_OFFLINE_MS} from '@/api/createQueryClient';
+import {SAVED_FOR_MS} from '@/api/savedAnswers';
+import {deviceStorage} from '@/atoms/storedAtom';
+import {MAX_MARKERS} from '@/components/map/clusters';
+
+import {
+  checked,
+  dragMapTo,
+  FACILITIES,
+  facilityMarkers,
+  facilityRows,
+  markers,
+  names,
+} from './views';
+
+const openHome = ({stored = {}, facilities = FACILITIES, ...rest} = {}) =>
+  openApp({
+    stored: {edition: 'wheelchair', ...stored},
+    data: {facilities},
+    ...rest,
+  });
+const toilets = () => facilityMarkers().filter(name => /^Toilet/.test(name));
+const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
+
+beforeEach(() => {
+  Config.GOOGLE_MAPS_API_KEY = 'stand-in';
+  animateCamera.mockClear();
+});
+
+describe('the chips', () => {
+  it('Acceptance check 2: switching toilets off removes their markers, also after a restart', async () => {
+    const app = await openHome();
+    expect(toilets()).toHaveLength(2);
+    await press(/^Toilets/, 'checkbox');
+    expect(toilets()).toEqual([]);
+    expect(facilityMarkers()).toHaveLength(4);
+    await app.restart();
+    expect(screen.getByRole('checkbox', {name: /^Toilets/})).not.toBeChecked();
+    expect(toilets()).toEqual([]);
+    expect(facilityMarkers()).toHaveLength(4);
+  });
+
+  it('start on, and give the count in view and the state in words', async () => {
+    await openHome();
+    expect(checked('checkbox')).toEqual([
+      'Accessible entrances, 1 in view',
+      'Toilets, 2 in view',
+      'Lifts, 1 in view',
+      'Ramps, 1 in view',
+      'Accessible parking, 1 in view',
+    ]);
+    expectText('On · 2');
+    await press(/^Toilets/, 'checkbox');
+    expectText('Off · 2');
+  });
+
+  it('act at once, ask nothing of the network and leave the map where it is', async () => {
+    const {backend} = await openHome({stored: {layersOn: []}});
+    await pass(60_000);
+    backend.calls.length = 0;
+    fireEvent.press(screen.getByRole('checkbox', {name: /^Toilets/}));
+    expect(toilets()).toHaveLength(2);
+    await pass(1000);
+    expect(backend.calls).toEqual([]);
+    expect(animateCamera).not.toHaveBeenCalled();
+  });
+
+  it('all go off with one press, stay off after a restart, and all come back', async () => {
+    const app = await openHome();
+    await press('All off');
+    await app.restart();
+    expect(checked('checkbox')).toEqual([]);
+    expectText('Layers are off. 6 hidden by your layers');
+    await press('All on');
+    expect(facilityMarkers()).toHaveLength(6);
+  });
+
+  it('ignore an unknown id, and a damaged choice costs no other setting', async () => {
+    const app = await openHome({
+      stored: {layersOn: ['benches', 'wheelchair.lifts']},
+    });
+    expect(checked('checkbox')).toEqual(['Lifts, 1 in view']);
+    deviceStorage.set('layersOn', '["wheelchair.li');
+    await app.restart();
+    expect(checked('checkbox')).toHaveLength(5);
+  });
+});
+
+describe('the map', () => {
+  it('names each marker with its status, and draws none for what is not accessible', async () => {
+    await openHome();
+    expect(facilityMarkers().sort()).toEqual([
+      'Accessible parking, Square, Accessible',
+      'Entrance, Museum, Accessible',
+      'Lift, Station, Accessible',
+      'Ramp, Bank, Limited access',
+      'Toilet, Cafe, Accessible, floor 1',
+      'Toilet, Park, Access unknown',
+    ]);
+  });
+
+  it('draws each layer and each state differently, colour aside', async () => {
+    await openHome();
+    const shapes = screen.getAllByTestId('marker').map(marker =>
+      marker
+        .findAll(part => part.props.d)
+        .map(part => part.props.d)
+        .join(),
+    );
+    expect(new Set(shapes).size).toBe(shapes.length);
+    await press('Legend');
+    ['Accessible', 'Limited access', 'Access unknown', 'A group'].forEach(
+      expectText,
+    );
+  });
+
+  it('filters before it clusters, and a cluster says what it holds and zooms', async () => {
+    await openHome({
+      facilities: [
+        aFacility('toilet', {id: 'a', ...spot(0, 0)}),
+        aFacility('toilet', {id: 'b', ...spot(45, 0)}),
+        aFacility('lift', {id: 'c', ...spot(0, 45)}),
+      ],
+    });
+    expect(facilityMarkers()).toEqual(['Group of 3: 2 toilets, 1 lift']);
+    await press(/^Lifts/, 'checkbox');
+    await press('Group of 2: 2 toilets');
+    expect(animateCamera.mock.lastCall[0].zoom).toBe(19);
+    expect(toilets()).toHaveLength(2);
+  });
+
+  it('reaches each of three toilets on one spot, and opens Place detail there', async () => {
+    const {backend} = await openHome({
+      facilities: [2, 0, 1].map(floor =>
+        aFacility('toilet', {id: `t${floor}`, floor}),
+      ),
+    });
+    await press('Group of 3: 3 toilets');
+    expect(names('button', /^Toilet, /)).toEqual([
+      'Toilet, City Library, Accessible, ground floor',
+      'Toilet, City Library, Accessible, floor 1',
+      'Toilet, City Library, Accessible, floor 2',
+    ]);
+    await press(/floor 2$/);
+    expect(backend.calls).toContainEqual({
+      name: 'place',
+      args: ['p1', 'wheelchair'],
+    });
+    expect(openedAt()).toEqual({placeId: 'p1', facilityId: 't2'});
+  });
+
+  it('opens Place detail at the facility of a marker', async () => {
+    await openHome();
+    await press(/^Lift, Station/);
+    expect(openedAt()).toEqual({placeId: 'p1', facilityId: 'd'});
+  });
+
+  it('mounts a bounded number of still markers for 5,000 facilities, and drops none', async () => {
+    await openHome({
+      facilities: Array.from({length: 5000}, (_, index) =>
+        aFacility('toilet', {
+          id: `t${index}`,
+          ...spot((index % 50) * 7 - 172, Math.floor(index / 50) * 4.7 - 233),
+        }),
+      ),
+    });
+    const mounted = screen.getAllByTestId('marker');
+    expect(mounted.length).toBeLessThanOrEqual(MAX_MARKERS);
+    expect(mounted.every(one => one.props.tracksViewChanges === false)).toBe(
+      true,
+    );
+    const held = facilityMarkers().map(name =>
+      Number(/^Group of (\d+)/.exec(name)?.[1] ?? 1),
+    );
+    expect(held.reduce((sum, count) => sum + count)).toBe(5000);
+    expect(names('checkbox')).toContain('Toilets, 5000 in view');
+  });
+
+  it('zooms and returns to the traveller by buttons, and follows only until dragged', async () => {
+    const {phone} = await openHome();
+    const shown = () => animateCamera.mock.lastCall[0];
+    await press('Zoom in');
+    expect(shown().zoom).toBe(18);
+    await press('Zoom out');
+    phone.moveTo(spot(0, 20));
+    expect(shown().center.latitude).toBeCloseTo(spot(0, 20).lat, 6);
+    await dragMapTo(spot(900, 900));
+    animateCamera.mockClear();
+    phone.moveTo(CENTRE);
+    expect(animateCamera).not.toHaveBeenCalled();
+    await press('My position');
+    expect(shown()).toMatchObject({zoom: 17, center: {latitude: CENTRE.lat}});
+  });
+
+  it('is not mounted with no key: the list shows, and says why', async () => {
+    Config.GOOGLE_MAPS_API_KEY = '';
+    await openHome();
+    expect(screen.queryByTestId('map')).toBeNull();
+    expectText(/no Google Maps key/);
+    expect(facilityRows()).toHaveLength(6);
+  });
+
+  it('shows and speaks why there is no position, and still shows the city centre', async () => {
+    const {phone} = await openHome({at: 'denied'});
+    expectText(/^Location is not allowed/);
+    expect(phone.heard).toEqual([
+      expect.stringMatching(/^Location is not allowed/),
+    ]);
+    await press(/^Settings/);
+    expect(phone.device.openSystemSettings).toHaveBeenCalled();
+    expect(markers()).not.toContain('You are here');
+    await press('List view');
+    expectText(/from the middle of the map, not from you/);
+    expect(facilityRows()).toHaveLength(6);
+  });
+});
+
+function openedAt() {
+  return screen.UNSAFE_root.findAll(
+    ({props}) => props.route?.name === 'PlaceDetail',
+  )[0].props.route.params;
+}
+
+it('lists the same facilities nearest first, and counts the entrances of unknown access', async () => {
+  await openHome();
+  await press('List view');
+  expect(facilityRows()).toEqual([
+    'Toilet, Cafe, 40 m, Accessible, floor 1',
+    'Toilet, Park, 60 m, Access unknown',
+    'Lift, Station, 80 m, Accessible',
+    'Ramp, Bank, 120 m, Limited access',
+    'Entrance, Museum, 130 m, Accessible',
+    'Accessible parking, Square, 140 m, Accessible',
+  ]);
+  expectText(/1 entrance of unknown access in view, not shown/);
+});
+
+describe('an empty view', () => {
+  const expectNoZero = () =>
+    expect(names('checkbox').join()).not.toMatch(/\b0 in view/);
+
+  it('says that none is mapped, with a true 0', async () => {
+    await openHome({facilities: []});
+    expectText('None mapped here');
+    expect(names('checkbox')).toContain('Toilets, 0 in view');
+  });
+
+  it('says to zoom in', async () => {
+    const {backend, restart} = await openHome();
+    backend.answers.city = async () => ({
+      name: 'Big Town',
+      bounds: [121, 31, 122, 32],
+      centre: CENTRE,
+      attribution: '',
+    });
+    await restart();
+    await dragMapTo(CENTRE, 0.15);
+    expectText('Zoom in to see facilities');
+    expectNoZero();
+    await press('Street level');
+    expect(facilityMarkers()).toHaveLength(6);
+  });
+
+  it('says that it is outside the city, and leads there', async () => {
+    await openHome({at: spot(9000, 0)});
+    expectText('Outside the mapped city');
+    expectNoZero();
+    await press('Go to Test Town');
+    expect(facilityMarkers()).toHaveLength(6);
+  });
+
+  it('says that it is offline, without a flicker while it retries, and recovers', async () => {
+    const {backend} = await openHome();
+    backend.network.offline = true;
+    await dragMapTo(spot(1500, 1500));
+    backend.network.delayMs = 5000;
+    await pass(RETRY_OFFLINE_MS + 1000);
+    expectText(/you are offline, and this area is not saved/);
+    expectNoZero();
+    Object.assign(backend.network, {offline: false, delayMs: 0});
+    await pass(RETRY_OFFLINE_MS);
+    expectText('None mapped here');
+  });
+});
+
+describe('saved facilities', () => {
+  it('switch after an offline restart, even those of layers that were off', async () => {
+    const app = await openHome({stored: {layersOn: []}});
+    app.backend.network.offline = true;
+    jest.setSystemTime(Date.now() + SAVED_FOR_MS - 60_000);
+    await app.restart();
+    expectText('Offline, showing saved data');
+    await press(/^Toilets/, 'checkbox');
+    expect(toilets()).toHaveLength(2);
+  });
+
+  it('are gone after 7 days', async () => {
+    const app = await openHome();
+    app.backend.network.offline = true;
+    jest.setSystemTime(Date.now() + SAVED_FOR_MS + 1000);
+    await app.restart();
+    expect(facilityMarkers()).toEqual([]);
+    expectText(/^Needs connection/);
+    expect(names('checkbox')).toContain('Toilets, count not known');
+  });
+
+  it('give "at least" and never 0 where only part of the view is saved', async () => {
+    const {backend} = await openHome({facilities: FACILITIES.slice(0, 2)});
+    backend.network.offline = true;
+    await dragMapTo(CENTRE, 0.03);
+    expect(names('checkbox')).toEqual(
+      expect.arrayContaining([
+        'Toilets, at least 2 in view',
+        'Lifts, count not known',
+      ]),
+    );
+    expectText(/part of this area is not saved/);
+  });
+
+  it('refresh when Home comes back to the front', async () => {
+    const {backend} = await openHome();
+    await press('Search');
+    backend.data.facilities = FACILITIES.slice(1);
+    await pass(60_000);
+    await press('Back');
+    await settle();
+    expect(toilets()).toEqual(['Toilet, Park, Access unknown']);
+  });
+});
+
+it.each(['Settings', 'Help', 'Feedback'])(
+  'opens %s from the menu',
+  async name => {
+    await openHome();
+    await press('Menu');
+    await press(name);
+    expect(screen.getByRole('heading', {name})).toBeOnTheScreen();
+  },
+);
