@@ -75,9 +75,13 @@ export interface CrossingKind {
   kerb?: Tags;
 }
 
-const lowered = {kerb: 'lowered', tactile_paving: 'yes'};
+const lowered = {kerb: 'lowered'};
 const signals = (sound: string): CrossingKind => ({
-  tags: {crossing: 'traffic_signals', 'traffic_signals:sound': sound},
+  tags: {
+    crossing: 'traffic_signals',
+    'traffic_signals:sound': sound,
+    tactile_paving: sound,
+  },
   kerb: lowered,
 });
 const zebra = {

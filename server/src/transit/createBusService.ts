@@ -9,7 +9,6 @@ import {
 import {groupBy} from '../city/groupBy';
 import {PointIndex} from '../city/PointIndex';
 import {
-  DAY_S,
   hasRunOut,
   runsOn,
   type ServiceDay,
@@ -22,7 +21,8 @@ import type {BusFeed, FeedState} from './watchBusFeed';
 
 const STOPS_RADIUS_M = 1000;
 const MAX_STOPS = 20;
-const LOOK_AHEAD_S = DAY_S;
+/** Far enough for the first bus of the morning, and short of the same trip a day later. */
+const LOOK_AHEAD_S = 18 * 3600;
 /** For each line and destination. */
 const NEXT_BUSES = 3;
 const MINUTE_MS = 60_000;

@@ -2,9 +2,17 @@ import {InputError} from '../../InputError';
 
 const QUOTED_LENGTH = 60;
 const DECIMAL = /^[-+]?(\d+([.,]\d*)?|[.,]\d+)(e[-+]?\d+)?$/i;
-/** Bytes that were not UTF-8, control codes, or UTF-8 that was once read as a Western code page. */
-const GARBLED =
-  /\uFFFD|[^\P{Cc}\t\r\n]|Ã[\u00A1-\u00BFŸœ–„‰]|Â[\u00A0-\u00BF]|â€|[ä-é][\u00A1-\u00BFŸœŒšŠ‰ˆ†‡‹›‚]{2}/u;
+/** How a Western code page shows the later bytes of a UTF-8 letter. */
+const LATER_BYTE = '[\\u00A0-\\u00BF€‚ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸ]';
+const GARBLED = new RegExp(
+  [
+    // Bytes that were not UTF-8, control codes, and a whole word lost to a code page.
+    String.raw`\uFFFD|[^\P{Cc}\t\r\n]|^[\s\d]*\?{2}[?\s\d]*$`,
+    // UTF-8 that was once opened as a Western code page.
+    `[ÂÃ]${LATER_BYTE}|â€|([ÐÑ]${LATER_BYTE}){2}|([ã-í]${LATER_BYTE}{2}){2}`,
+  ].join('|'),
+  'u',
+);
 
 export const isGarbled = (text: string) => GARBLED.test(text);
 

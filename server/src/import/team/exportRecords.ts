@@ -54,10 +54,8 @@ export function exportRecords(
     );
     return toSpreadsheetCsv(columns, rowsOf(overlay, kind));
   }
-  const shapes = [...overlay.team.floors].flatMap(([buildingId, levels]) =>
-    [...levels].flatMap(([level, floor]) =>
-      featuresOf(buildingId, level, floor),
-    ),
+  const shapes = indoorFeatures(overlay, (buildingId, level) =>
+    Boolean(overlay.team.floors.get(buildingId)?.has(level)),
   );
   return toSpreadsheetCsv(ALL_COLUMNS, [
     ...Object.values(KIND_OF).flatMap(kind => rowsOf(overlay, kind)),
@@ -117,14 +115,20 @@ function featuresOf(buildingId: string, level: number, floor: Floor | null) {
       ];
 }
 
+function indoorFeatures(
+  overlay: Overlay,
+  isWanted: (buildingId: string, level: number) => boolean,
+) {
+  return overlay.buildingsWithFloors().flatMap(buildingId =>
+    overlay
+      .levels(buildingId)
+      .filter(([level]) => isWanted(buildingId, level))
+      .flatMap(([level, floor]) => featuresOf(buildingId, level, floor)),
+  );
+}
+
 function indoorGeoJson(overlay: Overlay): string {
-  const features = overlay
-    .buildingsWithFloors()
-    .flatMap(buildingId =>
-      overlay
-        .levels(buildingId)
-        .flatMap(([level, floor]) => featuresOf(buildingId, level, floor)),
-    );
+  const features = indoorFeatures(overlay, () => true);
   const lines = features.map(feature => JSON.stringify(feature));
   return `{"type":"FeatureCollection","features":[\n${lines.join(',\n')}\n]}\n`;
 }

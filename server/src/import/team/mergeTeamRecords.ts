@@ -17,12 +17,7 @@ import {Overlay} from './Overlay';
 import {type Shape, shapesInRow} from './readShapes';
 import {readStatement} from './readStatement';
 import type {TeamRow} from './readTeamFiles';
-import {
-  type Correction,
-  KINDS,
-  noTeamRecords,
-  type TeamRecords,
-} from './teamRecords';
+import {type Correction, copyOf, KINDS, type TeamRecords} from './teamRecords';
 
 interface Statement {
   subject: Subject;
@@ -37,10 +32,7 @@ export function mergeTeamRecords(
   team: TeamRecords | undefined,
   rows: TeamRow[],
 ): {team: TeamRecords; summary: string} {
-  const overlay = new Overlay(
-    records,
-    structuredClone(team ?? noTeamRecords()),
-  );
+  const overlay = new Overlay(records, copyOf(team));
   const context = {bounds, now: new Date().toISOString()};
   const {subjects, shapes} = sortRows(rows, overlay);
   const outcomes: Outcome[] = [];

@@ -56,7 +56,10 @@ const featureSchema = z.object({
   properties: z.object({
     buildingId: text,
     level: z
-      .union([z.number(), z.string().regex(/^\s*-?\d+\s*$/)], WHOLE_LEVEL)
+      .union(
+        [z.number(), z.string().regex(/^\s*-?\d+\s*$/, WHOLE_LEVEL)],
+        WHOLE_LEVEL,
+      )
       .transform(Number)
       .pipe(z.int(WHOLE_LEVEL))
       .pipe(floorSchema.unwrap()),

@@ -40,16 +40,22 @@ export interface TeamRecords {
   floors: Map<string, Map<number, Floor | null>>;
 }
 
-export const noTeamRecords = (): TeamRecords => ({
+const copyOfNested = <K, V>(outer?: Map<string, Map<K, V>>) =>
+  new Map([...(outer ?? [])].map(([key, inner]) => [key, new Map(inner)]));
+
+/** A copy to change, or an empty one. Corrections and floors are replaced whole, so they can be shared. */
+export const copyOf = (team?: TeamRecords): TeamRecords => ({
   corrections: {
-    facility: new Map(),
-    place: new Map(),
-    entrance: new Map(),
-    beacon: new Map(),
+    facility: new Map(team?.corrections.facility),
+    place: new Map(team?.corrections.place),
+    entrance: new Map(team?.corrections.entrance),
+    beacon: new Map(team?.corrections.beacon),
   },
-  doorUsers: new Map(),
-  floors: new Map(),
+  doorUsers: copyOfNested(team?.doorUsers),
+  floors: copyOfNested(team?.floors),
 });
+
+export const noTeamRecords = () => copyOf();
 
 /** For each kind: its fields, in the order of its columns, and those that a new record needs. */
 // prettier-ignore
