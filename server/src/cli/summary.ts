@@ -1,4 +1,4 @@
-import {boundsContain, facilityTypes} from '@navmap/core';
+import {boundsContain, FACILITY_NOUNS, facilityTypes} from '@navmap/core';
 
 import type {CityParts} from '../city/parts';
 import type {CityRecords} from '../city/records';
@@ -19,7 +19,12 @@ function describeRecords(records: CityRecords): string[] {
   const distinct = (some: typeof doors) => new Set(some.map(({id}) => id)).size;
   const byType = facilityTypes.flatMap(type => {
     const count = facilities.filter(one => one.type === type).length;
-    return count > 0 ? counted(count, type.replace('_', ' ')) : [];
+    return count > 0
+      ? counted(
+          count,
+          type === 'parking' ? 'parking place' : FACILITY_NOUNS[type],
+        )
+      : [];
   });
   const doorless = entrances.filter(door => door.approximate).length;
   return [
