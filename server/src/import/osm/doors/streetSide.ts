@@ -2,6 +2,7 @@ import type {Feature} from '../ground/features';
 import {
   between,
   closestOn,
+  lowest,
   metresBetween,
   ringsContain,
   type Point,
@@ -21,9 +22,16 @@ const COST_PER_METRE_FROM_PLACE = {node: 1, line: 0.3, area: 0.3};
 const BACK_WAY_COST_M = 10;
 const OTHER_STREET_COST_M = 15;
 
+/** A point on the wall from `a` to `b`. */
+interface Spot {
+  onWall: Point;
+  a: Point;
+  b: Point;
+}
+
 /** Spots along the outer walls: one facing the place on each, and more on long ones. */
 function spotsAround(outline: Feature, place: Point) {
-  const spots: {onWall: Point; a: Point; b: Point}[] = [];
+  const spots: Spot[] = [];
   for (const ring of outline.parts.slice(0, outline.outerRings || undefined)) {
     for (let at = 1; at < ring.length; at++) {
       const [a, b] = [ring[at - 1], ring[at]];
@@ -46,7 +54,7 @@ function spotsAround(outline: Feature, place: Point) {
   return spots;
 }
 
-function stepOutside(outline: Feature, onWall: Point, a: Point, b: Point) {
+function stepOutside(outline: Feature, {onWall, a, b}: Spot) {
   const scale = STAND_OFF_M / metresBetween(a, b);
   const [dx, dy] = [(b.y - a.y) * scale, (a.x - b.x) * scale];
   const right = {x: onWall.x + dx, y: onWall.y + dy};
@@ -75,7 +83,7 @@ export function streetSide(
 ): Point {
   const spots = spotsAround(outline, place.point)
     .map(spot => ({
-      ...spot,
+      spot,
       cost:
         metresBetween(spot.onWall, place.point) *
         COST_PER_METRE_FROM_PLACE[place.shape],
@@ -83,12 +91,12 @@ export function streetSide(
     .sort((one, other) => one.cost - other.cost);
 
   let best: {point: Point; cost: number} | undefined;
-  for (const {onWall, a, b, cost: costSoFar} of spots) {
+  for (const {spot, cost: costSoFar} of spots) {
     const toBeat = best?.cost ?? Infinity;
     if (costSoFar >= toBeat) {
       break;
     }
-    const point = stepOutside(outline, onWall, a, b);
+    const point = stepOutside(outline, spot);
     const link = ground.pathIndex.nearest(
       point,
       Math.min(LONGEST_LINK_M, toBeat - costSoFar),
@@ -108,9 +116,8 @@ export function streetSide(
   }
   const path = ground.pathIndex.nearest(place.point, FARTHEST_PATH_M);
   const facing = path?.point ?? place.point;
-  const {onWall, a, b} = spots.sort(
-    (one, other) =>
-      metresBetween(one.onWall, facing) - metresBetween(other.onWall, facing),
-  )[0];
-  return stepOutside(outline, onWall, a, b);
+  const nearest = lowest(spots, ({spot}) =>
+    metresBetween(spot.onWall, facing),
+  )!;
+  return stepOutside(outline, nearest.spot);
 }

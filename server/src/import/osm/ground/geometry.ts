@@ -24,14 +24,14 @@ export const bearingBetween = (from: Point, to: Point) =>
   ((Math.atan2(to.x - from.x, to.y - from.y) * 180) / Math.PI + 360) % 360;
 
 export function boxOf(points: readonly Point[]): Box {
-  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const {x, y} of points) {
-    box[0] = Math.min(box[0], x);
-    box[1] = Math.min(box[1], y);
-    box[2] = Math.max(box[2], x);
-    box[3] = Math.max(box[3], y);
+    west = Math.min(west, x);
+    south = Math.min(south, y);
+    east = Math.max(east, x);
+    north = Math.max(north, y);
   }
-  return box;
+  return [west, south, east, north];
 }
 
 export const widened = ([west, south, east, north]: Box, byM: number): Box => [

@@ -1,7 +1,6 @@
 import {groupBy} from '../../../city/groupBy';
 import type {Feature, Vertex} from './features';
 
-export {groupBy as groupedBy};
 /** The features that reach one another through shared nodes. */
 export function connectedRuns(features: readonly Feature[]): Feature[][] {
   const parents = features.map((_, at) => at);

@@ -32,11 +32,10 @@ export class BoxIndex<T> {
     }
   }
 
-  /** In the order that they were given. */
   touching([west, south, east, north]: Box): T[] {
-    return (this.tree?.search(west, south, east, north) ?? [])
-      .sort((a, b) => a - b)
-      .map(at => this.items[at]);
+    return (this.tree?.search(west, south, east, north) ?? []).map(
+      at => this.items[at],
+    );
   }
 
   around({x, y}: Point, radiusM: number): T[] {

@@ -8,6 +8,9 @@ import {oneLine} from '../notes';
 export const streetOf = (tags: Tags) =>
   tags['addr:street'] ?? tags['addr:place'];
 
+const hasAddress = (tags: Tags) =>
+  (tags['addr:housenumber'] && streetOf(tags)) || tags['addr:full'];
+
 /** "Markt 40". Only a whole address counts. */
 export function addressOf(tags: Tags): string | undefined {
   const street = streetOf(tags);
@@ -24,10 +27,7 @@ export class AddressBook {
   private readonly nodes: FeatureIndex;
 
   constructor(private readonly ground: Ground) {
-    this.addressed = ground.tagged(
-      tags =>
-        (tags['addr:housenumber'] ?? tags['addr:full']) && addressOf(tags),
-    );
+    this.addressed = ground.tagged(hasAddress);
     this.nodes = new FeatureIndex(
       this.addressed.filter(({shape}) => shape === 'node'),
     );
@@ -37,7 +37,7 @@ export class AddressBook {
   find(feature: Feature, tags: Tags, building?: Feature): string {
     const street = streetOf(tags);
     const onItsStreet = (other: Feature) =>
-      addressOf(other.tags) && (!street || street === streetOf(other.tags));
+      hasAddress(other.tags) && (!street || street === streetOf(other.tags));
     const borrowed = () => {
       if (!building || onItsStreet(building)) {
         return building;

@@ -18,7 +18,8 @@ export class Elements {
   private readonly ids: number[] = [];
   private readonly lats: number[] = [];
   private readonly lngs: number[] = [];
-  private readonly nodeTags = new Map<number, Tags>();
+  private nodesInOrder = true;
+  private readonly taggedNodes: {id: number; tags: Tags}[] = [];
   private readonly ways = new Map<number, OsmWay>();
   private readonly relations = new Map<number, OsmRelation>();
 
@@ -27,11 +28,13 @@ export class Elements {
       throw new InputError(`Node ${id} has no valid latitude and longitude.`);
     }
     this.countOne();
+    this.nodesInOrder &&=
+      this.ids.length === 0 || id > this.ids[this.ids.length - 1];
     this.ids.push(id);
     this.lats.push(lat);
     this.lngs.push(lng);
     if (tags) {
-      this.nodeTags.set(id, tags);
+      this.taggedNodes.push({id, tags});
     }
   }
 
@@ -78,27 +81,23 @@ export class Elements {
   }
 
   private sortedNodes(): OsmNodes {
-    const {ids} = this;
-    const order = ids
-      .map((_, at) => at)
-      .sort((a, b) => ids[a] - ids[b])
-      .filter((at, rank, all) => rank === 0 || ids[at] !== ids[all[rank - 1]]);
-    const nodes: OsmNodes = {
-      id: new Float64Array(order.length),
-      lat: new Float64Array(order.length),
-      lng: new Float64Array(order.length),
-      tags: new Map(),
-    };
-    order.forEach((at, index) => {
-      nodes.id[index] = ids[at];
-      nodes.lat[index] = this.lats[at];
-      nodes.lng[index] = this.lngs[at];
-      const tags = this.nodeTags.get(ids[at]);
-      if (tags) {
-        nodes.tags.set(index, tags);
-      }
-    });
-    return nodes;
+    let {ids, lats, lngs} = this;
+    if (!this.nodesInOrder) {
+      const order = [...ids.keys()]
+        .sort((a, b) => ids[a] - ids[b])
+        .filter(
+          (at, rank, all) => rank === 0 || ids[at] !== ids[all[rank - 1]],
+        );
+      [ids, lats, lngs] = [ids, lats, lngs].map(values =>
+        order.map(at => values[at]),
+      );
+    }
+    const id = new Float64Array(ids);
+    const tags = new Map<number, Tags>();
+    for (const node of this.taggedNodes.sort(byId)) {
+      tags.set(indexOfNode(id, node.id), node.tags);
+    }
+    return {id, lat: new Float64Array(lats), lng: new Float64Array(lngs), tags};
   }
 }
 

@@ -1,11 +1,4 @@
-import {
-  boundsAround,
-  boundsContain,
-  boundsOf,
-  fromLngLat,
-  type Bounds,
-  type LngLat,
-} from '@navmap/core';
+import {boundsAround, type Bounds} from '@navmap/core';
 
 import {MISSING_NODE, type OsmNodes, type OsmWay} from '../extract';
 
@@ -13,28 +6,34 @@ import {MISSING_NODE, type OsmNodes, type OsmWay} from '../extract';
 const FEWEST_WAYS_TO_JUDGE = 20;
 const STRAY_SHARE = 0.05;
 const EDGE_MARGIN_M = 250;
+const WORLD: Bounds = [-180, -90, 180, 90];
 
-function* pointsOf(nodes: OsmNodes, ways: OsmWay[]): Generator<LngLat> {
-  for (const way of ways) {
-    for (const node of way.nodes) {
-      if (node !== MISSING_NODE) {
-        yield [nodes.lng[node], nodes.lat[node]];
+/** The bounds of those nodes that lie within `limit`. It sees every node, so it allocates nothing. */
+function boundsWithin(
+  limit: Bounds,
+  nodes: OsmNodes,
+  lines: number[][],
+): Bounds {
+  const [minLng, minLat, maxLng, maxLat] = limit;
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const line of lines) {
+    for (const node of line) {
+      const lng = node === MISSING_NODE ? NaN : nodes.lng[node];
+      const lat = node === MISSING_NODE ? NaN : nodes.lat[node];
+      if (lng >= minLng && lng <= maxLng && lat >= minLat && lat <= maxLat) {
+        west = Math.min(west, lng);
+        south = Math.min(south, lat);
+        east = Math.max(east, lng);
+        north = Math.max(north, lat);
       }
     }
   }
-}
-
-function* within(bounds: Bounds, points: Iterable<LngLat>) {
-  for (const point of points) {
-    if (boundsContain(bounds, fromLngLat(point))) {
-      yield point;
-    }
-  }
+  return [west, south, east, north];
 }
 
 /** The range of most values, widened by its own length on each side. */
 function fence(values: number[]): [number, number] {
-  const sorted = Float64Array.from(values).sort();
+  const sorted = new Float64Array(values).sort();
   const strays = Math.floor(sorted.length * STRAY_SHARE);
   const low = sorted[strays];
   const high = sorted[sorted.length - 1 - strays];
@@ -45,21 +44,20 @@ function fence(values: number[]): [number, number] {
  * Where the paths and buildings are. A file's own bounds are often missing or those of the region it
  * was cut from, and a way that merely touches the city may run on for many kilometres.
  */
-export function cityBounds(nodes: OsmNodes, allWays: OsmWay[]): Bounds {
-  const ways = allWays.filter(({tags}) => tags.highway ?? tags.building);
-  const samples = ways
-    .map(way => way.nodes[way.nodes.length >> 1] ?? MISSING_NODE)
-    .filter(node => node !== MISSING_NODE)
-    .map((node): LngLat => [nodes.lng[node], nodes.lat[node]]);
+export function cityBounds(nodes: OsmNodes, ways: OsmWay[]): Bounds {
+  const lines = ways
+    .filter(({tags}) => tags.highway ?? tags.building)
+    .map(way => way.nodes);
+  const samples = lines
+    .map(line => line[line.length >> 1] ?? MISSING_NODE)
+    .filter(node => node !== MISSING_NODE);
   if (samples.length < FEWEST_WAYS_TO_JUDGE) {
-    return boundsOf(pointsOf(nodes, ways));
+    return boundsWithin(WORLD, nodes, lines);
   }
-  const [west, east] = fence(samples.map(([lng]) => lng));
-  const [south, north] = fence(samples.map(([, lat]) => lat));
-  const core = boundsOf(within([west, south, east, north], samples));
+  const [west, east] = fence(samples.map(node => nodes.lng[node]));
+  const [south, north] = fence(samples.map(node => nodes.lat[node]));
+  const core = boundsWithin([west, south, east, north], nodes, [samples]);
   const low = boundsAround({lng: core[0], lat: core[1]}, EDGE_MARGIN_M);
   const high = boundsAround({lng: core[2], lat: core[3]}, EDGE_MARGIN_M);
-  return boundsOf(
-    within([low[0], low[1], high[2], high[3]], pointsOf(nodes, ways)),
-  );
+  return boundsWithin([low[0], low[1], high[2], high[3]], nodes, lines);
 }
