@@ -24,7 +24,7 @@ export default function FormField<Values extends FieldValues>({
   name: FieldPath<Values>;
   label: string;
 }) {
-  const {field, fieldState} = useController({control, name});
+  const {field, fieldState, formState} = useController({control, name});
   const error = fieldState.error?.message;
   const errorId = useId();
   return (
@@ -49,7 +49,8 @@ export default function FormField<Values extends FieldValues>({
       />
       {error && (
         <View id={errorId}>
-          <SpokenNotice kind="error" text={error} />
+          {/* Said again at each try, or a second press would get silence. */}
+          <SpokenNotice key={formState.submitCount} kind="error" text={error} />
         </View>
       )}
     </View>

@@ -1,10 +1,16 @@
-import {type Facility, facilityWords, type PlaceDetail} from '@navmap/core';
+import {
+  type Facility,
+  facilityWords,
+  noteWords,
+  type PlaceDetail,
+} from '@navmap/core';
 
 import {FACILITY_ICONS} from '@/constant/facilityIcons';
 
 import AccessBadge from './AccessBadge';
 import Row from './Row';
 import RowIcon from './RowIcon';
+import Words from './Words';
 
 export default function PlaceFacilityRow({
   facility,
@@ -15,7 +21,8 @@ export default function PlaceFacilityRow({
   place: PlaceDetail;
   className?: string;
 }) {
-  const {id, type, access, note} = facility;
+  const {id, type, access} = facility;
+  const note = noteWords(facility);
   const door =
     type === 'entrance'
       ? place.entrances.find(one => one.id === id)
@@ -23,11 +30,15 @@ export default function PlaceFacilityRow({
   return (
     <Row
       title={door?.name ?? facilityWords(facility)}
-      detail={note}
       leading={<RowIcon path={FACILITY_ICONS[type]} />}
       className={className}>
       {/* Wheelchair access says nothing about tactile paving. */}
       {type !== 'tactile_path' && <AccessBadge access={access} />}
+      {note !== '' && (
+        <Words variant="small" tone="muted">
+          {note}
+        </Words>
+      )}
     </Row>
   );
 }

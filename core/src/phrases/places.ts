@@ -5,18 +5,24 @@ import {
   type Facility,
   type FacilityType,
   FAVOURITE_LABEL_MAX,
+  type LatLng,
   type Place,
   type PlaceDetail,
 } from '../contract';
 import {rankEntrances} from '../entrances';
+import {distanceM} from '../geometry';
 import {accessWords, FACILITY_NOUNS} from './access';
-import {capitalised, counted, floorWords} from './measures';
+import {capitalised, counted, floorWords, writtenDistance} from './measures';
 
 export const NO_MATCHING_PLACES = 'No matching places';
 
-/** "Fast food" */
-export function categoryWords({category}: Pick<Place, 'category'>): string {
-  return capitalised(category.replaceAll('_', ' '));
+/** ["290 m", "Fast food", "Markt 1"] */
+export function placeFacts(place: Place, from: LatLng | null): string[] {
+  return [
+    from ? writtenDistance(distanceM(from, place)) : '',
+    place.standalone ? '' : capitalised(place.category.replaceAll('_', ' ')),
+    place.address,
+  ].filter(Boolean);
 }
 
 /** "3 places". A list that the limit has cut is never given as the whole. */
@@ -28,6 +34,16 @@ export function placeCountWords(count: number, limit = Infinity): string {
 export function facilityWords({type, floor}: Facility): string {
   const noun = capitalised(FACILITY_NOUNS[type]);
   return floor === null ? noun : `${noun}, ${floorWords(floor)}`;
+}
+
+/** A note, less the floor where that is shown beside it anyway. */
+export function noteWords({note, floor}: Facility | Entrance): string {
+  return floor === null
+    ? note
+    : note
+        .replace(`${capitalised(floorWords(floor))}.`, '')
+        .replace('  ', ' ')
+        .trim();
 }
 
 /** A guessed spot has no access of its own, so it says what is known of its place instead. */
@@ -47,11 +63,12 @@ export function doorAccessWords(
 }
 
 /** What else is known of a door. The ground floor goes without saying. */
-export function doorFacts({approximate, floor, note}: Entrance): string[] {
+export function doorFacts(door: Entrance): string[] {
+  const {approximate, floor} = door;
   return [
     approximate ? 'Approximate spot on the street side' : '',
     floor ? capitalised(floorWords(floor)) : '',
-    note,
+    noteWords(door),
   ].filter(Boolean);
 }
 
@@ -65,31 +82,40 @@ export function doorWarning(
     return null;
   }
   if (door.access === 'no') {
-    return 'This entrance is marked not accessible. Expect steps or another barrier.';
+    return 'Not accessible. Expect steps or a barrier.';
   }
-  return place?.access === 'no'
-    ? 'This place is marked not accessible. You may not get in.'
-    : null;
+  return place?.access === 'no' ? 'This place is marked not accessible.' : null;
 }
 
 const BEST_FIRST: readonly Access[] = ['yes', 'limited', 'unknown', 'no'];
+const ASKED_ABOUT: Record<Edition, FacilityType[]> = {
+  wheelchair: ['toilet', 'lift'],
+  blind: ['tactile_path', 'service_desk', 'toilet', 'lift'],
+};
+/** What the map lacks may still be there. */
+const NONE_MAPPED = 'None mapped';
 
-/** The best that a place offers of what travellers ask about first. What the map lacks may still be there. */
+/** The best that a place offers of what its edition's travellers ask about first. */
 export function accessSummary(place: PlaceDetail, edition: Edition) {
   const [door] = rankEntrances(place.entrances, null);
-  const bestOf = (type: FacilityType) => {
+  const findingFor = (type: FacilityType) => {
     const best = BEST_FIRST.find(state =>
       place.facilities.some(one => one.type === type && one.access === state),
     );
-    return best ? accessWords(best, edition) : 'None mapped';
+    if (!best) {
+      return NONE_MAPPED;
+    }
+    return edition === 'blind' ? 'Yes' : accessWords(best, edition);
   };
   return [
     {
       subject: place.entrances.length > 1 ? 'Best entrance' : 'Entrance',
-      finding: door ? doorAccessWords(door, place, edition) : 'None mapped',
+      finding: door ? doorAccessWords(door, place, edition) : NONE_MAPPED,
     },
-    {subject: 'Toilet', finding: bestOf('toilet')},
-    {subject: 'Lift', finding: bestOf('lift')},
+    ...ASKED_ABOUT[edition].map(type => ({
+      subject: capitalised(FACILITY_NOUNS[type]),
+      finding: findingFor(type),
+    })),
   ];
 }
 

@@ -1,14 +1,6 @@
 import type {Route, RouteRefusal, StepKind} from '../contract';
 import {counted, spokenDistance} from './measures';
 
-export const REFUSAL_TITLES: Record<RouteRefusal['code'], string> = {
-  no_step_free_route: 'No step-free route',
-  no_mapped_path: 'No mapped path to this door',
-  outside_city: 'You are outside the mapped city',
-  far_from_path: 'No mapped path near you',
-  route_too_long: 'This place is too far away',
-};
-
 /** "8 minutes", "1 hour 5 minutes". Rounded up, so that nobody plans on too little. */
 export function durationWords(seconds: number): string {
   const total = Math.max(1, Math.ceil(seconds / 60));
@@ -53,6 +45,6 @@ export function refusalAdvice(
   }
   const none = 'The map shows no other way in.';
   return 'alternative' in refusal && refusal.alternative
-    ? `${none} Another building nearby has an accessible entrance.`
+    ? `${none} Another building has an accessible entrance.`
     : none;
 }

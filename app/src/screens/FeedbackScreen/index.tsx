@@ -39,7 +39,7 @@ export default function FeedbackScreen({
           <EmptyState
             icon={mdiCheck}
             title={SENT}
-            text="Thank you. It has reached the team that runs this map."
+            text="Thank you. It has reached the team."
           />
         </Announced>
       </Page>

@@ -1,4 +1,4 @@
-import {mdiNavigationVariant} from '@mdi/js';
+import {mdiMessageAlertOutline, mdiNavigationVariant} from '@mdi/js';
 import {SHOWING_SAVED_DATA} from '@navmap/core';
 import {useState} from 'react';
 
@@ -18,7 +18,6 @@ import AccessSection from './sections/AccessSection';
 import EntrancesSection from './sections/EntrancesSection';
 import FacilitiesSection from './sections/FacilitiesSection';
 import IntroSection from './sections/IntroSection';
-import LinksSection from './sections/LinksSection';
 
 export default function PlaceDetailScreen({
   navigation,
@@ -70,7 +69,17 @@ export default function PlaceDetailScreen({
         </>
       )}
       <FacilitiesSection place={place} />
-      <LinksSection place={place} />
+      <Button
+        title="Feedback on this place"
+        icon={mdiMessageAlertOutline}
+        look="plain"
+        className="mx-5 mt-6"
+        onPress={() =>
+          navigation.navigate('Feedback', {
+            place: {id: placeId, name: place.name},
+          })
+        }
+      />
       {choosing && (
         <EntranceChooser
           place={place}

@@ -1,11 +1,12 @@
 import {mdiNavigationVariant, mdiVolumeHigh} from '@mdi/js';
-import {routeSummaryWords, START_NOTES} from '@navmap/core';
+import {routeSummaryWords, SHOWING_SAVED_DATA, START_NOTES} from '@navmap/core';
 
 import Button from '@/components/Button';
 import Failure from '@/components/Failure';
 import ButtonRow from '@/components/guidance/ButtonRow';
 import Loading from '@/components/Loading';
 import Page from '@/components/Page';
+import SpokenNotice from '@/components/SpokenNotice';
 import {useEdition} from '@/hooks/useEdition';
 import {usePlace} from '@/hooks/usePlace';
 import type {ScreenProps} from '@/navigation/screens';
@@ -25,14 +26,11 @@ export default function RoutePreviewScreen({
   const {data: place} = usePlace(params.placeId);
   const isBlind = useEdition() === 'blind';
   const origin = useRouteStart();
-  const {start} = origin;
-  const plan = useRoutePlan(params, start?.origin);
-  const failed = [origin, plan].find(({error}) => error);
-  const answer = failed ? undefined : plan.answer;
-  const route = answer && 'steps' in answer ? answer : undefined;
+  const plan = useRoutePlan(params, origin.start);
+  const {route, refusal, startKind, showingSaved} = plan;
+  const {error, retry} = origin.error ? origin : plan;
   const startNote =
-    start && start.kind !== 'here' ? START_NOTES[start.kind] : undefined;
-
+    startKind && startKind !== 'here' ? START_NOTES[startKind] : undefined;
   useSpokenOnce(route && isBlind ? routeSummaryWords(route) : null, 'route');
 
   return (
@@ -59,23 +57,25 @@ export default function RoutePreviewScreen({
           </ButtonRow>
         )
       }>
+      {showingSaved && (
+        <SpokenNotice text={SHOWING_SAVED_DATA} className="mx-5 mb-2" />
+      )}
       {startNote && (
         <StartSection note={startNote} problem={origin.locationProblem} />
       )}
-      {failed?.error && <Failure error={failed.error} onRetry={failed.retry} />}
-      {!failed && !answer && (
+      {error && <Failure error={error} onRetry={retry} />}
+      {!error && !route && !refusal && (
         <Loading
           label={origin.locating ? 'Finding your position' : 'Finding a route'}
         />
       )}
-      {answer && 'code' in answer && (
+      {refusal && (
         <RefusalSection
-          refusal={answer}
+          refusal={refusal}
           place={place}
           entranceId={params.entranceId}
-          onChoose={door => navigation.push('RoutePreview', door)}
           onStartAtCentre={
-            start?.kind === 'centre' ? undefined : origin.startAtCentre
+            startKind === 'centre' ? undefined : origin.startAtCentre
           }
         />
       )}

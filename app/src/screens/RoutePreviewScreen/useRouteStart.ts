@@ -17,7 +17,7 @@ const LONGEST_WAIT_FOR_FIX_MS = 8000;
 /** Any nearer, and guidance would still count the traveller as on the old route. */
 const PLAN_AGAIN_AFTER_M = 25;
 
-interface Start {
+export interface Start {
   kind: 'here' | keyof typeof START_NOTES;
   origin: RouteRequest['origin'];
 }
@@ -73,7 +73,7 @@ export function useRouteStart() {
           ? ('denied' as const)
           : ('unavailable' as const),
     /** The centre is needed, and not known. */
-    error: best || locating ? null : city.error,
+    error: start || locating ? null : city.error,
     retry: city.refetch,
     startAtCentre: () => setWantsCentre(true),
   };

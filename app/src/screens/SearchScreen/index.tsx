@@ -15,6 +15,7 @@ import Heading from '@/components/Heading';
 import Loading from '@/components/Loading';
 import Page from '@/components/Page';
 import SpokenNotice from '@/components/SpokenNotice';
+import {useOnLeave} from '@/hooks/useOnLeave';
 import {usePosition} from '@/hooks/usePosition';
 import {useBlindSpoken} from '@/hooks/useSpoken';
 
@@ -33,6 +34,9 @@ export default function SearchScreen() {
     category.id,
     position,
   );
+  // The field takes the focus on arrival, but not on the way back from a place.
+  const [wasLeft, setWasLeft] = useState(false);
+  useOnLeave(() => setWasLeft(true));
   const page = useRef<ScrollView>(null);
   useEffect(() => page.current?.scrollTo({y: 0, animated: false}), [text]);
 
@@ -49,7 +53,7 @@ export default function SearchScreen() {
   return (
     <Page
       title="Find a place"
-      takesFocus={false}
+      takesFocus={wasLeft}
       scrollRef={page}
       header={<SearchBar text={text} onChange={setText} />}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-5 pt-3">

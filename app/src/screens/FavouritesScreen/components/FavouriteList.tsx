@@ -2,7 +2,7 @@ import {mdiStarOutline} from '@mdi/js';
 import type {Favourite} from '@navmap/core';
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
 
 import {unlessStatus} from '@/api/ApiError';
@@ -10,6 +10,7 @@ import {useApi} from '@/api/useApi';
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
 import SpokenNotice from '@/components/SpokenNotice';
+import {useOnLeave} from '@/hooks/useOnLeave';
 
 import FavouriteRow from './FavouriteRow';
 import RenameSheet from './RenameSheet';
@@ -28,10 +29,7 @@ export default function FavouriteList({
     kind: 'done' | 'error';
     text: string;
   } | null>(null);
-  useEffect(
-    () => navigation.addListener('blur', () => setOutcome(null)),
-    [navigation],
-  );
+  useOnLeave(() => setOutcome(null));
   const remove = useMutation({
     mutationFn: ({id}: Favourite) =>
       api.removeFavourite(id).catch(unlessStatus(404)),

@@ -30,7 +30,7 @@ export default function RenameSheet({
     mutationFn: (values: FavouriteRename) =>
       api.renameFavourite(favourite.id, values),
     onSuccess: onRenamed,
-    onError: ({message}) => setError('label', {message}),
+    onError: ({message}) => setError('label', {message}, {shouldFocus: true}),
   });
   const submit = handleSubmit(values => rename.mutate(values));
   return (

@@ -59,8 +59,8 @@ export default function FloorPlan({
         })}
       </View>
       <Words variant="small" tone="muted">
-        North is up. Rooms are blue, corridors white, and dots are doors. Grey
-        is not mapped.
+        North is up. Rooms are blue, corridors white and stairs amber. Dots are
+        doors. Grey is not mapped.
       </Words>
     </View>
   );

@@ -86,13 +86,22 @@ export default function PlanShapes({
               d={layout.pathOf(shape)}
               fill={colour[FILLS[kind]]}
               fillRule="evenodd"
-              stroke={kind === 'outline' ? colour.ink : colour.outline}
-              strokeWidth={kind === 'outline' ? 2 : 1}
+              stroke={colour.outline}
               strokeLinejoin="round"
             />
           )
         );
       })}
+      <Path
+        d={shapes
+          .filter(({properties}) => properties.kind === 'outline')
+          .map(layout.pathOf)
+          .join('')}
+        fill="none"
+        stroke={colour.ink}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
       {shapes.map((shape, index) => (
         <Mark key={index} shape={shape} layout={layout} />
       ))}

@@ -1,13 +1,10 @@
-import {
-  categoryWords,
-  distanceM,
-  type LatLng,
-  type PlaceDetail,
-  writtenDistance,
-} from '@navmap/core';
+import {mdiFloorPlan} from '@mdi/js';
+import {type LatLng, type PlaceDetail, placeFacts} from '@navmap/core';
+import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 
 import AccessBadge from '@/components/AccessBadge';
+import Button from '@/components/Button';
 import Heading from '@/components/Heading';
 import PlaceMap from '@/components/map/PlaceMap';
 import PlaceFacilityRow from '@/components/PlaceFacilityRow';
@@ -25,11 +22,9 @@ export default function IntroSection({
   facilityId?: string;
 }) {
   const edition = useEdition();
-  const facts = [
-    !place.standalone && categoryWords(place),
-    from && `${writtenDistance(distanceM(from, place))} away`,
-    place.address,
-  ].filter(Boolean);
+  const navigation = useNavigation();
+  const {buildingId} = place;
+  const facts = placeFacts(place, from);
   const opened = place.facilities.find(({id}) => id === facilityId);
   return (
     <View className="gap-1 border-b-8 border-field px-5 pb-5">
@@ -51,6 +46,20 @@ export default function IntroSection({
         <View className="mt-3 min-h-40 overflow-hidden rounded-xl">
           <PlaceMap point={opened ?? place} label={place.name} />
         </View>
+      )}
+      {place.hasIndoorMap && buildingId !== null && (
+        <Button
+          title="Indoor preview"
+          icon={mdiFloorPlan}
+          look="secondary"
+          className="mt-2 min-h-12"
+          onPress={() =>
+            navigation.navigate('IndoorPreview', {
+              placeId: place.id,
+              buildingId,
+            })
+          }
+        />
       )}
     </View>
   );

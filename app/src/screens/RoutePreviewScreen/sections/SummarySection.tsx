@@ -2,18 +2,20 @@ import {
   doorWarning,
   durationWords,
   instructionCountWords,
+  NO_STAIRS_NOTICE,
   type Place,
   type Route,
   writtenDistance,
 } from '@navmap/core';
 import {View} from 'react-native';
 
-import DoorFacts from '@/components/DoorFacts';
 import Heading from '@/components/Heading';
 import RouteMap from '@/components/map/RouteMap';
 import Notice from '@/components/Notice';
 import Words from '@/components/Words';
 import {useEdition} from '@/hooks/useEdition';
+
+import Destination from '../components/Destination';
 
 export default function SummarySection({
   route,
@@ -23,32 +25,38 @@ export default function SummarySection({
   place: Place | undefined;
 }) {
   const edition = useEdition();
-  const {entrance, placeName} = route;
-  const warning = doorWarning(entrance, place, edition);
+  const warning = doorWarning(route.entrance, place, edition);
+  // The count of instructions has said that already, and it is nothing to beware of.
+  const notices = route.notices.filter(notice => notice !== NO_STAIRS_NOTICE);
   return (
     <View className="gap-3 border-b-8 border-field px-5 pb-5">
       <View>
-        <Heading variant="title">
-          {`${writtenDistance(route.distanceM)} · ${durationWords(route.durationS)}`}
-        </Heading>
+        <View accessible className="flex-row flex-wrap items-baseline gap-x-3">
+          <Heading variant="display">
+            {writtenDistance(route.distanceM)}
+          </Heading>
+          <Words variant="title" tone="deep">
+            {durationWords(route.durationS)}
+          </Words>
+        </View>
         <Words tone="muted">{instructionCountWords(route)}</Words>
       </View>
-      {edition === 'wheelchair' && (
-        <View className="-mx-5 min-h-56">
-          <RouteMap route={route} />
-        </View>
-      )}
-      <View accessible className="gap-1 rounded-xl border border-hairline p-3">
-        <Words variant="label">{`To ${placeName}`}</Words>
-        {entrance.name !== placeName && <Words>{entrance.name}</Words>}
-        <DoorFacts door={entrance} place={place} />
-      </View>
+      <Destination
+        placeName={route.placeName}
+        door={route.entrance}
+        place={place}
+      />
       {warning && <Notice kind="error" text={warning} />}
-      {route.notices.length > 0 && (
+      {notices.length > 0 && (
         <View className="gap-1">
-          {route.notices.map(notice => (
+          {notices.map(notice => (
             <Notice key={notice} kind="caution" text={notice} />
           ))}
+        </View>
+      )}
+      {edition === 'wheelchair' && (
+        <View className="min-h-[340px] overflow-hidden rounded-xl">
+          <RouteMap route={route} />
         </View>
       )}
     </View>

@@ -1,12 +1,4 @@
-import {
-  accessWords,
-  categoryWords,
-  distanceM,
-  type LatLng,
-  type Place,
-  spokenDistance,
-  writtenDistance,
-} from '@navmap/core';
+import {accessWords, type LatLng, type Place, placeFacts} from '@navmap/core';
 import {useNavigation} from '@react-navigation/native';
 import {Keyboard} from 'react-native';
 
@@ -23,21 +15,14 @@ export default function ResultRow({
 }) {
   const navigation = useNavigation();
   const edition = useEdition();
-  const facts = (distanceWords: (metres: number) => string) =>
-    [
-      from && distanceWords(distanceM(from, place)),
-      !place.standalone && categoryWords(place),
-      place.address,
-    ].filter(Boolean);
+  const facts = placeFacts(place, from);
   return (
     <Row
       title={place.name}
-      detail={facts(writtenDistance).join(' · ')}
-      label={[
-        place.name,
-        ...facts(spokenDistance),
-        accessWords(place.access, edition),
-      ].join(', ')}
+      detail={facts.join(' · ')}
+      label={[place.name, ...facts, accessWords(place.access, edition)].join(
+        ', ',
+      )}
       onPress={() => {
         Keyboard.dismiss();
         navigation.navigate('PlaceDetail', {placeId: place.id});

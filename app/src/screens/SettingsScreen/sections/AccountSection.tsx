@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useAtom} from 'jotai';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
 
 import {unlessStatus} from '@/api/ApiError';
@@ -11,6 +11,7 @@ import Button from '@/components/Button';
 import Section from '@/components/Section';
 import SpokenNotice from '@/components/SpokenNotice';
 import Words from '@/components/Words';
+import {useOnLeave} from '@/hooks/useOnLeave';
 
 import DeleteAccountSheet from '../components/DeleteAccountSheet';
 
@@ -21,14 +22,10 @@ export default function AccountSection() {
   const [confirming, setConfirming] = useState(false);
   const [outcome, setOutcome] = useState<string | null>(null);
   // Whoever signs in next has confirmed nothing.
-  useEffect(
-    () =>
-      navigation.addListener('blur', () => {
-        setOutcome(null);
-        setConfirming(false);
-      }),
-    [navigation],
-  );
+  useOnLeave(() => {
+    setOutcome(null);
+    setConfirming(false);
+  });
 
   function endSession(words: string) {
     setToken(null);

@@ -36,7 +36,8 @@ export default function CodeForm({
       // Given here, these do not run once the traveller has gone back.
       verify.mutate(request, {
         onSuccess: ({token}) => onSignedIn(token),
-        onError: ({message}) => setError('code', {message}),
+        onError: ({message}) =>
+          setError('code', {message}, {shouldFocus: true}),
       });
     }
   });
@@ -63,6 +64,7 @@ export default function CodeForm({
           name="code"
           label="Six-digit code"
           autoFocus
+          selectTextOnFocus
           autoComplete="one-time-code"
           inputMode="numeric"
           enterKeyHint="done"

@@ -27,7 +27,7 @@ export default function ContactForm({
     mutationFn: api.sendCode,
     meta: HANDLES_401,
     onSuccess: (_, request) => onSent(request.contact),
-    onError: ({message}) => setError('contact', {message}),
+    onError: ({message}) => setError('contact', {message}, {shouldFocus: true}),
   });
   const submit = handleSubmit(request => {
     if (!send.isPending) {
