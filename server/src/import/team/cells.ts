@@ -121,7 +121,11 @@ export const READERS: Readers = {
   name,
   address: note,
   category: (row, column) =>
-    name(row, column).toLowerCase().replaceAll(' ', '_'),
+    name(row, column)
+      .normalize('NFKC')
+      .toLowerCase()
+      .match(/[\p{L}\p{M}\d]+/gu)
+      ?.join('_') ?? row.reject(column, 'is not a word like library.'),
   buildingId: (row, column) => (isNone(row, column) ? null : idIn(row, column)),
   floor: (row, column) =>
     isNone(row, column)

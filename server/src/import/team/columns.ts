@@ -23,24 +23,42 @@ function columnsOf(kind: Kind): string[] {
 }
 
 const RECORD_COLUMNS = [...new Set(KINDS.flatMap(columnsOf))];
-const KNOWN_KEYS = [...RECORD_COLUMNS, RECORD_COLUMN, INDOOR.column].map(
-  columnKey,
-);
+const KNOWN_COLUMNS = [...RECORD_COLUMNS, RECORD_COLUMN, INDOOR.column];
+const ABOUT_ACCESS = /access|wheelchair|step/;
 
-/** A misspelt heading would otherwise lose its whole column unseen. */
-export function checkHeader(header: Header): void {
-  const stranger = header.names.find(
-    (name, index) =>
-      name &&
-      !name.startsWith(COMMENT_MARK) &&
-      !KNOWN_KEYS.includes(header.keyAt(index)),
+/** One letter more, fewer or different, or the same letters in another order. */
+function isSlipFor(key: string, known: string): boolean {
+  const sorted = (word: string) => [...word].sort().join('');
+  const shortened = (word: string) => [
+    word,
+    ...[...word].map((_, i) => word.slice(0, i) + word.slice(i + 1)),
+  ];
+  return (
+    sorted(key) === sorted(known) ||
+    (known.length > 3 &&
+      shortened(key).some(one => shortened(known).includes(one)))
   );
-  if (stranger) {
-    throw header.fault(
-      stranger,
-      `No record has this column. Start its heading with ${COMMENT_MARK} to have it skipped, or use one of: ${RECORD_COLUMNS.join(', ')}.`,
-    );
-  }
+}
+
+/** The headings that no record has. One that looks meant to be read is refused, lest its corrections be lost. */
+export function skippedColumns(header: Header): string[] {
+  const knownKeys = KNOWN_COLUMNS.map(columnKey);
+  return header.names.filter((name, index) => {
+    const key = header.keyAt(index);
+    if (!name || name.startsWith(COMMENT_MARK) || knownKeys.includes(key)) {
+      return false;
+    }
+    const meant =
+      KNOWN_COLUMNS.find((_, i) => isSlipFor(key, knownKeys[i])) ??
+      (ABOUT_ACCESS.test(key) && 'access or stepFree');
+    if (meant) {
+      throw header.fault(
+        name,
+        `No record has this column. Rename it ${meant}, or start its heading with ${COMMENT_MARK} to have it skipped.`,
+      );
+    }
+    return true;
+  });
 }
 
 export function statedKind(row: Row) {

@@ -4,7 +4,13 @@ import type {CityRecords} from '../../city/records';
 import {groupBy} from '../../city/groupBy';
 import {quoted, Row} from '../table/Row';
 import {applyTeamRecords} from './applyTeamRecords';
-import {INDOOR, statedKind, type Subject, subjectOf} from './columns';
+import {
+  INDOOR,
+  skippedColumns,
+  statedKind,
+  type Subject,
+  subjectOf,
+} from './columns';
 import {
   correctRecord,
   fieldsIn,
@@ -34,6 +40,13 @@ export function mergeTeamRecords(
 ): {team: TeamRecords; summary: string} {
   const overlay = new Overlay(records, copyOf(team));
   const context = {bounds, now: new Date().toISOString()};
+  const skipped = [
+    ...new Set(rows.flatMap(row => (row instanceof Row ? row.header : []))),
+  ].flatMap(header =>
+    skippedColumns(header).map(
+      name => `column ${quoted(name)} of ${header.file} was not read`,
+    ),
+  );
   const {subjects, shapes} = sortRows(rows, overlay);
   const outcomes: Outcome[] = [];
   const changed: Statement[] = [];
@@ -75,11 +88,12 @@ export function mergeTeamRecords(
     [...outcomes, ...mergeFloors(overlay, shapes, bounds)],
     outcome => outcome,
   );
+  const tally = OUTCOMES.map(
+    outcome => `${counts.get(outcome)?.length ?? 0} ${outcome}`,
+  );
   return {
     team: overlay.team,
-    summary: OUTCOMES.map(
-      outcome => `${counts.get(outcome)?.length ?? 0} ${outcome}`,
-    ).join(', '),
+    summary: [tally.join(', '), ...skipped].join('; '),
   };
 }
 

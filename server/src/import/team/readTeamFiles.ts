@@ -6,7 +6,7 @@ import {InputError} from '../../InputError';
 import {megabytes} from '../osm/read/limits';
 import {readTable} from '../table/readTable';
 import type {Row} from '../table/Row';
-import {ALIASES, checkHeader} from './columns';
+import {ALIASES} from './columns';
 import {type Shape, shapesIn} from './readShapes';
 
 const MAX_FILE_BYTES = 64 * 1024 * 1024;
@@ -40,11 +40,9 @@ export async function readTeamFiles(files: string[]): Promise<TeamRow[]> {
     }
     const table: Row[] = [];
     const shape = {keyColumn: 'id', aliases: ALIASES};
-    await readTable(name, Readable.from([content]), shape, row => {
-      if (table.push(row) === 1) {
-        checkHeader(row.header);
-      }
-    });
+    await readTable(name, Readable.from([content]), shape, row =>
+      table.push(row),
+    );
     rows.push(table);
   }
   return rows.flat();

@@ -39,7 +39,7 @@ describe('places', () => {
 
   test("a new place with the spec's columns gets an approximate door, until a real one is added", async () => {
     await desk.import(`id,name,address,lat,lng,category,buildingId,accessibilityNote,updatedAt
-p1,Kiosk,Market Square 3,${SPOT},Fast food,,Low counter,2026-01-02T03:04:05Z`);
+p1,Kiosk,Market Square 3,${SPOT},Fast food.,,Low counter,2026-01-02T03:04:05Z`);
     expect(desk.place('p1')).toEqual({
       id: 'p1',
       name: 'Kiosk',

@@ -171,6 +171,26 @@ test.each<[string | Buffer, string]>([
   },
 );
 
+test('a column that no record has is skipped, and the summary says so', async () => {
+  const desk = await new TeamDesk(town).import(
+    'id,access,Remarks\nn102,no,Seen in May',
+  );
+  expect(desk.summary).toBe(
+    '0 added, 1 corrected, 0 removed, 0 unchanged; column "Remarks" of 1.csv was not read',
+  );
+});
+
+test.each(['Notes', 'remvoed', 'wheelchair', 'Access state'])(
+  'the heading %s looks meant to be read, and is refused',
+  async heading => {
+    await expect(
+      new TeamDesk(town).import(`id,${heading}\nn102,no`),
+    ).rejects.toThrow(
+      `column ${heading}: No record has this column. Rename it`,
+    );
+  },
+);
+
 test('swapped latitude and longitude are told by the city, where both are possible numbers', async () => {
   const desk = new TeamDesk({...town, bounds: [6, 50.7, 6.2, 50.8]});
   await expect(
