@@ -21,7 +21,7 @@ type Vertex = MapNode | Point;
 /** Lower ids are given by hand to landmarks, and stay put when the town is redrawn. */
 const FIRST_COUNTED_ID = 1000;
 const SAME_SPOT_M = 0.3;
-const CREDIT = 'Sample Town is fictional. Map data made up for this project.';
+const CREDIT = 'Sample Town: fictional map data';
 
 /** An OpenStreetMap document in the making. */
 export class Drawing {
