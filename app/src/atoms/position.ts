@@ -43,3 +43,5 @@ export const remembersBeaconAtom = atom(get => {
   const {heard, belief} = get(fusedAtom);
   return heard.length > 0 || belief.floor !== null;
 });
+
+export const beaconCaptionAtom = atom<string | null>(null);

@@ -11,7 +11,7 @@ import {
 import type {Speaker, Voice} from './types';
 
 /** A voice may be this much slower than the estimate, after waiting this long for the screen reader. */
-const SLOW_VOICE_FACTOR = 1.5;
+const SLOW_VOICE_FACTOR = 2;
 const SCREEN_READER_WAIT_MS = 6000;
 
 /** Runs the speech queue on a voice. */

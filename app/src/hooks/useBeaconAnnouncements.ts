@@ -1,8 +1,8 @@
 import {beaconAnnouncement, beaconToAnnounce} from '@navmap/core';
-import {useAtomValue, useStore} from 'jotai';
+import {useAtom, useAtomValue, useStore} from 'jotai';
 import {useEffect, useState} from 'react';
 
-import {positioningAtom} from '@/atoms/position';
+import {beaconCaptionAtom, positioningAtom} from '@/atoms/position';
 import {editionAtom} from '@/atoms/settings';
 import {useDevice} from '@/device/useDevice';
 
@@ -10,6 +10,7 @@ import {useAppInFront} from './useAppInFront';
 import {useBeaconScanning} from './useBeaconScanning';
 
 const FIX_EVERY_MS = 120_000;
+const CAPTION_MS = 20_000;
 
 /** The blind Home follows no position, so a fix now and then tells which beacons to load. */
 function useOccasionalFix(enabled: boolean) {
@@ -33,6 +34,17 @@ function useOccasionalFix(enabled: boolean) {
   }, [device, store, enabled, phase]);
 }
 
+function useCaption() {
+  const [caption, setCaption] = useAtom(beaconCaptionAtom);
+  useEffect(() => {
+    if (caption) {
+      const timer = setTimeout(() => setCaption(null), CAPTION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [caption, setCaption]);
+  return setCaption;
+}
+
 /** Scans for beacons, and in the blind edition speaks the one that the traveller is near. */
 export function useBeaconAnnouncements(): void {
   const {speaker} = useDevice();
@@ -40,6 +52,7 @@ export function useBeaconAnnouncements(): void {
   const announcing = useAtomValue(editionAtom) === 'blind';
   const open = useAppInFront() && announcing;
   const [announcedAt] = useState(() => new Map<string, number>());
+  const showCaption = useCaption();
   useOccasionalFix(open);
   useBeaconScanning(open);
 
@@ -59,6 +72,7 @@ export function useBeaconAnnouncements(): void {
       const stopListening = speaker.listen(({topic}) => {
         if (topic === utterance.topic) {
           announcedAt.set(beacon.id, Date.now());
+          showCaption(utterance.text);
         }
       });
       busy = true;
@@ -66,5 +80,5 @@ export function useBeaconAnnouncements(): void {
       busy = false;
       stopListening();
     });
-  }, [speaker, store, announcing, announcedAt]);
+  }, [speaker, store, announcing, announcedAt, showCaption]);
 }

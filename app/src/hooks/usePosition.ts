@@ -1,6 +1,6 @@
 import type {Position} from '@navmap/core';
 import {useIsFocused} from '@react-navigation/native';
-import {useAtomValue, useStore} from 'jotai';
+import {useStore} from 'jotai';
 import {useEffect, useState} from 'react';
 
 import {
@@ -22,7 +22,8 @@ export function usePosition(
 ): {status: Status; position: Position | null} {
   const device = useDevice();
   const store = useStore();
-  const position = useAtomValue(positionAtom);
+  // Not `useAtomValue`: the screens under guidance would then redraw with every fix.
+  const [position, setPosition] = useState<Position | null>(null);
   const [satellites, setSatellites] = useState<Status>('locating');
   const screenInFront = useIsFocused();
   const appInFront = useAppInFront();
@@ -35,14 +36,18 @@ export function usePosition(
       return;
     }
     store.set(positionWatchersAtom, count => count + 1);
+    const show = () => setPosition(store.get(positionAtom));
+    const stopShowing = store.sub(positionAtom, show);
     const stop = device.position.watch(need, event => {
       if (event.type === 'fix') {
         store.set(positioningAtom, {...event, at: Date.now()});
+        show();
       }
       setSatellites(event.type === 'fix' ? 'found' : event.type);
     });
     return () => {
       stop();
+      stopShowing();
       store.set(positionWatchersAtom, count => count - 1);
     };
   }, [device, store, need, watching]);

@@ -35,7 +35,7 @@ function take(state: Guidance, event: GuidanceEvent): GuidanceChange {
   const over = state.phase.state === 'arrived';
   switch (event.type) {
     case 'position': {
-      const {signal, believed} = vetFix(state.signal, event.position, event.at);
+      const {signal, believed} = vetFix(state, event.position);
       return over
         ? quietly(state)
         : inTurn(

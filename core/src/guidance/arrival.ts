@@ -1,8 +1,9 @@
+import type {StepKind} from '../contract';
 import {bearingDeg, distanceM, turnDeg} from '../geometry';
 import {arrivalWords} from '../phrases/guidance';
 import type {Utterance} from '../speech';
-import {bearingUpTo, pointAlong} from './course';
-import {isInLift} from './following';
+import {bearingUpTo, type Course, pointAlong} from './course';
+import {AT_STEP_M, isInLift} from './following';
 import {
   type Guidance,
   GUIDANCE_TOPICS,
@@ -10,12 +11,26 @@ import {
   quietly,
 } from './state';
 
-const NEAR_DOOR_M = 14;
-const END_OF_ROUTE_M = 2;
-/** Drift can hold someone who stands at the door short of the end, so the end comes to meet them. */
-const END_GROWS_MPS = 0.4;
+const NEAR_DOOR_M = 15;
+const NEAR_END_M = 20;
+const AWAY_AGAIN_M = 30;
+const END_OF_ROUTE_M = 1;
+/** Drift can hold someone who stands at the door short of the end, so in time the end comes to meet them. */
+const END_WAITS_MS = 17_000;
+const END_GROWS_MPS = 2.5;
+const LONGEST_END_M = 15;
+const WAITING_PLACES: StepKind[] = ['crossing', 'lift'];
 /** From closer than this, the bearing to the door is all error. */
 const SHORTEST_BEARING_M = 2;
+
+/** How much of the course counts as its end. It stops short of a kerb or a lift, where people wait. */
+function endOfRouteM({steps, lengthM}: Course, nearForMs: number): number {
+  const grownM = (END_GROWS_MPS * (nearForMs - END_WAITS_MS)) / 1000;
+  const clearM = steps
+    .filter(({kind}) => WAITING_PLACES.includes(kind))
+    .map(({alongM}) => lengthM - alongM - AT_STEP_M);
+  return Math.max(END_OF_ROUTE_M, Math.min(grownM, LONGEST_END_M, ...clearM));
+}
 
 export function noticeArrival(state: Guidance): GuidanceChange {
   const {course, progress, phase, signal, now} = state;
@@ -30,13 +45,14 @@ export function noticeArrival(state: Guidance): GuidanceChange {
     position.floor !== null &&
     entrance.floor !== null &&
     position.floor !== entrance.floor;
-  if (leftM > NEAR_DOOR_M || onAnotherFloor || isInLift(state)) {
+  const nearM = state.nearDoorSince === null ? NEAR_END_M : AWAY_AGAIN_M;
+  if (leftM > nearM || onAnotherFloor || isInLift(state)) {
     return quietly(
       state.nearDoorSince === null ? state : {...state, nearDoorSince: null},
     );
   }
   const nearDoorSince = state.nearDoorSince ?? now;
-  const endM = END_OF_ROUTE_M + (END_GROWS_MPS * (now - nearDoorSince)) / 1000;
+  const endM = endOfRouteM(course, now - nearDoorSince);
   // A crossing or stairs just before the door is told first.
   const allTold = state.told.every(
     (told, index) =>

@@ -22,8 +22,6 @@ export interface CourseStep extends RouteStep {
 export interface Course {
   route: Route;
   steps: readonly CourseStep[];
-  /** How far the start is from the mapped path, or 0 where it is on it. */
-  approachM: number;
   lengthM: number;
   plane: LocalPlane;
   xs: Float64Array;
@@ -56,17 +54,16 @@ export function layOutCourse(route: Route): Course {
     ys[metre] = plane.y(a.lat + part * (b.lat - a.lat));
   }
 
-  const approachM = approaches ? alongs[1] : 0;
   const steps = route.steps.map(step => ({
     ...step,
     alongM: alongs[step.pathIndex + (approaches ? 1 : 0)],
   }));
-  const course = {route, steps, approachM, lengthM, plane, xs, ys};
+  const course = {route, steps, lengthM, plane, xs, ys};
   if (!approaches) {
     return course;
   }
   const [depart, ...rest] = steps;
-  const words = approachSteps(bearingOnward(course, approachM), depart);
+  const words = approachSteps(bearingDeg(origin, path[0]), depart);
   return {
     ...course,
     steps: [

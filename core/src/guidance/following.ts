@@ -1,3 +1,4 @@
+import {distanceM} from '../geometry';
 import {WRONG_WAY_WORDS} from '../phrases/guidance';
 import type {Position} from '../positioning';
 import {matchFix} from './progress';
@@ -10,24 +11,26 @@ const PAST_STEP_M = 2;
 const BACK_BEFORE_STEP_M = 15;
 const WRONG_WAY_M = 20;
 const RIGHT_WAY_AGAIN_M = 6;
-const OUT_OF_LIFT_M = 10;
+const OUT_OF_LIFT_M = 12;
 const LONGEST_LIFT_RIDE_MS = 60_000;
 const FIRST_REMINDER_AFTER_M = 8;
 
 export const isInLift = ({lift}: Guidance) => lift?.since != null;
 
-export function leaveLift(state: Guidance): Guidance {
-  return {...state, lift: state.lift && {...state.lift, since: null}};
+function leaveLift(state: Guidance): Guidance {
+  const {lift} = state;
+  return lift?.since == null
+    ? state
+    : {...state, lift: {...lift, since: null}, stepIndex: lift.stepIndex + 1};
 }
 
-function followLift(state: Guidance): Guidance {
-  const {course, lift, progress, signal, stepIndex, now} = state;
+function followLift(state: Guidance, fix: Position): Guidance {
+  const {course, lift, progress, stepIndex, now} = state;
   if (lift?.since != null) {
-    const {floor, alongM} = course.steps[lift.stepIndex];
-    if (
-      (floor !== null && signal.position?.floor === floor) ||
-      progress.alongM >= Math.min(alongM + OUT_OF_LIFT_M, course.lengthM)
-    ) {
+    const step = course.steps[lift.stepIndex];
+    const onItsFloor = step.floor !== null && fix.floor === step.floor;
+    const awayM = Math.min(progress.alongM - step.alongM, distanceM(step, fix));
+    if (onItsFloor || awayM >= OUT_OF_LIFT_M) {
       return {...leaveLift(state), owed: 'setOff'};
     }
     // Nothing shows that the ride is over. The way on was given with the lift's own instruction.
@@ -70,7 +73,7 @@ function followSteps(state: Guidance): Guidance {
 /** Moves the traveller along the course. */
 export function follow(state: Guidance, fix: Position): Guidance {
   const progress = matchFix(state.course, state.progress, fix);
-  const matched = followLift({...state, progress});
+  const matched = followLift({...state, progress}, fix);
   return isInLift(matched) ? matched : followSteps(matched);
 }
 
@@ -94,7 +97,7 @@ export function noticeWrongWay(state: Guidance): GuidanceChange {
   const {way, farthestM} = state.walking;
   const atM = state.progress.alongM - state.progress.beforeStartM;
   const lostM = way === 'on' ? farthestM - atM : atM - farthestM;
-  if (lostM <= 0) {
+  if (lostM <= 0 || state.progress.corrected) {
     return quietly({...state, walking: {way, farthestM: atM}});
   }
   if (way === 'back') {

@@ -10,8 +10,8 @@ const WINDING_FACTOR = 3;
 const BRISK_SPEED_MPS = 1.5;
 const TYPICAL_ERROR_M = 4;
 /** In the units of a fix's own cost, which is 0.5 at one typical error from the path. */
-const LEAP_COST_PER_M = 0.5;
-const BACKWARD_COST_PER_M = 0.5;
+const LEAP_COST_PER_M = 1;
+const BACKWARD_COST_PER_M = 2;
 
 /**
  * Where along the course the traveller is. Every metre of the window keeps the cost of the
@@ -24,6 +24,8 @@ export interface Progress {
   offsetM: number;
   /** How far the last fix was behind the start of the course. */
   beforeStartM: number;
+  /** The match has just changed its mind, by more than the traveller moved. */
+  corrected: boolean;
   fix: Fix | null;
   windowFromM: number;
   costs: Float64Array;
@@ -34,6 +36,7 @@ export function progressAt(alongM: number, fix: Fix | null = null): Progress {
     alongM,
     offsetM: 0,
     beforeStartM: 0,
+    corrected: false,
     fix,
     windowFromM: alongM,
     costs: Float64Array.of(0),
@@ -110,6 +113,7 @@ export function matchFix(course: Course, before: Progress, fix: Fix): Progress {
     alongM,
     offsetM: Math.sqrt(closest),
     beforeStartM: alongM === 0 ? metresBeforeStart(course, fix) : 0,
+    corrected: Math.abs(alongM - before.alongM) > freeM + TYPICAL_ERROR_M,
     fix,
     windowFromM: fromM,
     costs,

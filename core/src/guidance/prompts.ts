@@ -5,6 +5,7 @@ import {
   setOffWords,
   thenWords,
 } from '../phrases/guidance';
+import {STRAIGHT_UNDER_DEG} from '../phrases/instructions';
 import {bearingOnward, type Course, type CourseStep} from './course';
 import {AT_STEP_M, isInLift} from './following';
 import {type Guidance, isByHand, type Telling} from './state';
@@ -18,11 +19,12 @@ const CHAIN_HORIZON_M = 20;
 const ONE_CUE_M = 5;
 /** Past a step by more than this, its words are outdated. */
 const LATEST_CUE_M = 4;
-const LATEST_ANNOUNCEMENT_M = 10;
+const LATEST_TURN_M = 12;
+/** Stairs and crossings have a length, so the traveller may still be on them. */
+const LATEST_WARNING_M = 20;
 const REMINDER_EVERY_M = 150;
 /** No reminder comes this soon before an announcement. */
 const REMINDER_CLEARANCE_M = 50;
-const STRAIGHT_DEG = 15;
 
 export interface Prompt {
   text: string;
@@ -34,12 +36,14 @@ const metresTo = ({course, progress}: Guidance, index: number) =>
 
 const needsCue = ({kind, turnAngleDeg}: CourseStep) =>
   kind !== 'arrive' &&
-  (kind !== 'turn' || Math.abs(turnAngleDeg) >= STRAIGHT_DEG);
+  (kind !== 'turn' || Math.abs(turnAngleDeg) >= STRAIGHT_UNDER_DEG);
 
 function chainEnd({steps}: Course, head: number): number {
   let last = head;
   while (
     last + 1 < steps.length &&
+    // The last, unmapped stretch says itself where it ends.
+    !(steps[last].kind === 'unmapped' && steps[last + 1].kind === 'arrive') &&
     steps[last + 1].alongM - steps[last].alongM < CHAIN_GAP_M &&
     steps[last + 1].alongM - steps[head].alongM <= CHAIN_HORIZON_M
   ) {
@@ -70,7 +74,8 @@ function tell(state: Guidance, head: number): Prompt {
   const sentences: string[] = [];
   for (let index = head; index <= last; index++) {
     const step = steps[index];
-    const inFull = told[index] === 'untold' || step.kind === 'lift';
+    // The arrival itself names the door.
+    const inFull = told[index] === 'untold' && step.kind !== 'arrive';
     const words = inFull ? step.instruction : step.brief;
     sentences.push(
       index === head
@@ -99,8 +104,9 @@ export function duePrompt(state: Guidance): Prompt | null {
     const due =
       told[index] === 'untold'
         ? (index <= stepIndex || (isNext && aheadM < CHAIN_GAP_M)) &&
-          aheadM >= -LATEST_ANNOUNCEMENT_M &&
-          (step.kind !== 'arrive' || aheadM > AT_STEP_M)
+          aheadM >=
+            -(step.kind === 'turn' ? LATEST_TURN_M : LATEST_WARNING_M) &&
+          (step.kind !== 'arrive' || aheadM >= CHAIN_GAP_M)
         : told[index] === 'announced' &&
           needsCue(step) &&
           aheadM <= AT_STEP_M &&
@@ -120,12 +126,15 @@ export function standingAtM(state: Guidance): number {
 }
 
 export function setOffPrompt(state: Guidance): string {
-  const {course, heading = null} = state;
+  const {course, stepIndex, heading = null} = state;
   const atM = standingAtM(state);
   return setOffWords(
     bearingOnward(course, atM),
     heading,
-    state.stepIndex === 1 ? course.steps[0] : null,
+    // A step that is close must not wait for the name of the street.
+    stepIndex === 1 && course.steps[1].alongM - atM >= CHAIN_GAP_M
+      ? course.steps[0]
+      : null,
   );
 }
 

@@ -1,6 +1,7 @@
 import {distanceM} from '../geometry';
 import {SIGNAL_WORDS} from '../phrases/guidance';
 import type {Position} from '../positioning';
+import {pointAlong} from './course';
 import {
   alerting,
   type Guidance,
@@ -12,20 +13,22 @@ import {
 const WORST_USABLE_ACCURACY_M = 25;
 const OLDEST_USABLE_FIX_MS = 5000;
 /** A fix may be this far from the last, and this much more for each second between them. */
-const PLAUSIBLE_JUMP_M = 12;
+const PLAUSIBLE_JUMP_M = 15;
 const PLAUSIBLE_SPEED_MPS = 2;
+const FIXES_TO_BELIEVE_A_JUMP = 3;
 const OUTAGE_MS = 8000;
 
-const sameFix = (a: Position | null, b: Position) =>
+const sameFix = (a: Position | null | undefined, b: Position) =>
   a?.at === b.at && a.lat === b.lat && a.lng === b.lng;
 
-/** Which fixes are now to be believed, oldest first: none, this one, or a suspect and this one. */
+/** Which fixes are now to be believed, oldest first: none, this one, or a run of suspects that agree. */
 export function vetFix(
-  signal: Signal,
+  {signal, course, now}: Guidance,
   fix: Position,
-  now: number,
 ): {signal: Signal; believed: Position[]} {
-  const {position, suspect} = signal;
+  const {position} = signal;
+  const suspect: Position | undefined =
+    signal.suspects[signal.suspects.length - 1];
   if (
     now - fix.at > OLDEST_USABLE_FIX_MS ||
     sameFix(position, fix) ||
@@ -37,21 +40,21 @@ export function vetFix(
     return {signal: {...signal, heardAt: now}, believed: []};
   }
   const heard = {...signal, heardAt: now, usableAt: now};
-  const believe = (...believed: Position[]) => ({
-    signal: {...heard, position: fix, suspect: null},
+  const believe = (believed: Position[]) => ({
+    signal: {...heard, position: fix, suspects: []},
     believed,
   });
-  if (!position) {
-    return believe(fix);
-  }
-  const jumpM = distanceM(position, fix);
-  const elapsedS = (fix.at - position.at) / 1000;
+  // The first fix is held against the route's start, since it can be wild too.
+  const jumpM = distanceM(position ?? pointAlong(course, 0), fix);
+  const elapsedS = position ? (fix.at - position.at) / 1000 : 0;
   if (jumpM <= PLAUSIBLE_JUMP_M + PLAUSIBLE_SPEED_MPS * elapsedS) {
-    return believe(fix);
+    return believe([fix]);
   }
-  return suspect && distanceM(suspect, fix) < jumpM
-    ? believe(suspect, fix)
-    : {signal: {...heard, suspect: fix}, believed: []};
+  const agrees = suspect && distanceM(suspect, fix) < jumpM;
+  const suspects = agrees ? [...signal.suspects, fix] : [fix];
+  return suspects.length >= FIXES_TO_BELIEVE_A_JUMP
+    ? believe(suspects)
+    : {signal: {...heard, suspects}, believed: []};
 }
 
 const withStatus = (state: Guidance, status: Signal['status']): Guidance => ({

@@ -1,6 +1,6 @@
 import type {Route} from '../contract';
-import {reminderWords, setOffWords} from '../phrases/guidance';
-import {bearingOnward, layOutCourse} from './course';
+import {reminderWords} from '../phrases/guidance';
+import {layOutCourse} from './course';
 
 /** A leg shorter than this is not worth its words. */
 const SHORTEST_SPOKEN_LEG_M = 2;
@@ -20,10 +20,7 @@ export function simulationScript(route: Route, startNote?: string) {
   const opening = startNote ? `${startNote.replace(/\.$/, '')}. ` : '';
   return course.steps.map((step, index) => {
     const legM = (course.steps[index + 1] ?? step).alongM - step.alongM;
-    const words =
-      index === 0
-        ? `${opening}${setOffWords(bearingOnward(course, 0), null, step)}`
-        : `${step.instruction}.`;
+    const words = `${index === 0 ? opening : ''}${step.instruction}.`;
     return {
       step,
       remainingM: course.lengthM - step.alongM,

@@ -32,8 +32,8 @@ export interface Signal {
   status: 'waiting' | 'good' | 'weak' | 'lost' | 'denied';
   /** The last fix that was believed. */
   position: Position | null;
-  /** A fix too far from that one to believe until another bears it out. */
-  suspect: Position | null;
+  /** Fixes too far from that one to believe until more bear them out. */
+  suspects: readonly Position[];
   /** When a fix accurate enough to use last came, and when any did. */
   usableAt: number;
   heardAt: number;
@@ -155,7 +155,7 @@ export function startGuidance(
     signal: {
       status: 'waiting',
       position: null,
-      suspect: null,
+      suspects: [],
       usableAt: at,
       heardAt: -Infinity,
     },

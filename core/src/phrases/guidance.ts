@@ -71,7 +71,7 @@ export function setOffWords(
     heading === null
       ? compassPoint(bearing)
       : `towards ${clockHour(bearing, heading)} o'clock`;
-  return depart ? `Head ${way}. ${depart.instruction}.` : `Head ${way}.`;
+  return depart ? `Head ${way}. ${depart.brief}.` : `Head ${way}.`;
 }
 
 /** By the compass, since the traveller may turn round in the lift. */
@@ -80,17 +80,15 @@ export function leavingLiftWords(bearing: number): string {
 }
 
 /** For a start that is some way from the first mapped path. */
-export function approachSteps(onwardBearing: number, depart: RouteStep) {
-  const onward = `head ${compassPoint(onwardBearing)}`;
+export function approachSteps(bearing: number, depart: RouteStep) {
+  const unmapped = 'The way to the first path is not mapped';
+  const join = `Join the path and ${continued(depart.instruction)}`;
   return {
     approach: {
-      instruction: 'The way to the first path is not mapped',
-      brief: 'Go to the path',
+      instruction: `Head ${compassPoint(bearing)}. ${unmapped}`,
+      brief: unmapped,
     },
-    join: {
-      instruction: `Join the path and ${onward}. ${depart.instruction}`,
-      brief: `Join the path and ${onward}`,
-    },
+    join: {instruction: join, brief: join},
   };
 }
 

@@ -13,6 +13,7 @@ import {useEdition} from '@/hooks/useEdition';
 import type {ScreenProps} from '@/navigation/screens';
 
 import CurrentInstruction from './CurrentInstruction';
+import LiveMap from './LiveMap';
 import SignalProblem from './SignalProblem';
 import {useGuidance} from './useGuidance';
 
@@ -55,7 +56,7 @@ export default function LiveNavigationScreen({
           <TripFacts remainingM={view.remainingM} floor={view.floor} />
         )}
         {hasMap ? (
-          <View />
+          <LiveMap route={view.route} position={position} />
         ) : (
           following &&
           !instead && (

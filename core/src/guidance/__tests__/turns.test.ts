@@ -1,0 +1,341 @@
+import fc from 'fast-check';
+
+import {guidanceView, moved} from '../..';
+import {CORNER, routeThrough, spot, turn, Walker} from './routes';
+
+const count = (texts: string[], words: RegExp) =>
+  texts.filter(text => words.test(text)).length;
+
+describe('turns', () => {
+  test('a whole trip is told from setting off to the door', () => {
+    const trip = new Walker(CORNER, {announceDistanceM: 50, heading: 300});
+    expect(trip.walkTo().stay(20).texts).toEqual([
+      "Head towards 2 o'clock. Follow Markt.",
+      'In 50 metres, turn right about 90 degrees onto Book Lane.',
+      'Turn right.',
+      'In 50 metres, arrive at Theatre.',
+      'You have arrived at Theatre. Side entrance is 2 metres away, straight ahead.',
+    ]);
+  });
+
+  test('with no compass, the way to set off is a compass point', () => {
+    expect(new Walker(CORNER).stay(1).texts).toEqual([
+      'Head north. Follow Markt.',
+    ]);
+  });
+
+  test.each([10, 30, 50, 80])(
+    'a turn is announced %i m ahead and cued at the corner',
+    metres => {
+      const trip = new Walker(CORNER, {announceDistanceM: metres}).walkTo();
+      expect(Math.abs(100 - trip.secondOf(/90 degrees/) - metres)).toBeLessThan(
+        2,
+      );
+      expect(trip.secondOf(/^Turn right\.$/)).toBe(96);
+    },
+  );
+
+  test('on a leg shorter than the set distance, the true distance is spoken', () => {
+    const route = routeThrough([
+      [0, 0],
+      [0, 150, turn('right', 'Book Lane')],
+      [42, 150, turn('left', 'Mill Row')],
+      [42, 300],
+    ]);
+    expect(
+      new Walker(route, {announceDistanceM: 100}).walkTo().texts,
+    ).toContain('In 40 metres, turn left about 90 degrees onto Mill Row.');
+  });
+
+  test('a prompt that another voice held up is worded afresh, not spoken stale', () => {
+    const trip = new Walker(CORNER, {announceDistanceM: 50}).walkTo(48);
+    trip.say({text: 'x'.repeat(180), priority: 'alert', topic: 'bus'});
+    expect(trip.walkTo(90).texts.filter(text => /Book/.test(text))).toEqual([
+      'In 40 metres, turn right about 90 degrees onto Book Lane.',
+    ]);
+  });
+
+  test('turns close together are chained, and each is cued at its corner', () => {
+    const route = routeThrough([
+      [0, 0],
+      [0, 60, turn('right', 'Book Lane')],
+      [10, 60, turn('left', 'Mill Row')],
+      [10, 120],
+    ]);
+    expect(new Walker(route).walkTo(80).texts.slice(1)).toEqual([
+      'In 30 metres, turn right about 90 degrees onto Book Lane. Then after 10 metres, turn left about 90 degrees onto Mill Row.',
+      'Turn right.',
+      'Turn left.',
+    ]);
+  });
+
+  test('going straight on is announced but needs no cue', () => {
+    const straight = {
+      instruction: 'Continue straight onto Mill Row',
+      brief: 'Continue straight',
+      turnAngleDeg: 5,
+    };
+    const route = routeThrough([
+      [0, 0],
+      [0, 60, straight],
+      [5, 120],
+    ]);
+    expect(count(new Walker(route).walkTo().texts, /continue straight/i)).toBe(
+      1,
+    );
+  });
+
+  test('a long leg gets reminders, but none just before the turn', () => {
+    const route = routeThrough([
+      [0, 0],
+      [0, 400, turn('left', 'Mill Row')],
+      [-40, 400],
+    ]);
+    expect(
+      new Walker(route)
+        .walkTo(400)
+        .texts.filter(text => /^Continue/.test(text)),
+    ).toEqual([
+      'Continue for 400 metres.',
+      'Continue for 250 metres.',
+      'Continue for 100 metres.',
+    ]);
+  });
+
+  test.each(['crossing', 'stairs', 'escalator', 'lift', 'caution'] as const)(
+    'a step of kind %s is announced and cued although it goes straight on',
+    kind => {
+      const step = {kind, instruction: 'Mind it fully', brief: 'Mind it'};
+      const route = routeThrough([
+        [0, 0],
+        [0, 60, step],
+        [0, 120],
+      ]);
+      expect(count(new Walker(route).walkTo().texts, /mind it/i)).toBe(2);
+    },
+  );
+
+  test('stairs at the very start are told even if the first fix is past them', () => {
+    const stairs = {
+      kind: 'stairs',
+      instruction: 'Take the stairs down',
+    } as const;
+    const trip = new Walker(
+      routeThrough([
+        [0, 0],
+        [0, 0, stairs],
+        [0, 90],
+      ]),
+    );
+    expect(trip.stay(5, spot(0, 14)).texts).toContain('Take the stairs down.');
+  });
+
+  test('Repeat says the current instruction with the distance as it is now', () => {
+    const trip = new Walker(CORNER).walkTo(35).stay(1);
+    expect(trip.during(() => trip.send({type: 'repeat'}))).toEqual([
+      'In 65 metres, turn right about 90 degrees onto Book Lane.',
+    ]);
+  });
+
+  test('Repeat at the start says the way to set off from the new facing', () => {
+    const trip = new Walker(CORNER, {heading: 0}).stay(5);
+    trip.send({type: 'heading', heading: 90});
+    expect(trip.during(() => trip.send({type: 'repeat'}))[0]).toMatch(
+      /^Head towards 9 o'clock\./,
+    );
+  });
+
+  test('a start far from any path leads to the path first, with no recalculation', () => {
+    const route = routeThrough(
+      [
+        [0, 0],
+        [0, 100],
+      ],
+      {origin: spot(-40, 0)},
+    );
+    const trip = new Walker(route);
+    for (let eastM = -40; eastM < 0; eastM++) {
+      trip.second(spot(eastM, 0));
+    }
+    expect(trip.walkTo(20).texts).toEqual([
+      'Head east. The way to the first path is not mapped.',
+      'In 30 metres, join the path and head north on Markt.',
+      'Join the path and head north on Markt.',
+      'Continue for 90 metres.',
+    ]);
+  });
+
+  test('on any winding route, every turn is announced once and in order', () => {
+    const legs = fc.array(
+      fc.tuple(fc.integer({min: 4, max: 70}), fc.boolean()),
+      {minLength: 1, maxLength: 8},
+    );
+    fc.assert(
+      fc.property(legs, fc.constantFrom(10, 30, 100), (shape, metres) => {
+        let [east, north, dx, dy] = [0, 30, 0, 1];
+        const corners: any[] = [[0, 0]];
+        shape.forEach(([lengthM, right], i) => {
+          corners.push([east, north, turn(right ? 'right' : 'left', `#${i}`)]);
+          [dx, dy] = right ? [dy, -dx] : [-dy, dx];
+          [east, north] = [east + dx * lengthM, north + dy * lengthM];
+        });
+        const route = routeThrough([...corners, [east, north]]);
+        const {texts} = new Walker(route, {announceDistanceM: metres})
+          .walkTo()
+          .stay(30);
+        expect(texts.join().match(/#\d/g)).toEqual(
+          shape.map((_, i) => `#${i}`),
+        );
+        expect(count(texts, /^You have arrived/)).toBe(1);
+        expect(count(texts, /Recalculating|wrong way/)).toBe(0);
+      }),
+      {seed: 5, numRuns: 60},
+    );
+  });
+});
+
+describe('a route that doubles back', () => {
+  const hairpin = routeThrough([
+    [0, 0],
+    [0, 80, turn('right', 'the ramp')],
+    [4, 80, turn('right', 'the upper path')],
+    [4, 0],
+  ]);
+
+  test('skips nothing when drift puts every fix nearer to the other leg', () => {
+    const trip = new Walker(hairpin);
+    for (let northM = 0; northM < 77; northM++) {
+      trip.second(spot(5, northM));
+    }
+    expect(guidanceView(trip.state).remainingM).toBeGreaterThan(80);
+    for (let northM = 77; northM > 30; northM--) {
+      trip.second(spot(-1, northM));
+    }
+    expect(guidanceView(trip.state).remainingM).toBeLessThan(35);
+    expect(count(trip.texts, /onto the ramp.*onto the upper path/)).toBe(1);
+    expect(count(trip.texts, /wrong way/)).toBe(0);
+  });
+
+  test('does not arrive at the start, although the door is 4 m away', () => {
+    expect(new Walker(hairpin).stay(90, spot(3, 0)).state.phase.state).toBe(
+      'active',
+    );
+  });
+});
+
+describe('a lift', () => {
+  const lift = {
+    kind: 'lift',
+    instruction: 'Take the lift to floor 1',
+    brief: 'Take the lift to floor 1',
+    floor: 1,
+  } as const;
+  const route = routeThrough([
+    [0, 0],
+    [0, 60, lift],
+    [25, 60, turn('left', 'the bridge')],
+    [25, 140],
+  ]);
+
+  test('holds the next turn until a beacon shows the floor, then says the way on', () => {
+    const trip = new Walker(route, {heading: 0}).walkTo(50);
+    expect(trip.during(() => trip.walkTo(60).stay(30))).toEqual([
+      'Take the lift to floor 1. When you leave it, head east.',
+    ]);
+    expect(trip.during(() => trip.stay(8, {...trip.here, floor: 1}))).toEqual([
+      "Head towards 3 o'clock.",
+      'In 25 metres, turn left about 90 degrees onto the bridge.',
+    ]);
+    expect(guidanceView(trip.state).floor).toBe(1);
+  });
+
+  test('with no beacon, is over once the traveller has moved on', () => {
+    const trip = new Walker(route).walkTo(60).stay(20);
+    expect(trip.during(() => trip.walkTo(75))).toEqual([
+      'Head east.',
+      'In 13 metres, turn left about 90 degrees onto the bridge.',
+    ]);
+  });
+});
+
+describe('arrival', () => {
+  test.each([
+    [-4, 'on your left'],
+    [4, 'on your right'],
+  ])('a door %i m east of the pavement is %s', (eastM, side) => {
+    const route = routeThrough([
+      [0, 0],
+      [0, 60],
+      [eastM, 60],
+    ]);
+    expect(new Walker(route).walkTo(60).stay(20).texts.at(-1)).toBe(
+      `You have arrived at Theatre. Side entrance is 4 metres away, ${side}.`,
+    );
+  });
+
+  test('needs nearness to the door as well as the end of the route', () => {
+    const trip = new Walker(CORNER).walkTo(150);
+    for (let eastM = 50; eastM <= 100; eastM++) {
+      trip.second(spot(eastM, 100 + (eastM - 50) * 0.4));
+    }
+    expect(trip.stay(60, spot(100, 120)).state.phase.state).toBe('active');
+  });
+
+  test('comes in time for someone whom drift holds 9 m short of the door', () => {
+    expect(new Walker(CORNER).walkTo(191).stay(12).texts.at(-1)).toMatch(
+      /^You have arrived.*is 9 metres away/,
+    );
+  });
+
+  test('is not said to someone who waits at a crossing just before the door', () => {
+    const crossing = {
+      kind: 'crossing',
+      instruction: 'Cross Markt',
+      brief: 'Crossing ahead',
+    } as const;
+    const route = routeThrough([
+      [0, 0],
+      [0, 60, crossing],
+      [0, 69],
+    ]);
+    expect(new Walker(route).walkTo(60).stay(90).state.phase.state).toBe(
+      'active',
+    );
+  });
+
+  test('is not said on another floor than the door', () => {
+    const route = routeThrough(
+      [
+        [0, 0],
+        [0, 40],
+      ],
+      {door: {floor: 0}},
+    );
+    const trip = new Walker(route).walkTo(30);
+    expect(trip.stay(30, {...spot(0, 40), floor: -1}).state.phase.state).toBe(
+      'active',
+    );
+  });
+
+  test('says so when the door is only approximate', () => {
+    const route = routeThrough(
+      [
+        [0, 0],
+        [0, 40],
+      ],
+      {door: {approximate: true}},
+    );
+    expect(new Walker(route).walkTo().stay(9).texts.at(-1)).toMatch(
+      /^You have arrived.*door is not mapped/,
+    );
+  });
+
+  test('is the last word, unless the traveller asks for it again', () => {
+    const trip = new Walker(CORNER).walkTo().stay(9);
+    const arrival = trip.texts.at(-1);
+    expect(
+      trip.during(() => trip.stay(9, moved(trip.here, 0, 90)).stay(20, null)),
+    ).toEqual([]);
+    expect(trip.during(() => trip.send({type: 'repeat'}))).toEqual([arrival]);
+  });
+});

@@ -1,0 +1,123 @@
+import {
+  advanceGuidance,
+  advanceSpeech,
+  type Guidance,
+  type GuidanceInput,
+  type LatLng,
+  type Position,
+  type RerouteFailure,
+  type Route,
+  type RouteRequest,
+  SILENCE,
+  speakingTimeMs,
+  type SpeechEvent,
+  startGuidance,
+  type Utterance,
+} from '../src';
+
+export interface TripOptions {
+  announceDistanceM?: number;
+  heading?: number | null;
+  /** The backend. With none, there is no connection. */
+  reroute?: (request: RouteRequest) => Route | RerouteFailure;
+  answerMs?: number;
+  speechMs?: (text: string) => number;
+}
+
+/** Real guidance through the real speech queue, on a simulated clock. For tests and benchmarks. */
+export class Trip {
+  state: Guidance;
+  now = 0;
+  readonly heard: {text: string; at: number}[] = [];
+  readonly requests: RouteRequest[] = [];
+  private queue = SILENCE;
+  private lastId = 0;
+  private readonly promptIds = new Map<number, number>();
+  private readonly timers: {at: number; fire: () => void}[] = [];
+
+  constructor(
+    route: Route,
+    readonly options: TripOptions = {},
+  ) {
+    this.state = startGuidance(route, options.announceDistanceM ?? 30, 0);
+    this.send({type: 'heading', heading: options.heading ?? null});
+  }
+
+  get texts(): string[] {
+    return this.heard.map(({text}) => text);
+  }
+
+  send(input: GuidanceInput): void {
+    const {state, effects} = advanceGuidance(this.state, {
+      ...input,
+      at: this.now,
+    });
+    this.state = state;
+    for (const effect of effects) {
+      if (effect.type === 'say') {
+        this.say(effect.utterance, effect.id);
+      } else {
+        const {id, request} = effect;
+        this.requests.push(request);
+        const answer = this.options.reroute?.(request) ?? 'offline';
+        this.after(this.options.answerMs ?? 300, () =>
+          this.send({type: 'routed', id, answer}),
+        );
+      }
+    }
+  }
+
+  say(utterance: Utterance, promptId?: number): void {
+    const id = ++this.lastId;
+    if (promptId !== undefined) {
+      this.promptIds.set(id, promptId);
+    }
+    this.speech({type: 'say', id, utterance, at: this.now});
+  }
+
+  /** A fix, or none, and the second that follows it. */
+  second(fix: (LatLng & Partial<Position>) | null): void {
+    if (fix) {
+      const position: Position = {
+        accuracyM: 5,
+        at: this.now,
+        source: 'gnss',
+        floor: null,
+        beacon: null,
+        ...fix,
+      };
+      this.send({type: 'position', position});
+    }
+    const end = this.now + 1000;
+    while (this.timers.length > 0 && this.timers[0].at <= end) {
+      const [{at, fire}] = this.timers.splice(0, 1);
+      this.now = at;
+      fire();
+    }
+    this.now = end;
+    this.send({type: 'tick'});
+  }
+
+  private after(ms: number, fire: () => void) {
+    this.timers.push({at: this.now + ms, fire});
+    this.timers.sort((a, b) => a.at - b.at);
+  }
+
+  private speech(event: SpeechEvent) {
+    const {queue, start, settled} = advanceSpeech(this.queue, event);
+    this.queue = queue;
+    if (start) {
+      const {id, text} = start;
+      this.heard.push({text, at: this.now});
+      this.after(this.options.speechMs?.(text) ?? speakingTimeMs(text, 1), () =>
+        this.speech({type: 'finished', id, at: this.now}),
+      );
+    }
+    for (const {id, outcome} of settled) {
+      const promptId = this.promptIds.get(id);
+      if (promptId !== undefined) {
+        this.after(0, () => this.send({type: 'spoken', id: promptId, outcome}));
+      }
+    }
+  }
+}
