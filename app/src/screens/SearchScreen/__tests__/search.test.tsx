@@ -1,0 +1,156 @@
+import {screen} from '@testing-library/react-native';
+import {expectGone, expectShown, openPlace, type} from '@testing/actions';
+import {aPlace, LIBRARY, spot} from '@testing/fixtures';
+import {openApp, pass, press, settle} from '@testing/openApp';
+
+import {ApiError} from '@/api/ApiError';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const CAFE = aPlace({
+  id: 'p2',
+  name: 'Café Müller',
+  category: 'ice_cream',
+  address: '',
+  access: 'unknown',
+  ...spot(0, 50),
+});
+const places = [LIBRARY, CAFE];
+
+describe.each(['blind', 'wheelchair'])('in the %s edition', edition => {
+  const open = (options = {}) =>
+    openApp({stored: {edition}, data: {places}, ...options});
+
+  test('a result gives its distance, kind and access, and unknown is neither yes nor no', async () => {
+    const {phone} = await open();
+    await press('Search');
+    await type('Search', 'café');
+    const access =
+      edition === 'blind' ? 'Wheelchair access unknown' : 'Access unknown';
+    expectGone('City Library');
+    expect(phone.heard).toEqual(edition === 'blind' ? ['1 place'] : []);
+    await press(`Café Müller, 50 m, Ice cream, ${access}`);
+    expect(
+      screen.getByRole('heading', {name: 'Café Müller'}),
+    ).toBeOnTheScreen();
+  });
+
+  test('with no results it says "No matching places" and offers to clear the filter', async () => {
+    await open();
+    await press('Search');
+    await press(/^Filter/);
+    await press('Toilets', 'radio');
+    expectShown('City Library');
+    await type('Search', 'café');
+    expectShown('No matching places');
+    await press('Clear filter');
+    expectShown('Café Müller');
+  });
+
+  test('it shows that it is loading, and then keeps the last results while the next load', async () => {
+    const {backend} = await open();
+    backend.network.delayMs = 2000;
+    await press('Search');
+    expectShown('Looking for places');
+    await pass(2000);
+    await type('Search', 'café');
+    expectShown('Searching', 'City Library');
+    await pass(2000);
+    expectGone('Searching', 'City Library');
+  });
+
+  test('offline it says "Needs connection", and still finds and opens the saved places', async () => {
+    const {backend, restart} = await open();
+    await openPlace('Café');
+    backend.network.offline = true;
+    await restart();
+    await press('Search');
+    await type('Search', 'library');
+    expectShown('Needs connection');
+    expectGone('No matching places', 'Offline, showing saved data');
+    await type('Search', 'MULLER cafe');
+    expectShown('Needs connection', 'Offline, showing saved data');
+    await press(/^Café/);
+    expectShown('Offline, showing saved data', 'Entrances');
+  });
+
+  test('with location denied it works, and gives no distance', async () => {
+    await open({at: 'denied'});
+    await press('Search');
+    expectShown('In the city centre', 'Ice cream');
+  });
+});
+
+const open = () => openApp({stored: {edition: 'blind'}, data: {places}});
+
+test('a saved place lasts 7 days and no longer', async () => {
+  const {backend, restart} = await open();
+  const savedAt = Date.now();
+  await openPlace();
+  backend.network.offline = true;
+  jest.setSystemTime(savedAt + 7 * DAY_MS - 60_000);
+  await restart();
+  await openPlace();
+  expectShown('Offline, showing saved data', 'Main entrance');
+
+  jest.setSystemTime(savedAt + 7 * DAY_MS + 60_000);
+  await pass(16_000);
+  expectShown('Needs connection');
+  expectGone('Main entrance');
+  await restart();
+  await press('Search');
+  expectGone('City Library');
+});
+
+test('the filter applies to saved places too', async () => {
+  const {backend, restart} = await open();
+  await openPlace();
+  await press('Back');
+  await press(/^Café/);
+  backend.network.offline = true;
+  await restart();
+  await press('Search');
+  expectShown('Café Müller');
+  await press(/^Filter/);
+  await press('Lifts', 'radio');
+  expectShown('City Library');
+  expectGone('Café Müller');
+});
+
+test('"Needs connection" is said once through the automatic tries, and again after Try again', async () => {
+  const {backend, phone} = await open();
+  Object.assign(backend.network, {offline: true, delayMs: 1000});
+  await press('Search');
+  for (let second = 0; second < 40; second++) {
+    await pass(1000);
+  }
+  expect(phone.heard).toEqual(['Needs connection']);
+  await press('Try again');
+  await pass(1000);
+  expect(phone.heard).toEqual(['Needs connection', 'Needs connection']);
+  backend.network.offline = false;
+  await pass(17_000);
+  expectShown('City Library');
+});
+
+test('a refusal is shown in its own words, and never as no matches', async () => {
+  const {backend} = await open();
+  backend.answers.search = () =>
+    Promise.reject(
+      new ApiError(400, {code: 'invalid', message: 'Too many words'}),
+    );
+  await press('Search');
+  expectShown('Too many words');
+  expectGone('No matching places');
+});
+
+test('walking on updates the distances without a new search', async () => {
+  const {backend, phone} = await open();
+  await press('Search');
+  const asked = backend.calls.filter(({name}) => name === 'search').length;
+  phone.moveTo(spot(0, 20));
+  await settle();
+  expectShown('30 m · Ice cream');
+  expect(backend.calls.filter(({name}) => name === 'search')).toHaveLength(
+    asked,
+  );
+});
