@@ -1,12 +1,10 @@
 import {
   type Bounds,
-  distanceM,
   type Edition,
   editions,
   type Entrance,
   type Facility,
   facilityTypes,
-  type FoundPlace,
   type LatLng,
   LIMITS,
   type NamedFacility,
@@ -41,11 +39,6 @@ function doorAsFacility(door: Entrance, takenIds: Set<string>): Facility {
 
 const inEdition = (edition?: Edition) => (facility: Facility) =>
   !edition || facility.editions.includes(edition);
-
-const withDistance = (from: LatLng) => (place: Place) => ({
-  ...place,
-  distanceM: Math.round(distanceM(from, place) * 10) / 10,
-});
 
 /** Answers every question about a city's records from memory. */
 export function createDirectory(records: CityRecords, centre: LatLng) {
@@ -95,6 +88,18 @@ export function createDirectory(records: CityRecords, centre: LatLng) {
       (!place.standalone || facilitiesIn(place, edition).length > 0);
   }
 
+  const candidates = new Map<string, Set<Place>>();
+  function candidatesFor(query: SearchQuery): Set<Place> {
+    const key = `${query.edition} ${query.category ?? ''}`;
+    const among =
+      candidates.get(key) ?? new Set(records.places.filter(filterFor(query)));
+    // A made-up category has no places, so made-up ones cannot fill the memory.
+    if (among.size > 0) {
+      candidates.set(key, among);
+    }
+    return among;
+  }
+
   return {
     placeName: (id: string) => places.get(id)?.name ?? null,
 
@@ -111,21 +116,13 @@ export function createDirectory(records: CityRecords, centre: LatLng) {
       );
     },
 
-    search(query: SearchQuery): FoundPlace[] {
-      const {q: text = '', lat, lng} = query;
-      const from = lat === undefined || lng === undefined ? null : {lat, lng};
-      const found = searchPlaces({
-        text,
-        from: from ?? centre,
-        accepts: filterFor(query),
-      });
-      return from ? found.map(withDistance(from)) : found;
-    },
+    search: (query: SearchQuery, from = centre) =>
+      searchPlaces({text: query.q ?? '', from, among: candidatesFor(query)}),
 
     nearby({radius, edition, ...from}: NearbyQuery) {
       const near = placeIndex.within(from, radius);
       return {
-        places: near.slice(0, LIMITS.nearbyPlaces).map(withDistance(from)),
+        places: near.slice(0, LIMITS.nearbyPlaces),
         facilities: facilityIndex
           .within(from, radius)
           .filter(inEdition(edition)),

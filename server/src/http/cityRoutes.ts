@@ -19,6 +19,7 @@ import {
 import type {LiveCity} from '../city/watchCity';
 import {answers, type Api, NOT_RATE_LIMITED} from './api';
 import {found} from './errors';
+import {RecordList, sendWithLists} from './recordLists';
 
 export function addCityRoutes(api: Api, city: LiveCity) {
   api.get(
@@ -56,7 +57,12 @@ export function addCityRoutes(api: Api, city: LiveCity) {
         response: answers({200: searchAnswerSchema}),
       },
     },
-    ({query}) => ({places: city.current().directory.search(query)}),
+    ({query: {lat, lng, ...query}}, reply) => {
+      const from =
+        lat === undefined || lng === undefined ? undefined : {lat, lng};
+      const places = city.current().directory.search(query, from);
+      sendWithLists(reply, {places: new RecordList(places, from)});
+    },
   );
 
   api.get(
@@ -82,9 +88,15 @@ export function addCityRoutes(api: Api, city: LiveCity) {
         response: answers({200: nearbyAnswerSchema}),
       },
     },
-    ({query}) => {
+    ({query}, reply) => {
       const {locate, directory} = city.current();
-      return {here: locate(query), ...directory.nearby(query)};
+      const {places, facilities, truncated} = directory.nearby(query);
+      sendWithLists(reply, {
+        here: locate(query),
+        places: new RecordList(places, query),
+        facilities: new RecordList(facilities),
+        truncated,
+      });
     },
   );
 
@@ -97,11 +109,10 @@ export function addCityRoutes(api: Api, city: LiveCity) {
         response: answers({200: facilitiesAnswerSchema}),
       },
     },
-    ({query}) => ({
-      facilities: city
-        .current()
-        .directory.facilities(query.bbox, query.edition),
-    }),
+    ({query: {bbox, edition}}, reply) => {
+      const facilities = city.current().directory.facilities(bbox, edition);
+      sendWithLists(reply, {facilities: new RecordList(facilities)});
+    },
   );
 
   api.get(

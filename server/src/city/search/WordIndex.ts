@@ -19,7 +19,8 @@ function* withSwappedLetters(word: string) {
 export class WordIndex {
   private readonly tree = new SearchableMap<number[]>();
   private readonly documentsByWord = new Map<string, number[]>();
-  private readonly longWords: string[] = [];
+  /** Each ends in a space. One long text is scanned far faster than many short ones. */
+  private longWords = '';
 
   add(document: number, words: string[]) {
     for (const word of words) {
@@ -53,12 +54,19 @@ export class WordIndex {
         report(match, FIT.typo);
       }
       if (spelling.length >= SHORTEST_COMPOUND_PART) {
-        for (const compound of this.longWords) {
-          if (compound.includes(spelling)) {
-            report(compound, FIT.insideCompound);
-          }
+        for (const compound of this.wordsHolding(spelling)) {
+          report(compound, FIT.insideCompound);
         }
       }
+    }
+  }
+
+  private *wordsHolding(part: string) {
+    const text = this.longWords;
+    for (let at = text.indexOf(part); at >= 0; at = text.indexOf(part, at)) {
+      const start = text.lastIndexOf(' ', at) + 1;
+      at = text.indexOf(' ', at);
+      yield text.slice(start, at);
     }
   }
 
@@ -69,7 +77,7 @@ export class WordIndex {
       this.documentsByWord.set(spelling, documents);
       this.tree.set(spelling, documents);
       if (spelling.length > SHORTEST_COMPOUND_PART) {
-        this.longWords.push(spelling);
+        this.longWords += `${spelling} `;
       }
     }
     return documents;

@@ -1,5 +1,4 @@
 import {distanceM, type LatLng, LIMITS, type Place} from '@navmap/core';
-import FlatQueue from 'flatqueue';
 
 import {groupBy} from '../groupBy';
 import {FIT, WordIndex} from './WordIndex';
@@ -22,27 +21,25 @@ const SHORTEST_FORGIVEN_UNSPACED = 3;
 interface Criteria {
   text: string;
   from: LatLng;
-  accepts(place: Place): boolean;
+  among: Set<Place>;
 }
 
 /** The places with the highest scores, best first. */
 function best(
-  places: Place[],
-  offer: (consider: (index: number, score: number) => void) => void,
+  offer: (consider: (place: Place, score: number) => void) => void,
 ): Place[] {
-  const worstFirst = new FlatQueue<number>();
-  offer((index, score) => {
-    if (worstFirst.length < LIMITS.searchResults) {
-      worstFirst.push(index, score);
-    } else if (score > worstFirst.peekValue()!) {
-      worstFirst.pop();
-      worstFirst.push(index, score);
+  const top: {place: Place; score: number}[] = [];
+  offer((place, score) => {
+    let rank = top.length;
+    while (rank > 0 && score > top[rank - 1].score) {
+      rank--;
+    }
+    if (rank < LIMITS.searchResults) {
+      top.splice(rank, 0, {place, score});
+      top.length = Math.min(top.length, LIMITS.searchResults);
     }
   });
-  return Array.from(
-    {length: worstFirst.length},
-    () => places[worstFirst.pop()!],
-  ).reverse();
+  return top.map(({place}) => place);
 }
 
 const withOneLetterLess = (text: string) =>
@@ -92,7 +89,7 @@ export function createPlaceSearch(places: Place[]) {
     return {counts, totals};
   }
 
-  function searchWords(allWords: string[], {from, accepts}: Criteria) {
+  function searchWords(allWords: string[], {from, among}: Criteria) {
     const words = allWords.slice(0, MOST_WORDS);
     const joined = spellingsOf(allWords.join(''));
     const wholeNames = new Set(placesNamed(joined));
@@ -122,10 +119,10 @@ export function createPlaceSearch(places: Place[]) {
       );
     };
     const having = (wordCount: number) =>
-      best(places, consider => {
+      best(consider => {
         for (let at = 0; at < places.length; at++) {
-          if (counts[at] >= wordCount && accepts(places[at])) {
-            consider(at, score(at));
+          if (counts[at] >= wordCount && among.has(places[at])) {
+            consider(places[at], score(at));
           }
         }
       });
@@ -139,14 +136,10 @@ export function createPlaceSearch(places: Place[]) {
 
   /** With no text, the nearest places. */
   return (criteria: Criteria): Place[] => {
-    const {text, from, accepts} = criteria;
+    const {text, from, among} = criteria;
     if (text.trim() === '') {
-      return best(places, consider =>
-        places.forEach((place, at) => {
-          if (accepts(place)) {
-            consider(at, -distanceM(from, place));
-          }
-        }),
+      return best(consider =>
+        among.forEach(place => consider(place, -distanceM(from, place))),
       );
     }
     const words = wordsOf(text).filter(word => spellingsOf(word).length > 0);

@@ -100,8 +100,8 @@ describeOnEachDatabase('any request', engine => {
           edition,
           bbox: mostly(
             fc
-              .tuple(position.lng, position.lat, position.lng, position.lat)
-              .map(box => box.map(inUrl).join()),
+              .tuple(position.lng, position.lat)
+              .map(corner => [...corner, ...bounds.slice(2)].map(inUrl).join()),
           ),
         },
       },

@@ -116,6 +116,26 @@ describeOnEachDatabase('the API', engine => {
     );
   });
 
+  test('a distance is given only with a position, and any text comes back as it is', async () => {
+    const name = 'Tür "图书馆" 📚';
+    const other = await newStore(engine, [
+      townFile('town.osm'),
+      writeFile(
+        'places.csv',
+        `id,name\n${library.id},"${name.replaceAll('"', '""')}"\n`,
+      ),
+    ]);
+    const api = await serve(other, {count: 1});
+    const first = async query =>
+      (await api.call(`GET /places?q=tuer${query}`)).body.places[0];
+    const {lat, lng} = core.moved(library, 0, 120);
+    expect(await first(`&lat=${lat}&lng=${lng}`)).toMatchObject({
+      name,
+      distanceM: 120,
+    });
+    expect(await first('')).not.toHaveProperty('distanceM');
+  });
+
   test('an edition gets its own facilities alone', async () => {
     const types = async edition =>
       (

@@ -1,0 +1,48 @@
+/**
+ * The map's answers are hundreds of records that never change, and encoding them was most of the
+ * cost of a request. So each is encoded once, and an answer is pasted together.
+ * The strings here hold UTF-8 bytes, one in each character, which become a Buffer by plain copying.
+ */
+import {distanceM, type LatLng} from '@navmap/core';
+import type {FastifyReply} from 'fastify';
+
+const encoded = (value: unknown) =>
+  Buffer.from(JSON.stringify(value)).toString('latin1');
+
+/** Each record's JSON without its closing brace, for as long as its city is in use. */
+const opened = new WeakMap<object, string>();
+
+function openedJson(record: object): string {
+  let json = opened.get(record);
+  if (json === undefined) {
+    json = encoded(record).slice(0, -1);
+    opened.set(record, json);
+  }
+  return json;
+}
+
+export class RecordList {
+  readonly json: string;
+
+  /** With `from`, each record gets its `distanceM`. */
+  constructor(records: readonly LatLng[], from?: LatLng) {
+    let json = '';
+    for (const record of records) {
+      json += (json && ',') + openedJson(record);
+      json += from
+        ? `,"distanceM":${Math.round(distanceM(from, record) * 10) / 10}}`
+        : '}';
+    }
+    this.json = `[${json}]`;
+  }
+}
+
+export function sendWithLists(reply: FastifyReply, answer: object) {
+  const fields = Object.entries(answer).map(
+    ([name, value]) =>
+      `"${name}":${value instanceof RecordList ? value.json : encoded(value)}`,
+  );
+  reply
+    .type('application/json; charset=utf-8')
+    .send(Buffer.from(`{${fields.join()}}`, 'latin1'));
+}
