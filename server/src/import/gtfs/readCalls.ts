@@ -64,11 +64,13 @@ export async function readCalls(
     feed.fail('It has no bus trips. Trams, trains and ferries are not read.');
   }
 
-  const order = Array.from({length: count}, (_, i) => i).sort(
-    (a, b) =>
-      read.trip[a] - read.trip[b] || read.sequence[a] - read.sequence[b],
-  );
-  const calls = eachColumn(name => Uint32Array.from(order, i => read[name][i]));
+  const order = new Uint32Array(count)
+    .map((_, i) => i)
+    .sort(
+      (a, b) =>
+        read.trip[a] - read.trip[b] || read.sequence[a] - read.sequence[b],
+    );
+  const calls = eachColumn(name => order.map(i => read[name][i]));
   const stops = stopRows.values.map(feedStops.stopIn);
   let endCall = 0;
   const spans = trips.values.map((trip, index) => {

@@ -95,7 +95,7 @@ export class Row {
 
   /** With a decimal point or a decimal comma. */
   decimal(column: string, lowest: number, highest: number, hint = ''): number {
-    const text = this.required(column).replace('−', '-');
+    const text = this.required(column).normalize('NFKC').replace('−', '-');
     if (!DECIMAL.test(text)) {
       this.reject(column, 'is not a plain number.');
     }

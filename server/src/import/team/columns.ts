@@ -87,21 +87,24 @@ function kindOf(row: Row, id: string, overlay: Overlay): Kind {
   ) {
     return existing[0];
   }
-  const possible = fitting.filter(kind =>
-    FIELDS[kind].needed.every(field => row.header.has(field)),
-  );
-  const candidates = [existing, fitting.length > 1 ? possible : fitting].find(
-    kinds => kinds.length > 0,
-  );
-  if (!candidates) {
-    row.reject('id', `is not the id of any ${fitting.join(' or ')}.`);
+  if (fitting.length === 1) {
+    return fitting[0];
   }
-  return candidates.length === 1
-    ? candidates[0]
-    : row.reject(
-        'id',
-        `could mean: ${candidates.join(', ')}. Say which in a column named ${RECORD_COLUMN}.`,
-      );
+  // A name and a position with no placeId can only be a new place. Other columns in common prove nothing.
+  const isNewPlace =
+    existing.length === 0 &&
+    !row.header.has('placeId') &&
+    FIELDS.place.needed.every(field => row.header.has(field));
+  if (isNewPlace) {
+    return 'place';
+  }
+  const fix = `say its kind in a column named ${RECORD_COLUMN}.`;
+  return row.reject(
+    'id',
+    existing.length > 0
+      ? `is the id of both ${existing.join(' and ')}, so ${fix}`
+      : `is not the id of any ${fitting.join(' or ')}. To add it, give it all its columns, or ${fix}`,
+  );
 }
 
 export interface Subject {

@@ -21,7 +21,7 @@ export interface Shape {
 
 /** A height, which GIS programs may add, is dropped. */
 const position = z
-  .array(z.number())
+  .array(z.number('a coordinate must be a number'))
   .min(2)
   .transform(([lng, lat]) => [lng, lat]);
 const ring = z
@@ -113,7 +113,10 @@ function shapeOf(feature: unknown, fail: Fail): Shape {
   if (error) {
     const [{path, message, input}] = error.issues;
     const where = path[0] === 'properties' ? path.at(-1) : path[0];
-    fail(String(where), input == null ? 'it needs a value.' : `${message}.`);
+    fail(
+      String(where),
+      input == null && path.length <= 2 ? 'it needs a value.' : `${message}.`,
+    );
   }
   const {geometry, properties} = data;
   const {level, floorName, kind, name, removed} = properties;

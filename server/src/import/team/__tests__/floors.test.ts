@@ -89,6 +89,10 @@ test.each<[object, string]>([
   [feature({kind: 'sauna'}), 'kind: '],
   [feature({name: 'B\uFFFDro'}), 'name: it is garbled'],
   [feature({removed: true}), 'removed: it removes the whole floor'],
+  [
+    feature({}, {type: 'Point', coordinates: [121.47, null]}),
+    'geometry: a coordinate must be a number',
+  ],
   [feature({}, null), 'geometry: it needs a value'],
   [
     feature({}, {type: 'LineString', coordinates: RING}),

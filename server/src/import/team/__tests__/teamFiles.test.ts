@@ -46,6 +46,7 @@ test.each<[string, string | Buffer]>([
   ['a title', `"Doors, spring survey; by id"\n\n${CLEAN}`],
   ['a sep= line', `sep=;\n${CLEAN.replaceAll(',', ';')}`],
   ['TRUE and FALSE', CLEAN.replace('yes', 'TRUE').replace('no', 'FALSE')],
+  ['full-width digits', CLEAN.replace('31.2278', '３１．２２７８')],
   ['1 and 0', CLEAN.replace('yes', '1').replace('no', '0')],
   ['a typeset minus and a decimal floor', CLEAN.replace('-1', '−1.0')],
   [
@@ -61,6 +62,10 @@ test.each<[string, string | Buffer]>([
 });
 
 test.each<[string | Buffer, string]>([
+  [
+    `id,placeId,floor,lat,lng\n${BEACON},w100,0,${SPOT}`,
+    'is not the id of any facility or entrance or beacon. To add it',
+  ],
   ['', ': The file is empty.'],
   [
     'e1,w200,Door',
