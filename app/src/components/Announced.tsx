@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {type ReactNode, useEffect, useId} from 'react';
 import {AccessibilityInfo, Platform, View} from 'react-native';
 
@@ -12,7 +13,8 @@ export default function Announced({
   text: string;
   children: ReactNode;
 }) {
-  const byScreenReader = useEdition() !== 'blind';
+  const inFront = useIsFocused();
+  const byScreenReader = useEdition() !== 'blind' && inFront;
   useBlindSpoken(text, useId());
   useEffect(() => {
     if (byScreenReader) {

@@ -1,6 +1,7 @@
 import {
   type Facility,
   facilityWords,
+  hasAccessToTell,
   noteWords,
   type PlaceDetail,
 } from '@navmap/core';
@@ -32,8 +33,7 @@ export default function PlaceFacilityRow({
       title={door?.name ?? facilityWords(facility)}
       leading={<RowIcon path={FACILITY_ICONS[type]} />}
       className={className}>
-      {/* Wheelchair access says nothing about tactile paving. */}
-      {type !== 'tactile_path' && <AccessBadge access={access} />}
+      {hasAccessToTell(type) && <AccessBadge access={access} />}
       {note !== '' && (
         <Words variant="small" tone="muted">
           {note}

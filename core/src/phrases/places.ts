@@ -4,6 +4,7 @@ import {
   type Entrance,
   type Facility,
   type FacilityType,
+  facilityTypes,
   FAVOURITE_LABEL_MAX,
   type LatLng,
   type Place,
@@ -24,6 +25,9 @@ export function placeFacts(place: Place, from: LatLng | null): string[] {
     place.address,
   ].filter(Boolean);
 }
+
+/** Takes a facility's type or a place's category. Wheelchair access says nothing about tactile paving. */
+export const hasAccessToTell = (kind: string) => kind !== 'tactile_path';
 
 /** "3 places". A list that the limit has cut is never given as the whole. */
 export function placeCountWords(count: number, limit = Infinity): string {
@@ -88,35 +92,37 @@ export function doorWarning(
 }
 
 const BEST_FIRST: readonly Access[] = ['yes', 'limited', 'unknown', 'no'];
-const ASKED_ABOUT: Record<Edition, FacilityType[]> = {
-  wheelchair: ['toilet', 'lift'],
-  blind: ['tactile_path', 'service_desk', 'toilet', 'lift'],
-};
 /** What the map lacks may still be there. */
 const NONE_MAPPED = 'None mapped';
 
-/** The best that a place offers of what its edition's travellers ask about first. */
+/** The best that a place offers. By ear, one line of what is there beats several of what is not. */
 export function accessSummary(place: PlaceDetail, edition: Edition) {
   const [door] = rankEntrances(place.entrances, null);
-  const findingFor = (type: FacilityType) => {
-    const best = BEST_FIRST.find(state =>
+  const wayIn = {
+    subject: place.entrances.length > 1 ? 'Best entrance' : 'Entrance',
+    finding: door ? doorAccessWords(door, place, edition) : NONE_MAPPED,
+  };
+  const bestOf = (type: FacilityType) =>
+    BEST_FIRST.find(state =>
       place.facilities.some(one => one.type === type && one.access === state),
     );
-    if (!best) {
-      return NONE_MAPPED;
-    }
-    return edition === 'blind' ? 'Yes' : accessWords(best, edition);
-  };
-  return [
-    {
-      subject: place.entrances.length > 1 ? 'Best entrance' : 'Entrance',
-      finding: door ? doorAccessWords(door, place, edition) : NONE_MAPPED,
-    },
-    ...ASKED_ABOUT[edition].map(type => ({
+  if (edition === 'blind') {
+    const kinds = facilityTypes
+      .filter(type => type !== 'entrance' && bestOf(type))
+      .map(type => FACILITY_NOUNS[type])
+      .join(', ');
+    return kinds
+      ? [wayIn, {subject: 'Has', finding: capitalised(kinds)}]
+      : [wayIn];
+  }
+  const rows = (['toilet', 'lift'] as const).map(type => {
+    const best = bestOf(type);
+    return {
       subject: capitalised(FACILITY_NOUNS[type]),
-      finding: findingFor(type),
-    })),
-  ];
+      finding: best ? accessWords(best, edition) : NONE_MAPPED,
+    };
+  });
+  return [wayIn, ...rows];
 }
 
 /** A place's name, cut to fit a favourite's label without splitting a surrogate pair. */

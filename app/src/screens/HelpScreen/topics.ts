@@ -103,6 +103,7 @@ const TOPICS: Topic[] = [
     title: 'Bus',
     paragraphs: [
       'Choose a stop to get its next buses, then a line to watch. The app tells you when the bus is 2 stops away, and again when it is arriving.',
+      'A watch goes on with the screen locked. It ends when the bus has gone, or when you leave the page of the stop.',
       'Scheduled means that the time is from the timetable. Stale means that live data is over 90 seconds old. With either, no arrival is announced.',
     ],
   },

@@ -15,6 +15,7 @@ import Heading from '@/components/Heading';
 import Loading from '@/components/Loading';
 import Page from '@/components/Page';
 import SpokenNotice from '@/components/SpokenNotice';
+import Words from '@/components/Words';
 import {useOnLeave} from '@/hooks/useOnLeave';
 import {usePosition} from '@/hooks/usePosition';
 import {useBlindSpoken} from '@/hooks/useSpoken';
@@ -64,6 +65,11 @@ export default function SearchScreen() {
       {places && places.length > 0 && (
         <View className="px-5">
           {error && <SpokenNotice text={SHOWING_SAVED_DATA} className="mt-3" />}
+          {category.id && category.id !== 'place' && (
+            <Words variant="small" tone="muted" className="pt-2">
+              {`The access given is the place's. Open it for its ${category.name.toLowerCase()}.`}
+            </Words>
+          )}
           {places.map(place => (
             <ResultRow key={place.id} place={place} from={position} />
           ))}

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {favouriteRenameSchema} from '../../contract';
 import {
+  accessSummary,
   doorAccessWords,
   doorWarning,
   favouriteLabel,
@@ -79,3 +80,38 @@ test.each([
   const steps = ['depart', ...kinds, 'arrive'].map(kind => ({kind}));
   expect(instructionCountWords({steps} as any)).toBe(words);
 });
+
+test.each([
+  [
+    'wheelchair',
+    [
+      'Best entrance: Limited access',
+      'Toilet: Access unknown',
+      'Lift: None mapped',
+    ],
+  ],
+  [
+    'blind',
+    [
+      'Best entrance: Partly wheelchair accessible',
+      'Has: Toilet, service desk',
+    ],
+  ],
+] as const)(
+  'the %s summary gives the best that a place has, and no more',
+  (edition, lines) => {
+    const place: any = {
+      entrances: [{access: 'no'}, {access: 'limited'}],
+      facilities: [
+        {type: 'service_desk', access: 'yes'},
+        {type: 'toilet', access: 'no'},
+        {type: 'toilet', access: 'unknown'},
+      ],
+    };
+    expect(
+      accessSummary(place, edition).map(
+        ({subject, finding}) => `${subject}: ${finding}`,
+      ),
+    ).toEqual(lines);
+  },
+);

@@ -9,9 +9,6 @@ export default function AccessSection({place}: {place: PlaceDetail}) {
   const edition = useEdition();
   return (
     <Section title="Accessibility">
-      {place.accessibilityNote !== '' && (
-        <Words className="pb-2">{place.accessibilityNote}</Words>
-      )}
       {accessSummary(place, edition).map(({subject, finding}) => (
         <View
           key={subject}

@@ -1,5 +1,10 @@
 import {mdiFloorPlan} from '@mdi/js';
-import {type LatLng, type PlaceDetail, placeFacts} from '@navmap/core';
+import {
+  hasAccessToTell,
+  type LatLng,
+  type PlaceDetail,
+  placeFacts,
+} from '@navmap/core';
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 
@@ -23,16 +28,18 @@ export default function IntroSection({
 }) {
   const edition = useEdition();
   const navigation = useNavigation();
-  const {buildingId} = place;
+  const {buildingId, accessibilityNote: note} = place;
+  const isNoteBelow = place.facilities.some(facility => facility.note === note);
   const facts = placeFacts(place, from);
   const opened = place.facilities.find(({id}) => id === facilityId);
   return (
     <View className="gap-1 border-b-8 border-field px-5 pb-5">
-      <AccessBadge access={place.access} />
+      {hasAccessToTell(place.category) && <AccessBadge access={place.access} />}
       <Heading level={1} variant="title" className="pt-1">
         {place.name}
       </Heading>
       {facts.length > 0 && <Words tone="muted">{facts.join(' · ')}</Words>}
+      {!isNoteBelow && note !== '' && <Words>{note}</Words>}
       {opened && !place.standalone && (
         <View role="group" aria-label="Selected facility" className="pt-3">
           <PlaceFacilityRow

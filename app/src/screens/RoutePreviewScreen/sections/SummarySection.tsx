@@ -48,9 +48,19 @@ export default function SummarySection({
       />
       {warning && <Notice kind="error" text={warning} />}
       {notices.length > 0 && (
-        <View className="gap-1">
+        <View className="gap-1 rounded-xl bg-caution-tint p-3">
+          <Heading level={3} variant="label" tone="caution">
+            What to expect
+          </Heading>
           {notices.map(notice => (
-            <Notice key={notice} kind="caution" text={notice} />
+            <View key={notice} accessible className="flex-row gap-2">
+              <Words aria-hidden variant="small" tone="caution">
+                •
+              </Words>
+              <Words variant="small" tone="caution" className="flex-1">
+                {notice}
+              </Words>
+            </View>
           ))}
         </View>
       )}

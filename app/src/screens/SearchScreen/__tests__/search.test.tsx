@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {expectGone, expectShown, openPlace, type} from '@testing/actions';
 import {aPlace, LIBRARY, spot} from '@testing/fixtures';
 import {openApp, pass, press, settle} from '@testing/openApp';
+import {AccessibilityInfo} from 'react-native';
 
 import {ApiError} from '@/api/ApiError';
 
@@ -39,7 +40,7 @@ describe.each(['blind', 'wheelchair'])('in the %s edition', edition => {
     await press('Search');
     await press(/^Filter/);
     await press('Toilets', 'radio');
-    expectShown('City Library');
+    expectShown('City Library', /The access given is the place's/);
     await type('Search', 'café');
     expectShown('No matching places');
     await press('Clear filter');
@@ -153,4 +154,35 @@ test('walking on updates the distances without a new search', async () => {
   expect(backend.calls.filter(({name}) => name === 'search')).toHaveLength(
     asked,
   );
+});
+
+test('a tactile path is listed and opened with no word of wheelchairs', async () => {
+  const path = aPlace({
+    id: 'p3',
+    name: 'Tactile path',
+    category: 'tactile_path',
+    standalone: true,
+    address: '',
+    access: 'unknown',
+    ...spot(0, 50),
+  });
+  await openApp({stored: {edition: 'blind'}, data: {places: [path]}});
+  await press('Search');
+  await press('Tactile path, 50 m');
+  expectGone(/wheelchair/i);
+});
+
+test('in the wheelchair edition the screen reader, and not the app, says a notice', async () => {
+  const announce = jest
+    .mocked(AccessibilityInfo.announceForAccessibility)
+    .mockClear();
+  const {backend, phone, restart} = await openApp({
+    stored: {edition: 'wheelchair'},
+  });
+  await openPlace();
+  backend.network.offline = true;
+  await restart();
+  await press('Search');
+  expect(announce).toHaveBeenCalledWith('Offline, showing saved data');
+  expect(phone.heard).toEqual([]);
 });

@@ -1,4 +1,10 @@
-import {accessWords, type LatLng, type Place, placeFacts} from '@navmap/core';
+import {
+  accessWords,
+  hasAccessToTell,
+  type LatLng,
+  type Place,
+  placeFacts,
+} from '@navmap/core';
 import {useNavigation} from '@react-navigation/native';
 import {Keyboard} from 'react-native';
 
@@ -16,18 +22,19 @@ export default function ResultRow({
   const navigation = useNavigation();
   const edition = useEdition();
   const facts = placeFacts(place, from);
+  const access = hasAccessToTell(place.category)
+    ? [accessWords(place.access, edition)]
+    : [];
   return (
     <Row
       title={place.name}
       detail={facts.join(' · ')}
-      label={[place.name, ...facts, accessWords(place.access, edition)].join(
-        ', ',
-      )}
+      label={[place.name, ...facts, ...access].join(', ')}
       onPress={() => {
         Keyboard.dismiss();
         navigation.navigate('PlaceDetail', {placeId: place.id});
       }}>
-      <AccessBadge access={place.access} />
+      {access.length > 0 && <AccessBadge access={place.access} />}
     </Row>
   );
 }
