@@ -125,11 +125,14 @@ function wayWords({noun, name, alongside, towards}: Onward): string {
   return alongside ? `the ${noun} along ${name}` : name;
 }
 
+/** A named one is not gone "across", as many are streets and that would sound like a crossing. */
+const isOpenSquare = ({noun, name}: Onward) => noun === 'square' && name === '';
+
 /** Where an instruction would otherwise name nothing. */
 const leadingTo = ({name, towards}: Onward) => `towards ${name || towards}`;
 
 export function departWording(bearing: number, onward: Onward): Wording {
-  const isSquare = onward.noun === 'square';
+  const isSquare = isOpenSquare(onward);
   return {
     instruction: `Head ${compassPoint(bearing)} ${isSquare ? 'across' : 'on'} ${wayWords(onward)}`,
     brief: `${isSquare ? 'Go across' : 'Follow'} ${wayWords(onward)}`,
@@ -138,7 +141,7 @@ export function departWording(bearing: number, onward: Onward): Wording {
 
 export function turnWording(angleDeg: number, onward: Onward): Wording {
   let rest = `onto ${wayWords(onward)}`;
-  if (onward.noun === 'square') {
+  if (isOpenSquare(onward)) {
     rest = `across ${wayWords(onward)}`;
   } else if (onward.noun === 'corridor' || onward.noun === 'tunnel') {
     rest = `${onward.staying ? 'in' : 'into'} ${wayWords(onward)}`;
@@ -248,9 +251,10 @@ export function sideStreetWording(
 ): Wording {
   const side = `on the ${sideWord(streetAngleDeg)}`;
   return {
-    instruction: name
-      ? `${fullTurn(angleDeg)} past ${name} ${side}`
-      : `${fullTurn(angleDeg)} past a side street ${side}, ${leadingTo(onward)}`,
+    instruction:
+      name && name !== onward.name
+        ? `${fullTurn(angleDeg)} past ${name} ${side}`
+        : `${fullTurn(angleDeg)} past a side street ${side}, ${onward.name ? `on ${onward.name}` : leadingTo(onward)}`,
     brief: `Side street ${side}`,
   };
 }
@@ -261,7 +265,7 @@ export function unmappedWording(
   placeName: string,
 ): Wording {
   return {
-    instruction: `${fullTurn(angleDeg)} for the last ${spokenDistance(Math.max(1, metres))} to ${placeName}. This stretch is unmapped`,
+    instruction: `${fullTurn(angleDeg)} for the last ${metres < 1.5 ? 'metre' : spokenDistance(metres)} to ${placeName}. This stretch is unmapped`,
     brief: `${briefTurn(angleDeg)}. Unmapped from here`,
   };
 }

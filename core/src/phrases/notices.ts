@@ -108,7 +108,7 @@ export function routeNotices(
     stretch(facts.indoorM, 'indoors, which may be shut at times'),
     stretch(facts.privateM, 'of private path'),
     facts.startGapM >= FAR_START_M &&
-      `The route starts ${writtenDistance(facts.startGapM)} from you`,
+      `The first mapped path is ${writtenDistance(facts.startGapM)} from the start`,
     facts.unmappedM > 0 &&
       `The last ${writtenDistance(Math.max(1, facts.unmappedM))} to the door is unmapped`,
     door.approximate &&

@@ -1,32 +1,22 @@
-import {closestFraction} from '@navmap/core';
 import Flatbush from 'flatbush';
 
-/** Metres east and north on the network's plane. */
-export interface XY {
-  x: number;
-  y: number;
-}
+import {
+  between,
+  bearingBetween,
+  boxOf,
+  closestOn,
+  metresBetween,
+  type Point as XY,
+} from '../import/osm/ground/geometry';
+
+export {between, bearingBetween, closestOn, metresBetween, type XY};
 
 // Math.hypot is several times slower, and these run in hot loops.
 export const lengthOf = (dx: number, dy: number) =>
   Math.sqrt(dx * dx + dy * dy);
 
-export const metresBetween = (a: XY, b: XY) => lengthOf(b.x - a.x, b.y - a.y);
-
-/** Clockwise from north, from 0 up to 360. */
-export const headingOf = (a: XY, b: XY) =>
-  ((Math.atan2(b.x - a.x, b.y - a.y) * 180) / Math.PI + 360) % 360;
-
-export const between = (a: XY, b: XY, fraction: number): XY => ({
-  x: a.x + (b.x - a.x) * fraction,
-  y: a.y + (b.y - a.y) * fraction,
-});
-
-export const closestPoint = (p: XY, a: XY, b: XY) =>
-  between(a, b, closestFraction(p.x, p.y, a.x, a.y, b.x, b.y));
-
 export const metresToLine = (p: XY, a: XY, b: XY) =>
-  metresBetween(p, closestPoint(p, a, b));
+  metresBetween(p, closestOn(a, b, p));
 
 /** Positive where p lies left of the line from a to b. */
 export const sideOf = (p: XY, a: XY, b: XY) =>
@@ -78,14 +68,7 @@ export function indexByBox<T>(
     boxes.add(NOWHERE_M, NOWHERE_M);
   }
   items.forEach((item, index) => {
-    let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-    for (const {x, y} of pointsOf(item, index)) {
-      west = Math.min(west, x);
-      south = Math.min(south, y);
-      east = Math.max(east, x);
-      north = Math.max(north, y);
-    }
-    boxes.add(west, south, east, north);
+    boxes.add(...boxOf(pointsOf(item, index)));
   });
   boxes.finish();
   return boxes;

@@ -1,6 +1,6 @@
 import {turnDeg} from '@navmap/core';
 
-import {between, headingOf, metresBetween, type XY} from '../geometry';
+import {between, bearingBetween, metresBetween, type XY} from '../geometry';
 import {PLAIN_POINT} from '../network/readPoint';
 import {Traffic, type Graph, type Point, type Way} from '../network/types';
 import {SAME_NODE_M} from '../search/anchors';
@@ -96,8 +96,8 @@ export class Trace {
     spot.atM = (last?.atM ?? 0) + gapM;
     if (last && gapM <= SAME_NODE_M && (vertex < 0 || last.vertex < 0)) {
       // An anchor that stands on a node is that node.
-      if (vertex >= 0) {
-        this.spots[this.spots.length - 1] = spot;
+      if (last.vertex < 0 && (vertex >= 0 || this.spots.length === 1)) {
+        this.spots[this.spots.length - 1] = {...spot, atM: last.atM};
       }
       return;
     }
@@ -138,11 +138,11 @@ export class Trace {
   }
 
   headingInto(index: number, overM: number): number {
-    return headingOf(this.positionFrom(index, -overM), this.spots[index]);
+    return bearingBetween(this.positionFrom(index, -overM), this.spots[index]);
   }
 
   headingFrom(index: number, overM: number): number {
-    return headingOf(this.spots[index], this.positionFrom(index, overM));
+    return bearingBetween(this.spots[index], this.positionFrom(index, overM));
   }
 
   /** The ways that the route does not take at a spot, each with its angle from the one it takes: left is negative. */

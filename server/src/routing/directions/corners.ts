@@ -1,6 +1,6 @@
 import {closestFraction, turnDeg} from '@navmap/core';
 
-import {headingOf, lengthOf} from '../geometry';
+import {bearingBetween, lengthOf} from '../geometry';
 import type {Spot, Trace} from './Trace';
 
 /** A path that keeps this close to a straight line is straight. */
@@ -44,8 +44,8 @@ export function findCorners({spots, lastMapped}: Trace): Corner[] {
   return kept.slice(1, -1).map((index, i) => ({
     index,
     angleDeg: turnDeg(
-      headingOf(spots[kept[i]], spots[index]),
-      headingOf(spots[index], spots[kept[i + 2]]),
+      bearingBetween(spots[kept[i]], spots[index]),
+      bearingBetween(spots[index], spots[kept[i + 2]]),
     ),
   }));
 }

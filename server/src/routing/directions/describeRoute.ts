@@ -39,9 +39,10 @@ export function describeRoute(
   const isBlind = profile === 'walk_blind';
   const isLinked = end.atM - spots[lastMapped].atM >= SHORTEST_LINK_M;
   const features: Feature[] = [
+    // Of those that begin at one spot, each is done before the next.
+    ...findLifts(trace),
     ...findCrossings(trace, isBlind),
     ...findFlights(trace),
-    ...findLifts(trace),
     ...(isBlind ? findCautions(trace) : []),
     ...(isLinked
       ? [{type: 'unmapped', from: lastMapped, to: lastMapped} as const]

@@ -68,7 +68,7 @@ function levelBeside({spots, lastMapped}: Trace, index: number, step: 1 | -1) {
   return null;
 }
 
-const isLevelChange = ({kind}: Way) =>
+export const isLevelChange = ({kind}: Way) =>
   kind === 'stairs' || kind === 'escalator' || kind === 'lift';
 
 const TIER_HEIGHT = {tunnel: -1, ground: 0, bridge: 1};

@@ -1,8 +1,8 @@
 import {crossingKinds, turnDeg, type Crossing} from '@navmap/core';
 
-import {Traffic, type Way} from '../network/types';
+import {Traffic, type Point, type Way} from '../network/types';
 import {crossingKind} from '../rules/shared';
-import {runsOf, type Feature} from './features';
+import {isLevelChange, runsOf, type Feature} from './features';
 import {isCrossed, type Trace} from './Trace';
 
 type CrossingFeature = Extract<Feature, {type: 'crossing'}>;
@@ -11,7 +11,7 @@ type CrossingFeature = Extract<Feature, {type: 'crossing'}>;
 const NEAREST_KERB_M = 2.5;
 const FARTHEST_KERB_M = 15;
 /** Carriageways and tracks within this span, in one line, are one crossing. */
-const WIDEST_CROSSING_M = 28;
+const WIDEST_CROSSING_M = 22;
 const SAME_LINE_DEG = 50;
 /** Two marks this close are one carriageway. */
 const SAME_CARRIAGEWAY_M = 4;
@@ -50,6 +50,18 @@ function roadsBeside(trace: Trace, index: number, leastTraffic: number) {
   return {left: onSide(-1), right: onSide(1)};
 }
 
+/** A crossing's tags are sometimes on its kerb, a few metres from the road that they speak of. */
+function roadNear({spots}: Trace, index: number): Point {
+  const near = spots
+    .slice(Math.max(0, index - 3), index + 4)
+    .find(
+      ({point, atM}) =>
+        point.traffic >= Traffic.service &&
+        Math.abs(atM - spots[index].atM) <= FARTHEST_KERB_M,
+    );
+  return (near ?? spots[index]).point;
+}
+
 /** What is crossed at a spot, if anything. `leastTraffic` is the quietest unmarked road worth telling of. */
 function crossingAt(
   trace: Trace,
@@ -80,10 +92,14 @@ function crossingAt(
       return over(point.traffic, point.roadName);
     }
     if (left && right) {
+      // Where one arm carries on the street that we are on, the other names the crossing.
+      const names = [left.name, right.name];
+      const others = names.filter(
+        name => name !== before.name && name !== way.name,
+      );
       const road = over(
         Math.max(left.traffic, right.traffic),
-        left.name,
-        right.name,
+        ...(others.some(Boolean) ? others : names),
       );
       return kind === 'unmapped' ? {...road, kind: 'junction'} : road;
     }
@@ -102,7 +118,8 @@ function crossingAt(
   const isAlongCycleway =
     point.traffic === Traffic.cycles && (before.traffic > 0 || way.traffic > 0);
   if (point.crossing && !isAlongCycleway) {
-    return over(point.traffic || Traffic.street, point.roadName);
+    const road = point.traffic > 0 ? point : roadNear(trace, index);
+    return over(road.traffic || Traffic.street, road.roadName);
   }
   return null;
 }
@@ -111,7 +128,12 @@ function crossingAt(
 function kerbBefore({spots}: Trace, middle: number, earliest: number): number {
   const backM = (i: number) => spots[middle].atM - spots[i].atM;
   let from = middle;
-  while (from > earliest && !isRoad(spots[from - 1].way)) {
+  while (
+    from > earliest &&
+    !spots[from].point.lift &&
+    !isRoad(spots[from - 1].way) &&
+    !isLevelChange(spots[from - 1].way)
+  ) {
     const isCrossingWay = spots[from - 1].way.kind === 'crossing';
     const isFarEnough = isCrossingWay
       ? from < middle && backM(from - 1) > FARTHEST_KERB_M

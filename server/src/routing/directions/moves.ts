@@ -1,6 +1,6 @@
 import {STRAIGHT_UNDER_DEG, turnDeg} from '@navmap/core';
 
-import {headingOf, metresBetween} from '../geometry';
+import {bearingBetween, metresBetween} from '../geometry';
 import type {Corner} from './corners';
 import type {Feature} from './features';
 import type {Trace} from './Trace';
@@ -56,13 +56,15 @@ function groupCorners(trace: Trace, corners: Corner[], features: Feature[]) {
     for (; features[next]?.from <= index; next++) {
       const feature = features[next];
       const last =
-        feature.type === 'lift' ? null : joinable(feature.from, SAME_TURN_M);
+        feature.type === 'lift'
+          ? null
+          : joinable(
+              feature.from,
+              feature.type === 'unmapped' ? SHORTEST_SPAN_M : SAME_TURN_M,
+            );
       if (last && !last.feature && !isWeak(feature)) {
-        Object.assign(last, {
-          feature,
-          turned: feature.from,
-          angleDeg: last.angleDeg,
-        });
+        last.feature = feature;
+        last.turned = feature.from;
       } else if (!(last && isWeak(feature))) {
         moves.push({
           from: feature.from,
@@ -162,7 +164,7 @@ function measure(trace: Trace, move: Move, previous?: Move, following?: Move) {
   move.angleDeg = isHairpin
     ? Math.sign(move.angleDeg) * 180
     : Math.round(angleDeg) || 0;
-  const offDeg = turnDeg(before, headingOf(start, end));
+  const offDeg = turnDeg(before, bearingBetween(start, end));
   move.shiftM = metresBetween(start, end) * Math.sin((offDeg * Math.PI) / 180);
 }
 
@@ -176,9 +178,19 @@ export function findMoves(
   const {spots} = trace;
   const moves = groupCorners(trace, corners, features);
   moves.forEach((move, i) => measure(trace, move, moves[i - 1], moves[i + 1]));
-  return moves.filter(move => {
+  return moves.filter((move, i) => {
     const size = Math.abs(move.angleDeg);
-    if (move.feature && isWeak(move.feature) && size >= BEND_DEG) {
+    const next = moves[i + 1];
+    // A side street that is part of the same junction as the next turn is not told apart from it.
+    const isAtNextTurn =
+      next &&
+      Math.abs(next.angleDeg) >= BEND_DEG &&
+      spots[next.from].atM - spots[move.from].atM <= SAME_TURN_M * 2;
+    if (
+      move.feature &&
+      isWeak(move.feature) &&
+      (size >= BEND_DEG || isAtNextTurn)
+    ) {
       move.feature = null;
     }
     if (move.feature || size >= BEND_DEG) {

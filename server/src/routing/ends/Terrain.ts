@@ -48,7 +48,7 @@ export class Terrain {
         this.mainPieces.add(ground.pieceOf[tail]);
       }
       if (
-        costs.ofArc(arc) === Infinity ||
+        costs.ofArc[arc] === Infinity ||
         isFlight(costs.wayOf(arc >> 1)) ||
         (barrier !== null && barrier !== 'door')
       ) {

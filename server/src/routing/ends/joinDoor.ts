@@ -6,13 +6,18 @@ import {findLink, isOnFloor, linesNear, type NearbyLine} from './links';
 import {isFlight, type Terrain} from './Terrain';
 
 const LONGEST_LINK_M = 30;
-/** A door placed by hand may be this far inside its building's wall. */
-const WALL_SLACK_M = 3;
+/** A door may be drawn this far inside its building's wall. */
+const WALL_SLACK_M = 5;
 /** A way is plainly the door's own where every other is twice as far, and this much more. */
 const PLAINLY_NEARER_M = 4;
+const KERBSIDE_M = 3;
 
-/** The anchors by which a door is reached, or why there are none. */
-export type Approach = Anchor[] | 'obstructed' | 'unmapped';
+/** The anchors by which a door is reached, or why there are none: `obstructed` where steps or a barrier are known to be the cause. */
+export type Approach = Anchor[] | 'obstructed' | 'unreached';
+
+/** A parking bay or a stop is often drawn on a carriageway that is closed to walkers, and lies at its edge. */
+const isKerbside = ({way, metres}: NearbyLine) =>
+  way.kind === 'road' && way.permission === 'closed' && metres < KERBSIDE_M;
 
 function linkDoor(
   terrain: Terrain,
@@ -32,9 +37,8 @@ function linkDoor(
     isOnFloor(way, floor) || (mayOpenOnStreet && isOnFloor(way, null));
   const isConnected = ({edge}: NearbyLine) =>
     terrain.pieceOf(edge) === terrain.pieceOf(start.edge);
-  const reachable = new Set(
-    lines.filter(line => canReach(anchorAt(network, line.shape, line.closest))),
-  );
+  const isReachable = (line: NearbyLine) =>
+    canReach(anchorAt(network, line.shape, line.closest));
   const search = {
     from: door,
     floor,
@@ -49,7 +53,7 @@ function linkDoor(
   const link = findLink(ground, {
     ...search,
     handicapM: line =>
-      reachable.has(line) &&
+      isReachable(line) &&
       isLevel(line) &&
       line.way.kind !== 'lift' &&
       line.way.oneWay === 0
@@ -57,11 +61,12 @@ function linkDoor(
         : Infinity,
     isInTheWay: line =>
       isFlight(line.way) ||
-      !costs.isUsable(line.edge) ||
-      (isConnected(line) && !reachable.has(line)),
+      (!isKerbside(line) &&
+        (!costs.isUsable(line.edge) ||
+          (isConnected(line) && !isReachable(line)))),
   });
   if (!link) {
-    return 'unmapped';
+    return 'unreached';
   }
   // A longer link must not stand in for the stairs or the cut-off terrace that plainly serves the door.
   const ownWay =
@@ -71,7 +76,7 @@ function linkDoor(
       ...search,
       handicapM: line =>
         line.metres * 2 + PLAINLY_NEARER_M < link.metres &&
-        !reachable.has(line) &&
+        !isReachable(line) &&
         isConnected(line) &&
         isLevel(line) &&
         line.way.permission === 'public'
@@ -103,9 +108,15 @@ export function joinDoor(
     return anchors;
   }
   // A corridor behind a street door is not the way to it.
-  const paths = own.filter(({way}) => !way.indoor || !isOnFloor(way, null));
-  const isStreetDoor = paths.length === 0 && ground.obstacles.isOnWall(door);
-  return !isStreetDoor && own.some(({edge}) => terrain.isObstructed(edge))
-    ? 'obstructed'
-    : linkDoor(terrain, start, entrance, door);
+  const isStreetDoor = ground.obstacles.isOnWall(door);
+  const blocked = own.find(
+    line =>
+      !isKerbside(line) &&
+      !(isStreetDoor && line.way.indoor && isOnFloor(line.way, null)) &&
+      terrain.isObstructed(line.edge),
+  );
+  if (!blocked) {
+    return linkDoor(terrain, start, entrance, door);
+  }
+  return terrain.isFragment(blocked.edge) ? 'obstructed' : 'unreached';
 }

@@ -1,8 +1,6 @@
-import FlatQueue from 'flatqueue';
-
 import {
   between,
-  closestPoint,
+  closestOn,
   meetingFraction,
   metresBetween,
   metresBetweenLines,
@@ -10,7 +8,7 @@ import {
   type XY,
 } from '../geometry';
 import {TOUCH_M, type Side, type WayOut} from '../network/ObstacleMap';
-import {floorSpan} from '../network/readTags';
+import {floorSpan, nearestFloor} from '../network/readTags';
 import type {Way} from '../network/types';
 import {anchorAt, shapePoint, type Anchor} from '../search/anchors';
 import type {Ground} from './Terrain';
@@ -46,7 +44,7 @@ export function linesNear(ground: Ground, from: XY, radiusM: number) {
     if (network.shapeEdge[shape + 1] === edge) {
       const a = shapePoint(network, shape);
       const b = shapePoint(network, shape + 1);
-      const closest = closestPoint(from, a, b);
+      const closest = closestOn(a, b, from);
       const metres = metresBetween(from, closest);
       if (metres <= radiusM) {
         const way = network.ways[network.edgeWay[edge]];
@@ -80,31 +78,21 @@ export interface LinkSearch {
 interface Attempt {
   line: NearbyLine;
   to: XY;
-  handicapM: number;
+  metres: number;
+  score: number;
 }
 
-/** The best straight link to the network that crosses nothing. Where a line's nearest point is hidden, others are tried. */
-export function findLink(ground: Ground, search: LinkSearch): Link | null {
-  const {from, lines, radiusM} = search;
-  const attempts = new FlatQueue<Attempt>();
-  for (const line of lines) {
-    const handicapM = search.handicapM(line);
-    if (handicapM < Infinity) {
-      attempts.push(
-        {line, to: line.closest, handicapM},
-        line.metres + handicapM,
-      );
-    }
-  }
+const byScore = (a: Attempt, b: Attempt) => a.score - b.score;
 
+function clearanceTest(ground: Ground, search: LinkSearch) {
+  const {from, lines} = search;
   // What hid one point usually hides the next, and is far cheaper to test than the index.
-  const hiders: (Side & {floor: number})[] = [];
-  function isClear({line, to}: Attempt, metres: number): boolean {
-    const [low, high] = floorSpan(line.way);
-    const floor = Math.max(low, Math.min(high, search.floor ?? 0));
-    const isHidden = hiders.some(hider => {
-      const atM = meetingFraction(from, to, hider.a, hider.b) * metres;
-      return hider.floor === floor && atM > TOUCH_M && atM < metres - TOUCH_M;
+  const hiders: {side: Side; floor: number}[] = [];
+  return ({line, to, metres}: Attempt): boolean => {
+    const floor = nearestFloor(line.way, search.floor ?? 0);
+    const isHidden = hiders.some(({side, floor: own}) => {
+      const atM = meetingFraction(from, to, side.a, side.b) * metres;
+      return own === floor && atM > TOUCH_M && atM < metres - TOUCH_M;
     });
     if (isHidden) {
       return false;
@@ -112,52 +100,72 @@ export function findLink(ground: Ground, search: LinkSearch): Link | null {
     const blocker = ground.obstacles.blocker(from, to, floor, search.wayOut);
     if (blocker !== null) {
       if (blocker !== 'inside') {
-        hiders.push({...blocker, floor});
+        hiders.push({side: blocker, floor});
       }
       return false;
     }
-    const end = between(to, from, LANDING_M / metres);
-    return (
-      metres <= LANDING_M ||
-      !lines.some(
-        other =>
-          other.metres < metres &&
-          other.edge !== line.edge &&
-          isOnFloor(other.way, floor) &&
-          search.isInTheWay(other, line) &&
-          metresBetweenLines(from, end, other.a, other.b) < HALF_WIDTH_M,
-      )
+    const end = between(to, from, Math.min(1, LANDING_M / metres));
+    return !lines.some(
+      other =>
+        other.metres < metres &&
+        other.edge !== line.edge &&
+        isOnFloor(other.way, floor) &&
+        metresBetweenLines(from, end, other.a, other.b) < HALF_WIDTH_M &&
+        search.isInTheWay(other, line),
     );
-  }
+  };
+}
 
-  for (let attempt = attempts.pop(); attempt; attempt = attempts.pop()) {
-    const {line, to, handicapM} = attempt;
+/** Points spread along the part of an attempt's line that is within reach. */
+function otherPoints(
+  {from, radiusM}: LinkSearch,
+  {line, score}: Attempt,
+): Attempt[] {
+  const lengthM = metresBetween(line.a, line.b);
+  const middleM = metresBetween(line.a, line.closest);
+  const firstM = Math.max(0, middleM - radiusM);
+  const spanM = Math.min(lengthM, middleM + radiusM) - firstM;
+  const tries = Math.min(MOST_TRIES_PER_LINE, Math.ceil(spanM / TRY_EVERY_M));
+  const attempts: Attempt[] = [];
+  for (let i = 0; i <= tries && tries > 0; i++) {
+    const to = between(
+      line.a,
+      line.b,
+      (firstM + (spanM * i) / tries) / lengthM,
+    );
     const metres = metresBetween(from, to);
-    if (isClear(attempt, metres)) {
-      const anchor = anchorAt(ground.network, line.shape, to);
-      return {anchor, metres, score: metres + handicapM};
-    }
-    if (to === line.closest) {
-      const lengthM = metresBetween(line.a, line.b);
-      const middle = metresBetween(line.a, to);
-      const firstM = Math.max(0, middle - radiusM);
-      const spanM = Math.min(lengthM, middle + radiusM) - firstM;
-      const tries = Math.min(
-        MOST_TRIES_PER_LINE,
-        Math.ceil(spanM / TRY_EVERY_M),
-      );
-      for (let i = 0; i <= tries && lengthM > 0; i++) {
-        const other = between(
-          line.a,
-          line.b,
-          (firstM + (spanM * i) / tries) / lengthM,
-        );
-        const otherM = metresBetween(from, other);
-        if (otherM <= radiusM) {
-          attempts.push({line, to: other, handicapM}, otherM + handicapM);
-        }
-      }
+    if (metres <= radiusM) {
+      attempts.push({line, to, metres, score: score - line.metres + metres});
     }
   }
-  return null;
+  return attempts;
+}
+
+/** The best straight link to the network that crosses nothing. Where a line's nearest point is hidden, others are tried. */
+export function findLink(ground: Ground, search: LinkSearch): Link | null {
+  const isClear = clearanceTest(ground, search);
+  const nearest = search.lines
+    .map(line => ({
+      line,
+      to: line.closest,
+      metres: line.metres,
+      score: line.metres + search.handicapM(line),
+    }))
+    .filter(({score}) => score < Infinity)
+    .sort(byScore);
+  const plain = nearest.find(isClear);
+  const isBetter = ({score}: Attempt) => score < (plain?.score ?? Infinity);
+  const best =
+    nearest
+      .filter(isBetter)
+      .flatMap(hidden => otherPoints(search, hidden).filter(isBetter))
+      .sort(byScore)
+      .find(isClear) ?? plain;
+  return best
+    ? {
+        anchor: anchorAt(ground.network, best.line.shape, best.to),
+        metres: best.metres,
+        score: best.score,
+      }
+    : null;
 }

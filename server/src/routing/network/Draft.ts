@@ -7,7 +7,8 @@ import {
 } from '../../import/osm/extract';
 import type {XY} from '../geometry';
 import {readPoint, PLAIN_POINT} from './readPoint';
-import type {Point, RecordLink, Way} from './types';
+import type {RecordFinder} from './recordFinder';
+import type {Point, Way} from './types';
 
 export interface Joint extends XY {
   point: Point;
@@ -37,14 +38,10 @@ export class Draft {
   constructor(
     extract: OsmExtract,
     private readonly plane: LocalPlane,
-    private readonly records: Map<string, RecordLink>,
+    private readonly recordAt: RecordFinder,
   ) {
     this.nodes = extract.nodes;
     this.jointOfNode = new Int32Array(extract.nodes.id.length).fill(-1);
-  }
-
-  recordOf(id: string): RecordLink | null {
-    return this.records.get(id) ?? null;
   }
 
   positionOf(node: number): XY {
@@ -69,7 +66,8 @@ export class Draft {
     this.jointOfNode[node] = this.joints.length;
     return this.addJoint(
       this.positionOf(node),
-      tags && readPoint(tags, this.recordOf(`n${this.nodes.id[node]}`)),
+      tags &&
+        readPoint(tags, this.recordAt(`n${this.nodes.id[node]}`, tags, [node])),
     );
   }
 

@@ -2,7 +2,7 @@ import {localPlane} from '@navmap/core';
 
 import type {CityRecords} from '../../city/records';
 import type {OsmExtract, Tags} from '../../import/osm/extract';
-import {accessByRecord} from '../rules/corrections';
+import {isLift} from '../../import/osm/tagValues';
 import {RULES} from '../rules/profiles';
 import {buildLandmarks} from '../search/landmarks';
 import {markCrossings} from './crossings';
@@ -11,12 +11,12 @@ import {addLiftOutlines, type LiftOutline} from './lifts';
 import {ObstacleMap} from './ObstacleMap';
 import {buildObstacles} from './obstacles';
 import {packGraph} from './packGraph';
-import {readWay} from './readWay';
+import {mayBeWay, readWay} from './readWay';
+import {recordFinder} from './recordFinder';
 import {pairSidewalks} from './sidewalks';
 import {markLongSlopes} from './slopes';
 import {addSquares, type Square} from './squares';
 import type {Network} from './types';
-import {isLift} from '../../import/osm/tagValues';
 
 /** A closed way is a loop, unless its tags make it a surface. */
 const isSurface = (id: string, tags: Tags) =>
@@ -33,17 +33,18 @@ export function buildNetwork(
 ): Network {
   const [west, south, east, north] = extract.bounds;
   const origin = {lat: (south + north) / 2, lng: (west + east) / 2};
-  const links = [...accessByRecord(records)].map(
-    ([id, access]) => [id, {id, access}] as const,
-  );
-  const draft = new Draft(extract, localPlane(origin), new Map(links));
+  const recordAt = recordFinder(extract.nodes, records);
+  const draft = new Draft(extract, localPlane(origin), recordAt);
 
   const squares: Square[] = [];
   const lifts: LiftOutline[] = [];
   const surfaces = new Set<string>();
   for (const area of extract.areas) {
     const {id, tags, outer} = area;
-    const way = isSurface(id, tags) && readWay(tags, true, draft.recordOf(id));
+    const way =
+      mayBeWay(tags) &&
+      isSurface(id, tags) &&
+      readWay(tags, true, recordAt(id, tags, outer[0]));
     if (way) {
       surfaces.add(id);
       if (way.kind === 'lift') {
@@ -55,10 +56,10 @@ export function buildNetwork(
   }
   for (const {id, nodes, tags} of extract.ways) {
     const way =
-      tags.building && !tags.highway
-        ? null
-        : readWay(tags, false, draft.recordOf(`w${id}`));
-    if (way && !surfaces.has(`w${id}`)) {
+      mayBeWay(tags) &&
+      !surfaces.has(`w${id}`) &&
+      readWay(tags, false, recordAt(`w${id}`, tags, nodes));
+    if (way) {
       draft.addLine(nodes, way);
     }
   }

@@ -5,7 +5,7 @@ import {
 } from '../../import/osm/extract';
 import {
   between,
-  headingOf,
+  bearingBetween,
   indexByBox,
   meetingFraction,
   metresBetween,
@@ -76,6 +76,9 @@ function markRoads(joint: Joint) {
       traffic: busiest.traffic,
       roadName: busiest.name,
       junction: streetArms > 2,
+      roadEnds:
+        point.crossing === null &&
+        segments.filter(({way}) => way.kind === 'road').length === 1,
     });
   }
 }
@@ -130,7 +133,7 @@ function markUndrawnCrossings(draft: Draft, extract: OsmExtract) {
         fraction > margin &&
         fraction < 1 - margin &&
         (way.kind !== 'road' || line.facts.rails) &&
-        skewDeg(headingOf(from, to), headingOf(line.from, line.to)) >
+        skewDeg(bearingBetween(from, to), bearingBetween(line.from, line.to)) >
           CROSSING_SKEW_DEG
       ) {
         crossings.push({fraction, facts: line.facts});

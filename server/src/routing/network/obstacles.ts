@@ -29,7 +29,7 @@ const isImpassableLine = (tags: Tags) =>
   (tags.barrier !== undefined &&
     !isPermeable(tags.barrier) &&
     kerbOf(tags) !== 'low') ||
-  isWatercourse(tags.waterway) ||
+  (isWatercourse(tags.waterway) && tags.intermittent !== 'yes') ||
   isDrop(tags.natural) ||
   isRailway(tags.railway) ||
   tags.amenity === 'fountain' ||

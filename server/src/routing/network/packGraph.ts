@@ -1,4 +1,7 @@
-import {headingOf, indexByBox, metresBetween} from '../geometry';
+import {turnDeg} from '@navmap/core';
+
+import {bearingBetween, indexByBox, metresBetween} from '../geometry';
+import {TURN_FROM_DEG} from '../rules/types';
 import type {Draft, Joint, Segment} from './Draft';
 import {PLAIN_POINT} from './readPoint';
 import type {Graph, Point, Way} from './types';
@@ -28,7 +31,17 @@ function leavingHeading(line: Joint[]): number {
   const ahead =
     line.find(joint => metresBetween(line[0], joint) >= HEADING_SPAN_M) ??
     line[line.length - 1];
-  return Math.round(headingOf(line[0], ahead)) % 360;
+  return Math.round(bearingBetween(line[0], ahead)) % 360;
+}
+
+function turnsWithin(line: Joint[]): number {
+  let turns = 0;
+  for (let i = 2; i < line.length; i++) {
+    const before = bearingBetween(line[i - 2], line[i - 1]);
+    const after = bearingBetween(line[i - 1], line[i]);
+    turns += Number(Math.abs(turnDeg(before, after)) > TURN_FROM_DEG);
+  }
+  return turns;
 }
 
 /** Contracts each run of segments with no junction and nothing to know into one edge. */
@@ -66,6 +79,7 @@ export function packGraph(draft: Draft): Graph {
   const firstShape = [0];
   const edgeWay: number[] = [];
   const edgeLengthM: number[] = [];
+  const edgeTurns: number[] = [];
   const arcTail: number[] = [];
   const arcHeading: number[] = [];
   vertices.forEach((start, vertex) => {
@@ -83,6 +97,7 @@ export function packGraph(draft: Draft): Graph {
       firstShape.push(shape.length);
       edgeWay.push(ways.numberOf(first.way));
       edgeLengthM.push(lengthM);
+      edgeTurns.push(turnsWithin(line));
       arcTail.push(vertex, vertexOf.get(line[line.length - 1]) ?? vertex);
       arcHeading.push(leavingHeading(line), leavingHeading(line.reverse()));
     }
@@ -110,6 +125,7 @@ export function packGraph(draft: Draft): Graph {
     arcHeading: new Uint16Array(arcHeading),
     edgeWay: new Uint32Array(edgeWay),
     edgeLengthM: new Float32Array(edgeLengthM),
+    edgeTurns: new Uint16Array(edgeTurns),
     firstShape: new Uint32Array(firstShape),
     shapeX: new Float64Array(shape.map(({x}) => x)),
     shapeY: new Float64Array(shape.map(({y}) => y)),

@@ -1,7 +1,7 @@
 import type {Tags} from '../../import/osm/extract';
 import {isLift} from '../../import/osm/tagValues';
 import {isSet, oneOf, readPassage} from './readTags';
-import {Traffic, type Point, type RecordLink} from './types';
+import {Traffic, type Permission, type Point, type RecordLink} from './types';
 
 const isSolid = oneOf('wall fence hedge retaining_wall city_wall ditch debris');
 const isStile = oneOf('stile horse_stile log chain rope cattle_grid');
@@ -51,36 +51,35 @@ function railsOf({railway}: Tags): Point['rails'] {
   return isTrainCrossing(railway) ? 'train' : null;
 }
 
+function permissionOf(tags: Tags, tagged: Permission): Permission {
+  if (tags['disused:highway'] === 'elevator') {
+    return 'closed';
+  }
+  if (tags.foot !== undefined || tags.access !== undefined) {
+    return tagged;
+  }
+  if (isSolid(tags.barrier) || tags.entrance === 'emergency') {
+    return 'closed';
+  }
+  if (tagged === 'public' && isForStaff(tags.entrance)) {
+    return 'private';
+  }
+  // A disused signal or a closed kiosk on the way does not close the way.
+  return tags.barrier || barrierOf(tags) || isLift(tags) ? tagged : 'public';
+}
+
 export function readPoint(tags: Tags, record: RecordLink | null): Point {
   const passage = readPassage(tags, record);
-  const point: Point = {
-    ...passage,
+  return Object.assign(passage, {
+    permission: permissionOf(tags, passage.permission),
     barrier: barrierOf(tags),
     lift: isLift(tags),
     traffic: Traffic.none,
     roadName: '',
     junction: false,
+    roadEnds: false,
     rails: railsOf(tags),
-  };
-  const isOpened = tags.foot !== undefined || tags.access !== undefined;
-  if (tags['disused:highway'] === 'elevator') {
-    point.permission = 'closed';
-  } else if (
-    !isOpened &&
-    (isSolid(tags.barrier) || tags.entrance === 'emergency')
-  ) {
-    point.permission = 'closed';
-  } else if (
-    !isOpened &&
-    point.permission === 'public' &&
-    isForStaff(tags.entrance)
-  ) {
-    point.permission = 'private';
-  } else if (!point.barrier && !point.lift && !tags.barrier && !isOpened) {
-    // A disused signal or a closed kiosk on the way does not close the way.
-    point.permission = 'public';
-  }
-  return point;
+  });
 }
 
 /** A spot of which nothing is known. */

@@ -1,7 +1,7 @@
 import type {CrossingKind} from '@navmap/core';
 
 import type {Tags} from '../../import/osm/extract';
-import {levelsOf, parseAccess} from '../../import/osm/tagValues';
+import {isOutOfUse, levelsOf, parseAccess} from '../../import/osm/tagValues';
 import {parseKerbHeightM, parseWidthM} from './measures';
 import type {Kerb, Permission, RecordLink, Way} from './types';
 
@@ -12,7 +12,10 @@ const HIGHEST_LOW_KERB_M = 0.03;
 export const oneOf = (words: string) => {
   const set = new Set(words.split(' '));
   return (value: string | undefined) =>
-    value !== undefined && value.split(';').some(part => set.has(part.trim()));
+    value !== undefined &&
+    (set.has(value) ||
+      (value.includes(';') &&
+        value.split(';').some(part => set.has(part.trim()))));
 };
 
 export const isSet = (value: string | undefined) =>
@@ -20,9 +23,9 @@ export const isSet = (value: string | undefined) =>
 
 const isBarred = oneOf('no use_sidepath military emergency');
 const isPrivate = oneOf(
-  'private permit delivery agricultural forestry residents employees',
+  'private permit delivery agricultural forestry residents employees staff',
 );
-const isOutOfUse = oneOf('closed out_of_order broken non_operational');
+const isBroken = oneOf('closed out_of_order broken non_operational');
 const isMinorWork = oneOf('no minor widening');
 const isRaisedKerb = oneOf('raised regular normal rolled high');
 const isLowKerb = oneOf('lowered flush no none sloped sloped_and_lowered');
@@ -31,12 +34,9 @@ function permissionOf(tags: Tags): Permission {
   const access = tags.foot ?? tags.access;
   if (
     isBarred(access) ||
-    isOutOfUse(tags.operational_status) ||
-    tags.opening_hours === 'closed' ||
-    tags.opening_hours === 'off' ||
+    isBroken(tags.operational_status) ||
+    isOutOfUse(tags) ||
     tags.locked === 'yes' ||
-    tags.disused === 'yes' ||
-    tags.abandoned === 'yes' ||
     (tags.construction !== undefined && !isMinorWork(tags.construction))
   ) {
     return 'closed';
@@ -137,4 +137,9 @@ export function floorSpan({floors, tier}: Pick<Way, 'floors' | 'tier'>) {
   return floors.length > 0
     ? [floors[0], floors[floors.length - 1]]
     : TIER_FLOORS[tier];
+}
+
+export function nearestFloor(way: Way, floor: number): number {
+  const [low, high] = floorSpan(way);
+  return Math.max(low, Math.min(high, floor));
 }

@@ -30,6 +30,10 @@ const isPlatform = (tags: Tags) =>
   tags.railway === 'platform' ||
   tags.public_transport === 'platform';
 
+/** A quick test that passes over buildings and land. */
+export const mayBeWay = (tags: Tags) =>
+  tags.highway !== undefined || isPlatform(tags) || isLift(tags);
+
 function trafficOf({highway, service}: Tags): number {
   if (isBigRoad(highway)) {
     return Traffic.big;
@@ -137,8 +141,12 @@ export function readWay(
   const isBarred =
     tags.highway === 'construction' ||
     (!tags.foot && (needsLeaveToWalk(tags.highway) || isSet(tags.motorroad)));
+  // Spreading `passage` would make these objects several times slower to build and to read.
   return {
-    ...passage,
+    wheelchair: passage.wheelchair,
+    tactile: passage.tactile,
+    floors: passage.floors,
+    record,
     permission: isBarred ? 'closed' : passage.permission,
     widthM: parseWidthM(underfoot(tags, 'width')) ?? passage.widthM,
     // On a road these describe its edges, which nobody walking along it crosses.

@@ -1,7 +1,7 @@
 import {
   between,
-  closestPoint,
-  headingOf,
+  closestOn,
+  bearingBetween,
   indexByBox,
   metresBetween,
   searchAround,
@@ -37,19 +37,19 @@ export function pairSidewalks(draft: Draft, obstacles: ObstacleMap) {
   function streetBeside(segment: Segment): Way | null {
     const {from, to, way} = segment;
     const middle = between(from, to, 0.5);
-    const heading = headingOf(from, to);
+    const heading = bearingBetween(from, to);
     let reachM = way.kind === 'sidewalk' ? SIDEWALK_REACH_M : PATH_REACH_M;
     let nearest: Segment | null = null;
     for (const index of searchAround(boxes, middle, middle, reachM)) {
       const street = streets[index];
       const apartM = metresBetween(
         middle,
-        closestPoint(middle, street.from, street.to),
+        closestOn(street.from, street.to, middle),
       );
       if (
         apartM < reachM &&
         street.way.tier === way.tier &&
-        skewDeg(heading, headingOf(street.from, street.to)) < PARALLEL_DEG
+        skewDeg(heading, bearingBetween(street.from, street.to)) < PARALLEL_DEG
       ) {
         nearest = street;
         reachM = apartM;
@@ -58,9 +58,9 @@ export function pairSidewalks(draft: Draft, obstacles: ObstacleMap) {
     if (!nearest) {
       return null;
     }
-    const foot = closestPoint(middle, nearest.from, nearest.to);
+    const foot = closestOn(nearest.from, nearest.to, middle);
     // A path that carries on from a street's end is parallel to it, but not beside it.
-    const isInLine = skewDeg(heading, headingOf(middle, foot)) < 45;
+    const isInLine = skewDeg(heading, bearingBetween(middle, foot)) < 45;
     return way.kind === 'sidewalk' ||
       (!isInLine && !obstacles.blocker(middle, foot, 0))
       ? nearest.way

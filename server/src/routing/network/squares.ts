@@ -11,7 +11,7 @@ import {
 } from '../geometry';
 import {otherEnd, type Draft, type Joint, type Segment} from './Draft';
 import type {ObstacleMap} from './ObstacleMap';
-import {floorSpan} from './readTags';
+import {nearestFloor} from './readTags';
 import type {Way} from './types';
 
 /** The work grows with the cube of this. Past it, lines are drawn between neighbours only. */
@@ -191,8 +191,7 @@ export function addSquares(
   const flightBoxes = indexByBox(flights, ({from, to}) => [from, to]);
 
   for (const square of squares) {
-    const [low, high] = floorSpan(square.way);
-    const floor = Math.max(low, Math.min(high, 0));
+    const floor = nearestFloor(square.way, 0);
     crossSquare(draft, square, (from, to) => {
       const trim = Math.min(0.5, END_M / metresBetween(from, to));
       const start = between(from, to, trim);

@@ -79,6 +79,8 @@ export interface Point extends Passage {
   roadName: string;
   /** Three or more arms of street meet here. */
   junction: boolean;
+  /** The road ends here, so a path that meets it does not cross it. */
+  roadEnds: boolean;
   rails: 'tram' | 'train' | null;
 }
 
@@ -101,6 +103,7 @@ export interface Obstacles {
 export interface Graph {
   /** Each distinct description, once. */
   ways: Way[];
+  /** The first is the plain point, of which nothing is known. */
   points: Point[];
   vertexPoint: Uint32Array;
   vertexX: Float32Array;
@@ -113,6 +116,8 @@ export interface Graph {
   arcHeading: Uint16Array;
   edgeWay: Uint32Array;
   edgeLengthM: Float32Array;
+  /** How many turns lie within the edge. */
+  edgeTurns: Uint16Array;
   /** Edge e runs through shape points `firstShape[e]` up to `firstShape[e + 1]`. */
   firstShape: Uint32Array;
   shapeX: Float64Array;

@@ -5,7 +5,7 @@ import {NEVER, type PointRule, type WayRule} from './types';
 
 /** Whether the way leads across the road through this point, rather than along it. */
 export const crossesRoad = (point: Point, way: Way) =>
-  point.traffic >= Traffic.service && way.kind !== 'road';
+  point.traffic >= Traffic.service && !point.roadEnds && way.kind !== 'road';
 
 export const crossingKind = (point: Point, way: Way): CrossingKind =>
   point.crossing === null || point.crossing === 'unknown'

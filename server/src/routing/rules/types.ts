@@ -1,6 +1,8 @@
 import type {Point, Way} from '../network/types';
 
 export const NEVER = Infinity;
+/** A gentler change of direction costs nothing. */
+export const TURN_FROM_DEG = 40;
 
 /** Each metre of such a way counts as this many more. */
 export type WayRule = [

@@ -7,6 +7,8 @@ export class Costs {
   private readonly perMetre: Float32Array;
   /** For each arc, its share of the cost of the spot that it leaves. */
   readonly atTail: Float32Array;
+  /** For each arc, the whole of it with both its ends. */
+  readonly ofArc: Float32Array;
 
   constructor(
     readonly graph: Graph,
@@ -18,17 +20,28 @@ export class Costs {
         1,
       ),
     );
-    this.atTail = new Float32Array(graph.arcTail.length);
-    for (let arc = 0; arc < this.atTail.length; arc++) {
-      const point = this.pointAt(graph.arcTail[arc]);
-      const farPoint = this.pointAt(graph.arcTail[arc ^ 1]);
+    const {arcTail, edgeLengthM, edgeTurns} = graph;
+    this.atTail = new Float32Array(arcTail.length);
+    for (let arc = 0; arc < arcTail.length; arc++) {
+      const point = this.pointAt(arcTail[arc]);
       const way = this.wayOf(arc >> 1);
-      for (const rule of rules.points) {
-        if (rule[2](point, way, farPoint)) {
-          this.atTail[arc] += rule[1] / 2;
+      // Most junctions are plain, and no rule has anything to say of them.
+      if (point !== graph.points[0] || way.kind === 'lift') {
+        const farPoint = this.pointAt(arcTail[arc ^ 1]);
+        for (const rule of rules.points) {
+          if (rule[2](point, way, farPoint)) {
+            this.atTail[arc] += rule[1] / 2;
+          }
         }
       }
     }
+    this.ofArc = this.atTail.map(
+      (atTail, arc) =>
+        atTail +
+        this.along(arc, edgeLengthM[arc >> 1]) +
+        edgeTurns[arc >> 1] * rules.turnM +
+        this.atTail[arc ^ 1],
+    );
   }
 
   wayOf(edge: number): Way {
@@ -60,13 +73,5 @@ export class Costs {
     return !this.isUsable(edge) || (isAgainst && metres > 0)
       ? Infinity
       : metres * this.perMetre[this.graph.edgeWay[edge]];
-  }
-
-  ofArc(arc: number): number {
-    return (
-      this.along(arc, this.graph.edgeLengthM[arc >> 1]) +
-      this.atTail[arc] +
-      this.atTail[arc ^ 1]
-    );
   }
 }

@@ -1,14 +1,16 @@
 import FlatQueue from 'flatqueue';
 
 import {lengthOf} from '../geometry';
+import {TURN_FROM_DEG} from '../rules/types';
 import {arcBetween, gatesOf, type Anchor, type Gate} from './anchors';
 import type {Costs} from './Costs';
 import {LANDMARKS} from './landmarks';
 import type {Regions} from './Regions';
 
 /** Of the landmarks, the few that best bound this trip guide its search. */
-const GUIDES = 4;
-const TURN_FROM_DEG = 40;
+const GUIDES = 8;
+/** Overstating what is left by this much halves the search, and costs a route under half a percent on average. */
+const HASTE = 1.1;
 
 /** Arcs in order. The first is walked from `from`, and the last as far as `to`. */
 export interface Walk {
@@ -56,7 +58,7 @@ export class PathFinder {
           isMainland[v] &&
           isMainland[arcTail[arc ^ 1]] &&
           costs.isPrivate(arc >> 1);
-        if (costs.ofArc(arc) < Infinity && !isPrivateShortCut) {
+        if (costs.ofArc[arc] < Infinity && !isPrivateShortCut) {
           open.push(arc);
         }
       }
@@ -64,7 +66,7 @@ export class PathFinder {
     }
     this.slotArc = new Uint32Array(open);
     this.slotHead = this.slotArc.map(arc => arcTail[arc ^ 1]);
-    this.slotCost = new Float32Array(open.map(arc => costs.ofArc(arc)));
+    this.slotCost = new Float32Array(open.map(arc => costs.ofArc[arc]));
     this.slotHeading = new Uint16Array(open.map(arc => arcHeading[arc]));
 
     this.reachedIn = new Uint32Array(vertices);
@@ -72,7 +74,7 @@ export class PathFinder {
     this.cost = new Float64Array(vertices);
     this.estimate = new Float32Array(vertices);
     this.cameBy = new Int32Array(vertices);
-    this.queue = new FlatQueue(open.length + 2, Float32Array);
+    this.queue = new FlatQueue(open.length + 2);
   }
 
   private chooseGuides(start: number, ends: Gate[]) {
@@ -102,14 +104,13 @@ export class PathFinder {
       let bound = lengthOf(vertexX[vertex] - goal.x, vertexY[vertex] - goal.y);
       for (let i = 0; i < GUIDES; i++) {
         const own = this.landmarks[vertex * LANDMARKS + this.guide[i]];
-        bound = Math.max(
-          bound,
-          this.guideLow[i] - own,
-          own - this.guideHigh[i],
-        );
+        const before = this.guideLow[i] - own;
+        const beyond = own - this.guideHigh[i];
+        const apart = before > beyond ? before : beyond;
+        bound = apart > bound ? apart : bound;
       }
       this.reachedIn[vertex] = this.search;
-      this.estimate[vertex] = bound;
+      this.estimate[vertex] = bound * HASTE;
     } else if (cost >= this.cost[vertex]) {
       return;
     }

@@ -19,7 +19,7 @@ export class Regions {
   constructor(costs: Costs) {
     const {graph} = costs;
     const {arcTail} = graph;
-    const isOpen = (arc: number) => costs.ofArc(arc) < Infinity;
+    const isOpen = (arc: number) => costs.ofArc[arc] < Infinity;
     const publicGroup = groupVertices(
       graph,
       edge =>

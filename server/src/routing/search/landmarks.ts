@@ -48,7 +48,7 @@ export function buildLandmarks(graph: Graph, rules: Rules): Float32Array {
     rules,
   );
   const edgeCost = Float64Array.from(graph.edgeLengthM, (_, edge) =>
-    Math.min(costs.ofArc(edge * 2), costs.ofArc(edge * 2 + 1)),
+    Math.min(costs.ofArc[edge * 2], costs.ofArc[edge * 2 + 1]),
   );
   const group = groupVertices(graph, edge => edgeCost[edge] < Infinity);
   const {largest} = measureGroups(graph, group);
