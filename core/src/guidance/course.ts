@@ -103,14 +103,15 @@ export function closestOnCourse({plane, xs, ys}: Course, point: LatLng) {
   const x = plane.x(point.lng);
   const y = plane.y(point.lat);
   let alongM = 0;
-  let least = Infinity;
-  for (let metre = 0; metre < xs.length; metre++) {
-    const dx = xs[metre] - x;
-    const dy = ys[metre] - y;
-    if (dx * dx + dy * dy < least) {
-      least = dx * dx + dy * dy;
+  let offsetM = Infinity;
+  for (let metre = 0; metre < xs.length;) {
+    const awayM = Math.hypot(xs[metre] - x, ys[metre] - y);
+    if (awayM < offsetM) {
+      offsetM = awayM;
       alongM = metre;
     }
+    // A metre along the course comes at most a metre closer.
+    metre += Math.max(1, Math.floor(awayM - offsetM));
   }
-  return {alongM, offsetM: Math.sqrt(least)};
+  return {alongM, offsetM};
 }

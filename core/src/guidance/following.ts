@@ -6,7 +6,7 @@ import {alerting, type Guidance, type GuidanceChange, quietly} from './state';
 
 /** A step is at hand from this far before it, and done this far after it. */
 export const AT_STEP_M = 4;
-const PAST_STEP_M = 2;
+export const PAST_STEP_M = 2;
 /** Drift moves a standing traveller back and forth, so going back has to be plain. */
 const BACK_BEFORE_STEP_M = 15;
 const WRONG_WAY_M = 20;

@@ -77,7 +77,11 @@ export function matchFix(course: Course, before: Progress, fix: Fix): Progress {
     fix,
   );
   const elapsedS = before.fix ? Math.max(0, fix.at - before.fix.at) / 1000 : 0;
-  const freeM = Math.ceil(Math.max(movedM, BRISK_SPEED_MPS * elapsedS));
+  // A stride longer than drift may have gone round a corner.
+  const cornerM = Math.max(0, movedM - TYPICAL_ERROR_M) * (Math.SQRT2 - 1);
+  const freeM = Math.ceil(
+    Math.max(movedM + cornerM, BRISK_SPEED_MPS * elapsedS),
+  );
   const fromM = Math.max(
     0,
     Math.floor(before.alongM - WINDOW_BEHIND_M - movedM),

@@ -7,7 +7,7 @@ import {
 } from '../phrases/guidance';
 import {STRAIGHT_UNDER_DEG} from '../phrases/instructions';
 import {bearingOnward, type Course, type CourseStep} from './course';
-import {AT_STEP_M, isInLift} from './following';
+import {AT_STEP_M, isInLift, PAST_STEP_M} from './following';
 import {type Guidance, isByHand, type Telling} from './state';
 
 /** Half the walk between two fixes, so that the set distance is met on average. */
@@ -118,11 +118,14 @@ export function duePrompt(state: Guidance): Prompt | null {
   return null;
 }
 
-/** Where the traveller is taken to be: by hand, that is at the step before. */
+/** Where the traveller is taken to be. On a leg reached by hand, that is its start. */
 export function standingAtM(state: Guidance): number {
-  return isByHand(state)
-    ? state.course.steps[state.stepIndex - 1].alongM
-    : state.progress.alongM;
+  const {course, progress, stepIndex} = state;
+  const fromM = course.steps[stepIndex - 1].alongM;
+  const onThisLeg =
+    progress.alongM >= fromM &&
+    progress.alongM < course.steps[stepIndex].alongM + PAST_STEP_M;
+  return onThisLeg || !isByHand(state) ? progress.alongM : fromM;
 }
 
 export function setOffPrompt(state: Guidance): string {

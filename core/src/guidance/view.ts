@@ -17,7 +17,7 @@ export interface GuidanceView {
   state: Phase['state'];
   route: Route;
   step: RouteStep;
-  following: RouteStep | null;
+  upcoming: readonly RouteStep[];
   /** Null when the step is at hand. */
   toStepM: number | null;
   remainingM: number;
@@ -76,7 +76,7 @@ export function guidanceView(state: Guidance): GuidanceView {
     state: phase.state,
     route: course.route,
     step,
-    following: course.steps[stepIndex + 1] ?? null,
+    upcoming: course.steps.slice(stepIndex + 1),
     toStepM: step.alongM - atM > AT_STEP_M ? step.alongM - atM : null,
     remainingM: Math.max(0, course.lengthM - atM),
     floor: measuredFloor ?? course.steps[stepIndex - 1].floor,

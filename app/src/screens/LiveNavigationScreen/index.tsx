@@ -1,18 +1,16 @@
-import {mdiReplay} from '@mdi/js';
 import {View} from 'react-native';
 
-import Button from '@/components/Button';
-import ButtonRow from '@/components/guidance/ButtonRow';
+import AccessBadge from '@/components/AccessBadge';
 import SpokenText from '@/components/guidance/SpokenText';
-import {stepIcon} from '@/components/guidance/stepIcon';
 import TripFacts from '@/components/guidance/TripFacts';
-import Icon from '@/components/Icon';
+import UpcomingSteps from '@/components/guidance/UpcomingSteps';
 import Page from '@/components/Page';
-import Row from '@/components/Row';
+import Words from '@/components/Words';
 import {useEdition} from '@/hooks/useEdition';
 import type {ScreenProps} from '@/navigation/screens';
 
 import CurrentInstruction from './CurrentInstruction';
+import GuidanceControls from './GuidanceControls';
 import LiveMap from './LiveMap';
 import SignalProblem from './SignalProblem';
 import {useGuidance} from './useGuidance';
@@ -23,51 +21,35 @@ export default function LiveNavigationScreen({
 }: ScreenProps<'LiveNavigation'>) {
   const hasMap = useEdition() === 'wheelchair';
   const {view, position, lastSpoken, send} = useGuidance(params.route);
-  const {byHand, following, instead} = view;
+  const {byHand, route} = view;
   const arrived = view.state === 'arrived';
   // What the screen already says is not shown twice.
-  const caption = arrived || lastSpoken === byHand?.note ? null : lastSpoken;
+  const caption =
+    view.instead || lastSpoken === byHand?.note ? null : lastSpoken;
   return (
     <Page
-      title={view.route.placeName}
+      title={route.placeName}
       footer={
-        <ButtonRow>
-          <Button
-            title="Repeat"
-            icon={mdiReplay}
-            look={arrived ? 'secondary' : 'primary'}
-            className="grow-[3]"
-            onPress={() => send({type: 'repeat'})}
-          />
-          <Button
-            title={arrived ? 'Done' : 'End'}
-            look={arrived ? 'primary' : 'danger'}
-            className="grow"
-            onPress={arrived ? navigation.popToTop : navigation.goBack}
-          />
-        </ButtonRow>
+        <GuidanceControls
+          view={view}
+          send={send}
+          onLeave={arrived ? navigation.popToTop : navigation.goBack}
+        />
       }>
       <View className="grow gap-3 px-5">
         <CurrentInstruction view={view} />
-        {byHand && (
-          <SignalProblem problem={byHand} onStep={type => send({type})} />
-        )}
-        {!arrived && (
+        {byHand && <SignalProblem note={byHand.note} denied={byHand.denied} />}
+        {arrived ? (
+          <View accessible className="items-start gap-2">
+            <AccessBadge access={route.entrance.access} />
+            {route.entrance.note ? <Words>{route.entrance.note}</Words> : null}
+          </View>
+        ) : (
           <TripFacts remainingM={view.remainingM} floor={view.floor} />
         )}
-        {hasMap ? (
-          <LiveMap route={view.route} position={position} />
-        ) : (
-          following &&
-          !instead && (
-            <Row
-              title="Then"
-              detail={following.instruction}
-              leading={<Icon path={stepIcon(following)} size={32} />}
-            />
-          )
-        )}
+        {hasMap && <LiveMap route={route} position={position} />}
         {caption && <SpokenText text={caption} />}
+        {!hasMap && !view.instead && <UpcomingSteps steps={view.upcoming} />}
       </View>
     </Page>
   );

@@ -226,6 +226,14 @@ describe('the signal', () => {
     expect(press('previous')[0]).toMatch(/Mill Row/);
   });
 
+  test('losing it does not put the next turn farther away than it last was', () => {
+    const trip = new Walker(tunnel).walkTo(93).stay(1).stay(20, null);
+    expect(guidanceView(trip.state).toStepM).toBeCloseTo(7);
+    expect(trip.during(() => trip.send({type: 'repeat'}))[0]).toMatch(
+      /^In 7 metres/,
+    );
+  });
+
   test('Next does nothing while the position is known', () => {
     const trip = new Walker(tunnel).walkTo(20);
     expect(trip.during(() => trip.send({type: 'next'}))).toEqual([]);

@@ -35,6 +35,21 @@ describe('turns', () => {
     },
   );
 
+  test('fixes that are far apart and cut a corner leave no lag', () => {
+    const trip = new Walker(CORNER);
+    for (const [eastM, northM] of [
+      [0, 0],
+      [0, 93],
+      [0, 93],
+      [0, 93],
+      [7, 100],
+      [17, 100],
+    ]) {
+      trip.second(spot(eastM, northM));
+    }
+    expect(trip.state.progress.alongM).toBe(117);
+  });
+
   test('on a leg shorter than the set distance, the true distance is spoken', () => {
     const route = routeThrough([
       [0, 0],

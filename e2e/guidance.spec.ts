@@ -1,0 +1,182 @@
+import {existsSync} from 'node:fs';
+
+import {editions, moved, type Route} from '@navmap/core';
+
+import {realFile} from '../bench/realFile';
+import {walkOf} from '../core/testing/walk';
+import {expectAccessible} from './support/accessibility';
+import {expect, SMALL_PHONE, test, WITH_PANEL} from './support/fixtures';
+import {nextRoute, planRoute, walkAlong} from './support/journey';
+import {type Server, startServer} from './support/server';
+
+const TOWN_CENTRE = {lat: 31.22782, lng: 121.46826};
+const LIBRARY = 'City Library';
+
+/** Each instruction is in what was heard, after the one before it. */
+function expectHeardInOrder(heard: string[], steps: Route['steps']) {
+  let rest = heard.join(' ').toLowerCase();
+  for (const {instruction} of steps) {
+    const words = instruction.toLowerCase();
+    expect(rest).toContain(words);
+    rest = rest.slice(rest.indexOf(words) + words.length);
+  }
+}
+
+test('Acceptance check 5: with 50 m set, a turn is spoken about 50 m before it, with its angle', async ({
+  page,
+  traveller,
+}) => {
+  await traveller.open({
+    stored: {edition: 'blind', announceDistanceM: 50},
+    at: TOWN_CENTRE,
+  });
+  const route = await planRoute(page, traveller, LIBRARY);
+  const turn = route.steps.find(
+    (step, index) =>
+      Math.abs(step.turnAngleDeg) >= 15 &&
+      route.steps[index - 1]?.distanceM > 60,
+  )!;
+  const turnM = walkOf(route.path).vertexM[turn.pathIndex];
+  await traveller.press('Start navigation');
+  await walkAlong(page, traveller, route, {toM: turnM - 54});
+  const before = (await traveller.heard()).length;
+  await walkAlong(page, traveller, route, {fromM: turnM - 50, toM: turnM - 50});
+  const [words] = (await traveller.heard()).slice(before);
+  expect(words).toMatch(/^In 50 metres, \D+ about \d+0 degrees/);
+  expectHeardInOrder([words], [turn]);
+  await expect(page.getByText(`“${words}”`)).toBeVisible();
+});
+
+test('Acceptance check 6: 30 m off the route, "Recalculating" is spoken and a new route loads', async ({
+  page,
+  traveller,
+}) => {
+  await traveller.open({stored: {edition: 'wheelchair'}, at: TOWN_CENTRE});
+  const route = await planRoute(page, traveller, LIBRARY);
+  await traveller.press('Start navigation');
+  const walk = walkOf(route.path);
+  const astray = moved(walk.pointAt(0), walk.bearingAt(5) + 180, 30);
+  let answer!: () => void;
+  const seen = new Promise<void>(resolve => (answer = resolve));
+  await page.route('**/routes', call => seen.then(() => call.continue()));
+  const loading = nextRoute(page);
+  await traveller.moveTo(astray);
+  await expect(
+    page.getByRole('main').getByText('Recalculating', {exact: true}),
+  ).toBeVisible();
+  answer();
+  const loaded = await loading;
+  expect(loaded).toMatchObject({
+    entranceId: route.entranceId,
+    originLat: astray.lat,
+  });
+  await expect(
+    page.getByRole('main').getByText('Recalculating', {exact: true}),
+  ).toBeHidden();
+  await expect
+    .poll(async () => (await traveller.heard()).join('|'))
+    .toMatch(/\|Recalculating\|Head towards \d+ o'clock/);
+});
+
+test('Acceptance check 7: with location off, Simulate speaks every step in order, and Pause stops speech', async ({
+  page,
+  traveller,
+}) => {
+  await page.setViewportSize(WITH_PANEL);
+  await traveller.open({stored: {edition: 'wheelchair'}, speechMs: 250});
+  await page.getByRole('checkbox', {name: /^Location/}).uncheck();
+  const route = await planRoute(page, traveller, LIBRARY);
+  await traveller.press('Simulate');
+  await traveller.press('Pause');
+  expect(await traveller.isSpeaking()).toBe(false);
+  const untilPause = await traveller.heard();
+  await page.waitForTimeout(600);
+  expect(await traveller.heard()).toEqual(untilPause);
+  await traveller.press('Resume');
+  await expect(page.getByRole('button', {name: 'Replay'})).toBeVisible();
+  expectHeardInOrder(await traveller.heard(), route.steps);
+});
+
+test('Acceptance check 9: a beacon is spoken in the blind edition, and not again within 60 s', async ({
+  page,
+  traveller,
+}) => {
+  const text = 'City Library, east entrance';
+  const times = async () =>
+    (await traveller.heard()).filter(heard => heard === text).length;
+  await page.setViewportSize(WITH_PANEL);
+  await page.clock.install();
+  await traveller.open({stored: {edition: 'blind'}});
+  await page.getByLabel('Stand near a beacon').selectOption({label: text});
+  await expect.poll(times).toBe(1);
+  await expect(page.getByText(`Beacon: ${text}`)).toBeVisible();
+  await page.clock.runFor(50_000);
+  expect(await times()).toBe(1);
+  await page.clock.runFor(11_000);
+  await expect.poll(times).toBe(2);
+});
+
+for (const edition of editions) {
+  test(`the ${edition} edition's navigation screens are accessible at text size 2.0`, async ({
+    page,
+    traveller,
+  }) => {
+    await page.setViewportSize(SMALL_PHONE);
+    await traveller.open({stored: {edition, textScale: 2}, at: TOWN_CENTRE});
+    await planRoute(page, traveller, LIBRARY);
+    await traveller.press('Simulate');
+    await expect(page.getByRole('button', {name: 'Replay'})).toBeVisible();
+    await expectAccessible(page);
+    await traveller.press('Done');
+    await traveller.press('Start navigation');
+    await expectAccessible(page);
+    const before = (await traveller.heard()).length;
+    await page.getByRole('button', {name: 'Repeat'}).press('Enter');
+    await expect
+      .poll(async () => (await traveller.heard()).length)
+      .toBeGreaterThan(before);
+  });
+}
+
+test.describe('Aachen', () => {
+  const file = realFile('aachen-centre.osm.pbf');
+  const MARKT = {lat: 50.776593, lng: 6.0837};
+  let aachen: Server;
+  test.skip(!existsSync(file), 'The real data is not here');
+  // In one worker, so that the city is imported once.
+  test.describe.configure({mode: 'default'});
+  test.beforeAll(async () => {
+    aachen = await startServer([file]);
+  });
+  test.afterAll(() => aachen?.stop());
+
+  for (const edition of editions) {
+    test(`the ${edition} edition talks a traveller from the Markt to the theatre's accessible door`, async ({
+      page,
+      traveller,
+    }) => {
+      await traveller.open({stored: {edition}, at: MARKT, url: aachen.url});
+      const route = await planRoute(page, traveller, 'Theater Aachen');
+      expect(route.entranceId).toBe('n2296517386');
+      await traveller.press('Start navigation');
+      await walkAlong(page, traveller, route);
+      await expect(
+        page.getByText('You have arrived', {exact: true}),
+      ).toBeVisible();
+
+      const heard = await traveller.heard();
+      const steps = route.steps.slice(1, -1);
+      const turns = steps.filter(step => Math.abs(step.turnAngleDeg) >= 15);
+      expect(turns.length).toBeGreaterThan(3);
+      for (const {instruction, turnAngleDeg} of turns) {
+        expect(instruction).toContain(
+          `about ${Math.round(Math.abs(turnAngleDeg) / 10) * 10} degrees`,
+        );
+      }
+      expectHeardInOrder(heard, steps);
+      expect(heard.at(-1)).toContain(
+        `You have arrived at Theater Aachen. ${route.entrance.name} is`,
+      );
+    });
+  }
+});
