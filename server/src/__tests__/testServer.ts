@@ -12,16 +12,17 @@ import {SMTPServer} from 'smtp-server';
 import {importFiles} from '../import/importFiles';
 import {readSettings} from '../settings';
 import {startServer} from '../startServer';
+import {changeCity} from '../store/cityVersions';
 import {openDatabase} from '../store/database';
 
 const TOWN = path.resolve(__dirname, '../../../sample-town/files');
 export const townFile = (name: string) => path.join(TOWN, name);
-export const TOWN_FILES = readdirSync(TOWN)
+const TOWN_FILES = readdirSync(TOWN)
   .filter(name => /\.(osm|zip|csv|geojson)$/.test(name))
   .map(townFile);
 
 export const POSTGRES = process.env.NAVMAP_TEST_DATABASE_URL;
-export type Engine = 'SQLite' | 'PostgreSQL';
+type Engine = 'SQLite' | 'PostgreSQL';
 
 const cleanUps: (() => unknown)[] = [];
 export const afterThisFile = (cleanUp: () => unknown) => cleanUps.push(cleanUp);
@@ -73,11 +74,18 @@ export async function newLocation(engine: Engine) {
   return {dataDir, databaseUrl: url.href};
 }
 
+/** Built once for a test file, and stored as often as needed. */
+let townParts;
+
 export async function newStore(engine: Engine, files = TOWN_FILES) {
   const location = await newLocation(engine);
   const database = await openDatabase(location);
   afterThisFile(database.close);
-  if (files.length > 0) {
+  if (files === TOWN_FILES && townParts) {
+    await changeCity(database, () => townParts);
+  } else if (files === TOWN_FILES) {
+    townParts = (await importFiles(database, files)).parts;
+  } else if (files.length > 0) {
     await importFiles(database, files);
   }
   return {...location, database};

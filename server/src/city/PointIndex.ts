@@ -21,10 +21,20 @@ export class PointIndex<T extends LatLng> {
 
   /** Nearest first. */
   within(from: LatLng, radiusM: number): T[] {
-    return this.inBox(boundsAround(from, radiusM))
-      .map(point => ({point, awayM: distanceM(from, point)}))
-      .filter(({awayM}) => awayM <= radiusM)
-      .sort((a, b) => a.awayM - b.awayM)
-      .map(({point}) => point);
+    const points = this.inBox(boundsAround(from, radiusM));
+    // Each key is whole millimetres and then an index, as plain numbers sort many times faster than objects.
+    const keys = new Float64Array(points.length);
+    let count = 0;
+    points.forEach((point, at) => {
+      const awayM = distanceM(from, point);
+      if (awayM <= radiusM) {
+        keys[count++] = Math.round(awayM * 1000) * points.length + at;
+      }
+    });
+    const sorted: T[] = [];
+    for (const key of keys.subarray(0, count).sort()) {
+      sorted.push(points[key % points.length]);
+    }
+    return sorted;
   }
 }

@@ -88,16 +88,24 @@ export function createDirectory(records: CityRecords, centre: LatLng) {
       (!place.standalone || facilitiesIn(place, edition).length > 0);
   }
 
+  const categories = new Set([
+    '',
+    'place',
+    ...facilityTypes,
+    ...records.places.map(({category}) => category),
+  ]);
   const candidates = new Map<string, Set<Place>>();
   function candidatesFor(query: SearchQuery): Set<Place> {
-    const key = `${query.edition} ${query.category ?? ''}`;
-    const among =
-      candidates.get(key) ?? new Set(records.places.filter(filterFor(query)));
-    // A made-up category has no places, so made-up ones cannot fill the memory.
-    if (among.size > 0) {
-      candidates.set(key, among);
+    const {edition, category = ''} = query;
+    // Only real categories are remembered, so made-up ones cannot fill the memory.
+    if (!categories.has(category)) {
+      return new Set();
     }
-    return among;
+    const key = `${edition} ${category}`;
+    if (!candidates.has(key)) {
+      candidates.set(key, new Set(records.places.filter(filterFor(query))));
+    }
+    return candidates.get(key)!;
   }
 
   return {

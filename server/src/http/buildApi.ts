@@ -13,7 +13,7 @@ import {Refusal} from '../Refusal';
 import {addFeedbackRoute, addSignInRoutes} from './accountRoutes';
 import type {Api, Services} from './api';
 import {addCityRoutes} from './cityRoutes';
-import {errorHandler, found} from './errors';
+import {errorHandler, found, refuseUnreadable} from './errors';
 import {addFavouriteRoutes} from './favouriteRoutes';
 import {addPreviewRoutes} from './previewRoutes';
 import {addTravelRoutes} from './travelRoutes';
@@ -70,6 +70,7 @@ export async function buildApi(
     routerOptions: {maxParamLength: LONGEST_PATH_PART},
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: errorHandler(log),
+    clientErrorHandler: refuseUnreadable,
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 

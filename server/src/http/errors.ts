@@ -1,5 +1,13 @@
+import {maxHeaderSize, STATUS_CODES} from 'node:http';
+import type {Socket} from 'node:net';
+
 import {type ErrorBody, LIMITS} from '@navmap/core';
-import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import type {
+  ConnectionError,
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+} from 'fastify';
 
 import {errorKind, type Log} from '../log';
 import {Refusal} from '../Refusal';
@@ -49,7 +57,10 @@ function refusalFor(error: FastifyError): Refusal | undefined {
 
 /** Where it broke, without the request's own address or the error's message: either may hold a position or a contact. */
 function describeFault(error: Error, request: FastifyRequest): string {
-  const frames = error.stack?.match(/^ +at .*/gm) ?? [];
+  const frames =
+    error instanceof DatabaseDownError
+      ? []
+      : (error.stack?.match(/^ +at .*/gm) ?? []);
   return [
     `${request.method} ${request.routeOptions.url} failed with ${errorKind(error)}`,
     ...frames,
@@ -76,6 +87,29 @@ export const errorHandler =
       .type('application/json')
       .send({code, message} satisfies ErrorBody);
   };
+
+const UNREADABLE: Partial<Record<string, [number, string]>> = {
+  HPE_HEADER_OVERFLOW: [
+    431,
+    `The address and headers are over the limit of ${maxHeaderSize} bytes.`,
+  ],
+  ERR_HTTP_REQUEST_TIMEOUT: [408, 'The request took too long to arrive.'],
+};
+
+/** For what Node refuses before there is a request to answer. */
+export function refuseUnreadable(error: ConnectionError, socket: Socket) {
+  const [status, message] = UNREADABLE[error.code] ?? [
+    400,
+    'This is not HTTP.',
+  ];
+  const body = JSON.stringify({code: 'invalid_request', message});
+  if (socket.writable) {
+    socket.write(
+      `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nconnection: close\r\ncontent-type: application/json\r\ncontent-length: ${body.length}\r\n\r\n${body}`,
+    );
+  }
+  socket.destroy();
+}
 
 export function found<T>(value: T | null | undefined, what: string): T {
   if (value == null) {

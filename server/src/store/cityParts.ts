@@ -52,28 +52,33 @@ export async function readPart(
   database: Database,
   id: string,
 ): Promise<unknown> {
+  const part = await database.read(db =>
+    db
+      .selectFrom('city_parts')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
+  if (part && part.format > PART_FORMAT) {
+    throw new InputError(
+      'This city was imported by a newer navmap. Update navmap to open it.',
+    );
+  }
   const chunks = await database.read(db =>
     db
       .selectFrom('city_chunks')
-      .innerJoin('city_parts', 'id', 'part_id')
-      .select(['format', 'bytes', 'content'])
-      .where('id', '=', id)
+      .select('content')
+      .where('part_id', '=', id)
       .orderBy('position')
       .execute(),
   );
   const encoded = Buffer.concat(
     // libsql gives an ArrayBuffer, and pg a Buffer.
-    chunks.map(({content}) => new Uint8Array(content as ArrayBuffer)),
+    chunks.map(({content}) =>
+      Buffer.isBuffer(content) ? content : Buffer.from(content as ArrayBuffer),
+    ),
   );
-  if (chunks.length === 0 || encoded.length !== chunks[0].bytes) {
-    return undefined;
-  }
-  if (chunks[0].format > PART_FORMAT) {
-    throw new InputError(
-      'This city was imported by a newer navmap. Update navmap to open it.',
-    );
-  }
-  return deserialize(encoded);
+  return encoded.length === part?.bytes ? deserialize(encoded) : undefined;
 }
 
 /** Deletes those of `doneWith` that the current city does not use, and whatever killed imports left. */

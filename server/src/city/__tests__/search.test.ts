@@ -30,6 +30,8 @@ describe('searching by text', () => {
     '서울도서관',
     'City Library',
     'H&M',
+    'C.A.R.L. Hörsaal',
+    'St.Pauli',
   ];
   const directory = directoryOf({places: names.map(name => place(name, name))});
   const first = (q: string) => directory.search({q})[0]?.name;
@@ -59,6 +61,9 @@ describe('searching by text', () => {
     ['도서관', '서울도서관'],
     ['citylibrary', 'City Library'],
     ['libary', 'City Library'],
+    ['carl', 'C.A.R.L. Hörsaal'],
+    ['c.a.r.l', 'C.A.R.L. Hörsaal'],
+    ['st pauli', 'St.Pauli'],
     ['h & m', 'H&M'],
   ])('"%s" finds %s', (text, name) => {
     expect(first(text)).toBe(name);
@@ -135,6 +140,23 @@ describe('the order of results', () => {
     expect(ids(directory.search({q: 'fast food'}))).toEqual(['kind']);
     expect(ids(directory.search({q: 'moon street 113'}))).toEqual(['street']);
     expect(directory.search({q: 'moon street 118'})).toEqual([]);
+  });
+
+  test('stand-alone toilets come nearest first, whatever their names', () => {
+    const toilets = [
+      ['Toilet', 900],
+      ['Toilet on Dom', 200],
+      ['Toilet on Ritter-Chorus-Straße', 140],
+    ] as const;
+    const found = directoryOf({
+      places: toilets.map(([name, metres]) =>
+        place(`${metres}`, name, {...east(metres), standalone: true}),
+      ),
+      facilities: toilets.map(([name, metres]) =>
+        facility(name, `${metres}`, 'toilet'),
+      ),
+    }).search({q: 'toilet'});
+    expect(ids(found)).toEqual(['140', '200', '900']);
   });
 
   test('of many matches, the nearest are kept', () => {

@@ -105,17 +105,22 @@ export function createPlaceSearch(places: Place[]) {
       counts[at] = totals[at] = words.length;
     }
 
-    const score = (at: number) => {
+    function nameBonus(at: number): number {
       const [name = ''] = joinedNames[at];
+      // A stand-alone facility's name is ours, so a bare "Toilet" is no better a match than a nearer one.
+      const {standalone} = places[at];
+      if (wholeNames.has(at) && !standalone) {
+        return BONUS.wholeName;
+      }
+      const coverage = standalone ? 0 : joined[0].length / name.length;
+      return name.includes(joined[0])
+        ? BONUS.wordsInARow + BONUS.coverage * coverage
+        : 0;
+    }
+    const score = (at: number) => {
       const nearness = 1 / (1 + distanceM(from, places[at]) / HALF_NEARNESS_M);
-      const coverage = Math.min(1, joined[0].length / name.length);
       return (
-        totals[at] / words.length +
-        BONUS.atTheSpot * nearness +
-        (wholeNames.has(at) ? BONUS.wholeName : 0) +
-        (name.includes(joined[0])
-          ? BONUS.wordsInARow + BONUS.coverage * coverage
-          : 0)
+        totals[at] / words.length + BONUS.atTheSpot * nearness + nameBonus(at)
       );
     };
     const having = (wordCount: number) =>

@@ -7,6 +7,8 @@ const WORD = new RegExp(
 const UNSPACED_WORD = new RegExp(`^[${UNSPACED}]`, 'u');
 const ACCENT = /(?=\p{Mn})\p{Diacritic}/gu;
 const APOSTROPHE = /['’`´]/g;
+/** "C.A.R.L." is typed as "carl". */
+const INITIALS = /(?<![\p{L}\p{N}])\p{L}(?:\.\p{L}(?!\p{L}))+/gu;
 const PLAIN_WORD = /^[a-z0-9]+$/;
 
 /** Letters that Unicode does not take apart into a base and an accent. */
@@ -42,8 +44,12 @@ const withoutAccents = (word: string) =>
 
 export function wordsOf(text: string): string[] {
   return (
-    text.replace(APOSTROPHE, '').normalize('NFKC').toLowerCase().match(WORD) ??
-    []
+    text
+      .replace(APOSTROPHE, '')
+      .replace(INITIALS, initials => initials.replaceAll('.', ''))
+      .normalize('NFKC')
+      .toLowerCase()
+      .match(WORD) ?? []
   );
 }
 

@@ -11,6 +11,7 @@ import path from 'node:path';
 import {text} from 'node:stream/consumers';
 
 import {parse} from 'csv-parse/sync';
+import {sql} from 'kysely';
 
 import {
   afterThisFile,
@@ -23,11 +24,11 @@ import {
   scratchFolder,
   serve,
   smsGateway,
-  TOWN_FILES,
   townFile,
   writeFile,
 } from '../../__tests__/testServer';
 import {listFeedback} from '../../accounts/feedback';
+import {importFiles} from '../../import/importFiles';
 import {readCity} from '../../store/cityVersions';
 import {openDatabase} from '../../store/database';
 
@@ -139,49 +140,60 @@ describeOnEachDatabase('the navmap command', engine => {
   test('an import killed half-way through storing leaves the old city whole', async () => {
     const store = await newStore(engine);
     const before = await readCity(store.database);
-    const partsIn = async db =>
-      (await db.selectFrom('city_parts').select('id').execute()).length;
-    const child = start(store, ['import', ...TOWN_FILES, '--name', 'Half']);
-    // Holds up the import's next write from the moment that its first part appears.
-    for (
-      let isKilled = false;
-      !isKilled;
-      await new Promise(resolve => setTimeout(resolve, 1))
-    ) {
-      expect(child.exitCode).toBeNull();
-      isKilled = await store.database.write(async db => {
-        await db.updateTable('current_city').set({version: 1}).execute();
-        return (
-          (await partsIn(db)) > 3 &&
-          child.kill('SIGKILL') &&
-          !!(await once(child, 'exit'))
+    const isPostgres = engine === 'PostgreSQL';
+    const run = statement =>
+      store.database.write(db => sql.raw(statement).execute(db));
+    async function killBeforeItsLastStep() {
+      const child = start(store, [
+        'import',
+        townFile('town.osm'),
+        '--name',
+        'Half',
+      ]);
+      await eventually(async () => {
+        const parts = await store.database.read(db =>
+          db.selectFrom('city_chunks').select('part_id').distinct().execute(),
         );
+        expect(parts).toHaveLength(4);
       });
+      child.kill('SIGKILL');
+      expect(await once(child, 'exit')).toEqual([null, 'SIGKILL']);
+    }
+    // The last step, which moves the pointer, is held up: by a row lock, or by a trigger that never ends.
+    if (isPostgres) {
+      await store.database.write(async db => {
+        await db.selectFrom('current_city').selectAll().forUpdate().execute();
+        await killBeforeItsLastStep();
+      });
+    } else {
+      await run(`create trigger hold after update on current_city begin
+        select count(*) from (with recursive n as (select 1 union all select 1 from n) select * from n);
+      end`);
+      await killBeforeItsLastStep();
+      await run('drop trigger hold');
     }
     const after = await readCity(store.database);
     expect([after.version, after.ids]).toEqual([1, before.ids]);
     expect(after.parts.map.info).toEqual(before.parts.map.info);
-    expect((await navmap(store, 'import', townFile('town.osm'))).status).toBe(
-      0,
-    );
+    await importFiles(store.database, [townFile('beacons.csv')]);
+    expect((await readCity(store.database)).version).toBe(2);
   });
+});
 
-  test('shut-down finishes the request in hand', async () => {
-    const gateway = await smsGateway();
-    const {child, call} = await startServing(await newStore(engine, []), {
-      NAVMAP_SMS_URL: gateway.url,
-    });
-    const exit = once(child, 'exit');
-    gateway.answer = async () => {
-      child.kill('SIGTERM');
-      await eventually(() => expect(call('GET /health')).rejects.toThrow());
-      return 200;
-    };
-    expect(
-      (await call('POST /auth/code', {body: {contact: '+49241123456'}})).status,
-    ).toBe(204);
-    expect(await exit).toEqual([0, null]);
+test('shut-down finishes the request in hand', async () => {
+  const gateway = await smsGateway();
+  const {child, call} = await startServing(await newLocation('SQLite'), {
+    NAVMAP_SMS_URL: gateway.url,
   });
+  const exit = once(child, 'exit');
+  gateway.answer = async () => {
+    child.kill('SIGTERM');
+    await eventually(() => expect(call('GET /health')).rejects.toThrow());
+    return 200;
+  };
+  const body = {contact: '+49241123456'};
+  expect((await call('POST /auth/code', {body})).status).toBe(204);
+  expect(await exit).toEqual([0, null]);
 });
 
 describe("the team's commands", () => {

@@ -162,6 +162,7 @@ describeOnEachDatabase('the API', engine => {
     [`/nearby?${AT}&radius=1001`, 400, 'radius: Use at most 1000 m'],
     ['/places?lat=31', 400, 'Give both lat and lng'],
     [`/places?q=${'a'.repeat(201)}`, 400, 'q: Use at most 200 characters'],
+    [`/places?q=${'a'.repeat(20_000)}`, 431, 'over the limit'],
     ['/places?edition=deaf', 400, 'edition: '],
     [`/facilities?bbox=${boxOf(25_100)}`, 400, 'at most 25 km a side'],
     ['/facilities?bbox=2,2,1,1', 400, 'in that order'],
