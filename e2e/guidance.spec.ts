@@ -83,7 +83,7 @@ test('Acceptance check 7: with location off, Simulate speaks every step in order
   traveller,
 }) => {
   await page.setViewportSize(WITH_PANEL);
-  await traveller.open({stored: {edition: 'wheelchair'}, speechMs: 250});
+  await traveller.open({stored: {edition: 'blind'}, speechMs: 250});
   await page.getByRole('checkbox', {name: /^Location/}).uncheck();
   const route = await planRoute(page, traveller, LIBRARY);
   await traveller.press('Simulate');

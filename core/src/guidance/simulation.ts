@@ -11,7 +11,7 @@ export interface Simulation {
   stepCount: number;
 }
 
-export type SimulationEvent =
+type SimulationEvent =
   {type: 'pause' | 'resume' | 'skip'} | {type: 'spoken'; stepIndex: number};
 
 /** Each step of the route with what is read for it. */

@@ -12,7 +12,7 @@ const FLOOR_SETTLE_MS = 3000;
 /** A corridor may have no beacon, so the floor outlives the last one heard. */
 const FLOOR_MEMORY_MS = 30_000;
 
-export interface HeardBeacon {
+interface HeardBeacon {
   beacon: Beacon;
   distanceM: number;
   at: number;

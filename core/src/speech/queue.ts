@@ -5,7 +5,7 @@ export interface QueuedUtterance extends Utterance {
   queuedAt: number;
 }
 
-export interface SpeechQueue {
+interface SpeechQueue {
   speaking: QueuedUtterance | null;
   /** In the order in which they will be said. */
   waiting: readonly QueuedUtterance[];
@@ -17,7 +17,7 @@ export type SpeechEvent = {at: number} & (
   | {type: 'cancel'; topic: string}
 );
 
-export interface SpeechChange {
+interface SpeechChange {
   queue: SpeechQueue;
   /** The voice is to fall silent, before anything starts. */
   silence: boolean;
