@@ -9,6 +9,8 @@ import type {Walk} from '../search/PathFinder';
 /** Where a path runs this far up to a road's middle with no node, one is put in, so that the crossing is told at the kerb. */
 const LONG_APPROACH_M = 15;
 const KERB_TO_MIDDLE_M = 5;
+/** A shorter link is no more than the door's own step back from the path. */
+const SHORTEST_LINK_M = 0.5;
 
 /** One vertex of a route's path, and the way that leads on from it. */
 export interface Spot extends XY {
@@ -23,6 +25,16 @@ export interface Spot extends XY {
 
 export const isCrossed = ({traffic, rails}: Point) =>
   traffic >= Traffic.service || rails !== null;
+
+const plainSpot = ({x, y}: XY, atM: number, {way, arc}: Spot): Spot => ({
+  x,
+  y,
+  atM,
+  point: PLAIN_POINT,
+  vertex: -1,
+  way,
+  arc,
+});
 
 /** A walk laid out vertex by vertex. */
 export class Trace {
@@ -63,13 +75,7 @@ export class Trace {
     }
     if (this.lastMapped === 0 || metresBetween(to, door) > SAME_NODE_M) {
       const atM = this.end.atM + metresBetween(this.end, door);
-      this.spots.push({
-        ...this.end,
-        ...door,
-        atM,
-        point: PLAIN_POINT,
-        vertex: -1,
-      });
+      this.spots.push(plainSpot(door, atM, this.end));
     } else {
       Object.assign(this.end, door);
     }
@@ -79,41 +85,43 @@ export class Trace {
     return this.spots[this.spots.length - 1];
   }
 
+  get unmappedM(): number {
+    const linkM = this.end.atM - this.spots[this.lastMapped].atM;
+    return linkM >= SHORTEST_LINK_M ? linkM : 0;
+  }
+
   private add(x: number, y: number, vertex: number, arc: number) {
     const {ways, edgeWay, points, vertexPoint} = this.graph;
     const point = vertex < 0 ? PLAIN_POINT : points[vertexPoint[vertex]];
     const spot = {
       x,
       y,
-      atM: 0.5,
+      atM: 0,
       point,
       vertex,
       way: ways[edgeWay[arc >> 1]],
       arc,
     };
-    const last: Spot | undefined = this.end;
+    const last = this.spots.at(-1);
     const gapM = last ? metresBetween(last, spot) : 0;
     spot.atM = (last?.atM ?? 0) + gapM;
     if (last && gapM <= SAME_NODE_M && (vertex < 0 || last.vertex < 0)) {
       // An anchor that stands on a node is that node.
       if (last.vertex < 0 && (vertex >= 0 || this.spots.length === 1)) {
-        this.spots[this.spots.length - 1] = {...spot, atM: last.atM};
+        spot.atM = last.atM;
+        this.spots[this.spots.length - 1] = spot;
       }
       return;
     }
     if (
+      last &&
       gapM > LONG_APPROACH_M &&
       isCrossed(point) &&
       last.way.kind !== 'road' &&
       last.way.kind !== 'crossing'
     ) {
-      this.spots.push({
-        ...last,
-        ...between(spot, last, KERB_TO_MIDDLE_M / gapM),
-        atM: spot.atM - KERB_TO_MIDDLE_M,
-        point: PLAIN_POINT,
-        vertex: -1,
-      });
+      const kerb = between(spot, last, KERB_TO_MIDDLE_M / gapM);
+      this.spots.push(plainSpot(kerb, spot.atM - KERB_TO_MIDDLE_M, last));
     }
     this.spots.push(spot);
   }

@@ -16,9 +16,6 @@ import {routeFacts} from './routeFacts';
 import type {Trace} from './Trace';
 import {toDecimetre, writeSteps} from './writeSteps';
 
-/** A shorter link is no more than the door's own step back from the path. */
-const SHORTEST_LINK_M = 0.5;
-
 /** As OpenStreetMap stores positions, so that a vertex reads exactly as its node does. */
 const toSevenDecimals = (degrees: number) => Math.round(degrees * 1e7) / 1e7;
 
@@ -37,14 +34,14 @@ export function describeRoute(
 ): Pick<Route, 'distanceM' | 'durationS' | 'steps' | 'path' | 'notices'> {
   const {spots, lastMapped, end} = trace;
   const isBlind = profile === 'walk_blind';
-  const isLinked = end.atM - spots[lastMapped].atM >= SHORTEST_LINK_M;
+
   const features: Feature[] = [
     // Of those that begin at one spot, each is done before the next.
     ...findLifts(trace),
     ...findCrossings(trace, isBlind),
     ...findFlights(trace),
     ...(isBlind ? findCautions(trace) : []),
-    ...(isLinked
+    ...(trace.unmappedM > 0
       ? [{type: 'unmapped', from: lastMapped, to: lastMapped} as const]
       : []),
   ].sort((a, b) => a.from - b.from);
@@ -64,10 +61,6 @@ export function describeRoute(
     ),
     steps: writeSteps(trace, moves, path, entrance, placeName),
     path,
-    notices: routeNotices(
-      isLinked ? facts : {...facts, unmappedM: 0},
-      profile,
-      entrance,
-    ),
+    notices: routeNotices(facts, profile, entrance),
   };
 }

@@ -28,6 +28,19 @@ const ROAD_NOUNS: Crossing['noun'][] = [
   'road',
 ];
 
+const crossingOf = (
+  traffic: number,
+  names: string[],
+  {rails}: Point,
+  kind: Crossing['kind'],
+): Crossing => ({
+  names: names.filter((name, i) => name !== '' && names.indexOf(name) === i),
+  noun: ROAD_NOUNS[traffic],
+  rails,
+  kind,
+  parts: 1,
+});
+
 const isRoad = (way: Way) => way.kind === 'road';
 const busiest = (ways: Way[]) =>
   ways.reduce<Way | null>(
@@ -73,18 +86,9 @@ function crossingAt(
   const footway = isRoad(before) ? way : before;
   const isOnCrossing = before.kind === 'crossing' || way.kind === 'crossing';
   const kind = crossingKind(point, way.kind === 'crossing' ? way : footway);
-  const crossing: Crossing = {
-    names: [],
-    noun: null,
-    rails: point.rails,
-    kind,
-    parts: 1,
-  };
-  const over = (traffic: number, ...names: string[]) => ({
-    ...crossing,
-    noun: ROAD_NOUNS[traffic],
-    names: [...new Set(names.filter(Boolean))],
-  });
+
+  const over = (traffic: number, ...names: string[]) =>
+    crossingOf(traffic, names, point, kind);
 
   if (isRoad(before) || isRoad(way)) {
     const {left, right} = roadsBeside(trace, index, Traffic.street);
@@ -97,13 +101,14 @@ function crossingAt(
       const others = names.filter(
         name => name !== before.name && name !== way.name,
       );
-      const road = over(
+      return crossingOf(
         Math.max(left.traffic, right.traffic),
-        ...(others.some(Boolean) ? others : names),
+        others.some(Boolean) ? others : names,
+        point,
+        kind === 'unmapped' ? 'junction' : kind,
       );
-      return kind === 'unmapped' ? {...road, kind: 'junction'} : road;
     }
-    return point.rails ? {...crossing, kind: 'unmapped'} : null;
+    return point.rails ? crossingOf(Traffic.none, [], point, 'unmapped') : null;
   }
   if (point.traffic >= leastTraffic) {
     const {left, right} = roadsBeside(trace, index, Traffic.driveway);
@@ -113,7 +118,7 @@ function crossingAt(
     }
   }
   if (point.rails) {
-    return crossing;
+    return over(Traffic.none);
   }
   const isAlongCycleway =
     point.traffic === Traffic.cycles && (before.traffic > 0 || way.traffic > 0);
@@ -223,13 +228,16 @@ function sideChanges(trace: Trace): Map<number, Crossing> {
       : joining.right && leaving.left && !leaving.right;
     if (isOneStreet && changesSide && !isTold) {
       const at = spots[to].atM - spots[from].atM <= STAGGER_M ? from : to;
-      changes.set(at, {
-        names: road.name ? [road.name] : [],
-        noun: 'road',
-        rails: spots[at].point.rails,
-        kind: spots[at].point.crossing ?? 'unmapped',
-        parts: 1,
-      });
+      const {point} = spots[at];
+      changes.set(
+        at,
+        crossingOf(
+          road.traffic,
+          [road.name],
+          point,
+          point.crossing ?? 'unmapped',
+        ),
+      );
     }
   }
   return changes;
@@ -289,13 +297,12 @@ export function findCrossings(trace: Trace, isBlind: boolean): Feature[] {
         from,
         to,
         middle: from,
-        crossing: {
-          names: point.roadName ? [point.roadName] : [],
-          noun: ROAD_NOUNS[point.traffic || Traffic.street],
-          rails: null,
-          kind: crossingKind(point, spots[from].way),
-          parts: 1,
-        },
+        crossing: crossingOf(
+          point.traffic || Traffic.street,
+          [point.roadName],
+          point,
+          crossingKind(point, spots[from].way),
+        ),
       };
     });
   return [...crossings, ...bare, ...sideStreets];

@@ -8,7 +8,7 @@ import type {Trace} from './Trace';
 /** A kerb this close to a road's middle is that crossing's. */
 const KERB_REACH_M = 15;
 
-function stretches({spots, lastMapped, end}: Trace) {
+function stretches({spots, lastMapped}: Trace) {
   const facts = {
     cobblesM: 0,
     roughM: 0,
@@ -21,7 +21,6 @@ function stretches({spots, lastMapped, end}: Trace) {
     platformM: 0,
     indoorM: 0,
     privateM: 0,
-    unmappedM: end.atM - spots[lastMapped].atM,
   };
   for (let i = 0; i < lastMapped; i++) {
     const {way, atM} = spots[i];
@@ -87,9 +86,9 @@ export function routeFacts(
   const isLow = (i: number) =>
     i >= 0 && (spots[i].point.kerb ?? spots[i].way.kerb) === 'low';
   const passed = spots.slice(1, -1);
-  return {
-    ...stretches(trace),
+  return Object.assign(stretches(trace), {
     startGapM,
+    unmappedM: trace.unmappedM,
     stairs: count(isStairs),
     escalators: count(
       feature => feature.type === 'flight' && !isStairs(feature),
@@ -107,5 +106,5 @@ export function routeFacts(
     gates: passed.filter(
       ({point}) => point.barrier === 'gate' || point.barrier === 'chicane',
     ).length,
-  };
+  });
 }

@@ -115,7 +115,7 @@ export function writeSteps(
 ): RouteStep[] {
   const {spots, lastMapped} = trace;
   const last = spots.length - 1;
-  const unmappedM = trace.end.atM - spots[lastMapped].atM;
+
   const steps: RouteStep[] = [];
   const add = (
     kind: StepKind,
@@ -178,7 +178,7 @@ export function writeSteps(
     const done = Math.max(move.turned, feature?.to ?? 0);
     const onward = onwardFrom(done, legEnd(m + 1));
     const [kind, wording] = tell(move, onward, () =>
-      unmappedWording(move.angleDeg, unmappedM, placeName),
+      unmappedWording(move.angleDeg, trace.unmappedM, placeName),
     );
     add(
       kind,
@@ -187,17 +187,14 @@ export function writeSteps(
       move.angleDeg,
       floorAfter(feature) ?? wholeFloor(spots[done].way),
     );
-    if (kind === 'turn' || feature?.type === 'noSidewalk' || onward.staying) {
-      current = onward;
-    } else {
-      current = null;
-    }
+    // Other instructions do not name the way ahead, so the next turn must.
+    const isNamed = kind === 'turn' || feature?.type === 'noSidewalk';
+    current = isNamed || onward.staying ? onward : null;
   });
 
-  const isUnmapped = moves.at(-1)?.feature?.type === 'unmapped';
   add(
     'arrive',
-    arriveWording(entrance, placeName, isUnmapped),
+    arriveWording(entrance, placeName, trace.unmappedM > 0),
     last,
     0,
     entrance.floor ?? wholeFloor(trace.end.way),

@@ -13,6 +13,8 @@ import type {Point, Way} from './types';
 export interface Joint extends XY {
   point: Point;
   segments: Segment[];
+  /** Its number in the packed graph, once it has one. */
+  vertex: number;
 }
 
 export interface Segment {
@@ -72,7 +74,7 @@ export class Draft {
   }
 
   addJoint({x, y}: XY, point = PLAIN_POINT): Joint {
-    const joint = {x, y, point, segments: []};
+    const joint = {x, y, point, segments: [], vertex: -1};
     this.joints.push(joint);
     return joint;
   }

@@ -37,8 +37,8 @@ export class ObstacleMap {
   /** The first side of the shape that passes the test. */
   private findSide(shape: number, test: (a: XY, b: XY) => boolean) {
     const {firstSide, sides} = this.obstacles;
-    const a = {x: 0.5, y: 0.5};
-    const b = {x: 0.5, y: 0.5};
+    const a = {x: 0, y: 0};
+    const b = {x: 0, y: 0};
     for (let i = firstSide[shape] * 4; i < firstSide[shape + 1] * 4; i += 4) {
       a.x = sides[i];
       a.y = sides[i + 1];

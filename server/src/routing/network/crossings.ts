@@ -117,13 +117,18 @@ function* linesToCross(draft: Draft, {ways}: OsmExtract): Generator<Crossed> {
 
 /** A road, rails or a raised kerb is crossed whether or not the mapper drew a node there. */
 function markUndrawnCrossings(draft: Draft, extract: OsmExtract) {
-  const lines = [...linesToCross(draft, extract)];
-  const boxes = indexByBox(lines, ({from, to}) => [from, to]);
+  const indexed = (lines: Crossed[]) => ({
+    lines,
+    boxes: indexByBox(lines, ({from, to}) => [from, to]),
+  });
+  const forPaths = indexed([...linesToCross(draft, extract)]);
+  const forRoads = indexed(forPaths.lines.filter(({facts}) => facts.rails));
   const walked = draft.segments.filter(
     ({way}) => way.permission !== 'closed' && isAtStreetLevel(way),
   );
   for (const segment of walked) {
     const {from, to, way} = segment;
+    const {lines, boxes} = way.kind === 'road' ? forRoads : forPaths;
     const margin = SAME_SPOT_M / metresBetween(from, to);
     const crossings: {fraction: number; facts: Partial<Point>}[] = [];
     for (const index of searchAround(boxes, from, to)) {
@@ -132,7 +137,6 @@ function markUndrawnCrossings(draft: Draft, extract: OsmExtract) {
       if (
         fraction > margin &&
         fraction < 1 - margin &&
-        (way.kind !== 'road' || line.facts.rails) &&
         skewDeg(bearingBetween(from, to), bearingBetween(line.from, line.to)) >
           CROSSING_SKEW_DEG
       ) {

@@ -43,6 +43,7 @@ function lengthsM(value: string | undefined, bareUnitM: (n: number) => number) {
 /** The narrowest of values such as `1,2`, `80 cm` and `2'6"`. */
 export function parseWidthM(...values: (string | undefined)[]): number | null {
   const widths = values
+    .filter(Boolean)
     .flatMap(value => lengthsM(value, () => UNIT_M.m))
     .filter(width => width > 0);
   return widths.length > 0 ? Math.min(...widths) : null;
@@ -90,9 +91,11 @@ function parseOneSlope(value: string): Slope {
 }
 
 /** The steepest of values such as `-10%`, `5°`, `1:12` and `up`. */
-export function parseSlope(value = ''): Slope {
-  return value
-    .split(';')
-    .map(parseOneSlope)
-    .reduce((a, b) => (b.percent > a.percent ? b : a));
+export function parseSlope(value: string | undefined): Slope {
+  return value === undefined
+    ? {percent: 0, rise: 0}
+    : value
+        .split(';')
+        .map(parseOneSlope)
+        .reduce((a, b) => (b.percent > a.percent ? b : a));
 }

@@ -76,8 +76,11 @@ function* shapesOf({ways, areas}: OsmExtract): Generator<Shape> {
     }
   }
   for (const {nodes, tags} of ways) {
+    // A building that was clipped is no longer an outline, but its walls still stand.
+    const isClippedBuilding = nodes.includes(MISSING_NODE) && hasWalls(tags);
     if (
-      hasWalls(tags) ? nodes.includes(MISSING_NODE) : isImpassableLine(tags)
+      isClippedBuilding ||
+      (!isSet(tags.building) && isImpassableLine(tags))
     ) {
       yield* pieces(nodes, tags);
     }

@@ -52,7 +52,10 @@ export function packGraph(draft: Draft): Graph {
 
   /** The segment that carries straight on through the joint, if the joint is a mere bend. */
   function onwards(joint: Joint): Segment | null {
-    if (joint.segments.length !== 2 || points.numberOf(joint.point) !== plain) {
+    if (
+      joint.segments.length !== 2 ||
+      (joint.point !== PLAIN_POINT && points.numberOf(joint.point) !== plain)
+    ) {
       return null;
     }
     const [a, b] = joint.segments;
@@ -72,7 +75,7 @@ export function packGraph(draft: Draft): Graph {
   const vertices = indexByBox(unsorted, joint => [joint])
     .search(-Infinity, -Infinity, Infinity, Infinity)
     .flatMap(index => unsorted[index] ?? []);
-  const vertexOf = new Map(vertices.map((joint, vertex) => [joint, vertex]));
+  vertices.forEach((joint, vertex) => (joint.vertex = vertex));
 
   const shape: Joint[] = [];
   const shapeEdge: number[] = [];
@@ -98,7 +101,7 @@ export function packGraph(draft: Draft): Graph {
       edgeWay.push(ways.numberOf(first.way));
       edgeLengthM.push(lengthM);
       edgeTurns.push(turnsWithin(line));
-      arcTail.push(vertex, vertexOf.get(line[line.length - 1]) ?? vertex);
+      arcTail.push(vertex, line[line.length - 1].vertex);
       arcHeading.push(leavingHeading(line), leavingHeading(line.reverse()));
     }
   });

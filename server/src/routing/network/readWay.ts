@@ -89,17 +89,27 @@ function sidewalkOf(tags: Tags): Way['sidewalk'] {
   return sides.includes('separate') ? 'separate' : 'unknown';
 }
 
-/** What a road says of its sidewalks, or a shared path of its walkers' half. */
-const underfoot = (tags: Tags, key: string) =>
-  tags[`sidewalk:both:${key}`] ??
-  tags[`sidewalk:${key}`] ??
-  tags[`sidewalk:right:${key}`] ??
-  tags[`sidewalk:left:${key}`] ??
-  tags[`footway:${key}`];
+/** Reads what a road says of its sidewalks, or a shared path of its walkers' half. */
+function underfoot(key: string) {
+  const keys = [
+    'sidewalk:both',
+    'sidewalk',
+    'sidewalk:right',
+    'sidewalk:left',
+    'footway',
+  ].map(part => `${part}:${key}`);
+  return (tags: Tags) => {
+    const found = keys.find(name => name in tags);
+    return found && tags[found];
+  };
+}
+const footSurface = underfoot('surface');
+const footSmoothness = underfoot('smoothness');
+const footWidth = underfoot('width');
 
 function surfaceOf(tags: Tags): Way['surface'] {
-  const surface = underfoot(tags, 'surface') ?? tags.surface;
-  const smoothness = underfoot(tags, 'smoothness') ?? tags.smoothness;
+  const surface = footSurface(tags) ?? tags.surface;
+  const smoothness = footSmoothness(tags) ?? tags.smoothness;
   if (
     isSoft(surface) ||
     isImpassable(smoothness) ||
@@ -148,7 +158,7 @@ export function readWay(
     floors: passage.floors,
     record,
     permission: isBarred ? 'closed' : passage.permission,
-    widthM: parseWidthM(underfoot(tags, 'width')) ?? passage.widthM,
+    widthM: parseWidthM(footWidth(tags)) ?? passage.widthM,
     // On a road these describe its edges, which nobody walking along it crosses.
     kerb: kind === 'road' ? null : passage.kerb,
     crossing: kind === 'crossing' ? (passage.crossing ?? 'unknown') : null,

@@ -20,7 +20,7 @@ export class Costs {
         1,
       ),
     );
-    const {arcTail, edgeLengthM, edgeTurns} = graph;
+    const {arcTail, edgeLengthM} = graph;
     this.atTail = new Float32Array(arcTail.length);
     for (let arc = 0; arc < arcTail.length; arc++) {
       const point = this.pointAt(arcTail[arc]);
@@ -37,10 +37,7 @@ export class Costs {
     }
     this.ofArc = this.atTail.map(
       (atTail, arc) =>
-        atTail +
-        this.along(arc, edgeLengthM[arc >> 1]) +
-        edgeTurns[arc >> 1] * rules.turnM +
-        this.atTail[arc ^ 1],
+        atTail + this.along(arc, edgeLengthM[arc >> 1]) + this.atTail[arc ^ 1],
     );
   }
 
@@ -66,12 +63,16 @@ export class Costs {
     );
   }
 
-  /** Of part of an arc, without its ends. */
+  /** Of part of an arc, with its share of the turns and without its ends. */
   along(arc: number, metres: number): number {
+    const {edgeWay, edgeTurns, edgeLengthM} = this.graph;
     const edge = arc >> 1;
     const isAgainst = this.wayOf(edge).oneWay === (arc & 1 ? 1 : -1);
-    return !this.isUsable(edge) || (isAgainst && metres > 0)
-      ? Infinity
-      : metres * this.perMetre[this.graph.edgeWay[edge]];
+    if (!this.isUsable(edge) || (isAgainst && metres > 0)) {
+      return Infinity;
+    }
+    const turns =
+      metres > 0 ? (edgeTurns[edge] * metres) / edgeLengthM[edge] : 0;
+    return metres * this.perMetre[edgeWay[edge]] + turns * this.rules.turnM;
   }
 }

@@ -6,7 +6,7 @@ import type {Rules} from '../rules/types';
 import {Costs} from './Costs';
 import {groupVertices, measureGroups} from './groups';
 
-export const LANDMARKS = 16;
+export const LANDMARKS = 12;
 
 function costsFrom(
   {firstArc, arcs, arcTail, vertexPoint}: Graph,
@@ -37,6 +37,17 @@ function costsFrom(
   return cost;
 }
 
+function farthestOut(
+  {vertexX, vertexY}: Graph,
+  vertices: Int32Array,
+  radians: number,
+): number {
+  const east = Math.sin(radians);
+  const north = Math.cos(radians);
+  const reach = (v: number) => vertexX[v] * east + vertexY[v] * north;
+  return vertices.reduce((best, v) => (reach(v) > reach(best) ? v : best));
+}
+
 /**
  * The cost from every vertex to each of a few far-flung ones, `LANDMARKS` numbers a vertex. The difference between
  * two vertices' costs is a lower bound on the cost between them. Every door, lift and ramp counts as open, so
@@ -52,24 +63,17 @@ export function buildLandmarks(graph: Graph, rules: Rules): Float32Array {
   );
   const group = groupVertices(graph, edge => edgeCost[edge] < Infinity);
   const {largest} = measureGroups(graph, group);
-  const {vertexX, vertexY} = graph;
+  const main = group.map((_, v) => v).filter(v => group[v] === largest);
 
   const table = new Float32Array(group.length * LANDMARKS);
-  for (let landmark = 0; landmark < LANDMARKS; landmark++) {
-    // Each is the vertex farthest out in its own compass direction.
-    const east = Math.sin((landmark / LANDMARKS) * 2 * Math.PI);
-    const north = Math.cos((landmark / LANDMARKS) * 2 * Math.PI);
-    const reach = (v: number) => vertexX[v] * east + vertexY[v] * north;
-    let farthest = largest;
-    for (let v = 0; v < group.length; v++) {
-      if (group[v] === largest && reach(v) > reach(farthest)) {
-        farthest = v;
-      }
-    }
-    const cost = costsFrom(graph, edgeCost, farthest);
-    for (let v = 0; v < group.length; v++) {
-      table[v * LANDMARKS + landmark] = cost[v] < Infinity ? cost[v] : 0;
-    }
+  for (let landmark = 0; landmark < LANDMARKS && main.length > 0; landmark++) {
+    const source = farthestOut(
+      graph,
+      main,
+      (landmark / LANDMARKS) * 2 * Math.PI,
+    );
+    const cost = costsFrom(graph, edgeCost, source);
+    main.forEach(v => (table[v * LANDMARKS + landmark] = cost[v]));
   }
   return table;
 }
