@@ -1,10 +1,11 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
 import {type Colour, colour} from '@/constant/theme';
 
 /** Decoration only: whatever it means is also in words. `path` comes from `@mdi/js`. */
-export default function Icon({
+export default memo(function Icon({
   path,
   size = 24,
   tone = 'ink',
@@ -20,4 +21,4 @@ export default function Icon({
       </Svg>
     </View>
   );
-}
+});

@@ -86,7 +86,7 @@ export const EMPTY_VIEW_WORDS: Record<EmptyReason, string> = {
   none_mapped: 'None mapped here',
 };
 
-/** "8 toilets, 1 lift", the commonest first. */
+/** "8 toilets, 1 lift" */
 export function holdingsWords(
   holdings: readonly {type: FacilityType; count: number}[],
 ): string {

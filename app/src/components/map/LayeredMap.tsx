@@ -1,5 +1,5 @@
 import type {NamedFacility} from '@navmap/core';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
 
 import Sheet from '../Sheet';
@@ -31,15 +31,19 @@ export default function LayeredMap({
 }) {
   const {camera, size, onMove} = surface;
   const [spot, setSpot] = useState<Cluster | null>(null);
+  const drawn = useRef<Cluster[]>([]);
   const clusters = useMemo(
-    () => clusterFacilities(facilities, camera, size),
+    () => clusterFacilities(facilities, camera, size, drawn.current),
     [facilities, camera, size],
   );
+  useEffect(() => {
+    drawn.current = clusters;
+  }, [clusters]);
   const press = useCallback(
     (cluster: Cluster) => {
       if (cluster.length === 1 && onOpen) {
         onOpen(cluster[0]);
-      } else if (isOneSpot(cluster, camera, size)) {
+      } else if (isOneSpot(cluster, camera)) {
         setSpot([...cluster].sort(byFloor));
       } else {
         onMove(cameraOpening(cluster, camera, size));

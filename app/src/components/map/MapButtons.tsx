@@ -4,6 +4,7 @@ import {
   mdiMinus,
   mdiPlus,
 } from '@mdi/js';
+import {memo} from 'react';
 
 import IconButton from '../IconButton';
 import {MAX_ZOOM, MIN_ZOOM} from './camera';
@@ -17,7 +18,7 @@ const RESTS = {
 };
 
 /** So that no pinch or drag is needed. The parent lays them out. */
-export default function MapButtons({
+export default memo(function MapButtons({
   zoom,
   restsOn = 'traveller',
   onZoom,
@@ -25,7 +26,7 @@ export default function MapButtons({
 }: {
   zoom: number;
   restsOn?: keyof typeof RESTS;
-  onZoom: (steps: number) => void;
+  onZoom: (to: number) => void;
   onRest: () => void;
 }) {
   return (
@@ -35,14 +36,14 @@ export default function MapButtons({
         icon={mdiPlus}
         disabled={zoom >= MAX_ZOOM}
         className={FLOATING}
-        onPress={() => onZoom(1)}
+        onPress={() => onZoom(zoom + 1)}
       />
       <IconButton
         label="Zoom out"
         icon={mdiMinus}
         disabled={zoom <= MIN_ZOOM}
         className={FLOATING}
-        onPress={() => onZoom(-1)}
+        onPress={() => onZoom(zoom - 1)}
       />
       <IconButton
         {...RESTS[restsOn]}
@@ -52,4 +53,4 @@ export default function MapButtons({
       />
     </>
   );
-}
+});

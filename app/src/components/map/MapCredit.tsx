@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text, View} from 'react-native';
 
 import {colour, textStyle} from '@/constant/theme';
@@ -7,7 +8,7 @@ import {useCity} from '@/hooks/useCity';
 const CREDIT_SCALE = 0.8;
 
 /** On the right, which leaves Google's logo clear. */
-export default function MapCredit() {
+export default memo(function MapCredit() {
   const {data: city} = useCity();
   return city ? (
     <View className="pointer-events-none absolute bottom-0 right-0 max-w-[78%] rounded-tl-lg bg-white px-1.5">
@@ -18,4 +19,4 @@ export default function MapCredit() {
       </Text>
     </View>
   ) : null;
-}
+});

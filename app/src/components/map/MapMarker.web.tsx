@@ -1,51 +1,34 @@
-import {use, useLayoutEffect, useRef, useState} from 'react';
-import {createPortal} from 'react-dom';
-import {View} from 'react-native';
+import {use, useCallback} from 'react';
 
-import Control from '../Control';
-import {type Pin, PinContext} from './browser/pinContext';
+import {PinContext} from './browser/pinContext';
 import {type MapMarkerProps, MARKER_LEVELS} from './surfaceTypes';
 
 export default function MapMarker({
   at: {lat, lng},
   label,
   level,
-  rotationDeg = 0,
+  rotationDeg,
   onPress,
   children,
 }: MapMarkerProps) {
-  const addPin = use(PinContext);
-  const [element] = useState(() => {
-    const holder = document.createElement('div');
-    holder.style.zIndex = String(MARKER_LEVELS[level]);
-    holder.style.pointerEvents = onPress ? 'auto' : 'none';
-    return holder;
-  });
-  const pin = useRef<Pin>(undefined);
-
-  useLayoutEffect(() => {
-    pin.current = addPin?.(element);
-    return () => pin.current?.remove();
-  }, [addPin, element]);
-  useLayoutEffect(() => pin.current?.moveTo({lat, lng}), [addPin, lat, lng]);
-
-  return createPortal(
-    onPress ? (
-      <Control
-        role="button"
-        label={label}
-        onPress={onPress}
-        className="items-center rounded-full">
-        {children}
-      </Control>
-    ) : (
-      <View
-        role="img"
-        aria-label={label}
-        style={{transform: [{rotate: `${rotationDeg}deg`}]}}>
-        {children}
-      </View>
-    ),
-    element,
+  const pin = use(PinContext);
+  const ref = useCallback(
+    (element: HTMLElement | null) => pin?.(element!, {lat, lng}),
+    [pin, lat, lng],
+  );
+  const shared = {
+    ref,
+    'aria-label': label,
+    className: 'marker',
+    style: {zIndex: MARKER_LEVELS[level]},
+  };
+  return onPress ? (
+    <button {...shared} onClick={onPress}>
+      {children}
+    </button>
+  ) : (
+    <div {...shared} role="img">
+      <div style={{rotate: `${rotationDeg ?? 0}deg`}}>{children}</div>
+    </div>
   );
 }

@@ -34,7 +34,7 @@ export default function RouteMap({
 }) {
   const {size, onLayout} = useMapSize();
   const following = follow && position;
-  const {camera, moveTo, zoomBy, rest} = useCamera(
+  const {camera, moveTo, zoomTo, rest} = useCamera(
     following
       ? {centre: position, zoom: FOLLOWING_ZOOM}
       : cameraFitting(boundsOf(route.path), size, MARGIN_DP),
@@ -56,7 +56,7 @@ export default function RouteMap({
         <MapButtons
           zoom={camera.zoom}
           restsOn={following ? 'traveller' : 'route'}
-          onZoom={zoomBy}
+          onZoom={zoomTo}
           onRest={rest}
         />
       </View>

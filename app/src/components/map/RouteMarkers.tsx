@@ -8,12 +8,12 @@ import {
 } from '@mdi/js';
 import type {Route, RouteStep} from '@navmap/core';
 import {memo} from 'react';
-import Svg, {Circle} from 'react-native-svg';
 
 import {FACILITY_ICONS} from '@/constant/facilityIcons';
 import {type Colour, colour} from '@/constant/theme';
 
 import SignFace from './faces/SignFace';
+import {Circle, Svg} from './faces/shapes';
 import MapMarker from './MapMarker';
 
 const SIGNS: Partial<Record<RouteStep['kind'], {icon: string; tone: Colour}>> =

@@ -1,11 +1,12 @@
 import type {LatLng} from '@navmap/core';
-import Svg, {Circle, Path} from 'react-native-svg';
+import {memo} from 'react';
 
 import {colour} from '@/constant/theme';
 
+import {Circle, Path, Svg} from './faces/shapes';
 import MapMarker from './MapMarker';
 
-export default function TravellerMarker({
+export default memo(function TravellerMarker({
   at,
   heading = null,
 }: {
@@ -29,4 +30,4 @@ export default function TravellerMarker({
       </Svg>
     </MapMarker>
   );
-}
+});

@@ -1,4 +1,4 @@
-import {boundsOf, type FacilityType, type NamedFacility} from '@navmap/core';
+import {boundsOf, facilityTypes, type NamedFacility} from '@navmap/core';
 import Supercluster from 'supercluster';
 
 import {
@@ -12,17 +12,17 @@ import {
 /** One marker's worth of facilities. It stands on the first. */
 export type Cluster = NamedFacility[];
 
-export const MAX_MARKERS = 120;
+export const MAX_MARKERS = 64;
 /** Far enough that two round 48 dp targets cannot overlap. */
 const MARKER_SPACING_DP = 52;
 const ZOOM_PER_PRESS = {least: 1, most: 2};
 
-/** Wider on a large screen, so that even the tightest packing stays within MAX_MARKERS. */
-function spacingDp({width, height}: Size): number {
+/** Wider for a crowd, so that even the tightest packing stays within MAX_MARKERS. */
+function spacingDp(count: number, {width, height}: Size): number {
   const tightestPacking = (gap: number) =>
     ((width + gap) * (height + gap)) / ((gap * gap * Math.sqrt(3)) / 2);
   let gap = MARKER_SPACING_DP;
-  while (tightestPacking(gap) > MAX_MARKERS) {
+  while (Math.min(count, tightestPacking(gap)) > MAX_MARKERS) {
     gap++;
   }
   return gap;
@@ -34,23 +34,32 @@ function spacingDp({width, height}: Size): number {
  */
 const DEGREES_PER_DP = 0.001;
 
-/** Each facility is in exactly one cluster. They must already be filtered, and all in view. */
+/**
+ * From north to south, with each facility in exactly one. They must already be filtered, and all in view.
+ * Those that `before` stood on get the first claim, so that markers stay put through a toggle or a drag.
+ */
 export function clusterFacilities(
   facilities: readonly NamedFacility[],
   {centre, zoom}: Camera,
   size: Size,
+  before: Cluster[],
 ): Cluster[] {
+  const anchors = new Set(before.map(([first]) => first));
+  const [kept, others]: NamedFacility[][] = [[], []];
+  for (const facility of facilities) {
+    (anchors.has(facility) ? kept : others).push(facility);
+  }
   const eastScale = dpPerDegree(zoom) * DEGREES_PER_DP;
   const northScale = eastScale / Math.cos((centre.lat * Math.PI) / 180);
   return new Supercluster<NamedFacility, {members: Cluster}>({
     maxZoom: 0,
     extent: 360 / DEGREES_PER_DP,
-    radius: spacingDp(size),
+    radius: spacingDp(facilities.length, size),
     map: facility => ({members: [facility]}),
     reduce: (cluster, {members}) => cluster.members.push(members[0]),
   })
     .load(
-      facilities.map(facility => ({
+      kept.concat(others).map(facility => ({
         type: 'Feature',
         properties: facility,
         geometry: {
@@ -65,28 +74,24 @@ export function clusterFacilities(
     .getClusters([-180, -85, 180, 85], 0)
     .map(({properties}) =>
       'members' in properties ? properties.members : [properties],
-    );
+    )
+    .sort(([a], [b]) => b.lat - a.lat);
 }
 
-/** How many of each type a cluster holds, the commonest first. */
+/** How many of each type a cluster holds, in the order of the chips. */
 export function holdingsOf(cluster: Cluster) {
-  const counts = new Map<FacilityType, number>();
-  for (const {type} of cluster) {
-    counts.set(type, (counts.get(type) ?? 0) + 1);
-  }
-  return [...counts]
-    .map(([type, count]) => ({type, count}))
-    .sort((a, b) => b.count - a.count);
+  return facilityTypes
+    .map(type => ({
+      type,
+      count: cluster.reduce((sum, one) => sum + Number(one.type === type), 0),
+    }))
+    .filter(({count}) => count > 0);
 }
 
 /** True when zooming in would never part the cluster, as with toilets on three floors. */
-export function isOneSpot(
-  cluster: Cluster,
-  {zoom}: Camera,
-  size: Size,
-): boolean {
+export function isOneSpot(cluster: Cluster, {zoom}: Camera): boolean {
   const [first] = cluster;
-  const reachDeg = spacingDp(size) / dpPerDegree(MAX_ZOOM);
+  const reachDeg = MARKER_SPACING_DP / dpPerDegree(MAX_ZOOM);
   const stretch = 1 / Math.cos((first.lat * Math.PI) / 180);
   return (
     zoom >= MAX_ZOOM ||

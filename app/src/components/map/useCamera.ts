@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 
 import {type Camera, clampZoom} from './camera';
 
@@ -14,11 +14,10 @@ export function useCamera<Resting extends Camera | null>(resting: Resting) {
   return {
     camera,
     moveTo: choose as (to: Camera) => void,
-    zoomBy(steps: number) {
-      if (camera) {
-        choose({...chosen, zoom: clampZoom(camera.zoom + steps)});
-      }
-    },
-    rest: () => choose({}),
+    zoomTo: useCallback(
+      (to: number) => choose(was => ({...was, zoom: clampZoom(to)})),
+      [],
+    ),
+    rest: useCallback(() => choose({}), []),
   };
 }

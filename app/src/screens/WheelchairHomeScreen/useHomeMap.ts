@@ -1,5 +1,5 @@
 import {LOCATION_PROBLEMS} from '@navmap/core';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 
 import {STREET_ZOOM} from '@/components/map/camera';
 import {useCamera} from '@/components/map/useCamera';
@@ -15,7 +15,9 @@ export function useHomeMap() {
   const {status, position} = useSteadyPosition();
   const centre = position ?? city.data?.centre;
   const {size, onLayout} = useMapSize();
-  const steering = useCamera(centre ? {centre, zoom: STREET_ZOOM} : null);
+  const {rest, ...steering} = useCamera(
+    centre ? {centre, zoom: STREET_ZOOM} : null,
+  );
 
   const [dismissed, setDismissed] = useState(false);
   const problem =
@@ -29,10 +31,10 @@ export function useHomeMap() {
 
   return {
     ...steering,
-    rest() {
-      steering.rest();
+    rest: useCallback(() => {
+      rest();
       setDismissed(false);
-    },
+    }, [rest]),
     city,
     size,
     onLayout,

@@ -1,16 +1,11 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
+import './markers.css';
 
-import {
-  type GeoJSONSource,
-  Map as MapLibre,
-  Marker,
-  setWorkerUrl,
-} from 'maplibre-gl';
+import {type GeoJSONSource, Map as MapLibre, setWorkerUrl} from 'maplibre-gl';
 import {
   useEffect,
   useEffectEvent,
   useLayoutEffect,
-  useMemo,
   useRef,
   useState,
 } from 'react';
@@ -20,7 +15,7 @@ import {useTextScale} from '@/hooks/useTextScale';
 import {type Camera, MAX_ZOOM, MIN_ZOOM, sameView} from '../camera';
 import {CAMERA_MOVE_MS, type MapSurfaceProps} from '../surfaceTypes';
 import {baseMapStyle, lineData} from './baseMapStyle';
-import {type Pin, PinContext} from './pinContext';
+import MarkerPane from './MarkerPane';
 
 setWorkerUrl('/assets/maplibre-gl-worker.mjs');
 
@@ -31,14 +26,6 @@ const viewOf = ({centre, zoom}: Camera) => ({
   center: centre,
   zoom: zoom - ZOOM_OFFSET,
 });
-
-function pinOn(map: MapLibre, element: HTMLElement): Pin {
-  const marker = new Marker({element}).setLngLat(map.getCenter()).addTo(map);
-  return {
-    moveTo: at => void marker.setLngLat(at),
-    remove: () => void marker.remove(),
-  };
-}
 
 export default function BrowserMap({
   label,
@@ -99,14 +86,9 @@ export default function BrowserMap({
     return map?.on('style.load', draw).unsubscribe;
   }, [map, line]);
 
-  const addPin = useMemo(
-    () => map && ((element: HTMLElement) => pinOn(map, element)),
-    [map],
-  );
-
   return (
     <div ref={container} style={{position: 'absolute', inset: 0, zIndex: 0}}>
-      <PinContext value={addPin}>{children}</PinContext>
+      {map && <MarkerPane map={map}>{children}</MarkerPane>}
     </div>
   );
 }

@@ -1,12 +1,7 @@
 import type {LatLng} from '@navmap/core';
 import {createContext} from 'react';
 
-export interface Pin {
-  moveTo(at: LatLng): void;
-  remove(): void;
-}
+/** Holds an element over a point of the map, until the function that it returns is called. */
+export type Pin = (element: HTMLElement, at: LatLng) => () => void;
 
-/** Fixes an element to the map. It is null until there is a map. */
-export const PinContext = createContext<((element: HTMLElement) => Pin) | null>(
-  null,
-);
+export const PinContext = createContext<Pin | null>(null);

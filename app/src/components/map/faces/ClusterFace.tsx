@@ -1,17 +1,17 @@
 import {mdiDotsHorizontal} from '@mdi/js';
 import type {FacilityType} from '@navmap/core';
-import Svg, {Rect, Text} from 'react-native-svg';
 
 import {FACILITY_ICONS} from '@/constant/facilityIcons';
 import {colour, TARGET_DP} from '@/constant/theme';
 import tokens from '@/constant/tokens.json';
 
 import Glyph from './Glyph';
+import {Rect, Text, Svg} from './shapes';
 
 const GLYPHS = 3;
 const GLYPH_DP = 12;
 
-/** The count over the commonest glyphs. It is neutral, because it makes no claim about access. */
+/** The count over the glyphs of what it holds. It is neutral, because it makes no claim about access. */
 export default function ClusterFace({
   count,
   types,

@@ -1,8 +1,7 @@
-import {Circle} from 'react-native-svg';
-
 import {type Colour, colour} from '@/constant/theme';
 
 import Glyph from './Glyph';
+import {Circle} from './shapes';
 
 /** The round marker: a white glyph, a white rim and a soft shadow, centred on `middle`. */
 export default function Disc({

@@ -1,6 +1,5 @@
 import type {Access, FacilityType} from '@navmap/core';
 import {memo} from 'react';
-import Svg, {Circle} from 'react-native-svg';
 
 import {FACILITY_ICONS} from '@/constant/facilityIcons';
 import {colour, TARGET_DP} from '@/constant/theme';
@@ -8,6 +7,7 @@ import {colour, TARGET_DP} from '@/constant/theme';
 import {ACCESS_LOOKS} from '../../AccessBadge';
 import Disc from './Disc';
 import Glyph from './Glyph';
+import {Circle, Svg} from './shapes';
 
 const DISC_TONES = {
   yes: 'good-mark',

@@ -1,9 +1,10 @@
-import {Path} from 'react-native-svg';
-
 import {type Colour, colour} from '@/constant/theme';
+import {memo} from 'react';
+
+import {Path} from './shapes';
 
 /** An icon inside a drawing, centred on `x`, `y`. */
-export default function Glyph({
+export default memo(function Glyph({
   path,
   x,
   y,
@@ -23,4 +24,4 @@ export default function Glyph({
       transform={`translate(${x - size / 2} ${y - size / 2}) scale(${size / 24})`}
     />
   );
-}
+});

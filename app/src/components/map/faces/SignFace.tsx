@@ -1,8 +1,7 @@
-import Svg from 'react-native-svg';
-
 import type {Colour} from '@/constant/theme';
 
 import Disc from './Disc';
+import {Svg} from './shapes';
 
 /** A marker that belongs to no layer: a destination, stairs, a crossing. */
 export default function SignFace({

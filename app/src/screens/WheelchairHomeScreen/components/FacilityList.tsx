@@ -90,7 +90,7 @@ export default function FacilityList({
         <View className="flex-1" />
         <MapButtons
           zoom={camera.zoom}
-          onZoom={home.zoomBy}
+          onZoom={home.zoomTo}
           onRest={home.rest}
         />
       </View>

@@ -36,7 +36,7 @@ export default function FacilityMap({
       <View className="absolute bottom-8 right-3 z-10 gap-2">
         <MapButtons
           zoom={camera.zoom}
-          onZoom={home.zoomBy}
+          onZoom={home.zoomTo}
           onRest={home.rest}
         />
       </View>

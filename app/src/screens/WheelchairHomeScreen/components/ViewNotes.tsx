@@ -35,7 +35,7 @@ const ICONS: Record<EmptyReason, string> = {
 
 /** Why the view is empty, or may hold less than there is. */
 export default function ViewNotes({home}: {home: HomeMap}) {
-  const {view, camera, locationProblem} = home;
+  const {view, locationProblem} = home;
   const city = home.city.data;
   const {openSystemSettings} = useDevice();
   const {layers, choice, turn} = useLayers();
@@ -44,7 +44,7 @@ export default function ViewNotes({home}: {home: HomeMap}) {
     layers_off: {title: 'Show all', onPress: () => turn(layers, true)},
     too_wide: {
       title: 'Street level',
-      onPress: () => camera && home.moveTo({...camera, zoom: STREET_ZOOM}),
+      onPress: () => home.zoomTo(STREET_ZOOM),
     },
     outside_city: city && {
       title: `Go to ${city.name}`,
