@@ -60,11 +60,17 @@ export function createDirectory(records: CityRecords, centre: LatLng) {
   const ownDoors = [...groupBy(doors, ({id}) => id).values()].map(
     ([owners]) => owners,
   );
-  const facilityIndex = new PointIndex<NamedFacility>(
-    [...ownDoors, ...records.facilities].map(facility => ({
+  const named = [...ownDoors, ...records.facilities].map(
+    (facility): NamedFacility => ({
       ...facility,
       placeName: places.get(facility.placeId)?.name ?? '',
-    })),
+    }),
+  );
+  const facilityIndexes = new Map(
+    [undefined, ...editions].map(edition => [
+      edition,
+      new PointIndex(named.filter(inEdition(edition))),
+    ]),
   );
   const placeIndex = new PointIndex(
     records.places.filter(place => !place.standalone),
@@ -131,15 +137,13 @@ export function createDirectory(records: CityRecords, centre: LatLng) {
       const near = placeIndex.within(from, radius);
       return {
         places: near.slice(0, LIMITS.nearbyPlaces),
-        facilities: facilityIndex
-          .within(from, radius)
-          .filter(inEdition(edition)),
+        facilities: facilityIndexes.get(edition)!.within(from, radius),
         truncated: near.length > LIMITS.nearbyPlaces,
       };
     },
 
     facilities: (box: Bounds, edition?: Edition) =>
-      facilityIndex.inBox(box).filter(inEdition(edition)),
+      facilityIndexes.get(edition)!.inBox(box),
 
     beacons: (from: LatLng) => beaconIndex.within(from, LIMITS.beaconRadiusM),
 

@@ -1,5 +1,3 @@
-import SearchableMap from 'minisearch/SearchableMap';
-
 import {spellingsOf} from './words';
 
 /** How well a typed word fits an indexed one. */
@@ -8,78 +6,97 @@ export const FIT = {whole: 1, prefix: 0.8, insideCompound: 0.65, typo: 0.6};
 const SHORTEST_FORGIVEN_WORD = 3;
 const SHORTEST_COMPOUND_PART = 4;
 
-/** Levenshtein counts two swapped letters as two typos, and a person as one. */
-function* withSwappedLetters(word: string) {
-  for (let at = 1; at < word.length; at++) {
-    yield word.slice(0, at - 1) + word[at] + word[at - 1] + word.slice(at + 1);
+/** A bit for each letter in the word. Letters may share a bit, so this rules words out, and never in. */
+function letterBits(word: string): number {
+  let bits = 0;
+  for (let at = 0; at < word.length; at++) {
+    bits |= 1 << (word.charCodeAt(at) % 31);
   }
+  return bits;
 }
 
-/** Finds the numbered documents that hold a word, or something like it. */
+const hasOneBitAtMost = (bits: number) => (bits & (bits - 1)) === 0;
+
+/** One letter is wrong, missing or extra, or two are swapped. */
+function isOneTypoApart(a: string, b: string): boolean {
+  let at = 0;
+  while (at < a.length && a[at] === b[at]) {
+    at++;
+  }
+  const sameAfter = (skipA: number, skipB: number) =>
+    a.slice(at + skipA) === b.slice(at + skipB);
+  const isSwapped = a[at] === b[at + 1] && a[at + 1] === b[at];
+  return (
+    sameAfter(1, 1) ||
+    sameAfter(0, 1) ||
+    sameAfter(1, 0) ||
+    (isSwapped && sameAfter(2, 2))
+  );
+}
+
+function fitInside(typed: string, word: string): number {
+  const at = word.indexOf(typed);
+  if (at === 0) {
+    return word.length === typed.length ? FIT.whole : FIT.prefix;
+  }
+  return at > 0 && typed.length >= SHORTEST_COMPOUND_PART
+    ? FIT.insideCompound
+    : 0;
+}
+
+/**
+ * Finds the numbered documents that hold a word, or something like it. A city has only thousands of
+ * distinct words, and sifting them all by their letters is quicker than a fuzzy walk of a trie.
+ */
 export class WordIndex {
-  private readonly tree = new SearchableMap<number[]>();
-  private readonly documentsByWord = new Map<string, number[]>();
-  /** Each ends in a space. One long text is scanned far faster than many short ones. */
-  private longWords = '';
+  private readonly numbers = new Map<string, number>();
+  private readonly words: string[] = [];
+  private readonly letters: number[] = [];
+  private readonly lengths: number[] = [];
+  private readonly documents: number[][] = [];
 
   add(document: number, words: string[]) {
     for (const word of words) {
       for (const spelling of spellingsOf(word)) {
-        this.documentsWith(spelling).push(document);
+        if (!this.numbers.has(spelling)) {
+          this.numbers.set(spelling, this.words.length);
+          this.words.push(spelling);
+          this.letters.push(letterBits(spelling));
+          this.lengths.push(spelling.length);
+          this.documents.push([]);
+        }
+        this.documents[this.numbers.get(spelling)!].push(document);
       }
     }
   }
 
   /** Calls `found` for each match, so perhaps several times for a document. */
   match(word: string, found: (documents: number[], fit: number) => void) {
-    const report = (match: string, fit: number) => {
-      const documents = this.documentsByWord.get(match);
-      if (documents) {
-        found(documents, fit);
-      }
-    };
-    for (const spelling of spellingsOf(word)) {
-      report(spelling, FIT.whole);
-      for (const documents of this.tree.atPrefix(spelling).values()) {
-        found(documents, FIT.prefix);
-      }
+    const {words, letters, lengths, documents} = this;
+    for (const typed of spellingsOf(word)) {
+      const typedLetters = letterBits(typed);
       // House number 113 is no typo for 118.
-      if (spelling.length < SHORTEST_FORGIVEN_WORD || /^\d+$/.test(spelling)) {
-        continue;
-      }
-      for (const match of [
-        ...this.tree.fuzzyGet(spelling, 1).keys(),
-        ...withSwappedLetters(spelling),
-      ]) {
-        report(match, FIT.typo);
-      }
-      if (spelling.length >= SHORTEST_COMPOUND_PART) {
-        for (const compound of this.wordsHolding(spelling)) {
-          report(compound, FIT.insideCompound);
+      const forgivesTypos =
+        typed.length >= SHORTEST_FORGIVEN_WORD && !/^\d+$/.test(typed);
+      for (let at = 0; at < words.length; at++) {
+        const lacks = typedLetters & ~letters[at];
+        const longerBy = lengths[at] - typed.length;
+        let fit =
+          lacks === 0 && longerBy >= 0 ? fitInside(typed, words[at]) : 0;
+        if (
+          fit === 0 &&
+          forgivesTypos &&
+          Math.abs(longerBy) <= 1 &&
+          hasOneBitAtMost(lacks) &&
+          hasOneBitAtMost(letters[at] & ~typedLetters) &&
+          isOneTypoApart(typed, words[at])
+        ) {
+          fit = FIT.typo;
+        }
+        if (fit > 0) {
+          found(documents[at], fit);
         }
       }
     }
-  }
-
-  private *wordsHolding(part: string) {
-    const text = this.longWords;
-    for (let at = text.indexOf(part); at >= 0; at = text.indexOf(part, at)) {
-      const start = text.lastIndexOf(' ', at) + 1;
-      at = text.indexOf(' ', at);
-      yield text.slice(start, at);
-    }
-  }
-
-  private documentsWith(spelling: string): number[] {
-    let documents = this.documentsByWord.get(spelling);
-    if (!documents) {
-      documents = [];
-      this.documentsByWord.set(spelling, documents);
-      this.tree.set(spelling, documents);
-      if (spelling.length > SHORTEST_COMPOUND_PART) {
-        this.longWords += `${spelling} `;
-      }
-    }
-    return documents;
   }
 }
