@@ -10,3 +10,4 @@ export * from './places';
 export * from './preview';
 export * from './radar';
 export * from './whereAmI';
+export {STRAIGHT_UNDER_DEG, type Wording} from './turns';

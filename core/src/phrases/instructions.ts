@@ -5,11 +5,15 @@ import {
   floorWords,
   spokenDistance,
 } from './measures';
-
-/** Smaller changes of direction are "continue straight". */
-export const STRAIGHT_UNDER_DEG = 15;
-const BEAR_UNDER_DEG = 45;
-const SHARP_FROM_DEG = 135;
+import {
+  briefTurn,
+  fullTurn,
+  isStraight,
+  sideWord,
+  turnAnd,
+  type Turn,
+  type Wording,
+} from './turns';
 
 /** From most help to least. `unknown` is a mapped crossing of no stated kind; at `unmapped` there is none. */
 export const crossingKinds = [
@@ -22,12 +26,6 @@ export const crossingKinds = [
   'unmapped',
 ] as const;
 export type CrossingKind = (typeof crossingKinds)[number];
-
-/** A command to be heard ahead of the spot, and the few words for the spot itself. */
-export interface Wording {
-  instruction: string;
-  brief: string;
-}
 
 /** The way that lies ahead. */
 export interface Onward {
@@ -59,6 +57,8 @@ export interface Crossing {
   kind: CrossingKind | 'junction';
   /** Carriageways with an island between them. */
   parts: number;
+  /** Where the street that is being followed is crossed: -1 to its left side, 1 to its right. Else 0. */
+  toSide: number;
 }
 
 export interface Flight {
@@ -82,42 +82,6 @@ const CROSSING_WORDS: Record<Crossing['kind'], string> = {
 const RAIL_WORDS = {tram: 'tram tracks', train: 'railway tracks'};
 const RISE_WORDS = [' down', '', ' up'];
 
-const sideWord = (angleDeg: number) => (angleDeg < 0 ? 'left' : 'right');
-const isStraight = (angleDeg: number) =>
-  Math.abs(angleDeg) < STRAIGHT_UNDER_DEG;
-
-function briefTurn(angleDeg: number): string {
-  const size = Math.abs(angleDeg);
-  if (isStraight(angleDeg)) {
-    return 'Continue straight';
-  }
-  if (size < BEAR_UNDER_DEG) {
-    return `Bear ${sideWord(angleDeg)}`;
-  }
-  return `Turn ${size < SHARP_FROM_DEG ? '' : 'sharp '}${sideWord(angleDeg)}`;
-}
-
-function fullTurn(angleDeg: number): string {
-  const degrees = Math.round(Math.abs(angleDeg) / 10) * 10;
-  return isStraight(angleDeg)
-    ? briefTurn(angleDeg)
-    : `${briefTurn(angleDeg)} about ${degrees} degrees`;
-}
-
-/** "Turn left about 90 degrees and cross Markt", then "Turn left and cross". */
-function turnAnd(
-  angleDeg: number,
-  action: string,
-  briefAction: string,
-): Wording {
-  return {
-    instruction: `${fullTurn(angleDeg)} and ${action}`,
-    brief: isStraight(angleDeg)
-      ? capitalised(briefAction)
-      : `${briefTurn(angleDeg)} and ${briefAction}`,
-  };
-}
-
 function wayWords({noun, name, alongside, towards}: Onward): string {
   if (name === '') {
     return `the ${noun} towards ${towards}`;
@@ -139,7 +103,7 @@ export function departWording(bearing: number, onward: Onward): Wording {
   };
 }
 
-export function turnWording(angleDeg: number, onward: Onward): Wording {
+export function turnWording(turn: Turn, onward: Onward): Wording {
   let rest = `onto ${wayWords(onward)}`;
   if (isOpenSquare(onward)) {
     rest = `across ${wayWords(onward)}`;
@@ -147,57 +111,62 @@ export function turnWording(angleDeg: number, onward: Onward): Wording {
     rest = `${onward.staying ? 'in' : 'into'} ${wayWords(onward)}`;
   } else if (onward.staying) {
     rest = onward.name
-      ? `${onward.alongside ? 'along' : 'to stay on'} ${onward.name}`
+      ? `${onward.alongside || turn.shiftM !== 0 ? 'along' : 'to stay on'} ${onward.name}`
       : leadingTo(onward);
   }
   return {
-    instruction: `${fullTurn(angleDeg)} ${rest}`,
-    brief: briefTurn(angleDeg),
-  };
-}
-
-/** For a path that steps sideways and carries on as before. */
-export function shiftWording(rightwardM: number, onward: Onward): Wording {
-  const side = sideWord(rightwardM);
-  return {
-    instruction: `Move about ${spokenDistance(Math.abs(rightwardM))} to the ${side} and continue straight ${leadingTo(onward)}`,
-    brief: `Move to the ${side}`,
+    instruction: `${fullTurn(turn)} ${rest}`,
+    brief: briefTurn(turn),
   };
 }
 
 /** Says what is there, and never that it is safe. */
 export function crossingWording(
-  angleDeg: number,
-  {names, noun, rails, kind, parts}: Crossing,
+  turn: Turn,
+  {names, noun, rails, kind, parts, toSide}: Crossing,
   onward: Onward,
 ): Wording {
   const road = names.join(' or ') || (noun && `the ${noun}`);
   const tracks = rails && `${road ? '' : 'the '}${RAIL_WORDS[rails]}`;
-  const what = [road, tracks].filter(Boolean).join(' and ');
-  const isTold = kind !== 'unmapped' || noun === 'road';
+  const what =
+    [road, tracks].filter(Boolean).join(' and ') +
+    (parts > 1 ? ` in ${parts} parts` : '') +
+    (kind !== 'unmapped' || noun === 'road' ? CROSSING_WORDS[kind] : '');
+  // At the kerb, "Cross" would sound like a signal to go.
   const spot = road ? 'Crossing' : capitalised(RAIL_WORDS[rails ?? 'train']);
+  if (toSide !== 0) {
+    const side = sideWord(toSide);
+    return {
+      instruction: `Cross to the ${side} side of ${what}, then ${fullTurn(turn).toLowerCase()}${names.length > 0 ? '' : ` ${leadingTo(onward)}`}`,
+      brief: `${spot} on your ${side}`,
+    };
+  }
+  let goal = names.length > 0 ? '' : `, ${leadingTo(onward)}`;
+  if (
+    kind === 'junction' &&
+    !onward.staying &&
+    onward.name &&
+    !names.includes(onward.name)
+  ) {
+    goal = `, onto ${onward.name}`;
+  }
   return {
-    instruction:
-      `${fullTurn(angleDeg)} and cross ${what}` +
-      (parts > 1 ? ` in ${parts} parts` : '') +
-      (isTold ? CROSSING_WORDS[kind] : '') +
-      (names.length > 0 ? '' : `, ${leadingTo(onward)}`),
-    // At the kerb, "Cross" would sound like a signal to go.
-    brief: isStraight(angleDeg)
+    instruction: `${fullTurn(turn)} and cross ${what}${goal}`,
+    brief: isStraight(turn)
       ? `${spot} ahead`
-      : `${briefTurn(angleDeg)}. ${spot} ahead`,
+      : `${briefTurn(turn)}. ${spot} ahead`,
   };
 }
 
 export function flightWording(
-  angleDeg: number,
+  turn: Turn,
   {noun, rise, stepCount, floor}: Flight,
   onward: Onward,
 ): Wording {
   const way = `take the ${noun}${RISE_WORDS[rise + 1]}`;
   const count = stepCount === null ? '' : `, ${counted(stepCount, 'step')},`;
   const goal = floor === null ? leadingTo(onward) : `to ${floorName(floor)}`;
-  return turnAnd(angleDeg, `${way}${count} ${goal}`, way);
+  return turnAnd(turn, `${way}${count} ${goal}`, way);
 }
 
 const floorName = (floor: number) =>
@@ -218,33 +187,33 @@ export function liftWording(
   };
 }
 
-export function noSidewalkWording(angleDeg: number, onward: Onward): Wording {
-  const {instruction, brief} = turnWording(angleDeg, onward);
+export function noSidewalkWording(turn: Turn, onward: Onward): Wording {
+  const {instruction, brief} = turnWording(turn, onward);
   return {
     instruction: `${instruction}, with no sidewalk`,
     brief: `${brief}. No sidewalk`,
   };
 }
 
-export function platformWording(angleDeg: number, onward: Onward): Wording {
+export function platformWording(turn: Turn, onward: Onward): Wording {
   return {
-    instruction: `${fullTurn(angleDeg)} onto the platform ${leadingTo(onward)}, and mind its edge`,
-    brief: `${briefTurn(angleDeg)}. Platform edge`,
+    instruction: `${fullTurn(turn)} onto the platform ${leadingTo(onward)}, and mind its edge`,
+    brief: `${briefTurn(turn)}. Platform edge`,
   };
 }
 
 export function barrierWording(
-  angleDeg: number,
+  turn: Turn,
   barrier: string,
   onward: Onward,
 ): Wording {
   const action = `pass the ${barrier}`;
-  return turnAnd(angleDeg, `${action} ${leadingTo(onward)}`, action);
+  return turnAnd(turn, `${action} ${leadingTo(onward)}`, action);
 }
 
 /** The map does not say which sidewalk the traveller is on, so they may or may not have to cross this street. */
 export function sideStreetWording(
-  angleDeg: number,
+  turn: Turn,
   name: string,
   streetAngleDeg: number,
   onward: Onward,
@@ -253,20 +222,27 @@ export function sideStreetWording(
   return {
     instruction:
       name && name !== onward.name
-        ? `${fullTurn(angleDeg)} past ${name} ${side}`
-        : `${fullTurn(angleDeg)} past a side street ${side}, ${onward.name ? `on ${onward.name}` : leadingTo(onward)}`,
+        ? `${fullTurn(turn)} past ${name} ${side}`
+        : `${fullTurn(turn)} past a side street ${side}, ${onward.name ? `on ${onward.name}` : leadingTo(onward)}`,
     brief: `Side street ${side}`,
   };
 }
 
+/** From a street's middle, the side tells a traveller on either sidewalk whether they have to cross. */
 export function unmappedWording(
-  angleDeg: number,
+  turn: Turn,
   metres: number,
   placeName: string,
+  isFromStreet: boolean,
 ): Wording {
+  const length = metres < 1.5 ? 'metre' : spokenDistance(metres);
+  const side =
+    isFromStreet && !isStraight(turn)
+      ? `, on the ${sideWord(turn.angleDeg)} side of the street`
+      : '';
   return {
-    instruction: `${fullTurn(angleDeg)} for the last ${metres < 1.5 ? 'metre' : spokenDistance(metres)} to ${placeName}. This stretch is unmapped`,
-    brief: `${briefTurn(angleDeg)}. Unmapped from here`,
+    instruction: `${fullTurn(turn)} for the last ${length} to ${placeName}${side}. This stretch is unmapped`,
+    brief: `${briefTurn(turn)}. Unmapped from here`,
   };
 }
 

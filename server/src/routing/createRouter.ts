@@ -122,6 +122,17 @@ export function createRouter(
     // The bounds run through the outermost paths, so someone just beyond them may still be beside one.
     const start = joinStart(terrain, onPlane(origin), origin.floor ?? null);
     if (!start) {
+      // There may be paths all round, and none that a wheelchair can use.
+      if (
+        profile === 'wheelchair' &&
+        joinStart(terrains.walk_blind, onPlane(origin), origin.floor ?? null)
+      ) {
+        return {
+          ...refusal('no_step_free_route'),
+          otherEntrances: [],
+          alternative: null,
+        };
+      }
       return refusal(
         boundsContain(bounds, origin) ? 'far_from_path' : 'outside_city',
       );

@@ -83,7 +83,7 @@ describe('turns', () => {
   test('become one sidestep for a blind traveller where a path shifts', () => {
     const ways = [path([0, 0], [50, 0], [50, 6], [100, 6])];
     expect(middleOf(blind({ways}, {to: [100, 6]}))).toEqual([
-      'Move about 6 metres to the left and continue straight towards Library',
+      'Move about 6 metres to the left, then continue straight towards Library',
     ]);
   });
 
@@ -260,6 +260,32 @@ describe('crossings', () => {
     expect(middleOf(blind({ways}, {to: [0, 40]})).join()).not.toContain(
       'cross',
     );
+  });
+});
+
+describe('along a street with no sidewalks drawn', () => {
+  const ways = [
+    street('Markt', [-50, 0], [0, 0], [40, 0], [100, 0], [150, 0]),
+    street('Mill Lane', [0, -50], [0, 0]),
+    street('Kiln Row', [100, 0], [100, 50]),
+  ];
+  const trip: any = {from: [0, -50], to: [100, 50]};
+
+  test('a right turn and then a left means crossing it', () => {
+    expect(middleOf(blind({ways}, trip))).toEqual([
+      'Turn right about 90 degrees onto Markt',
+      'Turn left about 90 degrees and cross Markt at the junction, onto Kiln Row',
+    ]);
+  });
+
+  test('that is done at a mapped crossing, where there is one', () => {
+    const nodes = [
+      node([40, 0], {highway: 'crossing', crossing: 'traffic_signals'}),
+    ];
+    expect(middleOf(blind({nodes, ways}, trip)).slice(1)).toEqual([
+      'Cross to the left side of Markt at signals, then continue straight',
+      'Turn left about 90 degrees onto Kiln Row',
+    ]);
   });
 });
 

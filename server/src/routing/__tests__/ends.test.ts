@@ -122,6 +122,11 @@ describe('the start', () => {
     });
   });
 
+  test('has no step-free route where every path around is soft', () => {
+    const ways = [way({highway: 'path', surface: 'grass'}, [0, 0], [100, 0])];
+    expect(wheel({ways}).code).toBe('no_step_free_route');
+  });
+
   test('may be at the door itself', () => {
     const route = wheel({ways: [highStreet]}, {from: [100, 0]});
     expect(route.steps.map(step => step.kind)).toEqual(['depart', 'arrive']);
@@ -209,7 +214,7 @@ describe.each(['wheelchair', 'walk_blind'] as const)(
         [70, 12],
       ]);
       expect(instructionsOf(route).slice(1)).toEqual([
-        'Turn left about 90 degrees for the last 12 metres to Library. This stretch is unmapped',
+        'Turn left about 90 degrees for the last 12 metres to Library, on the left side of the street. This stretch is unmapped',
         'Arrive at Library, Main entrance, at the end of the unmapped stretch',
       ]);
     });

@@ -27,9 +27,15 @@ export interface Move {
   turned: number;
   feature: Feature | null;
   angleDeg: number;
-  /** How far right the path steps where it carries on as before. */
+  /** How far right the path steps where it carries on as before, if that is to be told. */
   shiftM: number;
 }
+
+export const moveAt = (
+  index: number,
+  feature: Feature | null = null,
+  angleDeg = 0,
+): Move => ({from: index, turned: index, feature, angleDeg, shiftM: 0});
 
 /** The spot up to which a corner is still the turn into the feature, not one after it. */
 const entryOf = (feature: Feature) =>
@@ -66,13 +72,7 @@ function groupCorners(trace: Trace, corners: Corner[], features: Feature[]) {
         last.feature = feature;
         last.turned = feature.from;
       } else if (!(last && isWeak(feature))) {
-        moves.push({
-          from: feature.from,
-          turned: feature.from,
-          feature,
-          angleDeg: 0,
-          shiftM: 0,
-        });
+        moves.push(moveAt(feature.from, feature));
       }
     }
   };
@@ -100,13 +100,7 @@ function groupCorners(trace: Trace, corners: Corner[], features: Feature[]) {
       last.turned = index;
       last.angleDeg += angleDeg;
     } else if (spots[index].atM > SETTING_OFF_M) {
-      moves.push({
-        from: index,
-        turned: index,
-        feature: null,
-        angleDeg,
-        shiftM: 0,
-      });
+      moves.push(moveAt(index, null, angleDeg));
     }
   }
   takeFeaturesUpTo(Infinity);
@@ -136,7 +130,13 @@ function hasFork(trace: Trace, {from, turned}: Move): boolean {
   return false;
 }
 
-function measure(trace: Trace, move: Move, previous?: Move, following?: Move) {
+/** Sets the move's angle and shift from the path on each side of it, as far as its neighbours allow. */
+export function measure(
+  trace: Trace,
+  move: Move,
+  previous?: Move,
+  following?: Move,
+) {
   const {spots} = trace;
   const span = (metres: number) =>
     Math.max(SHORTEST_SPAN_M, Math.min(HEADING_SPAN_M, metres));
@@ -193,83 +193,21 @@ export function findMoves(
     ) {
       move.feature = null;
     }
-    if (move.feature || size >= BEND_DEG) {
-      return true;
-    }
-    const before = spots[move.from - 1].way;
-    const after = spots[move.turned].way;
-    if (size >= STRAIGHT_UNDER_DEG) {
-      return before.name !== after.name || hasFork(trace, move);
-    }
-    const isOffRoad = [before, spots[move.from].way, after].every(
-      way => way.kind !== 'road',
+    const ways = [Math.max(0, move.from - 1), move.from, move.turned].map(
+      index => spots[index].way,
     );
-    return isBlind && isOffRoad && Math.abs(move.shiftM) >= NOTABLE_SHIFT_M;
+    const isShift =
+      isBlind &&
+      size < STRAIGHT_UNDER_DEG &&
+      Math.abs(move.shiftM) >= NOTABLE_SHIFT_M &&
+      ways.every(way => way.kind !== 'road');
+    move.shiftM = isShift ? move.shiftM : 0;
+    return (
+      move.feature !== null ||
+      isShift ||
+      size >= BEND_DEG ||
+      (size >= STRAIGHT_UNDER_DEG &&
+        (ways[0].name !== ways[2].name || hasFork(trace, move)))
+    );
   });
-}
-
-/** Adds a move wherever the way takes a new name for a good stretch, with no move to tell of it. */
-export function withNameChanges(trace: Trace, moves: Move[]): Move[] {
-  const {spots, lastMapped} = trace;
-  const all: Move[] = [];
-  for (let m = 0; m <= moves.length; m++) {
-    const legStart = m === 0 ? 0 : moves[m - 1].turned;
-    const legEnd = moves[m]?.from ?? lastMapped;
-    let told = spots[mainSpot(trace, legStart, legEnd)].way.name;
-    for (let from = legStart, to = from; from < legEnd; from = to) {
-      const {name} = spots[from].way;
-      while (to < legEnd && spots[to].way.name === name) {
-        to++;
-      }
-      if (
-        name !== '' &&
-        name !== told &&
-        spots[to].atM - spots[from].atM >= NEW_NAME_M &&
-        spots[from].atM - spots[legStart].atM >= LONGEST_TURN_M
-      ) {
-        const move = {
-          from,
-          turned: from,
-          feature: null,
-          angleDeg: 0,
-          shiftM: 0,
-        };
-        measure(trace, move);
-        all.push(move);
-        told = name;
-      }
-    }
-    if (m < moves.length) {
-      all.push(moves[m]);
-    }
-  }
-  return all;
-}
-
-const NEW_NAME_M = 40;
-const FIRST_STRETCH_M = 30;
-
-/** The spot whose way best stands for the first stretch of a leg. */
-export function mainSpot({spots}: Trace, from: number, to: number): number {
-  const limitM = spots[from].atM + FIRST_STRETCH_M;
-  let best = from;
-  let bestM = 0;
-  for (let i = from, end = i; i < to && spots[i].atM < limitM; i = end) {
-    const {name, kind} = spots[i].way;
-    while (
-      end < to &&
-      spots[end].way.name === name &&
-      (name !== '' || spots[end].way.kind === kind)
-    ) {
-      end++;
-    }
-    const metres = Math.min(limitM, spots[end].atM) - spots[i].atM;
-    const weight =
-      name !== '' ? 2 : kind === 'crossing' || kind === 'stairs' ? 0.1 : 1;
-    if (metres * weight > bestM) {
-      best = i;
-      bestM = metres * weight;
-    }
-  }
-  return best;
 }

@@ -7,9 +7,7 @@ import {
   liftWording,
   noSidewalkWording,
   platformWording,
-  shiftWording,
   sideStreetWording,
-  STRAIGHT_UNDER_DEG,
   turnWording,
   unmappedWording,
   type Entrance,
@@ -20,9 +18,10 @@ import {
   type Wording,
 } from '@navmap/core';
 
-import type {Way} from '../network/types';
+import {Traffic, type Way} from '../network/types';
 import {wholeFloor, type Feature} from './features';
-import {mainSpot, type Move} from './moves';
+import {mainSpot} from './legs';
+import type {Move} from './moves';
 import type {Trace} from './Trace';
 
 const SETTING_OFF_SPAN_M = 10;
@@ -59,41 +58,37 @@ function nextName(trace: Trace, index: number): string | null {
 }
 
 function tell(
-  {feature, angleDeg, shiftM}: Move,
+  turn: Move,
   onward: Onward,
   unmapped: () => Wording,
 ): [StepKind, Wording] {
+  const {feature} = turn;
   switch (feature?.type) {
     case 'crossing':
-      return ['crossing', crossingWording(angleDeg, feature.crossing, onward)];
+      return ['crossing', crossingWording(turn, feature.crossing, onward)];
     case 'flight': {
       const {noun} = feature.flight;
       const kind =
         noun === 'stairs' || noun === 'step' ? 'stairs' : 'escalator';
-      return [kind, flightWording(angleDeg, feature.flight, onward)];
+      return [kind, flightWording(turn, feature.flight, onward)];
     }
     case 'lift':
       return ['lift', liftWording(feature.floor, feature.rise, onward)];
     case 'sideStreet':
       return [
         'caution',
-        sideStreetWording(angleDeg, feature.name, feature.angleDeg, onward),
+        sideStreetWording(turn, feature.name, feature.angleDeg, onward),
       ];
     case 'barrier':
-      return ['caution', barrierWording(angleDeg, feature.barrier, onward)];
+      return ['caution', barrierWording(turn, feature.barrier, onward)];
     case 'noSidewalk':
-      return ['caution', noSidewalkWording(angleDeg, onward)];
+      return ['caution', noSidewalkWording(turn, onward)];
     case 'platform':
-      return ['caution', platformWording(angleDeg, onward)];
+      return ['caution', platformWording(turn, onward)];
     case 'unmapped':
       return ['unmapped', unmapped()];
     case undefined:
-      return [
-        'turn',
-        Math.abs(angleDeg) < STRAIGHT_UNDER_DEG && shiftM !== 0
-          ? shiftWording(shiftM, onward)
-          : turnWording(angleDeg, onward),
-      ];
+      return ['turn', turnWording(turn, onward)];
   }
 }
 
@@ -163,7 +158,7 @@ export function writeSteps(
   current = onwardFrom(0, legEnd(0));
   const settingOffM = Math.min(
     SETTING_OFF_SPAN_M,
-    spots[legEnd(0)].atM || Infinity,
+    spots[legEnd(0)].atM || spots[moves[0]?.turned ?? 0].atM || Infinity,
   );
   add(
     'depart',
@@ -178,7 +173,12 @@ export function writeSteps(
     const done = Math.max(move.turned, feature?.to ?? 0);
     const onward = onwardFrom(done, legEnd(m + 1));
     const [kind, wording] = tell(move, onward, () =>
-      unmappedWording(move.angleDeg, trace.unmappedM, placeName),
+      unmappedWording(
+        move,
+        trace.unmappedM,
+        placeName,
+        spots[lastMapped].way.traffic >= Traffic.street,
+      ),
     );
     add(
       kind,
