@@ -1,3 +1,4 @@
+import {expectShown} from '@testing/actions';
 import {aPlace, CENTRE, spot} from '@testing/fixtures';
 import {openApp, pass, press, settle} from '@testing/openApp';
 import {fireEvent, screen} from '@testing-library/react-native';
@@ -22,7 +23,6 @@ async function open(title, {stored = {}, data = {}, ...rest} = {}) {
   await pass(1000);
   return app;
 }
-const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
 const listed = () => names('button', /, \d+ m, /);
 const order = () => listed().map(name => name.replace(/, \d+ m, .*/, ''));
 
@@ -95,7 +95,7 @@ describe('Settings', () => {
     await press('Toilets in Radar, count not known', 'switch');
     await pass(2000);
     expect(phone.heard).toEqual(['Toilets on, count not known']);
-    expectText('Your position is not known');
+    expectShown('Your position is not known');
   });
 });
 
@@ -105,15 +105,15 @@ describe('Radar', () => {
     expect(listed()[0]).toBe(
       "Toilet, Cafe, 40 m, 3 o'clock, Step-free, floor 1",
     );
-    expectText("40 m, 3 o'clock");
+    expectShown("40 m, 3 o'clock");
   });
 
   it('follows the heading without speaking again, and uses compass points with none', async () => {
     const {phone} = await open('Radar');
     phone.face(180);
-    expectText("40 m, 9 o'clock");
+    expectShown("40 m, 9 o'clock");
     phone.face(null);
-    expectText('40 m, east');
+    expectShown('40 m, east');
     await pass(2000);
     expect(phone.heard).toHaveLength(1);
   });
@@ -179,7 +179,7 @@ describe('Radar', () => {
     phone.moveTo(spot(-40, 0));
     await settle();
     expect(order()).toEqual(AT_FIRST);
-    expectText("20 m, 9 o'clock");
+    expectShown("20 m, 9 o'clock");
     phone.moveTo(spot(-70, 0));
     await settle();
     expect(order()).toEqual(FROM_THE_WEST);
@@ -210,7 +210,7 @@ describe('Radar', () => {
     await press('Radar');
     await pass(2000);
     expect(listed()).toHaveLength(10);
-    expectText('Offline, showing saved data');
+    expectShown('Offline, showing saved data');
     expect(app.phone.heard.at(-1)).toMatch(/^Offline, showing saved data/);
   });
 
@@ -220,13 +220,13 @@ describe('Radar', () => {
     phone.moveTo(spot(1500, 1500));
     await settle();
     expect(facilityRows()).toEqual([]);
-    expectText('What is within 200 metres is not known');
+    expectShown('What is within 200 metres is not known');
     expect(phone.heard.at(-1)).toMatch(/Needs connection/);
   });
 
   it('says why when location is denied', async () => {
     const {phone} = await open('Radar', {at: 'denied'});
-    expectText('Location is not allowed');
+    expectShown('Location is not allowed');
     expect(phone.heard.at(-1)).toMatch(/^Location is not allowed/);
   });
 });

@@ -1,3 +1,4 @@
+import {expectShown} from '@testing/actions';
 import {aFacility, CENTRE, spot} from '@testing/fixtures';
 import {openApp, pass, press, settle} from '@testing/openApp';
 import {animateCamera} from '@testing/standInMaps';
@@ -26,7 +27,6 @@ const openHome = ({stored = {}, facilities = FACILITIES, ...rest} = {}) =>
     ...rest,
   });
 const toilets = () => facilityMarkers().filter(name => /^Toilet/.test(name));
-const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
 
 beforeEach(() => {
   Config.GOOGLE_MAPS_API_KEY = 'stand-in';
@@ -55,9 +55,9 @@ describe('the chips', () => {
       'Ramps, 1 in view',
       'Accessible parking, 1 in view',
     ]);
-    expectText('On · 2');
+    expectShown('On · 2');
     await press(/^Toilets/, 'checkbox');
-    expectText('Off · 2');
+    expectShown('Off · 2');
   });
 
   it('act at once, ask nothing of the network and leave the map where it is', async () => {
@@ -76,7 +76,7 @@ describe('the chips', () => {
     await press('All off');
     await app.restart();
     expect(checked('checkbox')).toEqual([]);
-    expectText('Layers are off. 6 hidden by your layers');
+    expectShown('Layers are off. 6 hidden by your layers');
     await press('All on');
     expect(facilityMarkers()).toHaveLength(6);
   });
@@ -115,9 +115,7 @@ describe('the map', () => {
     );
     expect(new Set(shapes).size).toBe(shapes.length);
     await press('Legend');
-    ['Accessible', 'Limited access', 'Access unknown', 'A group'].forEach(
-      expectText,
-    );
+    expectShown('Accessible', 'Limited access', 'Access unknown', 'A group');
   });
 
   it('filters before it clusters, and a cluster says what it holds and zooms', async () => {
@@ -202,13 +200,13 @@ describe('the map', () => {
     Config.GOOGLE_MAPS_API_KEY = '';
     await openHome();
     expect(screen.queryByTestId('map')).toBeNull();
-    expectText(/no Google Maps key/);
+    expectShown(/no Google Maps key/);
     expect(facilityRows()).toHaveLength(6);
   });
 
   it('shows and speaks why there is no position, and still shows the city centre', async () => {
     const {phone} = await openHome({at: 'denied'});
-    expectText(/^Location is not allowed/);
+    expectShown(/^Location is not allowed/);
     expect(phone.heard).toEqual([
       expect.stringMatching(/^Location is not allowed/),
     ]);
@@ -216,7 +214,7 @@ describe('the map', () => {
     expect(phone.device.openSystemSettings).toHaveBeenCalled();
     expect(markers()).not.toContain('You are here');
     await press('List view');
-    expectText(/from the middle of the map, not from you/);
+    expectShown(/from the middle of the map, not from you/);
     expect(facilityRows()).toHaveLength(6);
   });
 });
@@ -238,7 +236,7 @@ it('lists the same facilities nearest first, and counts the entrances of unknown
     'Entrance, Museum, 130 m, Accessible',
     'Accessible parking, Square, 140 m, Accessible',
   ]);
-  expectText(/1 entrance of unknown access in view, not shown/);
+  expectShown(/1 entrance of unknown access in view, not shown/);
 });
 
 describe('an empty view', () => {
@@ -247,7 +245,7 @@ describe('an empty view', () => {
 
   it('says that none is mapped, with a true 0', async () => {
     await openHome({facilities: []});
-    expectText('None mapped here');
+    expectShown('None mapped here');
     expect(names('checkbox')).toContain('Toilets, 0 in view');
   });
 
@@ -261,7 +259,7 @@ describe('an empty view', () => {
     });
     await restart();
     await dragMapTo(CENTRE, 0.15);
-    expectText('Zoom in to see facilities');
+    expectShown('Zoom in to see facilities');
     expectNoZero();
     await press('Street level');
     expect(facilityMarkers()).toHaveLength(6);
@@ -269,7 +267,7 @@ describe('an empty view', () => {
 
   it('says that it is outside the city, and leads there', async () => {
     await openHome({at: spot(9000, 0)});
-    expectText('Outside the mapped city');
+    expectShown('Outside the mapped city');
     expectNoZero();
     await press('Go to Test Town');
     expect(facilityMarkers()).toHaveLength(6);
@@ -281,11 +279,11 @@ describe('an empty view', () => {
     await dragMapTo(spot(1500, 1500));
     backend.network.delayMs = 5000;
     await pass(RETRY_OFFLINE_MS + 1000);
-    expectText(/you are offline, and this area is not saved/);
+    expectShown(/you are offline, and this area is not saved/);
     expectNoZero();
     Object.assign(backend.network, {offline: false, delayMs: 0});
     await pass(RETRY_OFFLINE_MS);
-    expectText('None mapped here');
+    expectShown('None mapped here');
   });
 });
 
@@ -295,7 +293,7 @@ describe('saved facilities', () => {
     app.backend.network.offline = true;
     jest.setSystemTime(Date.now() + SAVED_FOR_MS - 60_000);
     await app.restart();
-    expectText('Offline, showing saved data');
+    expectShown('Offline, showing saved data');
     await press(/^Toilets/, 'checkbox');
     expect(toilets()).toHaveLength(2);
   });
@@ -306,7 +304,7 @@ describe('saved facilities', () => {
     jest.setSystemTime(Date.now() + SAVED_FOR_MS + 1000);
     await app.restart();
     expect(facilityMarkers()).toEqual([]);
-    expectText(/^Needs connection/);
+    expectShown(/^Needs connection/);
     expect(names('checkbox')).toContain('Toilets, count not known');
   });
 
@@ -320,7 +318,7 @@ describe('saved facilities', () => {
         'Lifts, count not known',
       ]),
     );
-    expectText(/part of this area is not saved/);
+    expectShown(/part of this area is not saved/);
   });
 
   it('refresh when Home comes back to the front', async () => {

@@ -3,23 +3,28 @@ import {memo} from 'react';
 
 import {type Cluster, holdingsOf} from './clusters';
 import ClusterFace from './faces/ClusterFace';
+import CountFace from './faces/CountFace';
 import FacilityFace from './faces/FacilityFace';
 import MapMarker from './MapMarker';
 
-function appearance(cluster: Cluster) {
+function appearance(cluster: Cluster, small: boolean) {
   const [first] = cluster;
   if (cluster.length === 1) {
     return {
       label: [facilityTitle(first), ...facilityFacts(first, 'wheelchair')].join(
         ', ',
       ),
-      face: <FacilityFace type={first.type} access={first.access} />,
+      face: (
+        <FacilityFace type={first.type} access={first.access} small={small} />
+      ),
     };
   }
   const holdings = holdingsOf(cluster);
   return {
     label: `Group of ${cluster.length}: ${holdingsWords(holdings)}`,
-    face: (
+    face: small ? (
+      <CountFace count={cluster.length} />
+    ) : (
       <ClusterFace
         count={cluster.length}
         types={holdings.map(({type}) => type)}
@@ -32,12 +37,14 @@ function appearance(cluster: Cluster) {
 export default memo(
   function FacilityMarker({
     cluster,
+    small,
     onPress,
   }: {
     cluster: Cluster;
+    small: boolean;
     onPress: (cluster: Cluster) => void;
   }) {
-    const {label, face} = appearance(cluster);
+    const {label, face} = appearance(cluster, small);
     return (
       <MapMarker
         at={cluster[0]}
@@ -50,6 +57,7 @@ export default memo(
   },
   (before, after) =>
     before.onPress === after.onPress &&
+    before.small === after.small &&
     before.cluster.length === after.cluster.length &&
     before.cluster.every((one, index) => one === after.cluster[index]),
 );

@@ -3,6 +3,7 @@ import {
   facilityTitle,
   floorWords,
   type NamedFacility,
+  noteWords,
   writtenDistance,
 } from '@navmap/core';
 import {memo} from 'react';
@@ -25,10 +26,10 @@ export default memo(function FacilityRow({
   onOpen?: (facility: NamedFacility) => void;
 }) {
   const edition = useEdition();
-  const {type, access, floor, note} = facility;
+  const {type, access, floor} = facility;
+  const note = noteWords(facility);
   const title = facilityTitle(facility);
   const distance = distanceM === undefined ? '' : writtenDistance(distanceM);
-  const where = [distance, floor !== null && floorWords(floor)].filter(Boolean);
   return (
     <Row
       title={title}
@@ -42,8 +43,9 @@ export default memo(function FacilityRow({
       }
       onPress={onOpen && (() => onOpen(facility))}>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        {distance ? <Words variant="tag">{distance}</Words> : null}
         <AccessBadge access={access} />
-        {where.length > 0 && <Words variant="tag">{where.join(' · ')}</Words>}
+        {floor !== null && <Words variant="tag">{floorWords(floor)}</Words>}
       </View>
       {note ? (
         <Words variant="small" tone="muted">

@@ -64,6 +64,7 @@ export default function LayeredMap({
           <FacilityMarker
             key={cluster[0].id}
             cluster={cluster}
+            small={surface.line !== undefined}
             onPress={press}
           />
         ))}

@@ -55,7 +55,7 @@ export default memo(function RouteMarkers({route}: {route: Route}) {
             key={index}
             at={step}
             label={step.instruction}
-            level="step">
+            level={step.kind in SIGNS ? 'sign' : 'turn'}>
             <StepFace kind={step.kind} />
           </MapMarker>
         ))}

@@ -26,7 +26,13 @@ export interface MapMarkerProps {
 }
 
 /** Nothing that a layer draws can cover a part of the route. */
-export const MARKER_LEVELS = {facility: 1, step: 2, door: 3, traveller: 4};
+export const MARKER_LEVELS = {
+  facility: 1,
+  turn: 2,
+  sign: 3,
+  door: 4,
+  traveller: 5,
+};
 
 export const CAMERA_MOVE_MS = 250;
 export const LINE_DP = {core: 6, casing: 10};

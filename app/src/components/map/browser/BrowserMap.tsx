@@ -38,6 +38,8 @@ export default function BrowserMap({
   const shown = useRef(camera);
   const [map, setMap] = useState<MapLibre | null>(null);
   const interactive = Boolean(onMove);
+  // A route's map lies in a page, which needs the wheel to scroll.
+  const inPage = line !== undefined;
   const textScale = useTextScale();
 
   const reportMove = useEffectEvent((moved: Camera) => {
@@ -54,6 +56,7 @@ export default function BrowserMap({
       maxZoom: MAX_ZOOM - ZOOM_OFFSET,
       maxPitch: 0,
       interactive,
+      scrollZoom: !inPage,
       dragRotate: false,
       attributionControl: false,
       locale: {'Map.Title': label},
@@ -70,7 +73,7 @@ export default function BrowserMap({
     });
     setMap(created);
     return () => created.remove();
-  }, [interactive, label, textScale]);
+  }, [interactive, inPage, label, textScale]);
 
   useEffect(() => {
     if (map && !sameView(shown.current, camera)) {

@@ -20,13 +20,20 @@ const DISC_TONES = {
 export default memo(function FacilityFace({
   type,
   access,
+  small = false,
 }: {
   type: FacilityType;
   access: Access;
+  /** Drawn smaller, in a target of the same size. */
+  small?: boolean;
 }) {
   const {icon, tone} = ACCESS_LOOKS[access];
   return (
-    <Svg aria-hidden width={TARGET_DP} height={TARGET_DP}>
+    <Svg
+      aria-hidden
+      width={TARGET_DP}
+      height={TARGET_DP}
+      viewBox={small ? '-10 -10 68 68' : undefined}>
       <Disc
         middle={24}
         radius={17}

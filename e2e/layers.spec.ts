@@ -1,0 +1,224 @@
+import {type FacilitiesAnswer, moved} from '@navmap/core';
+import type {Locator, Page} from '@playwright/test';
+
+import {expectAccessible} from './support/accessibility';
+import {expect, SMALL_PHONE, test} from './support/fixtures';
+import {startScreenReader} from './support/screenReader';
+
+const WHEELCHAIR = {edition: 'wheelchair'};
+const BLIND = {edition: 'blind'};
+
+const chip = (page: Page, name: string) => page.getByRole('checkbox', {name});
+const layerSwitch = (page: Page, name: string) =>
+  page.getByRole('switch', {name});
+const toiletMarkers = (page: Page) =>
+  page.locator('button.marker[aria-label*="toilet" i]');
+
+async function tabTo(page: Page, control: Locator) {
+  for (let stops = 0; stops < 12; stops++) {
+    if (await control.evaluate(element => element === document.activeElement)) {
+      return;
+    }
+    await page.keyboard.press('Tab');
+  }
+  await expect(control).toBeFocused();
+}
+
+test('Acceptance check 2: toilets switched off lose their markers, after a restart and offline too', async ({
+  page,
+  traveller,
+}) => {
+  await traveller.open({stored: WHEELCHAIR});
+  await expect(toiletMarkers(page).first()).toBeVisible();
+  await chip(page, 'Toilets').click();
+  await expect(toiletMarkers(page)).toHaveCount(0);
+
+  // Tiles fail as well, and the markers still show.
+  await traveller.goOffline();
+  await page.reload();
+  await expect(page.getByText('Offline, showing saved data')).toBeVisible();
+  await expect(page.locator('button.marker').first()).toBeVisible();
+  await expect(chip(page, 'Toilets')).not.toBeChecked();
+  await expect(toiletMarkers(page)).toHaveCount(0);
+  await chip(page, 'Toilets').click();
+  await expect(toiletMarkers(page).first()).toBeVisible();
+});
+
+test('Acceptance check 3: the blind edition has its toggles in Settings and no chips on Home', async ({
+  page,
+  traveller,
+}) => {
+  await traveller.open({stored: BLIND});
+  await expect(page.getByRole('button', {name: 'Radar'})).toBeVisible();
+  await expect(
+    page.getByRole('checkbox').or(page.getByRole('switch')),
+  ).toHaveCount(0);
+  await traveller.press('Settings');
+  await expect(page.getByRole('switch', {checked: true})).toHaveCount(6);
+});
+
+test('Acceptance check 11: a toilet 40 m due east, at heading 0, reads "40 m, 3 o\'clock"', async ({
+  page,
+  traveller,
+  town,
+}) => {
+  const answer = await fetch(
+    `${town.url}/facilities?bbox=121.46,31.22,121.48,31.24`,
+  );
+  const {facilities} = (await answer.json()) as FacilitiesAnswer;
+  const toilet = facilities.find(
+    one => one.placeName === 'Toilet on Market Square',
+  )!;
+  await traveller.open({
+    stored: {...BLIND, layersOn: ['blind.toilets']},
+    at: moved(toilet, 270, 40),
+  });
+  await traveller.press('Radar');
+  await traveller.face(0);
+  const row = page.getByRole('button', {name: toilet.placeName});
+  await expect(row).toContainText("40 m, 3 o'clock");
+  await traveller.face(90);
+  await expect(row).toContainText("40 m, 12 o'clock");
+
+  // The row that has the focus keeps its place, although others are now nearer.
+  await row.focus();
+  const top = (await row.boundingBox())!.y;
+  await traveller.moveTo(moved(toilet, 270, 120));
+  await expect(row).toContainText('120 m');
+  await expect(row).toBeFocused();
+  expect((await row.boundingBox())!.y).toBe(top);
+});
+
+test('the chips work by keyboard alone, and a screen reader hears them', async ({
+  page,
+  traveller,
+}) => {
+  await traveller.open({stored: WHEELCHAIR});
+  await expect(toiletMarkers(page).first()).toBeVisible();
+  await tabTo(page, page.getByRole('button', {name: 'All off'}));
+  await page.keyboard.press('Enter');
+  await tabTo(page, chip(page, 'Toilets'));
+  await page.keyboard.press('Space');
+  await expect(chip(page, 'Toilets')).toBeFocused();
+  await expect(toiletMarkers(page).first()).toBeVisible();
+
+  const reader = await startScreenReader(page);
+  expect(await reader.read(/^button, All on/, 7)).toEqual([
+    'button, All on',
+    'checkbox, Accessible entrances, N in view, not checked',
+    'checkbox, Toilets, N in view, checked',
+    'checkbox, Lifts, N in view, not checked',
+    'checkbox, Ramps, N in view, not checked',
+    'checkbox, Accessible parking, N in view, not checked',
+    'end of group, Layers',
+  ]);
+});
+
+test('the switches work by keyboard alone, and a screen reader hears one stop for each', async ({
+  page,
+  traveller,
+}) => {
+  await traveller.open({stored: {...BLIND, layersOn: []}});
+  await tabTo(page, page.getByRole('button', {name: 'Settings'}));
+  await page.keyboard.press('Enter');
+  await expect(layerSwitch(page, 'Toilets')).toContainText('within');
+  await tabTo(page, layerSwitch(page, 'Toilets'));
+  await page.keyboard.press('Space');
+  await expect
+    .poll(traveller.heard)
+    .toEqual([expect.stringMatching(/^Toilets on, \d+ within 200 metres$/)]);
+  await expect(layerSwitch(page, 'Toilets')).toBeFocused();
+
+  const reader = await startScreenReader(page);
+  expect(await reader.read(/^heading, Layers/, 10)).toEqual([
+    'heading, Layers, level 2',
+    'Choose what Radar lists and speaks. Ordinary places are always listed.',
+    'switch, Entrances in Radar, N within 200 metres, not checked',
+    'switch, Toilets in Radar, N within 200 metres, checked',
+    'switch, Lifts in Radar, N within 200 metres, not checked',
+    'switch, Ramps in Radar, N within 200 metres, not checked',
+    'switch, Tactile paths in Radar, N within 200 metres, not checked',
+    'switch, Service desks in Radar, N within 200 metres, not checked',
+    'button, All on',
+    'button, All off',
+  ]);
+});
+
+test.describe('on a 360 x 640 screen', () => {
+  test.use({viewport: SMALL_PHONE});
+  const mapBox = async (page: Page) =>
+    (await page.getByRole('region', {name: 'Map'}).boundingBox())!;
+
+  test('all five chips show, a toggle leaves the map alone, and a drag moves the markers', async ({
+    page,
+    traveller,
+  }) => {
+    await traveller.open({stored: WHEELCHAIR});
+    await expect(toiletMarkers(page).first()).toBeVisible();
+    const chips = await page.getByRole('checkbox').all();
+    expect(chips).toHaveLength(5);
+    for (const one of chips) {
+      await expect(one).toBeInViewport({ratio: 1});
+    }
+    const before = await mapBox(page);
+    expect(before.height).toBeGreaterThan(SMALL_PHONE.height * 0.7);
+    await traveller.press('All off');
+    await expect(page.getByText('Layers are off')).toBeVisible();
+    expect(await mapBox(page)).toEqual(before);
+
+    const entrances = await chips[0].getAttribute('aria-label');
+    await page.mouse.move(40, 330);
+    await page.mouse.down();
+    await page.mouse.move(280, 520, {steps: 5});
+    await page.mouse.up();
+    await expect(chips[0]).not.toHaveAttribute('aria-label', entrances!);
+  });
+
+  test('at text size 2.0 the chips scroll beside an arrow, and leave half the screen to the map', async ({
+    page,
+    traveller,
+  }) => {
+    await traveller.open({stored: {...WHEELCHAIR, textScale: 2}});
+    expect((await mapBox(page)).height).toBeGreaterThan(SMALL_PHONE.height / 2);
+    await expect(chip(page, 'Toilets')).not.toBeInViewport();
+    await traveller.press('More layers');
+    await expect(chip(page, 'Toilets')).toBeInViewport();
+  });
+
+  for (const textScale of [1, 2]) {
+    test(`axe finds nothing on Home at text size ${textScale}`, async ({
+      page,
+      traveller,
+    }) => {
+      await traveller.open({stored: {...WHEELCHAIR, textScale}});
+      await expect(toiletMarkers(page).first()).toBeVisible();
+      await expectAccessible(page);
+      for (const presses of [
+        ['Legend'],
+        ['Close', 'List view'],
+        ['Map view', 'All off'],
+      ]) {
+        for (const name of presses) {
+          await traveller.press(name);
+        }
+        await expectAccessible(page);
+      }
+    });
+
+    test(`axe finds nothing on Radar or the switches at text size ${textScale}`, async ({
+      page,
+      traveller,
+    }) => {
+      await traveller.open({
+        stored: {...BLIND, textScale, layersOn: ['blind.toilets']},
+      });
+      await traveller.press('Radar');
+      const link = page.getByRole('link', {name: 'hidden by your layers'});
+      await expect(link).toBeVisible();
+      await expectAccessible(page);
+      await link.click();
+      await expect(layerSwitch(page, 'Entrances')).toBeFocused();
+      await expectAccessible(page);
+    });
+  }
+});
