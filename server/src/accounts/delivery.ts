@@ -1,5 +1,4 @@
 import {LIMITS} from '@navmap/core';
-import {createTransport} from 'nodemailer';
 
 import type {Contact} from './contact';
 
@@ -22,15 +21,17 @@ function byMail(url: string, mailFrom?: string): SendCode {
   const {username, hostname} = new URL(url);
   const user = decodeURIComponent(username);
   const from = mailFrom ?? (user.includes('@') ? user : `navmap@${hostname}`);
-  const transport = createTransport({
+  const options = {
     url,
     dnsTimeout: SEND_TIMEOUT_MS,
     connectionTimeout: SEND_TIMEOUT_MS,
     greetingTimeout: SEND_TIMEOUT_MS,
     socketTimeout: SEND_TIMEOUT_MS,
-  });
+  };
   return async (address, code) => {
-    await transport.sendMail({
+    // Loaded at the first use, as it would slow every start.
+    const {createTransport} = await import('nodemailer');
+    await createTransport(options).sendMail({
       from,
       to: {name: '', address},
       subject: 'Your sign-in code',

@@ -21,6 +21,9 @@ import {answers, type Api, NOT_RATE_LIMITED} from './api';
 import {found} from './errors';
 import {RecordList, sendWithLists} from './recordLists';
 
+/** An hour fresh, then a week in which the last viewed tiles still show offline. */
+const TILE_CACHING = 'max-age=3600, stale-while-revalidate=604800';
+
 export function addCityRoutes(api: Api, city: LiveCity) {
   api.get(
     '/health',
@@ -152,7 +155,10 @@ export function addCityRoutes(api: Api, city: LiveCity) {
     ({params: {z, x, y}}, reply) => {
       const tile = city.current().tile(z, x, y);
       return tile
-        ? reply.type('application/vnd.mapbox-vector-tile').send(tile)
+        ? reply
+            .header('cache-control', TILE_CACHING)
+            .type('application/vnd.mapbox-vector-tile')
+            .send(tile)
         : reply.code(204).send();
     },
   );

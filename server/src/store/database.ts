@@ -7,7 +7,6 @@ import {InputError} from '../InputError';
 import {errorKind} from '../log';
 import {Refusal} from '../Refusal';
 import {migrate} from './migrations';
-import {postgresDialect} from './postgres';
 import {sqliteDialect} from './sqlite';
 import type {Tables} from './tables';
 
@@ -67,7 +66,7 @@ export function openDatabase({
     }
     const db = new Kysely<Tables>({
       dialect: databaseUrl
-        ? postgresDialect(databaseUrl)
+        ? (await import('./postgres')).postgresDialect(databaseUrl)
         : sqliteDialect(sqliteFile(dataDir)),
     });
     try {

@@ -150,6 +150,7 @@ describeOnEachDatabase('the API', engine => {
       200,
       'application/vnd.mapbox-vector-tile',
     ]);
+    expect(headers.get('cache-control')).toContain('stale-while-revalidate');
     expect((await call('GET /basemap/14/0/0')).status).toBe(204);
   });
 
