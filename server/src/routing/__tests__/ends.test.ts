@@ -356,6 +356,11 @@ describe("a door's own access", () => {
     expect(blind(map, {to}).distanceM).toBe(100);
   });
 
+  test('is refused where it is unknown and the door has a raised kerb', () => {
+    const nodes = [node([100, 0], {entrance: 'main', kerb: 'raised'})];
+    expect(wheel({...map, nodes}).code).toBe('no_step_free_route');
+  });
+
   test("is the team's, where they have corrected it", () => {
     expect(
       wheel(map, {to, corrected: recordsOf([door([100, 0], {access: 'yes'})])})

@@ -428,6 +428,21 @@ describe.each(['wheelchair', 'walk_blind'] as const)('a %s route', profile => {
     },
   );
 
+  test('never changes floor at a corner that two halls share', () => {
+    const hall = (level: string) =>
+      way({highway: 'pedestrian', area: 'yes', level}, ...box(40, 0, 60, 20));
+    const ways = [
+      hall('0'),
+      onFloor('0', [0, 0], [40, 0]),
+      hall('1'),
+      onFloor('1', [60, 0], [100, 0]),
+    ];
+    expect(ask({ways}, profile).code).toBe('no_mapped_path');
+    expect(
+      ask({ways, nodes: [node([60, 20], lift)]}, profile).notices,
+    ).toContain('1 lift');
+  });
+
   test('never joins two parts of a way that was clipped', () => {
     expect(
       ask({ways: [path([0, 0], [20, 0], null, [80, 0], [100, 0])]}, profile)

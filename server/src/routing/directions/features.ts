@@ -1,6 +1,6 @@
 import type {Crossing, Flight} from '@navmap/core';
 
-import type {Way} from '../network/types';
+import {isFlight, type Way} from '../network/types';
 import type {Spot, Trace} from './Trace';
 
 /** Something on the path that gets an instruction of its own, from one spot to another. */
@@ -68,8 +68,7 @@ function levelBeside({spots, lastMapped}: Trace, index: number, step: 1 | -1) {
   return null;
 }
 
-export const isLevelChange = ({kind}: Way) =>
-  kind === 'stairs' || kind === 'escalator' || kind === 'lift';
+export const isLevelChange = (way: Way) => isFlight(way) || way.kind === 'lift';
 
 const TIER_HEIGHT = {tunnel: -1, ground: 0, bridge: 1};
 

@@ -2,7 +2,7 @@ import type {Profile} from '@navmap/core';
 import type Flatbush from 'flatbush';
 
 import type {ObstacleMap} from '../network/ObstacleMap';
-import type {Network, Way} from '../network/types';
+import {isFlight, type Network} from '../network/types';
 import {RULES} from '../rules/profiles';
 import {arcBetween, gatesOf, type Anchor} from '../search/anchors';
 import {Costs} from '../search/Costs';
@@ -17,9 +17,6 @@ export interface Ground {
   /** For each vertex, the piece of the map that it is drawn as part of, usable or not. */
   pieceOf: Int32Array;
 }
-
-export const isFlight = ({kind}: Way) =>
-  kind === 'stairs' || kind === 'escalator';
 
 /** The network as one profile meets it. */
 export class Terrain {

@@ -1,9 +1,11 @@
 import type {Entrance} from '@navmap/core';
 
 import {metresBetween, type XY} from '../geometry';
+import {isOnFloor} from '../network/readTags';
+import {isFlight} from '../network/types';
 import {anchorAt, SAME_NODE_M, type Anchor} from '../search/anchors';
-import {findLink, isOnFloor, linesNear, type NearbyLine} from './links';
-import {isFlight, type Terrain} from './Terrain';
+import {findLink, linesNear, type NearbyLine} from './links';
+import type {Ground, Terrain} from './Terrain';
 
 const LONGEST_LINK_M = 30;
 /** A door may be drawn this far inside its building's wall. */
@@ -89,6 +91,35 @@ function linkDoor(
     : [link.anchor];
 }
 
+/** The lines that have the door as a node, less those of halls on other floors that share it. */
+function linesThrough(ground: Ground, door: XY, floor: number | null) {
+  const lines = linesNear(ground, door, SAME_NODE_M).filter(
+    ({a, b}) =>
+      Math.min(metresBetween(door, a), metresBetween(door, b)) <= SAME_NODE_M,
+  );
+  const isAtDoor = ({way}: NearbyLine) => isOnFloor(way, floor);
+  return lines.some(isAtDoor)
+    ? lines.filter(
+        line =>
+          isAtDoor(line) ||
+          line.way.kind !== 'square' ||
+          line.way.floors.length === 0,
+      )
+    : lines;
+}
+
+function isBarredAt({costs}: Terrain, {edge}: NearbyLine, door: XY): boolean {
+  const {arcTail, vertexX, vertexY} = costs.graph;
+  return [edge * 2, edge * 2 + 1].some(
+    arc =>
+      costs.atTail[arc] === Infinity &&
+      metresBetween(door, {
+        x: vertexX[arcTail[arc]],
+        y: vertexY[arcTail[arc]],
+      }) <= SAME_NODE_M,
+  );
+}
+
 /** How a traveller who starts at `start` gets to the door. */
 export function joinDoor(
   terrain: Terrain,
@@ -97,10 +128,15 @@ export function joinDoor(
   door: XY,
 ): Approach {
   const {ground} = terrain;
-  const own = linesNear(ground, door, SAME_NODE_M).filter(
-    ({a, b}) =>
-      Math.min(metresBetween(door, a), metresBetween(door, b)) <= SAME_NODE_M,
-  );
+  const own = linesThrough(ground, door, entrance.floor);
+  // A raised kerb or a turnstile at the door itself counts, unless its record says that the door can be used.
+  if (
+    entrance.access === 'unknown' &&
+    own.length > 0 &&
+    own.every(line => isBarredAt(terrain, line, door))
+  ) {
+    return 'obstructed';
+  }
   const anchors = own
     .map(({shape, closest}) => anchorAt(ground.network, shape, closest))
     .filter(terrain.reachFrom(start));

@@ -1,15 +1,16 @@
 import type {XY} from '../geometry';
+import {isOnFloor} from '../network/readTags';
+import {isFlight} from '../network/types';
 import {
   findLink,
   HALF_WIDTH_M,
-  isOnFloor,
   linesNear,
   type Link,
   type NearbyLine,
 } from './links';
-import {isFlight, type Terrain} from './Terrain';
+import type {Terrain} from './Terrain';
 
-export const FARTHEST_START_M = 120;
+const FARTHEST_START_M = 120;
 /** Most starts are beside a path, so a small circle is searched first. */
 const RADII_M = [15, 45, FARTHEST_START_M];
 

@@ -8,7 +8,7 @@ import {
   type XY,
 } from '../geometry';
 import {TOUCH_M, type Side, type WayOut} from '../network/ObstacleMap';
-import {floorSpan, nearestFloor} from '../network/readTags';
+import {isOnFloor, nearestFloor} from '../network/readTags';
 import type {Way} from '../network/types';
 import {anchorAt, shapePoint, type Anchor} from '../search/anchors';
 import type {Ground} from './Terrain';
@@ -55,15 +55,7 @@ export function linesNear(ground: Ground, from: XY, radiusM: number) {
   return lines;
 }
 
-/** Where the floor is not known, the street's level is meant. */
-export function isOnFloor(way: Way, floor: number | null): boolean {
-  const [low, high] = floorSpan(way);
-  return floor === null
-    ? way.tier === 'ground' && low <= 0 && high >= 0
-    : low <= floor && high >= floor;
-}
-
-export interface LinkSearch {
+interface LinkSearch {
   from: XY;
   floor: number | null;
   radiusM: number;

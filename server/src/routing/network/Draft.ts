@@ -98,12 +98,16 @@ export class Draft {
     }
   }
 
+  reattach(segment: Segment, old: Joint, joint: Joint) {
+    old.segments.splice(old.segments.indexOf(segment), 1);
+    segment[segment.to === old ? 'to' : 'from'] = joint;
+    joint.segments.push(segment);
+  }
+
   /** Ends the segment at the joint, and returns the rest of it. */
   split(segment: Segment, joint: Joint): Segment {
     const {to, way} = segment;
-    to.segments.splice(to.segments.indexOf(segment), 1);
-    segment.to = joint;
-    joint.segments.push(segment);
+    this.reattach(segment, to, joint);
     return this.connect(joint, to, way);
   }
 }

@@ -7,6 +7,7 @@ import {RULES} from '../rules/profiles';
 import {buildLandmarks} from '../search/landmarks';
 import {markCrossings} from './crossings';
 import {Draft} from './Draft';
+import {separateFloors} from './floors';
 import {addLiftOutlines, type LiftOutline} from './lifts';
 import {ObstacleMap} from './ObstacleMap';
 import {buildObstacles} from './obstacles';
@@ -70,6 +71,7 @@ export function buildNetwork(
   pairSidewalks(draft, obstacleMap);
   addSquares(draft, squares, obstacleMap);
   addLiftOutlines(draft, lifts);
+  separateFloors(draft, new Set(squares.map(({way}) => way)));
   markCrossings(draft, extract);
 
   const graph = packGraph(draft);

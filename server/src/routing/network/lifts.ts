@@ -1,18 +1,11 @@
 import type {XY} from '../geometry';
-import {amend, type Draft, type Joint} from './Draft';
+import {amend, type Draft} from './Draft';
+import {joinsFloors} from './floors';
 import type {Way} from './types';
 
 export interface LiftOutline {
   nodes: number[];
   way: Way;
-}
-
-/** Whether ways of different floors meet here, as they do at a lift's one door drawn for every floor. */
-function joinsFloors({segments}: Joint): boolean {
-  const floors = segments
-    .filter(({way}) => way.kind !== 'lift' && way.floors.length === 1)
-    .map(({way}) => way.floors[0]);
-  return new Set(floors).size > 1;
 }
 
 /** Joins the ways that meet a lift's outline through its middle. */
@@ -22,6 +15,7 @@ export function addLiftOutlines(draft: Draft, outlines: LiftOutline[]) {
     const mean = (axis: keyof XY) =>
       corners.reduce((sum, corner) => sum + corner[axis], 0) / corners.length;
     const doors = nodes.slice(1).flatMap(node => draft.find(node) ?? []);
+    // A lift's one door may be drawn once for every floor.
     for (const door of doors.filter(joinsFloors)) {
       amend(door, {
         lift: true,

@@ -143,3 +143,11 @@ export function nearestFloor(way: Way, floor: number): number {
   const [low, high] = floorSpan(way);
   return Math.max(low, Math.min(high, floor));
 }
+
+/** Where the floor is not known, the street's level is meant. */
+export function isOnFloor(way: Way, floor: number | null): boolean {
+  const [low, high] = floorSpan(way);
+  return floor === null
+    ? way.tier === 'ground' && low <= 0 && high >= 0
+    : low <= floor && high >= floor;
+}

@@ -1,14 +1,13 @@
 import {metresBetween} from '../geometry';
 import {STEEPEST_PERCENT} from '../rules/wheelchair';
 import type {Draft, Segment} from './Draft';
+import {isFlight} from './types';
 
 const SHORT_SLOPE_M = 3;
 const ROUNDING_M = 0.02;
 
 const isSteep = ({way}: Segment) =>
-  way.slopePercent > STEEPEST_PERCENT &&
-  way.kind !== 'stairs' &&
-  way.kind !== 'escalator';
+  way.slopePercent > STEEPEST_PERCENT && !isFlight(way);
 
 /** Measures each steep slope whole, however many short ways it was drawn as. */
 export function markLongSlopes(draft: Draft) {

@@ -9,10 +9,10 @@ import {
   searchAround,
   sideOf,
 } from '../geometry';
-import {otherEnd, type Draft, type Joint, type Segment} from './Draft';
+import {otherEnd, type Draft, type Joint} from './Draft';
 import type {ObstacleMap} from './ObstacleMap';
 import {nearestFloor} from './readTags';
-import type {Way} from './types';
+import {isFlight, type Way} from './types';
 
 /** The work grows with the cube of this. Past it, lines are drawn between neighbours only. */
 const MOST_CORNERS_FOR_ALL_PAIRS = 160;
@@ -166,9 +166,6 @@ function connectOnce(draft: Draft, from: Joint, to: Joint, way: Way) {
   }
 }
 
-const isFlight = ({way}: Segment) =>
-  way.kind === 'stairs' || way.kind === 'escalator';
-
 /** Makes each square walkable round its edge, and straight across where nothing stands in the way. */
 export function addSquares(
   draft: Draft,
@@ -187,7 +184,7 @@ export function addSquares(
       }
     }
   }
-  const flights = draft.segments.filter(isFlight);
+  const flights = draft.segments.filter(({way}) => isFlight(way));
   const flightBoxes = indexByBox(flights, ({from, to}) => [from, to]);
 
   for (const square of squares) {

@@ -61,6 +61,9 @@ export interface Way extends Passage {
   stepCount: number | null;
 }
 
+export const isFlight = ({kind}: Way) =>
+  kind === 'stairs' || kind === 'escalator';
+
 /** What the map says of one spot on the network. */
 export interface Point extends Passage {
   barrier:
