@@ -1,5 +1,9 @@
-import {boundsOf, facilityTypes, type NamedFacility} from '@navmap/core';
-import Supercluster from 'supercluster';
+import {
+  boundsOf,
+  facilityTypes,
+  type LatLng,
+  type NamedFacility,
+} from '@navmap/core';
 
 import {
   type Camera,
@@ -28,15 +32,19 @@ function spacingDp(count: number, {width, height}: Size): number {
   return gap;
 }
 
-/**
- * Supercluster keeps 32-bit coordinates, which are metres wide at street level. So it is given the
- * screen instead of the globe: dp from the middle, laid on the equator, and clustered at one zoom.
- */
-const DEGREES_PER_DP = 0.001;
+/** How much longer a degree of latitude is drawn than one of longitude. */
+const northStretch = ({lat}: LatLng) => 1 / Math.cos((lat * Math.PI) / 180);
+
+function isWithin(a: LatLng, b: LatLng, reachDeg: number, stretch: number) {
+  const east = a.lng - b.lng;
+  const north = (a.lat - b.lat) * stretch;
+  return east * east + north * north <= reachDeg * reachDeg;
+}
 
 /**
  * From north to south, with each facility in exactly one. They must already be filtered, and all in view.
  * Those that `before` stood on get the first claim, so that markers stay put through a toggle or a drag.
+ * There are so few markers that trying each is quicker than building a spatial index for every toggle.
  */
 export function clusterFacilities(
   facilities: readonly NamedFacility[],
@@ -44,38 +52,22 @@ export function clusterFacilities(
   size: Size,
   before: Cluster[],
 ): Cluster[] {
+  const reachDeg = spacingDp(facilities.length, size) / dpPerDegree(zoom);
+  const stretch = northStretch(centre);
+  const clusters: Cluster[] = [];
+  const join = (facility: NamedFacility) => {
+    for (const cluster of clusters) {
+      if (isWithin(facility, cluster[0], reachDeg, stretch)) {
+        cluster.push(facility);
+        return;
+      }
+    }
+    clusters.push([facility]);
+  };
   const anchors = new Set(before.map(([first]) => first));
-  const [kept, others]: NamedFacility[][] = [[], []];
-  for (const facility of facilities) {
-    (anchors.has(facility) ? kept : others).push(facility);
-  }
-  const eastScale = dpPerDegree(zoom) * DEGREES_PER_DP;
-  const northScale = eastScale / Math.cos((centre.lat * Math.PI) / 180);
-  return new Supercluster<NamedFacility, {members: Cluster}>({
-    maxZoom: 0,
-    extent: 360 / DEGREES_PER_DP,
-    radius: spacingDp(facilities.length, size),
-    map: facility => ({members: [facility]}),
-    reduce: (cluster, {members}) => cluster.members.push(members[0]),
-  })
-    .load(
-      kept.concat(others).map(facility => ({
-        type: 'Feature',
-        properties: facility,
-        geometry: {
-          type: 'Point',
-          coordinates: [
-            (facility.lng - centre.lng) * eastScale,
-            (facility.lat - centre.lat) * northScale,
-          ],
-        },
-      })),
-    )
-    .getClusters([-180, -85, 180, 85], 0)
-    .map(({properties}) =>
-      'members' in properties ? properties.members : [properties],
-    )
-    .sort(([a], [b]) => b.lat - a.lat);
+  facilities.filter(one => anchors.has(one)).forEach(join);
+  facilities.filter(one => !anchors.has(one)).forEach(join);
+  return clusters.sort(([a], [b]) => b.lat - a.lat);
 }
 
 /** How many of each type a cluster holds, in the order of the chips. */
@@ -92,13 +84,10 @@ export function holdingsOf(cluster: Cluster) {
 export function isOneSpot(cluster: Cluster, {zoom}: Camera): boolean {
   const [first] = cluster;
   const reachDeg = MARKER_SPACING_DP / dpPerDegree(MAX_ZOOM);
-  const stretch = 1 / Math.cos((first.lat * Math.PI) / 180);
+  const stretch = northStretch(first);
   return (
     zoom >= MAX_ZOOM ||
-    cluster.every(
-      ({lat, lng}) =>
-        Math.hypot(lng - first.lng, (lat - first.lat) * stretch) <= reachDeg,
-    )
+    cluster.every(one => isWithin(one, first, reachDeg, stretch))
   );
 }
 
