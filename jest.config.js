@@ -7,8 +7,6 @@ const esmPackages = [
   '@maplibre',
   '@mapbox',
   'fastify-type-provider-zod',
-  'supercluster',
-  'kdbush',
   'content-disposition',
 ];
 

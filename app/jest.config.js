@@ -5,8 +5,6 @@ const compiledPackages = [
   '@shopify',
   '@sayem314',
   'nativewind',
-  'supercluster',
-  'kdbush',
   'polylabel',
   'tinyqueue',
   'robust-predicates',

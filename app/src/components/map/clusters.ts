@@ -19,14 +19,17 @@ export type Cluster = NamedFacility[];
 export const MAX_MARKERS = 64;
 /** Far enough that two round 48 dp targets cannot overlap. */
 const MARKER_SPACING_DP = 52;
+/** In a crowd every marker is only a count, and fewer of them leave the streets in sight. */
+const CROWD = {facilities: 500, maxMarkers: 40};
 const ZOOM_PER_PRESS = {least: 1, most: 2};
 
-/** Wider for a crowd, so that even the tightest packing stays within MAX_MARKERS. */
+/** Wide enough that even the tightest packing stays within the bound. */
 function spacingDp(count: number, {width, height}: Size): number {
   const tightestPacking = (gap: number) =>
     ((width + gap) * (height + gap)) / ((gap * gap * Math.sqrt(3)) / 2);
+  const most = count > CROWD.facilities ? CROWD.maxMarkers : MAX_MARKERS;
   let gap = MARKER_SPACING_DP;
-  while (Math.min(count, tightestPacking(gap)) > MAX_MARKERS) {
+  while (Math.min(count, tightestPacking(gap)) > most) {
     gap++;
   }
   return gap;
