@@ -4,6 +4,7 @@ import {arrivalWords} from '../phrases/guidance';
 import type {Utterance} from '../speech';
 import {bearingUpTo, type Course, pointAlong} from './course';
 import {AT_STEP_M, isInLift} from './following';
+import {isStillToTell} from './prompts';
 import {
   type Guidance,
   GUIDANCE_TOPICS,
@@ -53,12 +54,9 @@ export function noticeArrival(state: Guidance): GuidanceChange {
   }
   const nearDoorSince = state.nearDoorSince ?? now;
   const endM = endOfRouteM(course, now - nearDoorSince);
-  // A crossing or stairs just before the door is told first.
-  const allTold = state.told.every(
-    (told, index) =>
-      told !== 'untold' ||
-      index < state.stepIndex ||
-      course.steps[index].kind === 'arrive',
+  // A step just before the door is told first, even if the match has leapt past it.
+  const allTold = course.steps.every(
+    ({kind}, index) => kind === 'arrive' || !isStillToTell(state, index),
   );
   if (leftM > endM || doorM > NEAR_DOOR_M || !allTold || state.speaking) {
     return quietly({...state, nearDoorSince});

@@ -5,7 +5,7 @@ import {
   setOffWords,
   thenWords,
 } from '../phrases/guidance';
-import {STRAIGHT_UNDER_DEG} from '../phrases/instructions';
+import {STRAIGHT_UNDER_DEG} from '../phrases/turns';
 import {bearingOnward, type Course, type CourseStep} from './course';
 import {AT_STEP_M, isInLift, PAST_STEP_M} from './following';
 import {type Guidance, isByHand, type Telling} from './state';
@@ -37,6 +37,15 @@ const metresTo = ({course, progress}: Guidance, index: number) =>
 const needsCue = ({kind, turnAngleDeg}: CourseStep) =>
   kind !== 'arrive' &&
   (kind !== 'turn' || Math.abs(turnAngleDeg) >= STRAIGHT_UNDER_DEG);
+
+/** Not told yet, and not so far behind that its words would mislead. */
+export function isStillToTell(state: Guidance, index: number): boolean {
+  const isTurn = state.course.steps[index].kind === 'turn';
+  return (
+    state.told[index] === 'untold' &&
+    metresTo(state, index) >= -(isTurn ? LATEST_TURN_M : LATEST_WARNING_M)
+  );
+}
 
 function chainEnd({steps}: Course, head: number): number {
   let last = head;
@@ -104,8 +113,7 @@ export function duePrompt(state: Guidance): Prompt | null {
     const due =
       told[index] === 'untold'
         ? (index <= stepIndex || (isNext && aheadM < CHAIN_GAP_M)) &&
-          aheadM >=
-            -(step.kind === 'turn' ? LATEST_TURN_M : LATEST_WARNING_M) &&
+          isStillToTell(state, index) &&
           (step.kind !== 'arrive' || aheadM >= CHAIN_GAP_M)
         : told[index] === 'announced' &&
           needsCue(step) &&

@@ -81,6 +81,20 @@ describe('arrival', () => {
     );
   });
 
+  test('waits for a last turn that the match leapt past', () => {
+    const route = routeThrough([
+      [0, 0],
+      [0, 60, turn('right', 'Book Lane')],
+      [16, 60, turn('right', 'the yard')],
+      [16, 55],
+    ]);
+    const trip = new Walker(route).walkTo(55).stay(30, spot(16, 55));
+    expect(trip.texts.slice(-2)).toEqual([
+      expect.stringMatching(/onto the yard/),
+      expect.stringMatching(/^You have arrived/),
+    ]);
+  });
+
   test('is not said on another floor than the door', () => {
     const route = routeThrough(
       [
