@@ -27,6 +27,8 @@ const openHome = ({stored = {}, facilities = FACILITIES, ...rest} = {}) =>
     ...rest,
   });
 const toilets = () => facilityMarkers().filter(name => /^Toilet/.test(name));
+const drawnState = text =>
+  screen.getByText(text, {includeHiddenElements: true});
 
 beforeEach(() => {
   Config.GOOGLE_MAPS_API_KEY = 'stand-in';
@@ -55,9 +57,9 @@ describe('the chips', () => {
       'Ramps, 1 in view',
       'Accessible parking, 1 in view',
     ]);
-    expectShown('On · 2');
+    expect(drawnState('On · 2')).toBeOnTheScreen();
     await press(/^Toilets/, 'checkbox');
-    expectShown('Off · 2');
+    expect(drawnState('Off · 2')).toBeOnTheScreen();
   });
 
   it('act at once, ask nothing of the network and leave the map where it is', async () => {

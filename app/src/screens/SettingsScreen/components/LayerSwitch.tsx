@@ -34,7 +34,7 @@ export default function LayerSwitch({
         path={FACILITY_ICONS[layer.type]}
         tone={on ? 'action' : 'outline'}
       />
-      <View className="flex-1">
+      <View aria-hidden className="flex-1">
         <Words variant="label">{layer.name}</Words>
         <Words variant="small" tone="muted">
           {capitalised(countWords)}

@@ -49,6 +49,7 @@ export default memo(function LayerChip({
         tone={on ? 'action' : 'outline'}
       />
       <View
+        aria-hidden
         style={{
           minWidth: STATE_WIDTH_DP * scale,
           paddingBottom: state.lineHeight,
