@@ -13,6 +13,7 @@ const APPROACH_FROM_M = 15;
 /** A direction is taken over this length, so that a jog in the path does not skew it. */
 const DIRECTION_SPAN_M = 8;
 const SHORTEST_DIRECTION_SPAN_M = 2;
+const COARSE_STRIDE_M = 40;
 
 export interface CourseStep extends RouteStep {
   alongM: number;
@@ -98,20 +99,23 @@ export function bearingUpTo(course: Course, alongM: number): number {
   );
 }
 
-/** The closest point of the whole course; the earlier of equals. */
+/** The closest point of the whole course. */
 export function closestOnCourse({plane, xs, ys}: Course, point: LatLng) {
   const x = plane.x(point.lng);
   const y = plane.y(point.lat);
   let alongM = 0;
   let offsetM = Infinity;
-  for (let metre = 0; metre < xs.length;) {
-    const awayM = Math.hypot(xs[metre] - x, ys[metre] - y);
-    if (awayM < offsetM) {
-      offsetM = awayM;
-      alongM = metre;
+  // A coarse pass finds a close point, so that the fine one can skip most of the course.
+  for (const strideM of [COARSE_STRIDE_M, 1]) {
+    for (let metre = 0; metre < xs.length;) {
+      const awayM = Math.sqrt((xs[metre] - x) ** 2 + (ys[metre] - y) ** 2);
+      if (awayM < offsetM) {
+        offsetM = awayM;
+        alongM = metre;
+      }
+      // A metre along the course comes at most a metre closer.
+      metre += Math.max(strideM, Math.floor(awayM - offsetM));
     }
-    // A metre along the course comes at most a metre closer.
-    metre += Math.max(1, Math.floor(awayM - offsetM));
   }
   return {alongM, offsetM};
 }
