@@ -1,4 +1,4 @@
-import type {KeyboardEvent, ReactNode, Ref} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {
   Platform,
   Pressable,
@@ -11,18 +11,6 @@ import {classes} from './classes';
 type RoleAndState =
   | {role: 'button' | 'link'; checked?: never}
   | {role: 'checkbox' | 'radio' | 'switch'; checked: boolean};
-
-/** The browser presses only buttons with the space bar. */
-function spaceBarPress(onPress: () => void) {
-  return {
-    onKeyDown(event: KeyboardEvent) {
-      if (event.key === ' ' && !event.repeat) {
-        event.preventDefault();
-        onPress();
-      }
-    },
-  };
-}
 
 /** Everything that can be pressed: it has a role, a name, a state and a 48 dp target. */
 export default function Control({
@@ -46,12 +34,9 @@ export default function Control({
     children?: ReactNode;
     ref?: Ref<View>;
   }) {
-  const needsSpaceBar =
-    Platform.OS === 'web' && checked !== undefined && !disabled;
   return (
     <Pressable
       {...rest}
-      {...(needsSpaceBar && spaceBarPress(onPress))}
       aria-label={label}
       aria-checked={checked}
       accessibilityHint={hint}
