@@ -1,10 +1,5 @@
 import type {ReactNode, Ref} from 'react';
-import {
-  Platform,
-  Pressable,
-  type PressableProps,
-  type View,
-} from 'react-native';
+import {Pressable, type PressableProps, type View} from 'react-native';
 
 import {classes} from './classes';
 

@@ -4,7 +4,8 @@ export const SHOWING_SAVED_DATA = 'Offline, showing saved data';
 export const LOCATION_PROBLEMS = {
   denied: {
     title: 'Location is not allowed',
-    reason: 'Allow it in Settings so that the app can tell where you are. Search, places and Simulate still work.',
+    reason:
+      'Allow it in Settings so that the app can tell where you are. Search, places and Simulate still work.',
   },
   unavailable: {
     title: 'Your position is not known',
