@@ -143,6 +143,10 @@ export class Overlay {
     );
   }
 
+  hasTeamFloor(buildingId: string, level: number): boolean {
+    return Boolean(this.team.floors.get(buildingId)?.has(level));
+  }
+
   buildingsWithFloors(): string[] {
     const mapped = this.map.indoorMaps.map(({buildingId}) => buildingId);
     return [...new Set([...mapped, ...this.team.floors.keys()])];

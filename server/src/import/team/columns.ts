@@ -1,6 +1,7 @@
 import {columnKey, type Header, type Row} from '../table/Row';
 import {beaconIdOf, idIn, oneOf} from './cells';
 import type {Overlay} from './Overlay';
+import {STAMP} from './stamp';
 import {FIELDS, type Kind, KINDS} from './teamRecords';
 
 /** Says a row's kind, where one file holds several. */
@@ -23,7 +24,7 @@ function columnsOf(kind: Kind): string[] {
 }
 
 const RECORD_COLUMNS = [...new Set(KINDS.flatMap(columnsOf))];
-const KNOWN_COLUMNS = [...RECORD_COLUMNS, RECORD_COLUMN, INDOOR.column];
+const KNOWN_COLUMNS = [...RECORD_COLUMNS, RECORD_COLUMN, INDOOR.column, STAMP];
 const ABOUT_ACCESS = /access|wheelchair|step/;
 
 /** One letter more, fewer or different, or the same letters in another order. */

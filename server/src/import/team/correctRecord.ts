@@ -4,7 +4,7 @@ import {cellOf, NONE} from './cells';
 import type {Subject} from './columns';
 import type {Overlay} from './Overlay';
 import {positionFault} from './positions';
-import {statedTime} from './readStatement';
+import type {Statement} from './readStatement';
 import {
   type Correction,
   type Field,
@@ -36,8 +36,7 @@ export const fieldsIn = (values: Correction) => Object.keys(values) as Field[];
 /** Stores where a row differs from its record, and nothing else. */
 export function correctRecord(
   overlay: Overlay,
-  subject: Subject,
-  stated: Correction,
+  {subject, stated, time, origin}: Statement,
   context: {bounds: Bounds; now: string},
 ): Outcome {
   const {row, kind, id} = subject;
@@ -47,7 +46,8 @@ export function correctRecord(
       .filter(field => !isSame(field, stated, before ?? {}))
       .map(field => [field, stated[field]]),
   );
-  if (!before) {
+  // An export may hold the correction of a record that the map has dropped.
+  if (!before && origin === 'typed') {
     checkNew(overlay, subject, stated);
   }
   if (fieldsIn(changes).length === 0) {
@@ -79,9 +79,7 @@ export function correctRecord(
   if (fieldsIn(correction).length === 0) {
     corrections.delete(id);
   } else {
-    const given = statedTime(row);
-    const updatedAt =
-      given && given !== before?.updatedAt ? given : context.now;
+    const updatedAt = time && time !== before?.updatedAt ? time : context.now;
     corrections.set(id, {...correction, ...(kind === 'place' && {updatedAt})});
   }
   return changes.removed ? 'removed' : before ? 'corrected' : 'added';

@@ -2,7 +2,18 @@ import type {CityRecords} from '../../city/records';
 import {cellOf, NONE} from './cells';
 import {COMMENT_MARK, INDOOR, RECORD_COLUMN} from './columns';
 import {Overlay} from './Overlay';
+import {
+  fieldKey,
+  fieldPrint,
+  floorKey,
+  floorPrint,
+  recordKey,
+  sharingKey,
+  sharingPrint,
+  stampedFields,
+} from './prints';
 import {type SpreadsheetRow, toSpreadsheetCsv} from './spreadsheetCsv';
+import {type Mark, STAMP, stampFor} from './stamp';
 import {
   FIELDS,
   type Floor,
@@ -30,7 +41,7 @@ const PLACE_NAME_COLUMN = `${COMMENT_MARK}place`;
 // prettier-ignore
 const ALL_COLUMNS = [
   RECORD_COLUMN, 'id', 'placeId', PLACE_NAME_COLUMN, 'name', 'type', 'category', 'address', 'buildingId', 'floor', 'lat', 'lng',
-  'access', 'stepFree', 'editions', 'note', 'accessibilityNote', 'announceText', 'removed', 'updatedAt', INDOOR.column,
+  'access', 'stepFree', 'editions', 'note', 'accessibilityNote', 'announceText', 'removed', 'updatedAt', INDOOR.column, STAMP,
 ];
 
 /**
@@ -48,14 +59,14 @@ export function exportRecords(
   }
   if (only) {
     const kind = KIND_OF[only];
-    const own = ['id', ...FIELDS[kind].all];
+    const own = ['id', ...FIELDS[kind].all, STAMP];
     const columns = ALL_COLUMNS.filter(column =>
       own.includes(column === PLACE_NAME_COLUMN ? 'placeId' : column),
     );
     return toSpreadsheetCsv(columns, rowsOf(overlay, kind));
   }
   const shapes = indoorFeatures(overlay, (buildingId, level) =>
-    Boolean(overlay.team.floors.get(buildingId)?.has(level)),
+    overlay.hasTeamFloor(buildingId, level),
   );
   return toSpreadsheetCsv(ALL_COLUMNS, [
     ...Object.values(KIND_OF).flatMap(kind => rowsOf(overlay, kind)),
@@ -65,6 +76,16 @@ export function exportRecords(
     })),
   ]);
 }
+
+const markOf = (
+  {team}: Overlay,
+  key: string,
+  print: string,
+  isTeams: boolean,
+): Mark => ({
+  print,
+  changedAt: (isTeams && team.changes.get(key)?.at) || 0,
+});
 
 function rowsOf(overlay: Overlay, kind: Kind): SpreadsheetRow[] {
   const rowFor = (id: string, placeId: string | undefined) => ({
@@ -87,19 +108,52 @@ function rowsOf(overlay: Overlay, kind: Kind): SpreadsheetRow[] {
       const isImplied = cell === NONE || field === 'stepFree';
       return isImplied && !(field in correction) ? [] : [[field, cell]];
     });
+    const marks = stampedFields(kind).map(field =>
+      // Step-free is blank even where it is known, so whatever is typed there is an edit.
+      field === 'stepFree' && !(field in correction)
+        ? undefined
+        : markOf(
+            overlay,
+            fieldKey(kind, id, field),
+            fieldPrint(record, field),
+            field in correction,
+          ),
+    );
     const users = kind === 'entrance' ? overlay.team.doorUsers.get(id) : [];
     return [
-      {...rowFor(id, record.placeId), ...Object.fromEntries(cells)},
-      ...[...(users ?? [])].map(([placeId, serves]) => ({
-        ...rowFor(id, placeId),
-        removed: serves ? undefined : cellOf(true),
-      })),
+      {
+        ...rowFor(id, record.placeId),
+        ...Object.fromEntries(cells),
+        [STAMP]: stampFor(recordKey(kind, id), marks),
+      },
+      ...[...(users ?? [])].map(([placeId, serves]) => {
+        const key = sharingKey(id, placeId);
+        return {
+          ...rowFor(id, placeId),
+          removed: serves ? undefined : cellOf(true),
+          [STAMP]: stampFor(key, [
+            markOf(overlay, key, sharingPrint(serves), true),
+          ]),
+        };
+      }),
     ];
   });
 }
 
-function featuresOf(buildingId: string, level: number, floor: Floor | null) {
-  const where = {buildingId, level};
+function featuresOf(
+  overlay: Overlay,
+  buildingId: string,
+  level: number,
+  floor: Floor | null,
+) {
+  const key = floorKey(buildingId, level);
+  const mark = markOf(
+    overlay,
+    key,
+    floorPrint(floor),
+    overlay.hasTeamFloor(buildingId, level),
+  );
+  const where = {buildingId, level, [STAMP]: stampFor(key, [mark])};
   return floor
     ? floor.geojson.features.map(({type, properties, geometry}): object => ({
         type,
@@ -123,7 +177,9 @@ function indoorFeatures(
     overlay
       .levels(buildingId)
       .filter(([level]) => isWanted(buildingId, level))
-      .flatMap(([level, floor]) => featuresOf(buildingId, level, floor)),
+      .flatMap(([level, floor]) =>
+        featuresOf(overlay, buildingId, level, floor),
+      ),
   );
 }
 

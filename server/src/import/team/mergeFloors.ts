@@ -9,24 +9,18 @@ import {groupBy} from '../../city/groupBy';
 import {BOTTOM_TO_TOP} from '../osm/recordRules';
 import {quoted} from '../table/Row';
 import type {Outcome} from './correctRecord';
+import type {History} from './History';
 import type {Overlay} from './Overlay';
 import {positionFault} from './positions';
+import {floorContent, floorKey, floorPrint} from './prints';
 import type {Shape} from './readShapes';
+import {marksIn, printOf} from './stamp';
 import {type Floor, innerMap} from './teamRecords';
-
-const contentOf = (floor: Floor | undefined) =>
-  JSON.stringify([
-    floor?.name,
-    floor?.geojson.features.map(({properties, geometry}) => [
-      properties.kind,
-      properties.name,
-      geometry.coordinates,
-    ]),
-  ]);
 
 /** The shapes of a floor take the place of that whole floor. Other floors stay as they are. */
 export function mergeFloors(
   overlay: Overlay,
+  history: History,
   shapes: Shape[],
   bounds: Bounds,
 ): Outcome[] {
@@ -37,22 +31,49 @@ export function mergeFloors(
     const atLevel = (floor: Floor) => floor.level === level;
     const before = overlay.floors(buildingId).find(atLevel);
     const after = floorOf(onFloor, before);
-    if (!buildings.has(buildingId) && !before) {
+    const stamped = stampedAmong(onFloor);
+    const inFile = floorPrint(after);
+    const isTaken =
+      !stamped ||
+      history.takes({
+        ...stamped,
+        inFile,
+        inCity: floorPrint(before),
+        cityWords: before ? 'another plan' : 'no plan at all',
+        fail: cause => fail('level', cause),
+      });
+    if (!isTaken) {
+      return 'unchanged';
+    }
+    const isUntouched = inFile === stamped?.exported.print;
+    if (!buildings.has(buildingId) && !before && !isUntouched) {
       fail('buildingId', `no place has the buildingId ${quoted(buildingId)}.`);
     }
-    if (contentOf(after) === contentOf(before)) {
+    if (floorContent(after) === floorContent(before)) {
       return 'unchanged';
     }
     onFloor.forEach(shape => checkPosition(shape, bounds));
     const levels = innerMap(overlay.team.floors, buildingId);
     const mapped = overlay.mapFloors(buildingId).find(atLevel);
-    if (contentOf(after) !== contentOf(mapped)) {
+    if (floorContent(after) !== floorContent(mapped)) {
       levels.set(level, after ?? null);
     } else if (levels.delete(level) && levels.size === 0) {
       overlay.team.floors.delete(buildingId);
     }
     return after ? (before ? 'corrected' : 'added') : 'removed';
   });
+}
+
+/** Each feature of an exported floor has the floor's stamp. One that was drawn since has none, or another floor's. */
+function stampedAmong(shapes: Shape[]) {
+  for (const {buildingId, level, file, stamp} of shapes) {
+    const key = floorKey(buildingId, level);
+    const [exported] = marksIn(key, stamp ?? '') ?? [];
+    if (exported) {
+      return {key, exported, source: printOf(`${file} ${stamp}`)};
+    }
+  }
+  return undefined;
 }
 
 function floorOf(shapes: Shape[], before?: Floor): Floor | undefined {

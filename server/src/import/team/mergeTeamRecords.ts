@@ -18,17 +18,14 @@ import {
   type Outcome,
   shareDoor,
 } from './correctRecord';
+import {History} from './History';
 import {mergeFloors} from './mergeFloors';
 import {Overlay} from './Overlay';
+import {readExportedRow} from './readExportedRow';
 import {type Shape, shapesInRow} from './readShapes';
-import {readStatement} from './readStatement';
+import {readStatement, statedTime, type Statement} from './readStatement';
 import type {TeamRow} from './readTeamFiles';
 import {type Correction, copyOf, KINDS, type TeamRecords} from './teamRecords';
-
-interface Statement {
-  subject: Subject;
-  stated: Correction;
-}
 
 const OUTCOMES: Outcome[] = ['added', 'corrected', 'removed', 'unchanged'];
 
@@ -39,7 +36,9 @@ export function mergeTeamRecords(
   rows: TeamRow[],
 ): {team: TeamRecords; summary: string} {
   const overlay = new Overlay(records, copyOf(team));
-  const context = {bounds, now: new Date().toISOString()};
+  const now = new Date();
+  const context = {bounds, now: now.toISOString()};
+  const history = new History(overlay.team, now.getTime());
   const skipped = [
     ...new Set(rows.flatMap(row => (row instanceof Row ? row.header : []))),
   ].flatMap(header =>
@@ -55,19 +54,23 @@ export function mergeTeamRecords(
     const ofKind = subjects.filter(subject => subject.kind === kind);
     for (const [id, same] of groupBy(ofKind, subject => subject.id)) {
       const before = overlay.known(kind, id);
-      const statements = same.map(subject => ({
-        subject,
-        stated: readStatement(subject, before),
-      }));
+      const statements = same.map(
+        (subject): Statement =>
+          readExportedRow(subject, overlay, history) ?? {
+            subject,
+            stated: readStatement(subject, before),
+            time: statedTime(subject.row),
+            origin: 'typed',
+          },
+      );
       const sharings =
         kind === 'entrance' ? takeSharings(statements, before) : [];
       checkAgreement(statements);
-      // A new record may be spread over rows, so they are taken together.
-      const stated = Object.assign({}, ...statements.map(one => one.stated));
+      const whole = together(statements);
       const results = [
         {
-          statement: {subject: same[0], stated},
-          outcome: correctRecord(overlay, same[0], stated, context),
+          statement: whole,
+          outcome: correctRecord(overlay, whole, context),
         },
         ...sharings.map(statement => {
           const {placeId, removed} = statement.stated;
@@ -85,15 +88,22 @@ export function mergeTeamRecords(
   checkDoorNames(overlay, changed);
 
   const counts = groupBy(
-    [...outcomes, ...mergeFloors(overlay, shapes, bounds)],
+    [...outcomes, ...mergeFloors(overlay, history, shapes, bounds)],
     outcome => outcome,
   );
+  history.noteChanges();
   const tally = OUTCOMES.map(
     outcome => `${counts.get(outcome)?.length ?? 0} ${outcome}`,
   );
+  const outdated =
+    history.outdated > 0
+      ? [
+          `changed since the export, and left so: ${history.outdated} of the values that you did not edit`,
+        ]
+      : [];
   return {
     team: overlay.team,
-    summary: [tally.join(', '), ...skipped].join('; '),
+    summary: [tally.join(', '), ...outdated, ...skipped].join('; '),
   };
 }
 
@@ -115,6 +125,14 @@ function sortRows(rows: TeamRow[], overlay: Overlay) {
   return {subjects, shapes};
 }
 
+/** A new record may be spread over rows, so they are taken together. */
+function together(statements: Statement[]): Statement {
+  return {
+    ...(statements.find(({origin}) => origin !== 'untouched') ?? statements[0]),
+    stated: Object.assign({}, ...statements.map(({stated}) => stated)),
+  };
+}
+
 /** Where a door's row names another place than its owner, `placeId` and `removed` are about that place alone. */
 function takeSharings(statements: Statement[], door?: Correction): Statement[] {
   let owner = door?.placeId;
@@ -125,7 +143,7 @@ function takeSharings(statements: Statement[], door?: Correction): Statement[] {
       return [];
     }
     statement.stated = ofDoor;
-    return {subject: statement.subject, stated: {placeId, removed}};
+    return {...statement, stated: {placeId, removed}};
   });
 }
 
@@ -148,9 +166,10 @@ function checkAgreement(statements: Statement[]): void {
 
 /** After all rows, so that files and rows may come in any order. */
 function checkPlaces(overlay: Overlay, changed: Statement[]): void {
-  for (const {subject, stated} of changed) {
+  for (const {subject, stated, origin} of changed) {
     const {placeId, removed} = stated;
-    if (placeId && !removed && !overlay.current('place', placeId)) {
+    const needsPlace = placeId && !removed && origin !== 'untouched';
+    if (needsPlace && !overlay.current('place', placeId)) {
       subject.row.reject('placeId', 'is not the id of any place.');
     }
   }

@@ -6,6 +6,7 @@ import {oneLine} from '../osm/notes';
 import {BOTTOM_TO_TOP} from '../osm/recordRules';
 import {isGarbled, type Row} from '../table/Row';
 import {INDOOR} from './columns';
+import {STAMP} from './stamp';
 
 const MAX_NAME_LENGTH = 200;
 
@@ -14,6 +15,8 @@ export interface Shape {
   buildingId: string;
   level: number;
   floorName?: string;
+  file: string;
+  stamp?: string;
   /** Undefined where the feature says that its whole floor is removed. */
   drawn?: FloorPlan['features'][number];
   fail(property: string, cause: string): never;
@@ -70,6 +73,7 @@ const featureSchema = z.object({
       .nullish(),
     name: text.nullish(),
     removed: z.boolean('it must be true or false').nullish(),
+    [STAMP]: text.nullish(),
   }),
   geometry: geometrySchema.nullish(),
 });
@@ -108,7 +112,7 @@ function inheriting(feature: {properties?: object | null}, from: object) {
 
 type Fail = (where: string, cause: string) => never;
 
-function shapeOf(feature: unknown, fail: Fail): Shape {
+function shapeOf(feature: unknown, file: string, fail: Fail): Shape {
   const {data, error} = featureSchema.safeParse(feature, {reportInput: true});
   if (error) {
     const [{path, message, input}] = error.issues;
@@ -124,6 +128,8 @@ function shapeOf(feature: unknown, fail: Fail): Shape {
     buildingId: properties.buildingId,
     level,
     floorName: floorName || undefined,
+    file,
+    stamp: properties[STAMP] ?? undefined,
     fail,
   };
   if (removed) {
@@ -145,8 +151,8 @@ function shapeOf(feature: unknown, fail: Fail): Shape {
   };
 }
 
-/** `source` says where the text is from, in the words of an error. */
-export function shapesIn(json: string, source: string): Shape[] {
+/** `source` says where in the file the text is from, in the words of an error. */
+export function shapesIn(json: string, file: string, source = file): Shape[] {
   let document: unknown;
   try {
     document = JSON.parse(json);
@@ -160,7 +166,7 @@ export function shapesIn(json: string, source: string): Shape[] {
     throw new InputError(`${source}: It is not a GeoJSON FeatureCollection.`);
   }
   return data.map((feature, index) =>
-    shapeOf(feature, (where, cause) => {
+    shapeOf(feature, file, (where, cause) => {
       throw new InputError(
         `${source}, feature ${index + 1}, ${where}: ${cause}`,
       );
@@ -171,5 +177,6 @@ export function shapesIn(json: string, source: string): Shape[] {
 export const shapesInRow = (row: Row) =>
   shapesIn(
     row.required(INDOOR.column),
+    row.header.file,
     `${row.header.file}, row ${row.number}, column ${INDOOR.column}`,
   );

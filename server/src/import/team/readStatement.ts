@@ -6,6 +6,15 @@ import type {Subject} from './columns';
 import {unguardText} from './spreadsheetCsv';
 import {type Correction, FIELDS} from './teamRecords';
 
+export interface Statement {
+  subject: Subject;
+  stated: Correction;
+  /** The `updatedAt` that the row asks for. */
+  time?: string;
+  /** Of a row from an export, only what is new is stated. */
+  origin: 'typed' | 'edited' | 'untouched';
+}
+
 /** What a row says, field by field. `current` is the record before this import. */
 export function readStatement(
   {row, kind, id}: Subject,

@@ -31,6 +31,14 @@ export type Correction = Partial<Fields>;
 
 export type Floor = IndoorMap['floors'][number];
 
+/** The last time that the team set a value, or set it back to the map's. */
+export interface Change {
+  /** In milliseconds. */
+  at: number;
+  /** Tells the row of an export that it came from. */
+  source?: string;
+}
+
 /** What the team has added and corrected. It is stored apart from the map, and laid over it. */
 export interface TeamRecords {
   corrections: Record<Kind, Map<string, Correction>>;
@@ -38,6 +46,8 @@ export interface TeamRecords {
   doorUsers: Map<string, Map<string, boolean>>;
   /** By building and level. Null takes out one of the map's floors. */
   floors: Map<string, Map<number, Floor | null>>;
+  /** By the keys of `teamPrints`. */
+  changes: Map<string, Change>;
 }
 
 const copyOfNested = <K, V>(outer?: Map<string, Map<K, V>>) =>
@@ -53,6 +63,7 @@ export const copyOf = (team?: TeamRecords): TeamRecords => ({
   },
   doorUsers: copyOfNested(team?.doorUsers),
   floors: copyOfNested(team?.floors),
+  changes: new Map(team?.changes),
 });
 
 export const noTeamRecords = () => copyOf();

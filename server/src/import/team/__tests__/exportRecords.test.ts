@@ -95,7 +95,7 @@ test('of an edited export, only the edit is stored', async () => {
   );
   const expected = noTeamRecords();
   expected.corrections.entrance.set('n102', {access: 'no'});
-  expect(desk.team).toEqual(expected);
+  expect(desk.said).toEqual(expected);
   expect(desk.doors('n102')).toMatchObject([{stepFree: false}]);
 });
 

@@ -61,6 +61,11 @@ export class TeamDesk {
     change(this.map.records);
   }
 
+  /** What the team says, without when it said so. */
+  get said() {
+    return {...this.team, changes: new Map()};
+  }
+
   get city() {
     return applyTeamRecords(this.map.records, this.team);
   }
@@ -79,3 +84,14 @@ export const withDoorsById = (records: CityRecords) => ({
   ...records,
   entrances: records.entrances.toSorted((a, b) => a.id.localeCompare(b.id)),
 });
+
+/** Hands each test a desk with the sample town, and no imports yet. */
+export function deskForEachTest(take: (desk: TeamDesk) => void) {
+  let town: CityMap;
+  beforeAll(async () => {
+    town = await readMap();
+  });
+  beforeEach(() => {
+    take(new TeamDesk(town));
+  });
+}

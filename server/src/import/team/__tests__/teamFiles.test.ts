@@ -58,7 +58,7 @@ test.each<[string, string | Buffer]>([
   expect(clean.doors('e1')).toMatchObject([
     {name: 'Tür am Hof', lat: 31.2278, access: 'yes', floor: -1},
   ]);
-  expect((await new TeamDesk(town).import(content)).team).toEqual(clean.team);
+  expect((await new TeamDesk(town).import(content)).said).toEqual(clean.said);
 });
 
 test.each<[string | Buffer, string]>([
