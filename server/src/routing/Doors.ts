@@ -1,5 +1,6 @@
 import type {Entrance, Place} from '@navmap/core';
 
+import {groupBy} from '../city/groupBy';
 import {PointIndex} from '../city/PointIndex';
 import type {CityRecords} from '../city/records';
 
@@ -13,49 +14,48 @@ export interface Door {
 
 /** The city's entrances, each with its place. */
 export class Doors {
-  private readonly byId = new Map<string, Door[]>();
-  private readonly byPlace = new Map<string, Door[]>();
-  private readonly accessible: PointIndex<Door & {lat: number; lng: number}>;
+  private readonly places = new Map<string, Place>();
+  private readonly ownerOf = new Map<string, string>();
+  private readonly byPlace: Map<string, Entrance[]>;
+  private readonly accessible: PointIndex<Entrance>;
 
   constructor({places, entrances}: CityRecords) {
-    const placeById = new Map(places.map(place => [place.id, place]));
-    const doors = entrances.flatMap(entrance => {
-      const place = placeById.get(entrance.placeId);
-      return place ? {place, entrance} : [];
+    places.forEach(place => this.places.set(place.id, place));
+    const accessible: Entrance[] = [];
+    entrances.forEach(entrance => {
+      const place = this.places.get(entrance.placeId);
+      if (place && !this.ownerOf.has(entrance.id)) {
+        this.ownerOf.set(entrance.id, place.id);
+      }
+      if (
+        place &&
+        entrance.access === 'yes' &&
+        !place.standalone &&
+        place.access !== 'no'
+      ) {
+        accessible.push(entrance);
+      }
     });
-    const file = (groups: Map<string, Door[]>, key: string, door: Door) =>
-      groups.get(key)?.push(door) ?? groups.set(key, [door]);
-    for (const door of doors) {
-      file(this.byId, door.entrance.id, door);
-      file(this.byPlace, door.place.id, door);
-    }
-    this.accessible = new PointIndex(
-      doors
-        .filter(
-          ({place, entrance}) =>
-            entrance.access === 'yes' &&
-            !place.standalone &&
-            place.access !== 'no',
-        )
-        .map(door => ({
-          ...door,
-          lat: door.entrance.lat,
-          lng: door.entrance.lng,
-        })),
-    );
+    this.byPlace = groupBy(entrances, ({placeId}) => placeId);
+    this.accessible = new PointIndex(accessible);
   }
 
   /** Without a place, a shared door is its owner's. */
-  find(entranceId: string, placeId?: string): Door | undefined {
-    return this.byId
-      .get(entranceId)
-      ?.find(({place}) => placeId === undefined || place.id === placeId);
+  find(
+    entranceId: string,
+    placeId = this.ownerOf.get(entranceId) ?? '',
+  ): Door | undefined {
+    const place = this.places.get(placeId);
+    const entrance = this.byPlace
+      .get(placeId)
+      ?.find(({id}) => id === entranceId);
+    return place && entrance && {place, entrance};
   }
 
   othersOf({place, entrance}: Door): Entrance[] {
-    return (this.byPlace.get(place.id) ?? [])
-      .map(door => door.entrance)
-      .filter(({id}) => id !== entrance.id);
+    return (this.byPlace.get(place.id) ?? []).filter(
+      ({id}) => id !== entrance.id,
+    );
   }
 
   /** The accessible doors of other buildings, nearest first. */
@@ -65,12 +65,13 @@ export class Doors {
     );
     for (const radiusM of ALTERNATIVE_RADII_M) {
       for (const other of this.accessible.within(entrance, radiusM)) {
+        const door = this.find(other.id, other.placeId);
         const isSameBuilding =
           place.buildingId !== null &&
-          other.place.buildingId === place.buildingId;
-        if (!isSameBuilding && !seen.has(other.entrance.id)) {
-          seen.add(other.entrance.id);
-          yield {place: other.place, entrance: other.entrance};
+          door?.place.buildingId === place.buildingId;
+        if (door && !isSameBuilding && !seen.has(other.id)) {
+          seen.add(other.id);
+          yield door;
         }
       }
     }

@@ -27,8 +27,8 @@ import {Terrain} from './ends/Terrain';
 import {ObstacleMap} from './network/ObstacleMap';
 import type {Network} from './network/types';
 import {accessByRecord, corrected} from './rules/corrections';
+import {byProfile} from './rules/profiles';
 import type {Anchor} from './search/anchors';
-import {groupVertices} from './search/groups';
 
 const OFFER_ORDER: Access[] = ['yes', 'limited', 'unknown', 'no'];
 /** This many nearer doors that cannot be reached mean that the start is what is cut off. */
@@ -50,19 +50,15 @@ export function createRouter(
   records: CityRecords,
   bounds: Bounds,
 ): Router {
+  const doors = new Doors(records);
   const access = accessByRecord(records);
   const network = corrected(imported, ({id}) => access.get(id));
   const ground = {
     network,
     shapeBoxes: Flatbush.from(network.shapeBoxes),
     obstacles: new ObstacleMap(network.obstacles),
-    pieceOf: groupVertices(network, () => true),
   };
-  const terrains: Record<Profile, Terrain> = {
-    wheelchair: new Terrain(ground, 'wheelchair'),
-    walk_blind: new Terrain(ground, 'walk_blind'),
-  };
-  const doors = new Doors(records);
+  const terrains = byProfile(profile => new Terrain(ground, profile));
   const plane = localPlane(network.origin);
   const onPlane = ({lat, lng}: LatLng) => ({x: plane.x(lng), y: plane.y(lat)});
 

@@ -2,11 +2,12 @@ import type {Profile} from '@navmap/core';
 import type Flatbush from 'flatbush';
 
 import type {ObstacleMap} from '../network/ObstacleMap';
-import {isFlight, type Network} from '../network/types';
+import type {Network} from '../network/types';
 import {RULES} from '../rules/profiles';
 import {arcBetween, gatesOf, type Anchor} from '../search/anchors';
 import {Costs} from '../search/Costs';
 import {PathFinder} from '../search/PathFinder';
+import {repriced} from '../search/prices';
 import {Regions} from '../search/Regions';
 
 /** What both profiles share. */
@@ -14,8 +15,23 @@ export interface Ground {
   network: Network;
   shapeBoxes: Flatbush;
   obstacles: ObstacleMap;
-  /** For each vertex, the piece of the map that it is drawn as part of, usable or not. */
-  pieceOf: Int32Array;
+}
+
+function markPieces(
+  {arcTail, pieceOf, edgeIsObstructed}: Network,
+  {ofArc}: Costs,
+  {isMainland}: Regions,
+) {
+  const isMain = new Uint8Array(pieceOf.length);
+  const isObstructed = new Uint8Array(pieceOf.length);
+  const pieces = {isMain, isObstructed};
+  for (let arc = 0; arc < arcTail.length; arc++) {
+    const piece = pieceOf[arcTail[arc]];
+    isMain[piece] |= isMainland[arcTail[arc]];
+    isObstructed[piece] |=
+      ofArc[arc] === Infinity ? 1 : edgeIsObstructed[arc >> 1];
+  }
+  return pieces;
 }
 
 /** The network as one profile meets it. */
@@ -23,15 +39,19 @@ export class Terrain {
   readonly costs: Costs;
   readonly finder: PathFinder;
   private readonly regions: Regions;
-  private readonly mainPieces = new Set<number>();
-  private readonly obstructedPieces = new Set<number>();
+  private readonly pieces: ReturnType<typeof markPieces>;
 
   constructor(
     readonly ground: Ground,
     profile: Profile,
   ) {
     const {network} = ground;
-    const costs = new Costs(network, RULES[profile]);
+    const rules = RULES[profile];
+    const costs = new Costs(
+      network,
+      rules,
+      repriced(network, rules, network.prices[profile]),
+    );
     this.costs = costs;
     this.regions = new Regions(costs);
     this.finder = new PathFinder(
@@ -39,48 +59,33 @@ export class Terrain {
       this.regions,
       network.landmarks[profile],
     );
-    network.arcTail.forEach((tail, arc) => {
-      const {barrier} = costs.pointAt(tail);
-      if (this.regions.isMainland[tail]) {
-        this.mainPieces.add(ground.pieceOf[tail]);
-      }
-      if (
-        costs.ofArc[arc] === Infinity ||
-        isFlight(costs.wayOf(arc >> 1)) ||
-        (barrier !== null && barrier !== 'door')
-      ) {
-        this.obstructedPieces.add(ground.pieceOf[tail]);
-      }
-    });
+    this.pieces = markPieces(network, costs, this.regions);
   }
 
   pieceOf(edge: number): number {
-    return this.ground.pieceOf[this.ground.network.arcTail[edge * 2]];
+    const {pieceOf, arcTail} = this.ground.network;
+    return pieceOf[arcTail[edge * 2]];
   }
 
   /** The edge is drawn apart from the city's network. */
   isFragment(edge: number): boolean {
-    return !this.mainPieces.has(this.pieceOf(edge));
+    return !this.pieces.isMain[this.pieceOf(edge)];
   }
 
   /** Its piece of the map holds stairs or a barrier. */
   isObstructed(edge: number): boolean {
-    return this.obstructedPieces.has(this.pieceOf(edge));
-  }
-
-  /** The ends of the edge that can be passed. */
-  private openEnds(edge: number): number[] {
-    const {costs} = this;
-    return costs.isUsable(edge)
-      ? [edge * 2, edge * 2 + 1]
-          .filter(arc => costs.atTail[arc] < Infinity)
-          .map(arc => costs.graph.arcTail[arc])
-      : [];
+    return this.pieces.isObstructed[this.pieceOf(edge)] === 1;
   }
 
   /** Nothing usable leads from the edge to the city's network. */
   isStranded(edge: number): boolean {
-    return this.openEnds(edge).every(end => this.regions.isStranded(end));
+    const {costs, regions} = this;
+    const leadsOut = (arc: number) =>
+      costs.atTail[arc] < Infinity &&
+      !regions.isStranded(costs.graph.arcTail[arc]);
+    return (
+      !costs.isUsable(edge) || !(leadsOut(edge * 2) || leadsOut(edge * 2 + 1))
+    );
   }
 
   /** A test of whether an anchor can be reached from this one, with no search. */

@@ -52,6 +52,13 @@ function linkDoor(
     },
   };
 
+  const inTheWay = lines.filter(
+    line =>
+      isFlight(line.way) ||
+      (!isKerbside(line) &&
+        (!costs.isUsable(line.edge) ||
+          (isConnected(line) && !isReachable(line)))),
+  );
   const link = findLink(ground, {
     ...search,
     handicapM: line =>
@@ -61,11 +68,7 @@ function linkDoor(
       line.way.oneWay === 0
         ? 0
         : Infinity,
-    isInTheWay: line =>
-      isFlight(line.way) ||
-      (!isKerbside(line) &&
-        (!costs.isUsable(line.edge) ||
-          (isConnected(line) && !isReachable(line)))),
+    inTheWayOf: () => inTheWay,
   });
   if (!link) {
     return 'unreached';
@@ -84,7 +87,7 @@ function linkDoor(
         line.way.permission === 'public'
           ? 0
           : Infinity,
-      isInTheWay: () => false,
+      inTheWayOf: () => [],
     });
   return ownWay && ownWay.metres * 2 + PLAINLY_NEARER_M < link.metres
     ? 'obstructed'

@@ -70,17 +70,25 @@ export function joinStart(
     );
   }
 
-  function isInTheWay({edge, way, metres}: NearbyLine, target: NearbyLine) {
-    if (isFlight(way) || !costs.isUsable(edge)) {
-      // A position right on a way that the traveller cannot be on is simply a little off.
-      return metres > HALF_WIDTH_M;
-    }
-    // Leaving a cut-off path by a straight line would pass whatever cuts it off.
-    return (
-      terrain.isStranded(edge) &&
-      !terrain.isFragment(edge) &&
-      !terrain.isStranded(target.edge)
+  const isBarrier = ({edge, way}: NearbyLine) =>
+    isFlight(way) || !costs.isUsable(edge);
+
+  function inTheWayAmong(lines: NearbyLine[]) {
+    // A position right on a way that the traveller cannot be on is simply a little off.
+    const barriers = lines.filter(
+      line => isBarrier(line) && line.metres > HALF_WIDTH_M,
     );
+    // Leaving a cut-off path by a straight line would pass whatever cuts it off.
+    const withCutOff = barriers.concat(
+      lines.filter(
+        line =>
+          terrain.isStranded(line.edge) &&
+          !terrain.isFragment(line.edge) &&
+          !isBarrier(line),
+      ),
+    );
+    return ({edge}: NearbyLine) =>
+      terrain.isStranded(edge) ? barriers : withCutOff;
   }
 
   const wayOut = {
@@ -97,7 +105,7 @@ export function joinStart(
       lines,
       wayOut,
       handicapM,
-      isInTheWay,
+      inTheWayOf: inTheWayAmong(lines),
     });
     if (link && link.score <= radiusM) {
       break;

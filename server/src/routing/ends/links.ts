@@ -63,8 +63,8 @@ interface LinkSearch {
   wayOut: WayOut;
   /** Metres added to a line's distance when choosing. Infinity rules it out. */
   handicapM(line: NearbyLine): number;
-  /** Whether a link to `target` must keep off `line`. */
-  isInTheWay(line: NearbyLine, target: NearbyLine): boolean;
+  /** The lines that a link to `target` must keep off. */
+  inTheWayOf(target: NearbyLine): NearbyLine[];
 }
 
 interface Attempt {
@@ -76,35 +76,68 @@ interface Attempt {
 
 const byScore = (a: Attempt, b: Attempt) => a.score - b.score;
 
-function clearanceTest(ground: Ground, search: LinkSearch) {
-  const {from, lines} = search;
-  // What hid one point usually hides the next, and is far cheaper to test than the index.
-  const hiders: {side: Side; floor: number}[] = [];
-  return ({line, to, metres}: Attempt): boolean => {
-    const floor = nearestFloor(line.way, search.floor ?? 0);
-    const isHidden = hiders.some(({side, floor: own}) => {
-      const atM = meetingFraction(from, to, side.a, side.b) * metres;
-      return own === floor && atM > TOUCH_M && atM < metres - TOUCH_M;
-    });
-    if (isHidden) {
-      return false;
+/** Whether one wall or line rules out a link to this point of the target. */
+type Shadow = (to: XY, target: NearbyLine) => boolean;
+
+/** Tests links. What hid one point usually hides the next, and is far cheaper to test than the index. */
+function sightFrom(ground: Ground, search: LinkSearch) {
+  const {from} = search;
+  const shadows: Shadow[] = [];
+  const floorOf = ({way}: NearbyLine) => nearestFloor(way, search.floor ?? 0);
+
+  function wallShadow({line, to}: Attempt): Shadow | 'inside' | null {
+    const floor = floorOf(line);
+    const wall = ground.obstacles.blocker(from, to, floor, search.wayOut);
+    if (wall === null || wall === 'inside') {
+      return wall;
     }
-    const blocker = ground.obstacles.blocker(from, to, floor, search.wayOut);
-    if (blocker !== null) {
-      if (blocker !== 'inside') {
-        hiders.push({side: blocker, floor});
-      }
+    return (other, target) => {
+      const fraction = meetingFraction(from, other, wall.a, wall.b);
+      return (
+        fraction > 0 &&
+        Math.min(fraction, 1 - fraction) * metresBetween(from, other) >
+          TOUCH_M &&
+        floorOf(target) === floor
+      );
+    };
+  }
+
+  function touches(line: NearbyLine, to: XY, target: NearbyLine): boolean {
+    const metres = metresBetween(from, to);
+    if (line.metres >= metres || line.edge === target.edge) {
       return false;
     }
     const end = between(to, from, Math.min(1, LANDING_M / metres));
-    return !lines.some(
-      other =>
-        other.metres < metres &&
-        other.edge !== line.edge &&
-        isOnFloor(other.way, floor) &&
-        metresBetweenLines(from, end, other.a, other.b) < HALF_WIDTH_M &&
-        search.isInTheWay(other, line),
+    return (
+      metresBetweenLines(from, end, line.a, line.b) < HALF_WIDTH_M &&
+      isOnFloor(line.way, floorOf(target))
     );
+  }
+
+  function lineShadow({line, to}: Attempt): Shadow | null {
+    const lines = search.inTheWayOf(line);
+    const touched = lines.find(other => touches(other, to, line));
+    return touched
+      ? (other, target) =>
+          touches(touched, other, target) && search.inTheWayOf(target) === lines
+      : null;
+  }
+
+  return {
+    /** A shadow is convex, so one that holds both ends of a line holds it all. */
+    isWhollyHidden: (line: NearbyLine) =>
+      shadows.some(hides => hides(line.a, line) && hides(line.b, line)),
+    isClear(attempt: Attempt): boolean {
+      const known = shadows.findIndex(hides => hides(attempt.to, attempt.line));
+      const shadow =
+        known >= 0
+          ? shadows.splice(known, 1)[0]
+          : (wallShadow(attempt) ?? lineShadow(attempt));
+      if (shadow !== null && shadow !== 'inside') {
+        shadows.unshift(shadow);
+      }
+      return shadow === null;
+    },
   };
 }
 
@@ -135,7 +168,7 @@ function otherPoints(
 
 /** The best straight link to the network that crosses nothing. Where a line's nearest point is hidden, others are tried. */
 export function findLink(ground: Ground, search: LinkSearch): Link | null {
-  const isClear = clearanceTest(ground, search);
+  const {isWhollyHidden, isClear} = sightFrom(ground, search);
   const nearest = search.lines
     .map(line => ({
       line,
@@ -149,7 +182,7 @@ export function findLink(ground: Ground, search: LinkSearch): Link | null {
   const isBetter = ({score}: Attempt) => score < (plain?.score ?? Infinity);
   const best =
     nearest
-      .filter(isBetter)
+      .filter(hidden => isBetter(hidden) && !isWhollyHidden(hidden.line))
       .flatMap(hidden => otherPoints(search, hidden).filter(isBetter))
       .sort(byScore)
       .find(isClear) ?? plain;

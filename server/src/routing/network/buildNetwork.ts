@@ -3,8 +3,10 @@ import {localPlane} from '@navmap/core';
 import type {CityRecords} from '../../city/records';
 import type {OsmExtract, Tags} from '../../import/osm/extract';
 import {isLift} from '../../import/osm/tagValues';
-import {RULES} from '../rules/profiles';
+import {byProfile, RULES} from '../rules/profiles';
+import {groupVertices} from '../search/groups';
 import {buildLandmarks} from '../search/landmarks';
+import {priceGraph} from '../search/prices';
 import {markCrossings} from './crossings';
 import {Draft} from './Draft';
 import {separateFloors} from './floors';
@@ -75,13 +77,15 @@ export function buildNetwork(
   markCrossings(draft, extract);
 
   const graph = packGraph(draft);
+  const prices = byProfile(profile => priceGraph(graph, RULES[profile]));
   return {
     ...graph,
     origin,
     obstacles,
-    landmarks: {
-      wheelchair: buildLandmarks(graph, RULES.wheelchair),
-      walk_blind: buildLandmarks(graph, RULES.walk_blind),
-    },
+    pieceOf: groupVertices(graph, new Uint8Array(graph.edgeWay.length).fill(1)),
+    prices,
+    landmarks: byProfile(profile =>
+      buildLandmarks(graph, RULES[profile], prices[profile]),
+    ),
   };
 }

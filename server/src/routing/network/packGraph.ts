@@ -4,7 +4,7 @@ import {bearingBetween, indexByBox, metresBetween} from '../geometry';
 import {TURN_FROM_DEG} from '../rules/types';
 import type {Draft, Joint, Segment} from './Draft';
 import {PLAIN_POINT} from './readPoint';
-import type {Graph, Point, Way} from './types';
+import {isFlight, type Graph, type Point, type Way} from './types';
 
 /** An arc's heading is taken over this much of it, as its first node may be a hand's width away. */
 const HEADING_SPAN_M = 5;
@@ -83,6 +83,9 @@ export function packGraph(draft: Draft): Graph {
   const edgeWay: number[] = [];
   const edgeLengthM: number[] = [];
   const edgeTurns: number[] = [];
+  const edgeIsPrivate: number[] = [];
+  const edgeIsObstructed: number[] = [];
+  const recordEdges: number[] = [];
   const arcTail: number[] = [];
   const arcHeading: number[] = [];
   vertices.forEach((start, vertex) => {
@@ -98,6 +101,20 @@ export function packGraph(draft: Draft): Graph {
         shapeEdge.push(edgeWay.length);
       }
       firstShape.push(shape.length);
+      const ends = [start.point, line[line.length - 1].point];
+      const parts = [first.way, ...ends];
+      if (parts.some(({record}) => record !== null)) {
+        recordEdges.push(edgeWay.length);
+      }
+      edgeIsPrivate.push(
+        Number(parts.some(({permission}) => permission === 'private')),
+      );
+      edgeIsObstructed.push(
+        Number(
+          isFlight(first.way) ||
+            ends.some(({barrier}) => barrier !== null && barrier !== 'door'),
+        ),
+      );
       edgeWay.push(ways.numberOf(first.way));
       edgeLengthM.push(lengthM);
       edgeTurns.push(turnsWithin(line));
@@ -129,6 +146,9 @@ export function packGraph(draft: Draft): Graph {
     edgeWay: new Uint32Array(edgeWay),
     edgeLengthM: new Float32Array(edgeLengthM),
     edgeTurns: new Uint16Array(edgeTurns),
+    edgeIsPrivate: new Uint8Array(edgeIsPrivate),
+    edgeIsObstructed: new Uint8Array(edgeIsObstructed),
+    recordEdges: new Uint32Array(recordEdges),
     firstShape: new Uint32Array(firstShape),
     shapeX: new Float64Array(shape.map(({x}) => x)),
     shapeY: new Float64Array(shape.map(({y}) => y)),

@@ -1,5 +1,7 @@
 import type {Access, CrossingKind, LatLng, Profile} from '@navmap/core';
 
+import type {Prices} from '../search/prices';
+
 export type Permission = 'public' | 'private' | 'closed';
 export type Kerb = 'low' | 'unknown' | 'raised';
 
@@ -121,6 +123,12 @@ export interface Graph {
   edgeLengthM: Float32Array;
   /** How many turns lie within the edge. */
   edgeTurns: Uint16Array;
+  /** 1 where the edge, or a spot at its end, is private. */
+  edgeIsPrivate: Uint8Array;
+  /** 1 where the edge is stairs, or has a barrier other than a door at its end. */
+  edgeIsObstructed: Uint8Array;
+  /** The edges that are, or end at, something that the team can correct. */
+  recordEdges: Uint32Array;
   /** Edge e runs through shape points `firstShape[e]` up to `firstShape[e + 1]`. */
   firstShape: Uint32Array;
   shapeX: Float64Array;
@@ -134,6 +142,10 @@ export interface Network extends Graph {
   /** Of the plane on which every x and y is measured. */
   origin: LatLng;
   obstacles: Obstacles;
+  /** For each vertex, the piece of the map that it is drawn as part of, usable or not. */
+  pieceOf: Int32Array;
+  /** Before the team's corrections. */
+  prices: Record<Profile, Prices>;
   /** The cost from each vertex to each landmark. */
   landmarks: Record<Profile, Float32Array>;
 }

@@ -5,15 +5,12 @@ import type {Graph, Point, RecordLink, Way} from '../network/types';
 
 /** The access of each door, lift and ramp. A shared door's is its owner's. */
 export function accessByRecord({entrances, facilities}: CityRecords) {
-  const passages = facilities.filter(
-    ({type}) => type === 'lift' || type === 'ramp',
-  );
-  return new Map(
-    [...entrances.toReversed(), ...passages].map(({id, access}) => [
-      id,
-      access,
-    ]),
-  );
+  const access = new Map<string, Access>();
+  entrances.toReversed().forEach(door => access.set(door.id, door.access));
+  facilities
+    .filter(({type}) => type === 'lift' || type === 'ramp')
+    .forEach(passage => access.set(passage.id, passage.access));
+  return access;
 }
 
 /** The graph as the team's records now have it. `accessOf` gives undefined for a record that was removed. */

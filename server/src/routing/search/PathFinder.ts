@@ -19,14 +19,36 @@ export interface Walk {
   arcs: number[];
 }
 
+/** The open arcs, in the order of the vertices that they leave. */
+function openSlots({graph, ofArc}: Costs, {isMainland}: Regions) {
+  const {firstArc, arcs, arcTail, arcHeading, edgeIsPrivate} = graph;
+  const firstSlot = new Uint32Array(firstArc.length);
+  const slotArc = new Uint32Array(arcs.length);
+  const slotHead = new Uint32Array(arcs.length);
+  const slotCost = new Float32Array(arcs.length);
+  const slotHeading = new Uint16Array(arcs.length);
+  const slots = {firstSlot, slotArc, slotHead, slotCost, slotHeading};
+  for (let v = 0, slot = 0; v < isMainland.length; v++) {
+    for (let i = firstArc[v]; i < firstArc[v + 1]; i++) {
+      const arc = arcs[i];
+      const head = arcTail[arc ^ 1];
+      const isPrivateShortCut =
+        edgeIsPrivate[arc >> 1] & isMainland[v] & isMainland[head];
+      if (ofArc[arc] < Infinity && !isPrivateShortCut) {
+        slotArc[slot] = arc;
+        slotHead[slot] = head;
+        slotCost[slot] = ofArc[arc];
+        slotHeading[slot++] = arcHeading[arc];
+      }
+    }
+    firstSlot[v + 1] = slot;
+  }
+  return slots;
+}
+
 /** A* with landmarks. Its scratch arrays are stamped with the search's number, and so never cleared. */
 export class PathFinder {
-  // The open arcs, in the order of the vertices that they leave.
-  private readonly firstSlot: Uint32Array;
-  private readonly slotArc: Uint32Array;
-  private readonly slotHead: Uint32Array;
-  private readonly slotCost: Float32Array;
-  private readonly slotHeading: Uint16Array;
+  private readonly slots: ReturnType<typeof openSlots>;
 
   private search = 0;
   private readonly reachedIn: Uint32Array;
@@ -46,35 +68,14 @@ export class PathFinder {
     private readonly regions: Regions,
     private readonly landmarks: Float32Array,
   ) {
-    const {firstArc, arcs, arcTail, arcHeading, vertexPoint} = costs.graph;
-    const {isMainland} = regions;
-    const vertices = vertexPoint.length;
-    const open: number[] = [];
-    this.firstSlot = new Uint32Array(vertices + 1);
-    for (let v = 0; v < vertices; v++) {
-      for (let slot = firstArc[v]; slot < firstArc[v + 1]; slot++) {
-        const arc = arcs[slot];
-        const isPrivateShortCut =
-          isMainland[v] &&
-          isMainland[arcTail[arc ^ 1]] &&
-          costs.isPrivate(arc >> 1);
-        if (costs.ofArc[arc] < Infinity && !isPrivateShortCut) {
-          open.push(arc);
-        }
-      }
-      this.firstSlot[v + 1] = open.length;
-    }
-    this.slotArc = new Uint32Array(open);
-    this.slotHead = this.slotArc.map(arc => arcTail[arc ^ 1]);
-    this.slotCost = new Float32Array(open.map(arc => costs.ofArc[arc]));
-    this.slotHeading = new Uint16Array(open.map(arc => arcHeading[arc]));
-
+    const vertices = costs.graph.vertexPoint.length;
+    this.slots = openSlots(costs, regions);
     this.reachedIn = new Uint32Array(vertices);
     this.settledIn = new Uint32Array(vertices);
     this.cost = new Float64Array(vertices);
     this.estimate = new Float32Array(vertices);
     this.cameBy = new Int32Array(vertices);
-    this.queue = new FlatQueue(open.length + 2);
+    this.queue = new FlatQueue(costs.ofArc.length + 2);
   }
 
   private chooseGuides(start: number, ends: Gate[]) {
@@ -121,14 +122,15 @@ export class PathFinder {
 
   private expand(vertex: number, starts: Gate[], ends: Gate[]) {
     const {regionOf, isMainland} = this.regions;
+    const {firstSlot, slotArc, slotHead, slotCost, slotHeading} = this.slots;
     const {turnM} = this.costs.rules;
     const cameBy = this.cameBy[vertex];
     // The heading back the way we came: a turn is a departure from its opposite.
     const back = cameBy < 0 ? -1 : this.costs.graph.arcHeading[cameBy ^ 1];
     const region = regionOf[vertex];
-    const lastSlot = this.firstSlot[vertex + 1];
-    for (let slot = this.firstSlot[vertex]; slot < lastSlot; slot++) {
-      const head = this.slotHead[slot];
+    const lastSlot = firstSlot[vertex + 1];
+    for (let slot = firstSlot[vertex]; slot < lastSlot; slot++) {
+      const head = slotHead[slot];
       if (this.settledIn[head] === this.search) {
         continue;
       }
@@ -142,11 +144,11 @@ export class PathFinder {
       }
       const isTurn =
         back >= 0 &&
-        Math.abs(Math.abs(this.slotHeading[slot] - back) - 180) > TURN_FROM_DEG;
+        Math.abs(Math.abs(slotHeading[slot] - back) - 180) > TURN_FROM_DEG;
       this.reach(
         head,
-        this.cost[vertex] + this.slotCost[slot] + (isTurn ? turnM : 0),
-        this.slotArc[slot],
+        this.cost[vertex] + slotCost[slot] + (isTurn ? turnM : 0),
+        slotArc[slot],
         ends[0].anchor,
       );
     }

@@ -3,8 +3,8 @@ import FlatQueue from 'flatqueue';
 import type {Graph} from '../network/types';
 import {corrected} from '../rules/corrections';
 import type {Rules} from '../rules/types';
-import {Costs} from './Costs';
 import {groupVertices, measureGroups} from './groups';
+import {repriced, type Prices} from './prices';
 
 export const LANDMARKS = 12;
 
@@ -53,15 +53,23 @@ function farthestOut(
  * two vertices' costs is a lower bound on the cost between them. Every door, lift and ramp counts as open, so
  * that the bound holds whatever the team corrects. Vertices off the main network get zeros, which bound nothing.
  */
-export function buildLandmarks(graph: Graph, rules: Rules): Float32Array {
-  const costs = new Costs(
+export function buildLandmarks(
+  graph: Graph,
+  rules: Rules,
+  prices: Prices,
+): Float32Array {
+  const {ofArc} = repriced(
     corrected(graph, () => 'yes'),
     rules,
+    prices,
   );
   const edgeCost = Float64Array.from(graph.edgeLengthM, (_, edge) =>
-    Math.min(costs.ofArc[edge * 2], costs.ofArc[edge * 2 + 1]),
+    Math.min(ofArc[edge * 2], ofArc[edge * 2 + 1]),
   );
-  const group = groupVertices(graph, edge => edgeCost[edge] < Infinity);
+  const group = groupVertices(
+    graph,
+    Uint8Array.from(edgeCost, cost => Number(cost < Infinity)),
+  );
   const {largest} = measureGroups(graph, group);
   const main = group.map((_, v) => v).filter(v => group[v] === largest);
 
