@@ -123,22 +123,33 @@ function sightFrom(ground: Ground, search: LinkSearch) {
       : null;
   }
 
-  return {
-    /** A shadow is convex, so one that holds both ends of a line holds it all. */
-    isWhollyHidden: (line: NearbyLine) =>
-      shadows.some(hides => hides(line.a, line) && hides(line.b, line)),
-    isClear(attempt: Attempt): boolean {
-      const known = shadows.findIndex(hides => hides(attempt.to, attempt.line));
-      const shadow =
-        known >= 0
-          ? shadows.splice(known, 1)[0]
-          : (wallShadow(attempt) ?? lineShadow(attempt));
-      if (shadow !== null && shadow !== 'inside') {
-        shadows.unshift(shadow);
+  let latest = 0;
+  function isHidden({to, line}: Attempt): boolean {
+    for (let i = 0; i < shadows.length; i++) {
+      if (shadows[latest](to, line)) {
+        return true;
       }
-      return shadow === null;
-    },
-  };
+      latest = (latest + 1) % shadows.length;
+    }
+    return false;
+  }
+
+  function isClear(attempt: Attempt): boolean {
+    if (isHidden(attempt)) {
+      return false;
+    }
+    const shadow = wallShadow(attempt) ?? lineShadow(attempt);
+    if (shadow !== null && shadow !== 'inside') {
+      shadows.push(shadow);
+    }
+    return shadow === null;
+  }
+
+  /** A shadow is convex, so one that holds both ends of a line holds it all. */
+  const isWhollyHidden = (line: NearbyLine) =>
+    shadows.some(hides => hides(line.a, line) && hides(line.b, line));
+
+  return {isClear, isHidden, isWhollyHidden};
 }
 
 /** Points spread along the part of an attempt's line that is within reach. */
@@ -168,7 +179,7 @@ function otherPoints(
 
 /** The best straight link to the network that crosses nothing. Where a line's nearest point is hidden, others are tried. */
 export function findLink(ground: Ground, search: LinkSearch): Link | null {
-  const {isWhollyHidden, isClear} = sightFrom(ground, search);
+  const {isClear, isHidden, isWhollyHidden} = sightFrom(ground, search);
   const nearest = search.lines
     .map(line => ({
       line,
@@ -183,7 +194,7 @@ export function findLink(ground: Ground, search: LinkSearch): Link | null {
   const best =
     nearest
       .filter(hidden => isBetter(hidden) && !isWhollyHidden(hidden.line))
-      .flatMap(hidden => otherPoints(search, hidden).filter(isBetter))
+      .flatMap(hidden => otherPoints(search, hidden).filter(other => isBetter(other) && !isHidden(other)))
       .sort(byScore)
       .find(isClear) ?? plain;
   return best
