@@ -52,6 +52,11 @@ export function warningsFor({map, timetable, team}: CityParts): string[] {
   const warnings = map
     ? dormantRecords(map.records, team)
     : ['There is no map yet, so nothing can be served.'];
+  if (map?.lacksRelations) {
+    warnings.push(
+      'The map has no relations, so buildings with courtyards and some squares are missing. Its file was cut off, or saved without them.',
+    );
+  }
   if (timetable && hasRunOut(timetable, Date.now())) {
     warnings.push(`The timetable ran out on ${timetable.lastDay}.`);
   }

@@ -8,6 +8,7 @@ import type {Database} from '../store/database';
 import {readGtfs} from './gtfs/readGtfs';
 import {buildOsmCity} from './osm/buildOsmCity';
 import {readOsm} from './osm/readOsm';
+import {withGuessedDoors} from './team/guessDoors';
 import {mergeTeamRecords} from './team/mergeTeamRecords';
 import {readTeamFiles} from './team/readTeamFiles';
 
@@ -90,8 +91,15 @@ export async function importFiles(
   onProgress?.('Checking and storing the city');
   let teamChanges: string | undefined;
   const {parts} = await changeCity(database, current => {
+    if (read.map?.lacksRelations && current.map?.lacksRelations === false) {
+      throw new InputError(
+        `${path.basename(mapFile!)}: The file is cut off, or saved without its relations, so it lacks buildings that the city now has. Download or save it again, with them.`,
+      );
+    }
     if (!rows) {
-      return read;
+      return read.map && current.team
+        ? {...read, team: withGuessedDoors(read.map, current.team)}
+        : read;
     }
     const map = read.map ?? current.map;
     if (!map) {
@@ -105,7 +113,7 @@ export async function importFiles(
       rows,
     );
     teamChanges = summary;
-    return {...read, team};
+    return {...read, team: withGuessedDoors(map, team)};
   });
   return {parts, teamChanges};
 }

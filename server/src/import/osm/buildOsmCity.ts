@@ -10,11 +10,13 @@ import type {OsmExtract} from './extract';
 import {facilityRecords} from './facilities/facilityRecords';
 import {findFacilities} from './facilities/findFacilities';
 import {Ground} from './ground/Ground';
+import {type StoredGround, storeGround} from './ground/storedGround';
 import {indoorMaps} from './indoorMaps';
 import {accessFields, mappersWords, noteOf} from './notes';
 import {packLines, packPoints, type PackedLines} from './packed';
 import {AddressBook, addressOf} from './places/addresses';
 import {findSites, type Site} from './places/findSites';
+import {lacksRelations} from './read/checkWhole';
 import {parseAccess} from './tagValues';
 
 /** Address `i` is `labels[i]`, at longitude `points[2 * i]` and latitude `points[2 * i + 1]`. */
@@ -34,6 +36,9 @@ export interface OsmCity {
   addresses: Addresses;
   streets: Streets;
   basemap: Basemap;
+  ground: StoredGround;
+  /** Its buildings with courtyards, and other areas drawn from several ways, are missing. */
+  lacksRelations: boolean;
 }
 
 function streetsOf(ground: Ground): Streets {
@@ -103,5 +108,7 @@ export function buildOsmCity(
     },
     streets: streetsOf(ground),
     basemap: buildBasemap(ground),
+    ground: storeGround(ground),
+    lacksRelations: lacksRelations(extract),
   };
 }

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import {InputError} from '../../InputError';
 import {MISSING_NODE, type OsmExtract, type OsmWay} from './extract';
+import {checkWhole} from './read/checkWhole';
 import {Elements} from './read/Elements';
 import {
   CUT_SMALLER,
@@ -84,6 +85,7 @@ export async function readOsm(
         'The file holds no streets or paths. It may be cut off, or saved without its ways or their nodes.',
       );
     }
+    checkWhole(extract, elements.blockSizes);
     return extract;
   } catch (error) {
     throw error instanceof InputError

@@ -118,23 +118,43 @@ function entrancesAt(
     .sort((a, b) => isLowered(a) - isLowered(b));
 }
 
+/** The map's spots by place, for the places that have not been moved. */
+function keptMapSpots(overlay: Overlay): Map<string, Entrance> {
+  const {map, team} = overlay;
+  const isMoved = (id: string) =>
+    team.corrections[overlay.standsAlone(id) ? 'facility' : 'place'].get(id)
+      ?.lat !== undefined;
+  return new Map(
+    map.entrances
+      .filter(({id, placeId}) => !overlay.mapDoors.has(id) && !isMoved(placeId))
+      .map(spot => [spot.placeId, spot]),
+  );
+}
+
+/** The places with no door that the team has added or moved, or taken the last door from. */
+export function placesToGuessDoorsFor(
+  map: CityRecords,
+  team: TeamRecords,
+): Place[] {
+  const {places, entrances} = applyTeamRecords(map, team);
+  const mapSpots = keptMapSpots(new Overlay(map, team));
+  const doorless = new Set(
+    entrances.filter(door => door.approximate).map(door => door.placeId),
+  );
+  return places.filter(({id}) => doorless.has(id) && !mapSpots.has(id));
+}
+
 /** Where to lead a traveller to each place that has no door. */
 function spotsFor(overlay: Overlay, places: Places, doors: Entrance[]) {
   const served = new Set(doors.map(({placeId}) => placeId));
-  const mapSpots = new Map(
-    overlay.map.entrances
-      .filter(({id}) => !overlay.mapDoors.has(id))
-      .map(spot => [spot.placeId, spot]),
-  );
+  const mapSpots = keptMapSpots(overlay);
   return [...places.values()]
     .filter(({id}) => !served.has(id))
     .map((place): Entrance => {
       const {id, standalone} = place;
-      const kind = standalone ? 'facility' : 'place';
-      const isMoved = overlay.team.corrections[kind].get(id)?.lat !== undefined;
-      const mapped = isMoved ? undefined : mapSpots.get(id);
+      const mapped = mapSpots.get(id);
       const access = standalone ? place.access : 'unknown';
-      const {lat, lng} = mapped ?? place;
+      const {lat, lng} = mapped ?? overlay.team.guessedDoors.get(id) ?? place;
       return {
         id: standalone ? id : `${id}-door`,
         placeId: id,

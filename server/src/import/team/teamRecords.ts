@@ -1,4 +1,4 @@
-import type {Access, Edition, Facility, IndoorMap} from '@navmap/core';
+import type {Access, Edition, Facility, IndoorMap, LatLng} from '@navmap/core';
 
 /** Facilities come first, as one that stands alone makes a place. */
 export const KINDS = ['facility', 'place', 'entrance', 'beacon'] as const;
@@ -48,6 +48,8 @@ export interface TeamRecords {
   floors: Map<string, Map<number, Floor | null>>;
   /** By the keys of `teamPrints`. */
   changes: Map<string, Change>;
+  /** By place: its approximate door, where the map has none for it. It follows from the rest and the map. */
+  guessedDoors: Map<string, LatLng>;
 }
 
 const copyOfNested = <K, V>(outer?: Map<string, Map<K, V>>) =>
@@ -64,6 +66,7 @@ export const copyOf = (team?: TeamRecords): TeamRecords => ({
   doorUsers: copyOfNested(team?.doorUsers),
   floors: copyOfNested(team?.floors),
   changes: new Map(team?.changes),
+  guessedDoors: new Map(team?.guessedDoors),
 });
 
 export const noTeamRecords = () => copyOf();

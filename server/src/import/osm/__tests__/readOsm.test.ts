@@ -5,7 +5,10 @@ import {deflateSync, gzipSync} from 'node:zlib';
 import fc from 'fast-check';
 import {PbfWriter} from 'pbf';
 
+import {newStore, writeFile} from '../../../__tests__/testServer';
+import {warningsFor} from '../../../cli/summary';
 import {InputError} from '../../../InputError';
+import {importFiles} from '../../importFiles';
 import {MISSING_NODE} from '../extract';
 import {MAX_BLOCK_BYTES, MAX_PBF_BYTES} from '../read/limits';
 import {readOsm} from '../readOsm';
@@ -160,11 +163,12 @@ describe('PBF', () => {
     pbf.writePackedSVarint(8, [1, 8_999_999_999]);
   });
   const strings = ['', 'highway', 'path', 'entrance', 'main'];
+  const STRINGS = field(
+    1,
+    message(pbf => strings.forEach(text => pbf.writeStringField(1, text))),
+  );
   const BLOCK = Buffer.concat([
-    field(
-      1,
-      message(pbf => strings.forEach(text => pbf.writeStringField(1, text))),
-    ),
+    STRINGS,
     field(2, field(1, plainNode)),
     field(2, field(2, denseNodes)),
     field(2, field(3, way)),
@@ -197,6 +201,82 @@ describe('PBF', () => {
     for (let length = 16; length < whole.length; length += 3) {
       await expectRefused(whole.subarray(0, length), /cut off/);
     }
+  });
+
+  describe('cut between two blocks', () => {
+    const PER_BLOCK = 12;
+    const range = (count: number) => [...Array(count).keys()];
+    const element = (type: number, write: (pbf: PbfWriter) => void) =>
+      field(type, message(write));
+    const nodes = range(62).map(id =>
+      element(1, pbf => {
+        pbf.writeSVarintField(1, id);
+        pbf.writeSVarintField(8, id * 1000);
+        pbf.writeSVarintField(9, (id % 2) * 1000);
+      }),
+    );
+    // The first is a path, and the rest are there for relations.
+    const ways = range(31).map(id =>
+      element(3, pbf => {
+        pbf.writeVarintField(1, id);
+        pbf.writePackedVarint(2, id === 0 ? [1] : []);
+        pbf.writePackedVarint(3, id === 0 ? [2] : []);
+        pbf.writePackedSVarint(8, [id * 2, 1]);
+      }),
+    );
+    const relations = range(23).map(id =>
+      element(4, pbf => {
+        pbf.writeVarintField(1, id);
+        pbf.writePackedVarint(8, [0]);
+        pbf.writePackedSVarint(9, [id + 1]);
+        pbf.writePackedVarint(10, [1]);
+      }),
+    );
+    const fileOf = (...kinds: Uint8Array[][]) =>
+      pbfOf(
+        ...kinds.flatMap(all =>
+          range(Math.ceil(all.length / PER_BLOCK)).map(block => {
+            const some = all.slice(block * PER_BLOCK, (block + 1) * PER_BLOCK);
+            return raw(Buffer.concat([STRINGS, field(2, Buffer.concat(some))]));
+          }),
+        ),
+      );
+
+    it.each([
+      ['ways', fileOf(nodes, ways.slice(0, PER_BLOCK))],
+      ['ways', fileOf(nodes, ways.slice(0, 2 * PER_BLOCK))],
+      ['relations', fileOf(nodes, ways, relations.slice(0, PER_BLOCK))],
+    ])('is refused among the %s', (lacking, content) =>
+      expectRefused(content, RegExp(`cut off: it ends before the ${lacking}`)),
+    );
+
+    it.each([
+      ['has a few stray ways', fileOf(nodes, ways, relations), 31],
+      ['a filter left with unused nodes', fileOf(nodes, ways.slice(0, 5)), 5],
+      [
+        'ends on a full block',
+        fileOf(nodes.slice(0, 2 * PER_BLOCK), ways.slice(0, PER_BLOCK)),
+        PER_BLOCK,
+      ],
+    ])('is not a whole file that %s', async (_, content, count) =>
+      expect((await read(content)).ways).toHaveLength(count),
+    );
+
+    it('just after the ways is warned of in a new city, and never replaces a map with relations', async () => {
+      const cut = writeFile('cut.osm.pbf', fileOf(nodes, ways));
+      const {database} = await newStore('SQLite', [cut]);
+      const {parts} = await importFiles(database, [cut]);
+      expect(warningsFor(parts)).toEqual([
+        expect.stringContaining('has no relations'),
+      ]);
+      const whole = writeFile('whole.osm.pbf', fileOf(nodes, ways, relations));
+      expect(warningsFor((await importFiles(database, [whole])).parts)).toEqual(
+        [],
+      );
+      await expect(importFiles(database, [cut])).rejects.toThrow(
+        'cut.osm.pbf: The file is cut off, or saved without its relations',
+      );
+    });
   });
 
   it.each<[string, Uint8Array, RegExp]>([

@@ -50,6 +50,8 @@ export class Ground {
   readonly streets: Feature[];
   /** Step-free, open to all, and at street level. The walking network has its own, finer rules. */
   readonly openPaths: Feature[];
+  /** Walls, fences and stairs. */
+  readonly barriers: Feature[];
   readonly pathIndex: LineIndex;
   private readonly streetIndex: LineIndex;
   private readonly buildings: FeatureIndex;
@@ -66,7 +68,8 @@ export class Ground {
     this.buildings = new FeatureIndex(
       all.filter(({shape, tags}) => shape === 'area' && isBuilding(tags)),
     );
-    this.obstacles = new FeatureIndex(all.filter(isObstacle));
+    this.barriers = all.filter(isObstacle);
+    this.obstacles = new FeatureIndex(this.barriers);
   }
 
   tagged(test: (tags: Tags) => unknown): Feature[] {

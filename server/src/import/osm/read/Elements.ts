@@ -14,7 +14,10 @@ import {CUT_SMALLER, MAX_ELEMENTS} from './limits';
 /** Gathers a file's elements, in any order and with repeats, into an extract. */
 export class Elements {
   copyright?: string;
+  /** How many elements each block of a PBF held. */
+  readonly blockSizes: number[] = [];
   private count = 0;
+  private countAtBlockStart = 0;
   private readonly ids: number[] = [];
   private readonly lats: number[] = [];
   private readonly lngs: number[] = [];
@@ -45,6 +48,11 @@ export class Elements {
 
   addRelation(relation: OsmRelation): void {
     this.add(this.relations, relation);
+  }
+
+  endBlock(): void {
+    this.blockSizes.push(this.count - this.countAtBlockStart);
+    this.countAtBlockStart = this.count;
   }
 
   toExtract(): OsmExtract {

@@ -135,6 +135,7 @@ export async function readPbf(
         checkFeatures(await unpacked(blob));
       } else if (blob.type === 'OSMData') {
         readPbfBlock(await unpacked(blob), into);
+        into.endBlock();
       }
       onBytesRead(blob.end);
     }

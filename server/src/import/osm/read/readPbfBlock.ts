@@ -49,26 +49,44 @@ function addNode(
   );
 }
 
-function readNode(pbf: PbfReader, block: Block, into: Elements) {
-  let [id, lat, lng] = [0, NaN, NaN];
+/** A plain node, a way and a relation all start with an id and tags. `readOwn` reads the fields that follow. */
+function readElement(
+  pbf: PbfReader,
+  block: Block,
+  readOwn: (field: number) => void,
+  isIdZigzag = false,
+) {
+  let id = 0;
   const keys: number[] = [];
   const values: number[] = [];
   eachField(pbf, field => {
     switch (field) {
       case 1:
-        return (id = pbf.readSVarint());
+        return (id = isIdZigzag ? pbf.readSVarint() : pbf.readVarint(true));
       case 2:
         return pbf.readPackedVarint(keys);
       case 3:
         return pbf.readPackedVarint(values);
+      default:
+        return readOwn(field);
+    }
+  });
+  return {id, tags: tagsOf(block, keys, values)};
+}
+
+function readNode(pbf: PbfReader, block: Block, into: Elements) {
+  let [lat, lng] = [NaN, NaN];
+  const readPosition = (field: number) => {
+    switch (field) {
       case 8:
         return (lat = pbf.readSVarint());
       case 9:
         return (lng = pbf.readSVarint());
     }
-  });
-  const tags = keys.length > 0 ? tagsOf(block, keys, values) : undefined;
-  addNode(block, into, id, lat, lng, tags);
+  };
+  const {id, tags} = readElement(pbf, block, readPosition, true);
+  const hasTags = Object.keys(tags).length > 0;
+  addNode(block, into, id, lat, lng, hasTags ? tags : undefined);
 }
 
 function readDenseNodes(pbf: PbfReader, block: Block, into: Elements) {
@@ -101,34 +119,19 @@ function readDenseNodes(pbf: PbfReader, block: Block, into: Elements) {
 }
 
 function readWay(pbf: PbfReader, block: Block, into: Elements) {
-  let id = 0;
-  const [keys, values, nodes]: number[][] = [[], [], []];
-  eachField(pbf, field => {
-    switch (field) {
-      case 1:
-        return (id = pbf.readVarint(true));
-      case 2:
-        return pbf.readPackedVarint(keys);
-      case 3:
-        return pbf.readPackedVarint(values);
-      case 8:
-        return pbf.readPackedSVarint(nodes);
-    }
-  });
-  into.addWay({id, nodes: summed(nodes), tags: tagsOf(block, keys, values)});
+  const nodes: number[] = [];
+  const {id, tags} = readElement(
+    pbf,
+    block,
+    field => field === 8 && pbf.readPackedSVarint(nodes),
+  );
+  into.addWay({id, nodes: summed(nodes), tags});
 }
 
 function readRelation(pbf: PbfReader, block: Block, into: Elements) {
-  let id = 0;
-  const [keys, values, roles, ids, types]: number[][] = [[], [], [], [], []];
-  eachField(pbf, field => {
+  const [roles, ids, types]: number[][] = [[], [], []];
+  const {id, tags} = readElement(pbf, block, field => {
     switch (field) {
-      case 1:
-        return (id = pbf.readVarint(true));
-      case 2:
-        return pbf.readPackedVarint(keys);
-      case 3:
-        return pbf.readPackedVarint(values);
       case 8:
         return pbf.readPackedVarint(roles);
       case 9:
@@ -142,7 +145,7 @@ function readRelation(pbf: PbfReader, block: Block, into: Elements) {
     id: member,
     role: block.strings[roles[at]],
   }));
-  into.addRelation({id, members, tags: tagsOf(block, keys, values)});
+  into.addRelation({id, members, tags});
 }
 
 const GROUP_READERS = [

@@ -6,6 +6,7 @@ import type {CityRecords} from '../../../city/records';
 import {buildOsmCity} from '../../osm/buildOsmCity';
 import {readOsm} from '../../osm/readOsm';
 import {applyTeamRecords} from '../applyTeamRecords';
+import {withGuessedDoors} from '../guessDoors';
 import {mergeTeamRecords} from '../mergeTeamRecords';
 import {readTeamFiles} from '../readTeamFiles';
 import type {TeamRecords} from '../teamRecords';
@@ -18,8 +19,8 @@ export const SPOT = '31.2278,121.4682';
 export const BEACON = '5a3b1e70-0c1d-4e5f-8a9b-7c6d5e4f3a2b:9:1';
 
 export async function readMap(file = inRepo('sample-town/files/town.osm')) {
-  const {records, info} = buildOsmCity(await readOsm(file));
-  return {records, bounds: info.bounds};
+  const city = buildOsmCity(await readOsm(file));
+  return {...city, bounds: city.info.bounds};
 }
 export type CityMap = Awaited<ReturnType<typeof readMap>>;
 
@@ -36,7 +37,7 @@ export class TeamDesk {
       this.team,
       await readTeamFiles(files),
     );
-    this.team = merged.team;
+    this.team = withGuessedDoors(this.map, merged.team);
     this.summary = merged.summary;
     return this;
   }

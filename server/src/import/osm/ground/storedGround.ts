@@ -1,0 +1,107 @@
+// The team adds places long after the extract has gone, and their doors are guessed by the same rules as the map's.
+import {type Bounds, boundsAround, type LatLng} from '@navmap/core';
+
+import {BASEMAP_KINDS, type Basemap} from '../../../city/basemapData';
+import type {OsmExtract, Tags} from '../extract';
+import {type PackedLines, packLines} from '../packed';
+import {Ground} from './Ground';
+import {BoxIndex} from './indexes';
+
+/** Further than any path that a door is linked to. */
+const SURROUNDINGS_M = 250;
+
+/** The open paths, and the barriers and stairs that may be in the way of them. The base map has the buildings. */
+export interface StoredGround extends PackedLines {
+  /** For each line, an index into `tags`. */
+  tagIndices: Uint32Array;
+  tags: Tags[];
+}
+
+export function storeGround(ground: Ground): StoredGround {
+  const features = [...new Set([...ground.openPaths, ...ground.barriers])];
+  const indices = new Map<string, number>();
+  const tagIndices = features.flatMap(({parts, tags}) => {
+    const {highway, barrier, name} = tags;
+    const key = JSON.stringify({highway, barrier, name});
+    indices.set(key, indices.get(key) ?? indices.size);
+    return parts.map(() => indices.get(key)!);
+  });
+  return {
+    ...packLines(
+      ground,
+      features.flatMap(({parts}) => parts),
+    ),
+    tagIndices: Uint32Array.from(tagIndices),
+    tags: [...indices.keys()].map(key => JSON.parse(key)),
+  };
+}
+
+function boundsOf({starts, points}: PackedLines, line: number): Bounds {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (let at = starts[line]; at < starts[line + 1]; at++) {
+    west = Math.min(west, points[2 * at]);
+    east = Math.max(east, points[2 * at]);
+    south = Math.min(south, points[2 * at + 1]);
+    north = Math.max(north, points[2 * at + 1]);
+  }
+  return [west, south, east, north];
+}
+
+/** The ground near some positions, which are its first features, in order. */
+export function groundAround(
+  positions: LatLng[],
+  stored: StoredGround,
+  basemap: Basemap,
+  bounds: Bounds,
+): Ground {
+  const surroundings = new BoxIndex(positions, position =>
+    boundsAround(position, SURROUNDINGS_M),
+  );
+  const isNear = (lines: PackedLines, line: number) =>
+    surroundings.touching(boundsOf(lines, line)).length > 0;
+  const lngs = positions.map(({lng}) => lng);
+  const lats = positions.map(({lat}) => lat);
+  const nodesOf = ({starts, points}: PackedLines, line: number) => {
+    const nodes: number[] = [];
+    for (let at = starts[line]; at < starts[line + 1]; at++) {
+      nodes.push(lngs.length);
+      lngs.push(points[2 * at]);
+      lats.push(points[2 * at + 1]);
+    }
+    return nodes;
+  };
+
+  const ways: OsmExtract['ways'] = [];
+  stored.tagIndices.forEach((tags, id) => {
+    if (isNear(stored, id)) {
+      ways.push({id, nodes: nodesOf(stored, id), tags: stored.tags[tags]});
+    }
+  });
+  const areas: OsmExtract['areas'] = [];
+  basemap.kinds.forEach((kind, shape) => {
+    const [first, end] = basemap.firstLines.subarray(shape, shape + 2);
+    if (BASEMAP_KINDS[kind] === 'buildings' && isNear(basemap, first)) {
+      const [outer, ...inner] = Array.from({length: end - first}, (_, i) =>
+        nodesOf(basemap, first + i),
+      );
+      areas.push({
+        id: `r${shape}`,
+        outer: [outer],
+        inner,
+        tags: {building: 'yes'},
+      });
+    }
+  });
+  return new Ground({
+    nodes: {
+      id: Float64Array.from(lngs.keys()),
+      lng: Float64Array.from(lngs),
+      lat: Float64Array.from(lats),
+      tags: new Map(positions.map((_, node) => [node, {}])),
+    },
+    ways,
+    areas,
+    relations: [],
+    bounds,
+  });
+}
