@@ -1,4 +1,7 @@
+import path from 'node:path';
+
 import {exportChoices, exportRecords} from '../import/team/exportRecords';
+import {isGeoJsonName} from '../import/team/readTeamFiles';
 import {InputError} from '../InputError';
 import {readCity} from '../store/cityVersions';
 import {withExistingDatabase} from './withDatabase';
@@ -11,6 +14,15 @@ export async function exportCommand(
   const choice = exportChoices.find(one => one === only);
   if (choice !== only) {
     throw new InputError(`--only takes one of: ${exportChoices.join(', ')}.`);
+  }
+  if (
+    file !== undefined &&
+    path.extname(file) &&
+    isGeoJsonName(file) !== (choice === 'indoor')
+  ) {
+    throw new InputError(
+      `${file} could not be imported again. Give --only indoor a name that ends in .geojson, and any other export one that ends in .csv.`,
+    );
   }
   const {map, team} = (await withExistingDatabase(data, readCity)).parts;
   if (!map) {

@@ -249,6 +249,16 @@ describe("the team's commands", () => {
         ['import', writeFile('city.osm.pbf', '')],
         'city.osm.pbf: The file is empty',
       ],
+      [
+        store,
+        [
+          'export',
+          '--only',
+          'indoor',
+          path.join(missing.dataDir, 'floors.csv'),
+        ],
+        'could not be imported again',
+      ],
       [missing, ['feedback'], 'There is no database in'],
       [
         store,

@@ -21,6 +21,10 @@ export function dayIn(row: Row, column: string): DayNumber {
     : row.reject(column, 'is not a date like 20250608.');
 }
 
+/** One of GTFS's numbered options. Blank stands for 0, and a spreadsheet may have saved 1 as 1.0. */
+export const optionIn = (row: Row, column: string, highest: number) =>
+  row.cell(column) ? row.integer(column, 0, highest) : 0;
+
 /** The row's id, which no earlier row may have. */
 export function newId(row: Row, column: string, seen: Map<string, unknown>) {
   const id = row.required(column);
@@ -38,19 +42,4 @@ export function lookUp<T>(
   return found === undefined
     ? row.reject(column, `is not in ${table}.`)
     : found;
-}
-
-/** Gives each distinct value an index into `values`. */
-export class Numbering<T> {
-  readonly values: T[] = [];
-  private readonly indices = new Map<T, number>();
-
-  indexOf(value: T): number {
-    let index = this.indices.get(value);
-    if (index === undefined) {
-      index = this.values.push(value) - 1;
-      this.indices.set(value, index);
-    }
-    return index;
-  }
 }

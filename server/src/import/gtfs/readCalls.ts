@@ -1,7 +1,8 @@
 import {distanceM} from '@navmap/core';
 
+import {Numbering} from '../Numbering';
 import type {Header, Row} from '../table/Row';
-import {clockIn, lookUp, Numbering} from './cells';
+import {clockIn, lookUp, optionIn} from './cells';
 import type {FeedArchive} from './FeedArchive';
 import type {FeedStop, FeedStops} from './readStops';
 import type {FeedTrip} from './readTrips';
@@ -9,7 +10,8 @@ import type {FeedTrip} from './readTrips';
 const MAX_CALLS = 12_000_000;
 const MAX_SEQUENCE = 2 ** 32 - 1;
 const BLANK = 2 ** 32 - 1;
-const NO_PICKUP = '1';
+const NO_PICKUP = 1;
+const PICKUP_TYPES_UP_TO = 3;
 
 // prettier-ignore
 const COLUMNS = ['trip', 'stop', 'sequence', 'arrivalS', 'departureS', 'headsign', 'pickup', 'row'] as const;
@@ -57,7 +59,9 @@ export async function readCalls(
     read.headsign[count] = headsigns.indexOf(
       row.text('stop_headsign') || trip.headsign,
     );
-    read.pickup[count] = Number(row.cell('pickup_type') !== NO_PICKUP);
+    read.pickup[count] = Number(
+      optionIn(row, 'pickup_type', PICKUP_TYPES_UP_TO) !== NO_PICKUP,
+    );
     read.row[count++] = row.number;
   });
   if (!header) {

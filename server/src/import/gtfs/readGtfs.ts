@@ -4,7 +4,7 @@ import type {
   TimetableStop,
   Trip,
 } from '../../transit/timetable';
-import {Numbering} from './cells';
+import {Numbering} from '../Numbering';
 import {FeedArchive} from './FeedArchive';
 import {readCalls} from './readCalls';
 import {lastDayOf, readServices, readTimeZone} from './readServices';

@@ -1,5 +1,5 @@
 import type {Frequency, Service, Timetable} from '../../transit/timetable';
-import {clockIn, lookUp, newId} from './cells';
+import {clockIn, lookUp, newId, optionIn} from './cells';
 import type {FeedArchive} from './FeedArchive';
 
 type Line = Timetable['lines'][number];
@@ -47,7 +47,7 @@ export async function readTrips(
       line && {
         id,
         line,
-        direction: Number(row.cell('direction_id') === '1'),
+        direction: optionIn(row, 'direction_id', 1),
         service: lookUp(row, 'service_id', services, 'either calendar'),
         headsign: row.text('trip_headsign'),
       },
@@ -66,7 +66,7 @@ export async function readTrips(
           startS,
           endS,
           headwayS: row.integer('headway_secs', 1, 1_000_000),
-          exact: row.cell('exact_times') === '1',
+          exact: optionIn(row, 'exact_times', 1) === 1,
         });
       }
     });

@@ -3,6 +3,7 @@ import {
   type Basemap,
   type BasemapKind,
 } from '../../city/basemapData';
+import {Numbering} from '../Numbering';
 import {polygonsOf, type Feature} from './ground/features';
 import type {Point} from './ground/geometry';
 import {isBuilding, type Ground} from './ground/Ground';
@@ -61,7 +62,9 @@ export function buildBasemap(ground: Ground): Basemap {
   const firstLines = [0];
   const kinds: number[] = [];
   const nameIndices: number[] = [];
-  const names = new Map([['', 0]]);
+  const names = new Numbering<string>();
+  // Index 0 stands for no name.
+  names.indexOf('');
   for (const feature of ground.features) {
     const kind = kindOf(feature);
     if (!kind) {
@@ -69,13 +72,12 @@ export function buildBasemap(ground: Ground): Basemap {
     }
     const name =
       kind === 'buildings' || kind === 'rail' ? '' : (feature.tags.name ?? '');
-    names.set(name, names.get(name) ?? names.size);
     for (const shape of feature.shape === 'area'
       ? polygonsOf(feature)
       : [feature.parts]) {
       firstLines.push(lines.push(...shape));
       kinds.push(BASEMAP_KINDS.indexOf(kind));
-      nameIndices.push(names.get(name)!);
+      nameIndices.push(names.indexOf(name));
     }
   }
   return {
@@ -83,6 +85,6 @@ export function buildBasemap(ground: Ground): Basemap {
     firstLines: Uint32Array.from(firstLines),
     kinds: Uint8Array.from(kinds),
     nameIndices: Uint32Array.from(nameIndices),
-    names: [...names.keys()],
+    names: names.values,
   };
 }

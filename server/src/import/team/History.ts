@@ -41,7 +41,7 @@ export class History {
     if (inFile !== exported.print) {
       if (differs && inCity !== exported.print && !isNews) {
         value.fail(
-          `It was edited in this file, and has also changed to ${cityWords} since the export. Export again, and make the edit there.`,
+          `It was edited in this file, and has also changed to ${cityWords} since the export. Export to a new file, and make the edit there.`,
         );
       }
       const at = Math.max(this.timeAfter(key), exported.changedAt + 1);
@@ -53,7 +53,7 @@ export class History {
     } else if (differs && last?.source === source) {
       // An edit that was undone looks the same as a colleague's copy that never had it.
       value.fail(
-        `An earlier import of a file by this name changed it to ${cityWords}. To change it back, export again and edit that. To keep it, give this file another name.`,
+        `An earlier import of a file by this name changed it to ${cityWords}. To change it back, export to a new file and edit that. To keep it, give this file another name.`,
       );
     } else if (differs) {
       this.outdated++;

@@ -38,6 +38,7 @@ export class Overlay {
   readonly mapDoors: Map<string, Entrance[]>;
   readonly mapPlaces;
   private readonly mapped: Record<Kind, Map<string, Correction>>;
+  private addedPlaces?: Map<string, string[]>;
 
   constructor(
     readonly map: CityRecords,
@@ -122,11 +123,23 @@ export class Overlay {
     const changes = this.team.doorUsers.get(doorId) ?? new Map();
     const owner = this.current('entrance', doorId)?.placeId;
     const mapped = this.mapDoors.get(doorId)?.map(door => door.placeId) ?? [];
+    const tenants = mapped.flatMap(placeId => this.addedPlacesIn(placeId));
     return owner === undefined
       ? []
-      : [...new Set([owner, ...mapped, ...changes.keys()])].filter(
+      : [...new Set([owner, ...mapped, ...tenants, ...changes.keys()])].filter(
           placeId => changes.get(placeId) !== false,
         );
+  }
+
+  /** The places that the team has added in a building. Rows about places are taken in before any door asks. */
+  private addedPlacesIn(buildingId: string): string[] {
+    this.addedPlaces ??= groupBy(
+      [...this.team.corrections.place.keys()].filter(
+        id => !this.mapPlaces.has(id) && !this.standsAlone(id),
+      ),
+      id => this.current('place', id)?.buildingId ?? '',
+    );
+    return this.addedPlaces.get(buildingId) ?? [];
   }
 
   buildingIds(): Set<string | null | undefined> {

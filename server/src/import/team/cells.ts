@@ -27,11 +27,15 @@ const BEACON_ID =
   /^([\da-f]{8})-?([\da-f]{4})-?([\da-f]{4})-?([\da-f]{4})-?([\da-f]{12})[-:+_/ ](\d+)[-:+_/ ](\d+)$/i;
 const MAX_BEACON_NUMBER = 65_535;
 
+/** A cell that holds one of a few words, which an input method may have typed in full-width letters. */
+export const keywordIn = (row: Row, column: string) =>
+  row.cell(column).normalize('NFKC').toLowerCase();
+
 export const isNone = (row: Row, column: string) =>
-  row.cell(column).toLowerCase() === NONE;
+  keywordIn(row, column) === NONE;
 
 export function yesOrNo(row: Row, column: string): boolean {
-  const cell = row.cell(column);
+  const cell = keywordIn(row, column);
   return (
     YES.test(cell) ||
     (NO.test(cell) ? false : row.reject(column, 'is not yes or no.'))
@@ -43,7 +47,7 @@ export function oneOf<T extends string>(
   column: string,
   choices: readonly T[],
 ): T {
-  const key = columnKey(row.cell(column));
+  const key = columnKey(keywordIn(row, column));
   return (
     choices.find(choice => columnKey(choice) === key) ??
     row.reject(column, `is not one of: ${choices.join(', ')}.`)
@@ -85,11 +89,7 @@ export function beaconIdOf(id: string): string | undefined {
 }
 
 function editionsIn(row: Row, column: string) {
-  const words: string[] =
-    row
-      .cell(column)
-      .toLowerCase()
-      .match(/\p{L}+/gu) ?? [];
+  const words: string[] = keywordIn(row, column).match(/\p{L}+/gu) ?? [];
   const named = editions.filter(
     edition => words.includes(edition) || words.includes('both'),
   );
@@ -100,7 +100,7 @@ function editionsIn(row: Row, column: string) {
 }
 
 function accessIn(row: Row, column: string) {
-  const cell = row.cell(column);
+  const cell = keywordIn(row, column);
   if (YES.test(cell) || NO.test(cell)) {
     return YES.test(cell) ? 'yes' : 'no';
   }

@@ -1,5 +1,5 @@
 import {columnKey, type Header, type Row} from '../table/Row';
-import {beaconIdOf, idIn, oneOf} from './cells';
+import {beaconIdOf, idIn, keywordIn, oneOf} from './cells';
 import type {Overlay} from './Overlay';
 import {STAMP} from './stamp';
 import {FIELDS, type Kind, KINDS} from './teamRecords';
@@ -99,6 +99,15 @@ function kindOf(row: Row, id: string, overlay: Overlay): Kind {
   if (isNewPlace) {
     return 'place';
   }
+  const guessed = overlay.map.entrances.find(
+    door => door.approximate && door.id === id,
+  );
+  if (guessed && existing.length === 0) {
+    row.reject(
+      'id',
+      `is only a guess at where a door is. Add the real door, with placeId ${guessed.placeId}, name, lat and lng.`,
+    );
+  }
   const fix = `say its kind in a column named ${RECORD_COLUMN}.`;
   return row.reject(
     'id',
@@ -126,7 +135,7 @@ export function subjectOf(
   const isDoor =
     named === 'facility' &&
     (row.cell('type')
-      ? columnKey(row.cell('type')) === 'entrance'
+      ? keywordIn(row, 'type') === 'entrance'
       : !overlay.known(named, id) && overlay.known('entrance', id));
   const kind = isDoor ? 'entrance' : named;
   const stray = RECORD_COLUMNS.find(

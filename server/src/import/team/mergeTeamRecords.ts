@@ -98,7 +98,7 @@ export function mergeTeamRecords(
   const outdated =
     history.outdated > 0
       ? [
-          `changed since the export, and left so: ${history.outdated} of the values that you did not edit`,
+          `${history.outdated} of the values that you did not edit changed after the export, and stayed so`,
         ]
       : [];
   return {

@@ -55,7 +55,7 @@ export function readExportedRow(
   return overlay.original(kind, id)
     ? row.fail(
         STAMP,
-        `It is not what the export wrote for ${id}. Export again, or empty this cell to store the whole row as it reads.`,
+        `It is not what the export wrote for ${id}. Export to a new file, or empty this cell to store the whole row as it reads.`,
       )
     : undefined;
 }
@@ -75,6 +75,7 @@ function recordRow(
   const isTeamsOwn = FIELDS[kind].needed.every(
     field => field === 'lng' || marks.get(field)?.changedAt,
   );
+  const source = sourceOf(subject);
   let isUntouched = true;
   for (const field of stampedFields(kind).filter(one => one in stated)) {
     const exported = marks.get(field);
@@ -94,7 +95,7 @@ function recordRow(
         exported,
         inFile,
         inCity: before && fieldPrint(before, field),
-        source: sourceOf(subject),
+        source,
         cityWords: wordsFor(before ?? {}, field),
         fail: cause => row.fail(field, cause),
       });

@@ -158,7 +158,7 @@ export function shapesIn(json: string, file: string, source = file): Shape[] {
     document = JSON.parse(json);
   } catch (error) {
     throw new InputError(
-      `${source}: It is not JSON (${(error as Error).message}).`,
+      `${source}: It is not JSON (${oneLine((error as Error).message)}).`,
     );
   }
   const {data} = documentSchema.safeParse(document);

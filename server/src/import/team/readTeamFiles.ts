@@ -14,6 +14,8 @@ const MAX_FILE_BYTES = 64 * 1024 * 1024;
 /** A row of a CSV, or a feature of a GeoJSON file. Each knows where it is from, for errors. */
 export type TeamRow = Row | Shape;
 
+export const isGeoJsonName = (file: string) => /json$/i.test(file);
+
 async function contentOf(file: string, name: string): Promise<Buffer> {
   const unreadable = (error: Error) => {
     throw new InputError(
@@ -34,7 +36,7 @@ export async function readTeamFiles(files: string[]): Promise<TeamRow[]> {
   for (const file of files) {
     const name = path.basename(file);
     const content = await contentOf(file, name);
-    if (/json$/i.test(name)) {
+    if (isGeoJsonName(name)) {
       rows.push(shapesIn(new TextDecoder().decode(content), name));
       continue;
     }

@@ -1,5 +1,5 @@
 // An export stamps each row with what it held, so that an import can tell an edit from a cell that has gone stale.
-import {createHash} from 'node:crypto';
+import {hash} from 'node:crypto';
 
 /** The column of a CSV, and the property of an indoor feature. */
 export const STAMP = 'asExported';
@@ -16,7 +16,7 @@ const PRINT_LENGTH = 8;
 const HEX = 16;
 
 export const printOf = (text: string | number) =>
-  createHash('sha1').update(String(text)).digest('hex').slice(0, PRINT_LENGTH);
+  hash('sha1', String(text)).slice(0, PRINT_LENGTH);
 
 /** The letter keeps a spreadsheet from taking the stamp for a number. */
 const sealOf = (subject: string, body: string) =>

@@ -74,6 +74,22 @@ describe('GTFS as agencies publish it', () => {
     expect(await tinyFeed(extras)).toEqual(await tinyFeed());
   });
 
+  test('an option saved as 1.0 is 1, and one that GTFS lacks is refused', async () => {
+    const withOptions = (one: string) =>
+      tinyFeed({
+        'trips.txt': `route_id,service_id,trip_id,direction_id\nr,daily,t,${one}`,
+        'frequencies.txt': `trip_id,start_time,end_time,headway_secs,exact_times\nt,10:00,11:00,600,${one}`,
+        'stop_times.txt': `${STOP_TIMES},pickup_type\nt,10:00,,A,1,${one}\nt,10:05,,B,2,\nt,10:10,,C,3,`,
+      });
+    const {trips, stops} = await withOptions('1.0');
+    expect(trips).toMatchObject([{direction: 1, frequencies: [{exact: true}]}]);
+    expect(stops.map(({boardings}) => boardings.length)).toEqual([0, 1, 0]);
+    await expectRefusal(
+      withOptions('2'),
+      'trips.txt, row 2, column direction_id',
+    );
+  });
+
   test('stop times may come in any order', async () => {
     const [header, ...rows] = TABLES['stop_times.txt'].split('\n');
     const {calls, stops} = await tinyFeed({

@@ -2,6 +2,7 @@
 import {type Bounds, boundsAround, type LatLng} from '@navmap/core';
 
 import {BASEMAP_KINDS, type Basemap} from '../../../city/basemapData';
+import {Numbering} from '../../Numbering';
 import type {OsmExtract, Tags} from '../extract';
 import {type PackedLines, packLines} from '../packed';
 import {Ground} from './Ground';
@@ -19,12 +20,11 @@ export interface StoredGround extends PackedLines {
 
 export function storeGround(ground: Ground): StoredGround {
   const features = [...new Set([...ground.openPaths, ...ground.barriers])];
-  const indices = new Map<string, number>();
+  const tagSets = new Numbering<string>();
   const tagIndices = features.flatMap(({parts, tags}) => {
     const {highway, barrier, name} = tags;
-    const key = JSON.stringify({highway, barrier, name});
-    indices.set(key, indices.get(key) ?? indices.size);
-    return parts.map(() => indices.get(key)!);
+    const index = tagSets.indexOf(JSON.stringify({highway, barrier, name}));
+    return parts.map(() => index);
   });
   return {
     ...packLines(
@@ -32,7 +32,7 @@ export function storeGround(ground: Ground): StoredGround {
       features.flatMap(({parts}) => parts),
     ),
     tagIndices: Uint32Array.from(tagIndices),
-    tags: [...indices.keys()].map(key => JSON.parse(key)),
+    tags: tagSets.values.map(json => JSON.parse(json)),
   };
 }
 

@@ -4,19 +4,17 @@ import {dormantRecords} from '../dormantRecords';
 import {
   BEACON,
   type CityMap,
-  readMap,
+  deskForEachTest,
   SPOT,
-  TeamDesk,
+  type TeamDesk,
   withDoorsById,
 } from './teamDesk';
 
 let town: CityMap;
 let desk: TeamDesk;
-beforeAll(async () => {
-  town = await readMap();
-});
-beforeEach(() => {
-  desk = new TeamDesk(town);
+deskForEachTest(fresh => {
+  desk = fresh;
+  town = fresh.map;
 });
 
 const NEW_PLACE = `id,name,lat,lng\nkiosk,Kiosk,${SPOT}`;
@@ -141,6 +139,21 @@ describe('doors', () => {
     );
     expect(Object.keys(accessOf('n301'))).toEqual(['w300', 'n305', 'kiosk']);
     expect(desk.doorsOf('kiosk')).toMatchObject([{id: 'n301', shared: true}]);
+  });
+
+  test("a new place that names its building shares that building's doors, until a row says otherwise", async () => {
+    await desk.import(
+      'id,name,lat,lng,buildingId\ndesk,Desk,31.23,121.47,w100',
+    );
+    expect(desk.doorsOf('desk')).toMatchObject([
+      {id: 'n101', access: 'no', shared: true},
+      {id: 'n102', access: 'yes', shared: true},
+    ]);
+    await desk.import(
+      'id,access\ndesk,no',
+      'id,placeId,removed\nn101,desk,yes',
+    );
+    expect(desk.doorsOf('desk')).toMatchObject([{id: 'n102', access: 'no'}]);
   });
 
   test("a door removed in its owner's row is gone for all, and a place left with none gets an approximate one", async () => {

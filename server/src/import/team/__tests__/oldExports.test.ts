@@ -55,7 +55,7 @@ describe('an export from before a new map', () => {
     expected.corrections.entrance.set('n102', {note: 'Ring the bell'});
     expect(desk.said).toEqual(expected);
     expect(desk.doors('n102')).toMatchObject([{access: 'no', lat: 31.2301}]);
-    expect(desk.summary).toMatch(/^0 added, 1 corrected.* left so: 3 of/);
+    expect(desk.summary).toMatch(/^0 added, 1 corrected.*; 3 of the values/);
   });
 
   test('is still untouched once a spreadsheet has reworded and rounded its cells', async () => {
@@ -163,7 +163,7 @@ describe("an export from before a colleague's import", () => {
     const {team} = await desk.import(later);
     await desk.import(saved());
     expect(desk.team).toEqual(team);
-    expect(desk.summary).toContain('left so: 1 of');
+    expect(desk.summary).toContain('; 1 of the values');
   });
 
   test('keeps the floor that they drew', async () => {

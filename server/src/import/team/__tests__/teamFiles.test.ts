@@ -47,6 +47,7 @@ test.each<[string, string | Buffer]>([
   ['a sep= line', `sep=;\n${CLEAN.replaceAll(',', ';')}`],
   ['TRUE and FALSE', CLEAN.replace('yes', 'TRUE').replace('no', 'FALSE')],
   ['full-width digits', CLEAN.replace('31.2278', '３１．２２７８')],
+  ['full-width letters', CLEAN.replace('yes', 'Ｙｅｓ')],
   ['1 and 0', CLEAN.replace('yes', '1').replace('no', '0')],
   ['a typeset minus and a decimal floor', CLEAN.replace('-1', '−1.0')],
   [
@@ -126,6 +127,10 @@ test.each<[string | Buffer, string]>([
   [
     CLEAN.replace('floor', 'Latitude'),
     ', row 1, column Latitude: The header names this column twice',
+  ],
+  [
+    'id,access\nw1320-door,yes',
+    '"w1320-door" is only a guess at where a door is',
   ],
   [
     'id,access\nn9999999,no',
