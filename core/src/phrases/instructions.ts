@@ -27,6 +27,9 @@ export const crossingKinds = [
 ] as const;
 export type CrossingKind = (typeof crossingKinds)[number];
 
+/** A gentler change of direction leads on along a street, and not to one of its sides. */
+export const TURNING_DEG = 45;
+
 /** The way that lies ahead. */
 export interface Onward {
   noun:
@@ -50,8 +53,9 @@ export interface Onward {
 }
 
 export interface Crossing {
-  /** Two where a street changes its name at the junction. */
   names: string[];
+  /** Just one of the names is crossed, as where a street changes its name at the junction. */
+  isOneOf: boolean;
   noun: 'road' | 'service road' | 'driveway' | 'cycle path' | null;
   rails: 'tram' | 'train' | null;
   kind: CrossingKind | 'junction';
@@ -59,6 +63,10 @@ export interface Crossing {
   parts: number;
   /** Where the street that is being followed is crossed: -1 to its left side, 1 to its right. Else 0. */
   toSide: number;
+  /** Where the traveller's side of the street is not known, the side from which they have to cross. Else 0. */
+  ifOnSide: number;
+  /** It lies straight ahead, and the turn is made on its far side. */
+  isBeforeTurn: boolean;
 }
 
 export interface Flight {
@@ -95,11 +103,26 @@ const isOpenSquare = ({noun, name}: Onward) => noun === 'square' && name === '';
 /** Where an instruction would otherwise name nothing. */
 const leadingTo = ({name, towards}: Onward) => `towards ${name || towards}`;
 
-export function departWording(bearing: number, onward: Onward): Wording {
+/** `side` is that of the street which the start lies on. Someone whose position is off can hear that it is. */
+export function departWording(
+  bearing: number,
+  onward: Onward,
+  side: number,
+): Wording {
   const isSquare = isOpenSquare(onward);
+  const way = `${side === 0 ? '' : `the ${sideWord(side)} side of `}${wayWords(onward)}`;
   return {
-    instruction: `Head ${compassPoint(bearing)} ${isSquare ? 'across' : 'on'} ${wayWords(onward)}`,
-    brief: `${isSquare ? 'Go across' : 'Follow'} ${wayWords(onward)}`,
+    instruction: `Head ${compassPoint(bearing)} ${isSquare ? 'across' : 'on'} ${way}`,
+    brief: `${isSquare ? 'Go across' : 'Follow'} ${way}`,
+  };
+}
+
+/** For a start in the middle of a street that the route leaves at once. */
+export function unknownSideWording(names: string[], onward: Onward): Wording {
+  const street = names.join(' or ') || 'the road';
+  return {
+    instruction: `Your side of ${street} is not known. You may have to cross it first${names.length > 0 ? '' : `, ${leadingTo(onward)}`}`,
+    brief: `You may have to cross ${street}`,
   };
 }
 
@@ -120,41 +143,71 @@ export function turnWording(turn: Turn, onward: Onward): Wording {
   };
 }
 
+/** What is crossed, and with what help. */
+function crossedWords({names, isOneOf, noun, rails, kind, parts}: Crossing) {
+  const road =
+    names.join(isOneOf ? ' or ' : ' and ') || (noun && `the ${noun}`);
+  const tracks = rails && `${road ? '' : 'the '}${RAIL_WORDS[rails]}`;
+  return {
+    what:
+      [road, tracks].filter(Boolean).join(' and ') +
+      (parts > 1 ? ` in ${parts} parts` : ''),
+    where: kind !== 'unmapped' || noun === 'road' ? CROSSING_WORDS[kind] : '',
+    // At the kerb, "Cross" would sound like a signal to go.
+    spot: road ? 'Crossing' : capitalised(RAIL_WORDS[rails ?? 'train']),
+  };
+}
+
 /** Says what is there, and never that it is safe. */
 export function crossingWording(
   turn: Turn,
-  {names, noun, rails, kind, parts, toSide}: Crossing,
+  crossing: Crossing,
   onward: Onward,
 ): Wording {
-  const road = names.join(' or ') || (noun && `the ${noun}`);
-  const tracks = rails && `${road ? '' : 'the '}${RAIL_WORDS[rails]}`;
-  const what =
-    [road, tracks].filter(Boolean).join(' and ') +
-    (parts > 1 ? ` in ${parts} parts` : '') +
-    (kind !== 'unmapped' || noun === 'road' ? CROSSING_WORDS[kind] : '');
-  // At the kerb, "Cross" would sound like a signal to go.
-  const spot = road ? 'Crossing' : capitalised(RAIL_WORDS[rails ?? 'train']);
-  if (toSide !== 0) {
+  const {names, kind, toSide, ifOnSide, isBeforeTurn} = crossing;
+  const {what, where, spot} = crossedWords(crossing);
+  const onSide =
+    ifOnSide === 0 ? '' : `you are on the ${sideWord(ifOnSide)} side`;
+  const briefIf = onSide && `, if ${onSide}`;
+  const leadsElsewhere =
+    !onward.staying && onward.name !== '' && !names.includes(onward.name);
+  const towards = names.length > 0 ? '' : leadingTo(onward);
+  const then = [
+    fullTurn(turn).toLowerCase(),
+    leadsElsewhere ? `onto ${onward.name}` : towards,
+  ]
+    .join(' ')
+    .trim();
+
+  if (toSide !== 0 && turn.angleDeg * toSide < TURNING_DEG) {
     const side = sideWord(toSide);
     return {
-      instruction: `Cross to the ${side} side of ${what}, then ${fullTurn(turn).toLowerCase()}${names.length > 0 ? '' : ` ${leadingTo(onward)}`}`,
-      brief: `${spot} on your ${side}`,
+      instruction: onSide
+        ? `If ${onSide} of ${what}, cross to its ${side} side${where}. Either way, ${then}`
+        : `Cross to the ${side} side of ${what}${where}, then ${then}`,
+      brief: `${spot} on your ${side}${briefIf}`,
     };
   }
-  let goal = names.length > 0 ? '' : `, ${leadingTo(onward)}`;
-  if (
-    kind === 'junction' &&
-    !onward.staying &&
-    onward.name &&
-    !names.includes(onward.name)
-  ) {
-    goal = `, onto ${onward.name}`;
+  if (isBeforeTurn && Math.abs(turn.angleDeg) >= TURNING_DEG) {
+    return {
+      instruction: `Cross ${what}${where}, then ${then}`,
+      brief: `${spot} ahead. Beyond it, ${briefTurn(turn).toLowerCase()}`,
+    };
   }
+  const brief = `${isStraight(turn) ? '' : `${briefTurn(turn)}. `}${spot} ahead${briefIf}`;
+  if (onSide) {
+    return {
+      instruction: `${capitalised(then)}. If ${onSide}${toSide === 0 ? `, you cross ${what}` : ` of ${what}, you cross it`}${where}`,
+      brief,
+    };
+  }
+  const goal =
+    leadsElsewhere && (kind === 'junction' || toSide !== 0)
+      ? `onto ${onward.name}`
+      : towards;
   return {
-    instruction: `${fullTurn(turn)} and cross ${what}${goal}`,
-    brief: isStraight(turn)
-      ? `${spot} ahead`
-      : `${briefTurn(turn)}. ${spot} ahead`,
+    instruction: `${fullTurn(turn)} and cross ${what}${where}${goal && `, ${goal}`}`,
+    brief,
   };
 }
 
@@ -211,7 +264,7 @@ export function barrierWording(
   return turnAnd(turn, `${action} ${leadingTo(onward)}`, action);
 }
 
-/** The map does not say which sidewalk the traveller is on, so they may or may not have to cross this street. */
+/** A street that opens on the other side, and need not be crossed. */
 export function sideStreetWording(
   turn: Turn,
   name: string,
@@ -246,16 +299,23 @@ export function unmappedWording(
   };
 }
 
+const ARRIVAL_WORDS = {
+  link: ', at the end of the unmapped stretch',
+  path: '',
+  street: '. The map does not show which side of the street it is on',
+};
+
 export function arriveWording(
   door: {name: string; approximate: boolean},
   placeName: string,
-  isUnmapped: boolean,
+  /** By an unmapped link, along a path, or along a street in whose middle the door is drawn. */
+  reached: 'link' | 'path' | 'street',
 ): Wording {
   const brief = `Arrive at ${placeName}`;
   return {
     instruction:
       (door.name === placeName ? brief : `${brief}, ${door.name}`) +
-      (isUnmapped ? ', at the end of the unmapped stretch' : '') +
+      ARRIVAL_WORDS[reached] +
       (door.approximate
         ? '. The door is not mapped, so this spot is approximate'
         : ''),

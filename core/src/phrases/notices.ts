@@ -15,6 +15,8 @@ export interface RouteFacts {
   escalators: number;
   lifts: number;
   crossings: number;
+  /** Crossed or not, by the traveller's side of the street. */
+  possibleCrossings: number;
   crossingsWithSound: number;
   unaidedCrossings: number;
   unknownKerbCrossings: number;
@@ -77,6 +79,11 @@ const blindNotices = (facts: RouteFacts) => [
     facts.unaidedCrossings,
     'crossing',
     ' with no known signals or markings',
+  ),
+  count(
+    facts.possibleCrossings,
+    'possible crossing',
+    ', where your side of the street is not known',
   ),
   stretch(facts.platformM, 'along a platform'),
 ];

@@ -21,7 +21,7 @@ import type {CityRecords} from '../city/records';
 import {describeRoute} from './directions/describeRoute';
 import {Trace} from './directions/Trace';
 import {Doors, type Door} from './Doors';
-import {joinDoor, type Approach} from './ends/joinDoor';
+import {joinDoor, linkFrom, type Approach} from './ends/joinDoor';
 import {joinStart} from './ends/joinStart';
 import {Terrain} from './ends/Terrain';
 import {ObstacleMap} from './network/ObstacleMap';
@@ -142,6 +142,7 @@ export function createRouter(
     if (!walk) {
       return refuse(request, start.anchor, door, anchors);
     }
+    const link = linkFrom(ground, walk.to, onPlane(entrance));
     return {
       id: randomUUID(),
       originLat: origin.lat,
@@ -150,11 +151,10 @@ export function createRouter(
       entrance,
       placeName: place.name,
       profile,
-      ...describeRoute(new Trace(network, walk, onPlane(entrance)), plane, {
+      ...describeRoute(new Trace(network, start, walk, link), plane, {
         profile,
         entrance,
         placeName: place.name,
-        startGapM: start.metres,
       }),
     };
   }

@@ -1,17 +1,8 @@
-import {
-  blind,
-  instructionsOf,
-  node,
-  path,
-  stairs,
-  street,
-  way,
-  wheel,
-} from './tinyRouter';
+import {node, path, stairs, street, way} from './tinyMap';
+import {blind, instructionsOf, middleOf, wheel} from './tinyRouter';
 
 const sidewalk = (...line) =>
   way({highway: 'footway', footway: 'sidewalk'}, ...line);
-const middleOf = route => instructionsOf(route).slice(1, -1);
 
 describe('turns', () => {
   test.each([
@@ -242,7 +233,7 @@ describe('crossings', () => {
     const crossroads = 'Continue straight and cross Mill Lane at the junction';
     expect(middleOf(wheel({ways}))).toEqual([crossroads]);
     expect(middleOf(blind({ways}))).toEqual([
-      'Continue straight past Kiln Row on the left',
+      'Continue straight. If you are on the left side, you cross Kiln Row at the junction',
       crossroads,
     ]);
   });
@@ -269,7 +260,7 @@ describe('along a street with no sidewalks drawn', () => {
     street('Mill Lane', [0, -50], [0, 0]),
     street('Kiln Row', [100, 0], [100, 50]),
   ];
-  const trip: any = {from: [0, -50], to: [100, 50]};
+  const trip: any = {from: [4, -40], to: [100, 50]};
 
   test('a right turn and then a left means crossing it', () => {
     expect(middleOf(blind({ways}, trip))).toEqual([

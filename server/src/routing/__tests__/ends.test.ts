@@ -1,18 +1,6 @@
 import {at, box} from '../../import/osm/__tests__/tinyExtract';
-import {
-  ask,
-  blind,
-  door,
-  instructionsOf,
-  node,
-  path,
-  recordsOf,
-  spotsOf,
-  stairs,
-  street,
-  way,
-  wheel,
-} from './tinyRouter';
+import {door, node, path, recordsOf, stairs, street, way} from './tinyMap';
+import {ask, blind, instructionsOf, spotsOf, wheel} from './tinyRouter';
 
 const startOf = route => spotsOf(route)[0];
 const highStreet = street('High Street', [0, 0], [50, 0], [100, 0], [300, 0]);
@@ -208,7 +196,10 @@ describe.each(['wheelchair', 'walk_blind'] as const)(
     };
 
     test('takes the shortest link, and is said to be unmapped', () => {
-      const route = ask({ways: [highStreet]}, profile, {to: [70, 12]});
+      const route = ask({ways: [highStreet]}, profile, {
+        from: [10, 5],
+        to: [70, 12],
+      });
       expect(spotsOf(route).slice(-2)).toEqual([
         [70, 0],
         [70, 12],

@@ -50,6 +50,13 @@ describeWithRealData('from the Markt in Aachen', () => {
     },
   );
 
+  test('a blind traveller, whose side of Hartmannstraße is not known, hears of the crossing at its end', () => {
+    const {steps} = to('n2296517386', 'walk_blind');
+    expect(steps.find(step => step.kind === 'crossing').instruction).toBe(
+      'Turn right about 100 degrees onto Kapuzinergraben. If you are on the left side of Hartmannstraße, you cross it at the junction',
+    );
+  });
+
   test('98% of the mapped doors can be walked to', () => {
     const ids = [
       ...new Set(

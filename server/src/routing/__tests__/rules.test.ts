@@ -1,18 +1,20 @@
 import {at, box} from '../../import/osm/__tests__/tinyExtract';
 import {
-  ask,
-  blind,
   door,
   fork,
-  goesRound,
-  instructionsOf,
   node,
   path,
   recordsOf,
-  spotsOf,
   stairs,
   street,
   way,
+} from './tinyMap';
+import {
+  ask,
+  blind,
+  goesRound,
+  instructionsOf,
+  spotsOf,
   wheel,
 } from './tinyRouter';
 

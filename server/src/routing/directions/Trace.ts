@@ -1,9 +1,11 @@
 import {turnDeg} from '@navmap/core';
 
+import type {DoorLink} from '../ends/joinDoor';
+import type {Start} from '../ends/joinStart';
 import {between, bearingBetween, metresBetween, type XY} from '../geometry';
 import {PLAIN_POINT} from '../network/readPoint';
 import {Traffic, type Graph, type Point, type Way} from '../network/types';
-import {SAME_NODE_M} from '../search/anchors';
+import {SAME_NODE_M, shapePoint, type Anchor} from '../search/anchors';
 import type {Walk} from '../search/PathFinder';
 
 /** Where a path runs this far up to a road's middle with no node, one is put in, so that the crossing is told at the kerb. */
@@ -21,6 +23,13 @@ export interface Spot extends XY {
   way: Way;
   /** The arc that leads on. */
   arc: number;
+}
+
+/** A way out of a spot. */
+interface Arm {
+  arc: number;
+  way: Way;
+  heading: number;
 }
 
 export const isCrossed = ({traffic, rails}: Point) =>
@@ -44,9 +53,12 @@ export class Trace {
 
   constructor(
     readonly graph: Graph,
-    {from, to, arcs}: Walk,
-    door: XY,
+    readonly start: Start,
+    private readonly walk: Walk,
+    readonly link: DoorLink,
   ) {
+    const {door} = link;
+    const {from, to, arcs} = walk;
     const {firstShape, shapeX, shapeY, arcTail} = graph;
     this.add(from.x, from.y, -1, arcs[0]);
     arcs.forEach((arc, i) => {
@@ -153,21 +165,68 @@ export class Trace {
     return bearingBetween(this.spots[index], this.positionFrom(index, overM));
   }
 
-  /** The ways that the route does not take at a spot, each with its angle from the one it takes: left is negative. */
+  private anchorAt(index: number): Anchor {
+    return index === 0 ? this.walk.from : this.walk.to;
+  }
+
+  /** Of a spot that is a vertex or either end of the walk, which may stand on one. Else -1. */
+  private vertexAt(index: number): number {
+    const spot = this.spots[index];
+    if (spot.vertex >= 0) {
+      return spot.vertex;
+    }
+    const {arcTail, vertexX, vertexY} = this.graph;
+    const {edge} = this.anchorAt(index);
+    return (
+      [arcTail[edge * 2], arcTail[edge * 2 + 1]].find(
+        v => metresBetween(spot, {x: vertexX[v], y: vertexY[v]}) <= SAME_NODE_M,
+      ) ?? -1
+    );
+  }
+
+  pointAt(index: number): Point {
+    const vertex = this.vertexAt(index);
+    const {points, vertexPoint} = this.graph;
+    return vertex < 0 ? PLAIN_POINT : points[vertexPoint[vertex]];
+  }
+
+  /** Every way out of a vertex, or of either end of the walk. */
+  armsAt(index: number): Arm[] {
+    const {graph} = this;
+    const {firstArc, arcs, arcHeading, ways, edgeWay} = graph;
+    const vertex = this.vertexAt(index);
+    const arm = (arc: number, heading: number) => ({
+      arc,
+      way: ways[edgeWay[arc >> 1]],
+      heading,
+    });
+    if (vertex < 0) {
+      const {edge, shape} = this.anchorAt(index);
+      const heading = bearingBetween(
+        shapePoint(graph, shape),
+        shapePoint(graph, shape + 1),
+      );
+      return [arm(edge * 2, heading), arm(edge * 2 + 1, heading + 180)];
+    }
+    const arms = [];
+    for (let slot = firstArc[vertex]; slot < firstArc[vertex + 1]; slot++) {
+      arms.push(arm(arcs[slot], arcHeading[arcs[slot]]));
+    }
+    return arms;
+  }
+
+  /** The ways that the route does not take at a vertex, each with its angle from the one it takes: left is negative. */
   otherArms(index: number): {way: Way; angleDeg: number}[] {
-    const {firstArc, arcs, arcHeading, ways, edgeWay} = this.graph;
+    const {arcHeading} = this.graph;
     const {vertex, arc: out} = this.spots[index];
     const back = this.spots[index - 1].arc ^ 1;
     const ahead = arcHeading[back] + 180;
     const taken = turnDeg(ahead, arcHeading[out]);
-    const arms = [];
-    for (let slot = firstArc[vertex]; slot < firstArc[vertex + 1]; slot++) {
-      const arc = arcs[slot];
-      if (arc !== out && arc !== back) {
-        const angleDeg = turnDeg(ahead, arcHeading[arc]) - taken;
-        arms.push({way: ways[edgeWay[arc >> 1]], angleDeg});
-      }
-    }
-    return arms;
+    return (vertex < 0 ? [] : this.armsAt(index))
+      .filter(({arc}) => arc !== out && arc !== back)
+      .map(({way, heading}) => ({
+        way,
+        angleDeg: turnDeg(ahead, heading) - taken,
+      }));
   }
 }

@@ -27,7 +27,10 @@ export const crossingOf = (
   rails,
   kind,
   parts: 1,
+  isOneOf: true,
+  isBeforeTurn: false,
   toSide: 0,
+  ifOnSide: 0,
 });
 
 export const isRoad = (way: Way) => way.kind === 'road';
@@ -64,7 +67,10 @@ function roadNear({spots}: Trace, index: number): Point {
   return (near ?? spots[index]).point;
 }
 
-/** What is crossed at a spot, if anything. `leastTraffic` is the quietest unmarked road worth telling of. */
+export const tracksAt = (point: Point) =>
+  point.rails && crossingOf(Traffic.none, [], point, 'unmapped');
+
+/** What is crossed at a spot where no street is being followed, if anything. `leastTraffic` is the quietest unmarked road worth telling of. */
 export function crossingAt(
   trace: Trace,
   index: number,
@@ -97,7 +103,7 @@ export function crossingAt(
         kind === 'unmapped' ? 'junction' : kind,
       );
     }
-    return point.rails ? crossingOf(Traffic.none, [], point, 'unmapped') : null;
+    return tracksAt(point);
   }
   if (point.traffic >= leastTraffic) {
     const {left, right} = roadsBeside(trace, index, Traffic.driveway);

@@ -13,8 +13,10 @@ import {findCautions, findFlights, findLifts, type Feature} from './features';
 import {findCrossings} from './findCrossings';
 import {withNameChanges} from './legs';
 import {findMoves} from './moves';
+import {planSides} from './planSides';
 import {routeFacts} from './routeFacts';
 import type {Trace} from './Trace';
+import {findUnknownSide} from './unknownSide';
 import {toDecimetre, writeSteps} from './writeSteps';
 
 /** As OpenStreetMap stores positions, so that a vertex reads exactly as its node does. */
@@ -24,22 +26,24 @@ interface Trip {
   profile: Profile;
   entrance: Entrance;
   placeName: string;
-  startGapM: number;
 }
 
 /** All that a route says of its path. */
 export function describeRoute(
   trace: Trace,
   plane: LocalPlane,
-  {profile, entrance, placeName, startGapM}: Trip,
+  {profile, entrance, placeName}: Trip,
 ): Pick<Route, 'distanceM' | 'durationS' | 'steps' | 'path' | 'notices'> {
   const {spots, lastMapped, end} = trace;
   const isBlind = profile === 'walk_blind';
 
+  const sides = planSides(trace, isBlind);
+  const crossings = findCrossings(trace, sides, isBlind);
   const features: Feature[] = [
     // Of those that begin at one spot, each is done before the next.
+    ...(isBlind ? findUnknownSide(trace, crossings) : []),
     ...findLifts(trace),
-    ...findCrossings(trace, isBlind),
+    ...crossings,
     ...findFlights(trace),
     ...(isBlind ? findCautions(trace) : []),
     ...(trace.unmappedM > 0
@@ -50,7 +54,7 @@ export function describeRoute(
     trace,
     findMoves(trace, findCorners(trace), features, isBlind),
   );
-  const facts = routeFacts(trace, features, startGapM);
+  const facts = routeFacts(trace, features);
   const path = spots.map(({x, y}): LngLat => [
     toSevenDecimals(plane.lng(x)),
     toSevenDecimals(plane.lat(y)),
@@ -60,7 +64,11 @@ export function describeRoute(
     durationS: Math.round(
       end.atM / RULES[profile].speedMps + facts.lifts * LIFT_S,
     ),
-    steps: writeSteps(trace, moves, path, entrance, placeName),
+    steps: writeSteps(trace, moves, path, {
+      entrance,
+      placeName,
+      startSide: isBlind ? sides.startSide : 0,
+    }),
     path,
     notices: routeNotices(facts, profile, entrance),
   };

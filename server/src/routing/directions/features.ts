@@ -9,9 +9,14 @@ export type Feature = {from: number; to: number} & (
   | {type: 'flight'; flight: Flight}
   | {type: 'lift'; floor: number | 'street' | null; rise: number}
   | {type: 'sideStreet'; name: string; angleDeg: number}
+  | {type: 'unknownSide'; names: string[]}
   | {type: 'barrier'; barrier: string}
   | {type: 'noSidewalk' | 'platform' | 'unmapped'}
 );
+
+/** It lies ahead once the traveller has turned, so it can be told with a corner or another crossing just before it. */
+export const isStraightOver = ({toSide, isBeforeTurn}: Crossing) =>
+  toSide === 0 && !isBeforeTurn;
 
 /** Flights, or stretches of one hazard, this close together are told as one. */
 const LANDING_M = 4;

@@ -1,6 +1,7 @@
 import {crossingKinds, turnDeg, type Crossing} from '@navmap/core';
 
-import {Traffic} from '../network/types';
+import {PLAIN_POINT} from '../network/readPoint';
+import {isStreet, Traffic} from '../network/types';
 import {crossingKind} from '../rules/shared';
 import {
   crossingAt,
@@ -8,9 +9,10 @@ import {
   FARTHEST_KERB_M,
   isRoad,
   roadsBeside,
+  tracksAt,
 } from './crossingAt';
-import {isLevelChange, runsOf, type Feature} from './features';
-import {sideChanges} from './sideChanges';
+import {isLevelChange, isStraightOver, runsOf, type Feature} from './features';
+import type {Sides} from './planSides';
 import {isCrossed, type Trace} from './Trace';
 
 type CrossingFeature = Extract<Feature, {type: 'crossing'}>;
@@ -19,6 +21,8 @@ type CrossingFeature = Extract<Feature, {type: 'crossing'}>;
 const NEAREST_KERB_M = 2.5;
 /** Carriageways and tracks within this span, in one line, are one crossing. */
 const WIDEST_CROSSING_M = 22;
+/** The same along a street, where it runs from middle to middle, and not from the kerb. */
+const WIDEST_JUNCTION_M = 14;
 const SAME_LINE_DEG = 50;
 /** Two marks this close are one carriageway. */
 const SAME_CARRIAGEWAY_M = 4;
@@ -65,27 +69,35 @@ function extend(
     trace.headingInto(last.middle, 3),
     trace.headingFrom(middle, 3),
   );
+  const widestM = isStreet(spots[last.from].way)
+    ? WIDEST_JUNCTION_M
+    : WIDEST_CROSSING_M;
   const areRoads = isCarriageway(crossing) && isCarriageway(next);
   const isOtherRoad =
     areRoads &&
     (crossing.noun !== next.noun ||
       !(
         crossing.names.join() === next.names.join() ||
-        crossing.names.some(name => next.names.includes(name))
+        (next.names.length > 0 &&
+          next.names.every(name => crossing.names.includes(name)))
       ));
   if (
-    spots[middle].atM - spots[last.from].atM > WIDEST_CROSSING_M ||
+    spots[middle].atM - spots[last.from].atM > widestM ||
     (Math.abs(turn) > SAME_LINE_DEG && gapM > SAME_CARRIAGEWAY_M) ||
-    isOtherRoad
+    isOtherRoad ||
+    crossing.ifOnSide !== next.ifOnSide ||
+    !isStraightOver(crossing) ||
+    !isStraightOver(next)
   ) {
     return false;
   }
   const rails =
     crossing.rails === 'train' ? 'train' : (next.rails ?? crossing.rails);
   if (areRoads) {
-    crossing.parts += Number(
-      gapM > SAME_CARRIAGEWAY_M || crossing.rails !== null,
-    );
+    crossing.parts +=
+      next.parts -
+      1 +
+      Number(gapM > SAME_CARRIAGEWAY_M || crossing.rails !== null);
     // The traveller is promised no more help than the worse part gives.
     crossing.kind =
       helpRank(next) > helpRank(crossing) ? next.kind : crossing.kind;
@@ -101,23 +113,57 @@ function extend(
 }
 
 /** Every road and track that the route crosses. A blind traveller also hears of service roads and side streets. */
-export function findCrossings(trace: Trace, isBlind: boolean): Feature[] {
+export function findCrossings(
+  trace: Trace,
+  sides: Sides,
+  isBlind: boolean,
+): Feature[] {
   const {spots, lastMapped} = trace;
   const leastTraffic = isBlind ? Traffic.service : Traffic.street;
-  const changes = sideChanges(trace);
   const crossings: CrossingFeature[] = [];
   const sideStreets: Extract<Feature, {type: 'sideStreet'}>[] = [];
-  for (let i = 1; i < lastMapped; i++) {
-    const {point} = spots[i];
-    if (!isCrossed(point) && point.crossing === null) {
+
+  function add(crossing: Crossing, middle: number) {
+    const last = crossings.at(-1);
+    if (!(last && extend(trace, last, crossing, middle))) {
+      const from =
+        crossing.toSide === 0
+          ? kerbBefore(trace, middle, last ? last.to + 1 : 0)
+          : middle;
+      // From a kerb, the turn that follows is an instruction of its own.
+      crossing.isBeforeTurn &&= from === middle;
+      crossings.push({type: 'crossing', from, to: middle, middle, crossing});
+    }
+  }
+
+  for (let i = 0; i <= lastMapped; i++) {
+    const {point, way} = spots[i];
+    const isEnd = i === 0 || i === lastMapped;
+    if (
+      !sides.crossings.has(i) &&
+      !isCrossed(point) &&
+      point.crossing === null
+    ) {
       continue;
     }
-    const crossing = changes.get(i) ?? crossingAt(trace, i, leastTraffic);
-    const last = crossings.at(-1);
-    if (crossing && !(last && extend(trace, last, crossing, i))) {
-      const from = kerbBefore(trace, i, last ? last.to + 1 : 0);
-      crossings.push({type: 'crossing', from, to: i, middle: i, crossing});
-    } else if (!crossing && isBlind && point.traffic >= Traffic.street) {
+    const isPlanned = isEnd || isStreet(way) || isStreet(spots[i - 1].way);
+    const crossing = isPlanned
+      ? sides.crossings.get(i)
+      : crossingAt(trace, i, leastTraffic);
+    if (crossing) {
+      add(crossing, i);
+    }
+    const tracks = isPlanned && !isEnd && !crossing?.rails && tracksAt(point);
+    if (tracks) {
+      add(tracks, i);
+    }
+    if (
+      !crossing &&
+      !tracks &&
+      !isEnd &&
+      isBlind &&
+      point.traffic >= Traffic.street
+    ) {
       const {left, right} = roadsBeside(trace, i, Traffic.street);
       const name = (left ?? right)?.name;
       const told = sideStreets.at(-1);
@@ -139,11 +185,23 @@ export function findCrossings(trace: Trace, isBlind: boolean): Feature[] {
       }
     }
   }
-  // A way drawn as a crossing is one, even where the map has no road under it.
+  for (const {traffic, name} of trace.link.streets) {
+    const crossing = crossingOf(traffic, [name], PLAIN_POINT, 'unmapped');
+    crossings.push({
+      type: 'crossing',
+      from: lastMapped,
+      to: lastMapped,
+      middle: lastMapped,
+      crossing,
+    });
+  }
+  // A way drawn as a crossing is one, even where the map has no road under it, unless it only leads to a street that is followed.
   const bare = runsOf(trace, way => way.kind === 'crossing')
     .filter(
       ({from, to}) =>
-        !crossings.some(told => told.from <= to && told.to >= from),
+        !crossings.some(told => told.from <= to && told.to >= from) &&
+        !isStreet(spots[to].way) &&
+        !(from > 0 && isStreet(spots[from - 1].way)),
     )
     .map(({from, to}): CrossingFeature => {
       // A route may start beyond the road's middle.

@@ -2,7 +2,7 @@ import {STRAIGHT_UNDER_DEG, turnDeg} from '@navmap/core';
 
 import {bearingBetween, metresBetween} from '../geometry';
 import type {Corner} from './corners';
-import type {Feature} from './features';
+import {isStraightOver, type Feature} from './features';
 import type {Trace} from './Trace';
 
 /** Headings are taken over this much of the path on each side of a turn. */
@@ -62,7 +62,8 @@ function groupCorners(trace: Trace, corners: Corner[], features: Feature[]) {
     for (; features[next]?.from <= index; next++) {
       const feature = features[next];
       const last =
-        feature.type === 'lift'
+        feature.type === 'lift' ||
+        (feature.type === 'crossing' && !isStraightOver(feature.crossing))
           ? null
           : joinable(
               feature.from,
@@ -150,10 +151,13 @@ export function measure(
     previous?.feature?.type === 'lift'
       ? previous.feature.to
       : (previous?.turned ?? 0);
-  const before =
-    move.from === 0
-      ? trace.headingFrom(0, SHORTEST_SPAN_M)
-      : trace.headingInto(move.from, span(start.atM - spots[lastTurned].atM));
+  // Of two moves at one spot, the first makes the turn.
+  const isTurned =
+    move.from === 0 ||
+    (previous?.turned === move.from && previous.feature?.type !== 'lift');
+  const before = isTurned
+    ? trace.headingFrom(move.from, SHORTEST_SPAN_M)
+    : trace.headingInto(move.from, span(start.atM - spots[lastTurned].atM));
   const after = trace.headingFrom(
     move.turned,
     span((following ? spots[following.from] : trace.end).atM - end.atM),

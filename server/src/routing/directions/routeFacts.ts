@@ -62,18 +62,15 @@ function kerbBeside(
   return -1;
 }
 
-export function routeFacts(
-  trace: Trace,
-  features: Feature[],
-  startGapM: number,
-): RouteFacts {
+export function routeFacts(trace: Trace, features: Feature[]): RouteFacts {
   const {spots} = trace;
   const count = (test: (feature: Feature) => boolean) =>
     features.filter(test).length;
   const isStairs = (feature: Feature) =>
     feature.type === 'flight' &&
     (feature.flight.noun === 'stairs' || feature.flight.noun === 'step');
-  const crossings = features.filter(feature => feature.type === 'crossing');
+  const told = features.filter(feature => feature.type === 'crossing');
+  const crossings = told.filter(({crossing}) => crossing.ifOnSide === 0);
   const roads = crossings.filter(
     ({crossing: {noun}}) => noun === 'road' || noun === 'service road',
   );
@@ -87,7 +84,7 @@ export function routeFacts(
     i >= 0 && (spots[i].point.kerb ?? spots[i].way.kerb) === 'low';
   const passed = spots.slice(1, -1);
   return Object.assign(stretches(trace), {
-    startGapM,
+    startGapM: trace.start.metres,
     unmappedM: trace.unmappedM,
     stairs: count(isStairs),
     escalators: count(
@@ -95,6 +92,10 @@ export function routeFacts(
     ),
     lifts: count(({type}) => type === 'lift'),
     crossings: roads.length,
+    possibleCrossings:
+      told.length -
+      crossings.length +
+      count(({type}) => type === 'unknownSide'),
     crossingsWithSound: ofKind('sound'),
     unaidedCrossings: ofKind('unknown', 'unmarked', 'unmapped', 'junction'),
     unknownKerbCrossings: kerbs.filter(pair => !pair.every(isLow)).length,

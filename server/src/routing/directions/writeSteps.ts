@@ -9,6 +9,7 @@ import {
   platformWording,
   sideStreetWording,
   turnWording,
+  unknownSideWording,
   unmappedWording,
   type Entrance,
   type LngLat,
@@ -18,7 +19,7 @@ import {
   type Wording,
 } from '@navmap/core';
 
-import {Traffic, type Way} from '../network/types';
+import {isStreet, type Way} from '../network/types';
 import {wholeFloor, type Feature} from './features';
 import {mainSpot} from './legs';
 import type {Move} from './moves';
@@ -79,6 +80,8 @@ function tell(
         'caution',
         sideStreetWording(turn, feature.name, feature.angleDeg, onward),
       ];
+    case 'unknownSide':
+      return ['caution', unknownSideWording(feature.names, onward)];
     case 'barrier':
       return ['caution', barrierWording(turn, feature.barrier, onward)];
     case 'noSidewalk':
@@ -101,12 +104,18 @@ function floorAfter(feature: Feature | null): number | null {
     : null;
 }
 
+interface Ends {
+  entrance: Entrance;
+  placeName: string;
+  /** The side of its street to tell the traveller that they start on, or 0. */
+  startSide: number;
+}
+
 export function writeSteps(
   trace: Trace,
   moves: Move[],
   path: LngLat[],
-  entrance: Entrance,
-  placeName: string,
+  {entrance, placeName, startSide}: Ends,
 ): RouteStep[] {
   const {spots, lastMapped} = trace;
   const last = spots.length - 1;
@@ -162,7 +171,13 @@ export function writeSteps(
   );
   add(
     'depart',
-    departWording(trace.headingFrom(0, settingOffM), current),
+    departWording(
+      trace.headingFrom(0, settingOffM),
+      current,
+      current.noun === 'road' && current.name === spots[0].way.name
+        ? startSide
+        : 0,
+    ),
     0,
     0,
     wholeFloor(spots[0].way),
@@ -177,7 +192,7 @@ export function writeSteps(
         move,
         trace.unmappedM,
         placeName,
-        spots[lastMapped].way.traffic >= Traffic.street,
+        isStreet(spots[lastMapped].way),
       ),
     );
     add(
@@ -188,13 +203,25 @@ export function writeSteps(
       floorAfter(feature) ?? wholeFloor(spots[done].way),
     );
     // Other instructions do not name the way ahead, so the next turn must.
-    const isNamed = kind === 'turn' || feature?.type === 'noSidewalk';
+    const isNamed =
+      kind === 'turn' ||
+      feature?.type === 'noSidewalk' ||
+      wording.instruction.includes(`onto ${onward.name}`);
     current = isNamed || onward.staying ? onward : null;
   });
 
   add(
     'arrive',
-    arriveWording(entrance, placeName, trace.unmappedM > 0),
+    arriveWording(
+      entrance,
+      placeName,
+      trace.unmappedM > 0
+        ? 'link'
+        : isStreet(trace.end.way) &&
+            trace.armsAt(lastMapped).filter(({way}) => isStreet(way)).length > 1
+          ? 'street'
+          : 'path',
+    ),
     last,
     0,
     entrance.floor ?? wholeFloor(trace.end.way),

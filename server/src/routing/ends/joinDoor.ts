@@ -1,8 +1,9 @@
 import type {Entrance} from '@navmap/core';
 
-import {metresBetween, type XY} from '../geometry';
-import {isOnFloor} from '../network/readTags';
-import {isFlight} from '../network/types';
+import {meetingFraction, metresBetween, type XY} from '../geometry';
+import {TOUCH_M} from '../network/ObstacleMap';
+import {isOnFloor, nearestFloor} from '../network/readTags';
+import {isFlight, isStreet, type Way} from '../network/types';
 import {anchorAt, SAME_NODE_M, type Anchor} from '../search/anchors';
 import {findLink, linesNear, type NearbyLine} from './links';
 import type {Ground, Terrain} from './Terrain';
@@ -158,4 +159,27 @@ export function joinDoor(
     return linkDoor(terrain, start, entrance, door);
   }
   return terrain.isFragment(blocked.edge) ? 'obstructed' : 'unreached';
+}
+
+export interface DoorLink {
+  door: XY;
+  /** The streets whose middle it crosses. They are closed to walkers or cut off, or the link would end on them. */
+  streets: Way[];
+}
+
+export function linkFrom(ground: Ground, end: Anchor, door: XY): DoorLink {
+  const metres = metresBetween(end, door);
+  const floor = nearestFloor(
+    ground.network.ways[ground.network.edgeWay[end.edge]],
+    0,
+  );
+  const streets = linesNear(ground, door, Math.max(0, metres - TOUCH_M))
+    .filter(
+      ({way, a, b}) =>
+        isStreet(way) &&
+        isOnFloor(way, floor) &&
+        meetingFraction(door, end, a, b) * metres > TOUCH_M,
+    )
+    .map(({way}) => way);
+  return {door, streets};
 }

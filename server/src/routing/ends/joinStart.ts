@@ -1,10 +1,11 @@
 import type {XY} from '../geometry';
 import {isOnFloor} from '../network/readTags';
-import {isFlight} from '../network/types';
+import {isFlight, isStreet} from '../network/types';
 import {
   findLink,
   HALF_WIDTH_M,
   linesNear,
+  SIDE_KNOWN_FROM_M,
   type Link,
   type NearbyLine,
 } from './links';
@@ -27,12 +28,18 @@ const HANDICAP_M = {
 /** Nobody is on a bridge, or on another floor, who is not right by its way. */
 const OTHER_LEVEL_REACH_M = 12;
 
-/** Where a traveller joins the network: at their own level, and through no wall, fence or water. */
+export interface Start extends Link {
+  from: XY;
+  /** The streets whose middle is so near that the traveller may be on either side. */
+  streets: NearbyLine[];
+}
+
+/** Where a traveller joins the network: at their own level, through no wall, fence or water, and over no street. */
 export function joinStart(
   terrain: Terrain,
   from: XY,
   floor: number | null,
-): Link | null {
+): Start | null {
   const {ground, costs} = terrain;
 
   function levelHandicapM({way, metres}: NearbyLine): number {
@@ -73,10 +80,14 @@ export function joinStart(
   const isBarrier = ({edge, way}: NearbyLine) =>
     isFlight(way) || !costs.isUsable(edge);
 
+  /** The route is to join such a street, so that its crossing is told. */
+  const isStreetBeside = ({edge, way, metres}: NearbyLine) =>
+    isStreet(way) && metres >= SIDE_KNOWN_FROM_M && !terrain.isStranded(edge);
+
   function inTheWayAmong(lines: NearbyLine[]) {
     // A position right on a way that the traveller cannot be on is simply a little off.
-    const barriers = lines.filter(
-      line => isBarrier(line) && line.metres > HALF_WIDTH_M,
+    const barriers = lines.filter(line =>
+      isBarrier(line) ? line.metres > HALF_WIDTH_M : isStreetBeside(line),
     );
     // Leaving a cut-off path by a straight line would pass whatever cuts it off.
     const withCutOff = barriers.concat(
@@ -95,10 +106,10 @@ export function joinStart(
     buildings: ground.obstacles.buildingsAround(from),
     withinM: Infinity,
   };
-  let link: Link | null = null;
+  let start: Start | null = null;
   for (const radiusM of RADII_M) {
     const lines = linesNear(ground, from, radiusM);
-    link = findLink(ground, {
+    const link = findLink(ground, {
       from,
       floor,
       radiusM,
@@ -107,9 +118,20 @@ export function joinStart(
       handicapM,
       inTheWayOf: inTheWayAmong(lines),
     });
+    const streets = lines.filter(
+      ({way, metres}) =>
+        metres < SIDE_KNOWN_FROM_M && isStreet(way) && isOnFloor(way, floor),
+    );
+    start = link && {
+      anchor: link.anchor,
+      metres: link.metres,
+      score: link.score,
+      from,
+      streets,
+    };
     if (link && link.score <= radiusM) {
       break;
     }
   }
-  return link;
+  return start;
 }

@@ -15,6 +15,8 @@ import type {Ground} from './Terrain';
 
 /** A way is drawn as its middle, so a link this close to it is on it. */
 export const HALF_WIDTH_M = 0.75;
+/** A position nearer than this to a street's middle does not tell which side of it the traveller is on. */
+export const SIDE_KNOWN_FROM_M = 2.5;
 /** A link may end where stairs begin. */
 const LANDING_M = 1;
 const TRY_EVERY_M = 1.5;
@@ -194,7 +196,11 @@ export function findLink(ground: Ground, search: LinkSearch): Link | null {
   const best =
     nearest
       .filter(hidden => isBetter(hidden) && !isWhollyHidden(hidden.line))
-      .flatMap(hidden => otherPoints(search, hidden).filter(other => isBetter(other) && !isHidden(other)))
+      .flatMap(hidden =>
+        otherPoints(search, hidden).filter(
+          other => isBetter(other) && !isHidden(other),
+        ),
+      )
       .sort(byScore)
       .find(isClear) ?? plain;
   return best

@@ -77,9 +77,22 @@ function kindOf(tags: Tags, isArea: boolean): Way['kind'] | null {
   return roles.includes('sidewalk') ? 'sidewalk' : 'path';
 }
 
-function sidewalkOf(tags: Tags): Way['sidewalk'] {
+/** What the tags say of the left sidewalk and of the right. */
+function sidewalkTags(tags: Tags): (string | undefined)[] {
   const both = tags['sidewalk:both'] ?? tags.sidewalk;
-  const sides = [tags['sidewalk:left'] ?? both, tags['sidewalk:right'] ?? both];
+  return [
+    tags['sidewalk:left'] ?? (both === 'right' ? 'no' : both),
+    tags['sidewalk:right'] ?? (both === 'left' ? 'no' : both),
+  ];
+}
+
+function sidewalkSideOf(tags: Tags): number {
+  const [left, right] = sidewalkTags(tags);
+  return Number(isNone(left)) - Number(isNone(right));
+}
+
+function sidewalkOf(tags: Tags): Way['sidewalk'] {
+  const sides = sidewalkTags(tags);
   if (sides.every(isNone)) {
     return 'no';
   }
@@ -151,6 +164,7 @@ export function readWay(
   const isBarred =
     tags.highway === 'construction' ||
     (!tags.foot && (needsLeaveToWalk(tags.highway) || isSet(tags.motorroad)));
+  const sidewalk = kind === 'road' ? sidewalkOf(tags) : 'unknown';
   // Spreading `passage` would make these objects several times slower to build and to read.
   return {
     wheelchair: passage.wheelchair,
@@ -166,7 +180,12 @@ export function readWay(
     name: kind === 'lift' ? '' : (tags.name?.trim() ?? ''),
     borrowedName: false,
     traffic: trafficOf(tags),
-    sidewalk: kind === 'road' ? sidewalkOf(tags) : 'unknown',
+    sidewalk,
+    sidewalkSide: kind === 'road' ? sidewalkSideOf(tags) : 0,
+    mayBeDivided:
+      isBigRoad(tags.highway) &&
+      sidewalk === 'unknown' &&
+      (isSet(tags.oneway) || tags.junction === 'roundabout'),
     surface: surfaceOf(tags),
     slopePercent: slope.percent,
     longSlope: false,

@@ -50,6 +50,10 @@ export interface Way extends Passage {
   borrowedName: boolean;
   traffic: number;
   sidewalk: 'yes' | 'no' | 'separate' | 'unknown';
+  /** -1 or 1 where only the left or the right, in the way's own direction, has a sidewalk. */
+  sidewalkSide: number;
+  /** A big one-way road with nothing said of its sidewalks, which is often half of a divided road. */
+  mayBeDivided: boolean;
   surface: 'firm' | 'cobbles' | 'rough' | 'soft';
   slopePercent: number;
   /** The slope lasts more than a few metres, here or together with the ways it joins. */
@@ -62,6 +66,8 @@ export interface Way extends Passage {
   indoor: boolean;
   stepCount: number | null;
 }
+
+export const isStreet = ({traffic}: Way) => traffic >= Traffic.street;
 
 export const isFlight = ({kind}: Way) =>
   kind === 'stairs' || kind === 'escalator';
