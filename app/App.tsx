@@ -16,6 +16,7 @@ import {tokenAtom} from '@/atoms/session';
 import {paperTheme} from '@/constant/theme';
 import type {Device} from '@/device/types';
 import {DeviceContext} from '@/device/useDevice';
+import LookProvider from '@/LookProvider';
 import Navigation, {askToSignIn} from '@/navigation/Navigation';
 
 export default function App({api, device}: {api: Api; device: Device}) {
@@ -34,8 +35,10 @@ export default function App({api, device}: {api: Api; device: Device}) {
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <ThemeProvider theme={paperTheme}>
                 <StatusBar barStyle="dark-content" />
-                <AppServices />
-                <Navigation />
+                <LookProvider>
+                  <AppServices />
+                  <Navigation />
+                </LookProvider>
               </ThemeProvider>
             </SafeAreaProvider>
           </QueryClientProvider>

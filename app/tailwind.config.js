@@ -12,6 +12,8 @@ module.exports = {
   content: [path.join(__dirname, 'src/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise every element in the browser carries some fifty variables, which slows each restyle.
+  experimental: {optimizeUniversalDefaults: true},
   theme: {
     colors: {...colour, transparent: 'transparent'},
     spacing: {

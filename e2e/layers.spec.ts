@@ -44,6 +44,52 @@ test('Acceptance check 2: toilets switched off lose their markers, after a resta
   await expect(toiletMarkers(page).first()).toBeVisible();
 });
 
+test('a marker is painted under its target, and wiped in the frame after its layer goes off', async ({
+  page,
+  traveller,
+}) => {
+  await traveller.open({
+    stored: {...WHEELCHAIR, layersOn: ['wheelchair.lifts']},
+  });
+  const marker = page.locator('button.marker').first();
+  await expect(marker).toBeVisible();
+  const opacities = await marker.evaluate(async target => {
+    const canvas = target.parentElement!.querySelector('canvas')!;
+    const box = target.getBoundingClientRect();
+    const pane = canvas.getBoundingClientRect();
+    const opacity = () =>
+      canvas
+        .getContext('2d')!
+        .getImageData(
+          box.x + box.width / 2 - pane.x,
+          box.y + box.height / 2 - pane.y,
+          1,
+          1,
+        ).data[3];
+    const before = opacity();
+    document.querySelector<HTMLElement>('[aria-checked=true]')!.click();
+    await new Promise(requestAnimationFrame);
+    return [before, opacity()];
+  });
+  expect(opacities).toEqual([255, 0]);
+});
+
+test('a browser without WebGL gets the list, and is told why', async ({
+  page,
+  traveller,
+}) => {
+  await page.addInitScript(
+    'HTMLCanvasElement.prototype.getContext = () => null',
+  );
+  await traveller.open({stored: WHEELCHAIR});
+  await expect(page.getByText(/WebGL/)).toBeVisible();
+  const toilets = page.getByRole('button', {name: /^Toilet/});
+  await expect(toilets.first()).toBeVisible();
+  await chip(page, 'Toilets').click();
+  await expect(toilets).toHaveCount(0);
+  await expect(page.getByRole('button', {name: 'Map view'})).toHaveCount(0);
+});
+
 test('Acceptance check 3: the blind edition has its toggles in Settings and no chips on Home', async ({
   page,
   traveller,

@@ -1,8 +1,10 @@
 import {memo} from 'react';
-import {View} from 'react-native';
-import Svg, {Path} from 'react-native-svg';
 
 import {type Colour, colour} from '@/constant/theme';
+
+import {Path, Svg} from './shapes';
+
+const RIGID = {flexShrink: 0};
 
 /** Decoration only: whatever it means is also in words. `path` comes from `@mdi/js`. */
 export default memo(function Icon({
@@ -15,10 +17,13 @@ export default memo(function Icon({
   tone?: Colour;
 }) {
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path d={path} fill={colour[tone]} />
-      </Svg>
-    </View>
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      style={RIGID}>
+      <Path d={path} fill={colour[tone]} />
+    </Svg>
   );
 });

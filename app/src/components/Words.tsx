@@ -1,12 +1,8 @@
 import {Text, type TextProps} from 'react-native';
 
-import {
-  type Colour,
-  colour,
-  textStyle,
-  type TextVariant,
-} from '@/constant/theme';
-import {useTextScale} from '@/hooks/useTextScale';
+import {type Colour, textTones, type TextVariant} from '@/constant/theme';
+import {LookContext} from '@/hooks/lookContext';
+import {useProvided} from '@/hooks/useProvided';
 
 /** All text goes through here, so that it follows the text size setting. */
 export default function Words({
@@ -15,12 +11,12 @@ export default function Words({
   style,
   ...rest
 }: TextProps & {variant?: TextVariant; tone?: Colour}) {
-  const scale = useTextScale();
+  const {text} = useProvided(LookContext);
   return (
     <Text
       {...rest}
       allowFontScaling={false}
-      style={[textStyle(variant, scale), {color: colour[tone]}, style]}
+      style={[text[variant], textTones[tone], style]}
     />
   );
 }

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {configureFonts, MD3LightTheme} from 'react-native-paper';
 
 import tokens from './tokens.json';
@@ -17,6 +18,22 @@ export function textStyle(variant: TextVariant, scale: number) {
     lineHeight: line * scale,
   };
 }
+
+function styleSheetOf<Name extends string, Style extends object>(
+  names: Record<Name, unknown>,
+  styleOf: (name: Name) => Style,
+) {
+  const styles = (Object.keys(names) as Name[]).map(name => [
+    name,
+    styleOf(name),
+  ]);
+  return StyleSheet.create(Object.fromEntries(styles) as Record<Name, Style>);
+}
+
+/** Made ahead, since the browser would otherwise work out each text's style as it is drawn. */
+export const textStyles = (scale: number) =>
+  styleSheetOf(tokens.type, variant => textStyle(variant, scale));
+export const textTones = styleSheetOf(colour, tone => ({color: colour[tone]}));
 
 export const paperTheme = {
   ...MD3LightTheme,

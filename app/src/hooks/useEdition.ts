@@ -1,9 +1,4 @@
-import type {Edition} from '@navmap/core';
-import {useAtomValue} from 'jotai';
+import {LookContext} from './lookContext';
+import {useProvided} from './useProvided';
 
-import {editionAtom} from '@/atoms/settings';
-
-/** Only the Edition picker is shown before there is a choice, and it reads the same in both. */
-export function useEdition(): Edition {
-  return useAtomValue(editionAtom) ?? 'wheelchair';
-}
+export const useEdition = () => useProvided(LookContext).edition;

@@ -1,7 +1,9 @@
-import {useAtomValue} from 'jotai';
 import {useWindowDimensions} from 'react-native';
 
-import {RANGES, textScaleAtom} from '@/atoms/settings';
+import {RANGES} from '@/atoms/settings';
+
+import {LookContext} from './lookContext';
+import {useProvided} from './useProvided';
 
 export function useSystemTextScale(): number {
   const {min, max} = RANGES.textScale;
@@ -9,6 +11,4 @@ export function useSystemTextScale(): number {
 }
 
 /** The larger of the system's size and the setting. They never multiply. */
-export function useTextScale(): number {
-  return Math.max(useSystemTextScale(), useAtomValue(textScaleAtom));
-}
+export const useTextScale = () => useProvided(LookContext).textScale;

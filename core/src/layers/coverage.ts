@@ -1,5 +1,4 @@
-import type {Filtered, LayerChoice} from './filter';
-import {layersOf} from './table';
+import type {Filtered} from './filter';
 
 /** Whether every facility of a view is at hand, and if not, why. Only a `complete` count can be 0. */
 export type Coverage =
@@ -15,17 +14,16 @@ export type EmptyReason =
 
 /** Why a view shows no facility, or null when it shows some. */
 export function emptyReason(
-  {shown, hidden}: Filtered<unknown>,
+  {total, hidden, allOff}: Filtered<unknown>,
   coverage: Coverage,
-  {edition, layersOn}: LayerChoice,
 ): EmptyReason | null {
-  if (shown.length > 0) {
+  if (total > 0) {
     return null;
   }
   if (coverage === 'outside_city') {
     return coverage;
   }
-  if (hidden > 0 || !layersOf(edition).some(({id}) => layersOn.includes(id))) {
+  if (hidden > 0 || allOff) {
     return 'layers_off';
   }
   return coverage === 'complete' ? 'none_mapped' : coverage;

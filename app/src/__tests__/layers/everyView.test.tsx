@@ -2,7 +2,7 @@ import {
   ALL_LAYER_IDS,
   facilityTitle,
   facilityWords,
-  filterByLayers,
+  layerFilter,
   layersOf,
 } from '@navmap/core';
 import {openPlace} from '@testing/actions';
@@ -65,7 +65,7 @@ async function journey(firstEdition) {
   const model = {edition: firstEdition, layersOn: ALL_LAYER_IDS};
   const {network} = app.backend;
   let wasOffline = false;
-  const expected = () => filterByLayers(facilities, model);
+  const expected = () => layerFilter(facilities, model.edition)(model.layersOn);
 
   function expectControls(role) {
     const {counts} = expected();

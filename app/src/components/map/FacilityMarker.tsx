@@ -2,34 +2,29 @@ import {facilityFacts, facilityTitle, holdingsWords} from '@navmap/core';
 import {memo} from 'react';
 
 import {type Cluster, holdingsOf} from './clusters';
-import ClusterFace from './faces/ClusterFace';
-import CountFace from './faces/CountFace';
-import FacilityFace from './faces/FacilityFace';
+import {clusterFace, countFace, facilityFace, shrunk} from './faces/faces';
 import MapMarker from './MapMarker';
 
 function appearance(cluster: Cluster, small: boolean) {
   const [first] = cluster;
   if (cluster.length === 1) {
+    const face = facilityFace(first.type, first.access);
     return {
       label: [facilityTitle(first), ...facilityFacts(first, 'wheelchair')].join(
         ', ',
       ),
-      face: (
-        <FacilityFace type={first.type} access={first.access} small={small} />
-      ),
+      face: small ? shrunk(face) : face,
     };
   }
   const holdings = holdingsOf(cluster);
   return {
     label: `Group of ${cluster.length}: ${holdingsWords(holdings)}`,
-    face: small ? (
-      <CountFace count={cluster.length} />
-    ) : (
-      <ClusterFace
-        count={cluster.length}
-        types={holdings.map(({type}) => type)}
-      />
-    ),
+    face: small
+      ? countFace(cluster.length)
+      : clusterFace(
+          cluster.length,
+          holdings.map(({type}) => type),
+        ),
   };
 }
 
@@ -44,15 +39,13 @@ export default memo(
     small: boolean;
     onPress: (cluster: Cluster) => void;
   }) {
-    const {label, face} = appearance(cluster, small);
     return (
       <MapMarker
         at={cluster[0]}
-        label={label}
+        {...appearance(cluster, small)}
         level="facility"
-        onPress={() => onPress(cluster)}>
-        {face}
-      </MapMarker>
+        onPress={() => onPress(cluster)}
+      />
     );
   },
   (before, after) =>

@@ -14,7 +14,8 @@ import {useEdition} from '@/hooks/useEdition';
 import AccessBadge from '../AccessBadge';
 import Row from '../Row';
 import Words from '../Words';
-import FacilityFace from './faces/FacilityFace';
+import {facilityFace} from './faces/faces';
+import FaceView from './faces/FaceView';
 
 export default memo(function FacilityRow({
   facility,
@@ -38,7 +39,7 @@ export default memo(function FacilityRow({
         .join(', ')}
       leading={
         <View className="-ml-1 self-start">
-          <FacilityFace type={type} access={access} />
+          <FaceView face={facilityFace(type, access)} />
         </View>
       }
       onPress={onOpen && (() => onOpen(facility))}>

@@ -1,16 +1,11 @@
 import type {NamedFacility} from '@navmap/core';
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {View} from 'react-native';
 
 import Sheet from '../Sheet';
 import type {Camera} from './camera';
-import {
-  cameraOpening,
-  type Cluster,
-  clusterFacilities,
-  isOneSpot,
-} from './clusters';
-import FacilityMarker from './FacilityMarker';
+import {cameraOpening, type Cluster, isOneSpot} from './clusters';
+import FacilityMarkers from './FacilityMarkers';
 import FacilityRow from './FacilityRow';
 import MapSurface from './MapSurface';
 import type {MapSurfaceProps} from './surfaceTypes';
@@ -18,7 +13,7 @@ import type {MapSurfaceProps} from './surfaceTypes';
 const byFloor = (a: NamedFacility, b: NamedFacility) =>
   (a.floor ?? 0) - (b.floor ?? 0);
 
-/** The map with a marker or a cluster for each of `facilities`. With no `onOpen`, a marker only describes itself. */
+/** The map with a marker or a cluster for each of `facilities` that the layers show. With no `onOpen`, a marker only describes itself. */
 export default function LayeredMap({
   facilities,
   onOpen,
@@ -31,14 +26,6 @@ export default function LayeredMap({
 }) {
   const {camera, size, onMove} = surface;
   const [spot, setSpot] = useState<Cluster | null>(null);
-  const drawn = useRef<Cluster[]>([]);
-  const clusters = useMemo(
-    () => clusterFacilities(facilities, camera, size, drawn.current),
-    [facilities, camera, size],
-  );
-  useEffect(() => {
-    drawn.current = clusters;
-  }, [clusters]);
   const press = useCallback(
     (cluster: Cluster) => {
       if (cluster.length === 1 && onOpen) {
@@ -60,14 +47,13 @@ export default function LayeredMap({
   return (
     <>
       <MapSurface {...surface}>
-        {clusters.map(cluster => (
-          <FacilityMarker
-            key={cluster[0].id}
-            cluster={cluster}
-            small={surface.line !== undefined}
-            onPress={press}
-          />
-        ))}
+        <FacilityMarkers
+          facilities={facilities}
+          camera={camera}
+          size={size}
+          small={surface.line !== undefined}
+          onPress={press}
+        />
         {children}
       </MapSurface>
       {spot && (

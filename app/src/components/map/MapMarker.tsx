@@ -2,6 +2,7 @@ import {useRef} from 'react';
 import {View} from 'react-native';
 import {type MapMarker as NativeMarker, Marker} from 'react-native-maps';
 
+import FaceView from './faces/FaceView';
 import {type MapMarkerProps, MARKER_LEVELS} from './surfaceTypes';
 
 const MIDDLE = {x: 0.5, y: 0.5};
@@ -12,8 +13,8 @@ export default function MapMarker({
   label,
   level,
   rotationDeg,
+  face,
   onPress,
-  children,
 }: MapMarkerProps) {
   const marker = useRef<NativeMarker>(null);
   return (
@@ -29,7 +30,7 @@ export default function MapMarker({
       tracksViewChanges={false}
       onPress={onPress}>
       <View collapsable={false} onLayout={() => marker.current?.redraw()}>
-        {children}
+        <FaceView face={face} />
       </View>
     </Marker>
   );

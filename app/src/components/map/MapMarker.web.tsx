@@ -1,34 +1,18 @@
-import {use, useCallback} from 'react';
+import {use} from 'react';
 
-import {PinContext} from './browser/pinContext';
-import {type MapMarkerProps, MARKER_LEVELS} from './surfaceTypes';
+import {PinContext} from './browser/pins';
+import type {MapMarkerProps} from './surfaceTypes';
 
-export default function MapMarker({
-  at: {lat, lng},
-  label,
-  level,
-  rotationDeg,
-  onPress,
-  children,
-}: MapMarkerProps) {
+export default function MapMarker({label, onPress, ...marker}: MapMarkerProps) {
   const pin = use(PinContext);
-  const ref = useCallback(
-    (element: HTMLElement | null) => pin?.(element!, {lat, lng}),
-    [pin, lat, lng],
-  );
   const shared = {
-    ref,
+    ref: (element: HTMLElement | null) => pin?.(element!, marker),
     'aria-label': label,
     className: 'marker',
-    style: {zIndex: MARKER_LEVELS[level]},
   };
   return onPress ? (
-    <button {...shared} onClick={onPress}>
-      {children}
-    </button>
+    <button {...shared} onClick={onPress} />
   ) : (
-    <div {...shared} role="img">
-      <div style={{rotate: `${rotationDeg ?? 0}deg`}}>{children}</div>
-    </div>
+    <div {...shared} role="img" />
   );
 }

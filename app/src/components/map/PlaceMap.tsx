@@ -3,7 +3,7 @@ import type {LatLng} from '@navmap/core';
 import {View} from 'react-native';
 
 import {STREET_ZOOM} from './camera';
-import SignFace from './faces/SignFace';
+import {signFace} from './faces/faces';
 import MapCredit from './MapCredit';
 import MapMarker from './MapMarker';
 import {mapProblem} from './mapProblem';
@@ -30,9 +30,12 @@ export default function PlaceMap({
         label={`Map around ${label}`}
         camera={{centre: point, zoom: STREET_ZOOM}}
         size={size}>
-        <MapMarker at={point} label={label} level="door">
-          <SignFace icon={mdiDomain} tone="ink" radius={17} />
-        </MapMarker>
+        <MapMarker
+          at={point}
+          label={label}
+          level="door"
+          face={signFace(mdiDomain, 'ink', 17)}
+        />
       </MapSurface>
       <MapCredit />
     </View>

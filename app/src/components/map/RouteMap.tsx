@@ -40,11 +40,11 @@ export default function RouteMap({
       : cameraFitting(boundsOf(route.path), size, MARGIN_DP),
   );
   const problem = mapProblem();
-  const {shown} = useFacilitiesInView(problem ? null : camera, size);
+  const inView = useFacilitiesInView(problem ? null : camera, size);
   // The destination's own marker stands for its door.
   const facilities = useMemo(
-    () => shown.filter(({id}) => id !== route.entranceId),
-    [shown, route.entranceId],
+    () => inView.facilities.filter(({id}) => id !== route.entranceId),
+    [inView.facilities, route.entranceId],
   );
   if (problem) {
     return <NoMap reason={problem} />;

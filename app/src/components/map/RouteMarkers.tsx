@@ -10,10 +10,9 @@ import type {Route, RouteStep} from '@navmap/core';
 import {memo} from 'react';
 
 import {FACILITY_ICONS} from '@/constant/facilityIcons';
-import {type Colour, colour} from '@/constant/theme';
+import type {Colour} from '@/constant/theme';
 
-import SignFace from './faces/SignFace';
-import {Circle, Svg} from './faces/shapes';
+import {signFace, TURN_FACE} from './faces/faces';
 import MapMarker from './MapMarker';
 
 const SIGNS: Partial<Record<RouteStep['kind'], {icon: string; tone: Colour}>> =
@@ -26,22 +25,9 @@ const SIGNS: Partial<Record<RouteStep['kind'], {icon: string; tone: Colour}>> =
     unmapped: {icon: mdiHelp, tone: 'muted'},
   };
 
-function StepFace({kind}: Pick<RouteStep, 'kind'>) {
+function stepFace({kind}: RouteStep) {
   const sign = SIGNS[kind];
-  return sign ? (
-    <SignFace {...sign} radius={12} />
-  ) : (
-    <Svg aria-hidden width={14} height={14}>
-      <Circle
-        cx={7}
-        cy={7}
-        r={5}
-        fill={colour.white}
-        stroke={colour.deep}
-        strokeWidth={2.5}
-      />
-    </Svg>
-  );
+  return sign ? signFace(sign.icon, sign.tone, 12) : TURN_FACE;
 }
 
 /** The door and every step. They come from the route alone, so no layer can hide them. */
@@ -55,16 +41,16 @@ export default memo(function RouteMarkers({route}: {route: Route}) {
             key={index}
             at={step}
             label={step.instruction}
-            level={step.kind in SIGNS ? 'sign' : 'turn'}>
-            <StepFace kind={step.kind} />
-          </MapMarker>
+            level={step.kind in SIGNS ? 'sign' : 'turn'}
+            face={stepFace(step)}
+          />
         ))}
       <MapMarker
         at={route.entrance}
         label={`Destination: ${route.entrance.name}`}
-        level="door">
-        <SignFace icon={mdiFlag} tone="ink" radius={17} />
-      </MapMarker>
+        level="door"
+        face={signFace(mdiFlag, 'ink', 17)}
+      />
     </>
   );
 });

@@ -57,30 +57,36 @@ export function clusterFacilities(
 ): Cluster[] {
   const reachDeg = spacingDp(facilities.length, size) / dpPerDegree(zoom);
   const stretch = northStretch(centre);
+  const anchors = new Set(before.map(([first]) => first));
   const clusters: Cluster[] = [];
   const join = (facility: NamedFacility) => {
-    for (const cluster of clusters) {
-      if (isWithin(facility, cluster[0], reachDeg, stretch)) {
-        cluster.push(facility);
+    for (let at = 0; at < clusters.length; at++) {
+      if (isWithin(facility, clusters[at][0], reachDeg, stretch)) {
+        clusters[at].push(facility);
         return;
       }
     }
     clusters.push([facility]);
   };
-  const anchors = new Set(before.map(([first]) => first));
-  facilities.filter(one => anchors.has(one)).forEach(join);
-  facilities.filter(one => !anchors.has(one)).forEach(join);
+  const others: NamedFacility[] = [];
+  for (const facility of facilities) {
+    if (anchors.has(facility)) {
+      join(facility);
+    } else {
+      others.push(facility);
+    }
+  }
+  others.forEach(join);
   return clusters.sort(([a], [b]) => b.lat - a.lat);
 }
 
 /** How many of each type a cluster holds, in the order of the chips. */
 export function holdingsOf(cluster: Cluster) {
-  return facilityTypes
-    .map(type => ({
-      type,
-      count: cluster.reduce((sum, one) => sum + Number(one.type === type), 0),
-    }))
-    .filter(({count}) => count > 0);
+  const holdings = facilityTypes.map(type => ({type, count: 0}));
+  for (const {type} of cluster) {
+    holdings[facilityTypes.indexOf(type)].count++;
+  }
+  return holdings.filter(({count}) => count > 0);
 }
 
 /** True when zooming in would never part the cluster, as with toilets on three floors. */

@@ -2,6 +2,7 @@ import type {LatLng, LngLat} from '@navmap/core';
 import type {ReactNode} from 'react';
 
 import type {Camera, Size} from './camera';
+import type {Face} from './faces/drawing';
 
 /** What the phone's map and the browser's map both take. */
 export interface MapSurfaceProps {
@@ -21,8 +22,8 @@ export interface MapMarkerProps {
   label: string;
   level: keyof typeof MARKER_LEVELS;
   rotationDeg?: number;
+  face: Face;
   onPress?: () => void;
-  children: ReactNode;
 }
 
 /** Nothing that a layer draws can cover a part of the route. */

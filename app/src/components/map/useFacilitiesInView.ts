@@ -1,28 +1,22 @@
-import {boundsContain, filterByLayers} from '@navmap/core';
+import {boundsContain} from '@navmap/core';
 import {useMemo} from 'react';
 
 import {useFacilities} from '@/hooks/useFacilities';
-import {useLayers} from '@/hooks/useLayers';
 
 import {type Camera, type Size, visibleBounds} from './camera';
 
-/** The facilities in view, through the layers. Chips, markers and the list all read this one result. */
+/** Every facility in view, whatever is switched on. Chips, markers and the list all filter this one result. */
 export function useFacilitiesInView(camera: Camera | null, size: Size) {
   const bounds = useMemo(
     () => camera && visibleBounds(camera, size),
     [camera, size],
   );
-  const {facilities, coverage, showingSaved} = useFacilities(bounds);
-  const {choice} = useLayers();
-  const inView = useMemo(
-    () => facilities.filter(one => bounds && boundsContain(bounds, one)),
-    [facilities, bounds],
+  const loaded = useFacilities(bounds);
+  const facilities = useMemo(
+    () => loaded.facilities.filter(one => bounds && boundsContain(bounds, one)),
+    [loaded.facilities, bounds],
   );
-  const filtered = useMemo(
-    () => filterByLayers(inView, choice),
-    [inView, choice],
-  );
-  return {...filtered, coverage, showingSaved};
+  return {...loaded, facilities};
 }
 
 export type FacilitiesInView = ReturnType<typeof useFacilitiesInView>;

@@ -1,13 +1,8 @@
-import {
-  boundsOf,
-  type Facility,
-  filterByLayers,
-  type PlaceDetail,
-} from '@navmap/core';
+import {boundsOf, type PlaceDetail} from '@navmap/core';
 import {useMemo, useState} from 'react';
 
 import {useFacilities} from '@/hooks/useFacilities';
-import {useLayers} from '@/hooks/useLayers';
+import {useThroughLayers} from '@/hooks/useThroughLayers';
 
 import {
   cornersOf,
@@ -28,18 +23,17 @@ export function useFloor(place: PlaceDetail, floors: Floor[]) {
     [floors],
   );
   const {facilities: around, coverage} = useFacilities(bounds);
-  const {choice} = useLayers();
   const all = useMemo(
     () => facilitiesIndoors(floors, place.facilities, around),
     [floors, place, around],
   );
-  const where = (test: (facility: Facility) => boolean) =>
-    filterByLayers(all.filter(test), choice);
   return {
     floor,
     setLevel,
     coverage,
-    here: where(facility => isOnFloor(facility, floor)),
-    onNoPlan: where(facility => !floors.some(one => isOnFloor(facility, one))),
+    here: useThroughLayers(all.filter(facility => isOnFloor(facility, floor))),
+    onNoPlan: useThroughLayers(
+      all.filter(facility => !floors.some(one => isOnFloor(facility, one))),
+    ),
   };
 }

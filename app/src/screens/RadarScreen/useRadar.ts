@@ -1,6 +1,5 @@
 import {
   COVERAGE_WORDS,
-  filterByLayers,
   hiddenWords,
   type LatLng,
   radarEntries,
@@ -11,25 +10,22 @@ import {useMemo} from 'react';
 
 import {useFacilitiesAround} from '@/hooks/useFacilitiesAround';
 import {useLayers} from '@/hooks/useLayers';
+import {useThroughLayers} from '@/hooks/useThroughLayers';
 
 import {useNearbyPlaces} from './useNearbyPlaces';
 
 /** What is around the traveller, and everything that qualifies it. */
 export function useRadar(position: LatLng) {
-  const {choice} = useLayers();
+  const {layers, isOn} = useLayers();
   const around = useFacilitiesAround(position);
   const {facilities, coverage, radiusM} = around;
   const nearby = useNearbyPlaces(position, radiusM);
 
   // It reaches past the radius, so that a held list keeps its rows.
+  const {shown} = useThroughLayers(facilities);
   const entries = useMemo(
-    () =>
-      radarEntries(
-        position,
-        nearby.places,
-        filterByLayers(facilities, choice).shown,
-      ),
-    [position, nearby.places, facilities, choice],
+    () => radarEntries(position, nearby.places, shown),
+    [position, nearby.places, shown],
   );
   const inRange = useMemo(
     () => entries.filter(entry => entry.distanceM <= radiusM),
@@ -55,7 +51,7 @@ export function useRadar(position: LatLng) {
     summary: radarSummary(inRange.length, radiusM, complete),
     hidden: hiddenWords(around.hidden, coverage),
     /** Changes when the traveller asks for something else. */
-    request: `${radiusM} ${choice.layersOn.join()}`,
+    request: `${radiusM} ${layers.map(isOn).join()}`,
   };
 }
 

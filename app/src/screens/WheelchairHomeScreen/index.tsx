@@ -39,7 +39,7 @@ export default function WheelchairHomeScreen({
             asList={asList}
             onSwitch={hasMap ? switchView : undefined}
           />
-          <LayerChips counts={view.counts} coverage={view.coverage} />
+          <LayerChips view={view} />
         </View>
       }>
       <View className="flex-1" onLayout={home.onLayout}>

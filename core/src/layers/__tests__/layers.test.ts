@@ -14,7 +14,7 @@ import {
   emptyReason,
   facilityTitle,
   facilityTypes,
-  filterByLayers,
+  layerFilter,
   hiddenWords,
   layersOf,
   planAreas,
@@ -28,6 +28,8 @@ const facility = (type, access = 'yes', inEditions = editions) => ({
 });
 const wheelchair = {edition: 'wheelchair', layersOn: ALL_LAYER_IDS};
 const blind = {edition: 'blind', layersOn: ALL_LAYER_IDS};
+const filterByLayers = (all, {edition, layersOn}) =>
+  layerFilter(all, edition)(layersOn);
 const statesShown = (type, choice) =>
   filterByLayers(
     accessStates.map(access => facility(type, access)),
@@ -112,7 +114,8 @@ describe('the filter', () => {
           const some = filterByLayers(all, {edition, layersOn});
           const every = filterByLayers(all, {edition, layersOn: ALL_LAYER_IDS});
           expect(some.counts).toEqual(every.counts);
-          expect(some.shown.length + some.hidden).toBe(every.shown.length);
+          expect(some.total).toBe(some.shown.length);
+          expect(some.total + some.hidden).toBe(every.shown.length);
           for (const {id, type} of layersOf(edition)) {
             expect(some.shown.filter(one => one.type === type)).toHaveLength(
               layersOn.includes(id) ? some.counts[id] : 0,
@@ -171,7 +174,7 @@ describe('areas', () => {
 describe('an empty view', () => {
   const reason = (all, coverage, layersOn = ALL_LAYER_IDS) => {
     const choice = {edition: 'wheelchair', layersOn};
-    return emptyReason(filterByLayers(all, choice), coverage, choice);
+    return emptyReason(filterByLayers(all, choice), coverage);
   };
 
   it('says which kind of empty it is', () => {

@@ -1,27 +1,13 @@
-import type {LatLng} from '@navmap/core';
 import type {Map as MapLibre} from 'maplibre-gl';
-import {type ReactNode, useEffect, useMemo} from 'react';
+import {type ReactNode, useEffect, useMemo, useState} from 'react';
 import {createPortal} from 'react-dom';
 
-import {type Pin, PinContext} from './pinContext';
-
-function createPins(map: MapLibre) {
-  const pinned = new Map<HTMLElement, LatLng>();
-  const place = (at: LatLng, element: HTMLElement) => {
-    const {x, y} = map.project(at);
-    element.style.transform = `translate(${Math.round(x)}px, ${Math.round(y)}px)`;
-  };
-  const pin: Pin = (element, at) => {
-    pinned.set(element, at);
-    place(at, element);
-    return () => void pinned.delete(element);
-  };
-  return {pin, placeAll: () => pinned.forEach(place)};
-}
+import {COUNT_FONT} from '../faces/drawing';
+import {createPins, PinContext} from './pins';
 
 /**
- * All markers in one pane over the canvas, where a drag that starts on one still moves the map.
- * MapLibre's own markers cost a portal and a compositor layer each, which slows a layer switch.
+ * All markers in one pane over the map, where a drag that starts on one still moves the map. Each is an empty element,
+ * for presses, the keyboard and screen readers. Their faces share one canvas, as laying out SVG slows a layer switch.
  */
 export default function MarkerPane({
   map,
@@ -30,11 +16,18 @@ export default function MarkerPane({
   map: MapLibre;
   children: ReactNode;
 }) {
-  const {pin, placeAll} = useMemo(() => createPins(map), [map]);
-  useEffect(() => map.on('move', placeAll).unsubscribe, [map, placeAll]);
+  const [canvas, setCanvas] = useState<HTMLCanvasElement | null>(null);
+  const pins = useMemo(() => canvas && createPins(map, canvas), [map, canvas]);
+  useEffect(() => {
+    if (pins) {
+      void document.fonts.load(`1em ${COUNT_FONT}`).then(pins.draw, () => {});
+      return map.on('move', pins.draw).unsubscribe;
+    }
+  }, [map, pins]);
   return createPortal(
     <div className="marker-pane">
-      <PinContext value={pin}>{children}</PinContext>
+      <canvas ref={setCanvas} aria-hidden />
+      {pins && <PinContext value={pins.pin}>{children}</PinContext>}
     </div>,
     map.getCanvasContainer(),
   );

@@ -4,24 +4,23 @@
   contain: strict;
   pointer-events: none;
 }
-/* A box of a fixed size, so that a change to one marker lays out nothing else. */
+.marker-pane canvas {
+  width: 100%;
+  height: 100%;
+}
 .marker {
   position: absolute;
   top: -24px;
   left: -24px;
   width: 48px;
   height: 48px;
-  contain: size layout style;
-  display: flex;
-  align-items: center;
-  justify-content: center;
   border-radius: 50%;
 }
 button.marker {
   pointer-events: auto;
 }
 button.marker:active {
-  opacity: 0.6;
+  background: rgb(255 255 255 / 40%);
 }
 button.marker:focus-visible {
   outline-offset: 0;

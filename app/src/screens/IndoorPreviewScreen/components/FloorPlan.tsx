@@ -3,7 +3,8 @@ import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import Svg from 'react-native-svg';
 
-import FacilityFace from '@/components/map/faces/FacilityFace';
+import {facilityFace, shrunk} from '@/components/map/faces/faces';
+import FaceView from '@/components/map/faces/FaceView';
 import Words from '@/components/Words';
 import {TARGET_DP} from '@/constant/theme';
 
@@ -13,8 +14,6 @@ import PlanShapes from './PlanShapes';
 
 /** Until the screen has been measured. */
 const USUAL_WIDTH_DP = 350;
-/** Smaller than on the map, so that they cover less of a room. */
-const MARKER_SCALE = 0.7;
 
 export default function FloorPlan({
   floors,
@@ -51,9 +50,8 @@ export default function FloorPlan({
               style={{
                 left: x - TARGET_DP / 2,
                 top: y - TARGET_DP / 2,
-                transform: [{scale: MARKER_SCALE}],
               }}>
-              <FacilityFace type={type} access={access} />
+              <FaceView face={shrunk(facilityFace(type, access))} />
             </View>
           );
         })}

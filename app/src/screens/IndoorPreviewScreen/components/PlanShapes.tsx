@@ -2,7 +2,8 @@ import {mdiStairs} from '@mdi/js';
 import type {IndoorKind} from '@navmap/core';
 import {Circle, Path, Text} from 'react-native-svg';
 
-import Glyph from '@/components/map/faces/Glyph';
+import {glyph} from '@/components/map/faces/drawing';
+import ShapeView from '@/components/map/faces/ShapeView';
 import {type Colour, colour, textStyle} from '@/constant/theme';
 
 import {type Floor, roomName, type Shape} from '../floorContents';
@@ -36,15 +37,7 @@ function Mark({shape, layout}: {shape: Shape; layout: PlanLayout}) {
     );
   }
   if (kind === 'stairs') {
-    return (
-      <Glyph
-        path={mdiStairs}
-        x={x}
-        y={y}
-        size={STAIRS_SIZE_DP}
-        tone="caution"
-      />
-    );
+    return <ShapeView {...glyph(mdiStairs, 'caution', STAIRS_SIZE_DP, x, y)} />;
   }
   const lines = name.split(' ');
   const halfWidth =

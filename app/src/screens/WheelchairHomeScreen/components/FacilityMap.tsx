@@ -44,7 +44,7 @@ export default function FacilityMap({
         label="Map"
         camera={camera}
         size={home.size}
-        facilities={home.view.shown}
+        facilities={home.view.facilities}
         onMove={home.moveTo}
         onOpen={onOpen}>
         {home.traveller && <TravellerMarker at={home.traveller} />}

@@ -1,10 +1,11 @@
-import type {Coverage} from '@navmap/core';
 import {View} from 'react-native';
 
 import Control from '@/components/Control';
+import type {FacilitiesInView} from '@/components/map/useFacilitiesInView';
 import Words from '@/components/Words';
 import {useLayers} from '@/hooks/useLayers';
 import {useTextScale} from '@/hooks/useTextScale';
+import {useThroughLayers} from '@/hooks/useThroughLayers';
 
 import LayerChip from './LayerChip';
 import SidewaysRow from './SidewaysRow';
@@ -14,13 +15,8 @@ const LARGEST_WRAPPING_SCALE = 1.3;
 /** Fits "All off" and "All on" alike, so that the chips do not shift. */
 const ALL_WIDTH_DP = 54;
 
-export default function LayerChips({
-  counts,
-  coverage,
-}: {
-  counts: Record<string, number>;
-  coverage: Coverage;
-}) {
+export default function LayerChips({view}: {view: FacilitiesInView}) {
+  const {counts} = useThroughLayers(view.facilities);
   const {layers, isOn, turn} = useLayers();
   const scale = useTextScale();
   const allOn = layers.every(isOn);
@@ -41,7 +37,7 @@ export default function LayerChips({
           layer={layer}
           on={isOn(layer)}
           count={counts[layer.id]}
-          coverage={coverage}
+          coverage={view.coverage}
           onTurn={turn}
         />
       ))}

@@ -4,8 +4,8 @@ import {memo, useState} from 'react';
 import {View} from 'react-native';
 
 import Icon from '@/components/Icon';
-import ClusterFace from '@/components/map/faces/ClusterFace';
-import FacilityFace from '@/components/map/faces/FacilityFace';
+import {clusterFace, facilityFace} from '@/components/map/faces/faces';
+import FaceView from '@/components/map/faces/FaceView';
 import Row from '@/components/Row';
 import Sheet from '@/components/Sheet';
 import Words from '@/components/Words';
@@ -44,13 +44,15 @@ export default memo(function Legend() {
                 key={access}
                 title={accessWords(access, 'wheelchair')}
                 detail={meaning}
-                leading={<FacilityFace type="toilet" access={access} />}
+                leading={<FaceView face={facilityFace('toilet', access)} />}
               />
             ))}
             <Row
               title="A group"
               detail="Several close together. Press it to see each."
-              leading={<ClusterFace count={4} types={['entrance', 'toilet']} />}
+              leading={
+                <FaceView face={clusterFace(4, ['entrance', 'toilet'])} />
+              }
             />
           </View>
           <Words variant="small" tone="muted">

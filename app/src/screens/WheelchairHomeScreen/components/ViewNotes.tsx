@@ -19,6 +19,7 @@ import {
 import {STREET_ZOOM} from '@/components/map/camera';
 import {useDevice} from '@/device/useDevice';
 import {useLayers} from '@/hooks/useLayers';
+import {useThroughLayers} from '@/hooks/useThroughLayers';
 
 import type {HomeMap} from '../useHomeMap';
 import ViewNote, {type NoteAction} from './ViewNote';
@@ -38,7 +39,8 @@ export default function ViewNotes({home}: {home: HomeMap}) {
   const {view, locationProblem} = home;
   const city = home.city.data;
   const {openSystemSettings} = useDevice();
-  const {layers, choice, turn} = useLayers();
+  const {layers, turn} = useLayers();
+  const filtered = useThroughLayers(view.facilities);
 
   const actions: Partial<Record<EmptyReason, NoteAction>> = {
     layers_off: {title: 'Show all', onPress: () => turn(layers, true)},
@@ -51,10 +53,10 @@ export default function ViewNotes({home}: {home: HomeMap}) {
       onPress: () => home.moveTo({centre: city.centre, zoom: STREET_ZOOM}),
     },
   };
-  const empty = emptyReason(view, view.coverage, choice);
+  const empty = emptyReason(filtered, view.coverage);
   const emptyText =
     empty &&
-    [EMPTY_VIEW_WORDS[empty], hiddenWords(view.hidden, view.coverage)]
+    [EMPTY_VIEW_WORDS[empty], hiddenWords(filtered.hidden, view.coverage)]
       .filter(Boolean)
       .join('. ');
   const partlySaved = view.coverage === 'offline' && empty !== 'offline';

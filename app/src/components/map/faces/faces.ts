@@ -1,0 +1,100 @@
+import {mdiDotsHorizontal} from '@mdi/js';
+import type {Access, FacilityType} from '@navmap/core';
+
+import {FACILITY_ICONS} from '@/constant/facilityIcons';
+import {type Colour, TARGET_DP} from '@/constant/theme';
+
+import {ACCESS_LOOKS} from '../../AccessBadge';
+import {circle, type Face, glyph, roundedBox, type Shape} from './drawing';
+
+const WHITE_RIM = {tone: 'white', widthDp: 2} as const;
+const DISC_TONES = {
+  yes: 'good-mark',
+  limited: 'caution-mark',
+  no: 'bad',
+  unknown: 'outline',
+} as const;
+const CLUSTER_GLYPHS = 3;
+const CLUSTER_GLYPH_DP = 12;
+
+/** The round marker: a soft shadow, a white rim and a white glyph. */
+const disc = (icon: string, tone: Colour, radius: number): Shape[] => [
+  {path: circle(radius + 2, 0, 1), fill: 'ink', opacity: 0.16},
+  {path: circle(radius), fill: tone, rim: WHITE_RIM},
+  glyph(icon, 'white', radius * 1.2),
+];
+
+/** The glyph tells the layer. The badge tells access, so that colour is never the only sign. */
+export function facilityFace(type: FacilityType, access: Access): Face {
+  const badge = ACCESS_LOOKS[access];
+  const tone = DISC_TONES[access];
+  return {
+    sideDp: TARGET_DP,
+    shapes: [
+      ...disc(FACILITY_ICONS[type], tone, 17),
+      {path: circle(8, 14, -14), fill: 'white', rim: {tone, widthDp: 1}},
+      glyph(badge.icon, badge.tone, 11, 14, -14.25),
+    ],
+  };
+}
+
+/** For where a full-sized face would cover a route or a room. */
+export const shrunk = (face: Face): Face => ({...face, scale: 0.7});
+
+/** The count over the glyphs of what it holds. It is neutral, because it makes no claim about access. */
+export function clusterFace(value: number, types: FacilityType[]): Face {
+  const icons = types.map(type => FACILITY_ICONS[type]);
+  const row =
+    icons.length > CLUSTER_GLYPHS
+      ? [...icons.slice(0, CLUSTER_GLYPHS - 1), mdiDotsHorizontal]
+      : icons;
+  const width = row.length < CLUSTER_GLYPHS && value < 1000 ? 40 : 46;
+  return {
+    sideDp: TARGET_DP,
+    shapes: [
+      {path: roundedBox(width, 40, 14), fill: 'action', rim: WHITE_RIM},
+      ...row.map((icon, index) => {
+        const x = (index - (row.length - 1) / 2) * CLUSTER_GLYPH_DP;
+        return glyph(icon, 'white', CLUSTER_GLYPH_DP, x, 8);
+      }),
+    ],
+    count: {value, baseline: -2.5, sizeDp: 14, tone: 'white'},
+  };
+}
+
+/** A cluster as a count alone, small and pale enough to leave a route in sight. */
+export const countFace = (value: number): Face => ({
+  sideDp: TARGET_DP,
+  shapes: [
+    {
+      path: circle(value < 100 ? 11 : 16),
+      fill: 'white',
+      rim: {tone: 'outline', widthDp: 1.5},
+    },
+  ],
+  count: {value, baseline: 4.25, sizeDp: 12, tone: 'muted'},
+});
+
+/** A marker that belongs to no layer: a destination, stairs, a crossing. */
+export const signFace = (icon: string, tone: Colour, radius: number): Face => ({
+  sideDp: 2 * (radius + 3),
+  shapes: disc(icon, tone, radius),
+});
+
+export const TURN_FACE: Face = {
+  sideDp: 14,
+  shapes: [{path: circle(5), fill: 'white', rim: {tone: 'deep', widthDp: 2.5}}],
+};
+
+/** An arrow only where the heading is known. */
+export const travellerFace = (hasHeading: boolean): Face => ({
+  sideDp: 40,
+  shapes: [
+    {path: circle(18), fill: 'brand', opacity: 0.16},
+    {
+      path: hasHeading ? 'M0 -14L10 11L0 6L-10 11Z' : circle(8),
+      fill: 'brand',
+      rim: {tone: 'white', widthDp: 2.5},
+    },
+  ],
+});

@@ -1,1 +1,0 @@
-export {Circle, Path, Rect, Svg, Text} from 'react-native-svg';
