@@ -1,10 +1,11 @@
 import {fromGeojsonVt} from '@maplibre/vt-pbf';
-import {boundsOf, type Bounds, type LngLat} from '@navmap/core';
-import Flatbush from 'flatbush';
+import type {Bounds, LngLat} from '@navmap/core';
+import type Flatbush from 'flatbush';
 import type {Feature} from 'geojson';
 import geojsonvt from 'geojson-vt';
 
 import {BASEMAP_KINDS, type Basemap, type BasemapKind} from './basemapData';
+import {indexRuns} from './indexRuns';
 
 const MIN_ZOOM = 10;
 const MAX_ZOOM = 16;
@@ -55,13 +56,11 @@ export function createBasemap(basemap: Basemap) {
   }
 
   function shapesIn(bounds: Bounds): number[] {
-    if (!index && kinds.length > 0) {
-      index = new Flatbush(kinds.length);
-      for (const shape of kinds.keys()) {
-        index.add(...boundsOf(linesOf(shape).flat()));
-      }
-      index.finish();
-    }
+    index ??= indexRuns(
+      points,
+      kinds.length,
+      shape => starts[firstLines[shape]],
+    );
     return index?.search(...bounds) ?? [];
   }
 

@@ -1,3 +1,5 @@
+import {setImmediate as letRequestsIn} from 'node:timers/promises';
+
 import {applyTeamRecords} from '../import/team/applyTeamRecords';
 import {createRouter} from '../routing/createRouter';
 import type {StoredCity} from '../store/cityVersions';
@@ -7,24 +9,31 @@ import {createBasemap} from './basemap';
 import {createDirectory} from './createDirectory';
 import {createLocator} from './createLocator';
 
+/** The last city goes on being served while the next is built, so no request waits for more than a step. */
+async function step<T>(build: () => T): Promise<T> {
+  await letRequestsIn();
+  return build();
+}
+
 /** Builds the indexes that answer requests. Undefined until a map has been imported. */
-export function loadCity(
+export async function loadCity(
   {version, parts: {map, timetable, team}}: StoredCity,
   busFeed: BusFeed,
 ) {
   if (!map) {
     return undefined;
   }
-  const records = applyTeamRecords(map.records, team);
+  const {info, addresses, streets, network} = map;
+  const records = await step(() => applyTeamRecords(map.records, team));
   return {
     version,
-    info: map.info,
-    directory: createDirectory(records, map.info.centre),
-    locate: createLocator(map.addresses, map.streets),
-    router: createRouter(map.network, records, map.info.bounds),
-    buses: createBusService(timetable, busFeed),
+    info,
+    directory: await step(() => createDirectory(records, info.centre)),
+    locate: await step(() => createLocator(addresses, streets)),
+    router: await step(() => createRouter(network, records, info.bounds)),
+    buses: await step(() => createBusService(timetable, busFeed)),
     tile: createBasemap(map.basemap).tile,
   };
 }
 
-export type City = NonNullable<ReturnType<typeof loadCity>>;
+export type City = NonNullable<Awaited<ReturnType<typeof loadCity>>>;

@@ -22,7 +22,7 @@ export async function watchCity(
   log: Log,
 ): Promise<LiveCity> {
   let stored = await readCity(database);
-  let city = loadCity(stored, busFeed);
+  let city = await loadCity(stored, busFeed);
   let databaseIsUp = true;
   let lastFault = '';
 
@@ -36,7 +36,7 @@ export async function watchCity(
       lastFault = '';
       if (newest !== stored) {
         stored = newest;
-        city = loadCity(newest, busFeed) ?? city;
+        city = (await loadCity(newest, busFeed)) ?? city;
         log(`Picked up import ${newest.version}.`);
       }
     } catch (error) {

@@ -1,7 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import {LIMITS} from '@navmap/core';
-import Fastify from 'fastify';
+import Fastify, {type FastifyServerOptions} from 'fastify';
 import {
   jsonSchemaTransform,
   validatorCompiler,
@@ -17,6 +17,10 @@ import {errorHandler, found, refuseUnreadable} from './errors';
 import {addFavouriteRoutes} from './favouriteRoutes';
 import {addPreviewRoutes} from './previewRoutes';
 import {addTravelRoutes} from './travelRoutes';
+
+/** Fastify types its factories by Ajv's shapes, although it takes any compiler. */
+type CompilersFactory =
+  Required<FastifyServerOptions>['schemaController']['compilersFactory'];
 
 const SLOW_REQUEST_MS = 15_000;
 const CLIENTS_REMEMBERED = 100_000;
@@ -72,11 +76,16 @@ export async function buildApi(
     frameworkErrors: errorHandler(log),
     clientErrorHandler: refuseUnreadable,
     return503OnClosing: false,
+    // Given here, so that Fastify does not load compilers of its own.
+    schemaController: {
+      compilersFactory: {
+        buildValidator: () => validatorCompiler,
+        // The compiler and the tests hold answers to the contract. Checking each again would cost more than making it.
+        buildSerializer: () => () => JSON.stringify,
+      } as unknown as CompilersFactory,
+    },
   }).withTypeProvider<ZodTypeProvider>();
 
-  api.setValidatorCompiler(validatorCompiler);
-  // The compiler and the tests hold answers to the contract. Checking each again would cost more than making it.
-  api.setSerializerCompiler(() => JSON.stringify);
   api.setErrorHandler(errorHandler(log));
   api.setNotFoundHandler(() => found(null, 'call'));
   readJsonBodies(api);

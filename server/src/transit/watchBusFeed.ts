@@ -3,7 +3,7 @@ import type {ArrivalsAnswer} from '@navmap/core';
 import {InputError} from '../InputError';
 import {errorKind, type Log} from '../log';
 import {repeat} from '../repeat';
-import {decodeFeed, type FeedReports} from './decodeFeed';
+import type {FeedReports} from './decodeFeed';
 
 const POLL_MS = 10_000;
 const TIME_OUT_MS = 8_000;
@@ -97,6 +97,8 @@ export function watchBusFeed(
     });
     // A frozen feed must age, even if it has no time of its own.
     if (!source.bytes?.equals(bytes)) {
+      // Its library is slow to load, and a server may have no feed.
+      const {decodeFeed} = await import('./decodeFeed');
       try {
         source.reports = decodeFeed(bytes, now() / 1000);
       } catch {

@@ -1,19 +1,12 @@
-import {spellingsOf} from './words';
+import {groupBy} from '../groupBy';
+import {letterBits, LetterSieve} from './LetterSieve';
+import {spellingsOf, wordsOf} from './words';
 
 /** How well a typed word fits an indexed one. */
 export const FIT = {whole: 1, prefix: 0.8, insideCompound: 0.65, typo: 0.6};
 /** Shorter words are too like each other to be forgiven much. */
 const SHORTEST_FORGIVEN_WORD = 3;
 const SHORTEST_COMPOUND_PART = 4;
-
-/** A bit for each letter in the word. Letters may share a bit, so this rules words out, and never in. */
-function letterBits(word: string): number {
-  let bits = 0;
-  for (let at = 0; at < word.length; at++) {
-    bits |= 1 << (word.charCodeAt(at) % 31);
-  }
-  return bits;
-}
 
 const hasOneBitAtMost = (bits: number) => (bits & (bits - 1)) === 0;
 
@@ -49,46 +42,44 @@ function fitInside(typed: string, word: string): number {
  * distinct words, and sifting them all by their letters is quicker than a fuzzy walk of a trie.
  */
 export class WordIndex {
-  private readonly numbers = new Map<string, number>();
-  private readonly words: string[] = [];
-  private readonly letters: number[] = [];
-  private readonly lengths: number[] = [];
-  private readonly documents: number[][] = [];
+  private readonly words: string[];
+  private readonly letters: number[];
+  private readonly documents: number[][];
+  private readonly sieve: LetterSieve;
 
-  add(document: number, words: string[]) {
-    for (const word of words) {
-      for (const spelling of spellingsOf(word)) {
-        if (!this.numbers.has(spelling)) {
-          this.numbers.set(spelling, this.words.length);
-          this.words.push(spelling);
-          this.letters.push(letterBits(spelling));
-          this.lengths.push(spelling.length);
-          this.documents.push([]);
-        }
-        this.documents[this.numbers.get(spelling)!].push(document);
+  /** A document's number is its place in `texts`. */
+  constructor(texts: string[]) {
+    const holders = new Map<string, number[]>();
+    // Many places share a category or a name, which is then taken apart once.
+    for (const [text, sharers] of groupBy(texts.keys(), at => texts[at])) {
+      for (const spelling of wordsOf(text).flatMap(spellingsOf)) {
+        const documents = holders.get(spelling) ?? [];
+        sharers.forEach(document => documents.push(document));
+        holders.set(spelling, documents);
       }
     }
+    this.words = [...holders.keys()];
+    this.documents = [...holders.values()];
+    this.letters = this.words.map(letterBits);
+    this.sieve = new LetterSieve(this.letters);
   }
 
   /** Calls `found` for each match, so perhaps several times for a document. */
   match(word: string, found: (documents: number[], fit: number) => void) {
-    const {words, letters, lengths, documents} = this;
+    const {words, letters, documents} = this;
     for (const typed of spellingsOf(word)) {
       const typedLetters = letterBits(typed);
       // House number 113 is no typo for 118.
       const forgivesTypos =
         typed.length >= SHORTEST_FORGIVEN_WORD && !/^\d+$/.test(typed);
-      for (let at = 0; at < words.length; at++) {
-        const lacks = typedLetters & ~letters[at];
-        const longerBy = lengths[at] - typed.length;
-        let fit =
-          lacks === 0 && longerBy >= 0 ? fitInside(typed, words[at]) : 0;
+      for (const at of this.sieve.sift(typedLetters, forgivesTypos)) {
+        const hasEveryLetter = (typedLetters & ~letters[at]) === 0;
+        let fit = hasEveryLetter ? fitInside(typed, words[at]) : 0;
         if (
           fit === 0 &&
           forgivesTypos &&
-          Math.abs(longerBy) <= 1 &&
-          hasOneBitAtMost(lacks) &&
           hasOneBitAtMost(letters[at] & ~typedLetters) &&
+          Math.abs(words[at].length - typed.length) <= 1 &&
           isOneTypoApart(typed, words[at])
         ) {
           fit = FIT.typo;

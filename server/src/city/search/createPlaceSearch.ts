@@ -49,11 +49,10 @@ const withOneLetterLess = (text: string) =>
     .filter(Boolean);
 
 export function createPlaceSearch(places: Place[]) {
-  const fields = (['name', 'category', 'address'] as const).map(field => {
-    const index = new WordIndex();
-    places.forEach((place, at) => index.add(at, wordsOf(place[field])));
-    return {index, weight: FIELD_WEIGHT[field]};
-  });
+  const fields = (['name', 'category', 'address'] as const).map(field => ({
+    index: new WordIndex(places.map(place => place[field])),
+    weight: FIELD_WEIGHT[field],
+  }));
   // Without spaces, so that "citylibrary" and "Rat haus" are whole names too.
   const joinedNames = places.map(({name}) =>
     spellingsOf(wordsOf(name).join('')),
