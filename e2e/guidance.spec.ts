@@ -2,7 +2,7 @@ import {existsSync} from 'node:fs';
 
 import {editions, moved, type Route} from '@navmap/core';
 
-import {realFile} from '../bench/realFile';
+import {realFile} from '../scripts/realFile';
 import {walkOf} from '../core/testing/walk';
 import {expectAccessible} from './support/accessibility';
 import {expect, SMALL_PHONE, test, WITH_PANEL} from './support/fixtures';

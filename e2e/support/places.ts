@@ -1,6 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 
-export const button = (page: Page, name: string | RegExp) =>
+const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true});
 
 /** Screens under the top one stay in the page, hidden. */

@@ -1,9 +1,10 @@
-import {execFile, spawn} from 'node:child_process';
-import {once} from 'node:events';
+import {execFile} from 'node:child_process';
 import {mkdtemp, readdir, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
+
+import {launchServer, testEnv} from '../../scripts/launchServer';
 
 const root = path.resolve(__dirname, '../..');
 
@@ -19,50 +20,25 @@ export async function startServer(
   navmap = path.join(root, 'dist/navmap.mjs'),
 ) {
   const data = await mkdtemp(path.join(tmpdir(), 'navmap-e2e-'));
-  const options = {
-    env: {
-      ...process.env,
-      DATABASE_URL: undefined,
-      NAVMAP_RATE_LIMIT: '0',
-      ...env,
-    },
-  };
   const command = async (...args: string[]) =>
     (
       await promisify(execFile)(
         process.execPath,
         [navmap, ...args, '--data', data],
-        options,
+        {env: testEnv(env)},
       )
     ).stdout;
   await command('import', ...files);
-  const child = spawn(
-    process.execPath,
+  const server = await launchServer(
     [navmap, 'serve', '--data', data, '--port', '0'],
-    options,
+    env,
   );
-  const exited = once(child, 'exit');
-  let output = '';
-  const url = await new Promise<string>((resolve, reject) => {
-    const read = (chunk: Buffer) => {
-      output += chunk;
-      const address = /http:\/\/127\.0\.0\.1:\d+/.exec(output);
-      if (address) {
-        resolve(address[0]);
-      }
-    };
-    child.stdout.on('data', read);
-    child.stderr.on('data', read);
-    exited.then(() => reject(new Error(`navmap serve ended early: ${output}`)));
-  });
   return {
-    url,
+    ...server,
     /** Runs another `navmap` command on the same data, and gives what it printed. */
     command,
-    output: () => output,
     async stop() {
-      child.kill();
-      await exited;
+      await server.stop();
       await rm(data, {recursive: true});
     },
   };

@@ -6,7 +6,7 @@ import {promisify} from 'node:util';
 export const PLATFORMS = ['android', 'ios'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
-export const ROOT = path.join(__dirname, '../..');
+const ROOT = path.join(__dirname, '../..');
 export const inRoot = (...parts: string[]) => path.resolve(ROOT, ...parts);
 export const read = (file: string) => readFileSync(inRoot(file), 'utf8');
 

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {latLngSchema} from './common';
 
-export const busStopSchema = latLngSchema.extend({
+const busStopSchema = latLngSchema.extend({
   id: z.string(),
   name: z.string(),
   distanceM: z.number(),
@@ -15,7 +15,7 @@ export type BusStop = z.infer<typeof busStopSchema>;
 export const busStopsAnswerSchema = z.object({stops: z.array(busStopSchema)});
 export type BusStopsAnswer = z.infer<typeof busStopsAnswerSchema>;
 
-export const arrivalSchema = z.object({
+const arrivalSchema = z.object({
   lineId: z.string(),
   lineName: z.string(),
   headsign: z.string(),

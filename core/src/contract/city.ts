@@ -16,10 +16,9 @@ export const cityInfoSchema = z.object({
 });
 export type CityInfo = z.infer<typeof cityInfoSchema>;
 
-export const foundPlaceSchema = placeSchema.extend({
+const foundPlaceSchema = placeSchema.extend({
   distanceM: z.number().optional(),
 });
-export type FoundPlace = z.infer<typeof foundPlaceSchema>;
 
 export const searchAnswerSchema = z.object({places: z.array(foundPlaceSchema)});
 export type SearchAnswer = z.infer<typeof searchAnswerSchema>;
@@ -32,7 +31,7 @@ export const placeDetailSchema = placeSchema.extend({
 export type PlaceDetail = z.infer<typeof placeDetailSchema>;
 
 /** A facility as the map and Radar need it: they name its place without loading it. */
-export const namedFacilitySchema = facilitySchema.extend({
+const namedFacilitySchema = facilitySchema.extend({
   placeName: z.string(),
 });
 export type NamedFacility = z.infer<typeof namedFacilitySchema>;

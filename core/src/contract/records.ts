@@ -18,7 +18,7 @@ export const facilityTypes = [
   'tactile_path',
   'service_desk',
 ] as const;
-export const facilityTypeSchema = z.enum(facilityTypes);
+const facilityTypeSchema = z.enum(facilityTypes);
 export type FacilityType = z.infer<typeof facilityTypeSchema>;
 
 const accessFields = {

@@ -23,7 +23,7 @@ export const routeRequestSchema = z.object({
 });
 export type RouteRequest = z.infer<typeof routeRequestSchema>;
 
-export const stepKinds = [
+const stepKinds = [
   'depart',
   'turn',
   'crossing',
@@ -37,7 +37,7 @@ export const stepKinds = [
 export type StepKind = (typeof stepKinds)[number];
 
 /** What to do at one point of the path. The first step is `depart` and the last `arrive`. */
-export const routeStepSchema = latLngSchema.extend({
+const routeStepSchema = latLngSchema.extend({
   kind: z.enum(stepKinds),
   /** A command with no distance and no full stop: "Bear left about 30 degrees onto Markt". */
   instruction: z.string(),

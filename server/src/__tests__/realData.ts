@@ -1,12 +1,9 @@
 import {existsSync} from 'node:fs';
-import path from 'node:path';
 
-const folder =
-  process.env.NAVMAP_TEST_DATA ??
-  path.resolve(__dirname, '../../../../shared/data');
+import {realFile} from '../../../scripts/realFile';
 
-export const realFile = (name: string) => path.join(folder, name);
+export {realFile};
 
-export const describeWithRealData = existsSync(folder)
+export const describeWithRealData = existsSync(realFile(''))
   ? describe
   : describe.skip;

@@ -14,7 +14,7 @@ export interface StoredCity {
 
 const KINDS = ['map', 'timetable', 'team'] as const;
 
-export const NO_CITY: StoredCity = {
+const NO_CITY: StoredCity = {
   version: 0,
   ids: {map: null, timetable: null, team: null},
   parts: {},

@@ -44,7 +44,7 @@ export const FACILITIES = [
 const A_FACILITY =
   /^(Entrance|Toilet|Lift|Ramp|Accessible parking|Tactile path|Service desk), |^Group of/;
 
-export const nameOf = (element): string =>
+const nameOf = (element): string =>
   element.props.accessibilityLabel ?? element.props['aria-label'];
 
 export const names = (role: string, name?: RegExp) =>

@@ -72,7 +72,7 @@ export interface NearestLine {
   distanceM: number;
 }
 
-export function segmentsOf(lines: readonly Feature[]): Segment[] {
+function segmentsOf(lines: readonly Feature[]): Segment[] {
   const segments: Segment[] = [];
   for (const line of lines) {
     for (const part of line.parts) {
