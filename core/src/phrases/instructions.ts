@@ -172,41 +172,35 @@ export function crossingWording(
   const leadsElsewhere =
     !onward.staying && onward.name !== '' && !names.includes(onward.name);
   const towards = names.length > 0 ? '' : leadingTo(onward);
-  const then = [
-    fullTurn(turn).toLowerCase(),
-    leadsElsewhere ? `onto ${onward.name}` : towards,
-  ]
-    .join(' ')
-    .trim();
+  const onto = leadsElsewhere ? `onto ${onward.name}` : towards;
+  const turning = fullTurn(turn);
+  const leading = onto && ` ${onto}`;
 
   if (toSide !== 0 && turn.angleDeg * toSide < TURNING_DEG) {
     const side = sideWord(toSide);
     return {
       instruction: onSide
-        ? `If ${onSide} of ${what}, cross to its ${side} side${where}. Either way, ${then}`
-        : `Cross to the ${side} side of ${what}${where}, then ${then}`,
+        ? `If ${onSide} of ${what}, cross to its ${side} side${where}. Either way, ${turning.toLowerCase()}${leading}`
+        : `Cross to the ${side} side of ${what}${where}, then ${turning.toLowerCase()}${leading}`,
       brief: `${spot} on your ${side}${briefIf}`,
     };
   }
   if (isBeforeTurn && Math.abs(turn.angleDeg) >= TURNING_DEG) {
     return {
-      instruction: `Cross ${what}${where}, then ${then}`,
+      instruction: `Cross ${what}${where}, then ${turning.toLowerCase()}${leading}`,
       brief: `${spot} ahead. Beyond it, ${briefTurn(turn).toLowerCase()}`,
     };
   }
   const brief = `${isStraight(turn) ? '' : `${briefTurn(turn)}. `}${spot} ahead${briefIf}`;
   if (onSide) {
     return {
-      instruction: `${capitalised(then)}. If ${onSide}${toSide === 0 ? `, you cross ${what}` : ` of ${what}, you cross it`}${where}`,
+      instruction: `${turning}${leading}. If ${onSide}${toSide === 0 ? `, you cross ${what}` : ` of ${what}, you cross it`}${where}`,
       brief,
     };
   }
-  const goal =
-    leadsElsewhere && (kind === 'junction' || toSide !== 0)
-      ? `onto ${onward.name}`
-      : towards;
+  const goal = kind === 'junction' || toSide !== 0 ? onto : towards;
   return {
-    instruction: `${fullTurn(turn)} and cross ${what}${where}${goal && `, ${goal}`}`,
+    instruction: `${turning} and cross ${what}${where}${goal && `, ${goal}`}`,
     brief,
   };
 }

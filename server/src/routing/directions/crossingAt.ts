@@ -1,4 +1,4 @@
-import type {Crossing} from '@navmap/core';
+import {crossingKinds, type Crossing} from '@navmap/core';
 
 import {Traffic, type Point, type Way} from '../network/types';
 import {crossingKind} from '../rules/shared';
@@ -32,6 +32,10 @@ export const crossingOf = (
   toSide: 0,
   ifOnSide: 0,
 });
+
+/** 0 for the most help. */
+export const helpRank = (kind: Crossing['kind']) =>
+  crossingKinds.indexOf(kind === 'junction' ? 'unmapped' : kind);
 
 export const isRoad = (way: Way) => way.kind === 'road';
 const busiest = (ways: Way[]) =>

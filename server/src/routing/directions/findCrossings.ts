@@ -1,4 +1,4 @@
-import {crossingKinds, turnDeg, type Crossing} from '@navmap/core';
+import {turnDeg, type Crossing} from '@navmap/core';
 
 import {PLAIN_POINT} from '../network/readPoint';
 import {isStreet, Traffic} from '../network/types';
@@ -7,6 +7,7 @@ import {
   crossingAt,
   crossingOf,
   FARTHEST_KERB_M,
+  helpRank,
   isRoad,
   roadsBeside,
   tracksAt,
@@ -50,8 +51,6 @@ function kerbBefore({spots}: Trace, middle: number, earliest: number): number {
   return from;
 }
 
-const helpRank = ({kind}: Crossing) =>
-  crossingKinds.indexOf(kind === 'junction' ? 'unmapped' : kind);
 const isCarriageway = ({noun}: Crossing) =>
   noun !== null && noun !== 'cycle path';
 
@@ -100,7 +99,7 @@ function extend(
       Number(gapM > SAME_CARRIAGEWAY_M || crossing.rails !== null);
     // The traveller is promised no more help than the worse part gives.
     crossing.kind =
-      helpRank(next) > helpRank(crossing) ? next.kind : crossing.kind;
+      helpRank(next.kind) > helpRank(crossing.kind) ? next.kind : crossing.kind;
   } else if (
     isCarriageway(next) ||
     (crossing.noun === null && next.noun !== null)

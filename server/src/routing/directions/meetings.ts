@@ -24,11 +24,17 @@ export interface Meeting {
   sidewalkSide: number;
 }
 
+/** Never minus zero, which is no small integer and slows every object that holds it. */
+const otherSide = (side: number) => 0 - side;
+
 export const streetsOn = ({left, right}: Meeting, side: number) =>
   side < 0 ? left : right;
 
 const sidewalkSideAt = ({way, arc}: Spot) =>
-  arc & 1 ? -way.sidewalkSide : way.sidewalkSide;
+  arc & 1 ? otherSide(way.sidewalkSide) : way.sidewalkSide;
+
+const crossingWayAt = (spot: Spot | null) =>
+  spot?.way.kind === 'crossing' ? spot.way : null;
 
 function meetingAt(trace: Trace, index: number): Meeting {
   const {spots, lastMapped} = trace;
@@ -48,8 +54,7 @@ function meetingAt(trace: Trace, index: number): Meeting {
     point: trace.pointAt(index),
     behind: before && isStreet(before.way) ? before.way : null,
     ahead: after && isStreet(after.way) ? after.way : null,
-    crossingWay:
-      [after, before].find(own => own?.way.kind === 'crossing')?.way ?? null,
+    crossingWay: crossingWayAt(after) ?? crossingWayAt(before),
     turnDeg: turn,
     left: [],
     right: [],

@@ -1,9 +1,9 @@
-import {crossingKinds, type Crossing} from '@navmap/core';
+import type {Crossing} from '@navmap/core';
 
 import {SIDE_KNOWN_FROM_M} from '../ends/links';
 import {Traffic} from '../network/types';
 import {crossingKind} from '../rules/shared';
-import {crossingOf} from './crossingAt';
+import {crossingOf, helpRank} from './crossingAt';
 import {findMeetings, type Meeting} from './meetings';
 import {
   fromTheMiddle,
@@ -35,10 +35,6 @@ const WEIGHT = {
   perMetreEarly: 0.0001,
 };
 
-const isAided = (kind: Crossing['kind']) =>
-  kind !== 'junction' &&
-  crossingKinds.indexOf(kind) < crossingKinds.indexOf('unknown');
-
 const passesSideStreet = (meeting: Meeting, {how}: Passing) =>
   how !== 'over' && goesStraightOn(meeting);
 
@@ -61,20 +57,19 @@ function weigh(meeting: Meeting, passing: Passing, isBlind: boolean): number {
   }
   const {point, ahead} = meeting;
   const kind = kindOf(meeting, passing);
-  const help = kind === 'junction' ? 0 : crossingKinds.indexOf(kind);
+  const help = helpRank(kind);
+  const isAided = help < helpRank('unknown');
   const unaided = kind === 'unmapped' ? WEIGHT.unaided : WEIGHT.junction;
   const isSideStreet = passesSideStreet(meeting, passing);
   const each = isSideStreet
     ? WEIGHT.sideStreet
-    : isAided(kind)
+    : isAided
       ? WEIGHT.aided + help
       : unaided;
   let weight = 0;
   for (const {traffic} of crossed) {
     weight +=
-      traffic === Traffic.big && !isAided(kind)
-        ? each * WEIGHT.bigRoadTimes
-        : each;
+      traffic === Traffic.big && !isAided ? each * WEIGHT.bigRoadTimes : each;
   }
   if (how === 'beforeTurn' && ahead?.mayBeDivided) {
     weight += WEIGHT.ontoMiddleStrip;

@@ -92,7 +92,16 @@ export class Terrain {
   reachFrom(from: Anchor): (to: Anchor) => boolean {
     const {costs, regions} = this;
     const starts = gatesOf(costs, from, 'leaving');
+    const {arcTail} = costs.graph;
+    // Most edges are open, and in the region of the start.
+    const isPlainly = (arc: number) =>
+      costs.ofArc[arc] < Infinity &&
+      starts.some(
+        ({vertex}) =>
+          regions.regionOf[vertex] === regions.regionOf[arcTail[arc]],
+      );
     return to =>
+      isPlainly(to.edge * 2) ||
       arcBetween(costs, from, to).cost < Infinity ||
       gatesOf(costs, to, 'arriving').some(end =>
         starts.some(start => regions.connects(start.vertex, end.vertex)),

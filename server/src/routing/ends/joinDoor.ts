@@ -40,8 +40,10 @@ function linkDoor(
     isOnFloor(way, floor) || (mayOpenOnStreet && isOnFloor(way, null));
   const isConnected = ({edge}: NearbyLine) =>
     terrain.pieceOf(edge) === terrain.pieceOf(start.edge);
-  const isReachable = (line: NearbyLine) =>
-    canReach(anchorAt(network, line.shape, line.closest));
+  const reachable = new Set(
+    lines.filter(line => canReach(anchorAt(network, line.shape, line.closest))),
+  );
+  const isReachable = (line: NearbyLine) => reachable.has(line);
   const search = {
     from: door,
     floor,

@@ -118,9 +118,14 @@ export function joinStart(
       handicapM,
       inTheWayOf: inTheWayAmong(lines),
     });
+    // A street that the route begins on may go on as a bridge, right by the traveller.
+    const own = link && costs.graph.ways[costs.graph.edgeWay[link.anchor.edge]];
     const streets = lines.filter(
       ({way, metres}) =>
-        metres < SIDE_KNOWN_FROM_M && isStreet(way) && isOnFloor(way, floor),
+        metres < SIDE_KNOWN_FROM_M &&
+        isStreet(way) &&
+        (isOnFloor(way, floor) ||
+          (own && isStreet(own) && way.name === own.name)),
     );
     start = link && {
       anchor: link.anchor,

@@ -128,10 +128,15 @@ export class PathFinder {
     // The heading back the way we came: a turn is a departure from its opposite.
     const back = cameBy < 0 ? -1 : this.costs.graph.arcHeading[cameBy ^ 1];
     const region = regionOf[vertex];
+    const {search, settledIn, reachedIn, cost} = this;
     const lastSlot = firstSlot[vertex + 1];
     for (let slot = firstSlot[vertex]; slot < lastSlot; slot++) {
       const head = slotHead[slot];
-      if (this.settledIn[head] === this.search) {
+      const straightCost = cost[vertex] + slotCost[slot];
+      if (
+        settledIn[head] === search ||
+        (reachedIn[head] === search && straightCost >= cost[head])
+      ) {
         continue;
       }
       if (regionOf[head] !== region) {
@@ -147,7 +152,7 @@ export class PathFinder {
         Math.abs(Math.abs(slotHeading[slot] - back) - 180) > TURN_FROM_DEG;
       this.reach(
         head,
-        this.cost[vertex] + slotCost[slot] + (isTurn ? turnM : 0),
+        straightCost + (isTurn ? turnM : 0),
         slotArc[slot],
         ends[0].anchor,
       );
@@ -211,7 +216,8 @@ export class PathFinder {
         continue;
       }
       this.settledIn[vertex] = this.search;
-      for (const end of ends) {
+      for (let i = 0; i < ends.length; i++) {
+        const end = ends[i];
         if (end.vertex === vertex && this.cost[vertex] + end.cost < bestCost) {
           bestCost = this.cost[vertex] + end.cost;
           bestEnd = end;
