@@ -17,6 +17,8 @@ import Words from '../Words';
 import {facilityFace} from './faces/faces';
 import FaceView from './faces/FaceView';
 
+const AT_TOP_LEFT = {alignSelf: 'flex-start', marginLeft: -4} as const;
+
 export default memo(function FacilityRow({
   facility,
   distanceM,
@@ -38,10 +40,10 @@ export default memo(function FacilityRow({
         .filter(Boolean)
         .join(', ')}
       leading={
-        <View className="-ml-1 self-start">
-          <FaceView face={facilityFace(type, access)} />
-        </View>
+        <FaceView face={facilityFace(type, access)} style={AT_TOP_LEFT} />
       }
+      // So that the browser can move a row without painting it again.
+      className="web:contain-content"
       onPress={onOpen && (() => onOpen(facility))}>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         {distance ? <Words variant="tag">{distance}</Words> : null}

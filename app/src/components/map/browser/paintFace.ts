@@ -2,42 +2,50 @@ import {colour} from '@/constant/theme';
 
 import {COUNT_FONT, type Face} from '../faces/drawing';
 
-/** There are only a few dozen different paths. */
-const parsedPaths = new Map<string, Path2D>();
+/** There are only a few dozen looks, and copying a picture is much quicker than filling its paths. */
+const pictures = new Map<string, OffscreenCanvas>();
 
-function parsed(path: string): Path2D {
-  if (!parsedPaths.has(path)) {
-    parsedPaths.set(path, new Path2D(path));
-  }
-  return parsedPaths.get(path)!;
-}
-
-/** Paints a face around the pen's origin. */
-export function paintFace(
-  pen: CanvasRenderingContext2D,
-  {scale = 1, shapes, count}: Face,
-) {
-  pen.scale(scale, scale);
+function drawShapes({sideDp, scale = 1, shapes}: Face, pixelRatio: number) {
+  const side = Math.ceil(sideDp * pixelRatio);
+  const picture = new OffscreenCanvas(side, side);
+  const pen = picture.getContext('2d')!;
+  const zoom = scale * pixelRatio;
+  pen.lineJoin = 'round';
   for (const {path, fill, opacity = 1, rim, place} of shapes) {
-    pen.save();
+    const outline = new Path2D(path);
+    pen.setTransform(zoom, 0, 0, zoom, side / 2, side / 2);
     if (place) {
       pen.transform(place.scale, 0, 0, place.scale, place.x, place.y);
     }
     pen.globalAlpha = opacity;
     pen.fillStyle = colour[fill];
-    pen.fill(parsed(path));
+    pen.fill(outline);
     if (rim) {
-      pen.lineJoin = 'round';
       pen.lineWidth = rim.widthDp;
       pen.strokeStyle = colour[rim.tone];
-      pen.stroke(parsed(path));
+      pen.stroke(outline);
     }
-    pen.restore();
   }
+  return picture;
+}
+
+/** Paints a face around the pen's origin, in the screen's own pixels. */
+export function paintFace(
+  pen: CanvasRenderingContext2D,
+  face: Face,
+  pixelRatio: number,
+) {
+  const {look, scale = 1, count} = face;
+  const key = `${look} ${scale} ${pixelRatio}`;
+  const picture = pictures.get(key) ?? drawShapes(face, pixelRatio);
+  pictures.set(key, picture);
+  const half = Math.round(picture.width / 2);
+  pen.drawImage(picture, -half, -half);
   if (count) {
-    pen.font = `${count.sizeDp}px ${COUNT_FONT}`;
+    const zoom = scale * pixelRatio;
+    pen.font = `${count.sizeDp * zoom}px ${COUNT_FONT}`;
     pen.textAlign = 'center';
     pen.fillStyle = colour[count.tone];
-    pen.fillText(String(count.value), 0, count.baseline);
+    pen.fillText(String(count.value), 0, count.baseline * zoom);
   }
 }

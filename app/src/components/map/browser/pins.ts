@@ -31,9 +31,16 @@ export function createPins(map: MapLibre, canvas: HTMLCanvasElement) {
     for (const [element, {at, face, rotationDeg = 0}] of lowestFirst) {
       const {x, y} = map.project(at).round();
       element.style.translate = `${x}px ${y}px`;
-      pen.setTransform(ratio, 0, 0, ratio, x * ratio, y * ratio);
+      pen.setTransform(
+        1,
+        0,
+        0,
+        1,
+        Math.round(x * ratio),
+        Math.round(y * ratio),
+      );
       pen.rotate((rotationDeg * Math.PI) / 180);
-      paintFace(pen, face);
+      paintFace(pen, face, ratio);
     }
   }
 

@@ -1,3 +1,5 @@
+import type {ViewStyle} from 'react-native';
+
 import {colour} from '@/constant/theme';
 
 import {Svg, Text} from '../../shapes';
@@ -6,13 +8,16 @@ import ShapeView from './ShapeView';
 
 export default function FaceView({
   face: {sideDp, scale = 1, shapes, count},
+  style,
 }: {
   face: Face;
+  style?: ViewStyle;
 }) {
   const side = sideDp / scale;
   return (
     <Svg
       aria-hidden
+      style={style}
       width={sideDp}
       height={sideDp}
       viewBox={`${-side / 2} ${-side / 2} ${side} ${side}`}>

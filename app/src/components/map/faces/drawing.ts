@@ -12,6 +12,8 @@ export interface Shape {
 
 /** What a marker looks like, as plain data, so that SVG and a canvas draw the same picture. */
 export interface Face {
+  /** Faces of one look have the same shapes. */
+  look: string;
   sideDp: number;
   /** Draws it smaller inside the same square. */
   scale?: number;

@@ -29,6 +29,7 @@ export function facilityFace(type: FacilityType, access: Access): Face {
   const badge = ACCESS_LOOKS[access];
   const tone = DISC_TONES[access];
   return {
+    look: `${type} ${access}`,
     sideDp: TARGET_DP,
     shapes: [
       ...disc(FACILITY_ICONS[type], tone, 17),
@@ -50,6 +51,7 @@ export function clusterFace(value: number, types: FacilityType[]): Face {
       : icons;
   const width = row.length < CLUSTER_GLYPHS && value < 1000 ? 40 : 46;
   return {
+    look: `cluster ${width} ${types.join()}`,
     sideDp: TARGET_DP,
     shapes: [
       {path: roundedBox(width, 40, 14), fill: 'action', rim: WHITE_RIM},
@@ -63,31 +65,38 @@ export function clusterFace(value: number, types: FacilityType[]): Face {
 }
 
 /** A cluster as a count alone, small and pale enough to leave a route in sight. */
-export const countFace = (value: number): Face => ({
-  sideDp: TARGET_DP,
-  shapes: [
-    {
-      path: circle(value < 100 ? 11 : 16),
-      fill: 'white',
-      rim: {tone: 'outline', widthDp: 1.5},
-    },
-  ],
-  count: {value, baseline: 4.25, sizeDp: 12, tone: 'muted'},
-});
+export function countFace(value: number): Face {
+  const radius = value < 100 ? 11 : 16;
+  return {
+    look: `count ${radius}`,
+    sideDp: TARGET_DP,
+    shapes: [
+      {
+        path: circle(radius),
+        fill: 'white',
+        rim: {tone: 'outline', widthDp: 1.5},
+      },
+    ],
+    count: {value, baseline: 4.25, sizeDp: 12, tone: 'muted'},
+  };
+}
 
 /** A marker that belongs to no layer: a destination, stairs, a crossing. */
 export const signFace = (icon: string, tone: Colour, radius: number): Face => ({
+  look: `sign ${tone} ${radius} ${icon}`,
   sideDp: 2 * (radius + 3),
   shapes: disc(icon, tone, radius),
 });
 
 export const TURN_FACE: Face = {
+  look: 'turn',
   sideDp: 14,
   shapes: [{path: circle(5), fill: 'white', rim: {tone: 'deep', widthDp: 2.5}}],
 };
 
 /** An arrow only where the heading is known. */
 export const travellerFace = (hasHeading: boolean): Face => ({
+  look: hasHeading ? 'arrow' : 'dot',
   sideDp: 40,
   shapes: [
     {path: circle(18), fill: 'brand', opacity: 0.16},
