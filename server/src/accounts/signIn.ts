@@ -1,4 +1,10 @@
-import {randomBytes, randomInt, randomUUID, scrypt} from 'node:crypto';
+import {
+  randomBytes,
+  randomInt,
+  randomUUID,
+  scrypt,
+  type ScryptOptions,
+} from 'node:crypto';
 import {promisify} from 'node:util';
 
 import {LIMITS} from '@navmap/core';
@@ -12,13 +18,14 @@ import {sha256} from './hash';
 import {HOUR_MS, type Quota, refund, spend} from './quota';
 import {startSession} from './sessions';
 
+/** The work of Node's default in a quarter of its memory, which each thread of the pool would go on holding. */
+const HASH_COST = {N: 2 ** 12, p: 4};
+
 /** There are only a million codes, so a quick hash would hide nothing. */
 async function hashCode(code: string, salt: string): Promise<string> {
-  const hash = await promisify<string, string, number, Buffer>(scrypt)(
-    code,
-    salt,
-    32,
-  );
+  const hash = await promisify<string, string, number, ScryptOptions, Buffer>(
+    scrypt,
+  )(code, salt, 32, HASH_COST);
   return hash.toString('base64url');
 }
 

@@ -21,20 +21,18 @@ export class PointIndex<T extends LatLng> {
 
   /** Nearest first. */
   within(from: LatLng, radiusM: number): T[] {
-    const points = this.inBox(boundsAround(from, radiusM));
     // Each key is whole millimetres and then an index, as plain numbers sort many times faster than objects.
-    const keys = new Float64Array(points.length);
-    let count = 0;
-    points.forEach((point, at) => {
-      const awayM = distanceM(from, point);
+    const keys: number[] = [];
+    const {length} = this.points;
+    // The tree's own coordinates lie side by side in memory, which the records' do not.
+    this.tree?.search(...boundsAround(from, radiusM), (index, x, y) => {
+      const awayM = distanceM(from, {lat: y, lng: x});
       if (awayM <= radiusM) {
-        keys[count++] = Math.round(awayM * 1000) * points.length + at;
+        keys.push(Math.round(awayM * 1000) * length + index);
       }
+      return false;
     });
-    const sorted: T[] = [];
-    for (const key of keys.subarray(0, count).sort()) {
-      sorted.push(points[key % points.length]);
-    }
-    return sorted;
+    const sorted = new Float64Array(keys).sort();
+    return keys.map((_, rank) => this.points[sorted[rank] % length]);
   }
 }

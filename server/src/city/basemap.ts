@@ -3,6 +3,7 @@ import type {Bounds, LngLat} from '@navmap/core';
 import type Flatbush from 'flatbush';
 import type {Feature} from 'geojson';
 import geojsonvt from 'geojson-vt';
+import {LRUCache} from 'lru-cache';
 
 import {BASEMAP_KINDS, type Basemap, type BasemapKind} from './basemapData';
 import {indexRuns} from './indexRuns';
@@ -40,7 +41,7 @@ function tileBounds(z: number, x: number, y: number): Bounds {
 /** Cuts each tile from the shapes that touch it, so that a server starts at once and holds no pyramid. */
 export function createBasemap(basemap: Basemap) {
   const {starts, points, firstLines, kinds, nameIndices, names} = basemap;
-  const cache = new Map<string, Uint8Array | null>();
+  const cache = new LRUCache<string, Uint8Array>({max: CACHED_TILES});
   let index: Flatbush | undefined;
 
   function linesOf(shape: number): LngLat[][] {
@@ -104,12 +105,9 @@ export function createBasemap(basemap: Basemap) {
         return null;
       }
       const key = `${z}/${x}/${y}`;
-      const tile = cache.has(key) ? cache.get(key)! : cut(z, x, y);
-      // A Map keeps its order, so the least recently used comes first.
-      cache.delete(key);
-      cache.set(key, tile);
-      if (cache.size > CACHED_TILES) {
-        cache.delete(cache.keys().next().value!);
+      const tile = cache.get(key) ?? cut(z, x, y);
+      if (tile) {
+        cache.set(key, tile);
       }
       return tile;
     },

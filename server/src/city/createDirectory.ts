@@ -133,7 +133,8 @@ export function createDirectory(records: CityRecords, centre: LatLng) {
     search: (query: SearchQuery, from = centre) =>
       searchPlaces({text: query.q ?? '', from, among: candidatesFor(query)}),
 
-    nearby({radius, edition, ...from}: NearbyQuery) {
+    nearby({radius, edition, lat, lng}: NearbyQuery) {
+      const from = {lat, lng};
       const near = placeIndex.within(from, radius);
       return {
         places: near.slice(0, LIMITS.nearbyPlaces),

@@ -19,7 +19,8 @@ import {
 import type {LiveCity} from '../city/watchCity';
 import {answers, type Api, NOT_RATE_LIMITED} from './api';
 import {found} from './errors';
-import {RecordList, sendWithLists} from './recordLists';
+import {facilitiesBody} from './facilitiesBody';
+import {bodyWithLists, RecordList, sendJson} from './recordLists';
 
 /** An hour fresh, then a week in which the last viewed tiles still show offline. */
 const TILE_CACHING = 'max-age=3600, stale-while-revalidate=604800';
@@ -64,7 +65,7 @@ export function addCityRoutes(api: Api, city: LiveCity) {
       const from =
         lat === undefined || lng === undefined ? undefined : {lat, lng};
       const places = city.current().directory.search(query, from);
-      sendWithLists(reply, {places: new RecordList(places, from)});
+      sendJson(reply, bodyWithLists({places: new RecordList(places, from)}));
     },
   );
 
@@ -94,12 +95,15 @@ export function addCityRoutes(api: Api, city: LiveCity) {
     ({query}, reply) => {
       const {locate, directory} = city.current();
       const {places, facilities, truncated} = directory.nearby(query);
-      sendWithLists(reply, {
-        here: locate(query),
-        places: new RecordList(places, query),
-        facilities: new RecordList(facilities),
-        truncated,
-      });
+      sendJson(
+        reply,
+        bodyWithLists({
+          here: locate(query),
+          places: new RecordList(places, query),
+          facilities: new RecordList(facilities),
+          truncated,
+        }),
+      );
     },
   );
 
@@ -112,10 +116,8 @@ export function addCityRoutes(api: Api, city: LiveCity) {
         response: answers({200: facilitiesAnswerSchema}),
       },
     },
-    ({query: {bbox, edition}}, reply) => {
-      const facilities = city.current().directory.facilities(bbox, edition);
-      sendWithLists(reply, {facilities: new RecordList(facilities)});
-    },
+    ({query: {bbox, edition}}, reply) =>
+      sendJson(reply, facilitiesBody(city.current().directory, bbox, edition)),
   );
 
   api.get(

@@ -37,12 +37,14 @@ export class RecordList {
   }
 }
 
-export function sendWithLists(reply: FastifyReply, answer: object) {
+export function bodyWithLists(answer: object): Buffer {
   const fields = Object.entries(answer).map(
     ([name, value]) =>
       `"${name}":${value instanceof RecordList ? value.json : encoded(value)}`,
   );
-  reply
-    .type('application/json; charset=utf-8')
-    .send(Buffer.from(`{${fields.join()}}`, 'latin1'));
+  return Buffer.from(`{${fields.join()}}`, 'latin1');
+}
+
+export function sendJson(reply: FastifyReply, body: Buffer) {
+  reply.type('application/json; charset=utf-8').send(body);
 }

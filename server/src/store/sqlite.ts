@@ -2,13 +2,14 @@ import {setTimeout as sleep} from 'node:timers/promises';
 
 import {type Dialect, SqliteAdapter, SqliteDialect, SqliteDriver} from 'kysely';
 import Libsql from 'libsql';
+import AsyncLibsql from 'libsql/promise';
 
 import {errorKind} from '../log';
 
 const LOCK_WAIT_MS = 5000;
 const LOCK_RETRY_MS = 2;
 
-/** Takes the write lock at the start, and waits for it without blocking the requests that need no database. */
+/** Waits for the write lock, and for the disk, without blocking the requests that need no database. */
 class PatientDriver extends SqliteDriver {
   constructor(private readonly database: Libsql.Database) {
     super({database});
@@ -32,6 +33,11 @@ class PatientDriver extends SqliteDriver {
       }
       await sleep(LOCK_RETRY_MS);
     }
+  }
+
+  override async commitTransaction() {
+    // Both of libsql's classes wrap the same handle. This one's `exec` runs on another thread.
+    await AsyncLibsql.prototype.exec.call(this.database, 'commit');
   }
 }
 

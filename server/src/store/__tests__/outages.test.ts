@@ -108,3 +108,19 @@ test('a database that cannot be opened is named with the cause, and no password'
     openDatabase({dataDir: path.dirname(notADatabase)}),
   ).rejects.toThrow('file is not a database');
 });
+
+test('SQLite waits for the disk on another thread, so a slow one holds up no other request', async () => {
+  const database = await openDatabase({dataDir: scratchFolder()});
+  let isOnDisk = false;
+  const writing = database
+    .write(db => db.deleteFrom('feedback').execute())
+    .then(() => (isOnDisk = true));
+  // Enough turns for any write that never leaves this thread.
+  for (let turn = 0; turn < 1000; turn++) {
+    await Promise.resolve();
+  }
+  expect(isOnDisk).toBe(false);
+  await writing;
+  expect(isOnDisk).toBe(true);
+  await database.close();
+});
