@@ -74,6 +74,32 @@ test('a marker is painted under its target, and wiped in the frame after its lay
   expect(opacities).toEqual([255, 0]);
 });
 
+test('a switch returns the list to its nearest rows, and the rest still follow', async ({
+  page,
+  traveller,
+}) => {
+  await traveller.open({stored: WHEELCHAIR});
+  await expect(toiletMarkers(page).first()).toBeVisible();
+  await traveller.press('List view');
+  const heading = page.getByRole('heading', {name: /in view$/});
+  const scrollToEnd = () =>
+    expect(async () => {
+      await page.mouse.move(200, 500);
+      await page.mouse.wheel(0, 600);
+      await expect(page.getByText(/made up|fictional/i)).toBeInViewport({
+        timeout: 100,
+      });
+    }).toPass({intervals: [0]});
+  await scrollToEnd();
+  await expect(heading).not.toBeInViewport();
+  const farthestDoor = page.getByRole('button', {name: /^Entrance/}).last();
+  const name = await farthestDoor.getAttribute('aria-label');
+  await chip(page, 'Toilets').click();
+  await expect(heading).toBeInViewport();
+  await scrollToEnd();
+  await expect(farthestDoor).toHaveAttribute('aria-label', name!);
+});
+
 test('a browser without WebGL gets the list, and is told why', async ({
   page,
   traveller,

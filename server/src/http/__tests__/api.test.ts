@@ -242,6 +242,8 @@ describeOnEachDatabase('the API', engine => {
 
   test('every running server picks up a correction, which outlives a new map', async () => {
     const door = library.entrances.find(({accessible}) => accessible);
+    // Both servers then hold an answer for this box, which must not outlive its city.
+    await atOnce(2, () => call(`GET /facilities?bbox=${boxOf(500)}`));
     await importFiles(store.database, [
       writeFile('entrances.csv', `id,access\n${door.id},no\n`),
     ]);

@@ -1,7 +1,15 @@
 import {distanceM, type LatLng, type NamedFacility} from '@navmap/core';
-import {type ReactElement, useCallback, useMemo} from 'react';
+import {useAtomValue} from 'jotai';
+import {
+  type ReactElement,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
 import {FlatList} from 'react-native';
 
+import {layersOnAtom} from '@/atoms/settings';
 import FacilityRow from '@/components/map/FacilityRow';
 import {useThroughLayers} from '@/hooks/useThroughLayers';
 
@@ -33,28 +41,39 @@ export default function NearestFirst({
     [facilities, from],
   );
   const {shown} = useThroughLayers(sorted);
-  const renderRow = useCallback(
-    ({item}: {item: NamedFacility}) => (
-      <FacilityRow
-        facility={item}
-        distanceM={distanceM(from, item)}
-        onOpen={onOpen}
-      />
-    ),
-    [from, onOpen],
-  );
+
+  // A switch starts the list afresh at its top, so its first frame needs only the first rows.
+  const list = useRef<FlatList<NamedFacility>>(null);
+  const layersOn = useAtomValue(layersOnAtom);
+  const justSwitched = useDeferredValue(layersOn) !== layersOn;
+  useEffect(() => {
+    if (!justSwitched) {
+      list.current?.scrollToOffset({offset: 0, animated: false});
+    }
+  }, [justSwitched]);
+
   // Not FlashList: it reuses rows, so a screen reader would meet them out of order.
   return (
     <FlatList
-      data={shown}
+      ref={list}
+      data={justSwitched ? shown.slice(0, FIRST_ROWS) : shown}
       keyExtractor={idOf}
-      renderItem={renderRow}
+      renderItem={({item, index}) => (
+        <>
+          <FacilityRow
+            facility={item}
+            distanceM={distanceM(from, item)}
+            onOpen={onOpen}
+          />
+          {/* FlatList's own footer follows the rows drawn so far, where it would pass for the end. */}
+          {index === shown.length - 1 && footer}
+        </>
+      )}
       initialNumToRender={FIRST_ROWS}
       windowSize={2}
       tabIndex={0}
       contentContainerClassName="px-5"
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
     />
   );
 }
