@@ -74,7 +74,7 @@ test('a marker is painted under its target, and wiped in the frame after its lay
   expect(opacities).toEqual([255, 0]);
 });
 
-test('a switch returns the list to its nearest rows, and the rest still follow', async ({
+test('the list scrolls to its last row, and again after a switch has returned it to its top', async ({
   page,
   traveller,
 }) => {
@@ -82,22 +82,23 @@ test('a switch returns the list to its nearest rows, and the rest still follow',
   await expect(toiletMarkers(page).first()).toBeVisible();
   await traveller.press('List view');
   const heading = page.getByRole('heading', {name: /in view$/});
-  const scrollToEnd = () =>
-    expect(async () => {
-      await page.mouse.move(200, 500);
-      await page.mouse.wheel(0, 600);
-      await expect(page.getByText(/made up|fictional/i)).toBeInViewport({
-        timeout: 100,
-      });
-    }).toPass({intervals: [0]});
-  await scrollToEnd();
-  await expect(heading).not.toBeInViewport();
-  const farthestDoor = page.getByRole('button', {name: /^Entrance/}).last();
-  const name = await farthestDoor.getAttribute('aria-label');
+  const rows = page.getByRole('button', {name: /, \d+ m, /});
+  async function expectEveryRow() {
+    await expect(heading).toBeInViewport();
+    const total = parseInt((await heading.textContent())!, 10);
+    expect(await rows.count()).toBeLessThan(total);
+    await page.mouse.move(200, 500);
+    await expect
+      .poll(async () => {
+        await page.mouse.wheel(0, 2000);
+        return rows.count();
+      })
+      .toBe(total);
+    await expect(heading).not.toBeInViewport();
+  }
+  await expectEveryRow();
   await chip(page, 'Toilets').click();
-  await expect(heading).toBeInViewport();
-  await scrollToEnd();
-  await expect(farthestDoor).toHaveAttribute('aria-label', name!);
+  await expectEveryRow();
 });
 
 test('a browser without WebGL gets the list, and is told why', async ({

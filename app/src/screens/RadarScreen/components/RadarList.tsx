@@ -6,9 +6,10 @@ import {
   radarBearing,
 } from '@navmap/core';
 import {useNavigation} from '@react-navigation/native';
-import {FlatList, View} from 'react-native';
+import {View} from 'react-native';
 
 import Control from '@/components/Control';
+import GrowingList from '@/components/GrowingList';
 import Heading from '@/components/Heading';
 import Icon from '@/components/Icon';
 import Notice from '@/components/Notice';
@@ -35,16 +36,17 @@ export default function RadarList({
   );
   return (
     <View className="flex-1" onFocus={onFocus} onBlur={onBlur}>
-      {/* Not FlashList: it reuses rows, so a screen reader would meet them out of order. */}
-      <FlatList
-        data={listed}
-        renderItem={({item}) => (
-          <RadarRow entry={item} bearing={radarBearing(item, heading)} />
+      <GrowingList
+        items={listed}
+        renderRow={entry => (
+          <RadarRow
+            key={entry.key}
+            entry={entry}
+            bearing={radarBearing(entry, heading)}
+          />
         )}
-        tabIndex={0}
         onScroll={onScroll}
-        contentContainerClassName="px-5 pb-4"
-        ListHeaderComponent={
+        header={
           <View className="gap-2 pb-1">
             <Heading>{radar.summary}</Heading>
             {radar.caveats.map(caveat => (

@@ -38,7 +38,7 @@ export default function FacilityList({
           </View>
         }
         footer={
-          <View className="py-4">
+          <View className="pt-4">
             <CityCredit />
           </View>
         }

@@ -1,0 +1,71 @@
+import {
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import {ScrollView, useWindowDimensions} from 'react-native';
+
+import {useTextScale} from '@/hooks/useTextScale';
+
+/** What a tall phone shows. */
+const FIRST_ROWS = 7;
+/** No row of two lines is lower, so enough rows can be drawn without measuring any. */
+const LEAST_ROW_DP = {frame: 32, text: 40};
+const SCREENS_DRAWN = 1.25;
+const SCROLL_REPORT_MS = 50;
+
+/**
+ * A long list that draws its rows as the reader nears them, and then keeps them, so that a screen reader
+ * meets each in order. FlashList reuses rows, and FlatList can go blank in a browser once its rows have moved.
+ */
+export default function GrowingList<Item>({
+  items,
+  renderRow,
+  header,
+  footer,
+  restartOn,
+  onScroll,
+}: {
+  items: readonly Item[];
+  /** Gives a `Row` of at least two lines, with a key. */
+  renderRow: (item: Item) => ReactNode;
+  header: ReactNode;
+  footer?: ReactNode;
+  /** When this changes, the list returns to its top, and its next frame draws only the first rows. */
+  restartOn?: unknown;
+  onScroll?: () => void;
+}) {
+  const scroller = useRef<ScrollView>(null);
+  const rowDp = LEAST_ROW_DP.frame + LEAST_ROW_DP.text * useTextScale();
+  const rowsAhead = Math.ceil(
+    (useWindowDimensions().height * SCREENS_DRAWN) / rowDp,
+  );
+  const [furthest, setFurthest] = useState({rows: 0, restartOn});
+  if (furthest.restartOn !== restartOn) {
+    setFurthest({rows: 0, restartOn});
+  }
+  useEffect(() => {
+    scroller.current?.scrollTo({y: 0, animated: false});
+  }, [restartOn]);
+  const justRestarted = useDeferredValue(restartOn) !== restartOn;
+  const drawn = justRestarted ? FIRST_ROWS : furthest.rows + rowsAhead;
+
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      contentContainerClassName="px-5 pb-4"
+      scrollEventThrottle={SCROLL_REPORT_MS}
+      onScroll={({nativeEvent}) => {
+        const rows = Math.ceil(nativeEvent.contentOffset.y / rowDp);
+        setFurthest(was => (rows > was.rows ? {...was, rows} : was));
+        onScroll?.();
+      }}>
+      {header}
+      {items.slice(0, drawn).map(renderRow)}
+      {drawn >= items.length && footer}
+    </ScrollView>
+  );
+}
