@@ -20,7 +20,7 @@ test('Acceptance check 1: a fresh install opens on the Edition picker, and Wheel
   const tile = page.waitForResponse(/\/basemap\//);
   await traveller.press('Wheelchair edition');
   await expect(page.getByRole('checkbox', {checked: true})).toHaveCount(5);
-  await expect(page.locator('canvas')).toBeVisible();
+  await expect(page.getByRole('region', {name: 'Map'})).toBeVisible();
   expect((await tile).ok()).toBe(true);
   expect(elsewhere).toEqual([]);
 });
