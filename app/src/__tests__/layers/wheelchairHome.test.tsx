@@ -73,6 +73,24 @@ describe('the chips', () => {
     expect(animateCamera).not.toHaveBeenCalled();
   });
 
+  it.each(['map', 'list'])(
+    'ask nothing of the network as they empty and fill a long %s',
+    async view => {
+      const facilities = Array.from({length: 100}, (_, n) =>
+        aFacility('toilet', {id: `t${n}`, ...spot(n, 0)}),
+      );
+      const {backend} = await openHome({facilities});
+      if (view === 'list') {
+        await press('List view');
+      }
+      await pass(60_000);
+      backend.calls.length = 0;
+      await press('All off');
+      await press('All on');
+      expect(backend.calls).toEqual([]);
+    },
+  );
+
   it('all go off with one press, stay off after a restart, and all come back', async () => {
     const app = await openHome();
     await press('All off');

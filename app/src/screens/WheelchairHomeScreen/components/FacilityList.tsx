@@ -1,11 +1,11 @@
 import type {NamedFacility} from '@navmap/core';
 import {View} from 'react-native';
 
-import CityCredit from '@/components/CityCredit';
 import type {Camera} from '@/components/map/camera';
 import MapButtons from '@/components/map/MapButtons';
 import {mapProblem} from '@/components/map/mapProblem';
 import Notice from '@/components/Notice';
+import Words from '@/components/Words';
 
 import type {HomeMap} from '../useHomeMap';
 import BusButton from './BusButton';
@@ -38,9 +38,10 @@ export default function FacilityList({
           </View>
         }
         footer={
-          <View className="pt-4">
-            <CityCredit />
-          </View>
+          // Not CityCredit: a switch can mount the footer, which would then ask the server again.
+          <Words variant="small" tone="muted" className="pt-4">
+            {home.city.data?.attribution}
+          </Words>
         }
       />
       <View className="flex-row items-center gap-2 border-t border-hairline px-3 py-2">
