@@ -6,8 +6,7 @@
 import {distanceM, type LatLng} from '@navmap/core';
 import type {FastifyReply} from 'fastify';
 
-const encoded = (value: unknown) =>
-  Buffer.from(JSON.stringify(value)).toString('latin1');
+const encoded = (json: string) => Buffer.from(json).toString('latin1');
 
 /** Each record's JSON without its closing brace, for as long as its city is in use. */
 const opened = new WeakMap<object, string>();
@@ -15,10 +14,16 @@ const opened = new WeakMap<object, string>();
 function openedJson(record: object): string {
   let json = opened.get(record);
   if (json === undefined) {
-    json = encoded(record).slice(0, -1);
+    json = encoded(JSON.stringify(record).slice(0, -1));
     opened.set(record, json);
   }
   return json;
+}
+
+/** To a tenth of a metre. Whole numbers turn into text several times faster than fractions. */
+function distanceField(metres: number): string {
+  const tenths = Math.round(metres * 10);
+  return `,"distanceM":${Math.floor(tenths / 10)}.${tenths % 10}`;
 }
 
 export class RecordList {
@@ -26,21 +31,24 @@ export class RecordList {
 
   /** With `from`, each record gets its `distanceM`. */
   constructor(records: readonly LatLng[], from?: LatLng) {
-    let json = '';
+    let json = '[';
+    let separator = '';
     for (const record of records) {
-      json += (json && ',') + openedJson(record);
-      json += from
-        ? `,"distanceM":${Math.round(distanceM(from, record) * 10) / 10}}`
-        : '}';
+      json += separator;
+      json += openedJson(record);
+      if (from) {
+        json += distanceField(distanceM(from, record));
+      }
+      separator = '},';
     }
-    this.json = `[${json}]`;
+    this.json = records.length > 0 ? `${json}}]` : '[]';
   }
 }
 
 export function bodyWithLists(answer: object): Buffer {
   const fields = Object.entries(answer).map(
     ([name, value]) =>
-      `"${name}":${value instanceof RecordList ? value.json : encoded(value)}`,
+      `"${name}":${value instanceof RecordList ? value.json : encoded(JSON.stringify(value))}`,
   );
   return Buffer.from(`{${fields.join()}}`, 'latin1');
 }

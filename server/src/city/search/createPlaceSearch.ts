@@ -1,4 +1,10 @@
-import {distanceM, type LatLng, LIMITS, type Place} from '@navmap/core';
+import {
+  distanceM,
+  type LatLng,
+  LIMITS,
+  localPlane,
+  type Place,
+} from '@navmap/core';
 
 import {groupBy} from '../groupBy';
 import {FIT, WordIndex} from './WordIndex';
@@ -24,8 +30,9 @@ interface Criteria {
   among: Set<Place>;
 }
 
-/** The places with the highest scores, best first. */
+/** Those of `among` with the highest scores, best first. */
 function best(
+  among: Set<Place>,
   offer: (consider: (place: Place, score: number) => void) => void,
 ): Place[] {
   const top: {place: Place; score: number}[] = [];
@@ -34,7 +41,7 @@ function best(
     while (rank > 0 && score > top[rank - 1].score) {
       rank--;
     }
-    if (rank < LIMITS.searchResults) {
+    if (rank < LIMITS.searchResults && among.has(place)) {
       top.splice(rank, 0, {place, score});
       top.length = Math.min(top.length, LIMITS.searchResults);
     }
@@ -61,6 +68,12 @@ export function createPlaceSearch(places: Place[]) {
     joinedNames.flatMap((names, at) => names.map(name => ({name, at}))),
     ({name}) => name,
   );
+
+  // A short text matches thousands of places, and scoring them from plain arrays touches far less memory.
+  const lats = Float64Array.from(places, ({lat}) => lat);
+  const lngs = Float64Array.from(places, ({lng}) => lng);
+  const standalones = places.map(({standalone}) => standalone);
+  const firstNames = joinedNames.map(([name = '']) => name);
 
   const placesNamed = (names: string[]) =>
     names.flatMap(name => byWholeName.get(name) ?? []).map(({at}) => at);
@@ -105,9 +118,9 @@ export function createPlaceSearch(places: Place[]) {
     }
 
     function nameBonus(at: number): number {
-      const [name = ''] = joinedNames[at];
+      const name = firstNames[at];
       // A stand-alone facility's name is ours, so a bare "Toilet" is no better a match than a nearer one.
-      const {standalone} = places[at];
+      const standalone = standalones[at];
       if (wholeNames.has(at) && !standalone) {
         return BONUS.wholeName;
       }
@@ -116,16 +129,20 @@ export function createPlaceSearch(places: Place[]) {
         ? BONUS.wordsInARow + BONUS.coverage * coverage
         : 0;
     }
+    const plane = localPlane(from);
     const score = (at: number) => {
-      const nearness = 1 / (1 + distanceM(from, places[at]) / HALF_NEARNESS_M);
+      const east = plane.x(lngs[at]);
+      const north = plane.y(lats[at]);
+      const awayM = Math.sqrt(east * east + north * north);
+      const nearness = 1 / (1 + awayM / HALF_NEARNESS_M);
       return (
         totals[at] / words.length + BONUS.atTheSpot * nearness + nameBonus(at)
       );
     };
     const having = (wordCount: number) =>
-      best(consider => {
+      best(among, consider => {
         for (let at = 0; at < places.length; at++) {
-          if (counts[at] >= wordCount && among.has(places[at])) {
+          if (counts[at] >= wordCount) {
             consider(places[at], score(at));
           }
         }
@@ -142,7 +159,7 @@ export function createPlaceSearch(places: Place[]) {
   return (criteria: Criteria): Place[] => {
     const {text, from, among} = criteria;
     if (text.trim() === '') {
-      return best(consider =>
+      return best(among, consider =>
         among.forEach(place => consider(place, -distanceM(from, place))),
       );
     }
