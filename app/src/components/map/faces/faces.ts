@@ -14,6 +14,7 @@ const DISC_TONES = {
   no: 'bad',
   unknown: 'outline',
 } as const;
+const CLUSTER_ICONS = {...FACILITY_ICONS, more: mdiDotsHorizontal};
 const CLUSTER_GLYPHS = 3;
 const CLUSTER_GLYPH_DP = 12;
 
@@ -44,20 +45,19 @@ export const shrunk = (face: Face): Face => ({...face, scale: 0.7});
 
 /** The count over the glyphs of what it holds. It is neutral, because it makes no claim about access. */
 export function clusterFace(value: number, types: FacilityType[]): Face {
-  const icons = types.map(type => FACILITY_ICONS[type]);
-  const row =
-    icons.length > CLUSTER_GLYPHS
-      ? [...icons.slice(0, CLUSTER_GLYPHS - 1), mdiDotsHorizontal]
-      : icons;
+  const row: (keyof typeof CLUSTER_ICONS)[] =
+    types.length > CLUSTER_GLYPHS
+      ? [...types.slice(0, CLUSTER_GLYPHS - 1), 'more']
+      : types;
   const width = row.length < CLUSTER_GLYPHS && value < 1000 ? 40 : 46;
   return {
-    look: `cluster ${width} ${types.join()}`,
+    look: `cluster ${width} ${row.join()}`,
     sideDp: TARGET_DP,
     shapes: [
       {path: roundedBox(width, 40, 14), fill: 'action', rim: WHITE_RIM},
-      ...row.map((icon, index) => {
+      ...row.map((name, index) => {
         const x = (index - (row.length - 1) / 2) * CLUSTER_GLYPH_DP;
-        return glyph(icon, 'white', CLUSTER_GLYPH_DP, x, 8);
+        return glyph(CLUSTER_ICONS[name], 'white', CLUSTER_GLYPH_DP, x, 8);
       }),
     ],
     count: {value, baseline: -2.5, sizeDp: 14, tone: 'white'},
