@@ -25,12 +25,15 @@ export function createPins(map: MapLibre, canvas: HTMLCanvasElement) {
     }
     pen.resetTransform();
     pen.clearRect(0, 0, width, height);
-    const lowestFirst = [...pinned].sort(
-      ([, a], [, b]) => MARKER_LEVELS[a.level] - MARKER_LEVELS[b.level],
-    );
-    for (const [element, {at, face, rotationDeg = 0}] of lowestFirst) {
-      const {x, y} = map.project(at).round();
-      element.style.translate = `${x}px ${y}px`;
+    const lowestFirst = [...pinned]
+      .map(([element, marker]) => {
+        const {x, y} = map.project(marker.at).round();
+        element.style.translate = `${x}px ${y}px`;
+        return {...marker, x, y};
+      })
+      .sort((a, b) => MARKER_LEVELS[a.level] - MARKER_LEVELS[b.level]);
+    // Only once every element is placed, as each count that is drawn makes the browser work out what changed in the page's styles.
+    for (const {x, y, face, rotationDeg = 0} of lowestFirst) {
       pen.setTransform(
         1,
         0,
