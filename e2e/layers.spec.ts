@@ -101,6 +101,37 @@ test('the list scrolls to its last row, and again after a switch has returned it
   await expectEveryRow();
 });
 
+test('rows on standby cannot be seen, focused or heard, and a switch shows them without building any', async ({
+  page,
+  traveller,
+}) => {
+  await traveller.open({stored: {...WHEELCHAIR, layersOn: []}});
+  await traveller.press('List view');
+  const built = page.locator('[role=button][aria-label*=" m, "]');
+  await expect(built.first()).toBeAttached();
+  const reachable = await built.evaluateAll(rows =>
+    rows.filter(row => {
+      row.focus();
+      return row.checkVisibility() || row === document.activeElement;
+    }),
+  );
+  expect(reachable).toEqual([]);
+  await expectAccessible(page);
+  const reader = await startScreenReader(page);
+  const heard = await reader.read(/^Layers are off/, 4);
+  expect(heard).toContain('button, Bus');
+  expect(heard.join()).not.toContain(' m, ');
+
+  const waiting = await built.elementHandles();
+  await traveller.press('All on');
+  const rows = page.getByRole('button', {name: /, \d+ m, /});
+  const wereWaiting = await rows.evaluateAll(
+    (shown, before) => shown.slice(0, 7).map(row => before.includes(row)),
+    waiting,
+  );
+  expect(wereWaiting).toEqual(Array(7).fill(true));
+});
+
 test('a browser without WebGL gets the list, and is told why', async ({
   page,
   traveller,

@@ -10,7 +10,7 @@ import {ScrollView, useWindowDimensions} from 'react-native';
 import {useTextScale} from '@/hooks/useTextScale';
 
 /** What a tall phone shows. */
-const FIRST_ROWS = 7;
+export const FIRST_ROWS = 7;
 /** No row of two lines is lower, so enough rows can be drawn without measuring any. */
 const LEAST_ROW_DP = {frame: 32, text: 40};
 const SCREENS_DRAWN = 1.25;
@@ -22,15 +22,15 @@ const SCROLL_REPORT_MS = 50;
  */
 export default function GrowingList<Item>({
   items,
-  renderRow,
+  renderRows,
   header,
   footer,
   restartOn,
   onScroll,
 }: {
   items: readonly Item[];
-  /** Gives a `Row` of at least two lines, with a key. */
-  renderRow: (item: Item) => ReactNode;
+  /** Gives a `Row` of at least two lines for each. */
+  renderRows: (drawn: Item[]) => ReactNode;
   header: ReactNode;
   footer?: ReactNode;
   /** When this changes, the list returns to its top, and its next frame draws only the first rows. */
@@ -64,7 +64,7 @@ export default function GrowingList<Item>({
         onScroll?.();
       }}>
       {header}
-      {items.slice(0, drawn).map(renderRow)}
+      {renderRows(items.slice(0, drawn))}
       {drawn >= items.length && footer}
     </ScrollView>
   );

@@ -38,13 +38,15 @@ export default function RadarList({
     <View className="flex-1" onFocus={onFocus} onBlur={onBlur}>
       <GrowingList
         items={listed}
-        renderRow={entry => (
-          <RadarRow
-            key={entry.key}
-            entry={entry}
-            bearing={radarBearing(entry, heading)}
-          />
-        )}
+        renderRows={drawn =>
+          drawn.map(entry => (
+            <RadarRow
+              key={entry.key}
+              entry={entry}
+              bearing={radarBearing(entry, heading)}
+            />
+          ))
+        }
         onScroll={onScroll}
         header={
           <View className="gap-2 pb-1">

@@ -1,13 +1,14 @@
-import {distanceM, type LatLng, type NamedFacility} from '@navmap/core';
+import type {LatLng, NamedFacility} from '@navmap/core';
 import {useAtomValue} from 'jotai';
-import {type ReactNode, useMemo} from 'react';
+import type {ReactNode} from 'react';
 
 import {layersOnAtom} from '@/atoms/settings';
 import GrowingList from '@/components/GrowingList';
-import FacilityRow from '@/components/map/FacilityRow';
-import {useThroughLayers} from '@/hooks/useThroughLayers';
 
-/** A row for each of `facilities` that the layers show. They are sorted before they are filtered, so a switch sorts nothing. */
+import {useNearestFirst, withStandby} from '../useNearestFirst';
+import StandbyRow from './StandbyRow';
+
+/** A row for each of `facilities` that the layers show. */
 export default function NearestFirst({
   facilities,
   from,
@@ -21,15 +22,7 @@ export default function NearestFirst({
   footer: ReactNode;
   onOpen: (facility: NamedFacility) => void;
 }) {
-  const sorted = useMemo(
-    () =>
-      facilities
-        .map(facility => ({facility, awayM: distanceM(from, facility)}))
-        .sort((a, b) => a.awayM - b.awayM)
-        .map(({facility}) => facility),
-    [facilities, from],
-  );
-  const {shown} = useThroughLayers(sorted);
+  const {shown, standby} = useNearestFirst(facilities, from);
   const layersOn = useAtomValue(layersOnAtom);
   return (
     <GrowingList
@@ -37,14 +30,11 @@ export default function NearestFirst({
       restartOn={layersOn}
       header={header}
       footer={footer}
-      renderRow={facility => (
-        <FacilityRow
-          key={facility.id}
-          facility={facility}
-          distanceM={distanceM(from, facility)}
-          onOpen={onOpen}
-        />
-      )}
+      renderRows={drawn =>
+        withStandby(drawn, standby).map(row => (
+          <StandbyRow key={row.facility.id} {...row} onOpen={onOpen} />
+        ))
+      }
     />
   );
 }
