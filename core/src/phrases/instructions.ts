@@ -126,6 +126,12 @@ export function unknownSideWording(names: string[], onward: Onward): Wording {
   };
 }
 
+/** The traveller's position may be off, so they may be over the tracks already. */
+export const tracksAtStartWording = (onward: Onward): Wording => ({
+  instruction: `You may have to cross tram tracks to reach ${wayWords(onward)}`,
+  brief: 'You may have to cross tram tracks',
+});
+
 export function turnWording(turn: Turn, onward: Onward): Wording {
   let rest = `onto ${wayWords(onward)}`;
   if (isOpenSquare(onward)) {
@@ -148,11 +154,16 @@ function crossedWords({names, isOneOf, noun, rails, kind, parts}: Crossing) {
   const road =
     names.join(isOneOf ? ' or ' : ' and ') || (noun && `the ${noun}`);
   const tracks = rails && `${road ? '' : 'the '}${RAIL_WORDS[rails]}`;
+  const where =
+    kind !== 'unmapped' || noun === 'road' ? CROSSING_WORDS[kind] : '';
   return {
     what:
       [road, tracks].filter(Boolean).join(' and ') +
       (parts > 1 ? ` in ${parts} parts` : ''),
-    where: kind !== 'unmapped' || noun === 'road' ? CROSSING_WORDS[kind] : '',
+    where,
+    // For a sentence about the road's sides, which the tracks do not share.
+    road,
+    how: `${tracks ? ` over ${tracks}` : ''}${where}`,
     // At the kerb, "Cross" would sound like a signal to go.
     spot: road ? 'Crossing' : capitalised(RAIL_WORDS[rails ?? 'train']),
   };
@@ -165,7 +176,7 @@ export function crossingWording(
   onward: Onward,
 ): Wording {
   const {names, kind, toSide, ifOnSide, isBeforeTurn} = crossing;
-  const {what, where, spot} = crossedWords(crossing);
+  const {what, where, road, how, spot} = crossedWords(crossing);
   const onSide =
     ifOnSide === 0 ? '' : `you are on the ${sideWord(ifOnSide)} side`;
   const briefIf = onSide && `, if ${onSide}`;
@@ -180,8 +191,8 @@ export function crossingWording(
     const side = sideWord(toSide);
     return {
       instruction: onSide
-        ? `If ${onSide} of ${what}, cross to its ${side} side${where}. Either way, ${turning.toLowerCase()}${leading}`
-        : `Cross to the ${side} side of ${what}${where}, then ${turning.toLowerCase()}${leading}`,
+        ? `If ${onSide} of ${road}, cross to its ${side} side${how}. Either way, ${turning.toLowerCase()}${leading}`
+        : `Cross to the ${side} side of ${road}${how}, then ${turning.toLowerCase()}${leading}`,
       brief: `${spot} on your ${side}${briefIf}`,
     };
   }
@@ -194,7 +205,7 @@ export function crossingWording(
   const brief = `${isStraight(turn) ? '' : `${briefTurn(turn)}. `}${spot} ahead${briefIf}`;
   if (onSide) {
     return {
-      instruction: `${turning}${leading}. If ${onSide}${toSide === 0 ? `, you cross ${what}` : ` of ${what}, you cross it`}${where}`,
+      instruction: `${turning}${leading}. If ${onSide}${toSide === 0 ? `, you cross ${what}${where}` : ` of ${road}, you cross it${how}`}`,
       brief,
     };
   }

@@ -57,6 +57,7 @@ export function createRouter(
     network,
     shapeBoxes: Flatbush.from(network.shapeBoxes),
     obstacles: new ObstacleMap(network.obstacles),
+    tramTracks: new ObstacleMap(network.tramTracks),
   };
   const terrains = byProfile(profile => new Terrain(ground, profile));
   const plane = localPlane(network.origin);

@@ -41,6 +41,9 @@ export function describeRoute(
   const crossings = findCrossings(trace, sides, isBlind);
   const features: Feature[] = [
     // Of those that begin at one spot, each is done before the next.
+    ...(trace.start.overTramTracks
+      ? [{type: 'tracksAtStart', from: 0, to: 0} as const]
+      : []),
     ...(isBlind ? findUnknownSide(trace, crossings) : []),
     ...findLifts(trace),
     ...crossings,

@@ -11,7 +11,7 @@ export type Feature = {from: number; to: number} & (
   | {type: 'sideStreet'; name: string; angleDeg: number}
   | {type: 'unknownSide'; names: string[]}
   | {type: 'barrier'; barrier: string}
-  | {type: 'noSidewalk' | 'platform' | 'unmapped'}
+  | {type: 'noSidewalk' | 'platform' | 'tracksAtStart' | 'unmapped'}
 );
 
 /** It lies ahead once the traveller has turned, so it can be told with a corner or another crossing just before it. */

@@ -1,5 +1,6 @@
 import {turnDeg, type Crossing} from '@navmap/core';
 
+import type {DoorLink} from '../ends/joinDoor';
 import {PLAIN_POINT} from '../network/readPoint';
 import {isStreet, Traffic} from '../network/types';
 import {crossingKind} from '../rules/shared';
@@ -111,6 +112,17 @@ function extend(
   return true;
 }
 
+function crossingsToDoor({streets, overTramTracks}: DoorLink): Crossing[] {
+  const crossings = streets.map(({traffic, name}) =>
+    crossingOf(traffic, [name], PLAIN_POINT, 'unmapped'),
+  );
+  if (overTramTracks) {
+    crossings[0] ??= crossingOf(Traffic.none, [], PLAIN_POINT, 'unmapped');
+    crossings[0].rails = 'tram';
+  }
+  return crossings;
+}
+
 /** Every road and track that the route crosses. A blind traveller also hears of service roads and side streets. */
 export function findCrossings(
   trace: Trace,
@@ -152,7 +164,8 @@ export function findCrossings(
     if (crossing) {
       add(crossing, i);
     }
-    const tracks = isPlanned && !isEnd && !crossing?.rails && tracksAt(point);
+    const isToldToAll = crossing?.rails && crossing.ifOnSide === 0;
+    const tracks = isPlanned && !isEnd && !isToldToAll && tracksAt(point);
     if (tracks) {
       add(tracks, i);
     }
@@ -184,8 +197,7 @@ export function findCrossings(
       }
     }
   }
-  for (const {traffic, name} of trace.link.streets) {
-    const crossing = crossingOf(traffic, [name], PLAIN_POINT, 'unmapped');
+  for (const crossing of crossingsToDoor(trace.link)) {
     crossings.push({
       type: 'crossing',
       from: lastMapped,

@@ -98,6 +98,7 @@ function describe(meeting: Meeting, passing: Passing): Crossing {
   crossing.ifOnSide = ifOnSide;
   // Tracks at the spot are crossed on either side, and are told apart.
   crossing.rails = ifOnSide === 0 ? crossing.rails : null;
+  crossing.rails ??= crossed.some(way => way.hasTramTracks) ? 'tram' : null;
   return crossing;
 }
 

@@ -103,7 +103,9 @@ export function routeFacts(trace: Trace, features: Feature[]): RouteFacts {
       ({point}, i) =>
         point.kerb === 'unknown' && !kerbs.some(pair => pair.includes(i + 1)),
     ).length,
-    railCrossings: crossings.filter(({crossing}) => crossing.rails).length,
+    railCrossings:
+      crossings.filter(({crossing}) => crossing.rails).length +
+      Number(trace.start.overTramTracks),
     gates: passed.filter(
       ({point}) => point.barrier === 'gate' || point.barrier === 'chicane',
     ).length,

@@ -8,6 +8,7 @@ import {
   noSidewalkWording,
   platformWording,
   sideStreetWording,
+  tracksAtStartWording,
   turnWording,
   unknownSideWording,
   unmappedWording,
@@ -82,6 +83,8 @@ function tell(
       ];
     case 'unknownSide':
       return ['caution', unknownSideWording(feature.names, onward)];
+    case 'tracksAtStart':
+      return ['caution', tracksAtStartWording(onward)];
     case 'barrier':
       return ['caution', barrierWording(turn, feature.barrier, onward)];
     case 'noSidewalk':

@@ -15,6 +15,7 @@ export interface Ground {
   network: Network;
   shapeBoxes: Flatbush;
   obstacles: ObstacleMap;
+  tramTracks: ObstacleMap;
 }
 
 function markPieces(

@@ -5,7 +5,7 @@ import {TOUCH_M} from '../network/ObstacleMap';
 import {isOnFloor, nearestFloor} from '../network/readTags';
 import {isFlight, isStreet, type Way} from '../network/types';
 import {anchorAt, SAME_NODE_M, type Anchor} from '../search/anchors';
-import {findLink, linesNear, type NearbyLine} from './links';
+import {crossesTramTracks, findLink, linesNear, type NearbyLine} from './links';
 import type {Ground, Terrain} from './Terrain';
 
 const LONGEST_LINK_M = 30;
@@ -167,6 +167,7 @@ export interface DoorLink {
   door: XY;
   /** The streets whose middle it crosses. They are closed to walkers or cut off, or the link would end on them. */
   streets: Way[];
+  overTramTracks: boolean;
 }
 
 export function linkFrom(ground: Ground, end: Anchor, door: XY): DoorLink {
@@ -183,5 +184,5 @@ export function linkFrom(ground: Ground, end: Anchor, door: XY): DoorLink {
         meetingFraction(door, end, a, b) * metres > TOUCH_M,
     )
     .map(({way}) => way);
-  return {door, streets};
+  return {door, streets, overTramTracks: crossesTramTracks(ground, end, door)};
 }

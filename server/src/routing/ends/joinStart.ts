@@ -2,6 +2,7 @@ import type {XY} from '../geometry';
 import {isOnFloor} from '../network/readTags';
 import {isFlight, isStreet} from '../network/types';
 import {
+  crossesTramTracks,
   findLink,
   HALF_WIDTH_M,
   linesNear,
@@ -32,6 +33,7 @@ export interface Start extends Link {
   from: XY;
   /** The streets whose middle is so near that the traveller may be on either side. */
   streets: NearbyLine[];
+  overTramTracks: boolean;
 }
 
 /** Where a traveller joins the network: at their own level, through no wall, fence or water, and over no street. */
@@ -133,6 +135,7 @@ export function joinStart(
       score: link.score,
       from,
       streets,
+      overTramTracks: crossesTramTracks(ground, link.anchor, from),
     };
     if (link && link.score <= radiusM) {
       break;

@@ -9,7 +9,8 @@ import {
 } from '../geometry';
 import {TOUCH_M, type Side, type WayOut} from '../network/ObstacleMap';
 import {isOnFloor, nearestFloor} from '../network/readTags';
-import type {Way} from '../network/types';
+import {CARRIAGEWAY_HALF_M} from '../network/streetTracks';
+import {isStreet, type Way} from '../network/types';
 import {anchorAt, shapePoint, type Anchor} from '../search/anchors';
 import type {Ground} from './Terrain';
 
@@ -55,6 +56,25 @@ export function linesNear(ground: Ground, from: XY, radiusM: number) {
     }
   }
   return lines;
+}
+
+/** Tracks in the street that the link joins do not count: they are crossed only with that street. */
+export function crossesTramTracks(
+  {network, tramTracks}: Ground,
+  anchor: Anchor,
+  end: XY,
+): boolean {
+  const way = network.ways[network.edgeWay[anchor.edge]];
+  const kerbM = isStreet(way) ? CARRIAGEWAY_HALF_M : 0;
+  const metres = metresBetween(anchor, end);
+  return (
+    metres > kerbM &&
+    tramTracks.blocker(
+      between(anchor, end, kerbM / metres),
+      end,
+      nearestFloor(way, 0),
+    ) !== null
+  );
 }
 
 interface LinkSearch {

@@ -12,13 +12,14 @@ import {Draft} from './Draft';
 import {separateFloors} from './floors';
 import {addLiftOutlines, type LiftOutline} from './lifts';
 import {ObstacleMap} from './ObstacleMap';
-import {buildObstacles} from './obstacles';
+import {buildObstacles, buildTramTracks} from './obstacles';
 import {packGraph} from './packGraph';
 import {mayBeWay, readWay} from './readWay';
 import {recordFinder} from './recordFinder';
 import {pairSidewalks} from './sidewalks';
 import {markLongSlopes} from './slopes';
 import {addSquares, type Square} from './squares';
+import {markStreetTracks} from './streetTracks';
 import type {Network} from './types';
 
 /** A closed way is a loop, unless its tags make it a surface. */
@@ -75,6 +76,8 @@ export function buildNetwork(
   addLiftOutlines(draft, lifts);
   separateFloors(draft, new Set(squares.map(({way}) => way)));
   markCrossings(draft, extract);
+  const tramTracks = buildTramTracks(extract, draft);
+  markStreetTracks(draft, new ObstacleMap(tramTracks));
 
   const graph = packGraph(draft);
   const prices = byProfile(profile => priceGraph(graph, RULES[profile]));
@@ -82,6 +85,7 @@ export function buildNetwork(
     ...graph,
     origin,
     obstacles,
+    tramTracks,
     pieceOf: groupVertices(graph, new Uint8Array(graph.edgeWay.length).fill(1)),
     prices,
     landmarks: byProfile(profile =>

@@ -52,16 +52,17 @@ interface Shape {
   lines: number[][];
 }
 
-function* shapesOf({ways, areas}: OsmExtract): Generator<Shape> {
-  function* pieces(line: number[], tags: Tags) {
-    const floors = floorsBlockedBy(tags);
-    for (let i = 0; i < line.length - 1; i += SIDES_PER_PIECE) {
-      const piece = line.slice(i, i + SIDES_PER_PIECE + 1);
-      if (piece.some(node => node !== MISSING_NODE)) {
-        yield {isBuilding: false, floors, lines: [piece]};
-      }
+function* pieces(line: number[], tags: Tags): Generator<Shape> {
+  const floors = floorsBlockedBy(tags);
+  for (let i = 0; i < line.length - 1; i += SIDES_PER_PIECE) {
+    const piece = line.slice(i, i + SIDES_PER_PIECE + 1);
+    if (piece.some(node => node !== MISSING_NODE)) {
+      yield {isBuilding: false, floors, lines: [piece]};
     }
   }
+}
+
+function* shapesOf({ways, areas}: OsmExtract): Generator<Shape> {
   for (const {id, outer, inner, tags} of areas) {
     if (hasWalls(tags)) {
       yield {
@@ -87,8 +88,7 @@ function* shapesOf({ways, areas}: OsmExtract): Generator<Shape> {
   }
 }
 
-export function buildObstacles(extract: OsmExtract, draft: Draft): Obstacles {
-  const shapes = [...shapesOf(extract)];
+function packShapes(shapes: Shape[], draft: Draft): Obstacles {
   const firstSide = new Uint32Array(shapes.length + 1);
   const sides: number[] = [];
   const boxes = indexByBox(shapes, ({lines}, index) => {
@@ -118,3 +118,14 @@ export function buildObstacles(extract: OsmExtract, draft: Draft): Obstacles {
     sides: new Float32Array(sides),
   };
 }
+
+export const buildObstacles = (extract: OsmExtract, draft: Draft) =>
+  packShapes([...shapesOf(extract)], draft);
+
+export const buildTramTracks = ({ways}: OsmExtract, draft: Draft) =>
+  packShapes(
+    ways
+      .filter(({tags}) => tags.railway === 'tram')
+      .flatMap(({nodes, tags}) => [...pieces(nodes, tags)]),
+    draft,
+  );

@@ -186,6 +186,7 @@ export function readWay(
       isBigRoad(tags.highway) &&
       sidewalk === 'unknown' &&
       (isSet(tags.oneway) || tags.junction === 'roundabout'),
+    hasTramTracks: false,
     surface: surfaceOf(tags),
     slopePercent: slope.percent,
     longSlope: false,

@@ -54,6 +54,8 @@ export interface Way extends Passage {
   sidewalkSide: number;
   /** A big one-way road with nothing said of its sidewalks, which is often half of a divided road. */
   mayBeDivided: boolean;
+  /** They run along its carriageway. */
+  hasTramTracks: boolean;
   surface: 'firm' | 'cobbles' | 'rough' | 'soft';
   slopePercent: number;
   /** The slope lasts more than a few metres, here or together with the ways it joins. */
@@ -148,6 +150,8 @@ export interface Network extends Graph {
   /** Of the plane on which every x and y is measured. */
   origin: LatLng;
   obstacles: Obstacles;
+  /** A link may cross these, and the traveller is told. */
+  tramTracks: Obstacles;
   /** For each vertex, the piece of the map that it is drawn as part of, usable or not. */
   pieceOf: Int32Array;
   /** Before the team's corrections. */
