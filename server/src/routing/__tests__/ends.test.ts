@@ -31,6 +31,20 @@ describe('the start', () => {
     expect(route.steps[0].floor).toBe(-1);
   });
 
+  test.each([blind, wheel])(
+    'is not in the subway beneath a traveller whom a kerb keeps from the street',
+    go => {
+      const under = y => {
+        const {ways} = beside({tunnel: 'yes', level: '-1'}, y);
+        const island = way({barrier: 'kerb'}, ...box(18, y - 2, 22, y + 2));
+        return go({ways: [...ways, island]}, {from: [20, y]});
+      };
+      expect(under(6).code).toBe('far_from_path');
+      // With no street near, the traveller is taken to be in it.
+      expect(startOf(under(40))).toEqual([20, 40]);
+    },
+  );
+
   test('joins the bridge of a traveller who is over water', () => {
     const {ways} = beside({bridge: 'yes'});
     const river = way({natural: 'water'}, ...box(-50, 5, 90, 60));

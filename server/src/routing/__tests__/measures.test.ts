@@ -8,7 +8,7 @@ test.each([
   ['0.8;2', 0.8],
   ['1-2', 1],
   ['narrow', null],
-  ['0', null],
+  ['0', 0],
 ])('a width of %s is %s m', (value, metres) => {
   expect(parseWidthM(value)?.toFixed(3)).toBe(metres?.toFixed(3));
 });

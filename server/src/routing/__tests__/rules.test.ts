@@ -35,6 +35,7 @@ describe('a wheelchair route', () => {
     {incline: 'steep'},
     {width: '0.8'},
     {width: '0,8'},
+    {width: '0'},
     {width: '80 cm'},
     {width: '0.8', wheelchair: 'yes'},
     {surface: 'grass'},

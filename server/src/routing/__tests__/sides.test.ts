@@ -194,6 +194,31 @@ describe('where the side is not known', () => {
     expect(route.notices).toContain(doubt);
   });
 
+  test('and is warned too where the route soon crosses its other carriageway', () => {
+    const ways = [
+      markt,
+      street('Markt', [-50, 9], [0, 9], [150, 9]),
+      path([0, 0], [0, 3], [0, 9], [0, 60]),
+    ];
+    expect(middleOf(blind({ways}, {from: middle, to: [0, 60]}))).toEqual([
+      'Your side of Markt is not known. You may have to cross it first',
+      'Continue straight and cross Markt, with no mapped crossing',
+    ]);
+  });
+
+  test.each(['Markt', 'Mill Bridge'])(
+    'a start on the bridge %s, just past the end of Markt, is told no side',
+    name => {
+      const ways = [
+        street('Markt', [-50, 0], [0, 0]),
+        way({highway: 'residential', bridge: 'yes', name}, [0, 0], [50, 0]),
+        street('Kiln Row', [50, 0], [150, 0]),
+      ];
+      const route = blind({ways}, {from: [4, -2]});
+      expect(instructionsOf(route)[0]).toBe(`Head east on ${name}`);
+    },
+  );
+
   test('a door drawn in the street is said to be on no known side', () => {
     expect(instructionsOf(blind({ways: [markt]}, {from: north})).at(-1)).toBe(
       'Arrive at Library, Main entrance. The map does not show which side of the street it is on',

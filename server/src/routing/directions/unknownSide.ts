@@ -1,4 +1,4 @@
-import {bearingBetween, skewDeg} from '../geometry';
+import {bearingBetween, metresBetween, skewDeg} from '../geometry';
 import {isStreet} from '../network/types';
 import type {Feature} from './features';
 import type {Trace} from './Trace';
@@ -17,6 +17,8 @@ export function findUnknownSide(trace: Trace, told: Feature[]): Feature[] {
       feature =>
         feature.type === 'crossing' &&
         spots[feature.from].atM <= SETTING_OFF_M &&
+        // Farther off, it is another carriageway of the same name.
+        metresBetween(start.from, spots[feature.middle]) <= SETTING_OFF_M &&
         feature.crossing.names.includes(name),
     );
   const names = start.streets

@@ -1,6 +1,7 @@
-import type {XY} from '../geometry';
+import {metresToLine, type XY} from '../geometry';
 import {isOnFloor} from '../network/readTags';
 import {isFlight, isStreet} from '../network/types';
+import {SAME_NODE_M} from '../search/anchors';
 import {
   crossesTramTracks,
   findLink,
@@ -43,6 +44,7 @@ export function joinStart(
   floor: number | null,
 ): Start | null {
   const {ground, costs} = terrain;
+  let isOwnFloorNear: boolean | undefined;
 
   function levelHandicapM({way, metres}: NearbyLine): number {
     if (isOnFloor(way, floor)) {
@@ -55,9 +57,14 @@ export function joinStart(
     if (metres > OTHER_LEVEL_REACH_M) {
       return Infinity;
     }
-    return way.tier === 'bridge' && floor === null
-      ? HANDICAP_M.bridge
-      : HANDICAP_M.otherFloor;
+    if (way.tier === 'bridge' && floor === null) {
+      return HANDICAP_M.bridge;
+    }
+    // Someone whom a kerb or a fence keeps from the street is not in the subway beneath it.
+    isOwnFloorNear ??= linesNear(ground, from, OTHER_LEVEL_REACH_M).some(line =>
+      isOnFloor(line.way, floor),
+    );
+    return isOwnFloorNear ? Infinity : HANDICAP_M.otherFloor;
   }
 
   function handicapM(line: NearbyLine): number {
@@ -122,12 +129,15 @@ export function joinStart(
     });
     // A street that the route begins on may go on as a bridge, right by the traveller.
     const own = link && costs.graph.ways[costs.graph.edgeWay[link.anchor.edge]];
+    const goesOnAs = ({way, a, b}: NearbyLine) =>
+      own &&
+      isStreet(own) &&
+      (way.name === own.name || metresToLine(link.anchor, a, b) <= SAME_NODE_M);
     const streets = lines.filter(
-      ({way, metres}) =>
-        metres < SIDE_KNOWN_FROM_M &&
-        isStreet(way) &&
-        (isOnFloor(way, floor) ||
-          (own && isStreet(own) && way.name === own.name)),
+      line =>
+        line.metres < SIDE_KNOWN_FROM_M &&
+        isStreet(line.way) &&
+        (isOnFloor(line.way, floor) || goesOnAs(line)),
     );
     start = link && {
       anchor: link.anchor,

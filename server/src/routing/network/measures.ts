@@ -44,8 +44,7 @@ function lengthsM(value: string | undefined, bareUnitM: (n: number) => number) {
 export function parseWidthM(...values: (string | undefined)[]): number | null {
   const widths = values
     .filter(Boolean)
-    .flatMap(value => lengthsM(value, () => UNIT_M.m))
-    .filter(width => width > 0);
+    .flatMap(value => lengthsM(value, () => UNIT_M.m));
   return widths.length > 0 ? Math.min(...widths) : null;
 }
 
