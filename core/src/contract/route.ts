@@ -25,6 +25,7 @@ export type RouteRequest = z.infer<typeof routeRequestSchema>;
 
 const stepKinds = [
   'depart',
+  'start_caution',
   'turn',
   'crossing',
   'stairs',

@@ -65,12 +65,15 @@ export function layOutCourse(route: Route): Course {
   }
   const [depart, ...rest] = steps;
   const words = approachSteps(bearingDeg(origin, path[0]), depart);
+  const isOnApproach = ({kind}: RouteStep) => kind === 'start_caution';
   return {
     ...course,
     steps: [
-      {...depart, ...origin, ...words.approach, alongM: 0},
+      ...[{...depart, ...words.approach}, ...rest.filter(isOnApproach)].map(
+        step => ({...step, ...origin, alongM: 0}),
+      ),
       {...depart, ...words.join, kind: 'unmapped'},
-      ...rest,
+      ...rest.filter(step => !isOnApproach(step)),
     ],
   };
 }

@@ -139,13 +139,13 @@ export function standingAtM(state: Guidance): number {
 export function setOffPrompt(state: Guidance): string {
   const {course, stepIndex, heading = null} = state;
   const atM = standingAtM(state);
+  const [depart, ...rest] = course.steps;
+  const firstMove = rest.find(({kind}) => kind !== 'start_caution')!;
   return setOffWords(
     bearingOnward(course, atM),
     heading,
     // A step that is close must not wait for the name of the street.
-    stepIndex === 1 && course.steps[1].alongM - atM >= CHAIN_GAP_M
-      ? course.steps[0]
-      : null,
+    stepIndex === 1 && firstMove.alongM - atM >= CHAIN_GAP_M ? depart : null,
   );
 }
 
@@ -157,7 +157,7 @@ export function currentPrompt(state: Guidance): Prompt {
   const atM = standingAtM(state);
   const aheadM = step.alongM - atM;
   const settingOff =
-    (before.kind === 'depart' || before.kind === 'lift') &&
+    ['depart', 'start_caution', 'lift'].includes(before.kind) &&
     atM - before.alongM < CHAIN_GAP_M;
   const sentences = [
     settingOff && setOffPrompt(state),

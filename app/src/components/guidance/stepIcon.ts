@@ -23,6 +23,7 @@ const KIND_ICONS: Record<Exclude<StepKind, 'turn'>, string> = {
   stairs: mdiStairs,
   escalator: mdiEscalator,
   lift: mdiElevatorPassengerOutline,
+  start_caution: mdiAlertOutline,
   caution: mdiAlertOutline,
   unmapped: mdiMapMarkerQuestionOutline,
   arrive: mdiFlagCheckered,

@@ -15,13 +15,15 @@ import type {Colour} from '@/constant/theme';
 import {signFace, TURN_FACE} from './faces/faces';
 import MapMarker from './MapMarker';
 
+const CAUTION = {icon: mdiAlert, tone: 'caution-mark'} as const;
 const SIGNS: Partial<Record<RouteStep['kind'], {icon: string; tone: Colour}>> =
   {
     crossing: {icon: mdiWalk, tone: 'deep'},
     lift: {icon: FACILITY_ICONS.lift, tone: 'deep'},
     stairs: {icon: mdiStairs, tone: 'bad'},
     escalator: {icon: mdiEscalator, tone: 'bad'},
-    caution: {icon: mdiAlert, tone: 'caution-mark'},
+    start_caution: CAUTION,
+    caution: CAUTION,
     unmapped: {icon: mdiHelp, tone: 'muted'},
   };
 

@@ -180,6 +180,30 @@ describe('turns', () => {
     ]);
   });
 
+  test.each([
+    [-40, 'Head east. The way to the first path is not mapped.'],
+    [-8, 'Head north. Follow Markt.'],
+  ])(
+    'a caution about the way to the path is heard before setting off from %d m',
+    (eastM, setOff) => {
+      const route = routeThrough(
+        [
+          [0, 0],
+          [0, 100],
+        ],
+        {origin: spot(eastM, 0)},
+      );
+      const instruction = 'You may have to cross tram tracks to reach Markt';
+      route.steps.splice(1, 0, {
+        ...route.steps[0],
+        kind: 'start_caution',
+        instruction,
+      });
+      const trip = new Walker(route).stay(6, spot(eastM, 0));
+      expect(trip.texts.join(' ')).toBe(`${setOff} ${instruction}.`);
+    },
+  );
+
   test('on any winding route, every turn is announced once and in order', () => {
     const legs = fc.array(
       fc.tuple(fc.integer({min: 4, max: 70}), fc.boolean()),

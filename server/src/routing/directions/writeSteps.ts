@@ -82,9 +82,9 @@ function tell(
         sideStreetWording(turn, feature.name, feature.angleDeg, onward),
       ];
     case 'unknownSide':
-      return ['caution', unknownSideWording(feature.names, onward)];
+      return ['start_caution', unknownSideWording(feature.names, onward)];
     case 'tracksAtStart':
-      return ['caution', tracksAtStartWording(onward)];
+      return ['start_caution', tracksAtStartWording(onward)];
     case 'barrier':
       return ['caution', barrierWording(turn, feature.barrier, onward)];
     case 'noSidewalk':
