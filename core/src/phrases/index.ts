@@ -1,6 +1,7 @@
 export * from './access';
 export * from './bus';
 export * from './connection';
+export * from './crossings';
 export * from './instructions';
 export * from './indoor';
 export * from './layers';
@@ -10,4 +11,5 @@ export * from './places';
 export * from './preview';
 export * from './radar';
 export * from './whereAmI';
+export type {Onward} from './onward';
 export {STRAIGHT_UNDER_DEG, type Wording} from './turns';
