@@ -3,7 +3,7 @@ import type {Entrance} from '@navmap/core';
 import {meetingFraction, metresBetween, type XY} from '../geometry';
 import {TOUCH_M} from '../network/ObstacleMap';
 import {isOnFloor, nearestFloor} from '../network/readTags';
-import {isFlight, isStreet, type Way} from '../network/types';
+import {isFlight, isStreet, type Way, wayOf} from '../network/types';
 import {anchorAt, SAME_NODE_M, type Anchor} from '../search/anchors';
 import {crossesTramTracks, findLink, linesNear, type NearbyLine} from './links';
 import type {Ground, Terrain} from './Terrain';
@@ -172,10 +172,7 @@ export interface DoorLink {
 
 export function linkFrom(ground: Ground, end: Anchor, door: XY): DoorLink {
   const metres = metresBetween(end, door);
-  const floor = nearestFloor(
-    ground.network.ways[ground.network.edgeWay[end.edge]],
-    0,
-  );
+  const floor = nearestFloor(wayOf(ground.network, end.edge), 0);
   const streets = linesNear(ground, door, Math.max(0, metres - TOUCH_M))
     .filter(
       ({way, a, b}) =>

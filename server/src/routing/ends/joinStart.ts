@@ -1,6 +1,6 @@
 import {metresToLine, type XY} from '../geometry';
 import {isOnFloor} from '../network/readTags';
-import {isFlight, isStreet} from '../network/types';
+import {isFlight, isStreet, wayOf} from '../network/types';
 import {SAME_NODE_M} from '../search/anchors';
 import {
   crossesTramTracks,
@@ -128,7 +128,7 @@ export function joinStart(
       inTheWayOf: inTheWayAmong(lines),
     });
     // A street that the route begins on may go on as a bridge, right by the traveller.
-    const own = link && costs.graph.ways[costs.graph.edgeWay[link.anchor.edge]];
+    const own = link && wayOf(ground.network, link.anchor.edge);
     const goesOnAs = ({way, a, b}: NearbyLine) =>
       own &&
       isStreet(own) &&

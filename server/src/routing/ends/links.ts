@@ -10,7 +10,7 @@ import {
 import {TOUCH_M, type Side, type WayOut} from '../network/ObstacleMap';
 import {isOnFloor, nearestFloor} from '../network/readTags';
 import {CARRIAGEWAY_HALF_M} from '../network/streetTracks';
-import {isStreet, type Way} from '../network/types';
+import {isStreet, type Way, wayOf} from '../network/types';
 import {anchorAt, shapePoint, type Anchor} from '../search/anchors';
 import type {Ground} from './Terrain';
 
@@ -50,7 +50,7 @@ export function linesNear(ground: Ground, from: XY, radiusM: number) {
       const closest = closestOn(a, b, from);
       const metres = metresBetween(from, closest);
       if (metres <= radiusM) {
-        const way = network.ways[network.edgeWay[edge]];
+        const way = wayOf(network, edge);
         lines.push({a, b, shape, edge, way, closest, metres});
       }
     }
@@ -64,7 +64,7 @@ export function crossesTramTracks(
   anchor: Anchor,
   end: XY,
 ): boolean {
-  const way = network.ways[network.edgeWay[anchor.edge]];
+  const way = wayOf(network, anchor.edge);
   const kerbM = isStreet(way) ? CARRIAGEWAY_HALF_M : 0;
   const metres = metresBetween(anchor, end);
   return (

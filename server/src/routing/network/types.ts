@@ -146,6 +146,9 @@ export interface Graph {
   shapeBoxes: ArrayBuffer;
 }
 
+export const wayOf = ({ways, edgeWay}: Graph, edge: number) =>
+  ways[edgeWay[edge]];
+
 export interface Network extends Graph {
   /** Of the plane on which every x and y is measured. */
   origin: LatLng;
