@@ -127,3 +127,16 @@ describeWithRealData('around Zurich main station', () => {
     );
   });
 });
+
+describeWithRealData('below Zurich main station', () => {
+  test('the top of the stairs, which is also a node of the hall below, is no way down for a wheelchair', async () => {
+    const {route} = await load('zurich-hb.osm.pbf');
+    expect(
+      route({
+        origin: {lat: 47.3773934, lng: 8.5397425},
+        entranceId: 'n4424939142-door',
+        profile: 'wheelchair',
+      }).code,
+    ).toBe('no_step_free_route');
+  });
+});

@@ -13,22 +13,20 @@ const floorsAt = ({segments}: Joint, counts: (way: Way) => boolean) =>
 export const joinsFloors = (joint: Joint) =>
   floorsAt(joint, way => way.kind !== 'lift').size > 1;
 
-/** Halls above one another are often drawn with the same corner nodes, which are no way from floor to floor. */
+/** A hall's outline often shares nodes with the floors above and below it, and they are no way from floor to floor. */
 export function separateFloors(draft: Draft, surfaces: Set<Way>) {
-  const shared = draft.joints.filter(
-    joint =>
-      joint.segments.length > 2 &&
-      !joint.point.lift &&
-      joint.segments.some(({way}) => surfaces.has(way)) &&
-      joinsFloors(joint),
-  );
-  for (const joint of shared) {
+  for (const joint of draft.joints.filter(({point}) => !point.lift)) {
+    const tagged = joint.point.floors;
     for (const floor of floorsAt(joint, way => surfaces.has(way))) {
-      const own = draft.addJoint(joint, joint.point);
-      for (const segment of joint.segments.filter(({way}) =>
-        isOnFloor(way, floor),
-      )) {
-        draft.reattach(segment, joint, own);
+      const isElsewhere = tagged.length > 0 && !tagged.includes(floor);
+      if (isElsewhere || joinsFloors(joint)) {
+        const own = draft.addJoint(joint, joint.point);
+        for (const segment of joint.segments.filter(
+          ({way}) =>
+            isOnFloor(way, floor) && !(isElsewhere && way.floors.length !== 1),
+        )) {
+          draft.reattach(segment, joint, own);
+        }
       }
     }
   }
