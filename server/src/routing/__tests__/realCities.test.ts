@@ -57,6 +57,19 @@ describeWithRealData('from the Markt in Aachen', () => {
     );
   });
 
+  test('the town hall door on its landing is not reached across the square whose corner it also is', () => {
+    const request = {
+      origin: {lat: 50.7762966, lng: 6.0839152},
+      entranceId: 'n824119079',
+    };
+    expect(city.route({...request, profile: 'wheelchair'}).code).toBe(
+      'no_step_free_route',
+    );
+    expect(
+      city.route({...request, profile: 'walk_blind'}).steps.map(s => s.kind),
+    ).toContain('stairs');
+  });
+
   test('98% of the mapped doors can be walked to', () => {
     const ids = [
       ...new Set(

@@ -10,6 +10,7 @@ import {
   sideOf,
 } from '../geometry';
 import {otherEnd, type Draft, type Joint} from './Draft';
+import {isDoorOnLanding} from './landings';
 import type {ObstacleMap} from './ObstacleMap';
 import {nearestFloor} from './readTags';
 import {isFlight, type Way} from './types';
@@ -169,9 +170,24 @@ function connectOnce(draft: Draft, from: Joint, to: Joint, way: Way) {
 /** Makes each square walkable round its edge, and straight across where nothing stands in the way. */
 export function addSquares(
   draft: Draft,
-  squares: Square[],
+  drawn: Square[],
   obstacles: ObstacleMap,
 ) {
+  const raisedDoors = new Set(draft.joints.filter(isDoorOnLanding));
+  const atOwnHeight = (ring: number[]) => {
+    const nodes = ring
+      .slice(1)
+      .filter(node => !raisedDoors.has(draft.find(node)!));
+    return [nodes[nodes.length - 1], ...nodes];
+  };
+  const squares = drawn.map(({area, way}) => ({
+    way,
+    area: {
+      ...area,
+      outer: area.outer.map(atOwnHeight),
+      inner: area.inner.map(atOwnHeight),
+    },
+  }));
   for (const {area, way} of squares) {
     for (const ring of [...area.outer, ...area.inner]) {
       for (let i = 1; i < ring.length; i++) {
