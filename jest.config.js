@@ -15,9 +15,14 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      roots: ['core', 'server', 'sample-town', 'bench', 'scripts'].map(
-        folder => `<rootDir>/${folder}`,
-      ),
+      roots: [
+        'core',
+        'engine',
+        'server',
+        'sample-town',
+        'bench',
+        'scripts',
+      ].map(folder => `<rootDir>/${folder}`),
       testMatch: ['**/*.test.ts'],
       transform: {'\\.[jt]s$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
       transformIgnorePatterns: [

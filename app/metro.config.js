@@ -7,7 +7,11 @@ const workspace = folder => path.join(__dirname, '..', folder);
 
 module.exports = withNativeWind(
   mergeConfig(getDefaultConfig(__dirname), {
-    watchFolders: [workspace('core'), workspace('node_modules')],
+    watchFolders: [
+      workspace('core'),
+      workspace('engine'),
+      workspace('node_modules'),
+    ],
   }),
   {
     input: path.join(__dirname, 'global.css'),

@@ -50,6 +50,7 @@ module.exports = (_env, {mode}) => ({
           here('src'),
           here('web'),
           here('../core'),
+          here('../engine'),
           packageFolder('react-native-css-interop'),
         ],
         loader: 'swc-loader',

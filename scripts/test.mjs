@@ -5,7 +5,7 @@ import {ensureReady} from './upToDate.mjs';
 const checks = [
   ['prettier', '--check', '.'],
   ['eslint', '--max-warnings', '0', '.'],
-  ...['core', 'server', 'app', '.'].map(project => [
+  ...['core', 'engine', 'server', 'app', '.'].map(project => [
     'tsc',
     '--project',
     project,

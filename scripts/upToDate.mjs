@@ -48,6 +48,7 @@ export const build = step('dist/.stamp', [
   'package-lock.json',
   'server/bundle.mjs',
   'core/src',
+  'engine/src',
   'server/src',
   ...[
     'App.tsx',

@@ -1,4 +1,4 @@
-// node server/bundle.mjs DIR: bundles the navmap command, with core, as DIR/navmap.mjs.
+// node server/bundle.mjs DIR: bundles the navmap command, with core and the engine, as DIR/navmap.mjs.
 import esbuild from 'esbuild';
 import {readFileSync, rmSync} from 'node:fs';
 import path from 'node:path';

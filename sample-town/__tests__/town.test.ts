@@ -1,4 +1,5 @@
 import {bearingDeg, distanceM, facilityTypes} from '@navmap/core';
+import {createRouter} from '@navmap/engine';
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 
@@ -10,8 +11,7 @@ import {readOsm} from '../../server/src/import/osm/readOsm';
 import {applyTeamRecords} from '../../server/src/import/team/applyTeamRecords';
 import {mergeTeamRecords} from '../../server/src/import/team/mergeTeamRecords';
 import {readTeamFiles} from '../../server/src/import/team/readTeamFiles';
-import {createRouter} from '../../server/src/routing/createRouter';
-import {buildNetwork} from '../../server/src/routing/network/buildNetwork';
+import {buildNetwork} from '../../server/src/import/network/buildNetwork';
 import {toLatLng} from '../town/plane';
 import {townFiles} from '../townFiles';
 

@@ -1,7 +1,7 @@
 import type {AddressInfo} from 'node:net';
 
 import {forgetExpiredCodesAndQuotas} from './accounts/signIn';
-import {watchCity} from './city/watchCity';
+import {watchCity} from './serving/watchCity';
 import {buildApi} from './http/buildApi';
 import {InputError} from './InputError';
 import {errorKind, type Log} from './log';

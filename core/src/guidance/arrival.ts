@@ -1,6 +1,6 @@
 import type {StepKind} from '../contract';
 import {bearingDeg, distanceM, turnDeg} from '../geometry';
-import {arrivalWords} from '../phrases/guidance';
+import {arrivalWords} from '../phrases/guidance/prompts';
 import type {Utterance} from '../speech';
 import {bearingUpTo, type Course, pointAlong} from './course';
 import {AT_STEP_M, isInLift} from './following';

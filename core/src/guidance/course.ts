@@ -6,7 +6,7 @@ import {
   localPlane,
   type LocalPlane,
 } from '../geometry';
-import {approachSteps} from '../phrases/guidance';
+import {approachSteps} from '../phrases/guidance/prompts';
 
 /** A route asked for from farther off the network than this begins with the way to it. */
 const APPROACH_FROM_M = 15;

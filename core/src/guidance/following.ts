@@ -1,5 +1,5 @@
 import {distanceM} from '../geometry';
-import {WRONG_WAY_WORDS} from '../phrases/guidance';
+import {WRONG_WAY_WORDS} from '../phrases/guidance/prompts';
 import type {Position} from '../positioning';
 import {matchFix} from './progress';
 import {alerting, type Guidance, type GuidanceChange, quietly} from './state';

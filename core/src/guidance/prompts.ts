@@ -4,8 +4,8 @@ import {
   reminderWords,
   setOffWords,
   thenWords,
-} from '../phrases/guidance';
-import {STRAIGHT_UNDER_DEG} from '../phrases/turns';
+} from '../phrases/guidance/prompts';
+import {STRAIGHT_UNDER_DEG} from '../phrases/route/turns';
 import {bearingOnward, type Course, type CourseStep} from './course';
 import {AT_STEP_M, isInLift, PAST_STEP_M} from './following';
 import {type Guidance, isByHand, type Telling} from './state';

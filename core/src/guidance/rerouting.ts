@@ -5,7 +5,7 @@ import {
   RECALCULATING,
   REROUTE_FAILURE_WORDS,
   wayBackWords,
-} from '../phrases/guidance';
+} from '../phrases/guidance/prompts';
 import type {Position} from '../positioning';
 import {closestOnCourse, pointAlong} from './course';
 import {setOffAgain} from './following';

@@ -1,5 +1,5 @@
 import {distanceM} from '../geometry';
-import {SIGNAL_WORDS} from '../phrases/guidance';
+import {SIGNAL_WORDS} from '../phrases/guidance/prompts';
 import type {Position} from '../positioning';
 import {pointAlong} from './course';
 import {

@@ -1,5 +1,5 @@
 import type {Route} from '../contract';
-import {reminderWords} from '../phrases/guidance';
+import {reminderWords} from '../phrases/guidance/prompts';
 import {layOutCourse} from './course';
 
 /** A leg shorter than this is not worth its words. */

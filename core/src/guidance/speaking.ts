@@ -3,7 +3,7 @@ import {
   RECALCULATING,
   REROUTE_FAILURE_WORDS,
   WRONG_WAY_WORDS,
-} from '../phrases/guidance';
+} from '../phrases/guidance/prompts';
 import type {SpeechOutcome, Utterance} from '../speech';
 import {isInLift} from './following';
 import {

@@ -1,5 +1,5 @@
 import type {Route, RouteRefusal, RouteRequest} from '../contract';
-import type {DoorSighting} from '../phrases/guidance';
+import type {DoorSighting} from '../phrases/guidance/prompts';
 import type {Position} from '../positioning';
 import type {SpeechOutcome, Utterance} from '../speech';
 import {type Course, layOutCourse} from './course';

@@ -6,7 +6,7 @@ import {
   REROUTE_FAILURE_WORDS,
   SIGNAL_WORDS,
   WRONG_WAY,
-} from '../phrases/guidance';
+} from '../phrases/guidance/prompts';
 import {AT_STEP_M} from './following';
 import {standingAtM} from './prompts';
 import {wayBack} from './rerouting';

@@ -1,15 +1,8 @@
-export * from './access';
 export * from './bus';
 export * from './connection';
-export * from './crossings';
-export * from './instructions';
-export * from './indoor';
+export * from './guidance';
 export * from './layers';
 export * from './measures';
-export * from './notices';
 export * from './places';
-export * from './preview';
-export * from './radar';
-export * from './whereAmI';
-export type {Onward} from './onward';
-export {STRAIGHT_UNDER_DEG, type Wording} from './turns';
+export * from './planning';
+export * from './route';

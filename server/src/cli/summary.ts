@@ -1,7 +1,7 @@
 import {boundsContain, FACILITY_NOUNS, facilityTypes} from '@navmap/core';
+import type {CityRecords} from '@navmap/engine';
 
-import type {CityParts} from '../city/parts';
-import type {CityRecords} from '../city/records';
+import type {CityParts} from '../store/parts';
 import {applyTeamRecords} from '../import/team/applyTeamRecords';
 import {dormantRecords} from '../import/team/dormantRecords';
 import {hasRunOut} from '../transit/calendar';

@@ -5,7 +5,7 @@ import type {FastifyBaseLogger, FastifyInstance} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import {z} from 'zod';
 
-import type {LiveCity} from '../city/watchCity';
+import type {LiveCity} from '../serving/watchCity';
 import type {Log} from '../log';
 import type {Settings} from '../settings';
 import type {Database} from '../store/database';

@@ -16,7 +16,7 @@ import {
   tileParamsSchema,
 } from '@navmap/core';
 
-import type {LiveCity} from '../city/watchCity';
+import type {LiveCity} from '../serving/watchCity';
 import {answers, type Api, NOT_RATE_LIMITED} from './api';
 import {found} from './errors';
 import {facilitiesBody} from './facilitiesBody';

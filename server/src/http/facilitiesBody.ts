@@ -1,7 +1,7 @@
 import type {Bounds, Edition} from '@navmap/core';
 import {LRUCache} from 'lru-cache';
 
-import type {City} from '../city/loadCity';
+import type {City} from '../serving/loadCity';
 import {bodyWithLists, RecordList} from './recordLists';
 
 const KEPT = {answers: 2000, bytes: 8 * 2 ** 20, bytesEach: 2 ** 20};

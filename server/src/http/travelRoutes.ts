@@ -8,7 +8,7 @@ import {
   stopParamsSchema,
 } from '@navmap/core';
 
-import type {LiveCity} from '../city/watchCity';
+import type {LiveCity} from '../serving/watchCity';
 import {answers, type Api} from './api';
 import {found} from './errors';
 

@@ -1,8 +1,8 @@
 import path from 'node:path';
 
-import type {CityParts} from '../city/parts';
+import type {CityParts} from '../store/parts';
 import {InputError} from '../InputError';
-import {buildNetwork} from '../routing/network/buildNetwork';
+import {buildNetwork} from './network/buildNetwork';
 import {changeCity} from '../store/cityVersions';
 import type {Database} from '../store/database';
 import {readGtfs} from './gtfs/readGtfs';

@@ -1,4 +1,4 @@
-import type {CityParts} from '../city/parts';
+import type {CityParts} from './parts';
 import {InputError} from '../InputError';
 import {clearUnusedParts, readPart, writePart} from './cityParts';
 import type {Database} from './database';

@@ -5,9 +5,8 @@ import {
   distanceM,
   type LatLng,
 } from '@navmap/core';
+import {groupBy, PointIndex} from '@navmap/engine';
 
-import {groupBy} from '../city/groupBy';
-import {PointIndex} from '../city/PointIndex';
 import {
   hasRunOut,
   runsOn,

@@ -1,4 +1,5 @@
-import {groupBy} from '../city/groupBy';
+import {groupBy} from '@navmap/engine';
+
 import {runsOn, type ServiceDay} from './calendar';
 import type {
   FeedReports,

@@ -1,11 +1,12 @@
 import {
-  BASEMAP_KINDS,
   type Basemap,
+  BASEMAP_KINDS,
   type BasemapKind,
-} from '../../city/basemapData';
+  type XY,
+} from '@navmap/engine';
+
 import {Numbering} from '../Numbering';
 import {polygonsOf, type Feature} from './ground/features';
-import type {Point} from './ground/geometry';
 import {isBuilding, type Ground} from './ground/Ground';
 import {packLines} from './packed';
 import {isUnderground} from './tagValues';
@@ -58,7 +59,7 @@ function kindOf({shape, tags}: Feature): BasemapKind | undefined {
 }
 
 export function buildBasemap(ground: Ground): Basemap {
-  const lines: Point[][] = [];
+  const lines: XY[][] = [];
   const firstLines = [0];
   const kinds: number[] = [];
   const nameIndices: number[] = [];

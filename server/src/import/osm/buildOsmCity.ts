@@ -1,7 +1,11 @@
 import type {CityInfo, Place} from '@navmap/core';
+import {
+  type Addresses,
+  type Basemap,
+  type CityRecords,
+  type Streets,
+} from '@navmap/engine';
 
-import type {Basemap} from '../../city/basemapData';
-import type {CityRecords} from '../../city/records';
 import {buildBasemap} from './buildBasemap';
 import {cityInfo} from './cityInfo';
 import {entrancesOf} from './doors/entrancesOf';
@@ -13,22 +17,11 @@ import {Ground} from './ground/Ground';
 import {type StoredGround, storeGround} from './ground/storedGround';
 import {indoorMaps} from './indoorMaps';
 import {accessFields, mappersWords, noteOf} from './notes';
-import {packLines, packPoints, type PackedLines} from './packed';
+import {packLines, packPoints} from './packed';
 import {AddressBook, addressOf} from './places/addresses';
 import {findSites, type Site} from './places/findSites';
 import {lacksRelations} from './read/checkWhole';
 import {parseAccess} from './tagValues';
-
-/** Address `i` is `labels[i]`, at longitude `points[2 * i]` and latitude `points[2 * i + 1]`. */
-export interface Addresses {
-  labels: string[];
-  points: Float64Array;
-}
-
-/** Named streets and squares in the open air. Line `i` is part of `names[i]`. */
-export interface Streets extends PackedLines {
-  names: string[];
-}
 
 export interface OsmCity {
   info: CityInfo;

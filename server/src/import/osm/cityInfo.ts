@@ -1,16 +1,16 @@
 import {boundsContain, type CityInfo} from '@navmap/core';
-
-import {groupBy} from '../../city/groupBy';
-import type {OsmExtract} from './extract';
-import type {Feature} from './ground/features';
 import {
   boxCentre,
   boxOf,
+  groupBy,
   lengthOf,
   lowest,
   metresBetween,
-  type Point,
-} from './ground/geometry';
+  type XY,
+} from '@navmap/engine';
+
+import type {OsmExtract} from './extract';
+import type {Feature} from './ground/features';
 import type {Ground} from './ground/Ground';
 import {connectedRuns} from './ground/groups';
 import {LineIndex} from './ground/indexes';
@@ -26,18 +26,18 @@ function commonestCity(ground: Ground): string | undefined {
   return lowest(byCity, ([, features]) => -features.length)?.[0];
 }
 
-function middleOf(ground: Ground, sites: Sites): Point {
+function middleOf(ground: Ground, sites: Sites): XY {
   const points = sites.all.map(site => site.feature.point);
   if (points.length === 0) {
     return boxCentre(boxOf(ground.openPaths.map(path => path.point)));
   }
-  const median = (axis: keyof Point) =>
+  const median = (axis: keyof XY) =>
     Float64Array.from(points, point => point[axis]).sort()[points.length >> 1];
   return {x: median('x'), y: median('y')};
 }
 
 /** The spot near `middle` from which most of the city can be reached without stairs. */
-function startNear(ground: Ground, middle: Point): Point | undefined {
+function startNear(ground: Ground, middle: XY): XY | undefined {
   const length = (run: Feature[]) =>
     run.reduce((sum, path) => sum + lengthOf(path.vertices), 0);
   const network =

@@ -5,12 +5,11 @@ import {
   type IndoorKind,
   type IndoorMap,
 } from '@navmap/core';
+import {groupBy, type XY} from '@navmap/engine';
 
-import {groupBy} from '../../city/groupBy';
 import type {Tags} from './extract';
 import {isToilet} from './facilities/toilets';
 import {nodesOn, polygonsOf, type Feature} from './ground/features';
-import type {Point} from './ground/geometry';
 import type {Ground} from './ground/Ground';
 import {FeatureIndex} from './ground/indexes';
 import {oneLine} from './notes';
@@ -57,7 +56,7 @@ function drawn(
   feature: Feature,
   kind: IndoorKind,
 ): FloorPlan['features'][number] {
-  const position = (point: Point) => {
+  const position = (point: XY) => {
     const {lat, lng} = ground.latLng(point);
     return [lng, lat];
   };

@@ -1,15 +1,8 @@
-import type {Point} from './ground/geometry';
+import {type PackedLines, type XY} from '@navmap/engine';
+
 import type {Ground} from './ground/Ground';
 
-/** Many lines in two arrays, which a server loads at once and holds in little memory. */
-export interface PackedLines {
-  /** Line `i` is the points from `starts[i]` up to `starts[i + 1]`. */
-  starts: Uint32Array;
-  /** Longitude, latitude, longitude... */
-  points: Float64Array;
-}
-
-export function packPoints(ground: Ground, points: Point[]): Float64Array {
+export function packPoints(ground: Ground, points: XY[]): Float64Array {
   const packed = new Float64Array(points.length * 2);
   points.forEach((point, at) => {
     const {lat, lng} = ground.latLng(point);
@@ -19,9 +12,9 @@ export function packPoints(ground: Ground, points: Point[]): Float64Array {
   return packed;
 }
 
-export function packLines(ground: Ground, lines: Point[][]): PackedLines {
+export function packLines(ground: Ground, lines: XY[][]): PackedLines {
   const starts = new Uint32Array(lines.length + 1);
-  const points: Point[] = [];
+  const points: XY[] = [];
   lines.forEach((line, at) => {
     line.forEach(point => points.push(point));
     starts[at + 1] = points.length;

@@ -1,7 +1,6 @@
 import {capitalised, type Entrance, FACILITY_NOUNS} from '@navmap/core';
+import {type CityRecords, groupBy} from '@navmap/engine';
 
-import type {CityRecords} from '../../city/records';
-import {groupBy} from '../../city/groupBy';
 import {editionsOf} from '../osm/recordRules';
 import {
   type Correction,

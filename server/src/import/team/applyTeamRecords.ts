@@ -1,6 +1,6 @@
 import type {Beacon, Entrance, Facility, Place} from '@navmap/core';
+import type {CityRecords} from '@navmap/engine';
 
-import type {CityRecords} from '../../city/records';
 import {accessFields} from '../osm/notes';
 import {asSharedDoor} from '../osm/recordRules';
 import {Overlay} from './Overlay';

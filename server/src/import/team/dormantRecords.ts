@@ -1,4 +1,5 @@
-import type {CityRecords} from '../../city/records';
+import type {CityRecords} from '@navmap/engine';
+
 import {Overlay} from './Overlay';
 import {KINDS, type TeamRecords} from './teamRecords';
 

@@ -1,4 +1,5 @@
-import type {CityRecords} from '../../city/records';
+import type {CityRecords} from '@navmap/engine';
+
 import {cellOf, NONE} from './cells';
 import {COMMENT_MARK, INDOOR, RECORD_COLUMN} from './columns';
 import {Overlay} from './Overlay';

@@ -4,8 +4,8 @@ import {
   type FloorPlan,
   floorWords,
 } from '@navmap/core';
+import {groupBy} from '@navmap/engine';
 
-import {groupBy} from '../../city/groupBy';
 import {BOTTOM_TO_TOP} from '../osm/recordRules';
 import {quoted} from '../table/Row';
 import type {Outcome} from './correctRecord';

@@ -1,7 +1,6 @@
 import type {Bounds} from '@navmap/core';
+import {type CityRecords, groupBy} from '@navmap/engine';
 
-import type {CityRecords} from '../../city/records';
-import {groupBy} from '../../city/groupBy';
 import {quoted, Row} from '../table/Row';
 import {applyTeamRecords} from './applyTeamRecords';
 import {

@@ -1,7 +1,12 @@
 import {capitalised, compassPoint} from '@navmap/core';
+import {
+  bearingBetween,
+  boxCentre,
+  boxOf,
+  groupBy,
+  type XY,
+} from '@navmap/engine';
 
-import {groupBy} from '../../../city/groupBy';
-import {bearingBetween, boxCentre, boxOf, type Point} from '../ground/geometry';
 import type {Ground} from '../ground/Ground';
 import {oneLine} from '../notes';
 import {streetOf} from '../places/addresses';
@@ -28,7 +33,7 @@ function kindOf(door: Door, hasMain: boolean): string {
 }
 
 /** "on Markt", "on the north side" */
-export function whereWords(ground: Ground, site: Site, point: Point): string {
+export function whereWords(ground: Ground, site: Site, point: XY): string {
   const street = ground.streetAt(point, FARTHEST_FACING_STREET_M);
   const outline = site.building ?? site.feature;
   if (street || outline.shape === 'node') {
@@ -60,7 +65,7 @@ function nameOf(ground: Ground, site: Site, door: Door, hasMain: boolean) {
 }
 
 /** Tells doors of one name apart by where they are: "north end", "2 of 3 from the west". */
-function positionWords(points: Point[]): string[] {
+function positionWords(points: XY[]): string[] {
   const [west, south, east, north] = boxOf(points);
   const runsEast = east - west >= north - south;
   const [first, last] = runsEast ? ['west', 'east'] : ['north', 'south'];

@@ -1,6 +1,7 @@
+import {lowest, metresBetween} from '@navmap/engine';
+
 import type {OsmRelation} from '../extract';
 import {holds, nodesOn, type Feature} from '../ground/features';
-import {lowest, metresBetween} from '../ground/geometry';
 import type {Ground} from '../ground/Ground';
 import {addressOf} from '../places/addresses';
 import {isStation} from '../places/categories';

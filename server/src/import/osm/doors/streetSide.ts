@@ -1,12 +1,13 @@
-import type {Feature} from '../ground/features';
 import {
   between,
   closestOn,
   lowest,
   metresBetween,
   ringsContain,
-  type Point,
-} from '../ground/geometry';
+  type XY,
+} from '@navmap/engine';
+
+import type {Feature} from '../ground/features';
 import type {Ground} from '../ground/Ground';
 
 /** Off the wall, so that the spot is plainly outdoors. */
@@ -24,13 +25,13 @@ const OTHER_STREET_COST_M = 15;
 
 /** A point on the wall from `a` to `b`. */
 interface Spot {
-  onWall: Point;
-  a: Point;
-  b: Point;
+  onWall: XY;
+  a: XY;
+  b: XY;
 }
 
 /** Spots along the outer walls: one facing the place on each, and more on long ones. */
-function spotsAround(outline: Feature, place: Point) {
+function spotsAround(outline: Feature, place: XY) {
   const spots: Spot[] = [];
   for (const ring of outline.parts.slice(0, outline.outerRings || undefined)) {
     for (let at = 1; at < ring.length; at++) {
@@ -64,7 +65,7 @@ function stepOutside(outline: Feature, {onWall, a, b}: Spot) {
 }
 
 /** A place in the open air is reached where it stands, unless that is on the tracks or in the water. */
-export function openAirSpot(ground: Ground, {point}: Feature): Point {
+export function openAirSpot(ground: Ground, {point}: Feature): XY {
   const link = ground.pathIndex.nearest(point, FARTHEST_PATH_M);
   const isInReach =
     link && link.distanceM <= SHORT_LINK_M && ground.isClear(point, link.point);
@@ -80,7 +81,7 @@ export function streetSide(
   place: Feature,
   outline: Feature,
   street: string | undefined,
-): Point {
+): XY {
   const spots = spotsAround(outline, place.point)
     .map(spot => ({
       spot,
@@ -90,7 +91,7 @@ export function streetSide(
     }))
     .sort((one, other) => one.cost - other.cost);
 
-  let best: {point: Point; cost: number} | undefined;
+  let best: {point: XY; cost: number} | undefined;
   for (const {spot, cost: costSoFar} of spots) {
     const toBeat = best?.cost ?? Infinity;
     if (costSoFar >= toBeat) {

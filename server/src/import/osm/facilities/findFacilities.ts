@@ -1,10 +1,9 @@
 import {boundsContain, type Bounds} from '@navmap/core';
+import {BoxIndex, metresBetween, widened} from '@navmap/engine';
 
 import type {Door} from '../doors/findDoors';
 import {holds, nodesOn, type Feature} from '../ground/features';
-import {metresBetween, widened} from '../ground/geometry';
 import type {Ground} from '../ground/Ground';
-import {BoxIndex} from '../ground/indexes';
 import type {Site, Sites} from '../places/findSites';
 import {floorOf} from '../tagValues';
 import {isOpenToAll, type Finding} from './finding';

@@ -1,8 +1,8 @@
 import type {Access, FacilityType} from '@navmap/core';
+import type {XY} from '@navmap/engine';
 
 import type {Tags} from '../extract';
 import type {Feature} from '../ground/features';
-import type {Point} from '../ground/geometry';
 import {
   feeWords,
   hoursWords,
@@ -22,7 +22,7 @@ export interface Finding {
   members: Feature[];
   /** Only mentioned in another thing's tags, so its exact spot is not known. */
   mentioned: boolean;
-  point: Point;
+  point: XY;
   floor: number | null;
   access: Access;
   note: string;

@@ -1,8 +1,8 @@
 import type {Access} from '@navmap/core';
+import {metresBetween, widened} from '@navmap/engine';
 
 import type {Tags} from '../extract';
 import {holds, type Feature} from '../ground/features';
-import {metresBetween, widened} from '../ground/geometry';
 import type {Ground} from '../ground/Ground';
 import {FeatureIndex} from '../ground/indexes';
 import {isLift, levelsOf, parseAccess} from '../tagValues';

@@ -1,6 +1,7 @@
+import {lengthOf} from '@navmap/engine';
+
 import type {Tags} from '../extract';
 import type {Feature} from '../ground/features';
-import {lengthOf} from '../ground/geometry';
 import type {Ground} from '../ground/Ground';
 import {connectedRuns} from '../ground/groups';
 import {LineIndex} from '../ground/indexes';

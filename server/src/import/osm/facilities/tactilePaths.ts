@@ -1,8 +1,8 @@
 import {spokenDistance} from '@navmap/core';
+import {lengthOf, lowest} from '@navmap/engine';
 
 import type {Tags} from '../extract';
 import {nodesOn, type Feature} from '../ground/features';
-import {lengthOf, lowest} from '../ground/geometry';
 import type {Ground} from '../ground/Ground';
 import {connectedRuns} from '../ground/groups';
 import {finding, isOpenToAll, type Finding} from './finding';

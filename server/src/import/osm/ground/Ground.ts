@@ -1,9 +1,9 @@
 import type {LatLng} from '@navmap/core';
+import {boxArea, boxOf, type XY} from '@navmap/engine';
 
 import type {OsmExtract, Tags} from '../extract';
 import {isPrivate, isUnderground} from '../tagValues';
 import {featuresOf, type Feature} from './features';
-import {boxArea, boxOf, type Point} from './geometry';
 import {crosses, FeatureIndex, LineIndex} from './indexes';
 
 const WALKABLE_HIGHWAY =
@@ -46,7 +46,7 @@ const isObstacle = ({shape, tags}: Feature) =>
 /** The extract on a flat plane, indexed for the questions that every kind of record asks. */
 export class Ground {
   readonly features: Feature[];
-  readonly latLng: (point: Point) => LatLng;
+  readonly latLng: (point: XY) => LatLng;
   readonly streets: Feature[];
   /** Step-free, open to all, and at street level. The walking network has its own, finer rules. */
   readonly openPaths: Feature[];
@@ -86,12 +86,12 @@ export class Ground {
       .find(building => boxArea(building.box) >= boxArea(feature.box));
   }
 
-  streetAt(point: Point, withinM = FARTHEST_NAMING_STREET_M) {
+  streetAt(point: XY, withinM = FARTHEST_NAMING_STREET_M) {
     return this.streetIndex.nearest(point, withinM)?.line.tags.name;
   }
 
   /** Whether a straight walk meets no building, barrier or stairs. */
-  isClear(from: Point, to: Point): boolean {
+  isClear(from: XY, to: XY): boolean {
     const box = boxOf([from, to]);
     return [this.buildings, this.obstacles].every(index =>
       index.touching(box).every(feature => !crosses(feature, from, to)),

@@ -1,18 +1,18 @@
 import {localPlane, type LatLng} from '@navmap/core';
-
-import {MISSING_NODE, type OsmExtract, type Tags} from '../extract';
-import {isLift} from '../tagValues';
 import {
   boxOf,
   halfwayAlong,
   pointInside,
   ringsContain,
   type Box,
-  type Point,
-} from './geometry';
+  type XY,
+} from '@navmap/engine';
+
+import {MISSING_NODE, type OsmExtract, type Tags} from '../extract';
+import {isLift} from '../tagValues';
 
 /** A node. Features that share a node share this object. */
-export interface Vertex extends Point {
+export interface Vertex extends XY {
   /** The node as a feature, if it has tags. */
   feature: Feature | null;
 }
@@ -29,12 +29,12 @@ export interface Feature {
   vertices: Vertex[];
   box: Box;
   /** On the node or line, or inside the area. */
-  point: Point;
+  point: XY;
 }
 
 export interface Features {
   all: Feature[];
-  latLng(point: Point): LatLng;
+  latLng(point: XY): LatLng;
 }
 
 /** OpenStreetMap's own precision, about 1 cm. */

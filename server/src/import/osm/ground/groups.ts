@@ -1,16 +1,10 @@
-import {groupBy} from '../../../city/groupBy';
+import {DisjointSets, groupBy} from '@navmap/engine';
+
 import type {Feature, Vertex} from './features';
 
 /** The features that reach one another through shared nodes. */
 export function connectedRuns(features: readonly Feature[]): Feature[][] {
-  const parents = features.map((_, at) => at);
-  const rootOf = (start: number) => {
-    let at = start;
-    while (parents[at] !== at) {
-      at = parents[at] = parents[parents[at]];
-    }
-    return at;
-  };
+  const runs = new DisjointSets(features.length);
   const firstAt = new Map<Vertex, number>();
   features.forEach(({vertices}, at) => {
     for (const vertex of vertices) {
@@ -18,11 +12,11 @@ export function connectedRuns(features: readonly Feature[]): Feature[][] {
       if (other === undefined) {
         firstAt.set(vertex, at);
       } else {
-        parents[rootOf(at)] = rootOf(other);
+        runs.join(at, other);
       }
     }
   });
-  return [...groupBy(features.keys(), rootOf).values()].map(run =>
+  return [...groupBy(features.keys(), at => runs.setOf(at)).values()].map(run =>
     run.map(at => features[at]),
   );
 }

@@ -1,47 +1,16 @@
-import Flatbush from 'flatbush';
-
-import {holds, type Feature} from './features';
 import {
   boxArea,
+  BoxIndex,
   boxOf,
   closestOn,
   metresBetween,
   segmentsCross,
-  type Box,
-  type Point,
-} from './geometry';
+  type XY,
+} from '@navmap/engine';
+
+import {holds, type Feature} from './features';
 
 const FIRST_SEARCH_RADIUS_M = 16;
-
-/** Finds items by their boxes. */
-export class BoxIndex<T> {
-  private readonly tree?: Flatbush;
-
-  constructor(
-    private readonly items: readonly T[],
-    boxOfItem: (item: T) => Box,
-  ) {
-    // Flatbush refuses to be empty.
-    if (items.length > 0) {
-      this.tree = new Flatbush(items.length);
-      for (const item of items) {
-        const box = boxOfItem(item);
-        this.tree.add(box[0], box[1], box[2], box[3]);
-      }
-      this.tree.finish();
-    }
-  }
-
-  touching([west, south, east, north]: Box): T[] {
-    return (this.tree?.search(west, south, east, north) ?? []).map(
-      at => this.items[at],
-    );
-  }
-
-  around({x, y}: Point, radiusM: number): T[] {
-    return this.touching([x - radiusM, y - radiusM, x + radiusM, y + radiusM]);
-  }
-}
 
 export class FeatureIndex extends BoxIndex<Feature> {
   constructor(features: readonly Feature[]) {
@@ -62,13 +31,13 @@ export class FeatureIndex extends BoxIndex<Feature> {
 
 interface Segment {
   line: Feature;
-  a: Point;
-  b: Point;
+  a: XY;
+  b: XY;
 }
 
 export interface NearestLine {
   line: Feature;
-  point: Point;
+  point: XY;
   distanceM: number;
 }
 
@@ -89,7 +58,7 @@ export class LineIndex extends BoxIndex<Segment> {
     super(segmentsOf(lines), ({a, b}) => boxOf([a, b]));
   }
 
-  nearest(to: Point, withinM: number): NearestLine | undefined {
+  nearest(to: XY, withinM: number): NearestLine | undefined {
     for (let reach = FIRST_SEARCH_RADIUS_M; ; reach *= 2) {
       const radiusM = Math.min(reach, withinM);
       let best: NearestLine | undefined;
@@ -107,7 +76,7 @@ export class LineIndex extends BoxIndex<Segment> {
   }
 }
 
-export function crosses({parts}: Feature, from: Point, to: Point): boolean {
+export function crosses({parts}: Feature, from: XY, to: XY): boolean {
   return parts.some(part =>
     part.some((b, at) => at > 0 && segmentsCross(part[at - 1], b, from, to)),
   );

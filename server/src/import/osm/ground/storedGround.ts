@@ -1,12 +1,17 @@
 // The team adds places long after the extract has gone, and their doors are guessed by the same rules as the map's.
 import {type Bounds, boundsAround, type LatLng} from '@navmap/core';
+import {
+  type Basemap,
+  BASEMAP_KINDS,
+  boundsOfLines,
+  BoxIndex,
+  type PackedLines,
+} from '@navmap/engine';
 
-import {BASEMAP_KINDS, type Basemap} from '../../../city/basemapData';
 import {Numbering} from '../../Numbering';
 import type {OsmExtract, Tags} from '../extract';
-import {type PackedLines, packLines} from '../packed';
+import {packLines} from '../packed';
 import {Ground} from './Ground';
-import {BoxIndex} from './indexes';
 
 /** Further than any path that a door is linked to. */
 const SURROUNDINGS_M = 250;
@@ -36,17 +41,6 @@ export function storeGround(ground: Ground): StoredGround {
   };
 }
 
-function boundsOf({starts, points}: PackedLines, line: number): Bounds {
-  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (let at = starts[line]; at < starts[line + 1]; at++) {
-    west = Math.min(west, points[2 * at]);
-    east = Math.max(east, points[2 * at]);
-    south = Math.min(south, points[2 * at + 1]);
-    north = Math.max(north, points[2 * at + 1]);
-  }
-  return [west, south, east, north];
-}
-
 /** The ground near some positions, which are its first features, in order. */
 export function groundAround(
   positions: LatLng[],
@@ -58,7 +52,7 @@ export function groundAround(
     boundsAround(position, SURROUNDINGS_M),
   );
   const isNear = (lines: PackedLines, line: number) =>
-    surroundings.touching(boundsOf(lines, line)).length > 0;
+    surroundings.touching(boundsOfLines(lines, line)).length > 0;
   const lngs = positions.map(({lng}) => lng);
   const lats = positions.map(({lat}) => lat);
   const nodesOf = ({starts, points}: PackedLines, line: number) => {

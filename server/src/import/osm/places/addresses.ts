@@ -1,6 +1,7 @@
+import {lowest, metresBetween} from '@navmap/engine';
+
 import type {Tags} from '../extract';
 import type {Feature} from '../ground/features';
-import {lowest, metresBetween} from '../ground/geometry';
 import type {Ground} from '../ground/Ground';
 import {FeatureIndex} from '../ground/indexes';
 import {oneLine} from '../notes';

@@ -1,11 +1,16 @@
 import {boundsContain, type Bounds} from '@navmap/core';
+import {
+  BoxIndex,
+  groupBy,
+  lowest,
+  metresBetween,
+  widened,
+} from '@navmap/engine';
 
-import {groupBy} from '../../../city/groupBy';
 import type {Tags} from '../extract';
 import {holds, type Feature} from '../ground/features';
-import {lowest, metresBetween, widened} from '../ground/geometry';
 import type {Ground} from '../ground/Ground';
-import {BoxIndex, FeatureIndex} from '../ground/indexes';
+import {FeatureIndex} from '../ground/indexes';
 import {isUnderground} from '../tagValues';
 import {identityOf, isStation, useOf} from './categories';
 

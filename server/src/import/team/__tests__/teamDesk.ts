@@ -2,7 +2,8 @@ import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
-import type {CityRecords} from '../../../city/records';
+import type {CityRecords} from '@navmap/engine';
+
 import {buildOsmCity} from '../../osm/buildOsmCity';
 import {readOsm} from '../../osm/readOsm';
 import {applyTeamRecords} from '../applyTeamRecords';

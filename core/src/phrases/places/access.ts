@@ -1,0 +1,31 @@
+import type {Access, Edition, FacilityType} from '../../contract';
+
+const ACCESS_WORDS: Record<Edition, Record<Access, string>> = {
+  wheelchair: {
+    yes: 'Accessible',
+    limited: 'Limited access',
+    no: 'Not accessible',
+    unknown: 'Access unknown',
+  },
+  // The data describes wheelchair access, so a blind traveller is told just that.
+  blind: {
+    yes: 'Step-free',
+    limited: 'Partly wheelchair accessible',
+    no: 'Not wheelchair accessible',
+    unknown: 'Wheelchair access unknown',
+  },
+};
+
+export function accessWords(access: Access, edition: Edition): string {
+  return ACCESS_WORDS[edition][access];
+}
+
+export const FACILITY_NOUNS: Record<FacilityType, string> = {
+  entrance: 'entrance',
+  toilet: 'toilet',
+  lift: 'lift',
+  ramp: 'ramp',
+  parking: 'accessible parking',
+  tactile_path: 'tactile path',
+  service_desk: 'service desk',
+};

@@ -1,0 +1,4 @@
+export * from './access';
+export * from './indoor';
+export * from './places';
+export * from './whereAmI';

@@ -1,0 +1,102 @@
+import type {NearbyAnswer} from '../../contract';
+import {bearingDeg, distanceM, turnDeg} from '../../geometry';
+import type {Position} from '../../positioning';
+import {NEEDS_CONNECTION} from '../connection';
+import {
+  capitalised,
+  compassPoint,
+  floorWords,
+  spokenDistance,
+} from '../measures';
+
+type Here = NearbyAnswer['here'];
+
+const AT_BEACON_M = 6;
+const ROUGH_FROM_M = 25;
+const ROAD_WITHIN_M = 30;
+/** A street is mapped as its middle line, and this close to that one may be standing on it. */
+const ROAD_HALF_WIDTH_M = 3;
+
+export interface Whereabouts {
+  place: string;
+  /** Null with no compass. */
+  facing: string | null;
+  note: string | null;
+}
+
+/** Such a position needs no address, and so no connection. */
+export function isAtBeacon({source, beacon, accuracyM}: Position): boolean {
+  return source === 'beacon' && beacon !== null && accuracyM <= AT_BEACON_M;
+}
+
+function zoneWords({beacon, floor}: Position): string | null {
+  const zone = beacon?.announceText.replace(/\.$/, '');
+  return zone && floor !== null
+    ? `${floorWords(floor)}, ${zone}`
+    : (zone ?? null);
+}
+
+function addressWords(here: Here | null): string {
+  if (!here) {
+    return `${NEEDS_CONNECTION} to find the address`;
+  }
+  const {address, street} = here;
+  if (address && street && !address.includes(street)) {
+    return `Near ${address}, by ${street}`;
+  }
+  const name = address ?? street;
+  return name ? `Near ${name}` : 'No address or street is mapped here';
+}
+
+/** Only where the road is farther off than the position could be wrong, or it might lie on any side. */
+function roadWords(position: Position, here: Here | null, heading: number) {
+  if (!here?.streetPoint || position.floor !== null) {
+    return null;
+  }
+  const awayM = distanceM(position, here.streetPoint);
+  if (
+    awayM <= Math.max(position.accuracyM, ROAD_HALF_WIDTH_M) ||
+    awayM > ROAD_WITHIN_M
+  ) {
+    return null;
+  }
+  const turn = turnDeg(heading, bearingDeg(position, here.streetPoint));
+  const sides = ['ahead', 'on your right', 'behind you', 'on your left'];
+  // Named, since it is only the nearest one, and may be a square.
+  return `road ${sides[(Math.round(turn / 90) + 4) % 4]}: ${here.street}`;
+}
+
+function noteWords(position: Position): string | null {
+  const zone = zoneWords(position);
+  if (zone) {
+    return `Nearest beacon: ${zone}`;
+  }
+  return position.accuracyM > ROUGH_FROM_M
+    ? `Your position may be off by ${spokenDistance(position.accuracyM)}`
+    : null;
+}
+
+/** `here` is null where the backend could not be asked. */
+export function whereabouts(
+  position: Position,
+  here: Here | null,
+  heading: number | null,
+): Whereabouts {
+  const zone = isAtBeacon(position) && zoneWords(position);
+  const facing =
+    heading === null
+      ? null
+      : [
+          `Facing ${compassPoint(heading)}`,
+          !zone && roadWords(position, here, heading),
+        ]
+          .filter(Boolean)
+          .join(', ');
+  return zone
+    ? {place: capitalised(zone), facing, note: null}
+    : {place: addressWords(here), facing, note: noteWords(position)};
+}
+
+export function spokenWhereabouts({place, facing, note}: Whereabouts): string {
+  return `${[place, facing, note].filter(Boolean).join('. ')}.`;
+}

@@ -1,0 +1,5 @@
+export * from './crossings';
+export * from './instructions';
+export * from './notices';
+export type {Onward} from './onward';
+export {STRAIGHT_UNDER_DEG, type Wording} from './turns';

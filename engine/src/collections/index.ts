@@ -1,0 +1,2 @@
+export * from './DisjointSets';
+export * from './groupBy';

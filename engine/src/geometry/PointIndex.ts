@@ -1,0 +1,26 @@
+import {boundsAround, distanceM, type LatLng} from '@navmap/core';
+
+import {BoxIndex} from './BoxIndex';
+
+export class PointIndex<T extends LatLng> extends BoxIndex<T> {
+  constructor(points: readonly T[]) {
+    super(points, ({lat, lng}) => [lng, lat, lng, lat]);
+  }
+
+  /** Nearest first. */
+  within(from: LatLng, radiusM: number): T[] {
+    // Each key is whole millimetres and then an index, as plain numbers sort many times faster than objects.
+    const keys: number[] = [];
+    const {length} = this.items;
+    // The tree's own coordinates lie side by side in memory, which the records' do not.
+    this.tree?.search(...boundsAround(from, radiusM), (index, x, y) => {
+      const awayM = distanceM(from, {lat: y, lng: x});
+      if (awayM <= radiusM) {
+        keys.push(Math.round(awayM * 1000) * length + index);
+      }
+      return false;
+    });
+    const sorted = new Float64Array(keys).sort();
+    return keys.map((_, rank) => this.items.at(sorted[rank] % length)!);
+  }
+}

@@ -1,0 +1,6 @@
+export * from './addresses';
+export * from './basemap';
+export * from './floors';
+export * from './lines';
+export * from './network';
+export * from './records';

@@ -1,0 +1,2 @@
+export * from './createDirectory';
+export * from './createLocator';

@@ -1,0 +1,93 @@
+import {groupBy} from '../../collections/groupBy';
+import {letterBits, LetterSieve} from './LetterSieve';
+import {spellingsOf, wordsOf} from './words';
+
+/** How well a typed word fits an indexed one. */
+export const FIT = {whole: 1, prefix: 0.8, insideCompound: 0.65, typo: 0.6};
+/** Shorter words are too like each other to be forgiven much. */
+const SHORTEST_FORGIVEN_WORD = 3;
+const SHORTEST_COMPOUND_PART = 4;
+
+const hasOneBitAtMost = (bits: number) => (bits & (bits - 1)) === 0;
+
+/** One letter is wrong, missing or extra, or two are swapped. */
+function isOneTypoApart(a: string, b: string): boolean {
+  let at = 0;
+  while (at < a.length && a[at] === b[at]) {
+    at++;
+  }
+  const sameAfter = (skipA: number, skipB: number) =>
+    a.slice(at + skipA) === b.slice(at + skipB);
+  const isSwapped = a[at] === b[at + 1] && a[at + 1] === b[at];
+  return (
+    sameAfter(1, 1) ||
+    sameAfter(0, 1) ||
+    sameAfter(1, 0) ||
+    (isSwapped && sameAfter(2, 2))
+  );
+}
+
+function fitInside(typed: string, word: string): number {
+  const at = word.indexOf(typed);
+  if (at === 0) {
+    return word.length === typed.length ? FIT.whole : FIT.prefix;
+  }
+  return at > 0 && typed.length >= SHORTEST_COMPOUND_PART
+    ? FIT.insideCompound
+    : 0;
+}
+
+/**
+ * Finds the numbered documents that hold a word, or something like it. A city has only thousands of
+ * distinct words, and sifting them all by their letters is quicker than a fuzzy walk of a trie.
+ */
+export class WordIndex {
+  private readonly words: string[];
+  private readonly letters: number[];
+  private readonly documents: number[][];
+  private readonly sieve: LetterSieve;
+
+  /** A document's number is its place in `texts`. */
+  constructor(texts: string[]) {
+    const holders = new Map<string, number[]>();
+    // Many places share a category or a name, which is then taken apart once.
+    for (const [text, sharers] of groupBy(texts.keys(), at => texts[at])) {
+      for (const spelling of wordsOf(text).flatMap(spellingsOf)) {
+        const documents = holders.get(spelling) ?? [];
+        sharers.forEach(document => documents.push(document));
+        holders.set(spelling, documents);
+      }
+    }
+    this.words = [...holders.keys()];
+    this.documents = [...holders.values()];
+    this.letters = this.words.map(letterBits);
+    this.sieve = new LetterSieve(this.letters);
+  }
+
+  /** Calls `found` for each match, so perhaps several times for a document. */
+  match(word: string, found: (documents: number[], fit: number) => void) {
+    const {words, letters, documents} = this;
+    for (const typed of spellingsOf(word)) {
+      const typedLetters = letterBits(typed);
+      // House number 113 is no typo for 118.
+      const forgivesTypos =
+        typed.length >= SHORTEST_FORGIVEN_WORD && !/^\d+$/.test(typed);
+      for (const at of this.sieve.sift(typedLetters, forgivesTypos)) {
+        const hasEveryLetter = (typedLetters & ~letters[at]) === 0;
+        let fit = hasEveryLetter ? fitInside(typed, words[at]) : 0;
+        if (
+          fit === 0 &&
+          forgivesTypos &&
+          hasOneBitAtMost(letters[at] & ~typedLetters) &&
+          Math.abs(words[at].length - typed.length) <= 1 &&
+          isOneTypoApart(typed, words[at])
+        ) {
+          fit = FIT.typo;
+        }
+        if (fit > 0) {
+          found(documents[at], fit);
+        }
+      }
+    }
+  }
+}

@@ -1,0 +1,51 @@
+import {closestFraction, turnDeg} from '@navmap/core';
+
+import {bearingBetween, hypot} from '../../geometry/sightlines';
+import type {Spot, Trace} from './Trace';
+
+/** A path that keeps this close to a straight line is straight. */
+const WOBBLE_M = 1.5;
+
+export interface Corner {
+  index: number;
+  /** Between the straight stretches on each side. */
+  angleDeg: number;
+}
+
+/** Douglas and Peucker's simplification: the spots between two others that shape the path. */
+function collect(spots: Spot[], first: number, last: number, kept: number[]) {
+  const {x: ax, y: ay} = spots[first];
+  const {x: bx, y: by} = spots[last];
+  let farthest = -1;
+  let farthestM = WOBBLE_M;
+  for (let i = first + 1; i < last; i++) {
+    const {x, y} = spots[i];
+    const fraction = closestFraction(x, y, ax, ay, bx, by);
+    const offM = hypot(
+      ax + (bx - ax) * fraction - x,
+      ay + (by - ay) * fraction - y,
+    );
+    if (offM > farthestM) {
+      farthest = i;
+      farthestM = offM;
+    }
+  }
+  if (farthest >= 0) {
+    collect(spots, first, farthest, kept);
+    kept.push(farthest);
+    collect(spots, farthest, last, kept);
+  }
+}
+
+export function findCorners({spots, lastMapped}: Trace): Corner[] {
+  const kept = [0];
+  collect(spots, 0, lastMapped, kept);
+  kept.push(lastMapped);
+  return kept.slice(1, -1).map((index, i) => ({
+    index,
+    angleDeg: turnDeg(
+      bearingBetween(spots[kept[i]], spots[index]),
+      bearingBetween(spots[index], spots[kept[i + 2]]),
+    ),
+  }));
+}
