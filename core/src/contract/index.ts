@@ -6,3 +6,4 @@ export * from './limits';
 export * from './queries';
 export * from './records';
 export * from './route';
+export * from './routeRequest';

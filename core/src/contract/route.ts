@@ -1,7 +1,6 @@
 import {z} from 'zod';
 
 import {
-  errorSchema,
   floorSchema,
   idSchema,
   latLngSchema,
@@ -9,19 +8,8 @@ import {
   lngLatSchema,
   lngSchema,
 } from './common';
-import {entranceSchema, placeSchema} from './records';
-
-export const profileSchema = z.enum(['walk_blind', 'wheelchair']);
-export type Profile = z.infer<typeof profileSchema>;
-
-export const routeRequestSchema = z.object({
-  origin: latLngSchema.extend({floor: floorSchema.optional()}),
-  entranceId: idSchema,
-  /** Which place is meant, where several share the door. */
-  placeId: idSchema.optional(),
-  profile: profileSchema,
-});
-export type RouteRequest = z.infer<typeof routeRequestSchema>;
+import {entranceSchema} from './records';
+import {profileSchema} from './routeRequest';
 
 const stepKinds = [
   'depart',
@@ -71,22 +59,3 @@ export const routeSchema = z.object({
   notices: z.array(z.string()),
 });
 export type Route = z.infer<typeof routeSchema>;
-
-/** Why there is no route. Every door that it offers can be reached. */
-export const routeRefusalSchema = z.discriminatedUnion('code', [
-  errorSchema.extend({
-    code: z.literal('no_step_free_route'),
-    otherEntrances: z.array(entranceSchema),
-    alternative: z
-      .object({place: placeSchema, entrance: entranceSchema})
-      .nullable(),
-  }),
-  errorSchema.extend({
-    code: z.literal('no_mapped_path'),
-    otherEntrances: z.array(entranceSchema),
-  }),
-  errorSchema.extend({
-    code: z.enum(['outside_city', 'far_from_path', 'route_too_long']),
-  }),
-]);
-export type RouteRefusal = z.infer<typeof routeRefusalSchema>;

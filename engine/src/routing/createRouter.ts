@@ -94,7 +94,7 @@ export function createRouter(
       (why === 'obstructed' ||
         Array.isArray(approach('walk_blind', start, door.entrance)));
     if (!isBarredToWheels) {
-      return {...refusal('no_mapped_path'), otherEntrances};
+      return {...refusal('no_mapped_path'), otherEntrances, alternative: null};
     }
     let tries = 0;
     let alternative: Door | null = null;
@@ -104,12 +104,17 @@ export function createRouter(
         break;
       }
     }
-    return {...refusal('no_step_free_route'), otherEntrances, alternative};
+    return {
+      ...refusal('no_step_free_route'),
+      otherEntrances,
+      alternative,
+      canGoAnyway: false,
+    };
   }
 
   function route(request: RouteRequest): Route | RouteRefusal | null {
     const {origin, profile} = request;
-    const door = doors.find(request.entranceId, request.placeId);
+    const door = doors.find(request.entranceId ?? '', request.placeId);
     if (!door) {
       return null;
     }
@@ -127,6 +132,7 @@ export function createRouter(
           ...refusal('no_step_free_route'),
           otherEntrances: [],
           alternative: null,
+          canGoAnyway: false,
         };
       }
       return refusal(

@@ -126,6 +126,7 @@ export function routeNotices(
 export const REFUSAL_WORDS: Record<RouteRefusal['code'], string> = {
   no_step_free_route: 'No step-free route',
   no_mapped_path: 'No mapped path to this door',
+  none_nearby: 'No toilet that you can use can be reached nearby',
   outside_city: 'You are outside the mapped city',
   far_from_path: 'No mapped path can be reached from where you are',
   route_too_long: `This door is more than ${writtenDistance(LIMITS.routeLengthM)} away, too far for a route`,
