@@ -4,6 +4,7 @@ import {act} from '@testing-library/react-native';
 import {createSpeaker} from '@/device/createSpeaker';
 import type {
   BluetoothState,
+  Cue,
   Device,
   PositionEvent,
   PositionNeed,
@@ -52,6 +53,7 @@ export function createStandInDevice(
   const sightings = sensor<BeaconSighting>();
   const bluetooth = sensor<BluetoothState>('on');
   const heard: string[] = [];
+  const felt: Cue[] = [];
   const voice = {speaking: false, rate: 1};
   const held: (PositionNeed | `background ${string}` | 'screen')[] = [];
   let speech: ReturnType<typeof setTimeout>;
@@ -85,11 +87,13 @@ export function createStandInDevice(
       runInBackground: job => holding(held, `background ${job}`),
       keepScreenOn: () => holding(held, 'screen'),
     },
+    vibrate: cue => void felt.push(cue),
     openSystemSettings: jest.fn(),
   };
   return {
     device,
     heard,
+    felt,
     voice,
     /** The position watchers and wake locks that the app has just now. */
     held,

@@ -7,6 +7,7 @@ import {createPositionSource} from './native/createPositionSource';
 import {createPower} from './native/createPower';
 import {createVoice} from './native/createVoice';
 import {phone} from './native/phone';
+import {vibrate} from './native/vibrate';
 import type {Device} from './types';
 
 export function createDevice(): Device {
@@ -18,6 +19,7 @@ export function createDevice(): Device {
     beacons: createBeaconScanner(phone, power.watchGuiding),
     speaker: createSpeaker(createVoice(phone.createSay())),
     power,
+    vibrate,
     openSystemSettings: () => Linking.openSettings(),
   };
 }

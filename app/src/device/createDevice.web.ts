@@ -12,6 +12,7 @@ import {
   traveller,
 } from './browser/traveller';
 import {createSpeaker} from './createSpeaker';
+import {CUE_PATTERNS} from './cues';
 import type {BeaconScanner, Device, PositionSource, Unsubscribe} from './types';
 
 const SENSOR_PERIOD_MS = 1000;
@@ -88,6 +89,8 @@ export function createDevice(): Device {
     beacons,
     speaker: createSpeaker(createBrowserVoice()),
     power: {runInBackground: holdNothing, keepScreenOn: holdNothing},
+    // Safari and Firefox have no vibration.
+    vibrate: cue => navigator.vibrate?.(CUE_PATTERNS[cue]),
     // Stands in for the traveller allowing location in the phone's settings.
     openSystemSettings: () => traveller.set(locationAllowedAtom, true),
   };

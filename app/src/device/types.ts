@@ -61,11 +61,15 @@ export interface Power {
   keepScreenOn(): Unsubscribe;
 }
 
+/** One buzz, two and three. */
+export type Cue = 'turn' | 'crossing' | 'arrival';
+
 export interface Device {
   position: PositionSource;
   heading: HeadingSource;
   beacons: BeaconScanner;
   speaker: Speaker;
   power: Power;
+  vibrate(cue: Cue): void;
   openSystemSettings(): void;
 }
