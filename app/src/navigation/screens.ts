@@ -1,5 +1,11 @@
-import type {BusStop, Route} from '@navmap/core';
+import type {BusStop, Route, RouteRequest, Spot} from '@navmap/core';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+/** With a place alone, the router picks its best door that can be reached. */
+export type Goal =
+  | {placeId: string; entranceId?: string; anyway?: boolean}
+  | {placeId: string; facilityId: string; anyway?: boolean}
+  | {nearest: 'toilet'};
 
 export type ScreenParameters = {
   EditionPicker: undefined;
@@ -7,8 +13,9 @@ export type ScreenParameters = {
   Search: undefined;
   PlaceDetail: {placeId: string; facilityId?: string};
   IndoorPreview: {placeId: string; buildingId: string};
-  RoutePreview: {placeId: string; entranceId: string};
-  LiveNavigation: {route: Route};
+  RoutePreview: Goal;
+  /** `request` is what a recalculation repeats, from a new origin. It names the door or facility that the route leads to. */
+  LiveNavigation: {route: Route; request: RouteRequest};
   /** `startNote` says where the route starts, when that is not where the traveller is. */
   SimulatedNavigation: {route: Route; startNote?: string};
   WhereAmI: undefined;
@@ -20,7 +27,7 @@ export type ScreenParameters = {
   Settings: {section: 'layers'} | undefined;
   Help: undefined;
   HelpTopic: {title: string; paragraphs: string[]};
-  Feedback: {place: {id: string; name: string}} | undefined;
+  Feedback: {place?: {id: string; name: string}; spot?: Spot} | undefined;
 };
 
 export type ScreenProps<Name extends keyof ScreenParameters> =

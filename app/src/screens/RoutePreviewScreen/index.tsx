@@ -23,7 +23,7 @@ export default function RoutePreviewScreen({
   navigation,
   route: {params},
 }: ScreenProps<'RoutePreview'>) {
-  const {data: place} = usePlace(params.placeId);
+  const {data: place} = usePlace('placeId' in params ? params.placeId : '');
   const isBlind = useEdition() === 'blind';
   const origin = useRouteStart();
   const plan = useRoutePlan(params, origin.start);
@@ -43,7 +43,17 @@ export default function RoutePreviewScreen({
               title="Start navigation"
               icon={mdiNavigationVariant}
               className="max-w-full grow"
-              onPress={() => navigation.navigate('LiveNavigation', {route})}
+              onPress={() =>
+                navigation.navigate('LiveNavigation', {
+                  route,
+                  request: {
+                    origin: {lat: route.originLat, lng: route.originLng},
+                    profile: route.profile,
+                    placeId: route.entrance.placeId,
+                    entranceId: route.entranceId,
+                  },
+                })
+              }
             />
             <Button
               title="Simulate"
@@ -73,7 +83,7 @@ export default function RoutePreviewScreen({
         <RefusalSection
           refusal={refusal}
           place={place}
-          entranceId={params.entranceId}
+          entranceId={'entranceId' in params ? params.entranceId : undefined}
           onStartAtCentre={
             startKind === 'centre' ? undefined : origin.startAtCentre
           }

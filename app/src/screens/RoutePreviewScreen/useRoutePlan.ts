@@ -1,4 +1,4 @@
-import type {Route, RouteRequest} from '@navmap/core';
+import type {Route} from '@navmap/core';
 import {skipToken, useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 
@@ -6,14 +6,12 @@ import {isOffline} from '@/api/ApiError';
 import {useApi} from '@/api/useApi';
 import {useSteadyError} from '@/api/useSteadyError';
 import {useEdition} from '@/hooks/useEdition';
+import type {Goal} from '@/navigation/screens';
 
 import type {Start} from './useRouteStart';
 
 /** The route to one door, or why there is none. */
-export function useRoutePlan(
-  door: Pick<RouteRequest, 'placeId' | 'entranceId'>,
-  start: Start | undefined,
-) {
+export function useRoutePlan(door: Goal, start: Start | undefined) {
   const api = useApi();
   const profile = useEdition() === 'blind' ? 'walk_blind' : 'wheelchair';
   const query = useQuery({

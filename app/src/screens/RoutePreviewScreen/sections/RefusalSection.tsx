@@ -27,7 +27,7 @@ export default function RefusalSection({
 }: {
   refusal: RouteRefusal;
   place: PlaceDetail | undefined;
-  entranceId: string;
+  entranceId: string | undefined;
   onStartAtCentre?: () => void;
 }) {
   const title = REFUSAL_WORDS[refusal.code];
