@@ -54,8 +54,9 @@ function answersFrom(data: StandInData): Api {
     data.places.find(place => place.id === id) ?? missing();
   return {
     city: async () => CITY,
-    search: async ({q, category, near}) => ({
+    search: async ({q, category, access, near}) => ({
       places: data.places
+        .filter(place => !access?.length || access.includes(place.access))
         .filter(place => place.name.toLowerCase().includes(q.toLowerCase()))
         .filter(
           place =>

@@ -1,4 +1,5 @@
 import type {
+  Access,
   ArrivalsAnswer,
   BeaconsAnswer,
   Bounds,
@@ -30,6 +31,8 @@ export interface Api {
   search(query: {
     q: string;
     category?: string;
+    /** Only places with one of these states of access. */
+    access?: readonly Access[];
     near?: LatLng;
     edition: Edition;
   }): Promise<SearchAnswer>;
@@ -44,7 +47,8 @@ export interface Api {
   arrivals(stopId: string): Promise<ArrivalsAnswer>;
   sendCode(request: CodeRequest): Promise<void>;
   verifyCode(request: VerifyRequest): Promise<TokenAnswer>;
-  signOut(): Promise<void>;
+  /** Revokes the token, which the phone may already have forgotten. Without one, the current session's. */
+  signOut(token?: string): Promise<void>;
   deleteAccount(): Promise<void>;
   favourites(): Promise<FavouritesAnswer>;
   addFavourite(favourite: NewFavourite): Promise<Favourite>;

@@ -16,11 +16,16 @@ export class ApiError extends Error {
 export const unreachable = () =>
   new ApiError(null, {code: 'unreachable', message: NEEDS_CONNECTION});
 
-/** The backend is out of reach, overloaded or failing, so the same call may work later. */
+/** Forbidden, timed out and overloaded say nothing about what was asked. */
+const TURNED_AWAY = [403, 408, 429];
+
+/** The backend is out of reach, refusing or failing, so the same call may work later. */
 export function isOffline(error: unknown): boolean {
   return (
     error instanceof ApiError &&
-    (error.status === null || error.status === 429 || error.status >= 500)
+    (error.status === null ||
+      error.status >= 500 ||
+      TURNED_AWAY.includes(error.status))
   );
 }
 

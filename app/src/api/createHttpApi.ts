@@ -20,8 +20,10 @@ export function createHttpApi(baseURL: string): Api {
     validateStatus: null,
   });
 
-  async function call<Answer>(request: AxiosRequestConfig): Promise<Answer> {
-    const token = readToken();
+  async function call<Answer>(
+    request: AxiosRequestConfig,
+    token = readToken(),
+  ): Promise<Answer> {
     const headers = token ? {Authorization: `Bearer ${token}`} : {};
     const {status, data} = await http
       .request({...request, headers})
@@ -45,8 +47,12 @@ export function createHttpApi(baseURL: string): Api {
 
   return {
     city: () => get('/city'),
-    search: ({near, ...query}) =>
-      get('/places', {...query, ...(near && coordinates(near))}),
+    search: ({near, access, ...query}) =>
+      get('/places', {
+        ...query,
+        access: access?.join(',') || undefined,
+        ...(near && coordinates(near)),
+      }),
     place: (id, edition) => get(`/places/${segment(id)}`, {edition}),
     nearby: (at, radius, edition) =>
       get('/nearby', {...coordinates(at), radius, edition}),
@@ -62,7 +68,8 @@ export function createHttpApi(baseURL: string): Api {
     arrivals: stopId => get(`/bus/stops/${segment(stopId)}/arrivals`),
     sendCode: request => post('/auth/code', request),
     verifyCode: request => post('/auth/verify', request),
-    signOut: () => post('/auth/sign-out', {}),
+    signOut: token =>
+      call({method: 'POST', url: '/auth/sign-out', data: {}}, token),
     deleteAccount: () => call({method: 'DELETE', url: '/account'}),
     favourites: () => get('/favourites'),
     addFavourite: favourite => post('/favourites', favourite),

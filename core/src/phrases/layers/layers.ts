@@ -2,17 +2,12 @@ import type {Edition, FacilityType, NamedFacility} from '../../contract';
 import type {Coverage, EmptyReason, Layer} from '../../layers';
 import {accessWords, FACILITY_NOUNS} from '../places/access';
 import {NEEDS_CONNECTION} from '../connection';
+import {knownCount} from '../counts';
 import {capitalised, counted, floorWords} from '../measures';
 
-const COUNT_NOT_KNOWN = 'count not known';
+export {hiddenWords} from '../counts';
 
-/** "3", "at least 3", or null where nothing can be said: a gap in the data is never a 0. */
-function knownCount(count: number, coverage: Coverage): string | null {
-  if (coverage === 'complete') {
-    return String(count);
-  }
-  return count > 0 ? `at least ${count}` : null;
-}
+const COUNT_NOT_KNOWN = 'count not known';
 
 /** "3", "3+" or "?", for a chip. */
 export function countFigure(count: number, coverage: Coverage): string {
@@ -48,13 +43,6 @@ export function layersSwitchedWords(
 ): string {
   const subject = layers.length === 1 ? layers[0].name : 'All layers';
   return on ? `${subject} on, ${countWords}` : `${subject} off`;
-}
-
-/** "4 hidden by your layers", or null when none is known to be. */
-export function hiddenWords(hidden: number, coverage: Coverage): string | null {
-  return hidden > 0
-    ? capitalised(`${knownCount(hidden, coverage)} hidden by your layers`)
-    : null;
 }
 
 export function undrawnWords(
