@@ -27,7 +27,9 @@ export type ScreenParameters = {
   Settings: {section: 'layers'} | undefined;
   Help: undefined;
   HelpTopic: {title: string; paragraphs: string[]};
-  Feedback: {place?: {id: string; name: string}; spot?: Spot} | undefined;
+  Feedback:
+    | {place?: {id: string; name: string}; spot?: Spot & {name: string}}
+    | undefined;
 };
 
 export type ScreenProps<Name extends keyof ScreenParameters> =
