@@ -3,45 +3,150 @@ import {z} from 'zod';
 import {
   floorSchema,
   idSchema,
-  latLngSchema,
   latSchema,
   lngLatSchema,
   lngSchema,
 } from './common';
-import {entranceSchema} from './records';
+import {entranceSchema, facilitySchema} from './records';
 import {profileSchema} from './routeRequest';
+import {flagSchema, riseSchema, routeStepSchema, sideSchema} from './routeStep';
 
-const stepKinds = [
-  'depart',
-  'start_caution',
-  'turn',
-  'crossing',
-  'stairs',
-  'escalator',
-  'lift',
-  'caution',
-  'unmapped',
-  'arrive',
+export * from './routeStep';
+
+export const hazardKinds = [
+  'cobbles',
+  'rough',
+  'slope',
+  'kerb',
+  'narrow',
+  'limited',
+  'no_sidewalk',
+  'platform',
 ] as const;
-export type StepKind = (typeof stepKinds)[number];
+export type HazardKind = (typeof hazardKinds)[number];
 
-/** What to do at one point of the path. The first step is `depart` and the last `arrive`. */
-const routeStepSchema = latLngSchema.extend({
-  kind: z.enum(stepKinds),
-  /** A command with no distance and no full stop: "Bear left about 30 degrees onto Markt". */
-  instruction: z.string(),
-  /** The same in a few words, for the moment itself: "Bear left". */
-  brief: z.string(),
-  /** From this step to the next. */
-  distanceM: z.number(),
-  /** Right is positive. */
-  turnAngleDeg: z.number().min(-180).max(180),
-  /** The floor that the traveller is on once the step is done. */
-  floor: floorSchema,
-  /** The vertex of `path` at which the step happens. */
-  pathIndex: z.int(),
+/** Something underfoot, with short gaps in it closed. A kerb has no length. */
+const hazardSchema = z.object({
+  kind: z.enum(hazardKinds),
+  /** The vertices of `path` at which it begins and ends. */
+  fromIndex: z.int(),
+  toIndex: z.int(),
+  /** How far along the route it begins. */
+  atM: z.number(),
+  lengthM: z.number(),
+  /** Of a slope. Each is absent where the map does not give it. */
+  rise: riseSchema.optional(),
+  percent: z.number().optional(),
+  /** A kerb's height, or a narrow stretch's width. */
+  cm: z.number().optional(),
+  /** A kerb that is known to be raised, by however much. */
+  raised: flagSchema,
+  /** A step tells of it, so it need not be spoken again. */
+  inStep: flagSchema,
 });
-export type RouteStep = z.infer<typeof routeStepSchema>;
+export type Hazard = z.infer<typeof hazardSchema>;
+
+const noticeKinds = [
+  'no_stairs',
+  'stairs',
+  'escalators',
+  'lifts',
+  'floor_change',
+  'crossings',
+  'unaided_crossings',
+  'rail_crossings',
+  'unknown_kerb_crossings',
+  'unknown_kerbs',
+  'raised_kerbs',
+  'slope',
+  'unknown_slope',
+  'slopes_not_mapped',
+  'cobbles',
+  'rough',
+  'narrow',
+  'limited',
+  'no_sidewalk',
+  'unknown_sidewalk',
+  'platform',
+  'barriers',
+  'unknown_barriers',
+  'ford',
+  'stepping_stones',
+  'tide',
+  'ladder',
+  'climbing',
+  'key',
+  'fee',
+  'customers',
+  'hours',
+  'indoors',
+  'private',
+  'start_door',
+  'start_gap',
+  'unmapped_end',
+  'guessed_door',
+  'door_limited',
+  'door_no',
+  'door_unknown',
+  'remainder',
+] as const;
+export type NoticeKind = (typeof noticeKinds)[number];
+
+const noticeSchema = z.object({
+  kind: z.enum(noticeKinds),
+  /** `good` reassures, `info` describes, and `warning` may stop or endanger the traveller. */
+  severity: z.enum(['good', 'info', 'warning']),
+  count: z.int().optional(),
+  /** How many of the crossings are known to have sound. */
+  withSound: z.int().optional(),
+  metres: z.number().optional(),
+  percent: z.number().optional(),
+  cm: z.number().optional(),
+});
+export type Notice = z.infer<typeof noticeSchema>;
+
+const startSchema = z.object({
+  /** `door`: the origin is in a building or its yard, and the path begins at its door. */
+  from: z.enum(['path', 'door']),
+  /** From the origin to the path's first vertex. */
+  gapM: z.number(),
+  /** The side of the street that the route sets off on. */
+  side: sideSchema.optional(),
+});
+export type RouteStart = z.infer<typeof startSchema>;
+
+/** The door itself is the route's `entrance`, whose `approximate` marks a guess. */
+const destinationSchema = z.object({
+  /** Where one was asked for. The path reaches it unless there is a `remainder`. */
+  facility: facilitySchema.optional(),
+  /** What is left from the path's end to the facility; or, with none, to a place on another floor. */
+  remainder: z
+    .object({
+      inside: flagSchema,
+      floor: z.int().optional(),
+      metres: z.number().optional(),
+    })
+    .optional(),
+  /** The length of the straight, unmapped stretch that ends the path. */
+  unmappedM: z.number().optional(),
+  /** For a wheelchair, where the door is known to be less than accessible. */
+  doorAccess: z.enum(['limited', 'no']).optional(),
+  /** The hand on which the door lies, from the last mapped way. */
+  hand: sideSchema.optional(),
+  /** The street from which the door is reached, and its side in the direction of travel. */
+  street: z.string().optional(),
+  side: sideSchema.optional(),
+  /** The door is drawn in a street's middle. */
+  sideUnknown: flagSchema,
+  houseNumber: z.string().optional(),
+  /** The places on each hand of someone who faces the door. */
+  leftNeighbour: z.string().optional(),
+  rightNeighbour: z.string().optional(),
+  /** In plain words, such as "automatic sliding". */
+  doorKind: z.string().optional(),
+  stepCount: z.int().optional(),
+});
+export type RouteDestination = z.infer<typeof destinationSchema>;
 
 export const routeSchema = z.object({
   id: z.string(),
@@ -49,13 +154,22 @@ export const routeSchema = z.object({
   originLng: lngSchema,
   entranceId: idSchema,
   entrance: entranceSchema,
+  placeId: idSchema,
   placeName: z.string(),
   profile: profileSchema,
   distanceM: z.number(),
   durationS: z.number(),
+  start: startSchema,
+  destination: destinationSchema,
   steps: z.array(routeStepSchema),
-  /** From where the traveller joins the network, to the door. */
+  /** From where the traveller joins the network, to the door. It is not shifted to a side of the street. */
   path: z.array(lngLatSchema),
+  /** The floor of each vertex of `path`. A lift's spot stands in the path once for each floor. */
+  pathFloors: z.array(floorSchema),
+  /** In the order in which they begin. */
+  hazards: z.array(hazardSchema),
   notices: z.array(z.string()),
+  /** The same notices as data, in the same order. */
+  noticeFacts: z.array(noticeSchema),
 });
 export type Route = z.infer<typeof routeSchema>;

@@ -1,3 +1,4 @@
+import type {CrossingKind} from '../../contract';
 import {capitalised} from '../measures';
 import {leadingTo, type Onward, wayWords} from './onward';
 import {
@@ -8,18 +9,6 @@ import {
   type Turn,
   type Wording,
 } from './turns';
-
-/** From most help to least. `unknown` is a mapped crossing of no stated kind; at `unmapped` there is none. */
-export const crossingKinds = [
-  'sound',
-  'signals',
-  'zebra',
-  'marked',
-  'unknown',
-  'unmarked',
-  'unmapped',
-] as const;
-export type CrossingKind = (typeof crossingKinds)[number];
 
 /** A gentler change of direction leads on along a street, and not to one of its sides. */
 export const TURNING_DEG = 45;

@@ -9,7 +9,13 @@ import {
 
 import {LIFT_S, RULES} from '../rules/profiles';
 import {findCorners} from './corners';
-import {findCautions, findFlights, findLifts, type Feature} from './features';
+import {
+  findCautions,
+  findFlights,
+  findLifts,
+  wholeFloor,
+  type Feature,
+} from './features';
 import {findCrossings} from './findCrossings';
 import {withNameChanges} from './legs';
 import {findMoves} from './moves';
@@ -33,7 +39,16 @@ export function describeRoute(
   trace: Trace,
   plane: LocalPlane,
   {profile, entrance, placeName}: Trip,
-): Pick<Route, 'distanceM' | 'durationS' | 'steps' | 'path' | 'notices'> {
+): Omit<
+  Route,
+  | 'id'
+  | 'originLat'
+  | 'originLng'
+  | 'entranceId'
+  | 'entrance'
+  | 'placeName'
+  | 'profile'
+> {
   const {spots, lastMapped, end} = trace;
   const isBlind = profile === 'walk_blind';
 
@@ -74,5 +89,11 @@ export function describeRoute(
     }),
     path,
     notices: routeNotices(facts, profile, entrance),
+    placeId: entrance.placeId,
+    start: {from: 'path', gapM: toDecimetre(trace.start.metres)},
+    destination: {},
+    pathFloors: spots.map(({way}) => wholeFloor(way)),
+    hazards: [],
+    noticeFacts: [],
   };
 }
