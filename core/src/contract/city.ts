@@ -1,11 +1,13 @@
 import {z} from 'zod';
 
-import {boundsSchema, latLngSchema} from './common';
+import {boundsSchema, floorSchema, idSchema, latLngSchema} from './common';
 import {
   beaconSchema,
   entranceSchema,
   facilitySchema,
+  opennessSchema,
   placeSchema,
+  roadCrossingSchema,
 } from './records';
 
 export const cityInfoSchema = z.object({
@@ -13,6 +15,10 @@ export const cityInfoSchema = z.object({
   bounds: boundsSchema,
   centre: latLngSchema,
   attribution: z.string(),
+  /** Such as `Europe/Berlin`. */
+  timeZone: z.string(),
+  /** Such as `DE`. */
+  country: z.string().nullable(),
 });
 export type CityInfo = z.infer<typeof cityInfoSchema>;
 
@@ -20,19 +26,28 @@ const foundPlaceSchema = placeSchema.extend({
   distanceM: z.number().optional(),
 });
 
-export const searchAnswerSchema = z.object({places: z.array(foundPlaceSchema)});
+export const searchAnswerSchema = z.object({
+  places: z.array(foundPlaceSchema),
+  /** The text names a house that the map lacks. Its street is then the first of `places`. */
+  missingHouse: z.object({street: z.string(), number: z.string()}).optional(),
+});
 export type SearchAnswer = z.infer<typeof searchAnswerSchema>;
 
 export const placeDetailSchema = placeSchema.extend({
   facilities: z.array(facilitySchema),
   entrances: z.array(entranceSchema),
   hasIndoorMap: z.boolean(),
+  /** By `openingHours` and the city's clock, when this was asked. Left out with no hours. */
+  openNow: opennessSchema.optional(),
 });
 export type PlaceDetail = z.infer<typeof placeDetailSchema>;
 
 /** A facility as the map and Radar need it: they name its place without loading it. */
 const namedFacilitySchema = facilitySchema.extend({
   placeName: z.string(),
+  placeCategory: z.string(),
+  /** Its place exists only to hold it, and is named after it. */
+  standalone: z.boolean(),
 });
 export type NamedFacility = z.infer<typeof namedFacilitySchema>;
 
@@ -40,6 +55,33 @@ export const facilitiesAnswerSchema = z.object({
   facilities: z.array(namedFacilitySchema),
 });
 export type FacilitiesAnswer = z.infer<typeof facilitiesAnswerSchema>;
+
+/** A place as Radar tells it. Its position is that of its best door. */
+const surroundingPlaceSchema = placeSchema
+  .pick({
+    id: true,
+    name: true,
+    category: true,
+    lat: true,
+    lng: true,
+    access: true,
+    towards: true,
+  })
+  .extend({
+    /** The place's own, and not its door's. */
+    floor: floorSchema,
+    entranceId: idSchema,
+    /** That door is a guess. */
+    approximate: z.boolean(),
+  });
+export type SurroundingPlace = z.infer<typeof surroundingPlaceSchema>;
+
+export const surroundingsAnswerSchema = z.object({
+  /** Without houses, streets and stand-alone facilities. */
+  places: z.array(surroundingPlaceSchema),
+  crossings: z.array(roadCrossingSchema),
+});
+export type SurroundingsAnswer = z.infer<typeof surroundingsAnswerSchema>;
 
 export const nearbyAnswerSchema = z.object({
   here: z.object({
@@ -49,7 +91,7 @@ export const nearbyAnswerSchema = z.object({
     /** The closest point of that street. */
     streetPoint: latLngSchema.nullable(),
   }),
-  /** Nearest first. Stand-alone facilities are under `facilities` alone. */
+  /** Nearest first, without houses and streets. Stand-alone facilities are under `facilities` alone. */
   places: z.array(foundPlaceSchema),
   facilities: z.array(namedFacilitySchema),
   /** Farther places were left out. Facilities are never cut. */

@@ -6,6 +6,7 @@ export const LIMITS = {
   nearbyRadiusM: 1000,
   nearbyPlaces: 200,
   facilitiesBoxSideM: 25_000,
+  surroundingsBoxSideM: 5000,
   beaconRadiusM: 1000,
   /** From the start to the door, in a straight line. */
   routeLengthM: 20_000,

@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import {METRES_PER_DEGREE, metresPerDegreeLng} from '../geometry/sphere';
 import {
+  accessSchema,
   type Bounds,
   boundsSchema,
   editionSchema,
@@ -42,6 +43,12 @@ export const searchQuerySchema = editionQuerySchema
       .max(60)
       .optional()
       .describe('A facility type, a place category, or `place`'),
+    access: z
+      .string('Give a list such as yes,limited')
+      .describe('Only places with one of these, such as `yes,limited`')
+      .transform(text => text.split(','))
+      .pipe(z.array(accessSchema))
+      .optional(),
   })
   .refine(
     ({lat, lng}) => (lat === undefined) === (lng === undefined),
@@ -70,8 +77,8 @@ function longerSideM([west, south, east, north]: Bounds): number {
   );
 }
 
-export const facilitiesQuerySchema = editionQuerySchema.extend({
-  bbox: z
+const boxSchema = (longestSideM: number) =>
+  z
     .string('Give west,south,east,north')
     .describe('west,south,east,north')
     .transform(text => text.split(','))
@@ -82,9 +89,16 @@ export const facilitiesQuerySchema = editionQuerySchema.extend({
       'Give west,south,east,north, in that order',
     )
     .refine(
-      box => longerSideM(box) <= LIMITS.facilitiesBoxSideM,
-      `Ask for at most ${LIMITS.facilitiesBoxSideM / 1000} km a side`,
-    ),
+      box => longerSideM(box) <= longestSideM,
+      `Ask for at most ${longestSideM / 1000} km a side`,
+    );
+
+export const facilitiesQuerySchema = editionQuerySchema.extend({
+  bbox: boxSchema(LIMITS.facilitiesBoxSideM),
+});
+
+export const surroundingsQuerySchema = z.object({
+  bbox: boxSchema(LIMITS.surroundingsBoxSideM),
 });
 
 export const idParamsSchema = z.object({id: idSchema});

@@ -1,6 +1,7 @@
 export * from './addresses';
 export * from './basemap';
 export * from './floors';
+export * from './hours';
 export * from './lines';
 export * from './network';
 export * from './records';

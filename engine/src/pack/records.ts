@@ -1,4 +1,22 @@
-import type {Beacon, Entrance, Facility, IndoorMap, Place} from '@navmap/core';
+import type {
+  Beacon,
+  Entrance,
+  Facility,
+  IndoorMap,
+  LatLng,
+  Place,
+  RoadCrossing,
+} from '@navmap/core';
+
+/** A spot that the team has closed to every route. */
+export interface Closure extends LatLng {
+  id: string;
+  /** Null closes the spot on every floor. */
+  floor: number | null;
+  /** It is closed while the clock, in milliseconds, is before this. */
+  until: number;
+  note: string;
+}
 
 export interface CityRecords {
   places: Place[];
@@ -8,4 +26,6 @@ export interface CityRecords {
   facilities: Facility[];
   beacons: Beacon[];
   indoorMaps: IndoorMap[];
+  crossings: RoadCrossing[];
+  closures: Closure[];
 }

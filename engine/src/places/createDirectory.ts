@@ -1,5 +1,10 @@
 import {
   type Bounds,
+  distanceM,
+  isHouseOrStreet,
+  rankEntrances,
+  type SearchAnswer,
+  type SurroundingPlace,
   type Edition,
   editions,
   type Entrance,
@@ -17,6 +22,7 @@ import {
 
 import {groupBy} from '../collections/groupBy';
 import {PointIndex} from '../geometry/PointIndex';
+import type {HoursReader} from '../pack/hours';
 import type {CityRecords} from '../pack/records';
 import {createPlaceSearch} from './search/createPlaceSearch';
 
@@ -40,8 +46,23 @@ function doorAsFacility(door: Entrance, takenIds: Set<string>): Facility {
 const inEdition = (edition?: Edition) => (facility: Facility) =>
   !edition || facility.editions.includes(edition);
 
+const withDistanceFrom = (from: LatLng) => (place: Place) => ({
+  ...place,
+  distanceM: Math.round(distanceM(from, place) * 10) / 10,
+});
+
+interface DirectoryOptions {
+  cityName?: string;
+  readHours?: HoursReader;
+  now?: () => number;
+}
+
 /** Answers every question about a city's records from memory. */
-export function createDirectory(records: CityRecords, centre: LatLng) {
+export function createDirectory(
+  records: CityRecords,
+  centre: LatLng,
+  {readHours, now = Date.now}: DirectoryOptions = {},
+) {
   const places = new Map(records.places.map(place => [place.id, place]));
   const indoorMaps = new Map(
     records.indoorMaps.map(map => [map.buildingId, map]),
@@ -64,6 +85,8 @@ export function createDirectory(records: CityRecords, centre: LatLng) {
     (facility): NamedFacility => ({
       ...facility,
       placeName: places.get(facility.placeId)?.name ?? '',
+      placeCategory: places.get(facility.placeId)?.category ?? '',
+      standalone: places.get(facility.placeId)?.standalone ?? false,
     }),
   );
   const facilityIndexes = new Map(
@@ -73,8 +96,33 @@ export function createDirectory(records: CityRecords, centre: LatLng) {
     ]),
   );
   const placeIndex = new PointIndex(
-    records.places.filter(place => !place.standalone),
+    records.places.filter(
+      place => !place.standalone && !isHouseOrStreet(place),
+    ),
   );
+  const doorIndex = new PointIndex(
+    records.places
+      .filter(place => !place.standalone && !isHouseOrStreet(place))
+      .map(({id, name, category, access, towards, floor}): SurroundingPlace => {
+        const [{lat, lng, approximate, id: entranceId}] = rankEntrances(
+          entrancesOf.get(id) ?? [],
+          null,
+        ).concat({...places.get(id)!, approximate: true} as never);
+        return {
+          id,
+          name,
+          category,
+          access,
+          towards,
+          lat,
+          lng,
+          floor: floor ?? null,
+          entranceId,
+          approximate,
+        };
+      }),
+  );
+  const crossingIndex = new PointIndex(records.crossings);
   const beaconIndex = new PointIndex(records.beacons);
   const searchPlaces = createPlaceSearch(records.places);
 
@@ -124,20 +172,35 @@ export function createDirectory(records: CityRecords, centre: LatLng) {
           ...place,
           facilities: facilitiesIn(place, edition),
           entrances: entrancesOf.get(id) ?? [],
+          ...(place.openingHours && {
+            openNow: readHours?.(place.openingHours)?.(now()) ?? 'unknown',
+          }),
           hasIndoorMap:
             place.buildingId !== null && indoorMaps.has(place.buildingId),
         }
       );
     },
 
-    search: (query: SearchQuery, from = centre) =>
-      searchPlaces({text: query.q ?? '', from, among: candidatesFor(query)}),
+    search(query: SearchQuery): SearchAnswer {
+      const {q = '', lat, lng, access} = query;
+      const from =
+        lat === undefined || lng === undefined ? undefined : {lat, lng};
+      const among = candidatesFor(query);
+      const found = searchPlaces({
+        text: q,
+        from: from ?? centre,
+        among: access
+          ? new Set([...among].filter(place => access.includes(place.access)))
+          : among,
+      });
+      return {places: from ? found.map(withDistanceFrom(from)) : found};
+    },
 
     nearby({radius, edition, lat, lng}: NearbyQuery) {
       const from = {lat, lng};
       const near = placeIndex.within(from, radius);
       return {
-        places: near.slice(0, LIMITS.nearbyPlaces),
+        places: near.slice(0, LIMITS.nearbyPlaces).map(withDistanceFrom(from)),
         facilities: facilityIndexes.get(edition)!.within(from, radius),
         truncated: near.length > LIMITS.nearbyPlaces,
       };
@@ -145,6 +208,11 @@ export function createDirectory(records: CityRecords, centre: LatLng) {
 
     facilities: (box: Bounds, edition?: Edition) =>
       facilityIndexes.get(edition)!.touching(box),
+
+    surroundings: (box: Bounds) => ({
+      places: doorIndex.touching(box),
+      crossings: crossingIndex.touching(box),
+    }),
 
     beacons: (from: LatLng) => beaconIndex.within(from, LIMITS.beaconRadiusM),
 

@@ -13,14 +13,14 @@ import {
   positionQuerySchema,
   searchAnswerSchema,
   searchQuerySchema,
+  surroundingsAnswerSchema,
+  surroundingsQuerySchema,
   tileParamsSchema,
 } from '@navmap/core';
 
 import type {LiveCity} from '../serving/watchCity';
 import {answers, type Api, NOT_RATE_LIMITED} from './api';
 import {found} from './errors';
-import {facilitiesBody} from './facilitiesBody';
-import {bodyWithLists, RecordList, sendJson} from './recordLists';
 
 /** An hour fresh, then a week in which the last viewed tiles still show offline. */
 const TILE_CACHING = 'max-age=3600, stale-while-revalidate=604800';
@@ -61,12 +61,7 @@ export function addCityRoutes(api: Api, city: LiveCity) {
         response: answers({200: searchAnswerSchema}),
       },
     },
-    ({query: {lat, lng, ...query}}, reply) => {
-      const from =
-        lat === undefined || lng === undefined ? undefined : {lat, lng};
-      const places = city.current().directory.search(query, from);
-      sendJson(reply, bodyWithLists({places: new RecordList(places, from)}));
-    },
+    ({query}) => city.current().directory.search(query),
   );
 
   api.get(
@@ -92,18 +87,9 @@ export function addCityRoutes(api: Api, city: LiveCity) {
         response: answers({200: nearbyAnswerSchema}),
       },
     },
-    ({query}, reply) => {
+    ({query}) => {
       const {locate, directory} = city.current();
-      const {places, facilities, truncated} = directory.nearby(query);
-      sendJson(
-        reply,
-        bodyWithLists({
-          here: locate(query),
-          places: new RecordList(places, query),
-          facilities: new RecordList(facilities),
-          truncated,
-        }),
-      );
+      return {here: locate(query), ...directory.nearby(query)};
     },
   );
 
@@ -116,8 +102,21 @@ export function addCityRoutes(api: Api, city: LiveCity) {
         response: answers({200: facilitiesAnswerSchema}),
       },
     },
-    ({query: {bbox, edition}}, reply) =>
-      sendJson(reply, facilitiesBody(city.current().directory, bbox, edition)),
+    ({query: {bbox, edition}}) => ({
+      facilities: city.current().directory.facilities(bbox, edition),
+    }),
+  );
+
+  api.get(
+    '/surroundings',
+    {
+      schema: {
+        summary: 'Every place and road crossing in a box',
+        querystring: surroundingsQuerySchema,
+        response: answers({200: surroundingsAnswerSchema}),
+      },
+    },
+    ({query}) => city.current().directory.surroundings(query.bbox),
   );
 
   api.get(

@@ -40,6 +40,8 @@ export const directoryOf = (records: any) =>
       entrances: [],
       facilities: [],
       beacons: [],
+      crossings: [],
+      closures: [],
       indoorMaps: [],
       ...records,
     },

@@ -90,6 +90,8 @@ export function buildOsmCity(
       entrances: [...entrances, ...standalone.entrances],
       facilities: standalone.facilities,
       beacons: [],
+      crossings: [],
+      closures: [],
       indoorMaps: indoorMaps(ground),
     },
     addresses: {

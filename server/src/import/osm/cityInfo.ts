@@ -15,15 +15,16 @@ import type {Ground} from './ground/Ground';
 import {connectedRuns} from './ground/groups';
 import {LineIndex} from './ground/indexes';
 import type {Sites} from './places/findSites';
+import {zoneAndCountry} from './zoneAndCountry';
 
 const OSM_CREDIT = '© OpenStreetMap contributors';
 /** How much farther from the middle a start may be, to be among people and not among cars. */
 const DETOUR_FOR_A_FOOTWAY_M = 100;
 
-function commonestCity(ground: Ground): string | undefined {
-  const addressed = ground.tagged(tags => tags['addr:city']);
-  const byCity = groupBy(addressed, ({tags}) => tags['addr:city']);
-  return lowest(byCity, ([, features]) => -features.length)?.[0];
+function commonest(ground: Ground, key: string): string | undefined {
+  const addressed = ground.tagged(tags => tags[key]);
+  const byValue = groupBy(addressed, ({tags}) => tags[key]);
+  return lowest(byValue, ([, features]) => -features.length)?.[0];
 }
 
 function middleOf(ground: Ground, sites: Sites): XY {
@@ -70,16 +71,18 @@ export function cityInfo(
     settlements.find(({tags}) => tags.place === rank);
   const town = ofRank('city') ?? ofRank('town');
   const start = startNear(ground, town?.point ?? middleOf(ground, sites));
+  const centre = start
+    ? ground.latLng(start)
+    : {lat: (bounds[1] + bounds[3]) / 2, lng: (bounds[0] + bounds[2]) / 2};
   return {
     name:
       town?.tags.name ??
-      commonestCity(ground) ??
+      commonest(ground, 'addr:city') ??
       ofRank('village')?.tags.name ??
       givenName,
     bounds,
-    centre: start
-      ? ground.latLng(start)
-      : {lat: (bounds[1] + bounds[3]) / 2, lng: (bounds[0] + bounds[2]) / 2},
+    centre,
+    ...zoneAndCountry(centre, commonest(ground, 'addr:country')),
     attribution:
       copyright && !copyright.includes('OpenStreetMap')
         ? copyright

@@ -29,6 +29,7 @@ export function applyTeamRecords(
     entrancesAt(overlay, id, door, places),
   );
   return {
+    ...map,
     places: [...places.values()],
     entrances: [...doors, ...spotsFor(overlay, places, doors)],
     facilities: inAPlace('facility').map((one): Facility => ({
@@ -56,9 +57,10 @@ function standing(overlay: Overlay, kind: Kind) {
 
 type Standing = Omit<Fields, 'removed'>;
 
-function placeOf(overlay: Overlay, id: string, fields: Standing) {
+function placeOf(overlay: Overlay, id: string, {floor, ...fields}: Standing) {
   const place: Place = {
     ...fields,
+    ...(typeof floor === 'number' && {floor}),
     id,
     ...accessFields(fields.access),
     standalone: overlay.standsAlone(id),
