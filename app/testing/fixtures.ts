@@ -25,6 +25,8 @@ export const CITY = {
   bounds: boundsAround(CENTRE, 2000),
   centre: CENTRE,
   attribution: 'Fictional data',
+  timeZone: 'Asia/Shanghai',
+  country: 'CN',
 };
 
 const withAccess = (access: Access = 'yes') => ({
@@ -67,6 +69,8 @@ export const aFacility = (
   type,
   placeId: 'p1',
   placeName: 'City Library',
+  placeCategory: 'library',
+  standalone: false,
   ...CENTRE,
   floor: null,
   note: '',
@@ -139,12 +143,18 @@ export function aRoute(
     originLng: origin.lng,
     entranceId: entrance.id,
     entrance,
+    placeId: entrance.placeId,
     placeName: LIBRARY.name,
     profile,
     distanceM: lengthM,
     durationS: lengthM / 0.9,
+    start: {from: 'path', gapM: 0},
+    destination: {},
     steps,
     path: points.map(({lat, lng}) => [lng, lat]),
+    pathFloors: points.map(() => null),
+    hazards: [],
     notices: [],
+    noticeFacts: [],
   };
 }
