@@ -17,7 +17,7 @@ export const MOST_AVOIDED_SPOTS = 20;
 const within = ({min, max}: {min: number; max: number}) =>
   z.number().min(min).max(max);
 
-const needsSchema = z.object({
+export const needsSchema = z.object({
   maxKerbCm: within(NEED_RANGES.maxKerbCm),
   maxSlopePercent: within(NEED_RANGES.maxSlopePercent),
   minWidthCm: within(NEED_RANGES.minWidthCm),
