@@ -10,7 +10,9 @@ import {
   type NamedFacility,
   type Place,
   type Profile,
+  rankEntrances,
   type Route,
+  type RouteRequest,
   type RouteStep,
 } from '@navmap/core';
 
@@ -157,4 +159,26 @@ export function aRoute(
     notices: [],
     noticeFacts: [],
   };
+}
+
+/** As the router chooses: the facility or the door asked for, or else the place's best door. */
+export function aRouteFor(
+  {origin, profile, placeId, entranceId, facilityId, nearest}: RouteRequest,
+  {entrances, facilities}: {entrances: Entrance[]; facilities: NamedFacility[]},
+): Route | undefined {
+  const facility = facilities.find(
+    ({id, type}) => id === facilityId || type === nearest,
+  );
+  if (facility) {
+    const {id, lat, lng, floor, access} = facility;
+    const end = {id, placeId: facility.placeId, lat, lng, floor, access};
+    return {
+      ...aRoute(origin, anEntrance({...end, name: 'Toilet'}), profile),
+      destination: {facility},
+    };
+  }
+  const [door] = rankEntrances(entrances, origin).filter(one =>
+    entranceId ? one.id === entranceId : one.placeId === placeId,
+  );
+  return door && aRoute(origin, door, profile);
 }
