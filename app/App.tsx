@@ -17,7 +17,7 @@ import {paperTheme} from '@/constant/theme';
 import type {Device} from '@/device/types';
 import {DeviceContext} from '@/device/useDevice';
 import LookProvider from '@/LookProvider';
-import Navigation, {askToSignIn} from '@/navigation/Navigation';
+import Navigator, {askToSignIn} from '@/Navigator';
 
 export default function App({api, device}: {api: Api; device: Device}) {
   const [store] = useState(createStore);
@@ -37,7 +37,7 @@ export default function App({api, device}: {api: Api; device: Device}) {
                 <StatusBar barStyle="dark-content" />
                 <LookProvider>
                   <AppServices />
-                  <Navigation />
+                  <Navigator />
                 </LookProvider>
               </ThemeProvider>
             </SafeAreaProvider>

@@ -1,7 +1,30 @@
-import type {ReactNode, Ref} from 'react';
-import {Pressable, type PressableProps, type View} from 'react-native';
+import {cssInterop} from 'nativewind';
+import {
+  type ReactNode,
+  type Ref,
+  use,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import {
+  Platform,
+  type PressableProps,
+  type View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+import {TouchableRipple} from 'react-native-paper';
+
+import {ReadingPlaceContext} from '@/hooks/useReadingPlace';
 
 import {classes} from './classes';
+
+const Ripple = cssInterop(TouchableRipple, {className: 'style'});
+
+/** Under a mouse, Paper would replace the control's own colour, and white words would vanish. */
+const KEEP_COLOUR = Platform.select({
+  web: {backgroundColor: null} as unknown as ViewStyle,
+});
 
 type RoleAndState =
   | {role: 'button' | 'link'; checked?: never}
@@ -14,34 +37,48 @@ export default function Control({
   checked,
   disabled,
   className,
+  style,
   onPress,
+  children,
+  ref,
   ...rest
 }: RoleAndState &
   Pick<
     PressableProps,
-    'style' | 'onLayout' | 'onFocus' | 'onBlur' | 'testID' | 'aria-expanded'
+    'onLayout' | 'onFocus' | 'onBlur' | 'testID' | 'aria-expanded'
   > & {
     label: string;
     hint?: string;
     disabled?: boolean;
     className?: string;
+    style?: ViewProps['style'];
     onPress: () => void;
     children?: ReactNode;
     ref?: Ref<View>;
   }) {
+  const view = useRef<View>(null);
+  useImperativeHandle(ref, () => view.current!, []);
+  const place = use(ReadingPlaceContext);
   return (
-    <Pressable
+    <Ripple
       {...rest}
+      ref={view}
+      borderless
       aria-label={label}
       aria-checked={checked}
       accessibilityHint={hint}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => {
+        place?.notePress(view);
+        onPress();
+      }}
+      style={[KEEP_COLOUR, style]}
       className={classes(
-        'min-h-12 min-w-12 justify-center active:opacity-60',
+        'min-h-12 min-w-12 justify-center',
         disabled && 'opacity-50',
         className,
-      )}
-    />
+      )}>
+      <>{children}</>
+    </Ripple>
   );
 }

@@ -1,4 +1,4 @@
-import {type ComponentProps, useId} from 'react';
+import {use, useEffect, useId, useRef} from 'react';
 import {
   type Control,
   type FieldPath,
@@ -6,53 +6,69 @@ import {
   useController,
 } from 'react-hook-form';
 import {View} from 'react-native';
+import {TextInput, type TextInputProps} from 'react-native-paper';
 
-import {classes} from './classes';
-import Input from './Input';
+import {colour, textStyle} from '@/constant/theme';
+import {useTextScale} from '@/hooks/useTextScale';
+
+import {RevealContext} from './Scroller';
 import SpokenNotice from './SpokenNotice';
 import Words from './Words';
 
-/** A text field of a form, with its label above and its error below. */
+const MULTILINE = {minHeight: 128, paddingTop: 12, paddingBottom: 12};
+
+/** A text field of a form. Its error goes above it, where the keyboard cannot hide it. */
 export default function FormField<Values extends FieldValues>({
   control,
   name,
   label,
-  className,
   ...rest
-}: Omit<ComponentProps<typeof Input>, 'aria-label'> & {
+}: TextInputProps & {
   control: Control<Values>;
   name: FieldPath<Values>;
   label: string;
 }) {
   const {field, fieldState, formState} = useController({control, name});
+  const {submitCount} = formState;
   const error = fieldState.error?.message;
   const errorId = useId();
+  const {lineHeight, ...type} = textStyle('body', useTextScale());
+
+  const frame = useRef<View>(null);
+  const reveal = use(RevealContext);
+  useEffect(() => {
+    if (error && frame.current) {
+      reveal(frame.current);
+    }
+  }, [reveal, error, submitCount]);
+
   return (
-    <View className="gap-2">
+    <View ref={frame} className="gap-2">
       <Words variant="label" aria-hidden>
         {label}
       </Words>
-      <Input
-        {...rest}
-        {...(error && {'aria-invalid': true, 'aria-describedby': errorId})}
-        ref={field.ref}
-        aria-label={label}
-        accessibilityHint={error}
-        value={field.value}
-        onChangeText={field.onChange}
-        onBlur={field.onBlur}
-        className={classes(
-          'min-h-14 border bg-field px-4',
-          error ? 'border-bad' : 'border-outline',
-          className,
-        )}
-      />
       {error && (
         <View id={errorId}>
           {/* Said again at each try, or a second press would get silence. */}
-          <SpokenNotice key={formState.submitCount} kind="error" text={error} />
+          <SpokenNotice key={submitCount} kind="error" text={error} />
         </View>
       )}
+      <TextInput
+        {...rest}
+        {...(error && {'aria-invalid': true, 'aria-describedby': errorId})}
+        ref={field.ref}
+        mode="outlined"
+        error={Boolean(error)}
+        aria-label={label}
+        accessibilityHint={error}
+        allowFontScaling={false}
+        value={field.value}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        style={{fontSize: type.fontSize, backgroundColor: colour.field}}
+        // On iOS a line height pushes a single line off centre.
+        contentStyle={[type, rest.multiline && {...MULTILINE, lineHeight}]}
+      />
     </View>
   );
 }

@@ -1,4 +1,6 @@
-import type {ComponentProps} from 'react';
+import {type ComponentProps, use} from 'react';
+
+import {ReadingPlaceContext} from '@/hooks/useReadingPlace';
 
 import Words from './Words';
 
@@ -7,7 +9,14 @@ export default function Heading({
   variant = 'heading',
   ...rest
 }: ComponentProps<typeof Words> & {level?: 1 | 2 | 3}) {
+  const title = level === 1 ? use(ReadingPlaceContext)?.title : undefined;
   return (
-    <Words {...rest} role="heading" aria-level={level} variant={variant} />
+    <Words
+      ref={title}
+      {...rest}
+      role="heading"
+      aria-level={level}
+      variant={variant}
+    />
   );
 }

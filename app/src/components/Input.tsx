@@ -6,7 +6,7 @@ import {useTextScale} from '@/hooks/useTextScale';
 
 import {classes} from './classes';
 
-/** All typing goes through here, so that it has a name and follows the text size setting. */
+/** A bare field for a bar, with a name and the text size setting. A form uses `FormField`. */
 export default function Input({
   className,
   ...rest

@@ -1,10 +1,11 @@
 import {mdiClose} from '@mdi/js';
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, Modal, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import Heading from './Heading';
 import IconButton from './IconButton';
+import Scroller from './Scroller';
 
 /** A choice or a confirmation over the dimmed screen. It is open for as long as it is rendered. */
 export default function Sheet({
@@ -35,6 +36,8 @@ export default function Sheet({
             onResponderRelease={onClose}
           />
           <View
+            // Fabric would lift its children out, beyond the escape gesture.
+            collapsable={false}
             className="shrink rounded-t-sheet bg-white"
             style={{paddingBottom: bottom}}
             onAccessibilityEscape={onClose}>
@@ -42,12 +45,7 @@ export default function Sheet({
               <Heading className="flex-1">{title}</Heading>
               <IconButton label="Close" icon={mdiClose} onPress={onClose} />
             </View>
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-2 px-5 pb-4">
-              {children}
-            </ScrollView>
+            <Scroller className="gap-2 px-5 pb-4">{children}</Scroller>
             {footer && <View className="gap-2 px-5 pb-4 pt-2">{footer}</View>}
           </View>
         </View>

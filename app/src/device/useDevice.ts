@@ -1,6 +1,6 @@
 import {createContext} from 'react';
 
-import {useProvided} from '@/hooks/useProvided';
+import {useProvided} from '@/utils/useProvided';
 
 import type {Device} from './types';
 

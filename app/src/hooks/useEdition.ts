@@ -1,4 +1,5 @@
+import {useProvided} from '@/utils/useProvided';
+
 import {LookContext} from './lookContext';
-import {useProvided} from './useProvided';
 
 export const useEdition = () => useProvided(LookContext).edition;

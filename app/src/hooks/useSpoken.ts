@@ -1,3 +1,4 @@
+import type {SpeechPriority} from '@navmap/core';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 
@@ -9,15 +10,16 @@ import {useEdition} from './useEdition';
 export function useSpoken(
   text: string | null | undefined,
   topic: string,
+  priority: SpeechPriority = 'info',
 ): void {
   const {speaker} = useDevice();
   const inFront = useIsFocused();
   useEffect(() => {
     if (text && inFront) {
-      speaker.say({text, topic, priority: 'info'});
+      speaker.say({text, topic, priority});
       return () => speaker.cancel(topic);
     }
-  }, [speaker, text, topic, inFront]);
+  }, [speaker, text, topic, priority, inFront]);
 }
 
 /** For a change on screen that a sighted traveller simply sees. */

@@ -1,9 +1,9 @@
 import {useWindowDimensions} from 'react-native';
 
 import {RANGES} from '@/atoms/settings';
+import {useProvided} from '@/utils/useProvided';
 
 import {LookContext} from './lookContext';
-import {useProvided} from './useProvided';
 
 export function useSystemTextScale(): number {
   const {min, max} = RANGES.textScale;

@@ -6,6 +6,8 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useAtomValue} from 'jotai';
 
 import {editionAtom} from '@/atoms/settings';
+import ScreenBoundary from '@/components/ScreenBoundary';
+import type {ScreenParameters} from '@/navigation/screens';
 import BlindHomeScreen from '@/screens/BlindHomeScreen';
 import BusArrivalsScreen from '@/screens/BusArrivalsScreen';
 import BusStopsScreen from '@/screens/BusStopsScreen';
@@ -26,8 +28,6 @@ import SimulatedNavigationScreen from '@/screens/SimulatedNavigationScreen';
 import WheelchairHomeScreen from '@/screens/WheelchairHomeScreen';
 import WhereAmIScreen from '@/screens/WhereAmIScreen';
 
-import type {ScreenParameters} from './screens';
-
 const Stack = createNativeStackNavigator<ScreenParameters>();
 const container = createNavigationContainerRef<ScreenParameters>();
 
@@ -41,11 +41,15 @@ export function askToSignIn(): void {
   }
 }
 
-export default function Navigation() {
+export default function Navigator() {
   const edition = useAtomValue(editionAtom);
   return (
     <NavigationContainer ref={container} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator
+        screenOptions={{headerShown: false}}
+        screenLayout={({children}) => (
+          <ScreenBoundary>{children}</ScreenBoundary>
+        )}>
         {edition === null ? (
           <Stack.Screen name="EditionPicker" component={EditionPickerScreen} />
         ) : (
@@ -66,13 +70,18 @@ export default function Navigation() {
             <Stack.Screen
               name="LiveNavigation"
               component={LiveNavigationScreen}
+              // From iOS 26 a swipe anywhere goes back, and a pocket can make one.
+              options={{gestureEnabled: false, fullScreenGestureEnabled: false}}
             />
             <Stack.Screen
               name="SimulatedNavigation"
               component={SimulatedNavigationScreen}
             />
-            <Stack.Screen name="WhereAmI" component={WhereAmIScreen} />
-            <Stack.Screen name="Radar" component={RadarScreen} />
+            {/* The blind edition's own screens close when the edition changes. */}
+            <Stack.Group navigationKey={edition}>
+              <Stack.Screen name="WhereAmI" component={WhereAmIScreen} />
+              <Stack.Screen name="Radar" component={RadarScreen} />
+            </Stack.Group>
             <Stack.Screen name="BusStops" component={BusStopsScreen} />
             <Stack.Screen name="BusArrivals" component={BusArrivalsScreen} />
             <Stack.Screen name="Favourites" component={FavouritesScreen} />

@@ -1,0 +1,128 @@
+import {
+  act,
+  fireEvent,
+  renderHook,
+  screen,
+} from '@testing-library/react-native';
+import {openPlace} from '@testing/actions';
+import {openApp, pass, press, settle} from '@testing/openApp';
+import {AccessibilityInfo, ScrollView, View} from 'react-native';
+
+import {DOUBLE_TAP_MS, useTapGuard} from '@/hooks/useTapGuard';
+
+let mockHelpThrows = false;
+jest.mock('@/screens/HelpScreen', () => {
+  const {default: HelpScreen} = jest.requireActual('@/screens/HelpScreen');
+  return props => {
+    if (mockHelpThrows) {
+      throw new Error('Planted');
+    }
+    return HelpScreen(props);
+  };
+});
+
+const openBlind = () => openApp({stored: {edition: 'blind'}});
+
+afterEach(() => jest.restoreAllMocks());
+
+describe("A screen reader's place", () => {
+  /** Ends the slide of the screen in front, and names what the reader was sent to. */
+  function readerAfterSlide() {
+    const send = jest.mocked(AccessibilityInfo.sendAccessibilityEvent);
+    send.mockClear();
+    fireEvent(screen.getAllByRole('heading')[0], 'appear');
+    return send.mock.calls.map(
+      ([{props}]: any) =>
+        props['aria-label'] ?? props.accessibilityLabel ?? props.children,
+    );
+  }
+
+  test("It moves to a new screen's title, and back to the control that she left by", async () => {
+    await openBlind();
+    await press('Settings');
+    expect(readerAfterSlide()).toEqual(['Settings']);
+    expect(readerAfterSlide()).toEqual([]);
+    await press('Help');
+    expect(readerAfterSlide()).toEqual(['Help']);
+    await press('Back');
+    await press('Back');
+    expect(readerAfterSlide()).toEqual(['Settings']);
+  });
+
+  test('Where she left by a sheet, it returns to the control that opened the sheet', async () => {
+    await openBlind();
+    await openPlace();
+    await press('Go');
+    await press('Show route');
+    await press('Back');
+    expect(readerAfterSlide()).toEqual([expect.stringMatching(/^Go/)]);
+  });
+});
+
+test("Fabric keeps the views that take VoiceOver's escape gesture, which closes a sheet and then the page", async () => {
+  await openBlind();
+  await openPlace();
+  await press('Go');
+  for (const gone of ['Show route', 'Go']) {
+    expect(screen.getByRole('button', {name: gone})).toBeOnTheScreen();
+    const innermost = screen
+      .UNSAFE_getAllByType(View)
+      .findLast(view => view.props.onAccessibilityEscape)!;
+    expect(innermost.props.collapsable).toBe(false);
+    act(() => innermost.props.onAccessibilityEscape());
+    await settle();
+    expect(screen.queryByRole('button', {name: gone})).toBeNull();
+  }
+});
+
+test('After a change of edition, Home has no Back button', async () => {
+  await openBlind();
+  await press('Settings');
+  await press(/^Wheelchair/, 'radio');
+  await press(/^Blind/, 'radio');
+  await press('Back');
+  expect(screen.getByRole('button', {name: 'Radar'})).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Back'})).toBeNull();
+});
+
+test('A screen that throws says so aloud, and can be tried again', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const {phone} = await openBlind();
+  await press('Settings');
+  mockHelpThrows = true;
+  await press('Help');
+  expect(phone.heard.at(-1)).toMatch(/^This screen has stopped working/);
+  expect(screen.getByRole('button', {name: 'Back'})).toBeOnTheScreen();
+  mockHelpThrows = false;
+  await press('Try again');
+  expect(screen.getByRole('heading', {name: 'Help'})).toBeOnTheScreen();
+});
+
+test("A field's error is scrolled into view at each try", async () => {
+  await openBlind();
+  await press('Settings');
+  await press(/feedback/i);
+  jest
+    .spyOn(View.prototype, 'measureLayout')
+    .mockImplementation((_content, answer) => answer(0, 300, 0, 0));
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+  for (const tries of [1, 2]) {
+    await press(/^Send/);
+    await pass(1000);
+    expect(scrollTo.mock.calls).toEqual(
+      Array(tries).fill([{y: 292, animated: false}]),
+    );
+  }
+});
+
+test('A double tap acts once, also where another control has moved under the finger', () => {
+  jest.useFakeTimers();
+  const [first, second] = [1, 2].map(() => renderHook(useTapGuard).result);
+  const done: string[] = [];
+  first.current(() => done.push('first'))();
+  jest.advanceTimersByTime(DOUBLE_TAP_MS - 1);
+  second.current(() => done.push('too soon'))();
+  jest.advanceTimersByTime(1);
+  second.current(() => done.push('second'))();
+  expect(done).toEqual(['first', 'second']);
+});
