@@ -1,27 +1,13 @@
-import {
-  NEED_RANGES,
-  type Needs,
-  type RouteRequest,
-  WHEELCHAIR_NEEDS,
-} from '@navmap/core';
+import {needsSchema, type RouteRequest, WHEELCHAIR_NEEDS} from '@navmap/core';
 import {atom} from 'jotai';
 import {z} from 'zod';
 
 import {editionAtom} from './settings';
 import {storedAtom} from './storedAtom';
 
-const within = ({min, max}: {min: number; max: number}) =>
-  z.number().min(min).max(max);
-
-export const wheelchairLimitsAtom = storedAtom<Needs>(
+export const wheelchairLimitsAtom = storedAtom(
   'wheelchairLimits',
-  z.object({
-    maxKerbCm: within(NEED_RANGES.maxKerbCm),
-    maxSlopePercent: within(NEED_RANGES.maxSlopePercent),
-    minWidthCm: within(NEED_RANGES.minWidthCm),
-    avoidCobbles: z.boolean(),
-    avoidStairs: z.literal(true),
-  }),
+  needsSchema,
   WHEELCHAIR_NEEDS,
 );
 

@@ -24,7 +24,7 @@ export type ScreenParameters = {
   BusArrivals: {stop: BusStop};
   Favourites: undefined;
   SignIn: undefined;
-  Settings: {section: 'layers'} | undefined;
+  Settings: {section: 'layers' | 'needs'} | undefined;
   Help: undefined;
   HelpTopic: {title: string; paragraphs: string[]};
   Feedback:

@@ -1,5 +1,5 @@
 import {useRef} from 'react';
-import {type ScrollView, View} from 'react-native';
+import {type LayoutChangeEvent, type ScrollView, View} from 'react-native';
 
 import Page from '@/components/Page';
 import {useEdition} from '@/hooks/useEdition';
@@ -8,28 +8,35 @@ import type {ScreenProps} from '@/navigation/screens';
 import AccountSection from './sections/AccountSection';
 import EditionSection from './sections/EditionSection';
 import LayersSection from './sections/LayersSection';
-import PreferencesSection from './sections/PreferencesSection';
+import NeedsSection from './sections/NeedsSection';
+import PreferencesSection, {TextSize} from './sections/PreferencesSection';
 import SupportSection from './sections/SupportSection';
 
 export default function SettingsScreen({route}: ScreenProps<'Settings'>) {
   const edition = useEdition();
-  const atLayers = route.params?.section === 'layers';
+  const section = route.params?.section;
   const page = useRef<ScrollView>(null);
+  // Only on arrival: a new text size lays the page out again.
+  const hasScrolled = useRef(false);
+  function scrollHere({nativeEvent: {layout}}: LayoutChangeEvent) {
+    if (!hasScrolled.current) {
+      hasScrolled.current = true;
+      page.current?.scrollTo({y: layout.y, animated: false});
+    }
+  }
   return (
-    <Page title="Settings" scrollRef={page} takesFocus={!atLayers}>
+    <Page title="Settings" scrollRef={page} takesFocus={section !== 'layers'}>
+      {/* First, so that nothing above its buttons grows and moves them from under the finger. */}
+      <View className="px-5">
+        <TextSize />
+      </View>
       <EditionSection />
+      <View onLayout={section === 'needs' ? scrollHere : undefined}>
+        <NeedsSection />
+      </View>
       {edition === 'blind' && (
-        <View
-          onLayout={
-            atLayers
-              ? ({nativeEvent}) =>
-                  page.current?.scrollTo({
-                    y: nativeEvent.layout.y,
-                    animated: false,
-                  })
-              : undefined
-          }>
-          <LayersSection takesFocus={atLayers} />
+        <View onLayout={section === 'layers' ? scrollHere : undefined}>
+          <LayersSection takesFocus={section === 'layers'} />
         </View>
       )}
       <PreferencesSection />

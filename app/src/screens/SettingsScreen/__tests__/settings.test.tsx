@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {expectGone, expectShown, openPlace} from '@testing/actions';
 import {openApp, press} from '@testing/openApp';
 import {act} from 'react';
 import {Dimensions} from 'react-native';
@@ -91,4 +92,52 @@ test('the edition can be changed in Settings', async () => {
   await press('Wheelchair edition', 'radio');
   await press('Back');
   expect(screen.getByRole('checkbox', {name: /^Toilets/})).toBeOnTheScreen();
+});
+
+async function openNeeds() {
+  const app = await openApp({stored: {edition: 'wheelchair'}});
+  await press('Menu');
+  await press('Settings');
+  return app;
+}
+const chosenAid = () =>
+  screen.queryByRole('radio', {checked: true, name: /Kerbs up to/});
+
+test('My needs starts at the manual chair, and an aid sets all four limits', async () => {
+  await openNeeds();
+  expect(chosenAid()).toHaveAccessibleName(/^Manual wheelchair/);
+  expectShown('My needs', '3 cm', '8.3%', '90 cm');
+  await press(/^Walking frame/, 'radio');
+  expectShown('3 cm', '6%', '80 cm');
+  expect(screen.getByRole('switch', {name: 'Avoid cobbles'})).toBeChecked();
+  expectGone('Avoid stairs');
+});
+
+test('a limit of her own leaves no aid chosen, and reaches the router after a restart', async () => {
+  const {backend, restart} = await openNeeds();
+  await press('Decrease steepest slope');
+  expect(chosenAid()).toBeNull();
+  await restart();
+  await openPlace();
+  await press('Go');
+  await press('Show route');
+  expect(
+    backend.calls.findLast(({name}) => name === 'route')?.args,
+  ).toMatchObject([
+    {needs: {maxKerbCm: 3, maxSlopePercent: 8, minWidthCm: 90}},
+  ]);
+});
+
+test('the blind edition asks only to avoid stairs, whatever the wheelchair limits are', async () => {
+  const {backend} = await openSettings();
+  expectGone('Highest kerb');
+  await press('Avoid stairs', 'switch');
+  await press('Back');
+  await openPlace();
+  await press('Go');
+  await press('Show route');
+  const [request]: any[] = backend.calls.findLast(
+    ({name}) => name === 'route',
+  )!.args;
+  expect(request.needs).toEqual({avoidStairs: true});
 });

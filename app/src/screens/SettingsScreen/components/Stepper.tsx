@@ -1,5 +1,4 @@
 import {mdiMinus, mdiPlus} from '@mdi/js';
-import {useAtom, type WritableAtom} from 'jotai';
 import {View} from 'react-native';
 
 import type {SettingRange} from '@/atoms/settings';
@@ -11,27 +10,27 @@ import {useEdition} from '@/hooks/useEdition';
 /** Two buttons rather than a slider, which is hard to drag with a tremor or without sight. */
 export default function Stepper({
   name,
-  setting,
+  value: stored,
   range: {min, max, step},
   words,
   alwaysSpoken = false,
+  onChange,
 }: {
   name: string;
-  setting: WritableAtom<number, [number], void>;
-  range: SettingRange;
+  value: number;
+  range: Omit<SettingRange, 'initial'>;
   words: (value: number) => string;
   alwaysSpoken?: boolean;
+  onChange: (value: number) => void;
 }) {
-  const [stored, store] = useAtom(setting);
   const {speaker} = useDevice();
   const spoken = useEdition() === 'blind' || alwaysSpoken;
   const value = Math.max(min, stored);
   const change = (steps: number) => {
-    const next = Math.max(
-      min,
-      Math.min(max, (Math.round(value / step) + steps) * step),
-    );
-    store(next);
+    // From between two marks, as 8.3 is, to the next mark that way.
+    const mark = (steps > 0 ? Math.floor : Math.ceil)(value / step) + steps;
+    const next = Math.max(min, Math.min(max, mark * step));
+    onChange(next);
     if (spoken) {
       speaker.cancel('setting');
       speaker.say({
@@ -57,7 +56,7 @@ export default function Stepper({
     />
   );
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-2 border-b border-hairline py-3">
+    <View className="flex-row flex-wrap items-start justify-between gap-2 border-b border-hairline py-3">
       <View accessible className="shrink">
         <Words variant="label">{name}</Words>
         <Words tone="muted">{words(value)}</Words>

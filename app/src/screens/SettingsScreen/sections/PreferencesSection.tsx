@@ -1,4 +1,5 @@
 import {BLUETOOTH_NOTES} from '@navmap/core';
+import {useAtom} from 'jotai';
 
 import {
   announceDistanceAtom,
@@ -18,39 +19,51 @@ import {useBluetoothState} from '../useBluetoothState';
 const metres = (value: number) => `${value} metres`;
 const percent = (value: number) => `${Math.round(value * 100)}%`;
 
+export function TextSize() {
+  const [scale, setScale] = useAtom(textScaleAtom);
+  return (
+    <Stepper
+      name="Text size"
+      value={scale}
+      range={{...RANGES.textScale, min: useSystemTextScale()}}
+      words={percent}
+      onChange={setScale}
+    />
+  );
+}
+
 export default function PreferencesSection() {
   const edition = useEdition();
   const bluetooth = useBluetoothState();
-  const systemTextScale = useSystemTextScale();
+  const [distanceM, setDistanceM] = useAtom(announceDistanceAtom);
+  const [rate, setRate] = useAtom(speechRateAtom);
+  const [radiusM, setRadiusM] = useAtom(radarRadiusAtom);
   return (
-    <Section title="Speech and text">
+    <Section title="Speech">
       <Stepper
         name="Announcement distance"
-        setting={announceDistanceAtom}
+        value={distanceM}
         range={RANGES.announceDistanceM}
         words={metres}
+        onChange={setDistanceM}
       />
       <Stepper
         name="Speech rate"
-        setting={speechRateAtom}
+        value={rate}
         range={RANGES.speechRate}
         words={percent}
         alwaysSpoken
+        onChange={setRate}
       />
       {edition === 'blind' && (
         <Stepper
           name="Radar radius"
-          setting={radarRadiusAtom}
+          value={radiusM}
           range={RANGES.radarRadiusM}
           words={metres}
+          onChange={setRadiusM}
         />
       )}
-      <Stepper
-        name="Text size"
-        setting={textScaleAtom}
-        range={{...RANGES.textScale, min: systemTextScale}}
-        words={percent}
-      />
       {bluetooth !== 'on' && (
         <Notice text={BLUETOOTH_NOTES[bluetooth]} className="mt-3" />
       )}
