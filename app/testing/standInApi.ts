@@ -8,6 +8,9 @@ import {
   type Favourite,
   type FeedbackRequest,
   type IndoorMap,
+  isHouseOrStreet,
+  rankEntrances,
+  type RoadCrossing,
 } from '@navmap/core';
 
 import type {Api} from '@/api/Api';
@@ -15,7 +18,7 @@ import {ApiError, unreachable} from '@/api/ApiError';
 
 import {
   aFacility,
-  aRoute,
+  aRouteFor,
   CITY,
   LEVEL_DOOR,
   LIBRARY,
@@ -32,6 +35,7 @@ const defaultData = () => ({
     aFacility('toilet', {id: 'f1', floor: 0, ...spot(40, 0)}),
     aFacility('lift', {id: 'f2', ...spot(0, 80)}),
   ],
+  crossings: [] as RoadCrossing[],
   beacons: [] as Beacon[],
   indoorMaps: [] as IndoorMap[],
   stops: [] as BusStop[],
@@ -95,15 +99,29 @@ function answersFrom(data: StandInData): Api {
         boundsContain(bounds, facility),
       ),
     }),
+    surroundings: async bounds => ({
+      places: data.places
+        .filter(place => !place.standalone && !isHouseOrStreet(place))
+        .map(({id, name, category, access, towards, floor, ...place}) => {
+          const door = rankEntrances(
+            data.entrances.filter(({placeId}) => placeId === id),
+            null,
+          ).at(0);
+          const {lat, lng} = door ?? place;
+          return {
+            ...{id, name, category, access, towards, lat, lng},
+            floor: floor ?? null,
+            entranceId: door?.id ?? `near-${id}`,
+            approximate: door?.approximate ?? true,
+          };
+        })
+        .filter(place => boundsContain(bounds, place)),
+      crossings: data.crossings.filter(one => boundsContain(bounds, one)),
+    }),
     indoor: async id =>
       data.indoorMaps.find(({buildingId}) => buildingId === id) ?? missing(),
     beacons: async () => ({beacons: data.beacons}),
-    route: async ({origin, entranceId, profile}) =>
-      aRoute(
-        origin,
-        data.entrances.find(({id}) => id === entranceId) ?? missing(),
-        profile,
-      ),
+    route: async request => aRouteFor(request, data) ?? missing(),
     busStops: async () => ({stops: data.stops}),
     arrivals: async () => ({
       arrivals: data.arrivals,

@@ -9,17 +9,26 @@ export const animateCamera = jest.fn();
 export default function MapView({
   ref,
   onMapReady,
+  importantForAccessibility,
   ...props
 }: {
   ref: Ref<unknown>;
   onMapReady: () => void;
+  importantForAccessibility?: string;
 }) {
   useImperativeHandle(ref, () => ({animateCamera}));
   useEffect(onMapReady);
-  return <View testID="map" {...props} />;
+  // Renamed, so that a test can still find the markers that a screen reader cannot.
+  const reading = {toScreenReaders: importantForAccessibility};
+  return <View testID="map" {...reading} {...props} />;
 }
 
+/** What a phone pays for: each render sends props across, and each mount takes a snapshot. */
+export const markerWork = {renders: 0, mounts: 0};
+
 export function Marker({ref, ...props}: {ref: Ref<unknown>}) {
+  markerWork.renders++;
+  useEffect(() => void markerWork.mounts++, []);
   useImperativeHandle(ref, () => ({redraw() {}}));
   return <View accessible testID="marker" {...props} />;
 }

@@ -21,6 +21,7 @@ import type {
   RouteRefusal,
   RouteRequest,
   SearchAnswer,
+  SurroundingsAnswer,
   TokenAnswer,
   VerifyRequest,
 } from '@navmap/core';
@@ -39,6 +40,7 @@ export interface Api {
   place(id: string, edition: Edition): Promise<PlaceDetail>;
   nearby(at: LatLng, radiusM: number, edition: Edition): Promise<NearbyAnswer>;
   facilities(bounds: Bounds): Promise<FacilitiesAnswer>;
+  surroundings(bounds: Bounds): Promise<SurroundingsAnswer>;
   indoor(buildingId: string): Promise<IndoorMap>;
   beacons(near: LatLng): Promise<BeaconsAnswer>;
   /** That there is no route is an answer, not a failure. */

@@ -57,6 +57,7 @@ export function createHttpApi(baseURL: string): Api {
     nearby: (at, radius, edition) =>
       get('/nearby', {...coordinates(at), radius, edition}),
     facilities: bounds => get('/facilities', {bbox: bounds.join(',')}),
+    surroundings: bounds => get('/surroundings', {bbox: bounds.join(',')}),
     indoor: buildingId => get(`/indoor/${segment(buildingId)}`),
     beacons: near => get('/beacons', coordinates(near)),
     route: ({origin, ...request}) =>

@@ -1,13 +1,9 @@
-import {createContext, use} from 'react';
+import {createContext} from 'react';
+
+import {useProvided} from '@/utils/useProvided';
 
 import type {Api} from './Api';
 
 export const ApiContext = createContext<Api | null>(null);
 
-export function useApi(): Api {
-  const api = use(ApiContext);
-  if (!api) {
-    throw new Error('useApi works only inside App');
-  }
-  return api;
-}
+export const useApi = () => useProvided(ApiContext);

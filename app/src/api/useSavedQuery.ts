@@ -17,7 +17,7 @@ import {useSteadyError} from './useSteadyError';
 
 const ASK_AGAIN_AFTER_MS = 30_000;
 
-interface SavedRead<Value> {
+export interface SavedRead<Value> {
   key: string;
   schema: z.ZodType<Value>;
   fetch: () => Promise<Value>;

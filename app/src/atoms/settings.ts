@@ -1,4 +1,10 @@
-import {ALL_LAYER_IDS, editionSchema} from '@navmap/core';
+import {
+  ALL_LAYER_IDS,
+  editionSchema,
+  FIRST_LAYER_IDS,
+  withUnseenOn,
+} from '@navmap/core';
+import {atom} from 'jotai';
 import {z} from 'zod';
 
 import {storedAtom} from './storedAtom';
@@ -28,11 +34,21 @@ export const editionAtom = storedAtom(
   editionSchema.nullable(),
   null,
 );
-export const layersOnAtom = storedAtom<readonly string[]>(
-  'layersOn',
-  z.array(z.string()),
-  ALL_LAYER_IDS,
+
+const layerIdsAtom = (key: string, fallback: readonly string[]) =>
+  storedAtom<readonly string[]>(key, z.array(z.string()), fallback);
+const chosenLayersAtom = layerIdsAtom('layersOn', ALL_LAYER_IDS);
+/** The layers that there were when she last chose. */
+const seenLayersAtom = layerIdsAtom('layersSeen', FIRST_LAYER_IDS);
+
+export const layersOnAtom = atom(
+  get => withUnseenOn(get(chosenLayersAtom), get(seenLayersAtom)),
+  (get, set, change: (layersOn: string[]) => string[]) => {
+    set(chosenLayersAtom, change(get(layersOnAtom)));
+    set(seenLayersAtom, ALL_LAYER_IDS);
+  },
 );
+
 export const announceDistanceAtom = rangeAtom('announceDistanceM');
 export const speechRateAtom = rangeAtom('speechRate');
 export const radarRadiusAtom = rangeAtom('radarRadiusM');

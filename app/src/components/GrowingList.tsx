@@ -1,16 +1,8 @@
-import {
-  type ReactNode,
-  useDeferredValue,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
+import {type ReactNode, useEffect, useRef, useState} from 'react';
 import {ScrollView, useWindowDimensions} from 'react-native';
 
 import {useTextScale} from '@/hooks/useTextScale';
 
-/** What a tall phone shows. */
-export const FIRST_ROWS = 7;
 /** No row of two lines is lower, so enough rows can be drawn without measuring any. */
 const LEAST_ROW_DP = {frame: 32, text: 40};
 const SCREENS_DRAWN = 1.25;
@@ -33,7 +25,7 @@ export default function GrowingList<Item>({
   renderRows: (drawn: Item[]) => ReactNode;
   header: ReactNode;
   footer?: ReactNode;
-  /** When this changes, the list returns to its top, and its next frame draws only the first rows. */
+  /** When this changes, the list returns to its top. */
   restartOn?: unknown;
   onScroll?: () => void;
 }) {
@@ -49,8 +41,7 @@ export default function GrowingList<Item>({
   useEffect(() => {
     scroller.current?.scrollTo({y: 0, animated: false});
   }, [restartOn]);
-  const justRestarted = useDeferredValue(restartOn) !== restartOn;
-  const drawn = justRestarted ? FIRST_ROWS : furthest.rows + rowsAhead;
+  const drawn = furthest.rows + rowsAhead;
 
   return (
     <ScrollView

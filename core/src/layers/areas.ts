@@ -1,6 +1,7 @@
-import type {Bounds, LatLng} from '../contract';
+import type {Bounds, LatLng, LngLat} from '../contract';
+import {boundsAround, boundsOf} from '../geometry';
 
-/** Facilities are loaded and saved by fixed squares of the globe, so that any view can reuse them. */
+/** Facilities and places are loaded and saved by fixed squares of the globe, so that any view can reuse them. */
 export interface Area {
   column: number;
   row: number;
@@ -26,6 +27,18 @@ export function areaHolds({column, row}: Area, {lat, lng}: LatLng): boolean {
   return gridLine(lng) === column && gridLine(lat) === row;
 }
 
+export const areaName = ({column, row}: Area) => `${column} ${row}`;
+
+function areasIn([west, south, east, north]: Bounds): Area[] {
+  const areas: Area[] = [];
+  for (let row = gridLine(south); row <= gridLine(north); row++) {
+    for (let column = gridLine(west); column <= gridLine(east); column++) {
+      areas.push({column, row});
+    }
+  }
+  return areas;
+}
+
 export type AreaPlan = Area[] | 'outside_city' | 'too_wide';
 
 /** The areas to load for a view, or why there are none. */
@@ -40,11 +53,26 @@ export function planAreas(view: Bounds, city: Bounds): AreaPlan {
   if (Math.max(east - west, north - south) > WIDEST_VIEW_DEG) {
     return 'too_wide';
   }
-  const areas: Area[] = [];
-  for (let row = gridLine(south); row <= gridLine(north); row++) {
-    for (let column = gridLine(west); column <= gridLine(east); column++) {
-      areas.push({column, row});
-    }
-  }
-  return areas;
+  return areasIn([west, south, east, north]);
+}
+
+/** A box around each stretch of a path, with this much room on every side. */
+export function corridorOf(path: readonly LngLat[], reachM: number): Bounds[] {
+  const boxes = path.map(([lng, lat]) => boundsAround({lat, lng}, reachM));
+  return boxes.map((box, at) =>
+    boundsOf(
+      [box, boxes[at + 1] ?? box].flatMap(
+        ([west, south, east, north]): LngLat[] => [
+          [west, south],
+          [east, north],
+        ],
+      ),
+    ),
+  );
+}
+
+/** Each once. */
+export function areasTouching(boxes: readonly Bounds[]): Area[] {
+  const areas = boxes.flatMap(areasIn);
+  return [...new Map(areas.map(area => [areaName(area), area])).values()];
 }

@@ -10,11 +10,11 @@ export type Coverage =
   | 'no_position';
 
 export type EmptyReason =
-  Exclude<Coverage, 'complete'> | 'layers_off' | 'none_mapped';
+  Exclude<Coverage, 'complete'> | 'layers_off' | 'none_in_view';
 
 /** Why a view shows no facility, or null when it shows some. */
 export function emptyReason(
-  {total, hidden, allOff}: Filtered<unknown>,
+  {total, allOff}: Filtered<unknown>,
   coverage: Coverage,
 ): EmptyReason | null {
   if (total > 0) {
@@ -23,8 +23,8 @@ export function emptyReason(
   if (coverage === 'outside_city') {
     return coverage;
   }
-  if (hidden > 0 || allOff) {
+  if (allOff) {
     return 'layers_off';
   }
-  return coverage === 'complete' ? 'none_mapped' : coverage;
+  return coverage === 'complete' ? 'none_in_view' : coverage;
 }

@@ -1,71 +1,93 @@
-import type {Edition, Facility} from '../contract';
-import {layersOf} from './table';
+import type {Access, Edition} from '../contract';
+import {layersOf, type LayerType} from './table';
 
 export interface Filtered<F> {
   /** In the order given. */
   readonly shown: F[];
   /** How many are shown. */
   total: number;
-  /** How many would be shown with every layer on, and are not. */
+  /** How many more would be shown with every layer on. */
   hidden: number;
-  /** By layer id, whether the layer is on or off. */
+  /** By layer id, how many it shows by itself, whether it is on or off. */
   counts: Record<string, number>;
   /** Of unknown access, in a layer that is on and that counts those instead of showing them. */
   undrawn: number;
   allOff: boolean;
 }
 
-export type Layerable = Pick<Facility, 'type' | 'access' | 'editions'>;
+export interface Layerable {
+  type: LayerType;
+  access?: Access;
+  /** Left out where it is in both. */
+  editions?: readonly Edition[];
+  /** While this other layer is on, something in it stands for this one, as a place does for its door. */
+  yieldsTo?: LayerType;
+}
 
 /**
  * The one rule for what a traveller sees or hears. Every map, list, count and Radar goes through it.
- * Facilities are sorted into their layers once, so that a switch need not look at any of them again.
+ * Things are sorted into their layers once, so that a switch can count them without looking at any again.
  */
 export function layerFilter<F extends Layerable>(
-  facilities: readonly F[],
+  things: readonly F[],
   edition: Edition,
 ): (layersOn: readonly string[]) => Filtered<F> {
-  const tallies = layersOf(edition).map((layer, index) => ({
+  const tallies = layersOf(edition).map(layer => ({
     layer,
-    index,
     count: 0,
     undrawn: 0,
+    yielding: [] as LayerType[],
   }));
   const tallyOfType = new Map(tallies.map(one => [one.layer.type, one]));
-  const showable: F[] = [];
-  const layerIndexes: number[] = [];
-  for (const facility of facilities) {
-    const tally = tallyOfType.get(facility.type);
-    if (!tally || !facility.editions.includes(edition)) {
-      continue;
+  const showable = things.filter(thing => {
+    const {type, access = 'unknown', editions, yieldsTo} = thing;
+    const tally = tallyOfType.get(type);
+    if (!tally || editions?.includes(edition) === false) {
+      return false;
     }
-    if (tally.layer.shows.includes(facility.access)) {
-      tally.count++;
-      showable.push(facility);
-      layerIndexes.push(tally.index);
-    } else if (tally.layer.countsUnknown && facility.access === 'unknown') {
-      tally.undrawn++;
+    if (tally.layer.shows?.includes(access) === false) {
+      tally.undrawn +=
+        tally.layer.countsUnknown && access === 'unknown' ? 1 : 0;
+      return false;
     }
-  }
+    tally.count++;
+    if (yieldsTo) {
+      tally.yielding.push(yieldsTo);
+    }
+    return true;
+  });
   const counts = Object.fromEntries(
     tallies.map(({layer, count}) => [layer.id, count]),
   );
+  const typesOf = (some: typeof tallies) =>
+    new Set<LayerType | undefined>(some.map(({layer}) => layer.type));
+  const totalOf = (some: typeof tallies) => {
+    const types = typesOf(some);
+    return some.reduce(
+      (sum, {count, yielding}) =>
+        sum + count - yielding.filter(type => types.has(type)).length,
+      0,
+    );
+  };
+  const totalWithAllOn = totalOf(tallies);
 
   return layersOn => {
-    const on = tallies.map(({layer}) => layersOn.includes(layer.id));
-    const sumOfOn = (what: 'count' | 'undrawn') =>
-      tallies.reduce((sum, one) => sum + (on[one.index] ? one[what] : 0), 0);
+    const on = tallies.filter(({layer}) => layersOn.includes(layer.id));
+    const types = typesOf(on);
+    const total = totalOf(on);
     let shown: F[] | undefined;
     return {
       // Most callers need only the counts.
       get shown() {
-        return (shown ??= showable.filter((_, at) => on[layerIndexes[at]]));
+        return (shown ??= showable.filter(
+          ({type, yieldsTo}) => types.has(type) && !types.has(yieldsTo),
+        ));
       },
-      total: sumOfOn('count'),
-      hidden: showable.length - sumOfOn('count'),
+      total,
+      hidden: Math.max(0, totalWithAllOn - total),
       counts,
-      undrawn: sumOfOn('undrawn'),
-      allOff: !on.includes(true),
+      undrawn: on.reduce((sum, {undrawn}) => sum + undrawn, 0),
+      allOff: on.length === 0,
     };
   };
 }

@@ -1,19 +1,23 @@
 import {
   type Access,
-  accessStates,
   type Edition,
   type FacilityType,
+  facilityTypes,
 } from '../contract';
+import type {PlaceGroup} from './placeKinds';
+
+export type LayerType = FacilityType | 'crossing' | PlaceGroup;
 
 interface LayerRow {
   edition: Edition;
   key: string;
   name: string;
-  type: FacilityType;
-  /** The states of access that the layer shows. */
-  shows: readonly Access[];
+  type: LayerType;
+  /** The states of access that the layer shows, where it does not show all. */
+  shows?: readonly Access[];
   /** Those of unknown access are too many to draw, so they are only counted. */
   countsUnknown?: true;
+  ofPlaces?: true;
 }
 
 export interface Layer extends LayerRow {
@@ -31,12 +35,18 @@ const ROWS: readonly LayerRow[] = [
   {edition: 'wheelchair', key: 'lifts', name: 'Lifts', type: 'lift', shows: MAYBE_USABLE},
   {edition: 'wheelchair', key: 'ramps', name: 'Ramps', type: 'ramp', shows: MAYBE_USABLE},
   {edition: 'wheelchair', key: 'parking', name: 'Accessible parking', type: 'parking', shows: USABLE},
-  {edition: 'blind', key: 'entrances', name: 'Entrances', type: 'entrance', shows: accessStates},
-  {edition: 'blind', key: 'toilets', name: 'Toilets', type: 'toilet', shows: accessStates},
-  {edition: 'blind', key: 'lifts', name: 'Lifts', type: 'lift', shows: accessStates},
-  {edition: 'blind', key: 'ramps', name: 'Ramps', type: 'ramp', shows: accessStates},
-  {edition: 'blind', key: 'tactile_paths', name: 'Tactile paths', type: 'tactile_path', shows: accessStates},
-  {edition: 'blind', key: 'service_desks', name: 'Service desks', type: 'service_desk', shows: accessStates},
+  {edition: 'blind', key: 'entrances', name: 'Entrances', type: 'entrance'},
+  {edition: 'blind', key: 'toilets', name: 'Toilets', type: 'toilet'},
+  {edition: 'blind', key: 'lifts', name: 'Lifts', type: 'lift'},
+  {edition: 'blind', key: 'ramps', name: 'Ramps', type: 'ramp'},
+  {edition: 'blind', key: 'tactile_paths', name: 'Tactile paths', type: 'tactile_path'},
+  {edition: 'blind', key: 'service_desks', name: 'Service desks', type: 'service_desk'},
+  {edition: 'blind', key: 'crossings', name: 'Crossings', type: 'crossing'},
+  {edition: 'blind', key: 'food', name: 'Food and drink', type: 'food', ofPlaces: true},
+  {edition: 'blind', key: 'shops', name: 'Shops', type: 'shops', ofPlaces: true},
+  {edition: 'blind', key: 'services', name: 'Health and services', type: 'services', ofPlaces: true},
+  {edition: 'blind', key: 'stops', name: 'Stops and stations', type: 'stops', ofPlaces: true},
+  {edition: 'blind', key: 'other_places', name: 'Other places', type: 'other', ofPlaces: true},
 ];
 
 const LAYERS: readonly Layer[] = ROWS.map(row => ({
@@ -53,4 +63,11 @@ const LAYERS_BY_EDITION: Record<Edition, readonly Layer[]> = {
 
 export function layersOf(edition: Edition): readonly Layer[] {
   return LAYERS_BY_EDITION[edition];
+}
+
+export function facilityLayersOf(edition: Edition) {
+  return layersOf(edition).filter(
+    (layer): layer is Layer & {type: FacilityType} =>
+      facilityTypes.some(type => type === layer.type),
+  );
 }

@@ -1,12 +1,15 @@
-import type {LatLng, NamedFacility, Place} from '../contract';
+import type {LatLng} from '../contract';
 import {bearingDeg, distanceM} from '../geometry';
+import {type Landmark, landmarkKey} from '../layers';
 
-export type RadarEntry = {
-  /** A place and one of its facilities may share an OSM id. */
+export interface RadarEntry {
   key: string;
+  landmark: Landmark;
   distanceM: number;
   bearingDeg: number;
-} & ({place: Place} | {facility: NamedFacility});
+  /** Its floor, where that is known and is not the traveller's. */
+  otherFloor: number | null;
+}
 
 export function withinRadius<T extends LatLng>(
   things: readonly T[],
@@ -16,26 +19,21 @@ export function withinRadius<T extends LatLng>(
   return things.filter(thing => distanceM(centre, thing) <= radiusM);
 }
 
-/** Nearest first. `facilities` have been through the layers; ordinary places obey none. */
+/** Nearest first. With no beacon to give her `floor`, the traveller is taken to be on the ground. */
 export function radarEntries(
   from: LatLng,
-  places: readonly Place[],
-  facilities: readonly NamedFacility[],
+  floor: number | null,
+  shown: readonly Landmark[],
 ): RadarEntry[] {
-  const locate = (to: LatLng) => ({
-    distanceM: distanceM(from, to),
-    bearingDeg: bearingDeg(from, to),
-  });
-  return [
-    ...places
-      .filter(place => !place.standalone)
-      .map(place => ({key: `place ${place.id}`, place, ...locate(place)})),
-    ...facilities.map(facility => ({
-      key: `${facility.type} ${facility.id}`,
-      facility,
-      ...locate(facility),
-    })),
-  ].sort((a, b) => a.distanceM - b.distanceM);
+  return shown
+    .map(landmark => ({
+      key: landmarkKey(landmark),
+      landmark,
+      distanceM: distanceM(from, landmark),
+      bearingDeg: bearingDeg(from, landmark),
+      otherFloor: landmark.floor === (floor ?? 0) ? null : landmark.floor,
+    }))
+    .sort((a, b) => a.distanceM - b.distanceM);
 }
 
 /**

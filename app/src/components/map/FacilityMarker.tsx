@@ -1,30 +1,49 @@
-import {facilityFacts, facilityTitle, holdingsWords} from '@navmap/core';
+import {
+  facilityAccessWords,
+  facilityFacts,
+  facilityTitle,
+  holdingsWords,
+} from '@navmap/core';
 import {memo} from 'react';
 
 import {type Cluster, holdingsOf} from './clusters';
-import {clusterFace, countFace, facilityFace, shrunk} from './faces/faces';
+import {
+  clusterFace,
+  countFace,
+  entrancesFace,
+  markerFace,
+  shrunk,
+} from './faces/faces';
+import type {PlacedMarker} from './layoutMarkers';
 import MapMarker from './MapMarker';
 
 function appearance(cluster: Cluster, small: boolean) {
   const [first] = cluster;
   if (cluster.length === 1) {
-    const face = facilityFace(first.type, first.access);
+    const face = markerFace(first);
     return {
-      label: [facilityTitle(first), ...facilityFacts(first, 'wheelchair')].join(
-        ', ',
-      ),
+      label: [
+        facilityTitle(first),
+        facilityAccessWords(first, 'wheelchair'),
+        ...facilityFacts(first),
+      ].join(', '),
       face: small ? shrunk(face) : face,
     };
   }
   const holdings = holdingsOf(cluster);
+  const label = `Group of ${cluster.length}: ${holdingsWords(holdings)}`;
+  if (small) {
+    return {label, face: countFace(cluster.length)};
+  }
   return {
-    label: `Group of ${cluster.length}: ${holdingsWords(holdings)}`,
-    face: small
-      ? countFace(cluster.length)
-      : clusterFace(
-          cluster.length,
-          holdings.map(({type}) => type),
-        ),
+    label,
+    face:
+      first.type === 'entrance'
+        ? entrancesFace(cluster.length)
+        : clusterFace(
+            cluster.length,
+            holdings.map(({type}) => type),
+          ),
   };
 }
 
@@ -32,18 +51,17 @@ function appearance(cluster: Cluster, small: boolean) {
 export default memo(
   function FacilityMarker({
     cluster,
+    at,
+    caption,
     small,
     onPress,
-  }: {
-    cluster: Cluster;
-    small: boolean;
-    onPress: (cluster: Cluster) => void;
-  }) {
+  }: PlacedMarker & {small: boolean; onPress: (cluster: Cluster) => void}) {
     return (
       <MapMarker
-        at={cluster[0]}
+        at={at}
         {...appearance(cluster, small)}
-        level="facility"
+        caption={caption}
+        level={cluster[0].type === 'entrance' ? 'entrance' : 'facility'}
         onPress={() => onPress(cluster)}
       />
     );
@@ -51,6 +69,9 @@ export default memo(
   (before, after) =>
     before.onPress === after.onPress &&
     before.small === after.small &&
+    before.at.lat === after.at.lat &&
+    before.at.lng === after.at.lng &&
+    before.caption?.offsetDp === after.caption?.offsetDp &&
     before.cluster.length === after.cluster.length &&
     before.cluster.every((one, index) => one === after.cluster[index]),
 );

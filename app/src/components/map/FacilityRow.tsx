@@ -1,23 +1,27 @@
 import {
+  capitalised,
+  facilityAccessWords,
   facilityFacts,
   facilityTitle,
-  floorWords,
   type NamedFacility,
-  noteWords,
+  usableAccess,
   writtenDistance,
 } from '@navmap/core';
 import {memo} from 'react';
 import {View} from 'react-native';
 
 import {useEdition} from '@/hooks/useEdition';
+import {useTextScale} from '@/hooks/useTextScale';
 
 import AccessBadge from '../AccessBadge';
 import Row from '../Row';
 import Words from '../Words';
-import {facilityFace} from './faces/faces';
+import {markerFace} from './faces/faces';
 import FaceView from './faces/FaceView';
 
 const AT_TOP_LEFT = {alignSelf: 'flex-start', marginLeft: -4} as const;
+/** Past this, the words need the marker's room. */
+const LARGEST_SCALE_WITH_MARKER = 1.5;
 
 export default memo(function FacilityRow({
   facility,
@@ -28,31 +32,32 @@ export default memo(function FacilityRow({
   distanceM?: number;
   onOpen?: (facility: NamedFacility) => void;
 }) {
-  const edition = useEdition();
-  const {type, access, floor} = facility;
-  const note = noteWords(facility);
+  const access = facilityAccessWords(facility, useEdition());
   const title = facilityTitle(facility);
+  const facts = facilityFacts(facility);
   const distance = distanceM === undefined ? '' : writtenDistance(distanceM);
+  const details = [capitalised(facts.join(' · ')), facility.note]
+    .filter(Boolean)
+    .join('. ');
   return (
     <Row
       title={title}
-      label={[title, distance, ...facilityFacts(facility, edition), note]
+      label={[title, distance, access, ...facts, facility.note]
         .filter(Boolean)
         .join(', ')}
       leading={
-        <FaceView face={facilityFace(type, access)} style={AT_TOP_LEFT} />
+        useTextScale() <= LARGEST_SCALE_WITH_MARKER && (
+          <FaceView face={markerFace(facility)} style={AT_TOP_LEFT} />
+        )
       }
-      // So that the browser can move a row without painting it again.
-      className="web:contain-content"
       onPress={onOpen && (() => onOpen(facility))}>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         {distance ? <Words variant="tag">{distance}</Words> : null}
-        <AccessBadge access={access} />
-        {floor !== null && <Words variant="tag">{floorWords(floor)}</Words>}
+        <AccessBadge access={usableAccess(facility)} text={access} />
       </View>
-      {note ? (
+      {details ? (
         <Words variant="small" tone="muted">
-          {note}
+          {details}
         </Words>
       ) : null}
     </Row>

@@ -16,11 +16,14 @@ const byFloor = (a: NamedFacility, b: NamedFacility) =>
 /** The map with a marker or a cluster for each of `facilities` that the layers show. With no `onOpen`, a marker only describes itself. */
 export default function LayeredMap({
   facilities,
+  unfiltered = false,
   onOpen,
   children,
   ...surface
 }: MapSurfaceProps & {
   facilities: NamedFacility[];
+  /** Draws them all, whatever the layers and their access. */
+  unfiltered?: boolean;
   onMove: (camera: Camera) => void;
   onOpen?: (facility: NamedFacility) => void;
 }) {
@@ -49,6 +52,7 @@ export default function LayeredMap({
       <MapSurface {...surface}>
         <FacilityMarkers
           facilities={facilities}
+          unfiltered={unfiltered}
           camera={camera}
           size={size}
           small={surface.line !== undefined}

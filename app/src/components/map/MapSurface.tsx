@@ -1,9 +1,10 @@
 import {fromLngLat, type LatLng} from '@navmap/core';
-import {useEffect, useMemo, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {memo, useEffect, useMemo, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import MapView, {Polyline, PROVIDER_GOOGLE} from 'react-native-maps';
 
 import {colour} from '@/constant/theme';
+import {useAppInFront} from '@/hooks/useAppInFront';
 
 import {type Camera, dpPerDegree, MAX_ZOOM, MIN_ZOOM, sameView} from './camera';
 import {CAMERA_MOVE_MS, LINE_DP, type MapSurfaceProps} from './surfaceTypes';
@@ -22,14 +23,14 @@ const googleCamera = ({centre, zoom}: Camera) => ({
   pitch: 0,
 });
 
-export default function MapSurface({
-  label,
+function GoogleMap({
   camera,
   size,
   onMove,
   line,
+  dashed,
   children,
-}: MapSurfaceProps) {
+}: MapSurfaceProps & {frozen: boolean}) {
   const map = useRef<MapView>(null);
   const shown = useRef(camera);
   const [initialCamera] = useState(() => googleCamera(camera));
@@ -48,7 +49,7 @@ export default function MapSurface({
   return (
     <MapView
       ref={map}
-      accessibilityLabel={label}
+      importantForAccessibility="no-hide-descendants"
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       customMapStyle={QUIET_STYLE}
@@ -90,7 +91,47 @@ export default function MapSurface({
           />
         </>
       )}
+      {dashed?.map((stretch, index) => {
+        const coordinates = stretch.map(fromLngLat).map(coordinate);
+        return [
+          <Polyline
+            key={`gaps ${index}`}
+            coordinates={coordinates}
+            strokeColor={colour.white}
+            strokeWidth={LINE_DP.core}
+            zIndex={2}
+          />,
+          <Polyline
+            key={`dashes ${index}`}
+            coordinates={coordinates}
+            strokeColor={colour['caution-mark']}
+            strokeWidth={LINE_DP.core}
+            lineCap="butt"
+            lineDashPattern={[LINE_DP.dash, LINE_DP.gap]}
+            zIndex={3}
+          />,
+        ];
+      })}
       {children}
     </MapView>
+  );
+}
+
+/** A locked phone would queue a marker's move and an animation for every fix, and play them all when it is unlocked. */
+const FreezingMap = memo(GoogleMap, (_before, {frozen}) => frozen);
+
+/** No marker's label reaches Google's map, so to a screen reader the map is one picture that points to its words. */
+export default function MapSurface({
+  inWords = 'What it shows is also on this screen in words.',
+  ...map
+}: MapSurfaceProps) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${map.label}. ${inWords}`}
+      style={StyleSheet.absoluteFill}>
+      <FreezingMap {...map} frozen={!useAppInFront()} />
+    </View>
   );
 }

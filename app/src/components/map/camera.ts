@@ -1,4 +1,4 @@
-import type {Bounds, LatLng} from '@navmap/core';
+import {type Bounds, boundsOf, type LatLng} from '@navmap/core';
 
 /** North is always up. At zoom 0 the world is 256 dp wide, as Google counts it. */
 export interface Camera {
@@ -21,6 +21,9 @@ export const clampZoom = (zoom: number) =>
   Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
 
 export const dpPerDegree = (zoom: number) => (256 * 2 ** zoom) / 360;
+
+/** How much longer a degree of latitude is drawn than one of longitude. */
+export const northStretch = ({lat}: LatLng) => 1 / Math.cos(lat * RADIANS);
 
 /** Web Mercator's northing, in degrees of longitude. */
 const northing = (lat: number) => Math.asinh(Math.tan(lat * RADIANS)) / RADIANS;
@@ -57,6 +60,16 @@ export function cameraFitting(
     },
     zoom: clampZoom(Math.log2(scale / dpPerDegree(0))),
   };
+}
+
+/** Shows these spots with room for their markers, from no closer than street level. */
+export function cameraShowing(spots: LatLng[], size: Size): Camera {
+  const {centre, zoom} = cameraFitting(
+    boundsOf(spots.map(({lng, lat}) => [lng, lat])),
+    size,
+    {x: 48, y: 48},
+  );
+  return {centre, zoom: Math.min(zoom, STREET_ZOOM)};
 }
 
 /** True when the two differ by less than the eye can see. */

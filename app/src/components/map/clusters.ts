@@ -10,33 +10,21 @@ import {
   cameraFitting,
   dpPerDegree,
   MAX_ZOOM,
+  northStretch,
   type Size,
 } from './camera';
 
 /** One marker's worth of facilities. It stands on the first. */
 export type Cluster = NamedFacility[];
 
+/** Half of them are for entrances, and half for everything else. */
 export const MAX_MARKERS = 64;
 /** Far enough that two round 48 dp targets cannot overlap. */
 const MARKER_SPACING_DP = 52;
+const WIDER_BY = 1.2;
 /** In a crowd every marker is only a count, and fewer of them leave the streets in sight. */
-const CROWD = {facilities: 500, maxMarkers: 40};
+const CROWD = {facilities: 250, maxMarkers: 20};
 const ZOOM_PER_PRESS = {least: 1, most: 2};
-
-/** Wide enough that even the tightest packing stays within the bound. */
-function spacingDp(count: number, {width, height}: Size): number {
-  const tightestPacking = (gap: number) =>
-    ((width + gap) * (height + gap)) / ((gap * gap * Math.sqrt(3)) / 2);
-  const most = count > CROWD.facilities ? CROWD.maxMarkers : MAX_MARKERS;
-  let gap = MARKER_SPACING_DP;
-  while (Math.min(count, tightestPacking(gap)) > most) {
-    gap++;
-  }
-  return gap;
-}
-
-/** How much longer a degree of latitude is drawn than one of longitude. */
-const northStretch = ({lat}: LatLng) => 1 / Math.cos((lat * Math.PI) / 180);
 
 function isWithin(a: LatLng, b: LatLng, reachDeg: number, stretch: number) {
   const east = a.lng - b.lng;
@@ -44,40 +32,50 @@ function isWithin(a: LatLng, b: LatLng, reachDeg: number, stretch: number) {
   return east * east + north * north <= reachDeg * reachDeg;
 }
 
+/** Null as soon as it would take more than `most`. There are so few that trying each is quicker than a spatial index. */
+function gather(
+  facilities: readonly NamedFacility[],
+  reachDeg: number,
+  stretch: number,
+  most: number,
+): Cluster[] | null {
+  const clusters: Cluster[] = [];
+  for (const facility of facilities) {
+    const near = clusters.find(([first]) =>
+      isWithin(facility, first, reachDeg, stretch),
+    );
+    if (near) {
+      near.push(facility);
+    } else if (clusters.push([facility]) > most) {
+      return null;
+    }
+  }
+  return clusters;
+}
+
 /**
- * From north to south, with each facility in exactly one. They must already be filtered, and all in view.
+ * From north to south, with each facility in exactly one, and no wider apart than the bound on markers needs.
  * Those that `before` stood on get the first claim, so that markers stay put through a toggle or a drag.
- * There are so few markers that trying each is quicker than building a spatial index for every toggle.
  */
 export function clusterFacilities(
   facilities: readonly NamedFacility[],
   {centre, zoom}: Camera,
-  size: Size,
-  before: Cluster[],
+  before: readonly Cluster[],
 ): Cluster[] {
-  const reachDeg = spacingDp(facilities.length, size) / dpPerDegree(zoom);
-  const stretch = northStretch(centre);
   const anchors = new Set(before.map(([first]) => first));
-  const clusters: Cluster[] = [];
-  const join = (facility: NamedFacility) => {
-    for (let at = 0; at < clusters.length; at++) {
-      if (isWithin(facility, clusters[at][0], reachDeg, stretch)) {
-        clusters[at].push(facility);
-        return;
-      }
-    }
-    clusters.push([facility]);
-  };
-  const others: NamedFacility[] = [];
-  for (const facility of facilities) {
-    if (anchors.has(facility)) {
-      join(facility);
-    } else {
-      others.push(facility);
+  const anchorsFirst = [
+    ...facilities.filter(one => anchors.has(one)),
+    ...facilities.filter(one => !anchors.has(one)),
+  ];
+  const most =
+    facilities.length > CROWD.facilities ? CROWD.maxMarkers : MAX_MARKERS / 2;
+  for (let gapDp = MARKER_SPACING_DP; ; gapDp *= WIDER_BY) {
+    const reachDeg = gapDp / dpPerDegree(zoom);
+    const clusters = gather(anchorsFirst, reachDeg, northStretch(centre), most);
+    if (clusters) {
+      return clusters.sort(([a], [b]) => b.lat - a.lat);
     }
   }
-  others.forEach(join);
-  return clusters.sort(([a], [b]) => b.lat - a.lat);
 }
 
 /** How many of each type a cluster holds, in the order of the chips. */

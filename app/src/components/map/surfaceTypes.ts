@@ -1,19 +1,35 @@
 import type {LatLng, LngLat} from '@navmap/core';
 import type {ReactNode} from 'react';
 
+import tokens from '@/constant/tokens.json';
+
 import type {Camera, Size} from './camera';
 import type {Face} from './faces/drawing';
 
 /** What the phone's map and the browser's map both take. */
 export interface MapSurfaceProps {
   label: string;
+  /** Where a phone's screen reader, which cannot read the map, finds the same in words. */
+  inWords?: string;
   camera: Camera;
   size: Size;
   /** The traveller has dragged or pinched. Without it the map is a fixed picture. */
   onMove?: (camera: Camera) => void;
   line?: LngLat[];
+  /** Stretches of `line` to be wary of. */
+  dashed?: LngLat[][];
   /** Markers. */
   children?: ReactNode;
+}
+
+/** A name beside a marker. It never spills out of its box. */
+export interface Caption {
+  text: string;
+  sizeDp: number;
+  widthDp: number;
+  heightDp: number;
+  /** From the middle of the face down to the middle of the box. */
+  offsetDp: number;
 }
 
 export interface MapMarkerProps {
@@ -23,17 +39,21 @@ export interface MapMarkerProps {
   level: keyof typeof MARKER_LEVELS;
   rotationDeg?: number;
   face: Face;
+  caption?: Caption;
   onPress?: () => void;
 }
 
-/** Nothing that a layer draws can cover a part of the route. */
+/** No entrance can cover a toilet, and nothing that a layer draws can cover a part of the route. */
 export const MARKER_LEVELS = {
-  facility: 1,
-  turn: 2,
-  sign: 3,
-  door: 4,
-  traveller: 5,
+  entrance: 1,
+  facility: 2,
+  turn: 3,
+  sign: 4,
+  door: 5,
+  traveller: 6,
 };
 
+export const CAPTION_FONT = tokens.font.bold;
+export const CAPTION_DP = tokens.type.caption;
 export const CAMERA_MOVE_MS = 250;
-export const LINE_DP = {core: 6, casing: 10};
+export const LINE_DP = {core: 6, casing: 10, dash: 9, gap: 6};

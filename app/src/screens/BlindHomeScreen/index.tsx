@@ -13,31 +13,36 @@ import Control from '@/components/Control';
 import Icon from '@/components/Icon';
 import Page from '@/components/Page';
 import Words from '@/components/Words';
+import {FACILITY_ICONS} from '@/constant/facilityIcons';
 import {useCity} from '@/hooks/useCity';
 import type {ScreenProps} from '@/navigation/screens';
 
-const FUNCTIONS = [
-  {screen: 'WhereAmI', name: 'Where am I', icon: mdiCrosshairsGps},
-  {screen: 'Radar', name: 'Radar', icon: mdiRadar},
-  {screen: 'Search', name: 'Search', icon: mdiMagnify},
-  {screen: 'BusStops', name: 'Bus', icon: mdiBus},
-  {screen: 'Favourites', name: 'Favourites', icon: mdiStarOutline},
-  {screen: 'Settings', name: 'Settings', icon: mdiCogOutline},
-] as const;
+type Navigation = ScreenProps<'Home'>['navigation'];
+
+// prettier-ignore
+const FUNCTIONS: {name: string; icon: string; open(to: Navigation): void}[] = [
+  {name: 'Where am I', icon: mdiCrosshairsGps, open: to => to.navigate('WhereAmI')},
+  {name: 'Radar', icon: mdiRadar, open: to => to.navigate('Radar')},
+  {name: 'Search', icon: mdiMagnify, open: to => to.navigate('Search')},
+  {name: 'Bus', icon: mdiBus, open: to => to.navigate('BusStops')},
+  {name: 'Nearest toilet', icon: FACILITY_ICONS.toilet, open: to => to.navigate('RoutePreview', {nearest: 'toilet'})},
+  {name: 'Favourites', icon: mdiStarOutline, open: to => to.navigate('Favourites')},
+  {name: 'Settings', icon: mdiCogOutline, open: to => to.navigate('Settings')},
+];
 
 export default function BlindHomeScreen({navigation}: ScreenProps<'Home'>) {
   const {data: city} = useCity();
   return (
     <Page title={city?.name ?? 'Home'}>
-      <View className="grow gap-3 px-5">
-        {FUNCTIONS.map(({screen, name, icon}) => (
+      <View className="grow gap-2 px-5">
+        {FUNCTIONS.map(({name, icon, open}) => (
           <Control
-            key={screen}
+            key={name}
             role="button"
             label={name}
-            onPress={() => navigation.navigate(screen)}
-            className="min-h-20 grow flex-row items-center gap-4 rounded-xl bg-tint px-4 py-3">
-            <View className="rounded-full bg-action p-3">
+            onPress={() => open(navigation)}
+            className="min-h-16 grow flex-row items-center gap-4 rounded-xl bg-tint px-4 py-2">
+            <View className="rounded-full bg-action p-2.5">
               <Icon path={icon} size={28} tone="white" />
             </View>
             <Words variant="title" className="flex-1">

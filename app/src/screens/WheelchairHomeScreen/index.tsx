@@ -12,19 +12,23 @@ import FacilityList from './components/FacilityList';
 import FacilityMap from './components/FacilityMap';
 import LayerChips from './components/LayerChips';
 import SearchBar from './components/SearchBar';
+import Toolbar from './components/Toolbar';
 import {useHomeMap} from './useHomeMap';
 
 export default function WheelchairHomeScreen({
   navigation,
 }: ScreenProps<'Home'>) {
   const home = useHomeMap();
-  const {camera, city, view} = home;
+  const {camera, city} = home;
   const hasMap = mapProblem() === null;
   const [asList, setAsList] = useState(!hasMap);
   const switchView = useCallback(() => setAsList(was => !was), []);
   const open = useCallback(
-    ({placeId, id}: NamedFacility) =>
-      navigation.navigate('PlaceDetail', {placeId, facilityId: id}),
+    ({placeId, id, fromPlace}: NamedFacility) =>
+      navigation.navigate(
+        'PlaceDetail',
+        fromPlace ? {placeId} : {placeId, facilityId: id},
+      ),
     [navigation],
   );
   const Facilities = asList ? FacilityList : FacilityMap;
@@ -39,7 +43,7 @@ export default function WheelchairHomeScreen({
             asList={asList}
             onSwitch={hasMap ? switchView : undefined}
           />
-          <LayerChips view={view} />
+          <LayerChips view={asList ? home.around : home.view} />
         </View>
       }>
       <View className="flex-1" onLayout={home.onLayout}>
@@ -51,6 +55,7 @@ export default function WheelchairHomeScreen({
           <Loading label="Loading the map" />
         )}
       </View>
+      <Toolbar zoom={camera?.zoom} onZoom={home.zoomTo} onRest={home.rest} />
     </Page>
   );
 }

@@ -9,7 +9,9 @@ import {useCity} from '@/hooks/useCity';
 import {useSpoken} from '@/hooks/useSpoken';
 import {useSteadyPosition} from '@/hooks/useSteadyPosition';
 
-/** Where Home is looking, and what is there. The list has a view too, so both read the same facilities. */
+import {useAround} from './useAround';
+
+/** Where Home is looking, and what is there. The map shows `view`, and the list `around`. */
 export function useHomeMap() {
   const city = useCity();
   const {status, position} = useSteadyPosition();
@@ -29,6 +31,8 @@ export function useHomeMap() {
     : null;
   useSpoken(locationProblem, 'location');
 
+  const traveller = status === 'found' ? position : null;
+
   return {
     ...steering,
     rest: useCallback(() => {
@@ -39,7 +43,8 @@ export function useHomeMap() {
     size,
     onLayout,
     view: useFacilitiesInView(steering.camera, size),
-    traveller: status === 'found' ? position : null,
+    around: useAround(steering.camera, size, traveller),
+    traveller,
     locationProblem,
     dismissLocationProblem: () => setDismissed(true),
   };

@@ -1,2 +1,3 @@
+export * from './landmarks';
 export * from './layers';
 export * from './radar';

@@ -1,9 +1,9 @@
-import type {Edition, FacilityType, NamedFacility} from '../../contract';
+import type {FacilityType} from '../../contract';
 import type {Coverage, EmptyReason, Layer} from '../../layers';
-import {accessWords, FACILITY_NOUNS} from '../places/access';
 import {NEEDS_CONNECTION} from '../connection';
 import {knownCount} from '../counts';
-import {capitalised, counted, floorWords} from '../measures';
+import {capitalised, counted, writtenDistance} from '../measures';
+import {FACILITY_NOUNS} from '../places/access';
 
 export {hiddenWords} from '../counts';
 
@@ -54,7 +54,7 @@ export function undrawnWords(
   }
   const entrances = undrawn === 1 ? 'entrance' : 'entrances';
   return capitalised(
-    `${knownCount(undrawn, coverage)} ${entrances} of unknown access in view, not shown`,
+    `${knownCount(undrawn, coverage)} ${entrances} of unknown access, not shown`,
   );
 }
 
@@ -71,8 +71,35 @@ export const EMPTY_VIEW_WORDS: Record<EmptyReason, string> = {
   ...COVERAGE_WORDS,
   offline: `${NEEDS_CONNECTION}: you are offline, and this area is not saved`,
   layers_off: 'Layers are off',
-  none_mapped: 'None mapped here',
+  none_in_view: 'None in view',
 };
+
+/** "No toilets in view. The nearest is 160 m away" */
+export function noneInViewWords(
+  layersOn: readonly Layer[],
+  nearestM: number | null,
+): string {
+  const none =
+    layersOn.length === 1
+      ? `No ${layersOn[0].name.toLowerCase()} in view`
+      : EMPTY_VIEW_WORDS.none_in_view;
+  return nearestM === null
+    ? none
+    : `${none}. The nearest is ${writtenDistance(nearestM)} away`;
+}
+
+/** "12 within 350 m of you" */
+export function listHeading(
+  count: number,
+  coverage: Coverage,
+  radiusM: number,
+  aroundTraveller: boolean,
+): string {
+  const of = aroundTraveller ? 'you' : 'the middle of the map';
+  return capitalised(
+    `${knownCount(count, coverage)} within ${writtenDistance(radiusM)} of ${of}`,
+  );
+}
 
 /** "8 toilets, 1 lift" */
 export function holdingsWords(
@@ -86,21 +113,4 @@ export function holdingsWords(
       ),
     )
     .join(', ');
-}
-
-/** "Toilet, City Library", or just "Toilet on Markt" where the place's name already says what it is. */
-export function facilityTitle({type, placeName}: NamedFacility): string {
-  const noun = capitalised(FACILITY_NOUNS[type]);
-  return placeName === noun || placeName.startsWith(`${noun} on `)
-    ? placeName
-    : `${noun}, ${placeName}`;
-}
-
-/** ["Limited access", "floor 2"] */
-export function facilityFacts(
-  {access, floor}: NamedFacility,
-  edition: Edition,
-): string[] {
-  const status = accessWords(access, edition);
-  return floor === null ? [status] : [status, floorWords(floor)];
 }

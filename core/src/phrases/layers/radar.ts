@@ -1,26 +1,24 @@
 import type {RadarEntry} from '../../radar';
-import {facilityFacts, facilityTitle} from './layers';
 import {
   counted,
   directionWords,
+  floorWords,
   spokenDistance,
   writtenDistance,
 } from '../measures';
+import {landmarkFacts, landmarkTitle} from './landmarks';
 
-export function radarTitle(entry: RadarEntry): string {
-  return 'place' in entry ? entry.place.name : facilityTitle(entry.facility);
-}
+const otherFloorWords = ({otherFloor}: RadarEntry) =>
+  otherFloor === null ? [] : [floorWords(otherFloor)];
 
 /** "40 m, 3 o'clock" */
 export function radarBearing(entry: RadarEntry, heading: number | null) {
   return `${writtenDistance(entry.distanceM)}, ${directionWords(entry.bearingDeg, heading)}`;
 }
 
-/** What kind of place it is, or a facility's access and floor. */
+/** ["floor minus 2", "bakery"] */
 export function radarFacts(entry: RadarEntry): string[] {
-  return 'place' in entry
-    ? [entry.place.category.replaceAll('_', ' ')]
-    : facilityFacts(entry.facility, 'blind');
+  return [...otherFloorWords(entry), ...landmarkFacts(entry.landmark)];
 }
 
 /** "Toilet on Markt, 40 metres, 3 o'clock. City Library, 60 metres, 12 o'clock." */
@@ -29,9 +27,13 @@ export function radarCallout(
   heading: number | null,
 ): string {
   return entries
-    .map(
-      entry =>
-        `${radarTitle(entry)}, ${spokenDistance(entry.distanceM)}, ${directionWords(entry.bearingDeg, heading)}.`,
+    .map(entry =>
+      [
+        landmarkTitle(entry.landmark),
+        ...otherFloorWords(entry),
+        spokenDistance(entry.distanceM),
+        `${directionWords(entry.bearingDeg, heading)}.`,
+      ].join(', '),
     )
     .join(' ');
 }
@@ -51,5 +53,4 @@ export function radarSummary(
   return complete ? `${listed} ${within}` : `At least ${listed} ${within}`;
 }
 
-export const RADAR_PLACES_CUT = 'Farther places are left out';
 export const RADAR_NO_COMPASS = 'No compass, so directions are compass points';

@@ -1,6 +1,6 @@
 import type {Facility} from '../../contract';
 import type {Coverage, Filtered} from '../../layers';
-import {hiddenWords} from '../layers/layers';
+import {hiddenWords} from '../counts';
 import {counted} from '../measures';
 
 interface Rooms {

@@ -32,6 +32,7 @@ export default function BrowserMap({
   camera,
   onMove,
   line,
+  dashed,
   children,
 }: MapSurfaceProps) {
   const container = useRef<HTMLDivElement>(null);
@@ -83,11 +84,13 @@ export default function BrowserMap({
   }, [map, camera]);
 
   useEffect(() => {
-    const draw = () =>
-      map?.getSource<GeoJSONSource>('route')?.setData(lineData(line));
+    const draw = () => {
+      map?.getSource<GeoJSONSource>('route')?.setData(lineData(line && [line]));
+      map?.getSource<GeoJSONSource>('dashed')?.setData(lineData(dashed));
+    };
     draw();
     return map?.on('style.load', draw).unsubscribe;
-  }, [map, line]);
+  }, [map, line, dashed]);
 
   return (
     <div ref={container} style={{position: 'absolute', inset: 0, zIndex: 0}}>

@@ -81,16 +81,22 @@ const route = (id: string, color: string, width: number) =>
     paint: stroke(color, width),
   }) as const;
 
-export function lineData(coordinates: LngLat[] = []): FeatureCollection {
+const dashed = (id: string, color: string) =>
+  ({
+    id,
+    type: 'line',
+    source: 'dashed',
+    paint: stroke(color, LINE_DP.core),
+  }) as const;
+
+export function lineData(lines: LngLat[][] = []): FeatureCollection {
   return {
     type: 'FeatureCollection',
-    features: [
-      {
-        type: 'Feature',
-        properties: null,
-        geometry: {type: 'LineString', coordinates},
-      },
-    ],
+    features: lines.map(coordinates => ({
+      type: 'Feature',
+      properties: null,
+      geometry: {type: 'LineString', coordinates},
+    })),
   };
 }
 
@@ -106,6 +112,7 @@ export function baseMapStyle(textScale: number): StyleSpecification {
         maxzoom: 16,
       },
       route: {type: 'geojson', data: lineData()},
+      dashed: {type: 'geojson', data: lineData()},
     },
     layers: [
       {id: 'land', type: 'background', paint: {'background-color': PAINT.land}},
@@ -165,6 +172,17 @@ export function baseMapStyle(textScale: number): StyleSpecification {
       ),
       route('route casing', colour.white, LINE_DP.casing),
       route('route', colour.brand, LINE_DP.core),
+      dashed('gaps', colour.white),
+      {
+        ...dashed('dashes', colour['caution-mark']),
+        paint: {
+          ...stroke(colour['caution-mark'], LINE_DP.core),
+          'line-dasharray': [
+            LINE_DP.dash / LINE_DP.core,
+            LINE_DP.gap / LINE_DP.core,
+          ],
+        },
+      },
       {
         id: 'street names',
         type: 'symbol',

@@ -1,6 +1,11 @@
 import {colour} from '@/constant/theme';
 
 import {COUNT_FONT, type Face} from '../faces/drawing';
+import {type Caption, CAPTION_FONT} from '../surfaceTypes';
+
+const HALO_DP = 3.5;
+/** From the middle of a line of text down to its baseline. */
+const BASELINE_EMS = 0.35;
 
 /** There are only a few dozen looks, and copying a picture is much quicker than filling its paths. */
 const pictures = new Map<string, OffscreenCanvas>();
@@ -48,4 +53,21 @@ export function paintFace(
     pen.fillStyle = colour[count.tone];
     pen.fillText(String(count.value), 0, count.baseline * zoom);
   }
+}
+
+export function paintCaption(
+  pen: CanvasRenderingContext2D,
+  {text, sizeDp, widthDp, offsetDp}: Caption,
+  pixelRatio: number,
+) {
+  const baseline = (offsetDp + sizeDp * BASELINE_EMS) * pixelRatio;
+  const widest = (widthDp - HALO_DP) * pixelRatio;
+  pen.font = `${sizeDp * pixelRatio}px ${CAPTION_FONT}`;
+  pen.textAlign = 'center';
+  pen.lineJoin = 'round';
+  pen.lineWidth = HALO_DP * pixelRatio;
+  pen.strokeStyle = colour.white;
+  pen.strokeText(text, 0, baseline, widest);
+  pen.fillStyle = colour.ink;
+  pen.fillText(text, 0, baseline, widest);
 }

@@ -2,9 +2,12 @@ import type {Map as MapLibre} from 'maplibre-gl';
 import {createContext} from 'react';
 
 import {type MapMarkerProps, MARKER_LEVELS} from '../surfaceTypes';
-import {paintFace} from './paintFace';
+import {paintCaption, paintFace} from './paintFace';
 
-type Pinned = Pick<MapMarkerProps, 'at' | 'face' | 'level' | 'rotationDeg'>;
+type Pinned = Pick<
+  MapMarkerProps,
+  'at' | 'face' | 'caption' | 'level' | 'rotationDeg'
+>;
 
 /** Holds an element over a point of the map and paints its face there, until the function that it returns is called. */
 type Pin = (element: HTMLElement, marker: Pinned) => () => void;
@@ -33,7 +36,7 @@ export function createPins(map: MapLibre, canvas: HTMLCanvasElement) {
       })
       .sort((a, b) => MARKER_LEVELS[a.level] - MARKER_LEVELS[b.level]);
     // Only once every element is placed, as each count that is drawn makes the browser work out what changed in the page's styles.
-    for (const {x, y, face, rotationDeg = 0} of lowestFirst) {
+    for (const {x, y, face, caption, rotationDeg = 0} of lowestFirst) {
       pen.setTransform(
         1,
         0,
@@ -42,6 +45,9 @@ export function createPins(map: MapLibre, canvas: HTMLCanvasElement) {
         Math.round(x * ratio),
         Math.round(y * ratio),
       );
+      if (caption) {
+        paintCaption(pen, caption, ratio);
+      }
       pen.rotate((rotationDeg * Math.PI) / 180);
       paintFace(pen, face, ratio);
     }

@@ -1,7 +1,13 @@
 import {mdiDotsHorizontal} from '@mdi/js';
-import type {Access, FacilityType} from '@navmap/core';
+import {
+  type Access,
+  type FacilityType,
+  type NamedFacility,
+  usableAccess,
+} from '@navmap/core';
 
 import {FACILITY_ICONS} from '@/constant/facilityIcons';
+import {placeIcon} from '@/constant/layerIcons';
 import {type Colour, TARGET_DP} from '@/constant/theme';
 
 import {ACCESS_LOOKS} from '../../AccessBadge';
@@ -25,19 +31,37 @@ const disc = (icon: string, tone: Colour, radius: number): Shape[] => [
   glyph(icon, 'white', radius * 1.2),
 ];
 
-/** The glyph tells the layer. The badge tells access, so that colour is never the only sign. */
-export function facilityFace(type: FacilityType, access: Access): Face {
+/** The glyph tells what it is. The badge tells access, so that colour is never the only sign. */
+function accessFace(icon: string, access: Access): Face {
   const badge = ACCESS_LOOKS[access];
   const tone = DISC_TONES[access];
   return {
-    look: `${type} ${access}`,
+    look: `${access} ${icon}`,
     sideDp: TARGET_DP,
     shapes: [
-      ...disc(FACILITY_ICONS[type], tone, 17),
+      ...disc(icon, tone, 17),
       {path: circle(8, 14, -14), fill: 'white', rim: {tone, widthDp: 1}},
       glyph(badge.icon, badge.tone, 11, 14, -14.25),
     ],
   };
+}
+
+export const facilityFace = (type: FacilityType, access: Access) =>
+  accessFace(FACILITY_ICONS[type], access);
+
+/** The door's glyph is kept for a door that is itself mapped as usable. Entrances are smaller, as they are so many. */
+export function markerFace(
+  facility: Pick<
+    NamedFacility,
+    'type' | 'access' | 'fromPlace' | 'placeCategory' | 'wayInNotAccessible'
+  >,
+): Face {
+  const {type, fromPlace, placeCategory} = facility;
+  const face = accessFace(
+    fromPlace ? placeIcon(placeCategory) : FACILITY_ICONS[type],
+    usableAccess(facility),
+  );
+  return type === 'entrance' ? {...face, scale: 0.8} : face;
 }
 
 /** For where a full-sized face would cover a route or a room. */
@@ -61,6 +85,19 @@ export function clusterFace(value: number, types: FacilityType[]): Face {
       }),
     ],
     count: {value, baseline: -2.5, sizeDp: 14, tone: 'white'},
+  };
+}
+
+/** Paler and smaller than a group of toilets or lifts, which must stand out among them. */
+export function entrancesFace(value: number): Face {
+  return {
+    look: 'entrances',
+    sideDp: TARGET_DP,
+    shapes: [
+      {path: circle(15), fill: 'white', rim: {tone: 'action', widthDp: 1.5}},
+      glyph(FACILITY_ICONS.entrance, 'action', 10, 0, 7.5),
+    ],
+    count: {value, baseline: 0.5, sizeDp: 12, tone: 'deep'},
   };
 }
 

@@ -1,10 +1,5 @@
 import {mdiLayersOffOutline} from '@mdi/js';
-import {
-  type LatLng,
-  RADAR_NO_COMPASS,
-  RADAR_PLACES_CUT,
-  radarBearing,
-} from '@navmap/core';
+import {type LatLng, RADAR_NO_COMPASS, radarBearing} from '@navmap/core';
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 
@@ -54,7 +49,6 @@ export default function RadarList({
             {radar.caveats.map(caveat => (
               <Notice key={caveat} text={caveat} kind="caution" />
             ))}
-            {radar.placesCut && <Notice text={RADAR_PLACES_CUT} />}
             {heading === null && <Notice text={RADAR_NO_COMPASS} />}
             {radar.hidden && (
               <Control

@@ -1,9 +1,10 @@
-import {mdiMapMarkerOutline} from '@mdi/js';
 import {
   capitalised,
+  isPlace,
+  type Landmark,
+  landmarkTitle,
   type RadarEntry,
   radarFacts,
-  radarTitle,
 } from '@navmap/core';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
@@ -11,7 +12,17 @@ import {memo} from 'react';
 import Icon from '@/components/Icon';
 import Row from '@/components/Row';
 import Words from '@/components/Words';
-import {FACILITY_ICONS} from '@/constant/facilityIcons';
+import {LAYER_ICONS, placeIcon} from '@/constant/layerIcons';
+
+/** A crossing has no page. */
+function pageOf(landmark: Landmark) {
+  if (isPlace(landmark)) {
+    return {placeId: landmark.id};
+  }
+  return landmark.type === 'crossing'
+    ? undefined
+    : {placeId: landmark.placeId, facilityId: landmark.id};
+}
 
 export default memo(function RadarRow({
   entry,
@@ -22,27 +33,27 @@ export default memo(function RadarRow({
   bearing: string;
 }) {
   const navigation = useNavigation();
-  const title = radarTitle(entry);
+  const {landmark} = entry;
+  const title = landmarkTitle(landmark);
   const facts = radarFacts(entry);
-  const [icon, target] =
-    'place' in entry
-      ? [mdiMapMarkerOutline, {placeId: entry.place.id}]
-      : [
-          FACILITY_ICONS[entry.facility.type],
-          {placeId: entry.facility.placeId, facilityId: entry.facility.id},
-        ];
+  const page = pageOf(landmark);
+  const icon = isPlace(landmark)
+    ? placeIcon(landmark.category)
+    : LAYER_ICONS[landmark.type];
   return (
     <Row
       title={title}
       label={[title, bearing, ...facts].join(', ')}
       leading={<Icon path={icon} tone="action" />}
-      onPress={() => navigation.navigate('PlaceDetail', target)}>
+      onPress={page && (() => navigation.navigate('PlaceDetail', page))}>
       <Words variant="label" tone="deep">
         {bearing}
       </Words>
-      <Words variant="small" tone="muted">
-        {capitalised(facts.join(' · '))}
-      </Words>
+      {facts.length > 0 && (
+        <Words variant="small" tone="muted">
+          {capitalised(facts.join(' · '))}
+        </Words>
+      )}
     </Row>
   );
 });

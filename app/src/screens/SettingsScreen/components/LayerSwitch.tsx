@@ -6,7 +6,7 @@ import {classes} from '@/components/classes';
 import Control from '@/components/Control';
 import Icon from '@/components/Icon';
 import Words from '@/components/Words';
-import {FACILITY_ICONS} from '@/constant/facilityIcons';
+import {LAYER_ICONS} from '@/constant/layerIcons';
 
 /** The whole row is the switch. A real Switch inside it would be a second focus stop. */
 export default function LayerSwitch({
@@ -30,10 +30,7 @@ export default function LayerSwitch({
       checked={on}
       onPress={() => onTurn(!on)}
       className="min-h-16 flex-row items-center gap-3 border-b border-hairline py-2">
-      <Icon
-        path={FACILITY_ICONS[layer.type]}
-        tone={on ? 'action' : 'outline'}
-      />
+      <Icon path={LAYER_ICONS[layer.type]} tone={on ? 'action' : 'outline'} />
       <View aria-hidden className="flex-1">
         <Words variant="label">{layer.name}</Words>
         <Words variant="small" tone="muted">

@@ -9,10 +9,11 @@ import {useEffect, useRef} from 'react';
 import {AccessibilityInfo, Platform, View} from 'react-native';
 
 import Button from '@/components/Button';
+import Heading from '@/components/Heading';
 import Notice from '@/components/Notice';
 import Section from '@/components/Section';
 import Words from '@/components/Words';
-import {useFacilitiesAround} from '@/hooks/useFacilitiesAround';
+import {useLandmarksAround} from '@/hooks/useLandmarksAround';
 import {useLayers} from '@/hooks/useLayers';
 import {usePosition} from '@/hooks/usePosition';
 
@@ -22,8 +23,8 @@ import {useLatestSpoken} from '../useLatestSpoken';
 export default function LayersSection({takesFocus}: {takesFocus: boolean}) {
   const {layers, isOn, turn} = useLayers();
   const {position} = usePosition('ambient');
-  const {counts, coverage, showingSaved, radiusM} =
-    useFacilitiesAround(position);
+  const {counts, total, hidden, coverage, showingSaved, radiusM} =
+    useLandmarksAround(position);
   const say = useLatestSpoken('layers');
   const first = useRef<View>(null);
 
@@ -37,32 +38,27 @@ export default function LayersSection({takesFocus}: {takesFocus: boolean}) {
     }
   }, [takesFocus]);
 
-  const countWords = (some: readonly Layer[]) =>
-    countWithin(
-      some.reduce((sum, {id}) => sum + counts[id], 0),
-      coverage,
-      radiusM,
-    );
-  const turnAloud = (some: readonly Layer[], on: boolean) => {
+  const within = (count: number) => countWithin(count, coverage, radiusM);
+  const turnAloud = (some: readonly Layer[], on: boolean, count: number) => {
     turn(some, on);
-    say(layersSwitchedWords(some, on, countWords(some)));
+    say(layersSwitchedWords(some, on, within(count)));
   };
+  const switchFor = (layer: Layer) => (
+    <LayerSwitch
+      key={layer.id}
+      ref={layer === layers[0] ? first : undefined}
+      layer={layer}
+      on={isOn(layer)}
+      countWords={within(counts[layer.id])}
+      onTurn={on => turnAloud([layer], on, counts[layer.id])}
+    />
+  );
 
   return (
     <Section title="Layers">
       <Words variant="small" tone="muted">
-        Choose what Radar lists and speaks. Ordinary places are always listed.
+        Choose what Radar lists, and what is told on the way.
       </Words>
-      {layers.map((layer, index) => (
-        <LayerSwitch
-          key={layer.id}
-          ref={index === 0 ? first : undefined}
-          layer={layer}
-          on={isOn(layer)}
-          countWords={countWords([layer])}
-          onTurn={on => turnAloud([layer], on)}
-        />
-      ))}
       <View className="flex-row flex-wrap gap-2 pt-3">
         {[true, false].map(on => (
           <Button
@@ -70,10 +66,18 @@ export default function LayersSection({takesFocus}: {takesFocus: boolean}) {
             title={on ? 'All on' : 'All off'}
             look="secondary"
             className="grow"
-            onPress={() => turnAloud(layers, on)}
+            onPress={() => turnAloud(layers, on, total + hidden)}
           />
         ))}
       </View>
+      <Heading level={3} variant="label" tone="deep" className="pt-5">
+        Facilities and crossings
+      </Heading>
+      {layers.filter(layer => !layer.ofPlaces).map(switchFor)}
+      <Heading level={3} variant="label" tone="deep" className="pt-5">
+        Places
+      </Heading>
+      {layers.filter(layer => layer.ofPlaces).map(switchFor)}
       {showingSaved && <Notice text={SHOWING_SAVED_DATA} className="mt-3" />}
       {coverage !== 'complete' && coverage !== 'loading' && (
         <Notice text={COVERAGE_WORDS[coverage]} className="mt-3" />

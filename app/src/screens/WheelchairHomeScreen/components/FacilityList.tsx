@@ -2,18 +2,18 @@ import type {NamedFacility} from '@navmap/core';
 import {View} from 'react-native';
 
 import type {Camera} from '@/components/map/camera';
-import MapButtons from '@/components/map/MapButtons';
 import {mapProblem} from '@/components/map/mapProblem';
 import Notice from '@/components/Notice';
 import Words from '@/components/Words';
 
+import {useLargeText} from '../useLargeText';
 import type {HomeMap} from '../useHomeMap';
-import BusButton from './BusButton';
-import ListSummary from './ListSummary';
+import ListHeading from './ListHeading';
+import ListRemarks from './ListRemarks';
 import NearestFirst from './NearestFirst';
 import ViewNotes from './ViewNotes';
 
-/** The map's facilities, nearest first. It stands alone, because screen readers miss markers. */
+/** The map's facilities and those just beside it, nearest first. It stands alone, because screen readers miss markers. */
 export default function FacilityList({
   home,
   camera,
@@ -23,36 +23,37 @@ export default function FacilityList({
   camera: Camera;
   onOpen: (facility: NamedFacility) => void;
 }) {
+  const {around} = home;
   const noMap = mapProblem();
-  return (
+  // In large text these would push every row off the first screen.
+  const asideLast = useLargeText();
+  const aside = (
     <>
-      <NearestFirst
-        facilities={home.view.facilities}
-        from={home.traveller ?? camera.centre}
-        onOpen={onOpen}
-        header={
-          <View className="gap-2 pb-1 pt-3">
-            {noMap && <Notice text={noMap} />}
-            <ViewNotes home={home} />
-            <ListSummary home={home} />
-          </View>
-        }
-        footer={
-          // Not CityCredit: a switch can mount the footer, which would then ask the server again.
-          <Words variant="small" tone="muted" className="pt-4">
+      <ListRemarks around={around} />
+      {noMap && <Notice text={noMap} />}
+    </>
+  );
+  return (
+    <NearestFirst
+      facilities={around.facilities}
+      from={around.origin ?? camera.centre}
+      onOpen={onOpen}
+      header={
+        <View className="gap-1 pb-1 pt-2">
+          <ViewNotes home={home} view={around} />
+          <ListHeading around={around} />
+          {!asideLast && aside}
+        </View>
+      }
+      footer={
+        <View className="gap-1 pt-4">
+          {asideLast && aside}
+          {/* Not CityCredit: a switch can mount the footer, which would then ask the server again. */}
+          <Words variant="small" tone="muted">
             {home.city.data?.attribution}
           </Words>
-        }
-      />
-      <View className="flex-row items-center gap-2 border-t border-hairline px-3 py-2">
-        <BusButton />
-        <View className="flex-1" />
-        <MapButtons
-          zoom={camera.zoom}
-          onZoom={home.zoomTo}
-          onRest={home.rest}
-        />
-      </View>
-    </>
+        </View>
+      }
+    />
   );
 }

@@ -1,6 +1,7 @@
 import {
   countFigure,
   countInView,
+  countWithin,
   type Coverage,
   type Layer,
 } from '@navmap/core';
@@ -11,7 +12,7 @@ import {classes} from '@/components/classes';
 import Control from '@/components/Control';
 import Icon from '@/components/Icon';
 import Words from '@/components/Words';
-import {FACILITY_ICONS} from '@/constant/facilityIcons';
+import {LAYER_ICONS} from '@/constant/layerIcons';
 import {textStyle} from '@/constant/theme';
 import {useTextScale} from '@/hooks/useTextScale';
 
@@ -23,12 +24,15 @@ export default memo(function LayerChip({
   on,
   count,
   coverage,
+  radiusM,
   onTurn,
 }: {
   layer: Layer;
   on: boolean;
   count: number;
   coverage: Coverage;
+  /** Given where the count is of a circle, and not of the map. */
+  radiusM?: number;
   onTurn: (layers: Layer[], on: boolean) => void;
 }) {
   const scale = useTextScale();
@@ -36,7 +40,7 @@ export default memo(function LayerChip({
   return (
     <Control
       role="checkbox"
-      label={`${layer.name}, ${countInView(count, coverage)}`}
+      label={`${layer.name}, ${radiusM ? countWithin(count, coverage, radiusM) : countInView(count, coverage)}`}
       checked={on}
       onPress={() => onTurn([layer], !on)}
       className={classes(
@@ -44,12 +48,13 @@ export default memo(function LayerChip({
         on ? 'border-brand bg-tint' : 'border-dashed border-outline',
       )}>
       <Icon
-        path={FACILITY_ICONS[layer.type]}
+        path={LAYER_ICONS[layer.type]}
         size={18 * Math.sqrt(scale)}
         tone={on ? 'action' : 'outline'}
       />
       <View
         aria-hidden
+        className="shrink"
         style={{
           minWidth: STATE_WIDTH_DP * scale,
           paddingBottom: state.lineHeight,

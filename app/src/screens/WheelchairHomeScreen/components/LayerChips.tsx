@@ -1,45 +1,72 @@
+import {mdiLayersOutline} from '@mdi/js';
+import {useState} from 'react';
 import {View} from 'react-native';
 
+import Control from '@/components/Control';
+import Group from '@/components/Group';
+import Icon from '@/components/Icon';
 import type {FacilitiesInView} from '@/components/map/useFacilitiesInView';
+import Sheet from '@/components/Sheet';
+import Words from '@/components/Words';
 import {useLayers} from '@/hooks/useLayers';
-import {useTextScale} from '@/hooks/useTextScale';
 import {useThroughLayers} from '@/hooks/useThroughLayers';
 
-import AllChip from './AllChip';
+import {useLargeText} from '../useLargeText';
+import AllButtons from './AllButtons';
 import LayerChip from './LayerChip';
-import SidewaysRow from './SidewaysRow';
 
-/** Past this text size, wrapped chips would take too much from the map. */
-const LARGEST_WRAPPING_SCALE = 1.3;
-
-export default function LayerChips({view}: {view: FacilitiesInView}) {
+/** In large text a sheet holds the chips, where each can be read whole. */
+export default function LayerChips({
+  view,
+}: {
+  view: FacilitiesInView & {radiusM?: number};
+}) {
   const {counts} = useThroughLayers(view.facilities);
   const {layers, isOn, turn} = useLayers();
-  const scale = useTextScale();
-  const chips = (
-    <>
-      <AllChip layers={layers} allOn={layers.every(isOn)} onTurn={turn} />
-      {layers.map(layer => (
-        <LayerChip
-          key={layer.id}
-          layer={layer}
-          on={isOn(layer)}
-          count={counts[layer.id]}
-          coverage={view.coverage}
-          onTurn={turn}
-        />
-      ))}
-    </>
-  );
+  const inSheet = useLargeText();
+  const [open, setOpen] = useState(false);
+  const chips = layers.map(layer => (
+    <LayerChip
+      key={layer.id}
+      layer={layer}
+      on={isOn(layer)}
+      count={counts[layer.id]}
+      coverage={view.coverage}
+      radiusM={view.radiusM}
+      onTurn={turn}
+    />
+  ));
+  const state = `${layers.filter(isOn).length} of ${layers.length} on`;
   return (
-    <View role="group" aria-label="Layers">
-      {scale > LARGEST_WRAPPING_SCALE ? (
-        <SidewaysRow>{chips}</SidewaysRow>
+    <Group
+      label="Layers"
+      className="flex-row flex-wrap gap-x-1 gap-y-1.5 px-1.5">
+      {inSheet ? (
+        <Control
+          role="button"
+          label={`Layers, ${state}`}
+          aria-expanded={open}
+          onPress={() => setOpen(true)}
+          className="grow flex-row items-center gap-2 rounded-full border border-brand bg-tint px-3">
+          <Icon path={mdiLayersOutline} tone="action" />
+          <View>
+            <Words variant="tag" tone="deep">
+              Layers
+            </Words>
+            <Words variant="caption" tone="deep" className="-mt-1.5">
+              {state}
+            </Words>
+          </View>
+        </Control>
       ) : (
-        <View className="flex-row flex-wrap gap-x-1 gap-y-1.5 px-2">
-          {chips}
-        </View>
+        chips
       )}
-    </View>
+      <AllButtons layers={layers} onTurn={turn} />
+      {inSheet && open && (
+        <Sheet title="Layers" onClose={() => setOpen(false)}>
+          {chips}
+        </Sheet>
+      )}
+    </Group>
   );
 }

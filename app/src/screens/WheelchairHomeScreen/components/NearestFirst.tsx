@@ -1,14 +1,14 @@
-import type {LatLng, NamedFacility} from '@navmap/core';
+import {type LatLng, layerFilter, type NamedFacility} from '@navmap/core';
 import {useAtomValue} from 'jotai';
-import type {ReactNode} from 'react';
+import {type ReactNode, useDeferredValue, useMemo} from 'react';
 
 import {layersOnAtom} from '@/atoms/settings';
 import GrowingList from '@/components/GrowingList';
+import FacilityRow from '@/components/map/FacilityRow';
 
-import {useNearestFirst, withStandby} from '../useNearestFirst';
-import StandbyRow from './StandbyRow';
+import {nearestFirst} from '../useAround';
 
-/** A row for each of `facilities` that the layers show. */
+/** A row for each of `facilities` that the layers show. A switch takes rows away at once, and adds rows a frame later. */
 export default function NearestFirst({
   facilities,
   from,
@@ -22,17 +22,38 @@ export default function NearestFirst({
   footer: ReactNode;
   onOpen: (facility: NamedFacility) => void;
 }) {
-  const {shown, standby} = useNearestFirst(facilities, from);
   const layersOn = useAtomValue(layersOnAtom);
+  const layersBefore = useDeferredValue(layersOn);
+  // Sorted before it is filtered, so that a switch sorts nothing.
+  const filter = useMemo(
+    () =>
+      layerFilter(
+        nearestFirst(facilities, from).map(row => ({...row.facility, ...row})),
+        'wheelchair',
+      ),
+    [facilities, from],
+  );
+  const rows = useMemo(
+    () => filter(layersBefore).shown,
+    [filter, layersBefore],
+  );
   return (
     <GrowingList
-      items={shown}
-      restartOn={layersOn}
+      items={rows}
+      restartOn={layersBefore}
       header={header}
       footer={footer}
       renderRows={drawn =>
-        withStandby(drawn, standby).map(row => (
-          <StandbyRow key={row.facility.id} {...row} onOpen={onOpen} />
+        layerFilter(
+          drawn,
+          'wheelchair',
+        )(layersOn).shown.map(({facility, awayM}) => (
+          <FacilityRow
+            key={`${facility.type} ${facility.id}`}
+            facility={facility}
+            distanceM={awayM}
+            onOpen={onOpen}
+          />
         ))
       }
     />

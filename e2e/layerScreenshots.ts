@@ -2,9 +2,9 @@
 import {chromium, type Page} from '@playwright/test';
 import path from 'node:path';
 
-import {type Traveller, travellerOn} from '../e2e/support/fixtures';
-import {startServer, townFiles} from '../e2e/support/server';
-import {chromiumLaunch} from './chromium';
+import {type Traveller, travellerOn} from './support/fixtures';
+import {startServer, townFiles} from './support/server';
+import {chromiumLaunch} from '../scripts/chromium';
 
 /** Long enough for the tiles to be drawn and the street names to fade in. */
 const SETTLE_MS = 3000;

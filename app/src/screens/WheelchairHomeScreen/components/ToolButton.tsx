@@ -1,0 +1,26 @@
+import Control from '@/components/Control';
+import Icon from '@/components/Icon';
+import Words from '@/components/Words';
+
+export default function ToolButton({
+  title,
+  label = title,
+  icon,
+  onPress,
+}: {
+  title: string;
+  label?: string;
+  icon: string;
+  onPress: () => void;
+}) {
+  return (
+    <Control
+      role="button"
+      label={label}
+      onPress={onPress}
+      className="grow items-center rounded-xl">
+      <Icon path={icon} tone="action" />
+      <Words variant="caption">{title}</Words>
+    </Control>
+  );
+}
