@@ -8,6 +8,7 @@ import type {
   Device,
   PositionEvent,
   PositionNeed,
+  SpeechEnd,
 } from '@/device/types';
 
 /** A sensor that tells a new listener its latest reading. */
@@ -54,7 +55,8 @@ export function createStandInDevice(
   const bluetooth = sensor<BluetoothState>('on');
   const heard: string[] = [];
   const felt: Cue[] = [];
-  const voice = {speaking: false, rate: 1};
+  // A test may set how sentences end.
+  const voice = {speaking: false, rate: 1, end: 'finished' as SpeechEnd};
   const held: (PositionNeed | `background ${string}` | 'screen')[] = [];
   let speech: ReturnType<typeof setTimeout>;
   const device: Device = {
@@ -70,12 +72,12 @@ export function createStandInDevice(
       watchBluetooth: bluetooth.watch,
     },
     speaker: createSpeaker({
-      speak(text, rate, onDone) {
+      speak({text, rate}, onEnd) {
         heard.push(text);
         Object.assign(voice, {speaking: true, rate});
         speech = setTimeout(() => {
           voice.speaking = false;
-          onDone();
+          onEnd(voice.end);
         }, SPEECH_MS);
       },
       stop() {

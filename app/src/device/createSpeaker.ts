@@ -8,11 +8,18 @@ import {
   type Utterance,
 } from '@navmap/core';
 
-import type {Speaker, Voice} from './types';
+import {delayed} from './clock';
+import type {Speaker, SpeechEnd, Unsubscribe, Voice} from './types';
 
 /** A voice may be this much slower than the estimate, after waiting this long for the screen reader. */
 const SLOW_VOICE_FACTOR = 2;
 const SCREEN_READER_WAIT_MS = 6000;
+const MOST_TRIES = 3;
+
+/** VoiceOver keeps its own pace, however fast the app's voice is set. */
+const patienceMs = (text: string, rate: number) =>
+  SCREEN_READER_WAIT_MS +
+  SLOW_VOICE_FACTOR * speakingTimeMs(text, Math.min(rate, 1));
 
 /** Runs the speech queue on a voice. */
 export function createSpeaker(voice: Voice): Speaker {
@@ -22,27 +29,39 @@ export function createSpeaker(voice: Voice): Speaker {
   let queue = SILENCE;
   let rate = 1;
   let lastId = 0;
-  let watchdog: ReturnType<typeof setTimeout> | undefined;
+  let stopWatchdog: Unsubscribe | undefined;
 
-  function begin({id, queuedAt: _, ...utterance}: QueuedUtterance) {
-    const finish = () => dispatch({type: 'finished', id, at: Date.now()});
-    // A platform may lose its "finished" event, and that must not jam the queue.
-    watchdog = setTimeout(
-      () => {
-        voice.stop();
-        finish();
-      },
-      SCREEN_READER_WAIT_MS +
-        SLOW_VOICE_FACTOR * speakingTimeMs(utterance.text, rate),
-    );
+  function attempt(utterance: QueuedUtterance, count: number) {
+    const {id, text, priority} = utterance;
+    const urgent = priority !== 'info';
+    function onEnd(end: SpeechEnd) {
+      if (queue.speaking?.id !== id) {
+        return;
+      }
+      stopWatchdog?.();
+      // A touch makes a screen reader cut off whatever is being said.
+      if (end === 'cut' && urgent && count < MOST_TRIES) {
+        attempt(utterance, count + 1);
+      } else {
+        const type = end === 'finished' ? 'finished' : 'unheard';
+        dispatch({type, id, at: Date.now()});
+      }
+    }
+    // A platform may lose the end, and that must not jam the queue.
+    stopWatchdog = delayed(patienceMs(text, rate), () => onEnd('unheard'));
+    voice.speak({text, rate, urgent}, onEnd);
+  }
+
+  function begin(queued: QueuedUtterance) {
+    const {id: _id, queuedAt: _queuedAt, ...utterance} = queued;
     listeners.forEach(listener => listener(utterance));
-    voice.speak(utterance.text, rate, finish, utterance.priority === 'turn');
+    attempt(queued, 1);
   }
 
   function handle(event: SpeechEvent) {
     const change = advanceSpeech(queue, event);
     if (change.queue.speaking !== queue.speaking) {
-      clearTimeout(watchdog);
+      stopWatchdog?.();
     }
     queue = change.queue;
     for (const {id, outcome} of change.settled) {

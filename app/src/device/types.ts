@@ -19,7 +19,7 @@ export interface PositionSource {
 }
 
 export interface HeadingSource {
-  /** Degrees clockwise from true north, or null on a phone with no compass. */
+  /** Degrees clockwise from true north, or null with no compass or while the phone is not held ahead of her. */
   watch(listener: (headingDeg: number | null) => void): Unsubscribe;
 }
 
@@ -33,20 +33,26 @@ export interface BeaconScanner {
   watchBluetooth(listener: (state: BluetoothState) => void): Unsubscribe;
 }
 
-/** Says one text at a time. Only `Speaker` calls it. */
+export interface Sentence {
+  text: string;
+  /** A multiple of normal speed. */
+  rate: number;
+  /** It may not wait long for the screen reader. */
+  urgent: boolean;
+}
+
+/** `cut` is worth another try at once, as after a touch; `unheard` is not, as during a call. */
+export type SpeechEnd = 'finished' | 'cut' | 'unheard';
+
+/** Says one sentence at a time. Only `Speaker` calls it. */
 export interface Voice {
-  /** `rate` is a multiple of normal speed. `onDone` follows the end or a failure, but a platform may lose it. */
-  speak(
-    text: string,
-    rate: number,
-    onDone: () => void,
-    /** Said again if the screen reader cuts it off. */
-    mustBeHeard?: boolean,
-  ): void;
+  /** A platform may lose the end, and never call back. */
+  speak(sentence: Sentence, onEnd: (end: SpeechEnd) => void): void;
   stop(): void;
 }
 
 export interface Speaker {
+  /** `dropped` for whatever was not heard to its end. */
   say(utterance: Utterance): Promise<SpeechOutcome>;
   /** Silences the topic at once, and drops what waits on it. */
   cancel(topic: string): void;

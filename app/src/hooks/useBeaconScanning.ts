@@ -10,6 +10,7 @@ import {
   positionWatchersAtom,
   remembersBeaconAtom,
 } from '@/atoms/position';
+import {repeated} from '@/device/clock';
 import {useDevice} from '@/device/useDevice';
 
 import {useCity} from './useCity';
@@ -59,11 +60,9 @@ export function useBeaconScanning(alsoWanted: boolean): void {
   const remembering = useAtomValue(remembersBeaconAtom);
   useEffect(() => {
     if (remembering) {
-      const timer = setInterval(
-        () => store.set(positioningAtom, {type: 'tick', at: Date.now()}),
-        FORGET_CHECK_MS,
+      return repeated(FORGET_CHECK_MS, () =>
+        store.set(positioningAtom, {type: 'tick', at: Date.now()}),
       );
-      return () => clearInterval(timer);
     }
   }, [store, remembering]);
 }

@@ -15,6 +15,9 @@ import {useAppInFront} from './useAppInFront';
 
 type Status = 'locating' | 'found' | 'denied' | 'unavailable';
 
+/** After a longer break in the watch, she may be anywhere. */
+const LONGEST_BREAK_MS = 10_000;
+
 /** Watches while its screen is in front; for guidance, also in a pocket. `position` is null unless `found`. */
 export function usePosition(
   need: PositionNeed,
@@ -30,6 +33,17 @@ export function usePosition(
   // A denied watch starts over on the way back from the phone's settings.
   const inPocket = need === 'guidance' && satellites !== 'denied';
   const watching = enabled && (inPocket || (screenInFront && appInFront));
+
+  const [stoppedAt, setStoppedAt] = useState<number | null>(null);
+  if (!watching && stoppedAt === null) {
+    setStoppedAt(Date.now());
+  } else if (watching && stoppedAt !== null) {
+    setStoppedAt(null);
+    if (Date.now() - stoppedAt > LONGEST_BREAK_MS) {
+      setPosition(null);
+      setSatellites('locating');
+    }
+  }
 
   useEffect(() => {
     if (!watching) {

@@ -13,7 +13,7 @@ interface SpeechQueue {
 
 export type SpeechEvent = {at: number} & (
   | {type: 'say'; id: number; utterance: Utterance}
-  | {type: 'finished'; id: number}
+  | {type: 'finished' | 'unheard'; id: number}
   | {type: 'cancel'; topic: string}
 );
 
@@ -50,6 +50,7 @@ function apply({speaking, waiting}: SpeechQueue, event: SpeechEvent) {
       };
     }
     case 'finished':
+    case 'unheard':
       return {speaking: speaking?.id === event.id ? null : speaking, waiting};
     case 'cancel':
       return {

@@ -6,8 +6,9 @@ const info = {text: 'Lift lobby', priority: 'info', topic: 'beacon'} as const;
 function setUp() {
   jest.useFakeTimers();
   const voice = {speak: jest.fn(), stop: jest.fn()};
-  const finish = (call: number) => voice.speak.mock.calls[call][2]();
-  const texts = () => voice.speak.mock.calls.map(([text]) => text);
+  const finish = (call: number, end = 'finished') =>
+    voice.speak.mock.calls[call][1](end);
+  const texts = () => voice.speak.mock.calls.map(([{text}]) => text);
   return {voice, finish, texts, speaker: createSpeaker(voice)};
 }
 
@@ -21,20 +22,21 @@ test('it speaks one text at a time at the set rate, and reports each as it start
   expect(started.mock.calls).toEqual([[turn]]);
   finish(0);
   expect(voice.speak.mock.calls).toEqual([
-    [turn.text, 1.5, expect.any(Function), true],
-    [info.text, 1.5, expect.any(Function), false],
+    [{text: turn.text, rate: 1.5, urgent: true}, expect.any(Function)],
+    [{text: info.text, rate: 1.5, urgent: false}, expect.any(Function)],
   ]);
   expect(await outcome).toBe('spoken');
 });
 
-test('a lost "finished" event cannot jam it, and a wait for the screen reader is not taken for one', () => {
+test('a lost "finished" event cannot jam it, and a wait for the screen reader is not taken for one', async () => {
   const {speaker, texts} = setUp();
-  speaker.say(turn);
+  const outcome = speaker.say(turn);
   speaker.say(info);
   jest.advanceTimersByTime(6000);
   expect(texts()).toEqual([turn.text]);
   jest.advanceTimersByTime(2000);
   expect(texts()).toEqual([turn.text, info.text]);
+  expect(await outcome).toBe('dropped');
 });
 
 test('the late end of a text that was cut short does not end the next', async () => {
@@ -50,8 +52,21 @@ test('the late end of a text that was cut short does not end the next', async ()
 
 test('a voice that fails at once still lets everything through in order', async () => {
   const {speaker, voice, texts} = setUp();
-  voice.speak.mockImplementation((_text, _rate, onDone) => onDone());
+  voice.speak.mockImplementation((_sentence, onEnd) => onEnd('unheard'));
   await Promise.all([speaker.say(info), speaker.say(turn)]);
   expect(texts()).toEqual([info.text, turn.text]);
   expect(jest.getTimerCount()).toBe(0);
+});
+
+test.each([
+  [turn, ['cut', 'cut', 'finished'], 'spoken'],
+  [turn, ['cut', 'cut', 'cut'], 'dropped'],
+  [turn, ['unheard'], 'dropped'],
+  [info, ['cut'], 'dropped'],
+])('%j, whose tries end %j, is %s', async (utterance, ends, expected) => {
+  const {speaker, finish, texts} = setUp();
+  const outcome = speaker.say(utterance);
+  ends.forEach((end, call) => finish(call, end));
+  expect(texts()).toHaveLength(ends.length);
+  expect(await outcome).toBe(expected);
 });

@@ -6,7 +6,8 @@ export function createBrowserVoice(): Voice {
   let readingTime: ReturnType<typeof setTimeout> | undefined;
   let current: SpeechSynthesisUtterance | undefined;
   return {
-    speak(text, rate, onDone) {
+    speak({text, rate}, onEnd) {
+      const onDone = () => onEnd('finished');
       const utterance = new SpeechSynthesisUtterance(text);
       utterance.lang = 'en-GB';
       utterance.rate = rate;

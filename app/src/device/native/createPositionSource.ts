@@ -1,6 +1,7 @@
 import {distanceM, type Fix} from '@navmap/core';
 import Geolocation from '@react-native-community/geolocation';
 
+import {catchUp, delayed} from '../clock';
 import type {
   PositionEvent,
   PositionNeed,
@@ -61,22 +62,23 @@ function observe(need: PositionNeed, listener: Listener): Unsubscribe {
   return () => Geolocation.clearWatch(watchId);
 }
 
-/** A watcher that was refused at its start never recovers, so it is restarted until a fix comes. */
+/** A watcher that was refused never recovers, so it is restarted until a fix comes. */
 function observeUntilFix(
   phone: Phone,
   need: PositionNeed,
   listener: Listener,
 ): Unsubscribe {
-  let retry: ReturnType<typeof setTimeout> | undefined;
-  let hadFix = false;
+  let stopRetry: Unsubscribe | undefined;
+  let working = false;
   function hear(event: PositionEvent) {
-    clearTimeout(retry);
-    hadFix ||= event.type === 'fix';
-    if (!hadFix) {
-      retry = setTimeout(() => {
+    stopRetry?.();
+    // A lost signal comes back by itself.
+    working = event.type === 'unavailable' ? working : event.type === 'fix';
+    if (!working) {
+      stopRetry = delayed(RETRY_EVERY_MS, () => {
         stop();
         stop = start();
-      }, RETRY_EVERY_MS);
+      });
     }
     listener(event);
   }
@@ -89,7 +91,7 @@ function observeUntilFix(
     });
   let stop = start();
   return () => {
-    clearTimeout(retry);
+    stopRetry?.();
     stop();
   };
 }
@@ -124,6 +126,7 @@ export function createPositionSource(
     current = event;
     lastFix = event.type === 'fix' ? event.fix : lastFix;
     [...listeners].forEach(listener => listener(event));
+    catchUp();
   }
   following(needs.watch, need => {
     if (need) {

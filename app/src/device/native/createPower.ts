@@ -3,6 +3,7 @@ import {
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
 
+import {catchUp, delayed} from '../clock';
 import type {Power} from '../types';
 import type {Phone} from './types';
 import {createHolds, during, type Watch} from './watch';
@@ -19,7 +20,7 @@ export function createPower(phone: Phone): Power & {
   const guiding = createHolds(anyHeld);
   const screen = createHolds(anyHeld);
 
-  during(background.watch, phone.runInBackground);
+  during(background.watch, () => phone.runInBackground(catchUp));
   during(screen.watch, () => {
     activateKeepAwake();
     return deactivateKeepAwake;
@@ -31,7 +32,7 @@ export function createPower(phone: Phone): Power & {
       const releaseGuiding = job === 'guidance' ? guiding.hold() : undefined;
       return () => {
         releaseGuiding?.();
-        setTimeout(releaseBackground, LAST_WORDS_MS);
+        delayed(LAST_WORDS_MS, releaseBackground);
       };
     },
     keepScreenOn: () => screen.hold(),

@@ -1,14 +1,17 @@
 import {Platform} from 'react-native';
 import Tts from 'react-native-tts';
 
-import type {Unsubscribe} from '../types';
-import type {SpeechEnd} from './types';
+import {catchUp} from '../clock';
+import type {SpeechEnd, Unsubscribe} from '../types';
 
 const ENDINGS: Record<string, SpeechEnd> = {
   'tts-finish': 'finished',
   'tts-cancel': 'cut',
-  // iOS has no such event, and refuses a listener for it.
-  ...(Platform.OS === 'android' && {'tts-error': 'cut'}),
+  // iOS has no error event, and refuses a listener for it.
+  // The app never pauses a sentence, so there a call or Siri did.
+  ...(Platform.OS === 'android'
+    ? {'tts-error': 'cut'}
+    : {'tts-pause': 'unheard'}),
 };
 
 /** Resolves to whether the phone has a speech engine. */
@@ -27,6 +30,8 @@ export async function setUpEngine(): Promise<boolean> {
   return true;
 }
 
+const stopEngine = () => Tts.stop(false).catch(() => {});
+
 /** `engineRate` is on the platform's own scale. */
 export function sayWithEngine(
   text: string,
@@ -43,6 +48,7 @@ export function sayWithEngine(
       if (utteranceId === (await started)) {
         end(how);
       }
+      catchUp();
     }),
   );
   /** False if the sentence had already ended. */
@@ -53,13 +59,17 @@ export function sayWithEngine(
   }
   function end(how: SpeechEnd) {
     if (forget()) {
+      if (how === 'unheard') {
+        // Or all later sentences would queue behind the paused one.
+        stopEngine();
+      }
       onEnd(how);
     }
   }
 
   return () => {
     if (forget()) {
-      Tts.stop(false).catch(() => {});
+      stopEngine();
     }
   };
 }

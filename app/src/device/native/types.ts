@@ -1,13 +1,11 @@
 import type {BeaconSighting, LatLng} from '@navmap/core';
 
-import type {Unsubscribe} from '../types';
-
-export type SpeechEnd = 'finished' | 'cut';
+import type {Sentence, SpeechEnd, Unsubscribe} from '../types';
+import type {Up} from './posture';
 
 /** Starts a sentence. Stopping it silences it, and `onEnd` is then never called. */
 export type Say = (
-  text: string,
-  rate: number,
+  sentence: Sentence,
   onEnd: (end: SpeechEnd) => void,
 ) => Unsubscribe;
 
@@ -17,7 +15,7 @@ export interface Phone {
   allowLocation(): Promise<boolean>;
   allowBluetooth(): Promise<boolean>;
   watchHeading(
-    listener: (headingDeg: number | null) => void,
+    listener: (reading: {headingDeg: number; up: Up} | null) => void,
     lastPosition: () => LatLng | null,
   ): Unsubscribe;
   /** Reports each beacon with one of these lower-case UUIDs about once a second. */
@@ -25,7 +23,8 @@ export interface Phone {
     uuids: readonly string[],
     listener: (sighting: BeaconSighting) => void,
   ): Unsubscribe;
-  runInBackground(): Unsubscribe;
+  /** `onBeat` is called from outside JavaScript's timers, about once a second. */
+  runInBackground(onBeat: () => void): Unsubscribe;
   /** Speaks after the system screen reader has finished. */
   createSay(): Say;
 }

@@ -75,11 +75,6 @@ export function after<T>(
   };
 }
 
-export function delayed(delayMs: number, run: () => void): Unsubscribe {
-  const timer = setTimeout(run, delayMs);
-  return () => clearTimeout(timer);
-}
-
 export function all(...stops: Unsubscribe[]): Unsubscribe {
   return () => stops.forEach(stop => stop());
 }

@@ -128,9 +128,16 @@ export function fakeCoreLocation(events, isAllowed: () => boolean) {
     headingOn: false,
     ranged: [] as string[],
     runsInBackground: false,
-    heading(trueHeadingDeg: number, accuracyDeg = 10) {
+    heading(trueHeadingDeg: number, accuracyDeg = 10, tiltUpDeg = 30) {
+      const tilt = (tiltUpDeg * Math.PI) / 180;
       if (fake.headingOn) {
-        events.emit('heading', {trueHeadingDeg, accuracyDeg});
+        events.emit('heading', {
+          trueHeadingDeg,
+          accuracyDeg,
+          upX: 0,
+          upY: Math.sin(tilt),
+          upZ: Math.cos(tilt),
+        });
       }
     },
     beacon(uuid: string, major: number, minor: number, distanceM: number) {
@@ -150,6 +157,7 @@ export function fakeCoreLocation(events, isAllowed: () => boolean) {
       rangeBeacons: uuids => (fake.ranged = uuids),
       setRunsInBackground: enabled => (fake.runsInBackground = enabled),
       onHeading: listener => events.addListener('heading', listener),
+      onBeat: listener => events.addListener('beat', listener),
       onBeacon: listener => events.addListener('beacon', listener),
     },
   };

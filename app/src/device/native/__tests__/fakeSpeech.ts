@@ -8,7 +8,7 @@ export function fakeTts(os: string, emit: Emit, installed: boolean) {
     const utteranceId = speakingId;
     speakingId = null;
     if (utteranceId !== null) {
-      setTimeout(() => emit(event, {utteranceId}), 1);
+      Promise.resolve().then(() => emit(event, {utteranceId}));
     }
   }
   const whenReady =
@@ -30,6 +30,8 @@ export function fakeTts(os: string, emit: Emit, installed: boolean) {
     /** TalkBack flushes the engine that every app shares. */
     flush: () => end('tts-cancel'),
     fail: () => end('tts-error'),
+    /** iOS leaves the sentence paused, until it is stopped. */
+    pause: () => emit('tts-pause', {utteranceId: speakingId}),
     module: {
       ...emitterMethods,
       addListener(event: string) {

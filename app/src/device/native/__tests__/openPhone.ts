@@ -40,12 +40,12 @@ export function openPhone(
   native.AppState.addEventListener = (_, listener) =>
     events.addListener('appState', listener);
 
-  const allows = {location: true, bluetooth: true};
+  const allows = {location: true, bluetooth: true, notifications: true};
   const dialogs: string[][] = [];
   const asked = new Set<string>();
   const isGranted = (name: string) =>
     asked.has(name) &&
-    (/BLUETOOTH/.test(name) ? allows.bluetooth : allows.location);
+    allows[/BLUETOOTH|NOTIFICATIONS|LOCATION/.exec(name)![0].toLowerCase()];
   let dialogOpen = false;
   const permissions = {
     checkPermission: async (name: string) => isGranted(name),
@@ -68,6 +68,11 @@ export function openPhone(
   };
 
   const service = {types: null as string[] | null, starts: 0};
+  const notification = {shown: false};
+  // One that is posted without the permission is dropped.
+  const post = () =>
+    (notification.shown =
+      androidApi < 33 || isGranted('android.permission.POST_NOTIFICATIONS'));
   const backgroundActions = {
     ...emitterMethods,
     async start({foregroundServiceType: types}) {
@@ -76,10 +81,13 @@ export function openPhone(
       }
       service.starts++;
       service.types = types;
+      post();
     },
+    updateNotification: async () => post(),
     stop: async () => (service.types = null),
   };
 
+  const system = {inCall: false, beating: false};
   const screen = {keptOn: false};
   const gnss = fakeGeolocation(emit);
   const compass = fakeOrientation(emit);
@@ -107,6 +115,9 @@ export function openPhone(
           NavmapSystem: {
             declinationDeg: () => DECLINATION_DEG,
             isScreenReaderSpeaking: () => reader.speaking,
+            isInCall: () => system.inCall,
+            setBeating: on => (system.beating = on),
+            onBeat: listener => events.addListener('beat', listener),
           },
         },
   );
@@ -122,11 +133,18 @@ export function openPhone(
     coreLocation,
     dialogs,
     gnss,
+    notification,
     reader,
     screen,
     service,
     setAppState,
+    system,
     tts,
+    /** What the native half does each second while the app runs in the background. */
+    beat: () =>
+      (system.beating || coreLocation.runsInBackground) &&
+      emit('beat', undefined),
+    vibration: native.Vibration,
     linking: native.Linking,
   };
 }

@@ -57,4 +57,41 @@ describe("Android's foreground service", () => {
     }
     expect(service).toEqual({starts: 1, types: ['location', 'mediaPlayback']});
   });
+
+  test.each([
+    [32, true, true, 0],
+    [33, true, true, 1],
+    [33, false, false, 1],
+  ])(
+    'On API %d with notifications allowed: %s, it runs, and its notification is shown: %s',
+    async (androidApi, allowed, shown, asked) => {
+      const phone = openPhone('android', {androidApi});
+      phone.allows.notifications = allowed;
+      phone.device.power.runInBackground('guidance');
+      await wait();
+      expect(phone.service.starts).toBe(1);
+      expect(phone.notification.shown).toBe(shown);
+      expect(
+        phone.dialogs.flat().filter(name => /NOTIF/.test(name)),
+      ).toHaveLength(asked);
+    },
+  );
+});
+
+test.each([
+  [
+    'android',
+    [
+      [0, 400],
+      [0, 150, 150, 150],
+      [0, 150, 150, 150, 150, 600],
+    ],
+  ],
+  ['ios', [[0], [0, 700], [0, 700, 700]]],
+] as const)('On %s the cues are one, two and three buzzes', (os, patterns) => {
+  const {device, vibration} = openPhone(os);
+  for (const cue of ['turn', 'crossing', 'arrival'] as const) {
+    device.vibrate(cue);
+  }
+  expect(vibration.vibrate.mock.calls.map(([each]) => each)).toEqual(patterns);
 });

@@ -74,12 +74,21 @@ describe.each(PLATFORMS)('The voice on %s', os => {
     expect(phone.tts.said).toEqual([TURN, INFO]);
   });
 
+  test('A turn that a call takes the audio from is dropped, and leaves the engine free', async () => {
+    const phone = openPhone(os);
+    const turn = await say(phone, TURN);
+    phone.system.inCall = true;
+    phone.tts[os === 'ios' ? 'pause' : 'finish']();
+    await wait();
+    expect(turn.outcome).toBe('dropped');
+    expect(phone.tts.isSpeaking()).toBe(false);
+  });
+
   test('A turn is heard with the screen reader on and the screen locked', async () => {
     const phone = openPhone(os);
     phone.reader.on = true;
     await phone.setAppState('background');
     await say(phone, TURN);
-    await wait(500);
     expect(phone.tts.said).toEqual([TURN]);
     expect(phone.reader.said).toEqual([]);
   });
@@ -124,6 +133,21 @@ describe('With VoiceOver', () => {
     expect(phone.tts.said).toEqual([TURN]);
   });
 
+  test("A turn that it keeps waiting passes to the app's own voice, and counts only once heard", async () => {
+    const phone = openWithVoiceOver();
+    phone.reader.queued = ['A very long page'];
+    const turn = await say(phone, TURN);
+    await wait(5000);
+    expect(phone.tts.said).toEqual([]);
+    await wait(500);
+    expect(phone.tts.said).toEqual([TURN]);
+    expect(phone.reader.queued).toEqual([]);
+    expect(turn.outcome).toBe('waiting');
+    phone.tts.finish();
+    await wait();
+    expect(turn.outcome).toBe('spoken');
+  });
+
   test('Cancelling cuts the announcement off', async () => {
     const phone = openWithVoiceOver();
     await say(phone, INFO);
@@ -161,12 +185,13 @@ describe('On Android', () => {
     'A turn lost to an engine %s is tried three times at most',
     async loss => {
       const phone = openPhone('android');
-      await say(phone, TURN);
+      const turn = await say(phone, TURN);
       for (let round = 0; round < 5; round++) {
         phone.tts[loss]();
         await wait();
       }
       expect(phone.tts.said).toEqual([TURN, TURN, TURN]);
+      expect(turn.outcome).toBe('dropped');
     },
   );
 

@@ -1,5 +1,7 @@
 import {BleManager, ScanMode} from 'react-native-ble-plx';
 
+import {delayed, repeated} from '../../clock';
+import type {Unsubscribe} from '../../types';
 import type {Phone} from '../types';
 
 const REPORT_EVERY_MS = 1000;
@@ -28,15 +30,15 @@ function readIBeacon(base64: string) {
 export const rangeBeacons: Phone['rangeBeacons'] = (uuids, listener) => {
   const manager = new BleManager();
   const lossesDb = new Map<string, number[]>();
-  let restart: ReturnType<typeof setTimeout> | undefined;
+  let stopRestart: Unsubscribe | undefined;
 
   const stopScan = () => manager.stopDeviceScan().catch(() => {});
   function restartIn(delayMs: number) {
-    clearTimeout(restart);
-    restart = setTimeout(() => {
+    stopRestart?.();
+    stopRestart = delayed(delayMs, () => {
       stopScan();
       startScan();
-    }, delayMs);
+    });
   }
   function startScan() {
     restartIn(RESTART_AFTER_MS);
@@ -64,19 +66,19 @@ export const rangeBeacons: Phone['rangeBeacons'] = (uuids, listener) => {
   }
 
   // Single readings jump about, so each second's are averaged, as iOS does.
-  const reports = setInterval(() => {
+  const stopReports = repeated(REPORT_EVERY_MS, () => {
     for (const [id, losses] of lossesDb) {
       const lossDb = losses.reduce((sum, loss) => sum + loss) / losses.length;
       // In open space, ten times the distance loses 20 dB.
       listener({id, distanceM: 10 ** (lossDb / 20), at: Date.now()});
     }
     lossesDb.clear();
-  }, REPORT_EVERY_MS);
+  });
 
   startScan();
   return () => {
-    clearInterval(reports);
-    clearTimeout(restart);
+    stopReports();
+    stopRestart?.();
     stopScan();
   };
 };

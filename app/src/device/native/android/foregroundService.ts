@@ -1,8 +1,9 @@
 import BackgroundService from 'react-native-background-actions';
 
+import System from '../specs/NativeSystemAndroid';
 import type {Phone} from '../types';
 import {after, during, watchInFront} from '../watch';
-import {allowLocation} from './permissions';
+import {allowLocation, allowNotifications} from './permissions';
 
 const NOTIFICATION = {
   taskName: 'navmap',
@@ -14,7 +15,16 @@ const NOTIFICATION = {
 /** The library keeps timers going, and a wake lock, for as long as its task is unfinished. */
 const untilStopped = () => new Promise<void>(() => {});
 
-export const runInBackground: Phone['runInBackground'] = () => {
+/** Asked once the service runs, which needs no answer. A notification posted before the answer stays hidden. */
+async function showNotification() {
+  if (await allowNotifications()) {
+    await BackgroundService.updateNotification({}).catch(() => {});
+  }
+}
+
+export const runInBackground: Phone['runInBackground'] = onBeat => {
+  const beats = System.onBeat(onBeat);
+  System.setBeating(true);
   let running: {withLocation: boolean} | undefined;
 
   // Android lets a service start only from the front, and crashes an app
@@ -33,11 +43,13 @@ export const runInBackground: Phone['runInBackground'] = () => {
         foregroundServiceType: withLocation
           ? ['location', 'mediaPlayback']
           : ['mediaPlayback'],
-      }).catch(() => (running = undefined));
+      }).then(showNotification, () => (running = undefined));
     }),
   );
   return () => {
     stopTrying();
+    System.setBeating(false);
+    beats.remove();
     BackgroundService.stop();
   };
 };

@@ -4,6 +4,7 @@ import {
   setUpdateIntervalForType,
 } from 'react-native-sensors';
 
+import type {Up} from '../posture';
 import System from '../specs/NativeSystemAndroid';
 import type {Phone} from '../types';
 
@@ -18,6 +19,12 @@ function magneticHeadingDeg({qz, qw}: OrientationData): number {
   return (-2 * Math.atan2(qz, qw) * 180) / Math.PI;
 }
 
+const upOf = ({qx, qy, qz, qw}: OrientationData): Up => ({
+  x: 2 * (qx * qz - qw * qy),
+  y: 2 * (qy * qz + qw * qx),
+  z: 1 - 2 * (qx * qx + qy * qy),
+});
+
 export const watchHeading: Phone['watchHeading'] = (listener, lastPosition) => {
   let declinationDeg: number | undefined;
   setUpdateIntervalForType('orientation', READ_EVERY_MS);
@@ -30,7 +37,10 @@ export const watchHeading: Phone['watchHeading'] = (listener, lastPosition) => {
       }
       declinationDeg ??= System.declinationDeg(position.lat, position.lng);
       const heading = magneticHeadingDeg(reading) + declinationDeg;
-      listener((Math.round(heading) + 720) % 360);
+      listener({
+        headingDeg: (Math.round(heading) + 720) % 360,
+        up: upOf(reading),
+      });
     },
     error: () => listener(null),
   });

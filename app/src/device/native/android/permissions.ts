@@ -1,6 +1,7 @@
 import {type Permission, PermissionsAndroid, Platform} from 'react-native';
 
 const ANDROID_12 = 31;
+const ANDROID_13 = 33;
 const {PERMISSIONS} = PermissionsAndroid;
 
 // Android refuses a request made while another's dialog is open.
@@ -31,5 +32,11 @@ export const allowLocation = askingOnce([
 export const allowBluetooth = askingOnce(
   Number(Platform.Version) >= ANDROID_12
     ? [PERMISSIONS.BLUETOOTH_SCAN, PERMISSIONS.BLUETOOTH_CONNECT]
+    : [],
+);
+
+export const allowNotifications = askingOnce(
+  Number(Platform.Version) >= ANDROID_13
+    ? [PERMISSIONS.POST_NOTIFICATIONS]
     : [],
 );

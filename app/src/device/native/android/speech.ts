@@ -1,22 +1,27 @@
 import {speakingTimeMs} from '@navmap/core';
-import {AccessibilityInfo, Alert} from 'react-native';
+import {AccessibilityInfo, Alert, AppState} from 'react-native';
 import Tts from 'react-native-tts';
 
+import {delayed} from '../../clock';
 import type {Unsubscribe} from '../../types';
 import {sayWithEngine, setUpEngine} from '../engine';
 import System from '../specs/NativeSystemAndroid';
 import type {Say} from '../types';
-import {after, delayed} from '../watch';
+import {after} from '../watch';
 
 const LISTEN_EVERY_MS = 150;
 /** TalkBack starts late after a tap, and pauses between a control's name and its role. */
 const QUIET_FOR_MS = 450;
+/** It reads a new screen's title only once that has slid in, and would cut off what the screen says. */
+const QUIET_ON_ARRIVAL_MS = 900;
 /** TalkBack can read on for minutes, and a turn cannot wait that long. */
 const LONGEST_WAIT_MS = 4000;
 
-function afterTalkBack(start: () => Unsubscribe): Unsubscribe {
+function afterTalkBack(urgent: boolean, start: () => Unsubscribe): Unsubscribe {
   const askedAt = Date.now();
-  let heardAt = askedAt;
+  const quietMs = urgent ? QUIET_FOR_MS : QUIET_ON_ARRIVAL_MS;
+  // Nobody has just tapped a locked phone, so there a quiet TalkBack needs no timer.
+  let heardAt = AppState.currentState === 'active' ? askedAt : -Infinity;
   let stop: Unsubscribe;
   function listen() {
     const now = Date.now();
@@ -24,7 +29,7 @@ function afterTalkBack(start: () => Unsubscribe): Unsubscribe {
       heardAt = now;
     }
     stop =
-      now - heardAt >= QUIET_FOR_MS || now - askedAt >= LONGEST_WAIT_MS
+      now - heardAt >= quietMs || now - askedAt >= LONGEST_WAIT_MS
         ? start()
         : delayed(LISTEN_EVERY_MS, listen);
   }
@@ -54,7 +59,7 @@ export function createSay(): Say {
   const engine = setUpEngine();
   engine.then(installed => installed || offerEngine());
 
-  return (text, rate, onEnd) =>
+  return ({text, rate, urgent}, onEnd) =>
     after(
       Promise.all([engine, AccessibilityInfo.isScreenReaderEnabled()]),
       ([installed, talkBack]) => {
@@ -64,8 +69,12 @@ export function createSay(): Say {
           return delayed(speakingTimeMs(text, rate), () => onEnd('finished'));
         }
         // Android's own scale is already a multiple of normal speed.
-        const speak = () => sayWithEngine(text, rate, onEnd);
-        return talkBack ? afterTalkBack(speak) : speak();
+        const speak = () =>
+          sayWithEngine(text, rate, end =>
+            // Some phones mute the voice during a call, and the engine cannot tell.
+            onEnd(System.isInCall() ? 'unheard' : end),
+          );
+        return talkBack ? afterTalkBack(urgent, speak) : speak();
       },
     );
 }

@@ -6,8 +6,13 @@ export const allowLocation: Phone['allowLocation'] = () =>
   CoreLocation.requestLocation();
 
 export const watchHeading: Phone['watchHeading'] = listener => {
-  const readings = CoreLocation.onHeading(({trueHeadingDeg, accuracyDeg}) =>
-    listener(trueHeadingDeg < 0 || accuracyDeg < 0 ? null : trueHeadingDeg),
+  const readings = CoreLocation.onHeading(
+    ({trueHeadingDeg, accuracyDeg, upX, upY, upZ}) =>
+      listener(
+        trueHeadingDeg < 0 || accuracyDeg < 0
+          ? null
+          : {headingDeg: trueHeadingDeg, up: {x: upX, y: upY, z: upZ}},
+      ),
   );
   return all(
     after(CoreLocation.startHeading(), hasCompass => {
@@ -34,7 +39,11 @@ export const rangeBeacons: Phone['rangeBeacons'] = (uuids, listener) => {
   };
 };
 
-export const runInBackground: Phone['runInBackground'] = () => {
+export const runInBackground: Phone['runInBackground'] = onBeat => {
+  const beats = CoreLocation.onBeat(onBeat);
   CoreLocation.setRunsInBackground(true);
-  return () => CoreLocation.setRunsInBackground(false);
+  return () => {
+    beats.remove();
+    CoreLocation.setRunsInBackground(false);
+  };
 };

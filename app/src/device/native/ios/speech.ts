@@ -1,13 +1,17 @@
+import {speakingTimeMs} from '@navmap/core';
 import {AccessibilityInfo, AppState} from 'react-native';
 
-import type {Unsubscribe} from '../../types';
+import {delayed} from '../../clock';
+import type {SpeechEnd, Unsubscribe} from '../../types';
 import {sayWithEngine, setUpEngine} from '../engine';
-import type {Say, SpeechEnd} from '../types';
+import type {Say} from '../types';
 import {after} from '../watch';
 
 const NORMAL_ENGINE_RATE = 0.5;
 /** AVSpeechSynthesizer's scale is steep above normal: about four times the speed at 1. */
 const FASTEST_MULTIPLE = 4;
+/** VoiceOver can read on for minutes, and a turn cannot wait that long. */
+const LONGEST_WAIT_MS = 4000;
 
 function engineRate(multiple: number): number {
   return multiple <= 1
@@ -51,14 +55,38 @@ function sayWithVoiceOver(
   };
 }
 
+const sayWithOwnVoice: Say = ({text, rate}, onEnd) =>
+  sayWithEngine(text, engineRate(rate), onEnd);
+
+/** VoiceOver tells only when a sentence ends, so one that is overdue by then is taken from it. */
+const sayInTime: Say = (sentence, onEnd) => {
+  const {text} = sentence;
+  const stopWaiting = delayed(LONGEST_WAIT_MS + speakingTimeMs(text, 1), () => {
+    silence();
+    silence = sayWithOwnVoice(sentence, onEnd);
+  });
+  let silence = sayWithVoiceOver(text, end => {
+    stopWaiting();
+    onEnd(end);
+  });
+  return () => {
+    stopWaiting();
+    silence();
+  };
+};
+
 export function createSay(): Say {
   const engine = setUpEngine();
-  return (text, rate, onEnd) =>
+  return (sentence, onEnd) =>
     after(
       engine.then(() => AccessibilityInfo.isScreenReaderEnabled()),
-      voiceOver =>
-        voiceOver && AppState.currentState === 'active'
-          ? sayWithVoiceOver(text, onEnd)
-          : sayWithEngine(text, engineRate(rate), onEnd),
+      voiceOver => {
+        if (!voiceOver || AppState.currentState !== 'active') {
+          return sayWithOwnVoice(sentence, onEnd);
+        }
+        return sentence.urgent
+          ? sayInTime(sentence, onEnd)
+          : sayWithVoiceOver(sentence.text, onEnd);
+      },
     );
 }

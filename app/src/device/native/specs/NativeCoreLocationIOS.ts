@@ -17,6 +17,10 @@ type Heading = {
   /** Both are negative where the reading is invalid. */
   trueHeadingDeg: number;
   accuracyDeg: number;
+  /** The opposite of gravity, on the phone's axes. */
+  upX: number;
+  upY: number;
+  upZ: number;
 };
 
 /** Implemented in ios/Navmap/NavmapCoreLocation.mm. */
@@ -31,6 +35,8 @@ export interface Spec extends TurboModule {
   setRunsInBackground(enabled: boolean): void;
   readonly onHeading: CodegenTypes.EventEmitter<Heading>;
   readonly onBeacon: CodegenTypes.EventEmitter<RangedBeacon>;
+  /** For each position that keeps the app running in the background. */
+  readonly onBeat: CodegenTypes.EventEmitter<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('NavmapCoreLocation');
