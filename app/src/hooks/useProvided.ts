@@ -1,1 +1,0 @@
-export {useProvided} from '@/utils/useProvided';
