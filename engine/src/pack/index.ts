@@ -1,5 +1,6 @@
 export * from './addresses';
 export * from './basemap';
+export * from './encoding';
 export * from './floors';
 export * from './hours';
 export * from './lines';

@@ -153,8 +153,8 @@ export function addCityRoutes(api: Api, city: LiveCity) {
         params: tileParamsSchema,
       },
     },
-    ({params: {z, x, y}}, reply) => {
-      const tile = city.current().tile(z, x, y);
+    async ({params: {z, x, y}}, reply) => {
+      const tile = await city.current().tile(z, x, y);
       return tile
         ? reply
             .header('cache-control', TILE_CACHING)

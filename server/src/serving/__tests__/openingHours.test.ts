@@ -1,4 +1,4 @@
-import {hoursReaderFor} from './openingHours';
+import {hoursReaderFor} from '../openingHours';
 
 const aachen = hoursReaderFor({
   timeZone: 'Europe/Berlin',
