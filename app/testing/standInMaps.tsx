@@ -9,18 +9,14 @@ export const animateCamera = jest.fn();
 export default function MapView({
   ref,
   onMapReady,
-  importantForAccessibility,
   ...props
 }: {
   ref: Ref<unknown>;
   onMapReady: () => void;
-  importantForAccessibility?: string;
 }) {
   useImperativeHandle(ref, () => ({animateCamera}));
   useEffect(onMapReady);
-  // Renamed, so that a test can still find the markers that a screen reader cannot.
-  const reading = {toScreenReaders: importantForAccessibility};
-  return <View testID="map" {...reading} {...props} />;
+  return <View testID="map" {...props} />;
 }
 
 /** What a phone pays for: each render sends props across, and each mount takes a snapshot. */
