@@ -1,8 +1,7 @@
-import type {CrossingKind} from '@navmap/core';
 import type {Kerb, Permission, RecordLink, Way} from '@navmap/engine';
 
 import type {Tags} from '../osm/extract';
-import {isOutOfUse, levelsOf, parseAccess} from '../osm/tagValues';
+import {crossingOf, isOutOfUse, levelsOf, parseAccess} from '../osm/tagValues';
 import {parseKerbHeightM, parseWidthM} from './measures';
 
 // What ways and nodes say in the same words.
@@ -67,30 +66,6 @@ export function kerbOf(tags: Tags): Kerb | null {
     return 'low';
   }
   return isKerb || values.some(isSet) ? 'unknown' : null;
-}
-
-function crossingOf(tags: Tags): CrossingKind | null {
-  const {crossing, 'crossing:markings': markings} = tags;
-  if (crossing === 'no') {
-    return 'unmarked';
-  }
-  if (
-    crossing?.includes('traffic_signals') ||
-    tags['crossing:signals'] === 'yes'
-  ) {
-    const sound = tags['traffic_signals:sound'];
-    return sound === 'yes' || sound === 'walk' ? 'sound' : 'signals';
-  }
-  if (markings === 'no' || crossing === 'unmarked' || crossing === 'informal') {
-    return 'unmarked';
-  }
-  if ([crossing, markings, tags.crossing_ref].includes('zebra')) {
-    return 'zebra';
-  }
-  if (markings || crossing === 'marked' || crossing === 'uncontrolled') {
-    return 'marked';
-  }
-  return crossing || tags.highway === 'crossing' ? 'unknown' : null;
 }
 
 export function readPassage(tags: Tags, record: RecordLink | null) {

@@ -1,4 +1,4 @@
-import {floorSchema, type Access} from '@navmap/core';
+import {floorSchema, type Access, type CrossingKind} from '@navmap/core';
 
 import type {Tags} from './extract';
 
@@ -95,4 +95,28 @@ export function rampAccess(tags: Tags): Access | undefined {
   return /^(yes|separate)$/.test(tags.ramp ?? '') && !isForOthers
     ? 'unknown'
     : undefined;
+}
+
+export function crossingOf(tags: Tags): CrossingKind | null {
+  const {crossing, 'crossing:markings': markings} = tags;
+  if (crossing === 'no') {
+    return 'unmarked';
+  }
+  if (
+    crossing?.includes('traffic_signals') ||
+    tags['crossing:signals'] === 'yes'
+  ) {
+    const sound = tags['traffic_signals:sound'];
+    return sound === 'yes' || sound === 'walk' ? 'sound' : 'signals';
+  }
+  if (markings === 'no' || crossing === 'unmarked' || crossing === 'informal') {
+    return 'unmarked';
+  }
+  if ([crossing, markings, tags.crossing_ref].includes('zebra')) {
+    return 'zebra';
+  }
+  if (markings || crossing === 'marked' || crossing === 'uncontrolled') {
+    return 'marked';
+  }
+  return crossing || tags.highway === 'crossing' ? 'unknown' : null;
 }
