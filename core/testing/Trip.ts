@@ -2,11 +2,13 @@ import {
   advanceGuidance,
   advanceSpeech,
   type Guidance,
+  GUIDANCE_TOPICS,
+  type GuidanceEffect,
   type GuidanceInput,
   type LatLng,
   type Position,
-  type RerouteFailure,
   type Route,
+  type RouteFailure,
   type RouteRequest,
   SILENCE,
   speakingTimeMs,
@@ -19,8 +21,14 @@ export interface TripOptions {
   announceDistanceM?: number;
   heading?: number | null;
   /** The backend. With none, there is no connection. */
-  reroute?: (request: RouteRequest) => Route | RerouteFailure;
+  reroute?: (request: RouteRequest) => Route | RouteFailure;
   answerMs?: number;
+  /** What the first route was asked with, beyond its ends. */
+  terms?: Partial<RouteRequest>;
+  /** Whether an utterance goes unheard, as during a call. */
+  drops?: (text: string) => boolean;
+  /** False where timers are frozen. */
+  ticks?: boolean;
   speechMs?: (text: string) => number;
 }
 
@@ -30,6 +38,8 @@ export class Trip {
   now = 0;
   readonly heard: {text: string; at: number}[] = [];
   readonly requests: RouteRequest[] = [];
+  readonly felt: {cue: string; at: number}[] = [];
+  readonly effects: GuidanceEffect[] = [];
   private queue = SILENCE;
   private lastId = 0;
   private readonly promptIds = new Map<number, number>();
@@ -39,7 +49,11 @@ export class Trip {
     route: Route,
     readonly options: TripOptions = {},
   ) {
-    this.state = startGuidance(route, options.announceDistanceM ?? 30, 0);
+    const {announceDistanceM = 30, terms} = options;
+    const origin = {lat: route.originLat, lng: route.originLng};
+    const request = {origin, profile: route.profile, ...terms};
+    const settings = {announceDistanceM, speechRate: 1};
+    this.state = startGuidance({route, request}, settings, 0);
     this.send({type: 'heading', heading: options.heading ?? null});
   }
 
@@ -56,10 +70,18 @@ export class Trip {
     for (const effect of effects) {
       if (effect.type === 'say') {
         this.say(effect.utterance, effect.id);
+      } else if (effect.type === 'hush') {
+        for (const topic of Object.values(GUIDANCE_TOPICS)) {
+          this.speech({type: 'cancel', topic, at: this.now});
+        }
+      } else if (effect.type === 'vibrate') {
+        this.felt.push({cue: effect.cue, at: this.now});
+      } else if (effect.type !== 'requestRoute') {
+        this.effects.push(effect);
       } else {
         const {id, request} = effect;
         this.requests.push(request);
-        const answer = this.options.reroute?.(request) ?? 'offline';
+        const answer = this.options.reroute?.(request) ?? {code: 'offline'};
         this.after(this.options.answerMs ?? 300, () =>
           this.send({type: 'routed', id, answer}),
         );
@@ -68,6 +90,11 @@ export class Trip {
   }
 
   say(utterance: Utterance, promptId?: number): void {
+    if (promptId !== undefined && this.options.drops?.(utterance.text)) {
+      return this.after(0, () =>
+        this.send({type: 'spoken', id: promptId, outcome: 'dropped'}),
+      );
+    }
     const id = ++this.lastId;
     if (promptId !== undefined) {
       this.promptIds.set(id, promptId);
@@ -95,7 +122,9 @@ export class Trip {
       fire();
     }
     this.now = end;
-    this.send({type: 'tick'});
+    if (this.options.ticks !== false) {
+      this.send({type: 'tick'});
+    }
   }
 
   private after(ms: number, fire: () => void) {

@@ -1,11 +1,12 @@
 export * from './advanceGuidance';
-export * from './simulation';
 export {
-  type Guidance,
   GUIDANCE_TOPICS,
   type GuidanceEffect,
   type GuidanceInput,
-  type RerouteFailure,
-  startGuidance,
-} from './state';
+} from './events';
+export {obstaclesAhead} from './obstacles';
+export * from './simulation';
+export type {Guidance, Obstacle, RouteGoal, Sight} from './state';
+export * from './tripPlan';
+export {LONGEST_UTTERANCE_MS} from './utterances';
 export * from './view';

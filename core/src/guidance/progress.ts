@@ -1,8 +1,8 @@
 import {distanceM, turnDeg, bearingDeg} from '../geometry';
 import type {Fix} from '../positioning';
-import {bearingOnward, type Course, pointAlong} from './course';
+import {bearingOnward, type RouteLine, pointAlong} from './routeLine';
 
-/** Only this stretch of the course, around where the traveller was, is matched. */
+/** Only this stretch of the route, around where the traveller was, is matched. */
 const WINDOW_BEHIND_M = 50;
 const WINDOW_AHEAD_M = 50;
 /** A path may wind this many times the straight distance between two fixes. */
@@ -14,7 +14,7 @@ const LEAP_COST_PER_M = 1;
 const BACKWARD_COST_PER_M = 2;
 
 /**
- * Where along the course the traveller is. Every metre of the window keeps the cost of the
+ * Where along the route the traveller is. Every metre of the window keeps the cost of the
  * likeliest walk that ends on it (Viterbi). Walking on is free, so at a hairpin the way back
  * beats walking backwards on the way out, and cannot be reached without passing the bend.
  */
@@ -22,7 +22,7 @@ export interface Progress {
   alongM: number;
   /** From the last fix to the closest point of the window. */
   offsetM: number;
-  /** How far the last fix was behind the start of the course. */
+  /** How far the last fix was behind the start of the route. */
   beforeStartM: number;
   /** The match has just changed its mind, by more than the traveller moved. */
   corrected: boolean;
@@ -61,21 +61,22 @@ function spread(costs: Float64Array, freeM: number) {
   }
 }
 
-function metresBeforeStart(course: Course, fix: Fix): number {
-  const start = pointAlong(course, 0);
-  const angle = turnDeg(bearingOnward(course, 0), bearingDeg(start, fix));
+function metresBeforeStart(line: RouteLine, fix: Fix): number {
+  const start = pointAlong(line, 0);
+  const angle = turnDeg(bearingOnward(line, 0), bearingDeg(start, fix));
   return Math.max(
     0,
     -distanceM(start, fix) * Math.cos((angle * Math.PI) / 180),
   );
 }
 
-export function matchFix(course: Course, before: Progress, fix: Fix): Progress {
-  const {plane, xs, ys} = course;
-  const movedM = distanceM(
-    before.fix ?? pointAlong(course, before.alongM),
-    fix,
-  );
+export function matchFix(
+  line: RouteLine,
+  before: Progress,
+  fix: Fix,
+): Progress {
+  const {plane, xs, ys} = line;
+  const movedM = distanceM(before.fix ?? pointAlong(line, before.alongM), fix);
   const elapsedS = before.fix ? Math.max(0, fix.at - before.fix.at) / 1000 : 0;
   // A stride longer than drift may have gone round a corner.
   const cornerM = Math.max(0, movedM - TYPICAL_ERROR_M) * (Math.SQRT2 - 1);
@@ -116,7 +117,7 @@ export function matchFix(course: Course, before: Progress, fix: Fix): Progress {
   return {
     alongM,
     offsetM: Math.sqrt(closest),
-    beforeStartM: alongM === 0 ? metresBeforeStart(course, fix) : 0,
+    beforeStartM: alongM === 0 ? metresBeforeStart(line, fix) : 0,
     corrected: Math.abs(alongM - before.alongM) > freeM + TYPICAL_ERROR_M,
     fix,
     windowFromM: fromM,

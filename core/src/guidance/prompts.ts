@@ -1,124 +1,158 @@
 import {
   aheadWords,
   leavingLiftWords,
-  reminderWords,
   setOffWords,
   thenWords,
-} from '../phrases/guidance/prompts';
-import {STRAIGHT_UNDER_DEG} from '../phrases/route/turns';
-import {bearingOnward, type Course, type CourseStep} from './course';
-import {AT_STEP_M, isInLift, PAST_STEP_M} from './following';
-import {type Guidance, isByHand, type Telling} from './state';
+} from '../phrases/guidance';
+import {
+  arrivalHelp,
+  hazardWords,
+  stepLabel,
+  STRAIGHT_UNDER_DEG,
+} from '../phrases/route';
+import {bearingOnward, kerbBeforeM, type PlacedStep} from './routeLine';
+import {type Guidance, type Heard, isByHand, isInLift} from './state';
+import {fitsOneUtterance} from './utterances';
+import {
+  AT_STEP_M,
+  courseOverGround,
+  currentLeg,
+  standingAtM,
+} from './whereabouts';
 
 /** Half the walk between two fixes, so that the set distance is met on average. */
 const LEAD_M = 1;
-/** Steps this close are told together, as far as the horizon from the first. */
-const CHAIN_GAP_M = 15;
-const CHAIN_HORIZON_M = 20;
-/** Steps this close share one cue. */
+/** A step this close behind another is told with it. */
+export const CHAIN_GAP_M = 15;
+/** Two turns this close share one cue. */
 const ONE_CUE_M = 5;
 /** Past a step by more than this, its words are outdated. */
 const LATEST_CUE_M = 4;
 const LATEST_TURN_M = 12;
 /** Stairs and crossings have a length, so the traveller may still be on them. */
 const LATEST_WARNING_M = 20;
-const REMINDER_EVERY_M = 150;
-/** No reminder comes this soon before an announcement. */
-const REMINDER_CLEARANCE_M = 50;
 
 export interface Prompt {
   text: string;
-  told: readonly Telling[];
+  heard: Partial<Heard>;
 }
 
-const metresTo = ({course, progress}: Guidance, index: number) =>
-  course.steps[index].alongM - progress.alongM;
+export const metresTo = ({line, progress}: Guidance, index: number) =>
+  line.steps[index].alongM - progress.alongM;
 
-const needsCue = ({kind, turnAngleDeg}: CourseStep) =>
+export const needsCue = ({kind, turnAngleDeg, shiftM, cautions}: PlacedStep) =>
   kind !== 'arrive' &&
-  (kind !== 'turn' || Math.abs(turnAngleDeg) >= STRAIGHT_UNDER_DEG);
+  (kind !== 'turn' ||
+    Math.abs(turnAngleDeg) >= STRAIGHT_UNDER_DEG ||
+    Boolean(shiftM || cautions));
+
+/** How far before a step its cue is due. */
+export const cueAheadM = (step: PlacedStep) => AT_STEP_M + kerbBeforeM(step);
+
+/** At the step, or so little past it that its cue still holds. */
+export function isAtStep(state: Guidance, index: number): boolean {
+  const aheadM = metresTo(state, index);
+  return (
+    aheadM <= cueAheadM(state.line.steps[index]) && aheadM >= -LATEST_CUE_M
+  );
+}
 
 /** Not told yet, and not so far behind that its words would mislead. */
 export function isStillToTell(state: Guidance, index: number): boolean {
-  const isTurn = state.course.steps[index].kind === 'turn';
+  const isTurn = state.line.steps[index].kind === 'turn';
   return (
     state.told[index] === 'untold' &&
     metresTo(state, index) >= -(isTurn ? LATEST_TURN_M : LATEST_WARNING_M)
   );
 }
 
-function chainEnd({steps}: Course, head: number): number {
-  let last = head;
-  while (
-    last + 1 < steps.length &&
-    // The last, unmapped stretch says itself where it ends.
-    !(steps[last].kind === 'unmapped' && steps[last + 1].kind === 'arrive') &&
-    steps[last + 1].alongM - steps[last].alongM < CHAIN_GAP_M &&
-    steps[last + 1].alongM - steps[head].alongM <= CHAIN_HORIZON_M
-  ) {
-    last++;
+/** The next action, where it follows too closely to be told by itself. */
+function follower(state: Guidance, head: number, isCue: boolean) {
+  const [step, next] = state.line.steps.slice(head, head + 2);
+  const gapM = next ? next.alongM - step.alongM : Infinity;
+  // The last, unmapped stretch says itself where it ends.
+  const endsThere = step.kind === 'unmapped' && next?.kind === 'arrive';
+  if (gapM >= CHAIN_GAP_M || endsThere) {
+    return null;
   }
-  return last;
+  const sharesCue =
+    isCue && gapM <= ONE_CUE_M && step.kind !== 'lift' && !next.crossing;
+  const status = sharesCue ? ('cued' as const) : ('announced' as const);
+  if (state.told[head + 1] === 'untold') {
+    // The arrival itself names the door.
+    const words = next.kind === 'arrive' ? next.brief : next.instruction;
+    return {text: thenWords(gapM, words), status};
+  }
+  return sharesCue && needsCue(next)
+    ? {text: thenWords(gapM, next.brief), status}
+    : null;
 }
 
-/** A step and those close behind it: in full the first time, and briefly after that. */
+/** A step in full the first time and briefly after that, with the next action if that is close. */
 function tell(state: Guidance, head: number): Prompt {
-  const {course} = state;
-  const {steps} = course;
+  const {line} = state;
+  const step = line.steps[head];
   const aheadM = metresTo(state, head);
-  const sharesCue = (index: number) =>
-    aheadM <= AT_STEP_M &&
-    steps[index].alongM - steps[head].alongM <= ONE_CUE_M &&
-    !steps.slice(head, index).some(({kind}) => kind === 'lift');
-
-  let last = chainEnd(course, head);
-  while (
-    last > head &&
-    state.told[last] !== 'untold' &&
-    !(sharesCue(last) && needsCue(steps[last]))
-  ) {
-    last--;
+  const isNew = state.told[head] === 'untold';
+  // The cue at a kerb says more than the announcement, so it is never left out.
+  const isCue = !isNew || (aheadM <= AT_STEP_M && !step.crossing);
+  const words = isNew && step.kind !== 'arrive' ? step.instruction : step.brief;
+  const sentences = [
+    aheadWords(isCue || aheadM <= AT_STEP_M ? null : aheadM, words),
+  ];
+  if (step.kind === 'lift' && isCue) {
+    sentences.push(leavingLiftWords(bearingOnward(line, step.alongM)));
   }
   const told = [...state.told];
-  const sentences: string[] = [];
-  for (let index = head; index <= last; index++) {
-    const step = steps[index];
-    // The arrival itself names the door.
-    const inFull = told[index] === 'untold' && step.kind !== 'arrive';
-    const words = inFull ? step.instruction : step.brief;
-    sentences.push(
-      index === head
-        ? aheadWords(aheadM <= AT_STEP_M ? null : aheadM, words)
-        : thenWords(step.alongM - steps[index - 1].alongM, words),
-    );
-    told[index] = sharesCue(index) ? 'cued' : 'announced';
-    if (step.kind === 'lift' && sharesCue(index)) {
-      sentences.push(leavingLiftWords(bearingOnward(course, step.alongM)));
+  told[head] = isCue ? 'cued' : 'announced';
+  const then = follower(state, head, isCue);
+  if (then) {
+    // Words that would hold up the cue wait, and only name the action now.
+    const inFull = [...sentences, then.text].join(' ');
+    const hasTime = isCue || aheadM >= CHAIN_GAP_M || fitsOneUtterance(inFull);
+    if (hasTime) {
+      told[head + 1] = then.status;
     }
+    sentences.push(
+      hasTime ? then.text : thenWords(0, stepLabel(line.steps[head + 1])),
+    );
   }
-  return {text: sentences.join(' '), told};
+  return {text: sentences.join(' '), heard: {told}};
+}
+
+/** How far ahead a step is announced. On a short leg after a crossing, that waits until the road is behind the traveller. */
+export function announceAheadM(state: Guidance, index: number): number {
+  const {steps} = state.line;
+  const setM = state.settings.announceDistanceM + LEAD_M;
+  const before = steps[index - 1];
+  const legM = steps[index].alongM - before.alongM;
+  return before.crossing && legM <= setM
+    ? Math.min(setM, Math.max(CHAIN_GAP_M, steps[index].alongM - before.endM))
+    : setM;
 }
 
 /** The cue or the announcement that is due now. */
 export function duePrompt(state: Guidance): Prompt | null {
-  const {course, told, stepIndex, announceDistanceM} = state;
-  const last = isInLift(state) ? stepIndex : course.steps.length - 1;
+  const {line, told, stepIndex, settings} = state;
+  const last = isInLift(state) ? stepIndex : line.steps.length - 1;
   for (let index = 1; index <= last; index++) {
-    const step = course.steps[index];
+    const step = line.steps[index];
     const aheadM = metresTo(state, index);
-    if (aheadM > announceDistanceM + LEAD_M) {
+    if (aheadM > settings.announceDistanceM + LEAD_M) {
       break;
     }
-    const isNext = index <= stepIndex || told[index - 1] === 'cued';
+    const isNext =
+      index <= stepIndex ||
+      (told[index - 1] === 'cued' && aheadM < CHAIN_GAP_M);
     const due =
       told[index] === 'untold'
-        ? (index <= stepIndex || (isNext && aheadM < CHAIN_GAP_M)) &&
+        ? isNext &&
+          aheadM <= announceAheadM(state, index) &&
           isStillToTell(state, index) &&
           (step.kind !== 'arrive' || aheadM >= CHAIN_GAP_M)
         : told[index] === 'announced' &&
           needsCue(step) &&
-          aheadM <= AT_STEP_M &&
-          aheadM >= -LATEST_CUE_M;
+          isAtStep(state, index);
     if (due) {
       return tell(state, index);
     }
@@ -126,61 +160,65 @@ export function duePrompt(state: Guidance): Prompt | null {
   return null;
 }
 
-/** Where the traveller is taken to be. On a leg reached by hand, that is its start. */
-export function standingAtM(state: Guidance): number {
-  const {course, progress, stepIndex} = state;
-  const fromM = course.steps[stepIndex - 1].alongM;
-  const onThisLeg =
-    progress.alongM >= fromM &&
-    progress.alongM < course.steps[stepIndex].alongM + PAST_STEP_M;
-  return onThisLeg || !isByHand(state) ? progress.alongM : fromM;
+/** Where the way on starts: past a turn that was cued, although the match may be just short of it. */
+export function setOffFromM(state: Guidance): number {
+  const {line, told, stepIndex} = state;
+  const atM = standingAtM(state);
+  const {kind, alongM} = line.steps[stepIndex];
+  return kind === 'turn' && told[stepIndex] === 'cued'
+    ? Math.max(atM, alongM)
+    : atM;
 }
 
 export function setOffPrompt(state: Guidance): string {
-  const {course, stepIndex, heading = null} = state;
-  const atM = standingAtM(state);
-  const [depart, ...rest] = course.steps;
-  const firstMove = rest.find(({kind}) => kind !== 'start_caution')!;
+  const {line, heading = null} = state;
+  const fromM = setOffFromM(state);
+  const leg = currentLeg(state);
+  const firstMove = line.steps.find(
+    ({kind}, index) => index >= state.stepIndex && kind !== 'start_caution',
+  )!;
+  // A step that is close must not wait for the name of the street, but the side is always settled.
+  const hasTime = firstMove.alongM - fromM >= CHAIN_GAP_M;
   return setOffWords(
-    bearingOnward(course, atM),
-    heading,
-    // A step that is close must not wait for the name of the street.
-    stepIndex === 1 && firstMove.alongM - atM >= CHAIN_GAP_M ? depart : null,
+    {
+      bearing: bearingOnward(line, fromM),
+      heading,
+      course: isByHand(state) ? null : courseOverGround(state),
+    },
+    leg.kind === 'depart' && (hasTime || leg.side) ? leg : null,
   );
 }
 
-/** For Repeat, Next and Previous. Where the way on is not plain, it comes first. */
+/** For Repeat, Next and Previous. With no position, it holds all that would be said on the way to the step. */
 export function currentPrompt(state: Guidance): Prompt {
-  const {course, stepIndex} = state;
-  const step = course.steps[stepIndex];
-  const before = course.steps[stepIndex - 1];
+  const {line, stepIndex, heardByHand} = state;
+  const step = line.steps[stepIndex];
+  const before = line.steps[stepIndex - 1];
   const atM = standingAtM(state);
   const aheadM = step.alongM - atM;
+  const byHand = isByHand(state);
   const settingOff =
     ['depart', 'start_caution', 'lift'].includes(before.kind) &&
     atM - before.alongM < CHAIN_GAP_M;
+  const hazards = line.hazards.filter(
+    ({alongM}) => byHand && alongM >= atM && alongM < step.alongM,
+  );
+  const isAtKerb = step.crossing && isAtStep(state, stepIndex);
   const sentences = [
     settingOff && setOffPrompt(state),
-    aheadWords(aheadM <= AT_STEP_M ? null : aheadM, step.instruction),
+    ...hazards.map(hazard => `${hazardWords(hazard)}.`),
+    !isAtKerb &&
+      aheadWords(aheadM <= AT_STEP_M ? null : aheadM, step.instruction),
+    step.crossing && (byHand || isAtKerb) && `${step.brief}.`,
     step.kind === 'lift' &&
       isInLift(state) &&
-      leavingLiftWords(bearingOnward(course, step.alongM)),
+      leavingLiftWords(bearingOnward(line, step.alongM)),
+    ...(step.kind === 'arrive' && byHand
+      ? arrivalHelp(line.route).map(help => `${help}.`)
+      : []),
   ];
-  return {text: sentences.filter(Boolean).join(' '), told: state.told};
-}
-
-/** On a long leg: how far it goes on, and where the next reminder is due. */
-export function dueReminder(state: Guidance) {
-  const {progress, remindAtM, stepIndex, announceDistanceM} = state;
-  const aheadM = metresTo(state, stepIndex);
-  if (
-    progress.alongM < remindAtM ||
-    aheadM < announceDistanceM + REMINDER_CLEARANCE_M
-  ) {
-    return null;
-  }
   return {
-    text: reminderWords(aheadM),
-    nextAtM: progress.alongM + REMINDER_EVERY_M,
+    text: sentences.filter(Boolean).join(' '),
+    heard: byHand ? {heardByHand: Math.max(heardByHand, stepIndex)} : {},
   };
 }

@@ -1,42 +1,59 @@
-import type {Route, RouteRequest} from '../contract';
-import {bearingDeg, distanceM} from '../geometry';
+import type {Route} from '../contract';
+import {distanceM} from '../geometry';
 import {
   BACK_ON_ROUTE,
-  RECALCULATING,
-  REROUTE_FAILURE_WORDS,
-  wayBackWords,
-} from '../phrases/guidance/prompts';
+  failureTitle,
+  NO_ROUTE_FROM_OTHER_SIDE,
+  noWayRoundWords,
+  REROUTING_WORDS,
+  type RouteFailure,
+} from '../phrases/guidance';
 import type {Position} from '../positioning';
-import {closestOnCourse, pointAlong} from './course';
+import {alerting, causing, type GuidanceChange, quietly} from './events';
 import {setOffAgain} from './following';
+import {originAt, strayOrigin} from './origins';
 import {matchFix, progressAt} from './progress';
+import {closestOnLine} from './routeLine';
 import {
-  alerting,
+  goalOf,
   type Guidance,
-  type GuidanceChange,
-  journeyOn,
+  isByHand,
   ON_ROUTE,
-  quietly,
-  type RerouteFailure,
+  type Origin,
+  type Rerouting,
+  startOf,
 } from './state';
+import {wayBack} from './wrongTurn';
 
-const OFF_ROUTE_M = 25;
+export const OFF_ROUTE_M = 25;
 const OFF_ROUTE_MS = 3000;
 const BACK_ON_ROUTE_M = 12;
 /** Past the API's own time-out, in case that never fires. */
 const REQUEST_TIME_LIMIT_MS = 12_000;
 const RETRY_OFFLINE_MS = 10_000;
 const RETRY_REFUSED_MS = 30_000;
-/** The way back is said again once the traveller has moved on, but not while they stand. */
-const WAY_BACK_EVERY_M = 15;
+/** The way back is said again, and the origin chosen again, once the traveller has moved on this far. */
+const MOVED_ON_M = 15;
 
-export function wayBack({course, heading}: Guidance, from: Position): string {
-  const {alongM, offsetM} = closestOnCourse(course, from);
-  const bearing = bearingDeg(from, pointAlong(course, alongM));
-  return wayBackWords(offsetM, bearing, heading ?? null);
+/** Only notes the need. `requestRoute` acts on it. */
+export function needingRoute(
+  state: Guidance,
+  reason: Rerouting['reason'],
+  origin: Origin,
+): Guidance {
+  const phase: Rerouting = {
+    state: 'rerouting',
+    reason,
+    origin,
+    chosenAt: state.signal.position,
+    requestId: null,
+    retryAt: 0,
+    failure: null,
+    toldAt: null,
+  };
+  return {...state, phase};
 }
 
-/** Only notices. `requestRoute` acts on it. */
 export function noticeDeviation(
   state: Guidance,
   fix: Position,
@@ -53,22 +70,23 @@ export function noticeDeviation(
     return quietly({...state, phase: {...phase, offRouteSince}});
   }
   return alerting(
-    {
-      ...state,
-      phase: {state: 'rerouting', requestId: null, retryAt: 0, failure: null},
-    },
+    needingRoute(state, 'strayed', strayOrigin(state, fix)),
     'route',
-    RECALCULATING,
+    REROUTING_WORDS.strayed,
   );
 }
 
 /** The traveller may rejoin the old route anywhere; until then they hear the way to it. */
 export function noticeReturn(state: Guidance, fix: Position): GuidanceChange {
-  const {phase, course} = state;
-  if (phase.state !== 'rerouting') {
+  const {phase, line} = state;
+  if (
+    phase.state !== 'rerouting' ||
+    state.closed ||
+    (phase.reason !== 'strayed' && !phase.failure)
+  ) {
     return quietly(state);
   }
-  const closest = closestOnCourse(course, fix);
+  const closest = closestOnLine(line, fix);
   if (closest.offsetM <= BACK_ON_ROUTE_M) {
     const nearWhereItLeft = state.progress.offsetM <= BACK_ON_ROUTE_M;
     const progress = nearWhereItLeft
@@ -77,91 +95,119 @@ export function noticeReturn(state: Guidance, fix: Position): GuidanceChange {
     const rejoined = setOffAgain({...state, phase: ON_ROUTE, progress});
     return alerting(rejoined, 'route', BACK_ON_ROUTE);
   }
-  const {failure} = phase;
-  if (!failure || distanceM(failure.toldAt, fix) < WAY_BACK_EVERY_M) {
+  if (!phase.toldAt || distanceM(phase.toldAt, fix) < MOVED_ON_M) {
     return quietly(state);
   }
   return alerting(
-    {...state, phase: {...phase, failure: {...failure, toldAt: fix}}},
+    {...state, phase: {...phase, toldAt: fix}},
     'wayBack',
     wayBack(state, fix),
   );
 }
 
-function requestFrom({lat, lng, floor}: Position, route: Route): RouteRequest {
-  return {
-    origin: floor === null ? {lat, lng} : {lat, lng, floor},
-    entranceId: route.entranceId,
-    placeId: route.entrance.placeId,
-    profile: route.profile,
-  };
+/** The chosen origin knows the side of the street and of an obstacle, so it holds until the traveller moves on. */
+function originNow({signal}: Guidance, {origin, chosenAt}: Rerouting): Origin {
+  const {position} = signal;
+  return position && distanceM(chosenAt ?? origin, position) > MOVED_ON_M
+    ? originAt(position, position.floor ?? origin.floor)
+    : origin;
 }
 
 export function requestRoute(state: Guidance): GuidanceChange {
-  const {phase, request, signal, course, now} = state;
+  const {phase, request, now} = state;
   if (request && now - request.at >= REQUEST_TIME_LIMIT_MS) {
-    return takeAnswer(state, request.id, 'offline');
+    return takeAnswer(state, request.id, {code: 'offline'});
   }
   if (
     phase.state !== 'rerouting' ||
     request ||
     now < phase.retryAt ||
-    signal.status !== 'good' ||
-    !signal.position
+    (phase.reason === 'strayed' && isByHand(state))
   ) {
     return quietly(state);
   }
   const id = state.lastId + 1;
-  return {
-    state: {
+  return causing(
+    {
       ...state,
       phase: {...phase, requestId: id},
       request: {id, at: now},
       lastId: id,
     },
-    effects: [
-      {
-        type: 'requestRoute',
-        id,
-        request: requestFrom(signal.position, course.route),
-      },
-    ],
+    {
+      type: 'requestRoute',
+      id,
+      request: {...state.terms, ...state.goal, origin: originNow(state, phase)},
+    },
+  );
+}
+
+function takeRoute(state: Guidance, route: Route): Guidance {
+  const {speaking, signal} = state;
+  const start = startOf(route);
+  const byHand = isByHand(state);
+  return {
+    ...state,
+    ...start,
+    progress:
+      signal.position && !byHand
+        ? matchFix(start.line, start.progress, signal.position)
+        : start.progress,
+    goal: goalOf(route),
+    phase: ON_ROUTE,
+    speaking: speaking && {...speaking, heard: {}},
+    owed: byHand ? 'repeat' : 'setOff',
   };
+}
+
+/** Why there is no route, and what the traveller can do. */
+export function failureWords(state: Guidance, failure: RouteFailure) {
+  const {position} = state.signal;
+  return state.closed
+    ? noWayRoundWords(failure, state.detour?.obstacle ?? null)
+    : {
+        title: failureTitle(failure),
+        detail: position ? wayBack(state, position) : '',
+      };
+}
+
+function takeFailure(state: Guidance, phase: Rerouting, failure: RouteFailure) {
+  const {position} = state.signal;
+  if (phase.reason === 'otherSide') {
+    const words = `${failureTitle(failure)}. ${NO_ROUTE_FROM_OTHER_SIDE}`;
+    return alerting({...state, phase: ON_ROUTE}, 'wayBack', words);
+  }
+  const retryAt =
+    state.now +
+    (failure.code === 'offline' ? RETRY_OFFLINE_MS : RETRY_REFUSED_MS);
+  const failed = {...phase, retryAt, failure};
+  if (phase.failure?.code === failure.code) {
+    return quietly({...state, phase: failed});
+  }
+  const next = {...state, phase: {...failed, toldAt: position}};
+  // A trip that is resumed on its route needs no connection.
+  const rejoined = position && noticeReturn(next, position);
+  if (rejoined?.state.phase.state === 'active') {
+    return rejoined;
+  }
+  const {title, detail} = failureWords(state, failure);
+  return alerting(next, 'wayBack', `${title}. ${detail}`);
 }
 
 export function takeAnswer(
   before: Guidance,
   id: number,
-  answer: Route | RerouteFailure,
+  answer: Route | RouteFailure,
 ): GuidanceChange {
   if (before.request?.id !== id) {
     return quietly(before);
   }
   const state = {...before, request: null};
-  const {phase, speaking} = state;
-  const {position} = state.signal;
-  if (phase.state !== 'rerouting' || phase.requestId !== id || !position) {
+  const {phase} = state;
+  if (phase.state !== 'rerouting' || phase.requestId !== id) {
     return quietly(state);
   }
-  if (typeof answer !== 'string') {
-    const journey = journeyOn(answer);
-    return quietly({
-      ...state,
-      ...journey,
-      progress: matchFix(journey.course, journey.progress, position),
-      phase: ON_ROUTE,
-      speaking: speaking && {...speaking, told: null},
-    });
-  }
-  const retryAt =
-    state.now + (answer === 'offline' ? RETRY_OFFLINE_MS : RETRY_REFUSED_MS);
-  if (phase.failure?.reason === answer) {
-    return quietly({...state, phase: {...phase, retryAt}});
-  }
-  const failure = {reason: answer, toldAt: position};
-  return alerting(
-    {...state, phase: {...phase, retryAt, failure}},
-    'wayBack',
-    `${REROUTE_FAILURE_WORDS[answer]}. ${wayBack(state, position)}`,
-  );
+  return 'code' in answer
+    ? takeFailure(state, phase, answer)
+    : quietly(takeRoute(state, answer));
 }

@@ -1,14 +1,9 @@
 import {distanceM} from '../geometry';
-import {SIGNAL_WORDS} from '../phrases/guidance/prompts';
+import {SIGNAL_WORDS} from '../phrases/guidance';
 import type {Position} from '../positioning';
-import {pointAlong} from './course';
-import {
-  alerting,
-  type Guidance,
-  type GuidanceChange,
-  quietly,
-  type Signal,
-} from './state';
+import {pointAlong} from './routeLine';
+import {alerting, type GuidanceChange, quietly} from './events';
+import {type Guidance, isByHand, type Signal} from './state';
 
 const WORST_USABLE_ACCURACY_M = 25;
 const OLDEST_USABLE_FIX_MS = 5000;
@@ -23,7 +18,7 @@ const sameFix = (a: Position | null | undefined, b: Position) =>
 
 /** Which fixes are now to be believed, oldest first: none, this one, or a run of suspects that agree. */
 export function vetFix(
-  {signal, course, now}: Guidance,
+  {signal, line, progress, now}: Guidance,
   fix: Position,
 ): {signal: Signal; believed: Position[]} {
   const {position} = signal;
@@ -45,7 +40,7 @@ export function vetFix(
     believed,
   });
   // The first fix is held against the route's start, since it can be wild too.
-  const jumpM = distanceM(position ?? pointAlong(course, 0), fix);
+  const jumpM = distanceM(position ?? pointAlong(line, progress.alongM), fix);
   const elapsedS = position ? (fix.at - position.at) / 1000 : 0;
   if (jumpM <= PLAUSIBLE_JUMP_M + PLAUSIBLE_SPEED_MPS * elapsedS) {
     return believe([fix]);
@@ -81,9 +76,9 @@ export function noteDenied(state: Guidance): GuidanceChange {
 
 /** An outage is said once, however it wavers between weak and lost. */
 export function noticeOutage(state: Guidance): GuidanceChange {
-  const {signal, now} = state;
-  const working = signal.status === 'good' || signal.status === 'waiting';
-  if (!working || now - signal.usableAt < OUTAGE_MS) {
+  const {signal, phase, now} = state;
+  const underWay = phase.state === 'active' || phase.state === 'rerouting';
+  if (!underWay || isByHand(state) || now - signal.usableAt < OUTAGE_MS) {
     return quietly(state);
   }
   const status = signal.heardAt > signal.usableAt ? 'weak' : 'lost';

@@ -1,6 +1,8 @@
 import type {Route} from '../contract';
-import {reminderWords} from '../phrases/guidance/prompts';
-import {layOutCourse} from './course';
+import {continueWords} from '../phrases/guidance';
+import {arrivalHelp, hazardWords} from '../phrases/route';
+import {layOutRoute} from './routeLine';
+import {intoUtterances} from './utterances';
 
 /** A leg shorter than this is not worth its words. */
 const SHORTEST_SPOKEN_LEG_M = 2;
@@ -14,20 +16,27 @@ export interface Simulation {
 type SimulationEvent =
   {type: 'pause' | 'resume' | 'skip'} | {type: 'spoken'; stepIndex: number};
 
-/** Each step of the route with what is read for it. */
+/** Each step of the route with what is read for it: the hazards of its leg, and what helps at the door. */
 export function simulationScript(route: Route, startNote?: string) {
-  const course = layOutCourse(route);
-  const opening = startNote ? `${startNote.replace(/\.$/, '')}. ` : '';
-  return course.steps.map((step, index) => {
-    const legM = (course.steps[index + 1] ?? step).alongM - step.alongM;
-    const words = `${index === 0 ? opening : ''}${step.instruction}.`;
+  const line = layOutRoute(route);
+  return line.steps.map((step, index) => {
+    const nextM = (line.steps[index + 1] ?? step).alongM;
+    const legM = nextM - step.alongM;
+    const sentences = [
+      index === 0 && startNote?.replace(/\.$/, ''),
+      step.instruction,
+      ...(step.kind === 'arrive' ? arrivalHelp(route) : []),
+      legM >= SHORTEST_SPOKEN_LEG_M && continueWords(legM),
+      ...line.hazards
+        .filter(({alongM}) => alongM >= step.alongM && alongM < nextM)
+        .map(hazardWords),
+    ];
+    const text = `${[...new Set(sentences)].filter(Boolean).join('. ')}.`;
     return {
       step,
-      remainingM: course.lengthM - step.alongM,
-      text:
-        legM < SHORTEST_SPOKEN_LEG_M
-          ? words
-          : `${words} ${reminderWords(legM)}`,
+      remainingM: line.lengthM - step.alongM,
+      text,
+      utterances: intoUtterances(text),
     };
   });
 }

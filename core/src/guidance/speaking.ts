@@ -1,123 +1,171 @@
+import {type SpeechOutcome, speakingTimeMs} from '../speech';
+import {causing, GUIDANCE_TOPICS, type GuidanceChange, quietly} from './events';
 import {
-  arrivalWords,
-  RECALCULATING,
-  REROUTE_FAILURE_WORDS,
-  WRONG_WAY_WORDS,
-} from '../phrases/guidance/prompts';
-import type {SpeechOutcome, Utterance} from '../speech';
-import {isInLift} from './following';
-import {
-  currentPrompt,
-  duePrompt,
+  dueConfirmation,
+  dueFacing,
+  dueHazards,
   dueReminder,
-  type Prompt,
-  setOffPrompt,
-} from './prompts';
-import {wayBack} from './rerouting';
-import {
-  type Guidance,
-  GUIDANCE_TOPICS,
-  type GuidanceChange,
-  isByHand,
-  quietly,
-} from './state';
+  hasTimeFor,
+  isFacingOnward,
+} from './onTheWay';
+import {currentPrompt, duePrompt, type Prompt, setOffPrompt} from './prompts';
+import {dueSight} from './sights';
+import {type Guidance, isInLift, isOnRoute} from './state';
+import {spokenInstead} from './trouble';
+import {intoUtterances} from './utterances';
+import {placeOnRoute} from './whereAmI';
 
 /** A distance goes out of date as the traveller walks. A dropped prompt is worded afresh. */
 const PROMPT_FRESH_MS = 2000;
-const REMINDER_FRESH_MS = 4000;
 /** The first words wait this long for a position and a heading. */
 const SENSOR_WAIT_MS = 2000;
 
-function instruct(
+type Speaking = Omit<NonNullable<Guidance['speaking']>, 'id' | 'rest'>;
+
+function utter(
   state: Guidance,
-  {text, told}: Prompt,
-  freshForMs?: number,
+  [text, ...rest]: readonly string[],
+  speaking: Speaking,
 ): GuidanceChange {
   const id = state.lastId + 1;
-  const topic = GUIDANCE_TOPICS.steps;
-  const utterance: Utterance = {text, priority: 'turn', topic, freshForMs};
-  return {
-    state: {...state, speaking: {id, told}, lastId: id, owed: null},
-    effects: [{type: 'say', utterance, id}],
-  };
+  return causing(
+    {
+      ...state,
+      speaking: {...speaking, id, rest},
+      lastId: id,
+      spokenMs:
+        state.spokenMs + speakingTimeMs(text, state.settings.speechRate),
+    },
+    {
+      type: 'say',
+      id,
+      utterance: {
+        text,
+        priority: speaking.isAside ? 'info' : 'turn',
+        topic: GUIDANCE_TOPICS.steps,
+        freshForMs: speaking.owed ? undefined : PROMPT_FRESH_MS,
+      },
+    },
+  );
 }
 
-function repeated(state: Guidance): Prompt {
-  const {phase, signal, told} = state;
-  if (phase.state === 'arrived') {
-    return {text: arrivalWords(state.course.route, phase.door), told};
+const instruct = (state: Guidance, {text, heard}: Prompt) =>
+  utter({...state, owed: null}, intoUtterances(text), {
+    heard,
+    owed: state.owed,
+    isAside: false,
+  });
+
+const mention = (state: Guidance, text: string) =>
+  utter({...state, owed: null}, intoUtterances(text), {
+    heard: {},
+    owed: state.owed,
+    isAside: true,
+  });
+
+function answerPress(state: Guidance): GuidanceChange {
+  const instead = spokenInstead(state);
+  if (state.owed === 'whereAmI') {
+    return mention(state, instead ?? placeOnRoute(state));
   }
-  if (isByHand(state) || !signal.position) {
-    return currentPrompt(state);
+  return instruct(
+    state,
+    instead ? {text: instead, heard: {}} : currentPrompt(state),
+  );
+}
+
+function isWaitingForSensors({signal, heading, now, startedAt}: Guidance) {
+  const waitedMs = now - startedAt;
+  // Fixes far from the start are being weighed, and may call for another route.
+  const isInDoubt = signal.status === 'waiting' && signal.suspects.length > 0;
+  return (
+    isInDoubt ||
+    ((signal.status === 'waiting' || heading === undefined) &&
+      waitedMs < SENSOR_WAIT_MS)
+  );
+}
+
+function setOff(state: Guidance): GuidanceChange {
+  const turningAtM = isFacingOnward(state) ? null : state.progress.alongM;
+  return instruct(
+    {...state, turningAtM},
+    {text: setOffPrompt(state), heard: {}},
+  );
+}
+
+function dueInstruction(state: Guidance): Prompt | null {
+  const ifTime = (prompt: Prompt | null) =>
+    prompt && hasTimeFor(state, prompt.text) ? prompt : null;
+  return (
+    duePrompt(state) ??
+    (isInLift(state)
+      ? null
+      : (ifTime(dueHazards(state)) ?? ifTime(dueConfirmation(state))))
+  );
+}
+
+function mentionAside(state: Guidance): GuidanceChange {
+  const facing = dueFacing(state);
+  if (facing) {
+    return mention({...state, turningAtM: null}, facing);
   }
-  if (phase.state === 'rerouting') {
-    const text = phase.failure
-      ? `${REROUTE_FAILURE_WORDS[phase.failure.reason]}. ${wayBack(state, signal.position)}`
-      : RECALCULATING;
-    return {text, told};
+  const sight = dueSight(state);
+  if (sight) {
+    return mention({...state, sightsTold: sight.told}, sight.text);
   }
-  return state.walking.way === 'back'
-    ? {text: WRONG_WAY_WORDS, told}
-    : currentPrompt(state);
+  const reminder = dueReminder(state);
+  return reminder
+    ? mention({...state, remindAtM: reminder.nextAtM}, reminder.text)
+    : quietly(state);
 }
 
 /**
- * Guidance hands the speaker one instruction at a time, and words the next only when that is
+ * Guidance hands the speaker one utterance at a time, and words the next only when that is
  * over. So a distance is true when it is heard, and no backlog builds up.
  */
 export function speakNext(state: Guidance): GuidanceChange {
-  const {phase, signal, owed, told} = state;
-  if (state.speaking) {
+  const {speaking, signal, owed} = state;
+  if (state.muted || (speaking && !speaking.isAside)) {
     return quietly(state);
   }
-  if (owed === 'repeat') {
-    return instruct(state, repeated(state));
+  if (owed === 'repeat' || owed === 'whereAmI') {
+    return answerPress(state);
   }
-  const waitingForSensors =
-    (signal.status === 'waiting' || state.heading === undefined) &&
-    state.now - state.startedAt < SENSOR_WAIT_MS;
-  if (
-    phase.state !== 'active' ||
-    phase.offRouteSince !== null ||
-    state.walking.way === 'back' ||
-    waitingForSensors
-  ) {
+  if (!isOnRoute(state) || isWaitingForSensors(state)) {
     return quietly(state);
   }
   if (owed === 'setOff') {
-    return instruct(state, {text: setOffPrompt(state), told});
+    return setOff(state);
   }
   if (signal.status !== 'good') {
     return quietly(state);
   }
-  const prompt = duePrompt(state);
+  const prompt = dueInstruction(state);
   if (prompt) {
-    return instruct(state, prompt, PROMPT_FRESH_MS);
+    return instruct(state, prompt);
   }
-  const reminder = isInLift(state) ? null : dueReminder(state);
-  if (!reminder) {
-    return quietly(state);
-  }
-  const utterance: Utterance = {
-    text: reminder.text,
-    priority: 'info',
-    topic: GUIDANCE_TOPICS.steps,
-    freshForMs: REMINDER_FRESH_MS,
-  };
-  return {
-    state: {...state, remindAtM: reminder.nextAtM},
-    effects: [{type: 'say', utterance}],
-  };
+  return speaking || isInLift(state) ? quietly(state) : mentionAside(state);
 }
 
+/** Only what was heard to its end counts as told. */
 export function noteSpoken(
   state: Guidance,
   id: number,
   outcome: SpeechOutcome,
-): Guidance {
-  if (state.speaking?.id !== id) {
-    return state;
+): GuidanceChange {
+  const {speaking} = state;
+  if (speaking?.id !== id) {
+    return quietly(state);
   }
-  const heard = outcome === 'spoken' ? state.speaking.told : null;
-  return {...state, speaking: null, told: heard ?? state.told};
+  const silent = {...state, speaking: null};
+  if (outcome === 'dropped') {
+    return quietly(
+      speaking.isAside
+        ? silent
+        : {...silent, muted: true, owed: state.owed ?? speaking.owed},
+    );
+  }
+  return speaking.rest.length > 0
+    ? utter(silent, speaking.rest, speaking)
+    : quietly({...silent, ...speaking.heard});
 }

@@ -1,31 +1,55 @@
-import type {Route, RouteRefusal, RouteRequest} from '../contract';
-import type {DoorSighting} from '../phrases/guidance/prompts';
+import type {LatLng, Route, RouteRequest, Spot} from '../contract';
+import type {ObstacleKind, RouteFailure} from '../phrases/guidance';
 import type {Position} from '../positioning';
-import type {SpeechOutcome, Utterance} from '../speech';
-import {type Course, layOutCourse} from './course';
 import {type Progress, progressAt} from './progress';
+import {layOutRoute, type RouteLine} from './routeLine';
 
-/** Apart, as a waiting utterance is replaced by the next on its topic. */
-export const GUIDANCE_TOPICS = {
-  steps: 'guidance',
-  route: 'guidance-route',
-  wayBack: 'guidance-way-back',
-  signal: 'guidance-signal',
-} as const;
+export type Origin = RouteRequest['origin'];
+export type RouteGoal = Pick<
+  RouteRequest,
+  'entranceId' | 'placeId' | 'facilityId' | 'anyway'
+>;
+/** What every route of the trip has to respect. */
+export type RouteTerms = Pick<
+  RouteRequest,
+  'profile' | 'needs' | 'avoid' | 'anyway' | 'lessOf'
+>;
 
-export type RerouteFailure = RouteRefusal['code'] | 'offline' | 'failed';
+/** What may be in the traveller's way, and where a way round it would start. */
+export interface Obstacle {
+  kind: ObstacleKind;
+  name: string;
+  spot: Spot;
+  origin: Origin;
+}
+
+/** Something that the traveller's layers show. */
+export interface Sight extends LatLng {
+  id: string;
+  kind: string;
+  name: string;
+  floor: number | null;
+}
+
+export interface Rerouting {
+  state: 'rerouting';
+  /** `elsewhere`: the trip began away from the route's start. */
+  reason: 'strayed' | 'elsewhere' | 'otherSide' | 'blocked';
+  origin: Origin;
+  /** Where the fixes put the traveller when that origin was chosen. */
+  chosenAt: LatLng | null;
+  /** The only request whose answer is wanted. */
+  requestId: number | null;
+  retryAt: number;
+  failure: RouteFailure | null;
+  /** Where the way back was last said. */
+  toldAt: LatLng | null;
+}
 
 export type Phase =
   | {state: 'active'; offRouteSince: number | null}
-  | {
-      state: 'rerouting';
-      /** The only request whose answer is wanted. */
-      requestId: number | null;
-      retryAt: number;
-      /** Why there is no new route yet, and where the way back was last said. */
-      failure: {reason: RerouteFailure; toldAt: Position} | null;
-    }
-  | {state: 'arrived'; door: DoorSighting}
+  | Rerouting
+  | {state: 'arrived'; sentences: readonly string[]}
   | {state: 'cancelled'};
 
 export interface Signal {
@@ -39,136 +63,137 @@ export interface Signal {
   heardAt: number;
 }
 
+/** A recent fix, and how it lay to the route. */
+export interface Footprint extends LatLng {
+  at: number;
+  alongM: number;
+  offsetM: number;
+}
+
 /** A step is `announced` ahead in full, then `cued` briefly at the spot. */
-export type Telling = 'untold' | 'announced' | 'cued';
+export type StepStatus = 'untold' | 'announced' | 'cued';
+
+/** What the traveller has heard of the route. */
+export interface Heard {
+  told: readonly StepStatus[];
+  /** The last step that was heard by Next, Previous or Repeat. */
+  heardByHand: number;
+  /** The last crossing whose far side was confirmed. */
+  confirmed: number;
+  /** How many of the hazards are dealt with. */
+  hazardsTold: number;
+  /** Where the next reminder on a long leg is due. */
+  remindAtM: number;
+}
 
 /** What starts afresh with each route. */
-interface Journey {
-  course: Course;
+export interface RouteState extends Heard {
+  line: RouteLine;
+  /** The route passes a spot that the traveller cannot, so it is never rejoined. */
+  closed: boolean;
   progress: Progress;
   /** The step that the traveller is to do next. */
   stepIndex: number;
-  told: readonly Telling[];
-  /** Said as soon as the voice is free. */
-  owed: 'setOff' | 'repeat' | null;
-  /** Which way along the course the traveller walks, and the farthest that they have got that way. */
-  walking: {way: 'on' | 'back'; farthestM: number};
-  /** The last lift reached; `since` is null once it is left. */
-  lift: {stepIndex: number; since: number | null} | null;
-  /** Where the next reminder on a long leg is due. */
-  remindAtM: number;
+  /** The last step that the phone vibrated for. */
+  felt: number;
+  /** Which way the traveller walks, and the farthest along the route that they have got that way. */
+  walking: {way: 'on' | 'back' | 'aside'; farthestM: number};
+  /** The last lift reached. A ride is `presumed` over when nothing showed its end. */
+  lift: {
+    stepIndex: number;
+    since: number;
+    ride: 'on' | 'presumed' | 'over';
+  } | null;
+  /** Where the traveller was told which way to head, until they face that way or walk on. */
+  turningAtM: number | null;
   nearDoorSince: number | null;
+  /** Those still to pass, in order. */
+  sights: readonly (Sight & {alongM: number; kindCount: number})[];
 }
 
-export interface Guidance extends Journey {
-  phase: Phase;
-  signal: Signal;
+/** Said as soon as the voice is free. */
+export type Owed = 'setOff' | 'repeat' | 'whereAmI';
+
+export interface GuidanceSettings {
   announceDistanceM: number;
+  speechRate: number;
+}
+
+export interface Guidance extends RouteState {
+  phase: Phase;
+  goal: RouteGoal;
+  terms: RouteTerms;
+  /** Where the traveller first set off. */
+  began: LatLng;
+  settings: GuidanceSettings;
+  signal: Signal;
+  trail: readonly Footprint[];
   /** Undefined until the compass first reports. */
   heading: number | null | undefined;
+  /** The last obstacle, and the trip as it was before it. */
+  detour: {
+    obstacle: Obstacle;
+    before: RouteState & Pick<Guidance, 'goal' | 'terms'>;
+  } | null;
+  sightsTold: {ids: readonly string[]; lastAt: LatLng | null};
+  owed: Owed | null;
+  /** The one utterance that the speaker holds. */
+  speaking: {
+    id: number;
+    /** What follows it, where the words are too many for one. */
+    rest: readonly string[];
+    /** What is known once all of it is heard, and what is owed if it is not. */
+    heard: Partial<Heard>;
+    owed: Owed | null;
+    /** An aside gives way to any instruction. */
+    isAside: boolean;
+  } | null;
+  /** Something went unheard, and the next try waits for a fix, a tick or a press. */
+  muted: boolean;
+  spokenMs: number;
   startedAt: number;
   now: number;
-  /** The one instruction that the speaker holds, and what has been told once it is heard. */
-  speaking: {id: number; told: readonly Telling[] | null} | null;
   /** The one route request under way. */
   request: {id: number; at: number} | null;
   lastId: number;
 }
 
-export type GuidanceInput =
-  | {type: 'position'; position: Position}
-  | {type: 'heading'; heading: number | null}
-  | {type: 'denied'}
-  /** About once a second, so that silence is noticed. */
-  | {type: 'tick'}
-  | {type: 'spoken'; id: number; outcome: SpeechOutcome}
-  | {type: 'routed'; id: number; answer: Route | RerouteFailure}
-  | {type: 'repeat' | 'next' | 'previous' | 'end'};
-
-export type GuidanceEvent = GuidanceInput & {at: number};
-
-export type GuidanceEffect =
-  /** With an `id`, the outcome is to come back as a `spoken` event. */
-  | {type: 'say'; utterance: Utterance; id?: number}
-  /** The answer is to come back as a `routed` event. */
-  | {type: 'requestRoute'; request: RouteRequest; id: number};
-
-export interface GuidanceChange {
-  state: Guidance;
-  effects: readonly GuidanceEffect[];
-}
-
 export const ON_ROUTE: Phase = {state: 'active', offRouteSince: null};
 
-export const quietly = (state: Guidance): GuidanceChange => ({
-  state,
-  effects: [],
-});
-
-export function alerting(
-  state: Guidance,
-  topic: keyof typeof GUIDANCE_TOPICS,
-  text: string,
-): GuidanceChange {
-  const utterance: Utterance = {
-    text,
-    priority: 'alert',
-    topic: GUIDANCE_TOPICS[topic],
-  };
-  return {state, effects: [{type: 'say', utterance}]};
-}
-
-/** Runs each stage on the state that the one before left, and gathers their effects. */
-export function inTurn(
-  state: Guidance,
-  ...stages: ((state: Guidance) => GuidanceChange)[]
-): GuidanceChange {
-  return stages.reduce((sofar, stage) => {
-    const change = stage(sofar.state);
-    return {state: change.state, effects: sofar.effects.concat(change.effects)};
-  }, quietly(state));
-}
-
-export function journeyOn(route: Route): Journey {
-  const course = layOutCourse(route);
+export function startOf(route: Route): RouteState {
+  const line = layOutRoute(route);
   return {
-    course,
+    line,
+    closed: false,
     progress: progressAt(0),
     stepIndex: 1,
-    told: course.steps.map((_, index) => (index === 0 ? 'cued' : 'untold')),
-    owed: 'setOff',
+    told: line.steps.map((_, index) => (index === 0 ? 'cued' : 'untold')),
+    heardByHand: 0,
+    confirmed: 0,
+    hazardsTold: 0,
+    felt: 0,
     walking: {way: 'on', farthestM: -Infinity},
     lift: null,
+    turningAtM: null,
     remindAtM: 0,
     nearDoorSince: null,
+    sights: [],
   };
 }
 
-export function startGuidance(
-  route: Route,
-  announceDistanceM: number,
-  at: number,
-): Guidance {
-  return {
-    ...journeyOn(route),
-    phase: ON_ROUTE,
-    signal: {
-      status: 'waiting',
-      position: null,
-      suspects: [],
-      usableAt: at,
-      heardAt: -Infinity,
-    },
-    announceDistanceM,
-    heading: undefined,
-    startedAt: at,
-    now: at,
-    speaking: null,
-    request: null,
-    lastId: 0,
-  };
-}
+/** What a route leads to, so that the next one leads to the same. */
+export const goalOf = ({destination, entranceId, placeId}: Route): RouteGoal =>
+  destination.facility
+    ? {facilityId: destination.facility.id}
+    : {entranceId, placeId};
 
 /** With no position to go by, the traveller steps through the instructions. */
 export const isByHand = ({signal}: Guidance) =>
   signal.status !== 'good' && signal.status !== 'waiting';
+
+export const isInLift = ({lift}: Guidance) => lift?.ride === 'on';
+
+export const isOnRoute = ({phase, walking}: Guidance) =>
+  phase.state === 'active' &&
+  phase.offRouteSince === null &&
+  walking.way === 'on';

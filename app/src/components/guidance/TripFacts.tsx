@@ -9,14 +9,19 @@ export default function TripFacts({
   remainingM,
   floor,
 }: {
-  remainingM: number;
+  remainingM: number | null;
   floor: number | null;
 }) {
-  const facts = [
-    {icon: mdiMapMarkerDistance, text: `${writtenDistance(remainingM)} to go`},
-  ];
+  const facts = [];
+  if (remainingM !== null) {
+    const text = `${writtenDistance(remainingM)} to go`;
+    facts.push({icon: mdiMapMarkerDistance, text});
+  }
   if (floor !== null) {
     facts.push({icon: mdiLayersOutline, text: capitalised(floorWords(floor))});
+  }
+  if (facts.length === 0) {
+    return null;
   }
   return (
     <View accessible className="flex-row flex-wrap gap-x-5 gap-y-1">

@@ -1,19 +1,32 @@
 import {mdiAlertOutline, mdiFlagCheckered} from '@mdi/js';
-import {type GuidanceView, writtenDistance} from '@navmap/core';
+import {ARRIVED, type GuidanceView, writtenDistance} from '@navmap/core';
 
 import InstructionCard from '@/components/guidance/InstructionCard';
+import SpokenText from '@/components/guidance/SpokenText';
 import {stepIcon} from '@/components/guidance/stepIcon';
 
 export default function CurrentInstruction({view}: {view: GuidanceView}) {
-  const {instead, step, toStepM} = view;
-  if (instead) {
-    const arrived = view.state === 'arrived';
+  const {arrival, trouble, step, toStepM, route} = view;
+  if (arrival) {
+    const isSure = !route.entrance.approximate && !route.destination.doorAccess;
+    return (
+      <>
+        <InstructionCard
+          look={isSure ? 'done' : 'wait'}
+          icon={isSure ? mdiFlagCheckered : mdiAlertOutline}
+          lead={ARRIVED}
+        />
+        <SpokenText text={`${arrival.join('. ')}.`} />
+      </>
+    );
+  }
+  if (trouble) {
     return (
       <InstructionCard
-        look={arrived ? 'done' : 'wait'}
-        icon={arrived ? mdiFlagCheckered : mdiAlertOutline}
-        lead={instead.title}
-        text={instead.detail}
+        look="wait"
+        icon={mdiAlertOutline}
+        lead={trouble.title}
+        text={trouble.detail}
       />
     );
   }

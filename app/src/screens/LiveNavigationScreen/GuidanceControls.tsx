@@ -17,7 +17,7 @@ export default function GuidanceControls({
   const arrived = state === 'arrived';
   return (
     <>
-      {byHand && (
+      {byHand?.canStep && (
         <ButtonRow>
           <Button
             title="Previous"

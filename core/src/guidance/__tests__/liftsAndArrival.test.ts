@@ -30,24 +30,76 @@ describe('a lift', () => {
   test('with no beacon, is over once the traveller has moved on', () => {
     const trip = new Walker(route).walkTo(60).stay(20);
     expect(trip.during(() => trip.walkTo(75))).toEqual([
-      'Head east.',
-      'In 13 metres, turn left about 90 degrees onto the bridge.',
+      'Head east, straight ahead.',
+      'In 12 metres, turn left about 90 degrees onto the bridge.',
     ]);
+  });
+
+  test('a door 11 m on is arrived at without waiting the ride out', () => {
+    const near = routeThrough([
+      [0, 0],
+      [0, 60, lift],
+      [11, 60],
+    ]);
+    const trip = new Walker(near).walkTo(60).stay(20);
+    expect(trip.texts.join()).not.toMatch(/arrived/);
+    expect(trip.walkTo().stay(1).texts.at(-1)).toMatch(/^You have arrived/);
   });
 });
 
 describe('arrival', () => {
+  const arriving = (extras: object, accuracyM = 5) => {
+    const route = routeThrough(
+      [
+        [0, 0],
+        [0, 60],
+      ],
+      extras,
+    );
+    const trip = new Walker(route).walkTo(57);
+    return trip.during(() => trip.stay(40, {...spot(0, 60), accuracyM}));
+  };
+
   test.each([
-    [-4, 'on your left'],
-    [4, 'on your right'],
-  ])('a door %i m east of the pavement is %s', (eastM, side) => {
-    const route = routeThrough([
-      [0, 0],
-      [0, 60],
-      [eastM, 60],
+    [5, 'within about 5 metres, to the left of the path'],
+    [12, 'within about 15 metres, to the left of the path'],
+  ])('with a fix good to %i m, the door is %s', (accuracyM, words) => {
+    expect(arriving({destination: {hand: -1}}, accuracyM)).toEqual([
+      `You have arrived at Theatre, Side entrance. It is ${words}.`,
     ]);
-    expect(new Walker(route).walkTo(60).stay(20).texts.at(-1)).toBe(
-      `You have arrived at Theatre. Side entrance is 4 metres away, ${side}.`,
+  });
+
+  test('a guess is said first and gets no distance, then comes what helps, in short utterances', () => {
+    const heard = arriving({
+      door: {approximate: true},
+      destination: {
+        houseNumber: '12',
+        street: 'Markt',
+        side: 1,
+        leftNeighbour: 'Corner Bakery',
+        rightNeighbour: 'Town Pharmacy',
+      },
+    });
+    expect(heard.length).toBeGreaterThan(1);
+    expect(heard.join(' ')).toMatch(
+      /^The door is not mapped.*You have arrived near Theatre.*number 12.*right side of Markt.*Corner Bakery.*Town Pharmacy/,
+    );
+    expect(heard.join()).not.toMatch(/metre/);
+  });
+
+  test('repeats the warning for a door that was gone to anyway', () => {
+    expect(arriving({destination: {doorAccess: 'no'}}).join()).toContain(
+      'not wheelchair accessible',
+    );
+  });
+
+  test('says what is left to a facility, and its floor', () => {
+    const destination = {
+      facility: {id: 'wc', type: 'toilet'},
+      remainder: {inside: true, floor: -1, metres: 40},
+    };
+    expect(arriving({destination}).join()).toContain(
+      'The toilet is inside, on floor minus 1, about 40 metres on',
     );
   });
 
@@ -61,7 +113,7 @@ describe('arrival', () => {
 
   test('comes in time for someone whom drift holds 9 m short of the door', () => {
     expect(new Walker(CORNER).walkTo(191).stay(12).texts.at(-1)).toMatch(
-      /^You have arrived.*is 9 metres away/,
+      /^You have arrived.*is about 10 metres away, straight ahead/,
     );
   });
 
@@ -106,19 +158,6 @@ describe('arrival', () => {
     const trip = new Walker(route).walkTo(30);
     expect(trip.stay(30, {...spot(0, 40), floor: -1}).state.phase.state).toBe(
       'active',
-    );
-  });
-
-  test('says so when the door is only approximate', () => {
-    const route = routeThrough(
-      [
-        [0, 0],
-        [0, 40],
-      ],
-      {door: {approximate: true}},
-    );
-    expect(new Walker(route).walkTo().stay(9).texts.at(-1)).toMatch(
-      /^You have arrived.*door is not mapped/,
     );
   });
 

@@ -18,7 +18,11 @@ export const turn = (side: 'left' | 'right', street: string) => ({
 /** A route through the corners. The first departs and the last is the door. */
 export function routeThrough(
   corners: Corner[],
-  {origin, door}: {origin?: LatLng; door?: object} = {},
+  {
+    origin,
+    door,
+    ...rest
+  }: {origin?: LatLng; door?: object} & Partial<Route> = {},
 ): Route {
   const points = corners.map(([east, north]) => spot(east, north));
   const last = corners.length - 1;
@@ -62,10 +66,16 @@ export function routeThrough(
       ...points[last],
       ...door,
     },
+    placeId: 'theatre',
     placeName: 'Theatre',
+    start: {from: 'path', gapM: 0},
+    destination: {},
+    hazards: [],
+    pathFloors: points.map(() => null),
     profile: 'wheelchair',
     steps,
     path: points.map(({lat, lng}) => [lng, lat]),
+    ...rest,
   } as Route;
 }
 
@@ -75,6 +85,34 @@ export const CORNER = routeThrough([
   [0, 100, turn('right', 'Book Lane')],
   [100, 100],
 ]);
+
+export const KERB_CUE = 'Crossing of Ring, at signals. Push button';
+export const street = (name: string, side?: number) => ({
+  onward: {noun: 'road', name},
+  side,
+});
+
+/** North on the left side of Markt, across Ring from 100 to 112 m, on for 200 m, then left. */
+export const ACROSS = routeThrough(
+  [
+    [0, 0, street('Markt', -1)],
+    [
+      0,
+      100,
+      {
+        kind: 'crossing',
+        instruction: 'Cross Ring at signals',
+        brief: KERB_CUE,
+        crossing: {names: ['Ring'], road: 'road', kind: 'signals', endIndex: 2},
+        ...street('Mill Row', -1),
+      },
+    ],
+    [0, 112],
+    [0, 312, {...turn('left', 'Book Lane'), ...street('Book Lane', 1)}],
+    [-60, 312],
+  ] as Corner[],
+  {profile: 'walk_blind'},
+);
 
 /** A traveller who moves 1 m a second, so that seconds and metres read alike. */
 export class Walker extends Trip {
@@ -92,6 +130,14 @@ export class Walker extends Trip {
       this.alongM += Math.sign(toM - this.alongM) * Math.min(1, left);
     }
     return this;
+  }
+
+  /** Leaves the route, 1 m a second, and gives the spot reached. */
+  stray(bearing: number, metres: number, from = this.here) {
+    for (let metre = 1; metre <= metres; metre++) {
+      this.second(moved(from, bearing, metre));
+    }
+    return moved(from, bearing, metres);
   }
 
   stay(seconds: number, fix: Parameters<Trip['second']>[0] = this.here) {

@@ -1,5 +1,13 @@
 import {guidanceView} from '../..';
-import {CORNER, routeThrough, spot, turn, Walker} from './routes';
+import {
+  ACROSS,
+  CORNER,
+  KERB_CUE,
+  routeThrough,
+  spot,
+  turn,
+  Walker,
+} from './routes';
 
 const OFF = spot(-30, 40);
 const NEW_ROUTE = routeThrough([
@@ -123,7 +131,7 @@ describe('leaving the route', () => {
 
   test('with no step-free route from there, it says so and guides back to the old one', () => {
     const trip = aboutToStray({
-      reroute: () => 'no_step_free_route',
+      reroute: () => ({code: 'no_step_free_route'}),
       heading: null,
     });
     const heard = trip.during(() => {
@@ -135,10 +143,10 @@ describe('leaving the route', () => {
     });
     expect(heard).toEqual([
       'Recalculating',
-      'No step-free route from here. The route is 30 metres away, to the east.',
-      'The route is 15 metres away, to the east.',
+      'No step-free route from here. The route is 30 metres away, behind you.',
+      'The route is 15 metres away, straight ahead.',
       'Back on the route.',
-      'Head north. Follow Markt.',
+      'Head north, on your left. Follow Markt.',
       'In 30 metres, turn right about 90 degrees onto Book Lane.',
     ]);
   });
@@ -151,7 +159,7 @@ describe('leaving the route', () => {
     expect(guidanceView(trip.state).state).toBe('active');
     expect(trip.stay(5, spot(53, 100)).texts.slice(-2)).toEqual([
       'Back on the route.',
-      'Head east.',
+      'Head east, ahead on your right.',
     ]);
   });
 });
@@ -162,9 +170,9 @@ describe('walking the wrong way', () => {
     expect(trip.during(() => trip.walkTo(45))).toEqual([
       'You are going the wrong way. Turn around.',
     ]);
-    expect(guidanceView(trip.state).instead?.title).toBe('Wrong way');
+    expect(guidanceView(trip.state).trouble?.title).toBe('Wrong way');
     expect(trip.during(() => trip.walkTo(80))).toEqual([
-      'Head north. Follow Markt.',
+      'Head north, straight ahead. Follow Markt.',
       'In 30 metres, turn right about 90 degrees onto Book Lane.',
     ]);
   });
@@ -174,7 +182,7 @@ describe('walking the wrong way', () => {
     for (let southM = 0; southM < 23; southM++) {
       trip.second(spot(0, -southM));
     }
-    expect(trip.texts.at(-1)).toMatch(/wrong way/);
+    expect(trip.texts.at(-1)).toMatch(/^Off the route.* behind you/);
   });
 });
 
@@ -216,6 +224,9 @@ describe('the signal', () => {
       hasNext: true,
     });
     expect(press('next')).toEqual([
+      'In 80 metres, turn right about 90 degrees onto the tunnel.',
+    ]);
+    expect(press('next')).toEqual([
       'In 200 metres, turn left about 90 degrees onto Mill Row.',
     ]);
     expect(press('next')).toEqual(['In 100 metres, arrive at Side entrance.']);
@@ -224,6 +235,32 @@ describe('the signal', () => {
       byHand: {hasNext: false},
     });
     expect(press('previous')[0]).toMatch(/Mill Row/);
+  });
+
+  test('Next never passes a crossing that was not heard to its end, however fast it is pressed', () => {
+    let isOnCall = true;
+    const trip = new Walker(ACROSS, {drops: () => isOnCall});
+    trip.send({type: 'denied'});
+    const press = () => trip.send({type: 'next'});
+    press();
+    trip.stay(9, null);
+    press();
+    isOnCall = false;
+    trip.stay(1, null);
+    [press, press, press].forEach(again => again());
+    expect(guidanceView(trip.state).step.kind).toBe('crossing');
+    expect(trip.stay(20, null).texts.join(' ')).toContain(
+      `cross Ring at signals. ${KERB_CUE}.`,
+    );
+    press();
+    expect(guidanceView(trip.state).step.kind).toBe('turn');
+  });
+
+  test('a weak signal is noticed with no timer', () => {
+    const trip = new Walker(CORNER, {ticks: false}).walkTo(20);
+    expect(
+      trip.during(() => trip.stay(12, {...trip.here, accuracyM: 60})),
+    ).toEqual([expect.stringMatching(/^Weak location signal/)]);
   });
 
   test('losing it does not put the next turn farther away than it last was', () => {

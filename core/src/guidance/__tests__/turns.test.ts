@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {guidanceView} from '../..';
-import {CORNER, routeThrough, spot, turn, Walker} from './routes';
+import {CORNER, routeThrough, spot, street, turn, Walker} from './routes';
 
 const count = (texts: string[], words: RegExp) =>
   texts.filter(text => words.test(text)).length;
@@ -14,7 +14,7 @@ describe('turns', () => {
       'In 50 metres, turn right about 90 degrees onto Book Lane.',
       'Turn right.',
       'In 50 metres, arrive at Theatre.',
-      'You have arrived at Theatre. Side entrance is 2 metres away, straight ahead.',
+      'You have arrived at Theatre, Side entrance. It is within about 5 metres.',
     ]);
   });
 
@@ -100,9 +100,9 @@ describe('turns', () => {
     );
   });
 
-  test('a long leg gets reminders, but none just before the turn', () => {
+  test('a long leg gets reminders of the street and what comes next, but none just before the turn', () => {
     const route = routeThrough([
-      [0, 0],
+      [0, 0, street('Markt')],
       [0, 400, turn('left', 'Mill Row')],
       [-40, 400],
     ]);
@@ -111,9 +111,9 @@ describe('turns', () => {
         .walkTo(400)
         .texts.filter(text => /^Continue/.test(text)),
     ).toEqual([
-      'Continue for 400 metres.',
-      'Continue for 250 metres.',
-      'Continue for 100 metres.',
+      'Continue on Markt for 400 metres, then turn left.',
+      'Continue on Markt for 250 metres, then turn left.',
+      'Continue on Markt for 100 metres, then turn left.',
     ]);
   });
 
@@ -176,7 +176,7 @@ describe('turns', () => {
       'Head east. The way to the first path is not mapped.',
       'In 30 metres, join the path and head north on Markt.',
       'Join the path and head north on Markt.',
-      'Continue for 90 metres.',
+      'Continue for 90 metres, then arrive at Theatre.',
     ]);
   });
 

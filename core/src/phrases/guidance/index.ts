@@ -1,1 +1,5 @@
+export * from './door';
+export * from './obstacles';
+export * from './onTheWay';
 export * from './prompts';
+export * from './trouble';

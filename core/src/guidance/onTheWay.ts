@@ -1,0 +1,153 @@
+import type {WayAhead} from '../contract';
+import {turnDeg} from '../geometry';
+import {FACING_RIGHT_WAY, reminderWords} from '../phrases/guidance';
+import {afterCrossingWords, hazardWords} from '../phrases/route';
+import {speakingTimeMs} from '../speech';
+import {
+  announceAheadM,
+  CHAIN_GAP_M,
+  cueAheadM,
+  metresTo,
+  needsCue,
+  type Prompt,
+  setOffFromM,
+} from './prompts';
+import {bearingOnward, type PlacedHazard} from './routeLine';
+import type {Guidance} from './state';
+import {AT_STEP_M, currentLeg} from './whereabouts';
+
+const BRISK_SPEED_MPS = 1.4;
+const FACING_WITHIN_DEG = 15;
+const TURNING_ON_THE_SPOT_M = 10;
+/** Drift can put someone who waits at the kerb on its far side, so they must be this far beyond. */
+const ACROSS_M = 3;
+const LATEST_CONFIRMATION_M = 25;
+const HAZARD_AHEAD_M = 12;
+/** A hazard that reads like the last of its kind is not said again within this. */
+const SAME_HAZARD_M = 40;
+const REMINDER_EVERY_M = 150;
+/** No reminder comes this soon before an announcement. */
+const REMINDER_CLEARANCE_M = 50;
+
+/** The words would be over before the next announcement or cue is due. */
+export function hasTimeFor(state: Guidance, text: string): boolean {
+  const {line, told, stepIndex, settings} = state;
+  const index = told.findIndex(
+    (status, at) =>
+      at >= stepIndex &&
+      (status === 'untold' ||
+        (status === 'announced' && needsCue(line.steps[at]))),
+  );
+  const freeM =
+    index < 0
+      ? line.lengthM - state.progress.alongM
+      : metresTo(state, index) -
+        (told[index] === 'untold'
+          ? announceAheadM(state, index)
+          : cueAheadM(line.steps[index]));
+  const seconds = speakingTimeMs(text, settings.speechRate) / 1000;
+  return freeM >= BRISK_SPEED_MPS * seconds;
+}
+
+/** The compass points along the way on. */
+export function isFacingOnward(state: Guidance): boolean {
+  const {line, heading = null} = state;
+  const bearing = bearingOnward(line, setOffFromM(state));
+  return (
+    heading !== null && Math.abs(turnDeg(heading, bearing)) <= FACING_WITHIN_DEG
+  );
+}
+
+/** For someone who turns on the spot before setting off. */
+export function dueFacing(state: Guidance): string | null {
+  const {turningAtM, progress} = state;
+  return turningAtM !== null &&
+    Math.abs(progress.alongM - turningAtM) < TURNING_ON_THE_SPOT_M &&
+    isFacingOnward(state)
+    ? FACING_RIGHT_WAY
+    : null;
+}
+
+const isLongLeg = (state: Guidance) =>
+  metresTo(state, state.stepIndex) >=
+  state.settings.announceDistanceM + REMINDER_CLEARANCE_M;
+
+function reminder(state: Guidance, way: WayAhead | undefined) {
+  const {line, progress, stepIndex} = state;
+  return {
+    text: reminderWords(metresTo(state, stepIndex), way, line.steps[stepIndex]),
+    nextAtM: progress.alongM + REMINDER_EVERY_M,
+  };
+}
+
+/** After a road, for someone who cannot see where they came out. */
+export function dueConfirmation(state: Guidance): Prompt | null {
+  const {line, stepIndex, confirmed, progress} = state;
+  const step = line.steps[stepIndex - 1];
+  const beyondM = progress.alongM - step.endM;
+  const words =
+    line.route.profile === 'walk_blind' &&
+    step.crossing?.road === 'road' &&
+    confirmed < stepIndex - 1 &&
+    beyondM >= ACROSS_M &&
+    beyondM <= LATEST_CONFIRMATION_M &&
+    afterCrossingWords(step);
+  if (!words) {
+    return null;
+  }
+  const heard = {confirmed: stepIndex - 1};
+  if (!isLongLeg(state)) {
+    return {text: `${words}.`, heard};
+  }
+  // The street has just been named.
+  const {text, nextAtM} = reminder(state, undefined);
+  return {text: `${words}. ${text}`, heard: {...heard, remindAtM: nextAtM}};
+}
+
+function isEcho({line}: Guidance, hazard: PlacedHazard, index: number) {
+  return line.hazards
+    .slice(0, index)
+    .some(
+      earlier =>
+        earlier.kind === hazard.kind &&
+        earlier.rise === hazard.rise &&
+        hazard.alongM - earlier.endM < SAME_HAZARD_M &&
+        (hazard.cm ?? 0) === (earlier.cm ?? 0) &&
+        hazard.raised === earlier.raised &&
+        (hazard.percent ?? 0) <= (earlier.percent ?? 0) &&
+        hazard.lengthM < CHAIN_GAP_M,
+    );
+}
+
+/** Those that begin shortly, together. One that lies round a corner waits for the turn. */
+export function dueHazards(state: Guidance): Prompt | null {
+  const {line, progress, hazardsTold, stepIndex, told} = state;
+  const next = line.steps[stepIndex];
+  const turnsFirst = needsCue(next) && told[stepIndex] !== 'cued';
+  const horizonM = Math.min(
+    progress.alongM + HAZARD_AHEAD_M,
+    turnsFirst ? next.alongM - 1 : Infinity,
+  );
+  const sentences = new Set<string>();
+  let index = hazardsTold;
+  for (; line.hazards[index]?.alongM <= horizonM; index++) {
+    const hazard = line.hazards[index];
+    const leftM = hazard.endM - Math.max(hazard.alongM, progress.alongM);
+    if (leftM >= -AT_STEP_M && !isEcho(state, hazard, index)) {
+      sentences.add(
+        `${hazardWords({...hazard, lengthM: Math.max(0, leftM)})}.`,
+      );
+    }
+  }
+  return sentences.size > 0
+    ? {text: [...sentences].join(' '), heard: {hazardsTold: index}}
+    : null;
+}
+
+/** On a long leg: the street, how far it goes on and what comes next. Also where the next reminder is due. */
+export function dueReminder(state: Guidance) {
+  const {progress, remindAtM} = state;
+  return progress.alongM >= remindAtM && isLongLeg(state)
+    ? reminder(state, currentLeg(state).onward)
+    : null;
+}

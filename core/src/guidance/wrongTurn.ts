@@ -1,0 +1,100 @@
+import {bearingDeg, distanceM} from '../geometry';
+import {
+  BACK_ON_ROUTE,
+  leavingRouteWords,
+  wayBackWords,
+  WRONG_WAY_WORDS,
+} from '../phrases/guidance';
+import type {Position} from '../positioning';
+import {alerting, type GuidanceChange, quietly} from './events';
+import {setOffAgain} from './following';
+import {closestOnLine, pointAlong} from './routeLine';
+import {type Guidance, isInLift} from './state';
+import {courseOverGround} from './whereabouts';
+
+const WRONG_WAY_M = 20;
+const RIGHT_WAY_AGAIN_M = 6;
+
+export const TUNE = {aside: 12, grown: 11, along: 0.6, ms: 25000};
+/** A poorer fix needs more distance before it is believed. */
+const ASIDE_PER_ACCURACY = 1.5;
+const BESIDE_ROUTE_M = 7;
+/** Someone who gets this much farther along is walking beside the route, not away from it. */
+const ALONGSIDE_M = 12;
+
+/** Where the route is, from the way that the traveller faces or has been moving. */
+export function wayBack(state: Guidance, from: Position): string {
+  const {line, heading = null} = state;
+  const {alongM, offsetM} = closestOnLine(line, from);
+  return wayBackWords(offsetM, {
+    bearing: bearingDeg(from, pointAlong(line, alongM)),
+    heading,
+    course: courseOverGround(state),
+  });
+}
+
+/** The course over the ground leads away from the route and not along it. A steady offset, as on a wide street, does not. */
+function isHeadingAway({trail, progress}: Guidance, fix: Position): boolean {
+  const {offsetM, alongM} = progress;
+  if (offsetM < Math.max(TUNE.aside, ASIDE_PER_ACCURACY * fix.accuracyM)) {
+    return false;
+  }
+  return trail.some(then => {
+    const grownM = Math.min(offsetM - then.offsetM, distanceM(then, fix));
+    return (
+      fix.at - then.at <= TUNE.ms &&
+      grownM >= TUNE.grown &&
+      alongM - then.alongM <= TUNE.along * grownM
+    );
+  });
+}
+
+function followAside(state: Guidance): GuidanceChange {
+  const {progress, walking} = state;
+  const isBack = progress.offsetM <= BESIDE_ROUTE_M;
+  if (!isBack && progress.alongM - walking.farthestM < ALONGSIDE_M) {
+    return quietly(state);
+  }
+  const resumed: Guidance = {
+    ...state,
+    walking: {way: 'on', farthestM: progress.alongM - progress.beforeStartM},
+  };
+  // A missed turn is not cued again: the traveller comes to it from another side.
+  return isBack
+    ? alerting({...resumed, owed: 'setOff'}, 'route', BACK_ON_ROUTE)
+    : quietly({...resumed, trail: []});
+}
+
+/** Tells of a wrong turn, or of walking back, well before a new route is needed. */
+export function noticeWrongTurn(
+  state: Guidance,
+  fix: Position,
+): GuidanceChange {
+  const {progress, walking} = state;
+  const {way, farthestM} = walking;
+  if (way === 'aside') {
+    return followAside(state);
+  }
+  if (way === 'on' && !isInLift(state) && isHeadingAway(state, fix)) {
+    return alerting(
+      {...state, walking: {way: 'aside', farthestM: progress.alongM}},
+      'route',
+      leavingRouteWords(wayBack(state, fix)),
+    );
+  }
+  const atM = progress.alongM - progress.beforeStartM;
+  const lostM = way === 'on' ? farthestM - atM : atM - farthestM;
+  if (lostM <= 0 || progress.corrected) {
+    return quietly({...state, walking: {way, farthestM: atM}});
+  }
+  if (way === 'back') {
+    return quietly(lostM >= RIGHT_WAY_AGAIN_M ? setOffAgain(state) : state);
+  }
+  return lostM < WRONG_WAY_M || isInLift(state)
+    ? quietly(state)
+    : alerting(
+        {...state, walking: {way: 'back', farthestM: atM}},
+        'route',
+        WRONG_WAY_WORDS,
+      );
+}
