@@ -11,7 +11,11 @@ const {dependencies} = JSON.parse(readFileSync(`${root}/package.json`, 'utf8'));
 rmSync(path.join(outdir, 'commands'), {recursive: true, force: true});
 await esbuild.build({
   absWorkingDir: root,
-  entryPoints: {navmap: 'server/src/cli/main.ts'},
+  entryPoints: {
+    navmap: 'server/src/cli/main.ts',
+    'commands/jobThread': 'server/src/updates/jobThread.ts',
+    'commands/tileThread': 'server/src/serving/tileThread.ts',
+  },
   outdir,
   outExtension: {'.js': '.mjs'},
   bundle: true,

@@ -9,11 +9,13 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import pg from 'pg';
 import {SMTPServer} from 'smtp-server';
 
-import {importFiles} from '../import/importFiles';
+import {startServer} from '../http/startServer';
+import {keepFile} from '../import/sourceFile';
 import {readSettings} from '../settings';
-import {startServer} from '../startServer';
 import {changeCity} from '../store/cityVersions';
 import {openDatabase} from '../store/database';
+import {importFiles} from '../updates/importFiles';
+import {runHere} from '../updates/jobs';
 
 const TOWN = path.resolve(__dirname, '../../../sample-town/files');
 export const townFile = (name: string) => path.join(TOWN, name);
@@ -84,7 +86,11 @@ export async function newStore(engine: Engine, files = TOWN_FILES) {
   if (files === TOWN_FILES && townParts) {
     await changeCity(database, () => townParts);
   } else if (files === TOWN_FILES) {
-    townParts = (await importFiles(database, files)).parts;
+    townParts = {
+      ...(await importFiles(database, files)).parts,
+      map_source: await keepFile(townFile('town.osm')),
+      timetable_source: await keepFile(townFile('buses.gtfs.zip')),
+    };
   } else if (files.length > 0) {
     await importFiles(database, files);
   }
@@ -131,6 +137,8 @@ export async function serve(store: any, {env, count, ...options}: any = {}) {
       host: '127.0.0.1',
       port: 0,
       previewDir: path.join(store.dataDir, 'preview'),
+      tileThread: path.join(__dirname, 'tileThread.cjs'),
+      runJob: runHere,
       log: line => logged.push(line),
       print: line => printed.push(line),
       ...options,

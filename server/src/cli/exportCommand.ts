@@ -3,13 +3,14 @@ import path from 'node:path';
 import {exportChoices, exportRecords} from '../import/team/exportRecords';
 import {isGeoJsonName} from '../import/team/readTeamFiles';
 import {InputError} from '../InputError';
-import {readCity} from '../store/cityVersions';
+import {describeDamage} from '../store/damage';
+import {openCity} from './openCity';
 import {withExistingDatabase} from './withDatabase';
 import {writeOut} from './writeOut';
 
 export async function exportCommand(
   file: string | undefined,
-  {data, only}: {data: string; only?: string},
+  {data, only, replace}: {data: string; only?: string; replace?: boolean},
 ) {
   const choice = exportChoices.find(one => one === only);
   if (choice !== only) {
@@ -24,9 +25,15 @@ export async function exportCommand(
       `${file} could not be imported again. Give --only indoor a name that ends in .geojson, and any other export one that ends in .csv.`,
     );
   }
-  const {map, team} = (await withExistingDatabase(data, readCity)).parts;
+  const {parts, unread} = await withExistingDatabase(data, openCity);
+  const {map, team} = parts;
+  if (unread.map || unread.team) {
+    throw new InputError(describeDamage(Object.keys(unread)).join(' '));
+  }
   if (!map) {
     throw new InputError('There is nothing to export. Import a map first.');
   }
-  await writeOut(file, exportRecords(map.records, team, choice));
+  await writeOut(file, exportRecords(map.records, team, choice), {
+    keepsOthers: !replace,
+  });
 }

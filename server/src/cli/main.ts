@@ -16,6 +16,21 @@ function readPort(text: string): number {
   return Number(text);
 }
 
+function readName(text: string): string {
+  if (!text.trim()) {
+    throw new InvalidArgumentError('Give a name.');
+  }
+  return text.trim();
+}
+
+function readTimeZone(timeZone: string): string {
+  try {
+    return new Intl.DateTimeFormat('en', {timeZone}).resolvedOptions().timeZone;
+  } catch {
+    throw new InvalidArgumentError('Give a time zone like Europe/Berlin.');
+  }
+}
+
 const program = new Command('navmap')
   .description('An accessible city map with spoken navigation')
   .version(version)
@@ -33,8 +48,18 @@ const command = (name: string, description: string) =>
 
 // Each command is loaded when it is run, so that none waits for another's libraries.
 command('import', 'load a map, a timetable or your own records')
-  .argument('<files...>', '.osm.pbf, .osm, GTFS .zip, .csv or indoor .geojson')
-  .option('--name <name>', "the city's name, where the map gives a wrong one")
+  .argument('[files...]', '.osm.pbf, .osm, GTFS .zip, .csv or indoor .geojson')
+  .option(
+    '--name <name>',
+    "the city's name, where the map gives a wrong one",
+    readName,
+  )
+  .option(
+    '--time-zone <zone>',
+    "the city's time zone, where the one that is found is wrong",
+    readTimeZone,
+  )
+  .option('--replace', 'store the files even if much of the city is lost by it')
   .action(async (files, options) =>
     (await import('./importCommand')).importCommand(files, options),
   );
@@ -57,6 +82,7 @@ command('export', 'write the records as CSV, to edit and import again')
     '--only <kind>',
     'places, entrances, facilities, beacons, or indoor (as GeoJSON)',
   )
+  .option('--replace', 'write over a file that holds something else')
   .action(async (file, options) =>
     (await import('./exportCommand')).exportCommand(file, options),
   );

@@ -40,9 +40,9 @@ const describeTimetable = ({stops, lines, trips, lastDay}: Timetable) =>
   `${counted(stops.length, 'bus stop')}, ${counted(lines.length, 'line')}, ${counted(trips.length, 'trip')}, until ${lastDay}`;
 
 /** The closing count: what travellers now get, the team's corrections included. */
-export function summarise({map, timetable, team}: CityParts): string {
+export function summarise({map, timetable, team, choices}: CityParts): string {
   return [
-    `${map?.info.name ?? 'The city'} now has:`,
+    `${choices?.name ?? map?.info.name ?? 'The city'} now has:`,
     ...(map ? describeRecords(applyTeamRecords(map.records, team)) : []),
     ...(timetable ? [describeTimetable(timetable)] : []),
   ].join('\n  ');

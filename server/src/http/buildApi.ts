@@ -65,12 +65,20 @@ function readJsonBodies(api: Api) {
 
 export async function buildApi(
   services: Services,
-  previewDir: string,
+  {
+    previewDir,
+    slowRequestMs = SLOW_REQUEST_MS,
+  }: {previewDir: string; slowRequestMs?: number},
 ): Promise<Api> {
   const {settings, log} = services;
   const api = Fastify({
     bodyLimit: LIMITS.bodyBytes,
-    requestTimeout: SLOW_REQUEST_MS,
+    requestTimeout: slowRequestMs,
+    http: {
+      // Node goes by the longer of its two limits, and looks only every 30 s unless it is told otherwise.
+      headersTimeout: slowRequestMs,
+      connectionsCheckingInterval: Math.ceil(slowRequestMs / 30),
+    },
     routerOptions: {maxParamLength: LONGEST_PATH_PART},
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: errorHandler(log),
@@ -117,6 +125,7 @@ export async function buildApi(
   addSignInRoutes(api, services);
   addFavouriteRoutes(api, services);
   addFeedbackRoute(api, services);
-  await addPreviewRoutes(api, previewDir);
+  // In a scope of its own, so that its headers cost the API's calls nothing.
+  await api.register(preview => addPreviewRoutes(preview as Api, previewDir));
   return api;
 }

@@ -33,7 +33,9 @@ function refusalFor(error: FastifyError): Refusal | undefined {
     return new Refusal(
       503,
       'database_unavailable',
-      'The server cannot reach its database. Try again shortly.',
+      error.isFull
+        ? "The server's disk is full. Try again later."
+        : 'The server cannot reach its database. Try again shortly.',
     );
   }
   if (error.validation) {

@@ -9,13 +9,11 @@ import {
 } from '@navmap/engine';
 import type {Feature} from 'geojson';
 import geojsonvt from 'geojson-vt';
-import {LRUCache} from 'lru-cache';
 
 const MIN_ZOOM = 10;
 const MAX_ZOOM = 16;
 const EXTENT = 4096;
 const BUFFER = 64;
-const CACHED_TILES = 200;
 
 const STYLES: Record<BasemapKind, {layer: string; minZoom: number}> = {
   water: {layer: 'water', minZoom: MIN_ZOOM},
@@ -44,7 +42,6 @@ function tileBounds(z: number, x: number, y: number): Bounds {
 /** Cuts each tile from the shapes that touch it, so that a server starts at once and holds no pyramid. */
 export function createBasemap(basemap: Basemap) {
   const {starts, points, firstLines, kinds, nameIndices, names} = basemap;
-  const cache = new LRUCache<string, Uint8Array>({max: CACHED_TILES});
   let index: BoxIndex<number> | undefined;
 
   function linesOf(shape: number): LngLat[][] {
@@ -101,16 +98,7 @@ export function createBasemap(basemap: Basemap) {
 
   return {
     /** A Mapbox vector tile, or null where there is nothing to draw. */
-    tile(z: number, x: number, y: number): Uint8Array | null {
-      if (z < MIN_ZOOM || z > MAX_ZOOM) {
-        return null;
-      }
-      const key = `${z}/${x}/${y}`;
-      const tile = cache.get(key) ?? cut(z, x, y);
-      if (tile) {
-        cache.set(key, tile);
-      }
-      return tile;
-    },
+    tile: (z: number, x: number, y: number) =>
+      z < MIN_ZOOM || z > MAX_ZOOM ? null : cut(z, x, y),
   };
 }

@@ -1,38 +1,50 @@
-import {setImmediate as letRequestsIn} from 'node:timers/promises';
-
 import {createDirectory, createLocator, createRouter} from '@navmap/engine';
 
 import {applyTeamRecords} from '../import/team/applyTeamRecords';
 import type {StoredCity} from '../store/cityVersions';
+import {type CityMap, infoOf} from '../store/parts';
 import {createBusService} from '../transit/createBusService';
 import type {BusFeed} from '../transit/watchBusFeed';
-import {createBasemap} from './basemap';
+import {inSlices} from './inSlices';
+import {hoursReaderFor} from './openingHours';
+import {tileCutter} from './tileCutter';
 
-/** The last city goes on being served while the next is built, so no request waits for more than a step. */
-async function step<T>(build: () => T): Promise<T> {
-  await letRequestsIn();
-  return build();
+export interface CityServices {
+  busFeed: BusFeed;
+  /** The file that the thread for tiles runs. */
+  tileThread: string;
 }
 
-/** Builds the indexes that answer requests. Undefined until a map has been imported. */
-export async function loadCity(
-  {version, parts: {map, timetable, team}}: StoredCity,
-  busFeed: BusFeed,
+function* buildIndexes(
+  map: CityMap,
+  {version, parts: {timetable, team, choices}}: StoredCity,
+  {busFeed, tileThread}: CityServices,
 ) {
-  if (!map) {
-    return undefined;
-  }
-  const {info, addresses, streets, network} = map;
-  const records = await step(() => applyTeamRecords(map.records, team));
-  return {
-    version,
-    info,
-    directory: await step(() => createDirectory(records, info.centre)),
-    locate: await step(() => createLocator(addresses, streets)),
-    router: await step(() => createRouter(network, records, info.bounds)),
-    buses: await step(() => createBusService(timetable, busFeed)),
-    tile: createBasemap(map.basemap).tile,
-  };
+  const info = infoOf(map, choices);
+  const readHours = hoursReaderFor(info);
+  const now = () => Date.now();
+  const records = applyTeamRecords(map.records, team);
+  yield;
+  const directory = createDirectory(records, info.centre, {
+    cityName: info.name,
+    readHours,
+    now,
+  });
+  yield;
+  const locate = createLocator(map.addresses, map.streets);
+  yield;
+  const router = createRouter(map.network, records, info.bounds);
+  yield;
+  const buses = createBusService(timetable, busFeed);
+  const {tile, close} = tileCutter(map.basemap, tileThread);
+  return {version, info, directory, locate, router, buses, tile, close};
 }
 
-export type City = NonNullable<Awaited<ReturnType<typeof loadCity>>>;
+/** Builds what answers requests. The last city goes on being served meanwhile. */
+export const loadCity = (
+  map: CityMap,
+  stored: StoredCity,
+  services: CityServices,
+) => inSlices(buildIndexes(map, stored, services));
+
+export type City = Awaited<ReturnType<typeof loadCity>>;

@@ -1,18 +1,20 @@
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {deserialize, serialize} from 'node:v8';
+
+import {
+  DamagedPackError,
+  decodePack,
+  encodePack,
+  PACK_VERSION,
+} from '@navmap/engine';
 
 import {InputError} from '../InputError';
-import type {Database} from './database';
+import {type Database, DatabaseDownError} from './database';
+import {PART_KINDS} from './parts';
 
-/**
- * Stored with each part. When a part's shape changes, raise it and convert the older shape in `readPart`.
- * The encoding is V8's, which Node promises to go on reading.
- */
-const PART_FORMAT = 1;
-const CHUNK_BYTES = 1024 * 1024;
-/** SQLite has one write lock, and a server that wants it needs a gap. */
-const GAP_BETWEEN_CHUNKS_MS = 3;
+/** SQLite has one write lock, so a transaction is short, and a server that wants the lock gets a gap after it. */
+const CHUNKS_PER_WRITE = 8;
+const GAP_BETWEEN_WRITES_MS = 3;
 /** By then, a part that no city uses was left by an import that was killed. */
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
 
@@ -20,65 +22,115 @@ const ABANDONED_AFTER_MS = 60 * 60 * 1000;
 export async function writePart(
   database: Database,
   value: unknown,
+  id: string = randomUUID(),
 ): Promise<string> {
-  const id = randomUUID();
-  const encoded = serialize(value);
+  const created_at = new Date().toISOString();
   await database.write(db =>
     db
       .insertInto('city_parts')
-      .values({
-        id,
-        format: PART_FORMAT,
-        bytes: encoded.length,
-        created_at: new Date().toISOString(),
-      })
+      .values({id, format: PACK_VERSION, bytes: 0, created_at})
       .execute(),
   );
-  for (let position = 0; position < encoded.length; position += CHUNK_BYTES) {
-    const content = encoded.subarray(position, position + CHUNK_BYTES);
+  let chunks: {part_id: string; position: number; content: Uint8Array}[] = [];
+  async function flush() {
     await database.write(db =>
-      db
-        .insertInto('city_chunks')
-        .values({part_id: id, position, content})
-        .execute(),
+      db.insertInto('city_chunks').values(chunks).execute(),
     );
-    await sleep(GAP_BETWEEN_CHUNKS_MS);
+    chunks = [];
   }
+  let position = 0;
+  for await (const block of encodePack(value)) {
+    if (chunks.length === CHUNKS_PER_WRITE) {
+      await flush();
+      await sleep(GAP_BETWEEN_WRITES_MS);
+    }
+    const content = Buffer.from(block.buffer, block.byteOffset, block.length);
+    chunks.push({part_id: id, position: position++, content});
+  }
+  await flush();
   return id;
 }
 
-/** Undefined when the part is not whole, as when a newer import has just cleared it away. */
-export async function readPart(
-  database: Database,
-  id: string,
-): Promise<unknown> {
+/** The part's version. */
+export async function formatOf(database: Database, id: string) {
   const part = await database.read(db =>
     db
       .selectFrom('city_parts')
-      .selectAll()
+      .select('format')
       .where('id', '=', id)
       .executeTakeFirst(),
   );
-  if (part && part.format > PART_FORMAT) {
+  if (!part) {
+    throw new DamagedPackError('it is missing');
+  }
+  if (part.format > PACK_VERSION) {
     throw new InputError(
       'This city was imported by a newer navmap. Update navmap to open it.',
     );
   }
-  const chunks = await database.read(db =>
-    db
-      .selectFrom('city_chunks')
-      .select('content')
-      .where('part_id', '=', id)
-      .orderBy('position')
-      .execute(),
-  );
-  const encoded = Buffer.concat(
+  return part.format;
+}
+
+/** One at a time, so that requests are answered between them. */
+export async function* chunksOf(database: Database, id: string) {
+  for (let last = -1; ;) {
+    const chunk = await database
+      .read(db =>
+        db
+          .selectFrom('city_chunks')
+          .select(['position', 'content'])
+          .where('part_id', '=', id)
+          .where('position', '>', last)
+          .orderBy('position')
+          .limit(1)
+          .executeTakeFirst(),
+      )
+      .catch(error => {
+        throw error instanceof DatabaseDownError && error.isDamaged
+          ? new DamagedPackError('the database cannot read it')
+          : error;
+      });
+    if (!chunk) {
+      return;
+    }
+    last = chunk.position;
     // libsql gives an ArrayBuffer, and pg a Buffer.
-    chunks.map(({content}) =>
-      Buffer.isBuffer(content) ? content : Buffer.from(content as ArrayBuffer),
-    ),
+    yield ArrayBuffer.isView(chunk.content)
+      ? chunk.content
+      : new Uint8Array(chunk.content);
+  }
+}
+
+/** Throws a `DamagedPackError` when the part is not whole, as when a newer import has just cleared it away. */
+export const readPart = (database: Database, id: string) =>
+  decodePack(chunksOf(database, id), ([key], bytes) =>
+    // The thread that cuts tiles reads the base map in place.
+    key === 'basemap' ? new SharedArrayBuffer(bytes) : new ArrayBuffer(bytes),
   );
-  return encoded.length === part?.bytes ? deserialize(encoded) : undefined;
+
+async function deletePart(database: Database, id: string) {
+  const deleteSomeChunks = () =>
+    database.write(db =>
+      db
+        .deleteFrom('city_chunks')
+        .where('part_id', '=', id)
+        .where(
+          'position',
+          'in',
+          db
+            .selectFrom('city_chunks')
+            .select('position')
+            .where('part_id', '=', id)
+            .limit(4 * CHUNKS_PER_WRITE),
+        )
+        .executeTakeFirstOrThrow(),
+    );
+  while ((await deleteSomeChunks()).numDeletedRows) {
+    await sleep(GAP_BETWEEN_WRITES_MS);
+  }
+  await database.write(db =>
+    db.deleteFrom('city_parts').where('id', '=', id).execute(),
+  );
 }
 
 /** Deletes those of `doneWith` that the current city does not use, and whatever killed imports left. */
@@ -92,7 +144,11 @@ export async function clearUnusedParts(
       .selectFrom('city_parts')
       .leftJoin('current_city', join =>
         join.on(({eb, ref}) =>
-          eb('id', 'in', [ref('map'), ref('timetable'), ref('team')]),
+          eb(
+            'id',
+            'in',
+            PART_KINDS.map(kind => ref(kind)),
+          ),
         ),
       )
       .select(['id', 'created_at'])
@@ -101,9 +157,8 @@ export async function clearUnusedParts(
   );
   for (const {id, created_at} of unused) {
     if (doneWith.includes(id) || new Date(created_at) < abandonedBefore) {
-      await database.write(db =>
-        db.deleteFrom('city_parts').where('id', '=', id).execute(),
-      );
+      // One that is too damaged to delete must not keep the others.
+      await deletePart(database, id).catch(() => {});
     }
   }
 }

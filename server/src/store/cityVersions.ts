@@ -1,26 +1,31 @@
-import type {CityParts} from './parts';
-import {InputError} from '../InputError';
-import {clearUnusedParts, readPart, writePart} from './cityParts';
+import {randomUUID} from 'node:crypto';
+
+import {DamagedPackError, PACK_VERSION} from '@navmap/engine';
+
+import {clearUnusedParts, formatOf, readPart, writePart} from './cityParts';
 import type {Database} from './database';
+import {
+  CITY_KINDS,
+  type CityParts,
+  PART_KINDS,
+  type PartKind,
+  type Sources,
+} from './parts';
 
-export type PartIds = Record<keyof CityParts, string | null>;
+export type PartIds = Record<PartKind, string | null>;
 
-/** One whole version of the city. Version 0 is the empty one before any import. */
+/** One version of the city. Version 0 is the empty one before any import. */
 export interface StoredCity {
   version: number;
   ids: PartIds;
   parts: CityParts;
+  /** What is stored, but is not among `parts`. */
+  unread: Partial<Record<keyof CityParts, 'outdated' | 'damaged'>>;
 }
 
-const KINDS = ['map', 'timetable', 'team'] as const;
+type Changes = CityParts & Sources;
 
-const NO_CITY: StoredCity = {
-  version: 0,
-  ids: {map: null, timetable: null, team: null},
-  parts: {},
-};
-
-const readPointer = (database: Database) =>
+export const readPointer = (database: Database) =>
   database.read(db =>
     db.selectFrom('current_city').selectAll().executeTakeFirstOrThrow(),
   );
@@ -28,34 +33,38 @@ const readPointer = (database: Database) =>
 /** Reads only the parts that `known` lacks, and gives `known` itself back when nothing has changed. */
 export async function readCity(
   database: Database,
-  known: StoredCity = NO_CITY,
+  known?: StoredCity,
 ): Promise<StoredCity> {
   const {version, ...ids} = await readPointer(database);
   // By ids too, since a restored backup can bring an old version number back.
-  if (
-    version === known.version &&
-    KINDS.every(kind => ids[kind] === known.ids[kind])
-  ) {
+  const isKnown = (kind: PartKind) => ids[kind] === known?.ids[kind];
+  if (version === known?.version && PART_KINDS.every(isKnown)) {
     return known;
   }
   const parts: Record<string, unknown> = {};
-  for (const kind of KINDS) {
+  const unread: StoredCity['unread'] = {};
+  for (const kind of CITY_KINDS) {
     const id = ids[kind];
-    if (id === null) {
-      continue;
-    }
-    parts[kind] =
-      id === known.ids[kind] ? known.parts[kind] : await readPart(database, id);
-    if (parts[kind] === undefined) {
-      if ((await readPointer(database)).version === version) {
-        throw new InputError(
-          `The stored city is damaged: its ${kind} is not whole. Restore a backup.`,
-        );
+    try {
+      if (isKnown(kind) && known?.parts[kind]) {
+        parts[kind] = known.parts[kind];
+      } else if (id && (await formatOf(database, id)) < PACK_VERSION) {
+        unread[kind] = 'outdated';
+      } else if (id) {
+        parts[kind] = await readPart(database, id);
       }
-      return readCity(database, known);
+    } catch (error) {
+      if (!(error instanceof DamagedPackError)) {
+        throw error;
+      }
+      // A newer import clears the old parts away, which looks like damage to whoever is still reading them.
+      if ((await readPointer(database)).version !== version) {
+        return readCity(database, known);
+      }
+      unread[kind] = 'damaged';
     }
   }
-  return {version, ids, parts};
+  return {version, ids, parts, unread};
 }
 
 /**
@@ -64,34 +73,52 @@ export async function readCity(
  */
 export async function changeCity(
   database: Database,
-  change: (current: CityParts) => CityParts,
+  change: (current: StoredCity) => Changes | Promise<Changes>,
+  known?: StoredCity,
 ): Promise<StoredCity> {
   const written = new Map<unknown, string>();
-  let current = NO_CITY;
-  for (;;) {
-    current = await readCity(database, current);
-    const parts = {...current.parts, ...change(current.parts)};
-    const ids = {...current.ids};
-    for (const kind of KINDS) {
-      const part = parts[kind];
-      if (part !== current.parts[kind]) {
-        ids[kind] = written.get(part) ?? (await writePart(database, part));
-        written.set(part, ids[kind]);
+  let current = known;
+  try {
+    for (;;) {
+      current = await readCity(database, current);
+      const all: Changes = {...current.parts, ...(await change(current))};
+      const ids = {...current.ids};
+      const unread = {...current.unread};
+      for (const kind of PART_KINDS) {
+        const part = all[kind];
+        if (part && part !== (current.parts as Changes)[kind]) {
+          if (!written.has(part)) {
+            written.set(part, randomUUID());
+            await writePart(database, part, written.get(part));
+          }
+          ids[kind] = written.get(part)!;
+          delete unread[kind as keyof CityParts];
+        }
+      }
+      if (PART_KINDS.every(kind => ids[kind] === current!.ids[kind])) {
+        return current;
+      }
+      const version = current.version + 1;
+      const {numUpdatedRows} = await database.write(db =>
+        db
+          .updateTable('current_city')
+          .set({version, ...ids})
+          .where('version', '=', version - 1)
+          .executeTakeFirst(),
+      );
+      if (numUpdatedRows) {
+        const {map_source: _map, timetable_source: _timetable, ...parts} = all;
+        return {version, ids, parts, unread};
       }
     }
-    const version = current.version + 1;
-    const {numUpdatedRows} = await database.write(db =>
-      db
-        .updateTable('current_city')
-        .set({version, ...ids})
-        .where('version', '=', version - 1)
-        .executeTakeFirst(),
-    );
-    if (numUpdatedRows) {
-      const doneWith = [...Object.values(current.ids), ...written.values()];
-      // The import has succeeded. What cannot be cleared now, the next one clears.
-      await clearUnusedParts(database, doneWith).catch(() => {});
-      return {version, ids, parts};
+  } finally {
+    // After a failure too, so that an import which filled the disk gives its room back.
+    // What cannot be cleared now, the next import clears.
+    if (written.size > 0) {
+      await clearUnusedParts(database, [
+        ...Object.values(current!.ids),
+        ...written.values(),
+      ]).catch(() => {});
     }
   }
 }

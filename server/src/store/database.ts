@@ -16,6 +16,8 @@ export interface Database {
   read<T>(work: (db: Queries) => Promise<T>): Promise<T>;
   /** One transaction, which is on disk by the time that this resolves. */
   write<T>(work: (db: Queries) => Promise<T>): Promise<T>;
+  /** Why the last write that reached the database failed. A full disk fails writes, but not reads. */
+  writeFault(): DatabaseDownError | undefined;
   close(): Promise<void>;
 }
 
@@ -25,13 +27,25 @@ export interface DatabaseLocation {
   dataDir: string;
 }
 
+const DISK_IS_FULL = /^(SQLITE_FULL|SQLITE_IOERR_SHMSIZE|53100|ENOSPC|EDQUOT)$/;
+const FILE_IS_DAMAGED = /^(SQLITE_CORRUPT|XX00[12])/;
+
 /** The database cannot be reached, or cannot do its work: it is stopped, full, locked or damaged. */
 export class DatabaseDownError extends Error {
+  readonly isFull: boolean;
+  readonly isDamaged: boolean;
+
   constructor(cause: unknown) {
+    const kind = errorKind(cause);
+    const isFull = DISK_IS_FULL.test(kind);
     super(
-      `The database is not available: ${(cause as Error).message || errorKind(cause)}`,
+      isFull
+        ? "The database's disk is full. Make room on it: what was stored before is whole."
+        : `The database is not available: ${(cause as Error).message || kind}`,
       {cause},
     );
+    this.isFull = isFull;
+    this.isDamaged = FILE_IS_DAMAGED.test(kind);
   }
 }
 
@@ -75,9 +89,22 @@ export function openDatabase({
       await db.destroy();
       throw error;
     }
+    let writeFault: DatabaseDownError | undefined;
     return {
       read: work => tellingOutages(() => work(db)),
-      write: work => tellingOutages(() => db.transaction().execute(work)),
+      async write(work) {
+        try {
+          const result = await tellingOutages(() =>
+            db.transaction().execute(work),
+          );
+          writeFault = undefined;
+          return result;
+        } catch (error) {
+          writeFault = error instanceof DatabaseDownError ? error : writeFault;
+          throw error;
+        }
+      },
+      writeFault: () => writeFault,
       close: () => db.destroy(),
     };
   });

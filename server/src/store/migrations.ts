@@ -3,6 +3,7 @@ import {
   type Kysely,
   type Migration,
   Migrator,
+  sql,
 } from 'kysely';
 
 import {InputError} from '../InputError';
@@ -93,14 +94,44 @@ async function createAccountTables({schema}: Kysely<Tables>) {
   }
 }
 
+async function keepSources(db: Kysely<Tables>) {
+  for (const part of ['choices', 'map_source', 'timetable_source']) {
+    await db.schema
+      .alterTable('current_city')
+      .addColumn(part, 'text', column => column.references('city_parts.id'))
+      .execute();
+  }
+  // The first release kept no files, so what it built stands in for them. See `convertFirstRelease`.
+  await db
+    .updateTable('current_city')
+    .set(({ref}) => ({
+      map_source: ref('map'),
+      timetable_source: ref('timetable'),
+    }))
+    .execute();
+}
+
+async function addSpotToFeedback({schema}: Kysely<Tables>) {
+  for (const [name, type] of [
+    ['lat', 'double precision'],
+    ['lng', 'double precision'],
+    ['floor', 'double precision'],
+    ['spot_name', 'text'],
+  ] as const) {
+    await schema.alterTable('feedback').addColumn(name, type).execute();
+  }
+}
+
 /** A released migration is never edited: a change is a new entry. */
 const migrations = (bytesType: BytesType): Record<string, Migration> => ({
   '001-city': {up: db => createCityTables(db, bytesType)},
   '002-accounts': {up: createAccountTables},
+  '003-sources': {up: keepSources},
+  '004-feedback-spot': {up: addSpotToFeedback},
 });
 
 export async function migrate(db: Kysely<Tables>, bytesType: BytesType) {
-  const {error} = await new Migrator({
+  const {error, results} = await new Migrator({
     db,
     provider: {getMigrations: async () => migrations(bytesType)},
   }).migrateToLatest();
@@ -111,5 +142,14 @@ export async function migrate(db: Kysely<Tables>, bytesType: BytesType) {
   }
   if (error) {
     throw error;
+  }
+  // The first release left deleted rows readable in the SQLite file. A busy or full one is still fit to serve.
+  if (bytesType === 'blob' && results?.[0]?.migrationName === '003-sources') {
+    for (const statement of [
+      sql`vacuum`,
+      sql`pragma wal_checkpoint(truncate)`,
+    ]) {
+      await statement.execute(db).catch(() => {});
+    }
   }
 }

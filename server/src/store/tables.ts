@@ -9,7 +9,11 @@ export interface Tables {
     map: string | null;
     timetable: string | null;
     team: string | null;
+    choices: string | null;
+    map_source: string | null;
+    timetable_source: string | null;
   };
+  /** `format` is the pack's version. */
   city_parts: {id: string; format: number; bytes: number; created_at: string};
   city_chunks: {
     part_id: string;
@@ -41,5 +45,11 @@ export interface Tables {
     place_id: string | null;
     app_edition: string;
     created_at: string;
+    /** The spot that it is about, if the traveller sent one. */
+    lat: number | null;
+    lng: number | null;
+    floor: number | null;
+    /** What was in the way there, such as "the lift". */
+    spot_name: string | null;
   };
 }

@@ -12,7 +12,7 @@ import {
   townFile,
   writeFile,
 } from '../../__tests__/testServer';
-import {importFiles} from '../../import/importFiles';
+import {importFiles} from '../../updates/importFiles';
 import {listFeedback} from '../feedback';
 
 describeOnEachDatabase('favourites and feedback', engine => {

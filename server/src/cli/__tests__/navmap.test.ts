@@ -4,8 +4,10 @@ import {
   existsSync,
   mkdirSync,
   mkdtempSync,
+  readdirSync,
   readFileSync,
   rmSync,
+  statSync,
 } from 'node:fs';
 import path from 'node:path';
 import {text} from 'node:stream/consumers';
@@ -28,9 +30,10 @@ import {
   writeFile,
 } from '../../__tests__/testServer';
 import {listFeedback} from '../../accounts/feedback';
-import {importFiles} from '../../import/importFiles';
 import {readCity} from '../../store/cityVersions';
-import {openDatabase} from '../../store/database';
+import {openDatabase, sqliteFile} from '../../store/database';
+import {importFiles} from '../../updates/importFiles';
+import {runInThreads} from '../../updates/runInThreads';
 
 const ROOT = path.resolve(__dirname, '../../../..');
 let bundle: string;
@@ -102,6 +105,7 @@ describeOnEachDatabase('the navmap command', engine => {
       'map',
       'timetable',
       'team',
+      'choices',
     ]);
   });
 
@@ -154,7 +158,8 @@ describeOnEachDatabase('the navmap command', engine => {
         const parts = await store.database.read(db =>
           db.selectFrom('city_chunks').select('part_id').distinct().execute(),
         );
-        expect(parts).toHaveLength(4);
+        // The five that were there, and a map, its file and a name.
+        expect(parts).toHaveLength(8);
       });
       child.kill('SIGKILL');
       expect(await once(child, 'exit')).toEqual([null, 'SIGKILL']);
@@ -217,11 +222,42 @@ describe("the team's commands", () => {
     expect(JSON.parse(indoor.stdout).type).toBe('FeatureCollection');
   });
 
+  test('export keeps an edited file, unless it is told to replace it', async () => {
+    const file = writeFile('records.csv', 'a day of edits');
+    expect((await navmap(store, 'export', file)).stderr).toContain('--replace');
+    expect(readFileSync(file, 'utf8')).toBe('a day of edits');
+
+    const limited = spawn(
+      'sh',
+      [
+        '-c',
+        // No file may grow past 4 KB.
+        'ulimit -f 8; exec "$@"',
+        'sh',
+        ...[process.execPath, bundle, 'export', file, '--replace'],
+        ...['--data', store.dataDir],
+      ],
+      {env: {}},
+    );
+    expect(await text(limited.stderr)).toMatch(/^navmap: EFBIG/);
+    expect(readFileSync(file, 'utf8')).toBe('a day of edits');
+    expect(readdirSync(path.dirname(file))).toEqual(['records.csv']);
+
+    expect((await navmap(store, 'export', file, '--replace')).status).toBe(0);
+    expect(readFileSync(file, 'utf8')).toContain('City Library');
+  });
+
   test("feedback is CSV in which a traveller's text stays text", async () => {
     await call('POST /feedback', feedback('=1+1, "really"\nTür'));
+    const {body} = feedback('hello;=1+1\t"@x\x1b[2J\x9b\u202e\r+2');
+    await call('POST /feedback', {body: {...body, placeId: 'w100'}});
     const {stdout} = await navmap(store, 'feedback');
     expect(parse(stdout, {bom: true, columns: true})).toMatchObject([
       {category: 'bug', text: `'=1+1, "really"\nTür`, userId: ''},
+      {
+        text: `hello;'=1+1\t'"@x\ufffd[2J\ufffd\ufffd\n'+2`,
+        placeName: 'City Library',
+      },
     ]);
   });
 
@@ -233,11 +269,27 @@ describe("the team's commands", () => {
     expect((await navmap(store, 'backup', dataDir)).stderr).toContain(
       'already holds a database',
     );
+    expect(statSync(sqliteFile(dataDir)).mode & 0o077).toBe(0);
     const restored = await serve({dataDir});
     expect((await restored.call('GET /favourites', {token})).status).toBe(200);
     expect((await restored.call('GET /city')).body).toEqual(
       (await live('GET /city')).body,
     );
+  });
+
+  test('no backup is made of a damaged city', async () => {
+    const damaged = await newStore('SQLite');
+    await damaged.database.write(db =>
+      sql`update city_chunks set content = substr(content, 2) where part_id = (select team from current_city)`.execute(
+        db,
+      ),
+    );
+    const folder = scratchFolder();
+    expect(await navmap(damaged, 'backup', folder)).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('Your stored records are damaged'),
+    });
+    expect(readdirSync(folder)).toEqual([]);
   });
 
   test('a mistake gets one line that names its cause, and status 1', async () => {
@@ -275,4 +327,14 @@ describe("the team's commands", () => {
     }
     expect(existsSync(missing.dataDir)).toBe(false);
   });
+});
+
+test('too little memory is a message, and the process lives on', async () => {
+  const threadFile = path.join(path.dirname(bundle), 'commands/jobThread.mjs');
+  const {database} = await newStore('SQLite', []);
+  await expect(
+    importFiles(database, [townFile('town.osm')], {
+      runJob: runInThreads(threadFile, () => 8),
+    }),
+  ).rejects.toThrow('too little memory for this map: 8 MB is free');
 });

@@ -49,16 +49,22 @@ async function openingOf(file: string) {
 
 function formatOf(opening: string) {
   if (opening.startsWith('\0\0') && opening.includes('OSMHeader')) {
-    return {read: readPbf, maxBytes: MAX_PBF_BYTES};
+    return {read: readPbf, maxBytes: MAX_PBF_BYTES, elementBytes: 10};
   }
   const wrong = WRONG_FILES.find(([pattern]) => pattern.test(opening));
   if (!wrong && /^(\xef\xbb\xbf)?\s*</.test(opening)) {
-    return {read: readXml, maxBytes: MAX_XML_BYTES};
+    return {read: readXml, maxBytes: MAX_XML_BYTES, elementBytes: 120};
   }
   throw new InputError(
     `The file ${wrong?.[1] ?? 'is neither OpenStreetMap PBF nor XML'}.`,
   );
 }
+
+/** By its size alone. None, for a file that `readOsm` would refuse at once. */
+export const estimateElements = (file: string) =>
+  openingOf(file)
+    .then(({size, opening}) => size / formatOf(opening).elementBytes)
+    .catch(() => 0);
 
 const isDrawnPath = ({tags, nodes}: OsmWay) =>
   tags.highway !== undefined &&

@@ -8,7 +8,7 @@ import {PbfWriter} from 'pbf';
 import {newStore, writeFile} from '../../../__tests__/testServer';
 import {warningsFor} from '../../../cli/summary';
 import {InputError} from '../../../InputError';
-import {importFiles} from '../../importFiles';
+import {importFiles} from '../../../updates/importFiles';
 import {MISSING_NODE} from '../extract';
 import {MAX_BLOCK_BYTES, MAX_PBF_BYTES} from '../read/limits';
 import {readOsm} from '../readOsm';

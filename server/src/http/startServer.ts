@@ -1,14 +1,15 @@
 import type {AddressInfo} from 'node:net';
 
-import {forgetExpiredCodesAndQuotas} from './accounts/signIn';
-import {watchCity} from './serving/watchCity';
-import {buildApi} from './http/buildApi';
-import {InputError} from './InputError';
-import {errorKind, type Log} from './log';
-import {repeat} from './repeat';
-import type {Settings} from './settings';
-import {openDatabase} from './store/database';
-import {watchBusFeed} from './transit/watchBusFeed';
+import {forgetExpiredCodesAndQuotas} from '../accounts/signIn';
+import {watchCity} from '../serving/watchCity';
+import {InputError} from '../InputError';
+import {errorKind, type Log} from '../log';
+import {repeat} from '../repeat';
+import type {Settings} from '../settings';
+import {openDatabase} from '../store/database';
+import {watchBusFeed} from '../transit/watchBusFeed';
+import type {RunJob} from '../updates/jobs';
+import {buildApi} from './buildApi';
 
 const TIDY_EVERY_MS = 10 * 60 * 1000;
 /** The app gives up on a call after 10 s, so nobody is waiting for a later answer. */
@@ -20,6 +21,12 @@ export interface ServerOptions {
   host: string;
   port: number;
   previewDir: string;
+  /** The file that the thread for tiles runs. */
+  tileThread: string;
+  /** Builds the city again, should an older release have built it. */
+  runJob: RunJob;
+  /** How long a request may take to arrive. */
+  slowRequestMs?: number;
   log: Log;
   print(line: string): void;
 }
@@ -39,7 +46,7 @@ function cannotListen(error: unknown, {host, port}: ServerOptions) {
 
 /** Resolves once the server answers. `stop` finishes the requests in hand first. */
 export async function startServer(options: ServerOptions) {
-  const {settings, dataDir, host, port, previewDir, log, print} = options;
+  const {settings, dataDir, host, port, log, print} = options;
   const started: (() => unknown)[] = [];
   async function stop() {
     while (started.length > 0) {
@@ -52,7 +59,7 @@ export async function startServer(options: ServerOptions) {
     started.push(database.close);
     const busFeed = watchBusFeed(settings.busFeedUrl, log);
     started.push(busFeed.stop);
-    const city = await watchCity(database, busFeed, log);
+    const city = await watchCity({...options, database, busFeed});
     started.push(city.stop);
     started.push(
       // The city's watcher reports a database that is down.
@@ -61,10 +68,7 @@ export async function startServer(options: ServerOptions) {
       ),
     );
 
-    const api = await buildApi(
-      {settings, database, city, log, print},
-      previewDir,
-    );
+    const api = await buildApi({settings, database, city, log, print}, options);
     await api.ready();
     await api.listen({host, port}).catch(error => {
       throw cannotListen(error, options);

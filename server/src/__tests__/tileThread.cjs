@@ -1,0 +1,3 @@
+// Jest compiles nothing for another thread.
+require('tsx/cjs');
+module.exports = require('../serving/tileThread.ts');

@@ -1,0 +1,9 @@
+import {readCity} from '../store/cityVersions';
+import type {Database} from '../store/database';
+import {broughtUpToDate} from '../updates/upToDate';
+import {runJob} from './threads';
+
+export const openCity = async (database: Database) =>
+  broughtUpToDate(database, await readCity(database), runJob, line =>
+    console.error(line),
+  );

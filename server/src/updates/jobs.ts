@@ -1,0 +1,44 @@
+// The slow work of building a map. Each job loads its own code, as it usually has a thread to itself.
+import path from 'node:path';
+
+import {readOsm} from '../import/osm/readOsm';
+
+/** `share` runs from 0 to 1, for the steps that can tell. */
+export type OnProgress = (step: string, share?: number) => void;
+
+export const JOBS = {
+  async places(file: string, onProgress: OnProgress) {
+    const name = path.basename(file);
+    const [extract, {buildOsmCity}] = await Promise.all([
+      readOsm(file, share => onProgress(`Reading ${name}`, share)),
+      import('../import/osm/buildOsmCity'),
+    ]);
+    onProgress('Finding places and entrances, and building the network');
+    const city = buildOsmCity(extract, {name: name.split('.')[0]});
+    const {buildNetwork} = await import('../import/network/buildNetwork');
+    return {...city, network: buildNetwork(extract, city.records)};
+  },
+
+  async conversion(stored: unknown) {
+    const {convertMap} = await import('../store/convertFirstRelease');
+    return convertMap(stored);
+  },
+};
+
+export type JobName = keyof typeof JOBS;
+type Output<Name extends JobName> = Awaited<ReturnType<(typeof JOBS)[Name]>>;
+
+export interface Job<Name extends JobName = JobName> {
+  name: Name;
+  input: Parameters<(typeof JOBS)[Name]>[0];
+  /** About how many map elements it works on, which is what its memory goes by. */
+  elements: number;
+}
+
+export type RunJob = <Name extends JobName>(
+  job: Job<Name>,
+  onProgress: OnProgress,
+) => Promise<Output<Name>>;
+
+export const runHere: RunJob = ({name, input}, onProgress) =>
+  JOBS[name](input as never, onProgress) as never;
