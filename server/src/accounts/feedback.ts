@@ -50,6 +50,10 @@ export const FEEDBACK_COLUMNS = [
   'placeId',
   'appEdition',
   'userId',
+  'lat',
+  'lng',
+  'floor',
+  'spotName',
 ] as const;
 
 export function listFeedback(database: Database) {
@@ -64,6 +68,10 @@ export function listFeedback(database: Database) {
         'place_id as placeId',
         'app_edition as appEdition',
         'user_id as userId',
+        'lat',
+        'lng',
+        'floor',
+        'spot_name as spotName',
       ])
       .orderBy('created_at')
       .orderBy('id')
