@@ -1,17 +1,11 @@
+import {ALL_LAYER_IDS} from '@navmap/core';
 import {expectShown} from '@testing/actions';
-import {aPlace, CENTRE, spot} from '@testing/fixtures';
+import {aFacility, anEntrance, aPlace, CENTRE, spot} from '@testing/fixtures';
 import {openApp, pass, press, settle} from '@testing/openApp';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 
-import {checked, FACILITIES, facilityRows, names} from './views';
-
-const BAKERY = aPlace({
-  id: 'p2',
-  name: 'Bakery',
-  category: 'bakery',
-  ...spot(0, -50),
-});
+import {aUsablePlace, BAKERY, checked, FACILITIES, names} from './views';
 
 async function open(title, {stored = {}, data = {}, ...rest} = {}) {
   const app = await openApp({
@@ -23,6 +17,13 @@ async function open(title, {stored = {}, data = {}, ...rest} = {}) {
   await pass(1000);
   return app;
 }
+/** A choice made with every layer in sight. */
+const only = (...keys) => ({
+  layersOn: keys.map(key => `blind.${key}`),
+  layersSeen: ALL_LAYER_IDS,
+});
+const switchesOn = () =>
+  checked('switch').filter(name => / in Radar/.test(name));
 const listed = () => names('button', /, \d+ m, /);
 const order = () => listed().map(name => name.replace(/, \d+ m, .*/, ''));
 
@@ -33,33 +34,41 @@ beforeEach(() =>
 describe('Settings', () => {
   it('Acceptance check 3: the blind edition has layer toggles in Settings and no chips on Home', async () => {
     await open('Settings');
-    expect(checked('switch')).toEqual([
+    expect(switchesOn()).toEqual([
       'Entrances in Radar, 2 within 200 metres',
       'Toilets in Radar, 3 within 200 metres',
       'Lifts in Radar, 1 within 200 metres',
       'Ramps in Radar, 1 within 200 metres',
       'Tactile paths in Radar, 1 within 200 metres',
       'Service desks in Radar, 1 within 200 metres',
+      'Crossings in Radar, 0 within 200 metres',
+      'Food and drink in Radar, 0 within 200 metres',
+      'Shops in Radar, 1 within 200 metres',
+      'Health and services in Radar, 0 within 200 metres',
+      'Stops and stations in Radar, 0 within 200 metres',
+      'Other places in Radar, 0 within 200 metres',
     ]);
     expect(
       screen
         .getAllByRole('heading')
-        .slice(1, 3)
+        .slice(1, 5)
         .map(one => one.props.children),
-    ).toEqual(['Edition', 'Layers']);
+    ).toEqual(['Edition', 'Layers', 'Facilities and crossings', 'Places']);
     await press('Back');
     expect(screen.getByRole('button', {name: 'Radar'})).toBeOnTheScreen();
     expect([...names('switch'), ...names('checkbox')]).toEqual([]);
   });
 
   it('speaks a toggle once, on the same element, and asks nothing of the network', async () => {
-    const {phone, backend} = await open('Settings', {stored: {layersOn: []}});
+    const {phone, backend} = await open('Settings', {stored: only()});
     const row = screen.getByRole('switch', {name: /^Toilets/});
     backend.calls.length = 0;
     fireEvent.press(row);
     await pass(5000);
     expect(phone.heard).toEqual(['Toilets on, 3 within 200 metres']);
-    expect(screen.getByRole('switch', {checked: true})).toBe(row);
+    expect(screen.getByRole('switch', {checked: true, name: / in Radar/})).toBe(
+      row,
+    );
     expect(backend.calls).toEqual([]);
   });
 
@@ -77,20 +86,41 @@ describe('Settings', () => {
     const {phone} = await open('Settings');
     await press('All off');
     await pass(2000);
-    expect(checked('switch')).toEqual([]);
+    expect(switchesOn()).toEqual([]);
     await press('All on');
     await pass(2000);
-    expect(checked('switch')).toHaveLength(6);
+    expect(switchesOn()).toHaveLength(12);
     expect(phone.heard).toEqual([
       'All layers off',
-      'All layers on, 9 within 200 metres',
+      'All layers on, 10 within 200 metres',
     ]);
+  });
+
+  it('starts the layers on that the first release did not have, and keeps the rest as they were', async () => {
+    // Exactly what that release stored after Entrances, Ramps and the wheelchair's Lifts were switched off.
+    const layersOn = JSON.parse(
+      '["wheelchair.entrances","wheelchair.toilets","wheelchair.ramps","wheelchair.parking","blind.toilets","blind.lifts","blind.tactile_paths","blind.service_desks"]',
+    );
+    const off = () =>
+      names('switch', / in Radar/)
+        .filter(name => !switchesOn().includes(name))
+        .map(name => name.split(' in Radar')[0]);
+    const app = await open('Settings', {stored: {layersOn}});
+    expect(off()).toEqual(['Entrances', 'Ramps']);
+    await press(/^Shops/, 'switch');
+    await app.restart();
+    await press('Settings');
+    expect(off()).toEqual(['Entrances', 'Ramps', 'Shops']);
+    await press('Wheelchair edition', 'radio');
+    await app.restart();
+    expect(checked('checkbox').join()).not.toContain('Lifts');
+    expect(checked('checkbox')).toHaveLength(4);
   });
 
   it('gives no count with no position', async () => {
     const {phone} = await open('Settings', {
       at: 'denied',
-      stored: {layersOn: []},
+      stored: only(),
     });
     await press('Toilets in Radar, count not known', 'switch');
     await pass(2000);
@@ -103,7 +133,7 @@ describe('Radar', () => {
   it('Acceptance check 11: a toilet 40 m due east, at heading 0, reads "40 m, 3 o\'clock"', async () => {
     await open('Radar', {heading: 0});
     expect(listed()[0]).toBe(
-      "Toilet, Cafe, 40 m, 3 o'clock, Step-free, floor 1",
+      "Toilet, Cafe, 40 m, 3 o'clock, floor 1, Step-free",
     );
     expectShown("40 m, 3 o'clock");
   });
@@ -131,7 +161,7 @@ describe('Radar', () => {
       await pass(2000);
     }
     const opening =
-      "10 within 200 metres. Toilet, Cafe, 40 metres, 3 o'clock. Bakery, 50 metres, 6 o'clock. Toilet, Park, 60 metres, 9 o'clock.";
+      "10 within 200 metres. Toilet, Cafe, floor 1, 40 metres, 3 o'clock. Bakery, 50 metres, 6 o'clock. Toilet, Park, 60 metres, 9 o'clock.";
     expect(phone.heard).toEqual([
       opening,
       "Toilet, Pub, 55 metres, 6 o'clock.",
@@ -141,26 +171,131 @@ describe('Radar', () => {
     expect(phone.heard.at(-1)).toBe(opening);
   });
 
-  it('keeps ordinary places with all off, says what is hidden, and links to the layers', async () => {
-    const {phone} = await open('Radar', {stored: {layersOn: []}});
-    expect(order()).toEqual(['Bakery']);
-    expect(phone.heard).toEqual([
-      "1 within 200 metres. 9 hidden by your layers. Bakery, 50 metres, 6 o'clock.",
-    ]);
-    await press(/^9 hidden by your layers/, 'link');
+  it('lists nothing with all off, says what is hidden, and links to the layers', async () => {
+    const {phone} = await open('Radar', {stored: only()});
+    expect(order()).toEqual([]);
+    expect(phone.heard).toEqual(['Layers are off. 10 hidden by your layers.']);
+    await press(/^10 hidden by your layers/, 'link');
     expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(
       expect.anything(),
       'focus',
     );
     await press(/^Lifts/, 'switch');
     await press('Back');
-    expect(order()).toEqual(['Bakery', 'Lift, Station']);
+    expect(order()).toEqual(['Lift, Station']);
     expect(phone.heard.at(-1)).toBe(
-      "2 within 200 metres. 8 hidden by your layers. Lift, Station, 80 metres, 12 o'clock.",
+      "1 within 200 metres. 9 hidden by your layers. Lift, Station, 80 metres, 12 o'clock.",
     );
   });
 
-  const TOILETS = {stored: {layersOn: ['blind.toilets']}, data: {places: []}};
+  it('lists a place once, at its best door, or as that door with only Entrances on', async () => {
+    const doors = [
+      {id: 'steps', access: 'no', ...spot(0, -30)},
+      {id: 'level', access: 'yes', ...spot(0, -70)},
+    ].map(door => ({...door, placeId: 'p2', placeName: 'Bakery'}));
+    await open('Radar', {
+      data: {
+        entrances: doors.map(anEntrance),
+        facilities: [
+          ...doors.map(door => aFacility('entrance', door)),
+          aUsablePlace('Guess'),
+        ],
+      },
+    });
+    expect(listed()).toEqual(["Bakery, 70 m, 6 o'clock, bakery"]);
+    expectShown('1 within 200 metres');
+    await press('Back');
+    await press('Settings');
+    await press(/^Shops/, 'switch');
+    await press('Back');
+    await press('Radar');
+    expect(listed()).toEqual(["Entrance, Bakery, 70 m, 6 o'clock, Step-free"]);
+  });
+
+  it('says nothing of access that is not known', async () => {
+    await open('Radar');
+    expect(listed()).toContain("Toilet, Park, 60 m, 9 o'clock");
+    expect(listed().join()).not.toMatch(/unknown/);
+  });
+
+  it("says each crossing's kind", async () => {
+    const crossings = [
+      {id: 'x', kind: 'sound', street: 'Book Lane', ...spot(20, 0)},
+      {id: 'y', kind: 'unmarked', ...spot(0, 30)},
+    ];
+    const {phone} = await open('Radar', {
+      stored: only('crossings'),
+      data: {crossings, places: [], facilities: []},
+    });
+    expect(phone.heard).toEqual([
+      "2 within 200 metres. Crossing at signals with sound, Book Lane, 20 metres, 3 o'clock. Unmarked crossing, 30 metres, 12 o'clock.",
+    ]);
+  });
+
+  it('says the floor when it is not hers', async () => {
+    const beacon = {
+      id: 'u:1:1',
+      placeId: 'p2',
+      floor: -2,
+      announceText: 'Hall',
+    };
+    const {phone} = await open('Radar', {
+      data: {
+        facilities: [],
+        beacons: [{...beacon, ...CENTRE}],
+        places: [
+          {...BAKERY, floor: -2},
+          aPlace({
+            id: 'k',
+            name: 'Kiosk',
+            category: 'kiosk',
+            floor: 0,
+            ...spot(0, 60),
+          }),
+        ],
+      },
+    });
+    expect(phone.heard).toEqual([
+      "2 within 200 metres. Bakery, floor minus 2, 50 metres, 6 o'clock. Kiosk, 60 metres, 12 o'clock.",
+    ]);
+    phone.sightBeacon(beacon.id);
+    await settle();
+    expect(listed()).toEqual([
+      "Bakery, 50 m, 6 o'clock, bakery",
+      "Kiosk, 60 m, 12 o'clock, ground floor, kiosk",
+    ]);
+  });
+
+  it('reaches the whole radius however many places are nearer, and keeps them offline as she walks', async () => {
+    const places = Array.from({length: 490}, (_, n) =>
+      aPlace({id: `s${n}`, name: `Shop ${n}`, ...spot(0, n + 5)}),
+    );
+    const {backend, phone} = await open('Radar', {
+      stored: {radarRadiusM: 500},
+      data: {places, facilities: []},
+    });
+    expectShown('490 within 500 metres');
+    backend.network.offline = true;
+    phone.moveTo(spot(0, 100));
+    await settle();
+    expect(order()[0]).toBe('Shop 95');
+  });
+
+  it('falls silent for good after a change of edition', async () => {
+    const {phone} = await open('Radar', {stored: only('toilets')});
+    await press(/hidden by your layers/, 'link');
+    await press('Wheelchair edition', 'radio');
+    phone.heard.length = 0;
+    if (names('button').includes('Back')) {
+      await press('Back');
+    }
+    phone.moveTo(spot(0, 70));
+    await pass(5000);
+    expect(phone.heard).toEqual([]);
+    expect(names('checkbox')).toHaveLength(5);
+  });
+
+  const TOILETS = {stored: only('toilets'), data: {places: []}};
   const AT_FIRST = ['Toilet, Cafe', 'Toilet, Park', 'Toilet, Pub'];
   const FROM_THE_WEST = ['Toilet, Park', 'Toilet, Pub', 'Toilet, Cafe'];
 
@@ -219,7 +354,7 @@ describe('Radar', () => {
     backend.network.offline = true;
     phone.moveTo(spot(1500, 1500));
     await settle();
-    expect(facilityRows()).toEqual([]);
+    expect(listed()).toEqual([]);
     expectShown('What is within 200 metres is not known');
     expect(phone.heard.at(-1)).toMatch(/Needs connection/);
   });

@@ -1,24 +1,20 @@
-import {
-  ALL_LAYER_IDS,
-  facilityTitle,
-  facilityWords,
-  layerFilter,
-  layersOf,
-} from '@navmap/core';
+import {ALL_LAYER_IDS, facilityWords} from '@navmap/core';
 import {openPlace} from '@testing/actions';
-import {CENTRE, LEVEL_DOOR, spot} from '@testing/fixtures';
-import {openApp, press} from '@testing/openApp';
-import {screen} from '@testing-library/react-native';
+import {aPlace, CENTRE, LEVEL_DOOR, spot} from '@testing/fixtures';
+import {onMap} from '@testing/onMap';
+import {openApp, press, settle} from '@testing/openApp';
+import {fireEvent, screen} from '@testing-library/react-native';
 import fc from 'fast-check';
 
 import {answerStorage, stampStorage} from '@/api/savedAnswers';
 import {deviceStorage} from '@/atoms/storedAtom';
 
 import {
-  checked,
+  aUsablePlace,
+  BAKERY,
+  controls,
   FACILITIES,
   facilityMarkers,
-  facilityRows,
   markers,
 } from './views';
 
@@ -40,162 +36,212 @@ const floors = [
     geojson: {type: 'FeatureCollection', features: [outline]},
   },
 ];
-const data = {facilities, indoorMaps: [{buildingId: 'b1', floors}]};
+const data = {
+  facilities: [...facilities, aUsablePlace('Inn', spot(110, -10))],
+  places: [
+    BAKERY,
+    aPlace({id: 'Inn', name: 'Inn', category: 'pub', ...spot(110, -10)}),
+    aPlace({
+      id: 'museum',
+      name: 'Museum',
+      category: 'museum',
+      ...spot(-100, 80),
+    }),
+  ],
+  crossings: [{id: 'x', kind: 'zebra', ...spot(5, 5)}],
+};
 
-const titles = (rows: string[]) =>
-  rows.map(row => row.split(', ').slice(0, 2).join(', ')).sort();
-const onScreen = () =>
-  facilities.filter(
-    one => screen.queryAllByText(facilityWords(one)).length > 0,
+/** What each layer shows of `data`, written out so that the model shares no code with the app. */
+const SHOWS = {
+  wheelchair: {
+    'Accessible entrances': ['Entrance, Museum', 'Inn'],
+    Toilets: ['Toilet, Cafe', 'Toilet, Park'],
+    Lifts: ['Lift, Station'],
+    Ramps: ['Ramp, Bank'],
+    'Accessible parking': ['Accessible parking, Square'],
+  },
+  blind: {
+    Entrances: ['Entrance, Museum', 'Entrance, Shop'],
+    Toilets: ['Toilet, Cafe', 'Toilet, Park', 'Toilet, Pub'],
+    Lifts: ['Lift, Station'],
+    Ramps: ['Ramp, Bank'],
+    'Tactile paths': ['Tactile path, Quay'],
+    'Service desks': ['Service desk, Hall'],
+    Crossings: ['Zebra crossing'],
+    'Food and drink': ['Inn'],
+    Shops: ['Bakery'],
+    'Health and services': [],
+    'Stops and stations': [],
+    'Other places': ['Museum'],
+  },
+};
+const WITH_ALL_ON = {wheelchair: 7, blind: 12};
+
+async function tap(name: RegExp) {
+  fireEvent.press(
+    controls().find(one => one.role !== 'heading' && name.test(one.name)).node,
   );
-
-async function inSettings(edition, job) {
-  if (edition === 'wheelchair') {
-    await press('Menu');
-  }
-  await press('Settings');
-  await job();
-  await press('Back');
+  await settle();
 }
 
-/** Drives the real screens beside a model that is nothing but the edition and a list of ids. */
-async function journey(firstEdition) {
+/** Drives the real screens beside a model that is nothing but the edition and the names of what is off. */
+async function journey(edition) {
   [deviceStorage, answerStorage, stampStorage].forEach(one => one.clearAll());
-  const app = await openApp({stored: {edition: firstEdition}, data});
-  const model = {edition: firstEdition, layersOn: ALL_LAYER_IDS};
-  const {network} = app.backend;
-  let wasOffline = false;
-  const expected = () => layerFilter(facilities, model.edition)(model.layersOn);
+  const app = await openApp({stored: {edition}, data});
+  const off = {wheelchair: new Set(), blind: new Set()};
+  const layers = () => Object.keys(SHOWS[edition]);
+  const on = () => layers().filter(name => !off[edition].has(name));
+  const wanted = () =>
+    on()
+      .flatMap(name => SHOWS[edition][name])
+      .filter(
+        title => title !== 'Entrance, Museum' || !on().includes('Other places'),
+      )
+      .sort();
+  let view = 'home';
 
-  function expectControls(role) {
-    const {counts} = expected();
-    // An area first met offline is not saved, which leaves a count open.
-    const open = wasOffline ? '(at least )?' : '';
-    expect(checked(role)).toEqual(
-      layersOf(model.edition)
-        .filter(({id}) => model.layersOn.includes(id))
-        .map(({id, name}) =>
-          expect.stringMatching(`^${name}.*, ${open}${counts[id]} `),
-        ),
-    );
-  }
-  async function switching(ids, on, act) {
-    model.layersOn = model.layersOn
-      .filter(id => !ids.includes(id))
-      .concat(on ? ids : []);
-    if (model.edition === 'wheelchair') {
-      return act('checkbox');
+  async function show(next) {
+    if (view !== next && view !== 'home') {
+      await tap(view === 'list' ? /^Map view/ : /^Back/);
     }
-    await inSettings('blind', async () => {
-      await act('switch');
-      expectControls('switch');
-    });
+    if (view !== next && next !== 'home') {
+      if (next === 'settings' && edition === 'wheelchair') {
+        await tap(/^Menu/);
+      }
+      await tap(
+        {list: /^List view/, radar: /^Radar/, settings: /^Settings/}[next],
+      );
+    }
+    view = next;
+  }
+  async function turn(control, some, isOn) {
+    if (edition === 'blind') {
+      await show('settings');
+    }
+    await tap(control);
+    some.forEach(name => off[edition][isOn ? 'delete' : 'add'](name));
+  }
+
+  function expectAgreement() {
+    const all = controls();
+    if (edition === 'wheelchair' || view === 'settings') {
+      expect(
+        all
+          .filter(
+            ({name, checked}) => checked && / in view| within /.test(name),
+          )
+          .map(({name}) =>
+            name.replace(/( in Radar)?, (at least )?(\d+).*/, ' $3'),
+          ),
+      ).toEqual(on().map(name => `${name} ${SHOWS[edition][name].length}`));
+    }
+    if (view === 'list' || view === 'radar') {
+      const rows = all.filter(({name}) => /, \d+ m, /.test(name));
+      const crossings = screen.queryAllByText('Zebra crossing');
+      expect(
+        [
+          ...rows.map(({name}) => name.replace(/, \d+ m, .*/, '')),
+          ...crossings.map(() => 'Zebra crossing'),
+        ].sort(),
+      ).toEqual(wanted());
+      const hidden = WITH_ALL_ON[edition] - wanted().length;
+      expect(
+        screen.queryAllByText(new RegExp(`\\b${hidden} hidden by your layers`)),
+      ).toHaveLength(hidden > 0 ? 1 : 0);
+    } else if (edition === 'wheelchair') {
+      expect(
+        markers()
+          .filter(name => name !== 'You are here')
+          .map(name => name.replace(/, (Access|Limited).*/, ''))
+          .sort(),
+      ).toEqual(wanted());
+    }
   }
 
   return {
-    toggle(index) {
-      const layers = layersOf(model.edition);
-      const {id, name} = layers[index % layers.length];
-      return switching([id], !model.layersOn.includes(id), role =>
-        press(new RegExp(`^${name}`), role),
-      );
+    expectAgreement,
+    toggle(pick) {
+      const name = layers()[pick % layers().length];
+      return turn(new RegExp(`^${name}`), [name], off[edition].has(name));
     },
-    all() {
-      const ids = layersOf(model.edition).map(({id}) => id);
-      const on = !ids.every(id => model.layersOn.includes(id));
-      return switching(ids, on, () => press(on ? 'All on' : 'All off'));
-    },
+    all: pick => turn(pick % 2 ? /^All on/ : /^All off/, layers(), pick % 2),
+    look: () =>
+      show(edition === 'blind' ? 'radar' : view === 'list' ? 'home' : 'list'),
     async changeEdition() {
-      const from = model.edition;
-      model.edition = from === 'blind' ? 'wheelchair' : 'blind';
-      await inSettings(from, () =>
-        press(
-          from === 'blind' ? 'Wheelchair edition' : 'Blind edition',
-          'radio',
-        ),
-      );
+      await show('settings');
+      edition = edition === 'blind' ? 'wheelchair' : 'blind';
+      await tap(edition === 'blind' ? /^Blind edition/ : /^Wheelchair edition/);
+      await show('home');
     },
-    async search() {
-      if (network.offline) {
-        await press('Search');
-        return press('Back');
+    async restart(pick) {
+      // What was loaded is saved, so that going offline may change nothing that is shown.
+      if (edition === 'blind') {
+        await show('radar');
       }
-      await openPlace();
-      const notDoors = some => some.filter(({type}) => type !== 'entrance');
-      // Place detail obeys the edition and no layer.
-      expect(notDoors(onScreen())).toEqual(
-        notDoors(facilities).filter(one =>
-          one.editions.includes(model.edition),
-        ),
-      );
-      await press(/^Indoor preview/);
-      expect(onScreen()).toEqual(expected().shown);
-      for (let screens = 3; screens > 0; screens--) {
-        await press('Back');
-      }
+      app.backend.network.offline = pick % 2 === 1;
+      view = 'home';
+      await app.restart();
     },
-    restart: app.restart,
-    changeNetwork() {
-      network.offline = !network.offline;
-      wasOffline = true;
-    },
-    async expectAgreement() {
-      const {shown, hidden} = expected();
-      const wanted = shown.map(facilityTitle).sort();
-      if (model.edition === 'wheelchair') {
-        expectControls('checkbox');
-        expect(titles(facilityMarkers())).toEqual(wanted);
-        await press('List view');
-        expect(titles(facilityRows())).toEqual(wanted);
-        await press('Map view');
-      } else {
-        await press('Radar');
-        expect(titles(facilityRows())).toEqual(wanted);
-        expect(
-          screen.queryAllByText(
-            new RegExp(`\\b${hidden} hidden by your layers`),
-          ),
-        ).toHaveLength(hidden > 0 ? 1 : 0);
-        await press('Back');
-      }
+    goOnline() {
+      app.backend.network.offline = false;
     },
   };
 }
 
-const ACTIONS = [
-  'toggle',
-  'toggle',
-  'toggle',
-  'all',
-  'changeEdition',
-  'search',
-  'search',
-  'restart',
-  'changeNetwork',
-];
+it('keeps every view in step with the layers through 50 journeys', async () => {
+  const step = fc.tuple(
+    fc.constantFrom(
+      'toggle',
+      'toggle',
+      'toggle',
+      'all',
+      'look',
+      'changeEdition',
+      'restart',
+    ),
+    fc.noBias(fc.nat(59)),
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom('wheelchair', 'blind'),
+      fc.array(step, {minLength: 3, maxLength: 3}),
+      async (edition, steps) => {
+        const traveller = await journey(edition);
+        for (const [action, pick] of [...steps, ['look']]) {
+          if (action === 'changeEdition') {
+            traveller.goOnline();
+          }
+          await traveller[action](pick);
+          traveller.expectAgreement();
+        }
+        screen.unmount();
+      },
+    ),
+    {seed: 13, numRuns: 50, endOnFailure: true, unbiased: true},
+  );
+}, 120_000);
 
 it.each(['wheelchair', 'blind'])(
-  'keeps every view in step with the filter through any journey from the %s edition',
+  'applies the %s layers to the indoor preview, and none to Place detail',
   async edition => {
-    await fc.assert(
-      fc.asyncProperty(
-        fc.shuffledSubarray(ACTIONS, {minLength: ACTIONS.length}),
-        fc.array(fc.nat(29), {
-          minLength: ACTIONS.length,
-          maxLength: ACTIONS.length,
-        }),
-        async (actions, layerIndexes) => {
-          const traveller = await journey(edition);
-          await traveller.expectAgreement();
-          for (const [step, action] of actions.entries()) {
-            await traveller[action](layerIndexes[step]);
-            await traveller.expectAgreement();
-          }
-          screen.unmount();
-        },
+    await openApp({
+      stored: {edition, layersOn: [`${edition}.lifts`]},
+      data: {facilities, indoorMaps: [{buildingId: 'b1', floors}]},
+    });
+    const shown = () =>
+      facilities.filter(
+        one =>
+          one.type !== 'entrance' &&
+          screen.queryAllByText(facilityWords(one)).length > 0,
+      );
+    await openPlace();
+    expect(shown()).toEqual(
+      facilities.filter(
+        one => one.type !== 'entrance' && one.editions.includes(edition),
       ),
-      {seed: edition.length, numRuns: 2, endOnFailure: true},
     );
+    await press(/^Indoor preview/);
+    expect(shown()).toEqual([facilities[3]]);
   },
 );
 
@@ -229,7 +275,7 @@ it("applies the layers on the route's map, and hides no part of the route", asyn
     const seen = {
       layers: facilityMarkers(),
       route: markers().filter(name => !facilityMarkers().includes(name)),
-      line: screen.getAllByTestId('line')[0].props.coordinates,
+      line: onMap('line')[0].props.coordinates,
       asked: backend.calls.filter(
         ({name}) => name === 'route' || name === 'search',
       ),

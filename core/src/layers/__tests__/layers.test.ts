@@ -17,6 +17,7 @@ import {
   layerFilter,
   hiddenWords,
   layersOf,
+  placeGroupOf,
   planAreas,
   switchLayers,
 } from '../..';
@@ -37,7 +38,7 @@ const statesShown = (type, choice) =>
   ).shown.map(shown => shown.access);
 
 describe('the layer table', () => {
-  it('has five wheelchair layers and six blind ones', () => {
+  it('has five wheelchair layers and twelve blind ones', () => {
     expect(layersOf('wheelchair').map(layer => layer.name)).toEqual([
       'Accessible entrances',
       'Toilets',
@@ -52,6 +53,12 @@ describe('the layer table', () => {
       'Ramps',
       'Tactile paths',
       'Service desks',
+      'Crossings',
+      'Food and drink',
+      'Shops',
+      'Health and services',
+      'Stops and stations',
+      'Other places',
     ]);
   });
 
@@ -59,6 +66,17 @@ describe('the layer table', () => {
     const types = layersOf(edition).map(layer => layer.type);
     expect(new Set(types).size).toBe(types.length);
   });
+});
+
+it.each([
+  ['fast_food', 'food'],
+  ['supermarket', 'shops'],
+  ['dentist', 'services'],
+  ['tram_stop', 'stops'],
+  ['museum', 'other'],
+  ['constructor', 'other'],
+])('puts a place of category %s in the layer for %s', (category, group) => {
+  expect(placeGroupOf(category)).toBe(group);
 });
 
 describe('the filter', () => {
@@ -181,10 +199,10 @@ describe('an empty view', () => {
     const toilets = [facility('toilet')];
     expect(reason(toilets, 'complete')).toBeNull();
     expect(reason(toilets, 'complete', ['wheelchair.lifts'])).toBe(
-      'layers_off',
+      'none_in_view',
     );
     expect(reason([], 'complete', ['blind.lifts'])).toBe('layers_off');
-    expect(reason([], 'complete', ['wheelchair.lifts'])).toBe('none_mapped');
+    expect(reason([], 'complete', ['wheelchair.lifts'])).toBe('none_in_view');
     expect(reason([], 'too_wide')).toBe('too_wide');
     expect(reason([], 'offline')).toBe('offline');
     expect(reason([], 'outside_city', [])).toBe('outside_city');
@@ -209,8 +227,11 @@ describe('the words', () => {
   });
 
   it('name a stand-alone facility once', () => {
-    const title = placeName => facilityTitle({type: 'toilet', placeName});
-    expect(title('Toilet on Markt')).toBe('Toilet on Markt');
-    expect(title('Toilet Museum')).toBe('Toilet, Toilet Museum');
+    const title = (placeName, standalone) =>
+      facilityTitle({type: 'toilet', placeName, standalone});
+    expect(title('Toilet on Markt', true)).toBe('Toilet on Markt');
+    expect(title('Toilet on the Hill', false)).toBe(
+      'Toilet, Toilet on the Hill',
+    );
   });
 });

@@ -1,37 +1,41 @@
 import {
   inHeldOrder,
+  landmarkTitle,
   moved,
   radarBearing,
   radarCallout,
   radarEntries,
   radarSummary,
-  radarTitle,
   untoldNearest,
 } from '../..';
 
 const here = {lat: 50.7766, lng: 6.0837};
-const place = (name, bearing, metres, standalone = false) => ({
+const place = (name, bearing, metres) => ({
   id: name,
   name,
-  standalone,
+  type: 'other',
+  category: 'building',
+  floor: null,
   ...moved(here, bearing, metres),
 });
 const toilet = {
   id: 'Toilet on Markt',
   type: 'toilet',
   placeName: 'Toilet on Markt',
+  standalone: true,
+  floor: 0,
   ...moved(here, 90, 40),
 };
 const places = [
   place('Bakery', 0, 60),
   place('Bank', 180, 20),
   place('Cinema', 270, 150),
-  place('Toilet on Markt', 90, 40, true),
   place('Zoo', 0, 230),
 ];
-const entries = radarEntries(here, places, [toilet]);
+const radarTitle = entry => landmarkTitle(entry.landmark);
+const entries = radarEntries(here, null, [...places, toilet]);
 
-it('lists the nearest first, and a stand-alone facility once', () => {
+it('lists the nearest first', () => {
   expect(inHeldOrder(entries, 200, []).map(radarTitle)).toEqual([
     'Bank',
     'Toilet on Markt',
@@ -51,7 +55,7 @@ it.each([
 
 it('keeps a held order, and adds what comes into range at the end', () => {
   const held = inHeldOrder(entries, 200, []).map(entry => entry.key);
-  const later = radarEntries(moved(here, 0, 150), places, [toilet]);
+  const later = radarEntries(moved(here, 0, 150), null, [...places, toilet]);
   expect(inHeldOrder(later, 200, held).map(radarTitle)).toEqual([
     'Bank',
     'Toilet on Markt',
@@ -64,7 +68,7 @@ it('keeps a held order, and adds what comes into range at the end', () => {
 it('never holds on to what a layer has hidden', () => {
   const held = entries.map(entry => entry.key);
   expect(
-    inHeldOrder(radarEntries(here, places, []), 200, held).map(radarTitle),
+    inHeldOrder(radarEntries(here, null, places), 200, held).map(radarTitle),
   ).not.toContain('Toilet on Markt');
 });
 
@@ -75,7 +79,7 @@ it('calls out the nearest few, then only those that are new among them', () => {
   );
   const told = new Set(first.map(entry => entry.key));
   expect(untoldNearest(entries, told)).toEqual([]);
-  const later = radarEntries(moved(here, 270, 120), places, [toilet]);
+  const later = radarEntries(moved(here, 270, 120), null, [...places, toilet]);
   expect(untoldNearest(later, told).map(radarTitle)).toEqual(['Cinema']);
 });
 

@@ -4,7 +4,9 @@ import {accessStates, facilityTypes} from '@navmap/core';
 import {
   clusterFace,
   countFace,
+  entrancesFace,
   facilityFace,
+  markerFace,
   signFace,
   travellerFace,
   TURN_FACE,
@@ -21,6 +23,7 @@ it('never gives two different pictures one look, since the browser keeps a pictu
     ),
     ...[2, 99, 100, 1000].flatMap(count => [
       countFace(count),
+      entrancesFace(count),
       ...typeSets.map(types => clusterFace(count, types)),
     ]),
     signFace(mdiFlag, 'ink', 17),
@@ -30,6 +33,14 @@ it('never gives two different pictures one look, since the browser keeps a pictu
     travellerFace(true),
     travellerFace(false),
     TURN_FACE,
+    ...['cafe', 'bank'].map(placeCategory =>
+      markerFace({
+        type: 'entrance',
+        access: 'yes',
+        fromPlace: true,
+        placeCategory,
+      }),
+    ),
   ];
   const byLook = new Map(faces.map(face => [face.look, face.shapes]));
   expect(faces.map(({look}) => byLook.get(look))).toEqual(
