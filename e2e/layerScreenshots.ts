@@ -1,4 +1,5 @@
 // Draws the pictures of docs/layers.md from the sample town. Run `npm run build` first.
+import {ALL_LAYER_IDS} from '@navmap/core';
 import {chromium, type Page} from '@playwright/test';
 import path from 'node:path';
 
@@ -11,6 +12,14 @@ const SETTLE_MS = 3000;
 
 const switchOff = (page: Page, name: string) =>
   page.getByRole('checkbox', {name}).click();
+
+const BLIND = {
+  edition: 'blind',
+  layersOn: ['toilets', 'lifts', 'crossings', 'food', 'services'].map(
+    key => `blind.${key}`,
+  ),
+  layersSeen: ALL_LAYER_IDS,
+};
 
 const PICTURES: {
   name: string;
@@ -35,12 +44,19 @@ const PICTURES: {
   },
   {
     name: 'settings',
-    stored: {edition: 'blind', layersOn: ['blind.toilets', 'blind.lifts']},
-    steps: traveller => traveller.press('Settings'),
+    stored: BLIND,
+    async steps(traveller, page) {
+      await traveller.press('Settings');
+      await page
+        .getByRole('heading', {name: 'Facilities and crossings'})
+        .evaluate(heading => heading.scrollIntoView());
+      await page.mouse.move(200, 400);
+      await page.mouse.wheel(0, 80);
+    },
   },
   {
     name: 'radar',
-    stored: {edition: 'blind', layersOn: ['blind.toilets', 'blind.lifts']},
+    stored: BLIND,
     steps: traveller => traveller.press('Radar'),
   },
 ];

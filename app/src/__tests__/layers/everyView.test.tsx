@@ -18,6 +18,18 @@ import {
   markers,
 } from './views';
 
+// These take no part in the journeys, but most of their time.
+jest.mock('@/components/Icon', () => () => null);
+jest.mock('@/components/map/faces/FaceView', () => () => null);
+jest.mock('@/screens/SettingsScreen/sections/AccountSection');
+jest.mock('@/screens/SettingsScreen/sections/NeedsSection');
+jest.mock('@/screens/SettingsScreen/sections/PreferencesSection');
+jest.mock('@/screens/SettingsScreen/sections/SupportSection');
+jest.mock(
+  '@/screens/WheelchairHomeScreen/components/Toolbar',
+  () => () => null,
+);
+
 // Each on a floor of its own, so that the indoor preview's rows can be told apart.
 const facilities = FACILITIES.map((one, index) => ({...one, floor: index + 1}));
 const corner = ({lng, lat}) => [lng, lat];
@@ -201,6 +213,8 @@ it('keeps every view in step with the layers through 50 journeys', async () => {
     ),
     fc.noBias(fc.nat(59)),
   );
+  // React's development build records a stack for every element that it makes.
+  jest.replaceProperty(Error, 'stackTraceLimit', 0);
   await fc.assert(
     fc.asyncProperty(
       fc.constantFrom('wheelchair', 'blind'),
@@ -220,6 +234,8 @@ it('keeps every view in step with the layers through 50 journeys', async () => {
     {seed: 13, numRuns: 50, endOnFailure: true, unbiased: true},
   );
 }, 120_000);
+
+afterEach(() => jest.restoreAllMocks());
 
 it.each(['wheelchair', 'blind'])(
   'applies the %s layers to the indoor preview, and none to Place detail',
