@@ -196,6 +196,25 @@ describe('PBF', () => {
     },
   );
 
+  it('reads the positions that a way carries, and leaves out those that its writer lacked', async () => {
+    const NONE = 2 ** 31 - 1;
+    const carrying = message(pbf => {
+      pbf.writePackedVarint(2, [1]);
+      pbf.writePackedVarint(3, [2]);
+      pbf.writePackedSVarint(8, [7, -2, 4]);
+      pbf.writePackedSVarint(9, [50e7, 1e4, NONE - 50e7 - 1e4]);
+      pbf.writePackedSVarint(10, [6e7, -1e4, NONE - 6e7 + 1e4]);
+    });
+    const block = Buffer.concat([STRINGS, field(2, field(3, carrying))]);
+    const {nodes, ways} = await read(pbfOf(raw(block), raw(block)));
+    expect([[...nodes.id], [...nodes.lat], [...nodes.lng]]).toEqual([
+      [5, 7],
+      [50.001, 50],
+      [5.999, 6],
+    ]);
+    expect(ways).toMatchObject([{nodes: [1, 0, MISSING_NODE]}]);
+  });
+
   it('says that the file is cut off, wherever the cut is', async () => {
     const whole = pbfOf(packed(BLOCK));
     for (let length = 16; length < whole.length; length += 3) {

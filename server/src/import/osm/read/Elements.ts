@@ -11,6 +11,25 @@ import {assembleAreas} from './assembleAreas';
 import {cityBounds} from './cityBounds';
 import {CUT_SMALLER, MAX_ELEMENTS} from './limits';
 
+/** A growing list of numbers, kept off the heap, where each would be copied as the heap is tidied. */
+class Numbers {
+  length = 0;
+  private room = new Float64Array(1024);
+
+  push(value: number) {
+    if (this.length === this.room.length) {
+      const full = this.room;
+      this.room = new Float64Array(2 * full.length);
+      this.room.set(full);
+    }
+    this.room[this.length++] = value;
+  }
+
+  get values() {
+    return this.room.subarray(0, this.length);
+  }
+}
+
 /** Gathers a file's elements, in any order and with repeats, into an extract. */
 export class Elements {
   copyright?: string;
@@ -18,36 +37,46 @@ export class Elements {
   readonly blockSizes: number[] = [];
   private count = 0;
   private countAtBlockStart = 0;
-  private readonly ids: number[] = [];
-  private readonly lats: number[] = [];
-  private readonly lngs: number[] = [];
-  private nodesInOrder = true;
-  private readonly taggedNodes: {id: number; tags: Tags}[] = [];
-  private readonly ways = new Map<number, OsmWay>();
-  private readonly relations = new Map<number, OsmRelation>();
+  private readonly ids = new Numbers();
+  private readonly lats = new Numbers();
+  private readonly lngs = new Numbers();
+  private readonly taggedIds = new Numbers();
+  private readonly nodeTags: Tags[] = [];
+  private readonly ways: OsmWay[] = [];
+  /** The node ids of every way, one way after another. */
+  private readonly wayNodeIds = new Numbers();
+  private readonly relations: OsmRelation[] = [];
 
   addNode(id: number, lat: number, lng: number, tags?: Tags): void {
+    this.countOne();
+    this.addPosition(id, lat, lng);
+    if (tags) {
+      this.taggedIds.push(id);
+      this.nodeTags.push(tags);
+    }
+  }
+
+  /** For a node that a way carries with it. It is no element of its own, and each way through it repeats it. */
+  addPosition(id: number, lat: number, lng: number): void {
     if (!(Math.abs(lat) <= 90 && Math.abs(lng) <= 180)) {
       throw new InputError(`Node ${id} has no valid latitude and longitude.`);
     }
-    this.countOne();
-    this.nodesInOrder &&=
-      this.ids.length === 0 || id > this.ids[this.ids.length - 1];
     this.ids.push(id);
     this.lats.push(lat);
     this.lngs.push(lng);
-    if (tags) {
-      this.taggedNodes.push({id, tags});
-    }
   }
 
-  /** `nodes` holds node ids here; `toExtract` turns them into indices. */
-  addWay(way: OsmWay): void {
-    this.add(this.ways, way);
+  addWay(id: number, nodeIds: number[], tags: Tags): void {
+    this.countOne();
+    for (const nodeId of nodeIds) {
+      this.wayNodeIds.push(nodeId);
+    }
+    this.ways.push({id, nodes: new Array(nodeIds.length), tags});
   }
 
   addRelation(relation: OsmRelation): void {
-    this.add(this.relations, relation);
+    this.countOne();
+    this.relations.push(relation);
   }
 
   endBlock(): void {
@@ -57,27 +86,24 @@ export class Elements {
 
   toExtract(): OsmExtract {
     const nodes = this.sortedNodes();
-    const ways = [...this.ways.values()].sort(byId);
-    const relations = [...this.relations.values()].sort(byId);
-    for (const way of ways) {
-      way.nodes = way.nodes.map(id => indexOfNode(nodes.id, id));
+    const nodeIds = this.wayNodeIds.values;
+    let next = 0;
+    for (const way of this.ways) {
+      for (let at = 0; at < way.nodes.length; at++) {
+        way.nodes[at] = indexOfId(nodes.id, nodeIds[next++]);
+      }
     }
+    const ways = sortedOnce(this.ways);
+    const relations = sortedOnce(this.relations);
+    const wayIds = Float64Array.from(ways.map(({id}) => id));
     return {
       nodes,
       ways,
       relations,
-      areas: assembleAreas(ways, relations, id => this.ways.get(id)),
+      areas: assembleAreas(ways, relations, id => ways[indexOfId(wayIds, id)]),
       bounds: cityBounds(nodes, ways),
       copyright: this.copyright,
     };
-  }
-
-  private add<T extends OsmWay | OsmRelation>(all: Map<number, T>, one: T) {
-    this.countOne();
-    // Overpass repeats an element without its tags when another one refers to it.
-    if (!all.has(one.id) || Object.keys(one.tags).length > 0) {
-      all.set(one.id, one);
-    }
   }
 
   private countOne(): void {
@@ -89,29 +115,67 @@ export class Elements {
   }
 
   private sortedNodes(): OsmNodes {
-    let {ids, lats, lngs} = this;
-    if (!this.nodesInOrder) {
-      const order = [...ids.keys()]
-        .sort((a, b) => ids[a] - ids[b])
-        .filter(
-          (at, rank, all) => rank === 0 || ids[at] !== ids[all[rank - 1]],
-        );
-      [ids, lats, lngs] = [ids, lats, lngs].map(values =>
-        order.map(at => values[at]),
-      );
+    const given = this.ids.values;
+    let id = given.slice();
+    let lat = this.lats.values.slice();
+    let lng = this.lngs.values.slice();
+    if (!isRising(given)) {
+      id = distinct(id.sort());
+      [lat, lng] = [lat, lng].map(() => new Float64Array(id.length));
+      const [lats, lngs] = [this.lats.values, this.lngs.values];
+      // Backwards, so that of two positions for one node the first stands.
+      for (let at = given.length - 1; at >= 0; at--) {
+        const node = indexOfId(id, given[at]);
+        lat[node] = lats[at];
+        lng[node] = lngs[at];
+      }
     }
-    const id = new Float64Array(ids);
+    const taggedIds = this.taggedIds.values;
+    const order = [...taggedIds.keys()].sort(
+      (a, b) => taggedIds[a] - taggedIds[b],
+    );
     const tags = new Map<number, Tags>();
-    for (const node of this.taggedNodes.sort(byId)) {
-      tags.set(indexOfNode(id, node.id), node.tags);
+    for (const at of order) {
+      tags.set(indexOfId(id, taggedIds[at]), this.nodeTags[at]);
     }
-    return {id, lat: new Float64Array(lats), lng: new Float64Array(lngs), tags};
+    return {id, lat, lng, tags};
   }
 }
 
-const byId = (a: {id: number}, b: {id: number}) => a.id - b.id;
+function isRising(values: Float64Array): boolean {
+  for (let at = 1; at < values.length; at++) {
+    if (values[at] <= values[at - 1]) {
+      return false;
+    }
+  }
+  return true;
+}
 
-function indexOfNode(sortedIds: Float64Array, id: number): number {
+function distinct(sorted: Float64Array) {
+  let count = 0;
+  for (const value of sorted) {
+    if (count === 0 || value !== sorted[count - 1]) {
+      sorted[count++] = value;
+    }
+  }
+  return sorted.slice(0, count);
+}
+
+/** In the order of their ids, each once. */
+function sortedOnce<T extends OsmWay | OsmRelation>(elements: T[]): T[] {
+  const kept: T[] = [];
+  for (const element of elements.sort((a, b) => a.id - b.id)) {
+    if (element.id !== kept[kept.length - 1]?.id) {
+      kept.push(element);
+    } else if (Object.keys(element.tags).length > 0) {
+      // Overpass repeats an element without its tags when another one refers to it.
+      kept[kept.length - 1] = element;
+    }
+  }
+  return kept;
+}
+
+function indexOfId(sortedIds: Float64Array, id: number): number {
   let low = 0;
   let high = sortedIds.length - 1;
   while (low < high) {

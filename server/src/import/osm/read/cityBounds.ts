@@ -14,21 +14,30 @@ function boundsWithin(
   nodes: OsmNodes,
   lines: number[][],
 ): Bounds {
-  const [minLng, minLat, maxLng, maxLat] = limit;
-  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  const found = Float64Array.of(Infinity, Infinity, -Infinity, -Infinity);
+  const widen = (node: number) => {
+    const lng = nodes.lng[node];
+    const lat = nodes.lat[node];
+    if (
+      lng >= limit[0] &&
+      lng <= limit[2] &&
+      lat >= limit[1] &&
+      lat <= limit[3]
+    ) {
+      found[0] = Math.min(found[0], lng);
+      found[1] = Math.min(found[1], lat);
+      found[2] = Math.max(found[2], lng);
+      found[3] = Math.max(found[3], lat);
+    }
+  };
   for (const line of lines) {
-    for (const node of line) {
-      const lng = node === MISSING_NODE ? NaN : nodes.lng[node];
-      const lat = node === MISSING_NODE ? NaN : nodes.lat[node];
-      if (lng >= minLng && lng <= maxLng && lat >= minLat && lat <= maxLat) {
-        west = Math.min(west, lng);
-        south = Math.min(south, lat);
-        east = Math.max(east, lng);
-        north = Math.max(north, lat);
+    for (let at = 0; at < line.length; at++) {
+      if (line[at] !== MISSING_NODE) {
+        widen(line[at]);
       }
     }
   }
-  return [west, south, east, north];
+  return [...found] as Bounds;
 }
 
 /** The range of most values, widened by its own length on each side. */

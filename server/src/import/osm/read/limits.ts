@@ -1,10 +1,10 @@
 const MEGABYTE = 1024 * 1024;
 
-/** Each is over 20 times a city of 250,000 people. An import holds every element in memory. */
-export const MAX_PBF_BYTES = 128 * MEGABYTE;
-export const MAX_UNPACKED_PBF_BYTES = 384 * MEGABYTE;
-export const MAX_XML_BYTES = 2048 * MEGABYTE;
-export const MAX_ELEMENTS = 8_000_000;
+/** Each is over 50 times a city of 250,000 people. An import holds every element in memory. */
+export const MAX_PBF_BYTES = 320 * MEGABYTE;
+export const MAX_UNPACKED_PBF_BYTES = 1024 * MEGABYTE;
+export const MAX_XML_BYTES = 4096 * MEGABYTE;
+export const MAX_ELEMENTS = 20_000_000;
 
 /** Set by the PBF format. */
 export const MAX_BLOCK_BYTES = 32 * MEGABYTE;

@@ -6,19 +6,8 @@ import type {Elements} from './Elements';
 
 const MEMBER_TYPES = ['node', 'way', 'relation'] as const;
 const NANODEGREES_PER_DEGREE = 1e9;
-
-interface Block {
-  strings: string[];
-  groups: Uint8Array[];
-  granularity: number;
-  latOffset: number;
-  lngOffset: number;
-}
-
-/** Calls `read` for each field of the message at the reader's position. */
-function eachField(pbf: PbfReader, read: (field: number) => void): void {
-  pbf.readMessage(read, null);
-}
+/** What osmium writes on a way for a node whose position it did not have. */
+const NO_POSITION_DEGREES = 214.7483647;
 
 function summed(deltas: number[]): number[] {
   for (let at = 1; at < deltas.length; at++) {
@@ -27,163 +16,177 @@ function summed(deltas: number[]): number[] {
   return deltas;
 }
 
-function tagsOf({strings}: Block, keys: number[], values: number[]): Tags {
-  const tags: Record<string, string> = {};
-  keys.forEach((key, at) => (tags[strings[key]] = strings[values[at]]));
-  return tags;
-}
+class Block {
+  private readonly strings: string[] = [];
+  private readonly groups: Uint8Array[] = [];
+  private granularity = 100;
+  private latOffset = 0;
+  private lngOffset = 0;
 
-function addNode(
-  block: Block,
-  into: Elements,
-  id: number,
-  lat: number,
-  lng: number,
-  tags?: Tags,
-) {
-  into.addNode(
-    id,
-    (block.latOffset + block.granularity * lat) / NANODEGREES_PER_DEGREE,
-    (block.lngOffset + block.granularity * lng) / NANODEGREES_PER_DEGREE,
-    tags,
-  );
-}
+  constructor(
+    bytes: Uint8Array,
+    private readonly into: Elements,
+  ) {
+    new PbfReader(bytes).readFields((field, _, pbf) => {
+      switch (field) {
+        case 1:
+          return pbf.readMessage(
+            () => this.strings.push(pbf.readString()),
+            null,
+          );
+        case 2:
+          return this.groups.push(pbf.readBytes());
+        case 17:
+          return (this.granularity = pbf.readVarint());
+        case 19:
+          return (this.latOffset = pbf.readVarint(true));
+        case 20:
+          return (this.lngOffset = pbf.readVarint(true));
+      }
+    }, null);
+  }
 
-/** A plain node, a way and a relation all start with an id and tags. `readOwn` reads the fields that follow. */
-function readElement(
-  pbf: PbfReader,
-  block: Block,
-  readOwn: (field: number) => void,
-  isIdZigzag = false,
-) {
-  let id = 0;
-  const keys: number[] = [];
-  const values: number[] = [];
-  eachField(pbf, field => {
-    switch (field) {
-      case 1:
-        return (id = isIdZigzag ? pbf.readSVarint() : pbf.readVarint(true));
-      case 2:
-        return pbf.readPackedVarint(keys);
-      case 3:
-        return pbf.readPackedVarint(values);
-      default:
-        return readOwn(field);
+  /** The scale may follow the groups, so they are read last. */
+  readGroups() {
+    for (const group of this.groups) {
+      new PbfReader(group).readFields((field, _, pbf) => {
+        switch (field) {
+          case 1:
+            return this.readNode(pbf);
+          case 2:
+            return this.readDenseNodes(pbf);
+          case 3:
+            return this.readWay(pbf);
+          case 4:
+            return this.readRelation(pbf);
+        }
+      }, null);
     }
-  });
-  return {id, tags: tagsOf(block, keys, values)};
-}
+  }
 
-function readNode(pbf: PbfReader, block: Block, into: Elements) {
-  let [lat, lng] = [NaN, NaN];
-  const readPosition = (field: number) => {
-    switch (field) {
-      case 8:
-        return (lat = pbf.readSVarint());
-      case 9:
-        return (lng = pbf.readSVarint());
+  private lat(units: number) {
+    return (this.latOffset + this.granularity * units) / NANODEGREES_PER_DEGREE;
+  }
+
+  private lng(units: number) {
+    return (this.lngOffset + this.granularity * units) / NANODEGREES_PER_DEGREE;
+  }
+
+  /** A plain node, a way and a relation all have an id and tags. `readOwn` reads their other fields. */
+  private readElement(
+    pbf: PbfReader,
+    readOwn: (field: number) => void,
+    isIdZigzag = false,
+  ) {
+    let id = 0;
+    const keys: number[] = [];
+    const values: number[] = [];
+    const end = pbf.readVarint() + pbf.pos;
+    for (let field; (field = pbf.nextField(end));) {
+      if (field === 1) {
+        id = isIdZigzag ? pbf.readSVarint() : pbf.readVarint(true);
+      } else if (field === 2 || field === 3) {
+        pbf.readPackedVarint(field === 2 ? keys : values);
+      } else {
+        readOwn(field);
+      }
     }
-  };
-  const {id, tags} = readElement(pbf, block, readPosition, true);
-  const hasTags = Object.keys(tags).length > 0;
-  addNode(block, into, id, lat, lng, hasTags ? tags : undefined);
-}
-
-function readDenseNodes(pbf: PbfReader, block: Block, into: Elements) {
-  const [ids, lats, lngs, keysAndValues]: number[][] = [[], [], [], []];
-  eachField(pbf, field => {
-    switch (field) {
-      case 1:
-        return pbf.readPackedSVarint(ids);
-      case 8:
-        return pbf.readPackedSVarint(lats);
-      case 9:
-        return pbf.readPackedSVarint(lngs);
-      case 10:
-        return pbf.readPackedVarint(keysAndValues);
+    const tags: Record<string, string> = {};
+    for (let at = 0; at < keys.length; at++) {
+      tags[this.strings[keys[at]]] = this.strings[values[at]];
     }
-  });
-  [ids, lats, lngs].forEach(summed);
-  let cursor = 0;
-  ids.forEach((id, at) => {
-    let tags: Record<string, string> | undefined;
-    // A zero ends each node's keys and values.
-    for (; keysAndValues[cursor]; cursor += 2) {
-      tags ??= {};
-      tags[block.strings[keysAndValues[cursor]]] =
-        block.strings[keysAndValues[cursor + 1]];
+    return {id, tags: tags as Tags, hasTags: keys.length > 0};
+  }
+
+  private readNode(pbf: PbfReader) {
+    let [lat, lng] = [NaN, NaN];
+    const readPosition = (field: number) => {
+      switch (field) {
+        case 8:
+          return (lat = this.lat(pbf.readSVarint()));
+        case 9:
+          return (lng = this.lng(pbf.readSVarint()));
+      }
+    };
+    const {id, tags, hasTags} = this.readElement(pbf, readPosition, true);
+    this.into.addNode(id, lat, lng, hasTags ? tags : undefined);
+  }
+
+  private readDenseNodes(pbf: PbfReader) {
+    const [ids, lats, lngs, keysAndValues]: number[][] = [[], [], [], []];
+    pbf.readMessage(field => {
+      switch (field) {
+        case 1:
+          return pbf.readPackedSVarint(ids);
+        case 8:
+          return pbf.readPackedSVarint(lats);
+        case 9:
+          return pbf.readPackedSVarint(lngs);
+        case 10:
+          return pbf.readPackedVarint(keysAndValues);
+      }
+    }, null);
+    [ids, lats, lngs].forEach(summed);
+    const {strings} = this;
+    for (let at = 0, cursor = 0; at < ids.length; at++, cursor++) {
+      let tags: Record<string, string> | undefined;
+      // A zero ends each node's keys and values.
+      for (; keysAndValues[cursor]; cursor += 2) {
+        tags ??= {};
+        tags[strings[keysAndValues[cursor]]] =
+          strings[keysAndValues[cursor + 1]];
+      }
+      this.into.addNode(ids[at], this.lat(lats[at]), this.lng(lngs[at]), tags);
     }
-    cursor++;
-    addNode(block, into, id, lats[at], lngs[at], tags);
-  });
-}
+  }
 
-function readWay(pbf: PbfReader, block: Block, into: Elements) {
-  const nodes: number[] = [];
-  const {id, tags} = readElement(
-    pbf,
-    block,
-    field => field === 8 && pbf.readPackedSVarint(nodes),
-  );
-  into.addWay({id, nodes: summed(nodes), tags});
-}
-
-function readRelation(pbf: PbfReader, block: Block, into: Elements) {
-  const [roles, ids, types]: number[][] = [[], [], []];
-  const {id, tags} = readElement(pbf, block, field => {
-    switch (field) {
-      case 8:
-        return pbf.readPackedVarint(roles);
-      case 9:
-        return pbf.readPackedSVarint(ids);
-      case 10:
-        return pbf.readPackedVarint(types);
+  private readWay(pbf: PbfReader) {
+    const nodes: number[] = [];
+    let lats: number[] | undefined;
+    let lngs: number[] | undefined;
+    const {id, tags} = this.readElement(pbf, field => {
+      switch (field) {
+        case 8:
+          return pbf.readPackedSVarint(nodes);
+        case 9:
+          return pbf.readPackedSVarint((lats ??= []));
+        case 10:
+          return pbf.readPackedSVarint((lngs ??= []));
+      }
+    });
+    this.into.addWay(id, summed(nodes), tags);
+    // A file with "LocationsOnWays" leaves out the nodes that have no tags.
+    if (lats && lngs) {
+      [lats, lngs].forEach(summed);
+      for (let at = 0; at < nodes.length; at++) {
+        const lat = this.lat(lats[at]);
+        if (lat !== NO_POSITION_DEGREES) {
+          this.into.addPosition(nodes[at], lat, this.lng(lngs[at]));
+        }
+      }
     }
-  });
-  const members: OsmRelation['members'] = summed(ids).map((member, at) => ({
-    type: MEMBER_TYPES[types[at]],
-    id: member,
-    role: block.strings[roles[at]],
-  }));
-  into.addRelation({id, members, tags});
-}
+  }
 
-const GROUP_READERS = [
-  undefined,
-  readNode,
-  readDenseNodes,
-  readWay,
-  readRelation,
-];
-
-export function readPbfBlock(bytes: Uint8Array, into: Elements): void {
-  const block: Block = {
-    strings: [],
-    groups: [],
-    granularity: 100,
-    latOffset: 0,
-    lngOffset: 0,
-  };
-  const pbf = new PbfReader(bytes);
-  pbf.readFields(field => {
-    switch (field) {
-      case 1:
-        return eachField(pbf, () => block.strings.push(pbf.readString()));
-      case 2:
-        return block.groups.push(pbf.readBytes());
-      case 17:
-        return (block.granularity = pbf.readVarint());
-      case 19:
-        return (block.latOffset = pbf.readVarint(true));
-      case 20:
-        return (block.lngOffset = pbf.readVarint(true));
-    }
-  }, null);
-  // The scale may follow the groups, so they are read last.
-  for (const group of block.groups) {
-    new PbfReader(group).readFields(
-      (field, _, reader) => GROUP_READERS[field]?.(reader, block, into),
-      null,
-    );
+  private readRelation(pbf: PbfReader) {
+    const [roles, ids, types]: number[][] = [[], [], []];
+    const {id, tags} = this.readElement(pbf, field => {
+      switch (field) {
+        case 8:
+          return pbf.readPackedVarint(roles);
+        case 9:
+          return pbf.readPackedSVarint(ids);
+        case 10:
+          return pbf.readPackedVarint(types);
+      }
+    });
+    const members: OsmRelation['members'] = summed(ids).map((member, at) => ({
+      type: MEMBER_TYPES[types[at]],
+      id: member,
+      role: this.strings[roles[at]],
+    }));
+    this.into.addRelation({id, members, tags});
   }
 }
+
+export const readPbfBlock = (bytes: Uint8Array, into: Elements) =>
+  new Block(bytes, into).readGroups();

@@ -73,7 +73,7 @@ function createParser(into: Elements): SaxesParser {
     if (type === 'node') {
       addNode(id, attributes, Object.keys(tags).length > 0 ? tags : undefined);
     } else if (type === 'way') {
-      into.addWay({id, nodes, tags});
+      into.addWay(id, nodes, tags);
     } else {
       into.addRelation({id, members, tags});
     }
