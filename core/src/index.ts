@@ -5,6 +5,7 @@ export * from './geometry';
 export * from './guidance';
 export * from './layers';
 export * from './phrases';
+export * from './planning';
 export * from './positioning';
 export * from './radar';
 export * from './search';

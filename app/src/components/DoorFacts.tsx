@@ -1,6 +1,8 @@
 import {
   doorAccessWords,
   doorFacts,
+  doorTitle,
+  doorWarning,
   type Edition,
   type Entrance,
   type Place,
@@ -17,11 +19,17 @@ export function doorLabel(
   place: Place | undefined,
   edition: Edition,
 ): string {
-  const access = doorAccessWords(door, place, edition);
-  return [door.name, access, ...doorFacts(door)].join(', ');
+  return [
+    doorTitle(door, place),
+    doorAccessWords(door, place, edition),
+    ...doorFacts(door, place),
+    doorWarning(door, place, edition),
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
-/** What goes under a door's name, wherever it is listed. */
+/** What goes under a door's title, wherever it is listed. */
 export default function DoorFacts({
   door,
   place,
@@ -30,16 +38,20 @@ export default function DoorFacts({
   place: Place | undefined;
 }) {
   const edition = useEdition();
-  const facts = doorFacts(door);
+  const access = doorAccessWords(door, place, edition);
+  const facts = doorFacts(door, place);
+  const warning = doorWarning(door, place, edition);
   return (
     <>
-      <AccessBadge
-        access={door.access}
-        text={doorAccessWords(door, place, edition)}
-      />
+      {access && <AccessBadge access={door.access} text={access} />}
       {facts.length > 0 && (
         <Words variant="small" tone="muted">
           {facts.join(' · ')}
+        </Words>
+      )}
+      {warning && (
+        <Words variant="tag" tone="bad">
+          {warning}
         </Words>
       )}
     </>

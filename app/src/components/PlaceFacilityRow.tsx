@@ -1,43 +1,44 @@
 import {
+  doorTitle,
   type Facility,
   facilityWords,
-  hasAccessToTell,
-  noteWords,
   type PlaceDetail,
 } from '@navmap/core';
 
 import {FACILITY_ICONS} from '@/constant/facilityIcons';
+import {useEdition} from '@/hooks/useEdition';
 
-import AccessBadge from './AccessBadge';
+import DoorFacts from './DoorFacts';
+import FacilityFacts, {facilityRowLabel} from './FacilityFacts';
 import Row from './Row';
 import RowIcon from './RowIcon';
-import Words from './Words';
 
 export default function PlaceFacilityRow({
   facility,
   place,
   className,
+  onGo,
 }: {
   facility: Facility;
   place: PlaceDetail;
   className?: string;
+  onGo?: () => void;
 }) {
-  const {id, type, access} = facility;
-  const note = noteWords(facility);
+  const edition = useEdition();
+  const {id, type} = facility;
   const door =
-    type === 'entrance'
-      ? place.entrances.find(one => one.id === id)
-      : undefined;
+    type === 'entrance' && place.entrances.find(one => one.id === id);
   return (
     <Row
-      title={door?.name ?? facilityWords(facility)}
+      title={door ? doorTitle(door, place) : facilityWords(facility)}
+      label={`Route to ${facilityRowLabel(facility, edition)}`}
       leading={<RowIcon path={FACILITY_ICONS[type]} />}
-      className={className}>
-      {hasAccessToTell(type) && <AccessBadge access={access} />}
-      {note !== '' && (
-        <Words variant="small" tone="muted">
-          {note}
-        </Words>
+      className={className}
+      onPress={onGo}>
+      {door ? (
+        <DoorFacts door={door} place={place} />
+      ) : (
+        <FacilityFacts facility={facility} />
       )}
     </Row>
   );

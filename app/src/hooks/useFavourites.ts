@@ -1,9 +1,9 @@
-import {favouritesAnswerSchema} from '@navmap/core';
+import {type Favourite, favouritesAnswerSchema} from '@navmap/core';
 import {useQueryClient} from '@tanstack/react-query';
 import {useAtomValue, useStore} from 'jotai';
 import {useEffect} from 'react';
 
-import {forgetAnswer} from '@/api/savedAnswers';
+import {forgetAnswer, saveAnswer} from '@/api/savedAnswers';
 import {useApi} from '@/api/useApi';
 import {savedQuery, useSavedQuery} from '@/api/useSavedQuery';
 import {tokenAtom} from '@/atoms/session';
@@ -14,6 +14,7 @@ const keyFor = (token: string | null) => `favourites/${token}`;
 export function useFavourites() {
   const api = useApi();
   const queryClient = useQueryClient();
+  const store = useStore();
   const token = useAtomValue(tokenAtom);
   const read = {
     key: keyFor(token),
@@ -22,13 +23,39 @@ export function useFavourites() {
     enabled: token !== null,
   };
   const {data, ...state} = useSavedQuery(read);
+  const {queryKey} = savedQuery(read);
+  const reload = () => queryClient.invalidateQueries({queryKey});
+
+  /** Makes a change that the server has taken, with no refresh that could fail. */
+  async function amend(change: (list: Favourite[]) => Favourite[]) {
+    const list = queryClient.getQueryData(queryKey)?.value.favourites;
+    if (!list) {
+      return reload();
+    }
+    await queryClient.cancelQueries({queryKey});
+    // A late answer must not bring back the list of a session that has ended.
+    if (store.get(tokenAtom) === token) {
+      const value = {favourites: change(list)};
+      saveAnswer(read.key, value);
+      queryClient.setQueryData(queryKey, {value, savedAt: Date.now()});
+    }
+  }
+
   return {
     ...state,
     favourites: data?.favourites,
     signedIn: read.enabled,
-    /** After a change. It resolves once the list shows it. */
-    reload: () =>
-      queryClient.invalidateQueries({queryKey: savedQuery(read).queryKey}),
+    reload,
+    /** Adds a favourite, or replaces the one of its place. */
+    put: (favourite: Favourite) =>
+      amend(list =>
+        list.some(({placeId}) => placeId === favourite.placeId)
+          ? list.map(one =>
+              one.placeId === favourite.placeId ? favourite : one,
+            )
+          : [...list, favourite],
+      ),
+    drop: (id: string) => amend(list => list.filter(one => one.id !== id)),
   };
 }
 

@@ -1,4 +1,4 @@
-import type {BusStop, Route, RouteRequest, Spot} from '@navmap/core';
+import type {BusStop, Place, Route, Spot, TripPlan} from '@navmap/core';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 /** With a place alone, the router picks its best door that can be reached. */
@@ -7,15 +7,18 @@ export type Goal =
   | {placeId: string; facilityId: string; anyway?: boolean}
   | {nearest: 'toilet'};
 
+export type StartPlace = Pick<Place, 'name' | 'lat' | 'lng' | 'floor'>;
+
 export type ScreenParameters = {
   EditionPicker: undefined;
   Home: undefined;
-  Search: undefined;
+  /** With `picksStart`, a result goes back to Route preview as its `from`. */
+  Search: {picksStart: true} | undefined;
   PlaceDetail: {placeId: string; facilityId?: string};
   IndoorPreview: {placeId: string; buildingId: string};
-  RoutePreview: Goal;
-  /** `request` is what a recalculation repeats, from a new origin. It names the door or facility that the route leads to. */
-  LiveNavigation: {route: Route; request: RouteRequest};
+  /** Without `from`, the route starts where the traveller is. */
+  RoutePreview: Goal & {from?: StartPlace | null};
+  LiveNavigation: TripPlan;
   /** `startNote` says where the route starts, when that is not where the traveller is. */
   SimulatedNavigation: {route: Route; startNote?: string};
   WhereAmI: undefined;

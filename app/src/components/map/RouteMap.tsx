@@ -46,6 +46,15 @@ export default function RouteMap({
     () => inView.facilities.filter(({id}) => id !== route.entranceId),
     [inView.facilities, route.entranceId],
   );
+  const dashed = useMemo(
+    () =>
+      route.hazards
+        .filter(({fromIndex, toIndex}) => toIndex > fromIndex)
+        .map(({fromIndex, toIndex}) =>
+          route.path.slice(fromIndex, toIndex + 1),
+        ),
+    [route],
+  );
   if (problem) {
     return <NoMap reason={problem} />;
   }
@@ -65,6 +74,7 @@ export default function RouteMap({
         camera={camera}
         size={size}
         line={route.path}
+        dashed={dashed}
         facilities={facilities}
         onMove={moveTo}>
         <RouteMarkers route={route} />

@@ -6,10 +6,17 @@ import {
   mdiStairs,
   mdiWalk,
 } from '@mdi/js';
-import type {Route, RouteStep} from '@navmap/core';
+import {
+  doorTitle,
+  fromLngLat,
+  hazardWords,
+  type Route,
+  type RouteStep,
+} from '@navmap/core';
 import {memo} from 'react';
 
 import {FACILITY_ICONS} from '@/constant/facilityIcons';
+import {HAZARD_ICONS} from '@/constant/hazardIcons';
 import type {Colour} from '@/constant/theme';
 
 import {signFace, TURN_FACE} from './faces/faces';
@@ -32,7 +39,7 @@ function stepFace({kind}: RouteStep) {
   return sign ? signFace(sign.icon, sign.tone, 12) : TURN_FACE;
 }
 
-/** The door and every step. They come from the route alone, so no layer can hide them. */
+/** The door, every step and the start of every hazard. They come from the route alone, so no layer can hide them. */
 export default memo(function RouteMarkers({route}: {route: Route}) {
   return (
     <>
@@ -47,9 +54,20 @@ export default memo(function RouteMarkers({route}: {route: Route}) {
             face={stepFace(step)}
           />
         ))}
+      {route.hazards
+        .filter(({inStep}) => !inStep)
+        .map((hazard, index) => (
+          <MapMarker
+            key={index}
+            at={fromLngLat(route.path[hazard.fromIndex])}
+            label={hazardWords(hazard)}
+            level="sign"
+            face={signFace(HAZARD_ICONS[hazard.kind], 'caution-mark', 10)}
+          />
+        ))}
       <MapMarker
         at={route.entrance}
-        label={`Destination: ${route.entrance.name}`}
+        label={`Destination: ${doorTitle(route.entrance, undefined)}`}
         level="door"
         face={signFace(mdiFlag, 'ink', 17)}
       />

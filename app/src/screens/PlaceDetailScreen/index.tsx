@@ -1,5 +1,5 @@
 import {mdiMessageAlertOutline, mdiNavigationVariant} from '@mdi/js';
-import {SHOWING_SAVED_DATA} from '@navmap/core';
+import {isHouseOrStreet, isStop, SHOWING_SAVED_DATA} from '@navmap/core';
 import {useState} from 'react';
 
 import Button from '@/components/Button';
@@ -15,6 +15,7 @@ import type {ScreenProps} from '@/navigation/screens';
 import EntranceChooser from './components/EntranceChooser';
 import FavouriteStar from './components/FavouriteStar';
 import AccessSection from './sections/AccessSection';
+import ContactSection from './sections/ContactSection';
 import EntrancesSection from './sections/EntrancesSection';
 import FacilitiesSection from './sections/FacilitiesSection';
 import IntroSection from './sections/IntroSection';
@@ -40,11 +41,23 @@ export default function PlaceDetailScreen({
       </Page>
     );
   }
+  const opened = place.standalone
+    ? place.facilities.at(0)
+    : place.facilities.find(({id}) => id === facilityId);
+  const isPremises =
+    !place.standalone && !isStop(place) && !isHouseOrStreet(place);
   const go = (
     <Button
       title="Go"
       icon={mdiNavigationVariant}
-      onPress={() => setChoosing(true)}
+      onPress={() =>
+        place.entrances.length > 0
+          ? setChoosing(true)
+          : navigation.navigate(
+              'RoutePreview',
+              opened ? {placeId, facilityId: opened.id} : {placeId},
+            )
+      }
     />
   );
   return (
@@ -61,14 +74,14 @@ export default function PlaceDetailScreen({
       {showingSaved && (
         <SpokenNotice text={SHOWING_SAVED_DATA} className="mx-5 mb-3" />
       )}
-      <IntroSection place={place} from={position} facilityId={facilityId} />
-      {!place.standalone && (
-        <>
-          <AccessSection place={place} />
-          <EntrancesSection place={place} />
-        </>
+      <IntroSection place={place} from={position} opened={opened} />
+      <ContactSection place={place} refresh={refetch} />
+      {isPremises && !place.isPartial && <AccessSection place={place} />}
+      {(isPremises || place.category === 'address') &&
+        place.entrances.length > 0 && <EntrancesSection place={place} />}
+      {(isPremises || place.facilities.length > 0) && (
+        <FacilitiesSection place={place} />
       )}
-      <FacilitiesSection place={place} />
       <Button
         title="Feedback on this place"
         icon={mdiMessageAlertOutline}
@@ -84,11 +97,11 @@ export default function PlaceDetailScreen({
         <EntranceChooser
           place={place}
           position={position}
-          askedForId={facilityId}
+          askedFor={opened}
           onClose={() => setChoosing(false)}
-          onChoose={entranceId => {
+          onChoose={goal => {
             setChoosing(false);
-            navigation.navigate('RoutePreview', {placeId, entranceId});
+            navigation.navigate('RoutePreview', goal);
           }}
         />
       )}

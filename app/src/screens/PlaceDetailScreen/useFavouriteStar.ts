@@ -1,4 +1,4 @@
-import {favouriteLabel, type Place} from '@navmap/core';
+import {type Favourite, favouriteLabel, type Place} from '@navmap/core';
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useStore} from 'jotai';
@@ -13,34 +13,45 @@ export function useFavouriteStar(place: Place) {
   const api = useApi();
   const store = useStore();
   const navigation = useNavigation();
-  const {favourites, signedIn, reload} = useFavourites();
-  const saved = favourites?.find(({placeId}) => placeId === place.id);
+  const {favourites, signedIn, reload, put, drop} = useFavourites();
+  const isThisPlace = ({placeId}: Favourite) => placeId === place.id;
+  const saved = favourites?.find(isThisPlace);
   const savesAfterSignIn = useRef(false);
 
   const change = useMutation({
-    async mutationFn(removedId: string | null) {
-      if (removedId) {
-        await api.removeFavourite(removedId).catch(unlessStatus(404));
-        return 'Removed from Favourites';
+    async mutationFn(saves: boolean) {
+      if (saves) {
+        const label = favouriteLabel(place.name);
+        const added = await api
+          .addFavourite({placeId: place.id, label})
+          .catch(unlessStatus(409));
+        await (added ? put(added) : reload());
+        return 'Saved to Favourites';
       }
-      const label = favouriteLabel(place.name);
-      await api
-        .addFavourite({placeId: place.id, label})
-        .catch(unlessStatus(409));
-      return 'Saved to Favourites';
+      // The list may never have loaded.
+      const removed =
+        saved ?? (await api.favourites()).favourites.find(isThisPlace);
+      if (removed) {
+        await api.removeFavourite(removed.id).catch(unlessStatus(404));
+        await drop(removed.id);
+      }
+      return 'Removed from Favourites';
     },
-    onSuccess: reload,
-    onError(error, removedId) {
-      savesAfterSignIn.current = hasStatus(error, 401) && !removedId;
+    onError(error, saves) {
+      savesAfterSignIn.current = hasStatus(error, 401) && saves;
     },
   });
+  // Once pressed, the star goes by what came of that, whether or not the list could follow.
+  const isSaved = change.isIdle
+    ? saved !== undefined
+    : change.variables === change.isSuccess;
 
   // Back from Sign in, finished or abandoned: the wish lasts no longer than that.
   const {mutate, reset} = change;
   useFocusEffect(
     useCallback(() => {
       if (savesAfterSignIn.current && store.get(tokenAtom)) {
-        mutate(null);
+        mutate(true);
       }
       savesAfterSignIn.current = false;
       return reset;
@@ -48,7 +59,7 @@ export function useFavouriteStar(place: Place) {
   );
 
   return {
-    isSaved: saved !== undefined,
+    isSaved,
     outcome: change.data,
     error: hasStatus(change.error, 401) ? null : change.error,
     press() {
@@ -56,7 +67,7 @@ export function useFavouriteStar(place: Place) {
         savesAfterSignIn.current = true;
         navigation.navigate('SignIn');
       } else if (!change.isPending) {
-        mutate(saved?.id ?? null);
+        mutate(!isSaved);
       }
     },
   };

@@ -1,51 +1,107 @@
-import type {Route} from '@navmap/core';
-import {skipToken, useQuery} from '@tanstack/react-query';
+import {
+  distanceM,
+  hazardsWorthAvoiding,
+  isWorthOffering,
+  type LesserHazard,
+  pinnedRequest,
+  type Route,
+  type RouteRefusal,
+  type RouteRequest,
+} from '@navmap/core';
+import {useIsFocused} from '@react-navigation/native';
+import {hashKey, skipToken, useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 
+import type {Api} from '@/api/Api';
 import {isOffline} from '@/api/ApiError';
 import {useApi} from '@/api/useApi';
 import {useSteadyError} from '@/api/useSteadyError';
-import {useEdition} from '@/hooks/useEdition';
+import {useRouteRequest} from '@/hooks/useRouteRequest';
 import type {Goal} from '@/navigation/screens';
 
 import type {Start} from './useRouteStart';
 
-/** The route to one door, or why there is none. */
-export function useRoutePlan(door: Goal, start: Start | undefined) {
+/** From farther than this, the last route is not shown while the next one loads. */
+const STILL_NEAR_M = 60;
+
+export interface Trip {
+  route: Route;
+  request: RouteRequest;
+}
+export interface Plan {
+  start: Start;
+  usual: Trip;
+  lesser?: Trip & {hazard: LesserHazard};
+}
+
+/** Both routes come at once, so that a late offer moves nothing from under the finger. */
+async function findPlan(
+  api: Api,
+  asked: RouteRequest,
+  start: Start,
+): Promise<Plan | RouteRefusal> {
+  const route = await api.route(asked);
+  if ('code' in route) {
+    return route;
+  }
+  const usual = {route, request: pinnedRequest(asked, route)};
+  const offers = await Promise.all(
+    hazardsWorthAvoiding(route).map(async hazard => {
+      const request = {...usual.request, lessOf: hazard};
+      // The first route is still good without an offer.
+      const second = await api.route(request).catch(() => undefined);
+      return second &&
+        'steps' in second &&
+        isWorthOffering(second, route, hazard)
+        ? [{route: second, request, hazard}]
+        : [];
+    }),
+  );
+  return {start, usual, lesser: offers.flat().at(0)};
+}
+
+/** The routes to the goal, or why there is none. */
+export function useRoutePlan(goal: Goal, start: Start | undefined) {
   const api = useApi();
-  const profile = useEdition() === 'blind' ? 'walk_blind' : 'wheelchair';
+  const request = useRouteRequest(goal, start?.origin);
   const query = useQuery({
-    queryKey: ['route', door, start?.origin, profile],
-    queryFn: start
-      ? () => api.route({...door, origin: start.origin, profile})
-      : skipToken,
+    queryKey: ['route', request, start],
+    queryFn: request && start ? () => findPlan(api, request, start) : skipToken,
+    // Not from under live guidance, which plans for itself.
+    enabled: useIsFocused(),
+    staleTime: Infinity,
     // A lift may have closed since, so no route is kept for a later visit.
     gcTime: 0,
-    refetchOnReconnect: ({state}) => !state.data,
-    refetchOnWindowFocus: false,
   });
   const {error, retry} = useSteadyError(query);
   const answer = query.data;
+  const plan = answer && 'usual' in answer ? answer : undefined;
 
-  // A traveller who walks on keeps the last route until there is a new answer, as when out of reach of Wi-Fi.
-  const [last, setLast] = useState<{route: Route; kind: Start['kind']}>();
-  const route = answer && 'steps' in answer ? answer : undefined;
-  if (answer && start && route !== last?.route) {
-    setLast(route && {route, kind: start.kind});
+  // A traveller who walks on keeps the last plan until there is a new answer, as when out of reach of Wi-Fi.
+  const question = hashKey([{...request, origin: null}, start?.name]);
+  const [last, setLast] = useState<{plan: Plan; question: string}>();
+  if (answer && plan !== last?.plan) {
+    setLast(plan && {plan, question});
   }
-  if (!answer && last && (!error || isOffline(error))) {
-    const isBehind = error !== null && last.kind === 'here';
-    return {
-      route: last.route,
-      startKind: isBehind ? ('last_known' as const) : last.kind,
-      showingSaved: error !== null,
-      retry,
-    };
+  if (!answer && start && last?.question === question) {
+    const was = last.plan.start;
+    if (isOffline(error)) {
+      const kind: Start['kind'] = was.kind === 'here' ? 'last_known' : was.kind;
+      return {
+        plan: last.plan,
+        start: {...was, kind},
+        showingSaved: true,
+        retry,
+      };
+    }
+    if (!error && distanceM(was.origin, start.origin) < STILL_NEAR_M) {
+      return {plan: last.plan, start: was, retry};
+    }
   }
   return {
-    route,
+    plan,
     refusal: answer && 'code' in answer ? answer : undefined,
-    startKind: start?.kind,
+    start,
     error: answer ? null : error,
     retry,
   };

@@ -1,8 +1,9 @@
 import {
   boundsContain,
+  chosenStartNote,
   distanceM,
-  type RouteRequest,
-  type START_NOTES,
+  type Spot,
+  START_NOTES,
 } from '@navmap/core';
 import {useIsFocused} from '@react-navigation/native';
 import {useAtomValue} from 'jotai';
@@ -12,14 +13,29 @@ import {lastPositionAtom} from '@/atoms/position';
 import {useCity} from '@/hooks/useCity';
 import {useDebounced} from '@/hooks/useDebounced';
 import {usePosition} from '@/hooks/usePosition';
+import type {StartPlace} from '@/navigation/screens';
 
 const LONGEST_WAIT_FOR_FIX_MS = 8000;
 /** Any nearer, and guidance would still count the traveller as on the old route. */
 const PLAN_AGAIN_AFTER_M = 25;
 
 export interface Start {
-  kind: 'here' | keyof typeof START_NOTES;
-  origin: RouteRequest['origin'];
+  kind: 'here' | 'chosen' | keyof typeof START_NOTES;
+  origin: Spot;
+  /** Of a chosen start. */
+  name?: string;
+}
+
+/** Live guidance starts from no other. */
+export const isOwnPosition = ({kind}: Start) =>
+  kind === 'here' || kind === 'last_known';
+
+/** Says where a route starts, when that is not where the traveller is. */
+export function startNoteOf({kind, name = ''}: Start): string | undefined {
+  if (kind === 'here') {
+    return undefined;
+  }
+  return kind === 'chosen' ? chosenStartNote(name) : START_NOTES[kind];
 }
 
 const differs = (a: Start, b: Start) =>
@@ -27,23 +43,15 @@ const differs = (a: Start, b: Start) =>
   a.origin.floor !== b.origin.floor ||
   distanceM(a.origin, b.origin) > PLAN_AGAIN_AFTER_M;
 
-/** Where the traveller is; failing that where they last were, or the city's centre. */
-export function useRouteStart() {
+/** The place that the traveller chose, or where they are; failing that where they last were, or the city's centre. */
+export function useRouteStart(from: StartPlace | null | undefined) {
   const {status, position} = usePosition('ambient');
   const lastKnown = useAtomValue(lastPositionAtom);
   const city = useCity();
   const waitedEnough = useDebounced(true, LONGEST_WAIT_FOR_FIX_MS, false);
-  const [wantsCentre, setWantsCentre] = useState(false);
   const locating = status === 'locating' && !waitedEnough;
 
   function bestStart(): Start | undefined {
-    const centre = city.data && {
-      kind: 'centre' as const,
-      origin: city.data.centre,
-    };
-    if (wantsCentre) {
-      return centre;
-    }
     if (position) {
       const {lat, lng, floor} = position;
       return {kind: 'here', origin: {lat, lng, floor}};
@@ -54,27 +62,30 @@ export function useRouteStart() {
     return lastKnown &&
       (!city.data || boundsContain(city.data.bounds, lastKnown))
       ? {kind: 'last_known', origin: lastKnown}
-      : centre;
+      : city.data && {kind: 'centre', origin: city.data.centre};
   }
 
-  const [start, setStart] = useState<Start>();
+  const [own, setOwn] = useState<Start>();
   const best = bestStart();
-  // Not from under live guidance, which plans for itself.
-  if (useIsFocused() && best && (!start || differs(start, best))) {
-    setStart(best);
+  if (useIsFocused() && best && (!own || differs(own, best))) {
+    setOwn(best);
   }
+  const start: Start | undefined = from
+    ? {
+        kind: 'chosen',
+        name: from.name,
+        origin: {lat: from.lat, lng: from.lng, floor: from.floor},
+      }
+    : own;
+  const problem =
+    status === 'denied' ? ('denied' as const) : ('unavailable' as const);
   return {
     start,
-    locating,
-    locationProblem:
-      position || locating
-        ? null
-        : status === 'denied'
-          ? ('denied' as const)
-          : ('unavailable' as const),
+    locating: !from && locating,
+    locationProblem: from || position || locating ? null : problem,
     /** The centre is needed, and not known. */
     error: start || locating ? null : city.error,
     retry: city.refetch,
-    startAtCentre: () => setWantsCentre(true),
+    centre: city.data?.centre,
   };
 }

@@ -1,4 +1,4 @@
-import {type Edition, type FacilityType, layersOf} from '@navmap/core';
+import {type Edition, type FacilityType, facilityLayersOf} from '@navmap/core';
 
 export interface Category {
   id?: FacilityType | 'place';
@@ -12,10 +12,26 @@ export function categoriesOf(edition: Edition): Category[] {
   return [
     EVERYTHING,
     {id: 'place', name: 'Places'},
-    ...layersOf(edition).map(({type, name}) => ({
+    ...facilityLayersOf(edition).map(({type, name}) => ({
       id: type,
       // The search also finds doors of unknown access.
       name: type === 'entrance' ? 'Entrances' : name,
     })),
   ];
 }
+
+export interface Filters {
+  category: Category;
+  accessibleOnly: boolean;
+}
+
+export const NO_FILTERS: Filters = {
+  category: EVERYTHING,
+  accessibleOnly: false,
+};
+
+/** "Toilets, Accessible only". Empty with no filter. */
+export const filterNames = ({category, accessibleOnly}: Filters) =>
+  [category.id && category.name, accessibleOnly && 'Accessible only']
+    .filter(Boolean)
+    .join(', ');

@@ -1,98 +1,204 @@
-import {mdiMagnify} from '@mdi/js';
+import {mdiCrosshairsGps, mdiFormatListBulleted, mdiMapOutline} from '@mdi/js';
 import {
   LIMITS,
+  missingHouseWords,
   NO_MATCHING_PLACES,
+  type Place,
   placeCountWords,
   SHOWING_SAVED_DATA,
 } from '@navmap/core';
+import {StackActions} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
-import {type ScrollView, View} from 'react-native';
+import {Keyboard, type ScrollView, View} from 'react-native';
 
-import Button from '@/components/Button';
-import EmptyState from '@/components/EmptyState';
 import Failure from '@/components/Failure';
 import Heading from '@/components/Heading';
+import IconButton from '@/components/IconButton';
 import Loading from '@/components/Loading';
 import Page from '@/components/Page';
+import Row from '@/components/Row';
+import RowIcon from '@/components/RowIcon';
 import SpokenNotice from '@/components/SpokenNotice';
 import Words from '@/components/Words';
+import {useEdition} from '@/hooks/useEdition';
 import {useOnLeave} from '@/hooks/useOnLeave';
-import {usePosition} from '@/hooks/usePosition';
 import {useBlindSpoken} from '@/hooks/useSpoken';
+import {useSteadyPosition} from '@/hooks/useSteadyPosition';
+import type {ScreenProps, StartPlace} from '@/navigation/screens';
 
-import {EVERYTHING} from './categories';
+import {filterNames, NO_FILTERS} from './categories';
+import AccessibleOnly from './components/AccessibleOnly';
 import CategoryFilter from './components/CategoryFilter';
+import KindChips from './components/KindChips';
+import NoResults from './components/NoResults';
+import RecentPlaces from './components/RecentPlaces';
 import ResultRow from './components/ResultRow';
+import ResultsMap from './components/ResultsMap';
 import SearchBar from './components/SearchBar';
 import {usePlaceSearch} from './usePlaceSearch';
+import {useRecentPlaces} from './useRecentPlaces';
 
-export default function SearchScreen() {
+export default function SearchScreen({
+  navigation,
+  route,
+}: ScreenProps<'Search'>) {
+  const picksStart = route.params?.picksStart;
+  const isSighted = useEdition() === 'wheelchair';
   const [text, setText] = useState('');
-  const [category, setCategory] = useState(EVERYTHING);
-  const {position} = usePosition('ambient');
-  const {places, error, retry, outdated} = usePlaceSearch(
-    text,
-    category.id,
-    position,
-  );
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [wantsMap, setWantsMap] = useState(false);
+  const steady = useSteadyPosition();
+  const position = steady.status === 'found' ? steady.position : null;
+  const {places, missingHouse, usesSaved, error, retry, outdated} =
+    usePlaceSearch(text, filters, position);
+  const recent = useRecentPlaces();
   // The field takes the focus on arrival, but not on the way back from a place.
   const [wasLeft, setWasLeft] = useState(false);
   useOnLeave(() => setWasLeft(true));
   const page = useRef<ScrollView>(null);
   useEffect(() => page.current?.scrollTo({y: 0, animated: false}), [text]);
 
+  const {category} = filters;
   const typed = text.trim() !== '';
-  const count = places && !error && !outdated ? places.length : null;
-  const found = count ? placeCountWords(count, LIMITS.searchResults) : null;
+  const asks = typed || filterNames(filters) !== '';
+  const hasPlaces = places !== undefined && places.length > 0;
+  const isEmpty = places?.length === 0 && !error && !usesSaved;
+  const found =
+    hasPlaces && !outdated
+      ? placeCountWords(places.length, LIMITS.searchResults)
+      : null;
   useBlindSpoken(
-    (typed || category.id) && (count === 0 ? NO_MATCHING_PLACES : found),
+    asks && !outdated ? (isEmpty ? NO_MATCHING_PLACES : found) : null,
     'search',
   );
-  const around = position ? 'Nearby' : 'In the city centre';
-  const asked = outdated ? 'Searching' : (found ?? 'Results');
+  const around = usesSaved
+    ? 'Saved places'
+    : position
+      ? 'Nearby'
+      : 'In the city centre';
+  const heading = typed
+    ? outdated
+      ? 'Searching'
+      : (found ?? 'Results')
+    : around;
+  const showsMap = wantsMap && hasPlaces;
+  const suggests = !asks && !showsMap;
+  const shownRecent = suggests ? recent.places : [];
+
+  const startFrom = (from: StartPlace | null) =>
+    navigation.dispatch(
+      StackActions.popTo('RoutePreview', {from}, {merge: true}),
+    );
+  function open(place: Place) {
+    Keyboard.dismiss();
+    recent.remember(place);
+    const {id, name, lat, lng, floor} = place;
+    if (picksStart) {
+      startFrom({name, lat, lng, floor});
+    } else {
+      navigation.navigate('PlaceDetail', {placeId: id});
+    }
+  }
 
   return (
     <Page
-      title="Find a place"
+      title={picksStart ? 'Choose a start' : 'Find a place'}
       takesFocus={wasLeft}
       scrollRef={page}
-      header={<SearchBar text={text} onChange={setText} />}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-5 pt-3">
-        <Heading level={1}>{typed || error ? asked : around}</Heading>
-        <CategoryFilter category={category} onChange={setCategory} />
-      </View>
-      {!places && <Loading label="Looking for places" />}
-      {places && places.length > 0 && (
-        <View className="px-5">
-          {error && <SpokenNotice text={SHOWING_SAVED_DATA} className="mt-3" />}
-          {category.id && category.id !== 'place' && (
-            <Words variant="small" tone="muted" className="pt-2">
-              {`The access given is the place's. Open it for its ${category.name.toLowerCase()}.`}
-            </Words>
+      header={
+        <SearchBar
+          text={text}
+          placeholder={picksStart ? 'Start from' : 'Place or address'}
+          onChange={setText}>
+          {isSighted && (
+            <IconButton
+              label={wantsMap ? 'List view' : 'Map view'}
+              icon={wantsMap ? mdiFormatListBulleted : mdiMapOutline}
+              onPress={() => {
+                Keyboard.dismiss();
+                setWantsMap(!wantsMap);
+              }}
+            />
           )}
-          {places.map(place => (
-            <ResultRow key={place.id} place={place} from={position} />
-          ))}
+        </SearchBar>
+      }>
+      {picksStart && suggests && (
+        <Row
+          title="My position"
+          leading={<RowIcon path={mdiCrosshairsGps} />}
+          className="mx-5"
+          onPress={() => startFrom(null)}
+        />
+      )}
+      <View className="flex-row flex-wrap gap-2 px-5 pt-3">
+        {isSighted && !picksStart && (
+          <AccessibleOnly
+            on={filters.accessibleOnly}
+            onTurn={accessibleOnly => setFilters({...filters, accessibleOnly})}
+          />
+        )}
+        <CategoryFilter
+          category={category}
+          onChange={next => setFilters({...filters, category: next})}
+        />
+      </View>
+      {suggests && (
+        <KindChips
+          onPick={word => {
+            Keyboard.dismiss();
+            setText(word);
+          }}
+        />
+      )}
+      {shownRecent.length > 0 && (
+        <RecentPlaces
+          places={shownRecent}
+          from={position}
+          onOpen={open}
+          onClear={recent.clear}
+        />
+      )}
+      <View className="gap-2 px-5 pb-1 pt-4">
+        <Heading level={1}>{heading}</Heading>
+        {usesSaved && hasPlaces && <SpokenNotice text={SHOWING_SAVED_DATA} />}
+        {missingHouse && !outdated && (
+          <SpokenNotice kind="caution" text={missingHouseWords(missingHouse)} />
+        )}
+        {hasPlaces && category.id && category.id !== 'place' && (
+          <Words variant="small" tone="muted">
+            {`The access given is the place's. Open it for its ${category.name.toLowerCase()}.`}
+          </Words>
+        )}
+      </View>
+      {(!places || (!hasPlaces && usesSaved && !error)) && (
+        <Loading label="Looking for places" />
+      )}
+      {showsMap ? (
+        <View className="-mb-6 mt-1 min-h-80 grow">
+          <ResultsMap
+            key={places.map(({id}) => id).join()}
+            places={places}
+            traveller={position}
+            onOpen={open}
+          />
+        </View>
+      ) : (
+        <View className="px-5">
+          {places
+            ?.filter(place => !shownRecent.some(({id}) => id === place.id))
+            .map(place => (
+              <ResultRow
+                key={place.id}
+                place={place}
+                from={position}
+                onOpen={open}
+              />
+            ))}
         </View>
       )}
       {error && <Failure error={error} onRetry={retry} />}
-      {places?.length === 0 && !error && (
-        <EmptyState
-          icon={mdiMagnify}
-          title={NO_MATCHING_PLACES}
-          text={
-            category.id
-              ? `The filter is set to ${category.name}.`
-              : 'Try fewer words, or a kind of place such as pharmacy.'
-          }>
-          {category.id && (
-            <Button
-              title="Clear filter"
-              look="secondary"
-              onPress={() => setCategory(EVERYTHING)}
-            />
-          )}
-        </EmptyState>
+      {isEmpty && (
+        <NoResults filters={filters} onClear={() => setFilters(NO_FILTERS)} />
       )}
     </Page>
   );

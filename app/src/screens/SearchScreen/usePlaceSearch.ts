@@ -1,5 +1,6 @@
-import type {LatLng, Place} from '@navmap/core';
+import {distanceM, type LatLng, type SearchAnswer} from '@navmap/core';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {useMemo, useState} from 'react';
 
 import {isOffline} from '@/api/ApiError';
 import {useApi} from '@/api/useApi';
@@ -8,38 +9,78 @@ import {useDebounced} from '@/hooks/useDebounced';
 import {useEdition} from '@/hooks/useEdition';
 import {readSavedPlaces} from '@/hooks/usePlace';
 
-import type {Category} from './categories';
+import type {Filters} from './categories';
 import {searchSaved} from './searchSaved';
 
 const TYPING_PAUSE_MS = 250;
+/** Any sooner, and the list would reorder under a walking traveller's finger. Any later, and "nearest first" would be false. */
+const ASK_AGAIN_AFTER_M = 100;
+const USABLE = ['yes', 'limited'] as const;
+const NOTHING: SearchAnswer = {places: []};
 
 export function usePlaceSearch(
   text: string,
-  category: Category['id'],
+  {category, accessibleOnly}: Filters,
   position: LatLng | null,
 ) {
   const api = useApi();
   const edition = useEdition();
   const q = useDebounced(text.trim(), TYPING_PAUSE_MS);
-  const request = {q, category, edition, near: position ?? undefined};
+  const [asked, setAsked] = useState<{q: string; near?: LatLng}>({q});
+  const {near} = asked;
+  const hasMoved =
+    position && near
+      ? distanceM(near, position) > ASK_AGAIN_AFTER_M
+      : Boolean(position) !== Boolean(near);
+  if (hasMoved || q !== asked.q) {
+    setAsked({
+      q,
+      near: position ? {lat: position.lat, lng: position.lng} : undefined,
+    });
+  }
+  const request = useMemo(
+    () => ({
+      ...asked,
+      category: category.id,
+      access: accessibleOnly ? USABLE : undefined,
+      edition,
+    }),
+    [asked, category, accessibleOnly, edition],
+  );
   const query = useQuery({
-    // Only whether there is a position: a list must not reorder under a walking traveller's finger.
-    queryKey: ['search', q, category, edition, position !== null],
+    queryKey: ['search', request],
     queryFn: () => api.search(request),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
   const {error, retry} = useSteadyError(query);
-  const places: Place[] | undefined = isOffline(error)
-    ? searchSaved(readSavedPlaces(edition), request)
-    : error
-      ? []
-      : query.data?.places;
+  const offline = isOffline(error);
+  const [wasOffline, setWasOffline] = useState(false);
+  if (
+    offline !== wasOffline &&
+    (offline || (query.isSuccess && !query.isPlaceholderData))
+  ) {
+    setWasOffline(offline);
+  }
+  // Once out of reach, what is saved answers each new question at once, while the server is tried again.
+  const usesSaved = offline || (wasOffline && !error);
+  const saved = useMemo(
+    () => (usesSaved ? readSavedPlaces(edition) : null),
+    [usesSaved, edition],
+  );
+  const savedAnswer = useMemo(
+    () => saved && {places: searchSaved(saved, request)},
+    [saved, request],
+  );
+  const answer: SearchAnswer | undefined =
+    savedAnswer ?? (error ? NOTHING : query.data);
   return {
-    places,
+    ...answer,
+    usesSaved,
     error,
     retry,
     /** The places shown still answer an earlier question. */
-    outdated: q !== text.trim() || (!error && query.isPlaceholderData),
+    outdated:
+      q !== text.trim() || (!usesSaved && !error && query.isPlaceholderData),
   };
 }

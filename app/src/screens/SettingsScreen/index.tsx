@@ -7,6 +7,7 @@ import type {ScreenProps} from '@/navigation/screens';
 
 import AccountSection from './sections/AccountSection';
 import EditionSection from './sections/EditionSection';
+import GuidanceSection from './sections/GuidanceSection';
 import LayersSection from './sections/LayersSection';
 import NeedsSection from './sections/NeedsSection';
 import PreferencesSection, {TextSize} from './sections/PreferencesSection';
@@ -40,6 +41,7 @@ export default function SettingsScreen({route}: ScreenProps<'Settings'>) {
         </View>
       )}
       <PreferencesSection />
+      <GuidanceSection />
       <SupportSection />
       <AccountSection />
     </Page>

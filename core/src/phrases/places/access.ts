@@ -29,3 +29,10 @@ export const FACILITY_NOUNS: Record<FacilityType, string> = {
   tactile_path: 'tactile path',
   service_desk: 'service desk',
 };
+
+/** For a door of which only its place's access is known. */
+export function placeAccessWords(access: Access, edition: Edition): string {
+  return access === 'limited' && edition === 'wheelchair'
+    ? 'Place has limited access'
+    : `Place ${accessWords(access, edition).toLowerCase()}`;
+}

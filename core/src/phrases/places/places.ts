@@ -1,33 +1,49 @@
 import {
   type Access,
   type Edition,
-  type Entrance,
   type Facility,
   type FacilityType,
   facilityTypes,
   FAVOURITE_LABEL_MAX,
+  isHouseOrStreet,
   type LatLng,
   type Place,
   type PlaceDetail,
 } from '../../contract';
 import {rankEntrances} from '../../entrances';
 import {distanceM} from '../../geometry';
-import {accessWords, FACILITY_NOUNS} from './access';
 import {capitalised, counted, floorWords, writtenDistance} from '../measures';
+import {accessWords, FACILITY_NOUNS} from './access';
+import {doorAccessWords} from './doors';
+import {hoursLines} from './hours';
 
 export const NO_MATCHING_PLACES = 'No matching places';
 
-/** ["290 m", "Fast food", "Markt 1"] */
+export function missingHouseWords({
+  street,
+  number,
+}: {
+  street: string;
+  number: string;
+}): string {
+  return `Number ${number} is not mapped on ${street}. Here is the street.`;
+}
+
+/** ["290 m", "Fast food", "Floor minus 1", "Markt 1"] */
 export function placeFacts(place: Place, from: LatLng | null): string[] {
+  const {standalone, category, towards, floor, address, name} = place;
   return [
     from ? writtenDistance(distanceM(from, place)) : '',
-    place.standalone ? '' : capitalised(place.category.replaceAll('_', ' ')),
-    place.address,
+    standalone ? '' : capitalised(category.replaceAll('_', ' ')),
+    towards && !name.includes(towards) ? `Towards ${towards}` : '',
+    floor ? capitalised(floorWords(floor)) : '',
+    address === name ? '' : address,
   ].filter(Boolean);
 }
 
-/** Takes a facility's type or a place's category. Wheelchair access says nothing about tactile paving. */
-export const hasAccessToTell = (kind: string) => kind !== 'tactile_path';
+/** Takes a facility's type or a place's category. Wheelchair access says nothing about tactile paving, a house or a street. */
+export const hasAccessToTell = (kind: string) =>
+  kind !== 'tactile_path' && !isHouseOrStreet({category: kind});
 
 /** "3 places". A list that the limit has cut is never given as the whole. */
 export function placeCountWords(count: number, limit = Infinity): string {
@@ -40,55 +56,18 @@ export function facilityWords({type, floor}: Facility): string {
   return floor === null ? noun : `${noun}, ${floorWords(floor)}`;
 }
 
-/** A note, less the floor where that is shown beside it anyway. */
-export function noteWords({note, floor}: Facility | Entrance): string {
-  return floor === null
-    ? note
-    : note
-        .replace(`${capitalised(floorWords(floor))}.`, '')
-        .replace('  ', ' ')
-        .trim();
-}
-
-/** A guessed spot has no access of its own, so it says what is known of its place instead. */
-export function doorAccessWords(
-  door: Entrance,
-  place: Place | undefined,
-  edition: Edition,
-): string {
-  if (!door.approximate) {
-    return accessWords(door.access, edition);
-  }
-  if (place?.access !== 'yes') {
-    return 'Door not mapped';
-  }
-  const access = accessWords('yes', edition).toLowerCase();
-  return `Place ${access}; door not mapped`;
-}
-
-/** What else is known of a door. The ground floor goes without saying. */
-export function doorFacts(door: Entrance): string[] {
-  const {approximate, floor} = door;
+/** What else is known of a facility. */
+export function facilityNotes(facility: Facility): string[] {
+  const {approximate, type, note, openingHours} = facility;
   return [
-    approximate ? 'Approximate spot on the street side' : '',
-    floor ? capitalised(floorWords(floor)) : '',
-    noteWords(door),
+    approximate
+      ? type === 'entrance'
+        ? 'Door not mapped'
+        : 'Its exact spot is not mapped'
+      : '',
+    note,
+    openingHours ? `Hours: ${hoursLines(openingHours).join('; ')}` : '',
   ].filter(Boolean);
-}
-
-/** What a wheelchair user must know before setting off for this door. */
-export function doorWarning(
-  door: Entrance,
-  place: Place | undefined,
-  edition: Edition,
-): string | null {
-  if (edition !== 'wheelchair') {
-    return null;
-  }
-  if (door.access === 'no') {
-    return 'Not accessible. Expect steps or a barrier.';
-  }
-  return place?.access === 'no' ? 'This place is marked not accessible.' : null;
 }
 
 const BEST_FIRST: readonly Access[] = ['yes', 'limited', 'unknown', 'no'];
@@ -100,7 +79,11 @@ export function accessSummary(place: PlaceDetail, edition: Edition) {
   const [door] = rankEntrances(place.entrances, null);
   const wayIn = {
     subject: place.entrances.length > 1 ? 'Best entrance' : 'Entrance',
-    finding: door ? doorAccessWords(door, place, edition) : NONE_MAPPED,
+    finding:
+      !door || door.approximate
+        ? 'Door not mapped'
+        : (doorAccessWords(door, place, edition) ??
+          accessWords('unknown', edition)),
   };
   const bestOf = (type: FacilityType) =>
     BEST_FIRST.find(state =>
@@ -133,3 +116,6 @@ export function favouriteLabel(name: string): string {
   const start = name.slice(0, FAVOURITE_LABEL_MAX - 1);
   return `${start.replace(/[\ud800-\udbff]$/, '').trimEnd()}…`;
 }
+
+export * from './doors';
+export * from './hours';

@@ -1,5 +1,6 @@
-import type {Route, RouteRefusal, StepKind} from '../../contract';
-import {counted, spokenDistance} from '../measures';
+import type {LesserHazard, Route, StepKind} from '../../contract';
+import {hazardAmount, noticesOf} from '../../planning';
+import {counted, spokenDistance, writtenDistance} from '../measures';
 
 /** "8 minutes", "1 hour 5 minutes". Rounded up, so that nobody plans on too little. */
 export function durationWords(seconds: number): string {
@@ -25,8 +26,18 @@ export function instructionCountWords({steps}: Route): string {
   return `${counted(steps.length, 'instruction')}, ${stairs}`;
 }
 
+/** A guessed door first, then the figures, then what may stop her or is left at either end. */
 export function routeSummaryWords(route: Route): string {
-  return `${spokenDistance(route.distanceM)}, about ${durationWords(route.durationS)}. ${instructionCountWords(route)}.`;
+  const {guess, ends, warnings} = noticesOf(route);
+  return [
+    ...guess,
+    `${spokenDistance(route.distanceM)}, about ${durationWords(route.durationS)}`,
+    instructionCountWords(route),
+    ...ends,
+    ...warnings,
+  ]
+    .map(sentence => `${sentence}.`)
+    .join(' ');
 }
 
 /** Where a route starts, when that is not where the traveller is. */
@@ -34,17 +45,36 @@ export const START_NOTES = {
   last_known: 'This route starts from your last known position.',
   centre: 'This route starts from the city centre.',
 };
+export const chosenStartNote = (name: string) =>
+  `This route starts from ${name}.`;
 
-/** What follows the title of a refusal, so that the traveller knows whether to look further down. */
-export function refusalAdvice(
-  refusal: Extract<RouteRefusal, {otherEntrances: unknown}>,
-): string {
-  const others = refusal.otherEntrances.length;
-  if (others > 0) {
-    return `${counted(others, 'other entrance')} of this place can be reached.`;
-  }
-  const none = 'The map shows no other way in.';
-  return 'alternative' in refusal && refusal.alternative
-    ? `${none} Another building has an accessible entrance.`
-    : none;
+export const LESSER_ROUTE_TITLES: Record<LesserHazard, string> = {
+  cobbles: 'Fewer cobbles',
+  rough: 'Less rough ground',
+  slopes: 'Less slope',
+  kerbs: 'Fewer kerbs',
+};
+const HAZARD_NOUNS = {
+  cobbles: 'cobbles',
+  rough: 'rough ground',
+  slopes: 'slope',
+};
+
+/** "620 m, with 340 m of cobbles" */
+export function routeChoiceWords(route: Route, hazard: LesserHazard): string {
+  const amount = hazardAmount(route, hazard);
+  const share =
+    hazard === 'kerbs'
+      ? `${counted(amount, 'place')} where a kerb may be high`
+      : amount > 0
+        ? `${writtenDistance(amount)} of ${HAZARD_NOUNS[hazard]}`
+        : `no ${HAZARD_NOUNS[hazard]} on the map`;
+  return `${writtenDistance(route.distanceM)}, with ${share}`;
+}
+
+/** Takes names such as "the lift". */
+export function avoidedSpotsWords(names: readonly string[]): string {
+  const spots =
+    names.length > 2 ? `${names.length} spots` : names.join(' and ');
+  return `Routes keep clear of ${spots}, where you could not get through.`;
 }

@@ -68,7 +68,7 @@ export default function Building({
       {drawsPictures && (
         <Section title="Where it stands">
           <View className="min-h-40 overflow-hidden rounded-xl">
-            <PlaceMap point={place} label={place.name} />
+            <PlaceMap place={place} />
           </View>
         </Section>
       )}

@@ -1,9 +1,12 @@
 import {
-  doorWarning,
-  type LatLng,
+  doorTitle,
+  type Facility,
+  facilityWords,
   type PlaceDetail,
   preselectedEntrance,
   rankEntrances,
+  type Spot,
+  whichDoorWords,
 } from '@navmap/core';
 import {useState} from 'react';
 import {View} from 'react-native';
@@ -11,58 +14,90 @@ import {View} from 'react-native';
 import Button from '@/components/Button';
 import Choice from '@/components/Choice';
 import DoorFacts, {doorLabel} from '@/components/DoorFacts';
+import FacilityFacts, {facilityRowLabel} from '@/components/FacilityFacts';
+import Group from '@/components/Group';
+import PlaceMap from '@/components/map/PlaceMap';
+import Notice from '@/components/Notice';
 import Sheet from '@/components/Sheet';
-import SpokenNotice from '@/components/SpokenNotice';
 import {useEdition} from '@/hooks/useEdition';
+import type {Goal} from '@/navigation/screens';
+
+import {useReachableDoor} from '../useReachableDoor';
 
 export default function EntranceChooser({
   place,
   position,
-  askedForId,
+  askedFor,
   onChoose,
   onClose,
 }: {
   place: PlaceDetail;
-  position: LatLng | null;
-  askedForId?: string;
-  onChoose: (entranceId: string) => void;
+  position: Spot | null;
+  /** The door or facility that the traveller came for. */
+  askedFor?: Facility;
+  onChoose: (goal: Goal) => void;
   onClose: () => void;
 }) {
   const edition = useEdition();
   // As it was on opening, so that walking on changes neither the order nor the choice.
-  const [from] = useState(position);
-  const [pickedId, setPickedId] = useState(askedForId);
-  const chosen = preselectedEntrance(place.entrances, from, pickedId);
-  const warning = chosen && doorWarning(chosen, place, edition);
-  const doors = rankEntrances(place.entrances, from).sort(
-    (a, b) => Number(b.id === askedForId) - Number(a.id === askedForId),
+  const [from] = useState(
+    position && {lat: position.lat, lng: position.lng, floor: position.floor},
   );
+  const facility = askedFor?.type === 'entrance' ? undefined : askedFor;
+  const doors = (
+    facility && place.standalone ? [] : rankEntrances(place.entrances, from)
+  ).sort(
+    (a, b) => Number(b.id === askedFor?.id) - Number(a.id === askedFor?.id),
+  );
+  const [picked, setPicked] = useState<{id: string} | undefined>(
+    facility ?? doors.find(({id}) => id === askedFor?.id),
+  );
+  const reachableId = useReachableDoor(place, askedFor ? null : from);
+  const chosen = picked ?? preselectedEntrance(doors, from, reachableId);
+  const whichDoor = facility ? null : whichDoorWords(place, edition);
+
+  function showRoute() {
+    const placeId = place.id;
+    // A door that neither she nor the router has chosen is left to the router.
+    onChoose(
+      facility && picked?.id === facility.id
+        ? {placeId, facilityId: facility.id}
+        : {placeId, entranceId: picked?.id ?? reachableId},
+    );
+  }
+
   return (
     <Sheet
-      title="Choose an entrance"
+      title={facility ? 'Choose where to go' : 'Choose an entrance'}
       onClose={onClose}
-      footer={
-        <>
-          {warning && <SpokenNotice kind="error" text={warning} />}
-          <Button
-            title="Show route"
-            disabled={!chosen}
-            onPress={() => chosen && onChoose(chosen.id)}
-          />
-        </>
-      }>
-      <View role="radiogroup" aria-label="Entrances" className="gap-2">
+      footer={<Button title="Show route" onPress={showRoute} />}>
+      {edition === 'wheelchair' && (
+        <View className="min-h-36 overflow-hidden rounded-xl">
+          <PlaceMap place={place} facility={facility} chosenId={chosen?.id} />
+        </View>
+      )}
+      {whichDoor && <Notice text={whichDoor} />}
+      <Group role="radiogroup" label="Entrances" className="gap-2">
+        {facility && (
+          <Choice
+            title={facilityWords(facility)}
+            label={facilityRowLabel(facility, edition)}
+            checked={facility.id === chosen?.id}
+            onPress={() => setPicked(facility)}>
+            <FacilityFacts facility={facility} />
+          </Choice>
+        )}
         {doors.map(door => (
           <Choice
             key={door.id}
-            title={door.name}
+            title={doorTitle(door, place)}
             label={doorLabel(door, place, edition)}
             checked={door.id === chosen?.id}
-            onPress={() => setPickedId(door.id)}>
+            onPress={() => setPicked(door)}>
             <DoorFacts door={door} place={place} />
           </Choice>
         ))}
-      </View>
+      </Group>
     </Sheet>
   );
 }

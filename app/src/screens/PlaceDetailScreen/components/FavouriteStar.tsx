@@ -5,6 +5,7 @@ import {View} from 'react-native';
 
 import IconButton from '@/components/IconButton';
 import SpokenNotice from '@/components/SpokenNotice';
+import {useTapGuard} from '@/hooks/useTapGuard';
 
 import {useFavouriteStar} from '../useFavouriteStar';
 
@@ -17,6 +18,7 @@ export default function FavouriteStar({
   children: ReactNode;
 }) {
   const {isSaved, outcome, error, press} = useFavouriteStar(place);
+  const guard = useTapGuard();
   return (
     <>
       {outcome && <SpokenNotice kind="done" text={outcome} />}
@@ -27,7 +29,7 @@ export default function FavouriteStar({
           icon={isSaved ? mdiStar : mdiStarOutline}
           tone="deep"
           className="min-w-16 rounded-xl bg-tint"
-          onPress={press}
+          onPress={guard(press)}
         />
         <View className="flex-1">{children}</View>
       </View>

@@ -1,12 +1,14 @@
-import {accessSummary, type PlaceDetail} from '@navmap/core';
+import {accessSummary, type PlaceDetail, whichDoorWords} from '@navmap/core';
 import {View} from 'react-native';
 
+import Notice from '@/components/Notice';
 import Section from '@/components/Section';
 import Words from '@/components/Words';
 import {useEdition} from '@/hooks/useEdition';
 
 export default function AccessSection({place}: {place: PlaceDetail}) {
   const edition = useEdition();
+  const whichDoor = whichDoorWords(place, edition);
   return (
     <Section title="Accessibility">
       {accessSummary(place, edition).map(({subject, finding}) => (
@@ -20,6 +22,7 @@ export default function AccessSection({place}: {place: PlaceDetail}) {
           </Words>
         </View>
       ))}
+      {whichDoor && <Notice text={whichDoor} className="mt-2" />}
     </Section>
   );
 }

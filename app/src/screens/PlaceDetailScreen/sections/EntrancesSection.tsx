@@ -1,4 +1,4 @@
-import {type PlaceDetail, rankEntrances} from '@navmap/core';
+import {doorTitle, type PlaceDetail, rankEntrances} from '@navmap/core';
 
 import DoorFacts from '@/components/DoorFacts';
 import Row from '@/components/Row';
@@ -12,7 +12,7 @@ export default function EntrancesSection({place}: {place: PlaceDetail}) {
       {rankEntrances(place.entrances, null).map(door => (
         <Row
           key={door.id}
-          title={door.name}
+          title={doorTitle(door, place)}
           leading={<RowIcon path={FACILITY_ICONS.entrance} />}>
           <DoorFacts door={door} place={place} />
         </Row>

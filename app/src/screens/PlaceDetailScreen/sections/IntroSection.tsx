@@ -1,5 +1,6 @@
 import {mdiFloorPlan} from '@mdi/js';
 import {
+  type Facility,
   hasAccessToTell,
   type LatLng,
   type PlaceDetail,
@@ -10,6 +11,7 @@ import {View} from 'react-native';
 
 import AccessBadge from '@/components/AccessBadge';
 import Button from '@/components/Button';
+import Group from '@/components/Group';
 import Heading from '@/components/Heading';
 import PlaceMap from '@/components/map/PlaceMap';
 import PlaceFacilityRow from '@/components/PlaceFacilityRow';
@@ -19,19 +21,18 @@ import {useEdition} from '@/hooks/useEdition';
 export default function IntroSection({
   place,
   from,
-  facilityId,
+  opened,
 }: {
   place: PlaceDetail;
   from: LatLng | null;
   /** The facility whose marker or Radar entry opened the place. */
-  facilityId?: string;
+  opened?: Facility;
 }) {
   const edition = useEdition();
   const navigation = useNavigation();
   const {buildingId, accessibilityNote: note} = place;
   const isNoteBelow = place.facilities.some(facility => facility.note === note);
   const facts = placeFacts(place, from);
-  const opened = place.facilities.find(({id}) => id === facilityId);
   return (
     <View className="gap-1 border-b-8 border-field px-5 pb-5">
       {hasAccessToTell(place.category) && <AccessBadge access={place.access} />}
@@ -41,17 +42,21 @@ export default function IntroSection({
       {facts.length > 0 && <Words tone="muted">{facts.join(' · ')}</Words>}
       {!isNoteBelow && note !== '' && <Words>{note}</Words>}
       {opened && !place.standalone && (
-        <View role="group" aria-label="Selected facility" className="pt-3">
+        <Group label="Selected facility" className="pt-3">
           <PlaceFacilityRow
             facility={opened}
             place={place}
             className="rounded-xl border border-brand px-4"
           />
-        </View>
+        </Group>
       )}
       {edition === 'wheelchair' && (
         <View className="mt-3 min-h-40 overflow-hidden rounded-xl">
-          <PlaceMap point={opened ?? place} label={place.name} />
+          <PlaceMap
+            place={place}
+            facility={opened?.type === 'entrance' ? undefined : opened}
+            chosenId={opened?.id}
+          />
         </View>
       )}
       {place.hasIndoorMap && buildingId !== null && (

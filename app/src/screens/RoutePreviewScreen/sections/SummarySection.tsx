@@ -1,35 +1,63 @@
 import {
-  doorWarning,
   durationWords,
   instructionCountWords,
-  NO_STAIRS_NOTICE,
-  type Place,
+  noticesOf,
   type Route,
   writtenDistance,
 } from '@navmap/core';
 import {View} from 'react-native';
 
+import {classes} from '@/components/classes';
 import Heading from '@/components/Heading';
-import RouteMap from '@/components/map/RouteMap';
 import Notice from '@/components/Notice';
 import Words from '@/components/Words';
-import {useEdition} from '@/hooks/useEdition';
 
-import Destination from '../components/Destination';
+function NoticeList({
+  title,
+  notices,
+  warns,
+}: {
+  title: string;
+  notices: string[];
+  warns?: boolean;
+}) {
+  const tone = warns ? 'caution' : 'ink';
+  return (
+    notices.length > 0 && (
+      <View
+        className={classes(
+          'gap-1 rounded-xl p-3',
+          warns ? 'bg-caution-tint' : 'bg-field',
+        )}>
+        <Heading level={3} variant="label" tone={tone}>
+          {title}
+        </Heading>
+        {notices.map(notice => (
+          <View key={notice} accessible className="flex-row gap-2">
+            <Words aria-hidden variant="small" tone={tone}>
+              •
+            </Words>
+            <Words variant="small" tone={tone} className="flex-1">
+              {notice}
+            </Words>
+          </View>
+        ))}
+      </View>
+    )
+  );
+}
 
+/** The figures, and all that she should know before setting off. */
 export default function SummarySection({
   route,
-  place,
+  whichDoor,
 }: {
   route: Route;
-  place: Place | undefined;
+  whichDoor: string | null;
 }) {
-  const edition = useEdition();
-  const warning = doorWarning(route.entrance, place, edition);
-  // The count of instructions has said that already, and it is nothing to beware of.
-  const notices = route.notices.filter(notice => notice !== NO_STAIRS_NOTICE);
+  const {ends, warnings, details} = noticesOf(route);
   return (
-    <View className="gap-3 border-b-8 border-field px-5 pb-5">
+    <View className="gap-3 px-5 py-3">
       <View>
         <View accessible className="flex-row flex-wrap items-baseline gap-x-3">
           <Heading variant="display">
@@ -41,34 +69,11 @@ export default function SummarySection({
         </View>
         <Words tone="muted">{instructionCountWords(route)}</Words>
       </View>
-      <Destination
-        placeName={route.placeName}
-        door={route.entrance}
-        place={place}
-      />
-      {warning && <Notice kind="error" text={warning} />}
-      {notices.length > 0 && (
-        <View className="gap-1 rounded-xl bg-caution-tint p-3">
-          <Heading level={3} variant="label" tone="caution">
-            What to expect
-          </Heading>
-          {notices.map(notice => (
-            <View key={notice} accessible className="flex-row gap-2">
-              <Words aria-hidden variant="small" tone="caution">
-                •
-              </Words>
-              <Words variant="small" tone="caution" className="flex-1">
-                {notice}
-              </Words>
-            </View>
-          ))}
-        </View>
-      )}
-      {edition === 'wheelchair' && (
-        <View className="min-h-[340px] overflow-hidden rounded-xl">
-          <RouteMap route={route} />
-        </View>
-      )}
+      <NoticeList title="Warnings" notices={warnings} warns />
+      {[...ends, ...(whichDoor ? [whichDoor] : [])].map(text => (
+        <Notice key={text} text={text} />
+      ))}
+      <NoticeList title="What to expect" notices={details} />
     </View>
   );
 }

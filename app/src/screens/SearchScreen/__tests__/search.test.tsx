@@ -1,10 +1,12 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {expectGone, expectShown, openPlace, type} from '@testing/actions';
 import {aPlace, LIBRARY, spot} from '@testing/fixtures';
+import {onMap} from '@testing/onMap';
 import {openApp, pass, press, settle} from '@testing/openApp';
 import {AccessibilityInfo} from 'react-native';
 
 import {ApiError} from '@/api/ApiError';
+import {deviceStorage} from '@/atoms/storedAtom';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const CAFE = aPlace({
@@ -25,11 +27,10 @@ describe.each(['blind', 'wheelchair'])('in the %s edition', edition => {
     const {phone} = await open();
     await press('Search');
     await type('Search', 'café');
-    const access =
-      edition === 'blind' ? 'Wheelchair access unknown' : 'Access unknown';
+    const access = edition === 'blind' ? '' : ', Access unknown';
     expectGone('City Library');
     expect(phone.heard).toEqual(edition === 'blind' ? ['1 place'] : []);
-    await press(`Café Müller, 50 m, Ice cream, ${access}`);
+    await press(`Café Müller, 50 m, Ice cream${access}`);
     expect(
       screen.getByRole('heading', {name: 'Café Müller'}),
     ).toBeOnTheScreen();
@@ -99,6 +100,7 @@ test('a saved place lasts 7 days and no longer', async () => {
   expectGone('Main entrance');
   await restart();
   await press('Search');
+  await type('Search', 'library');
   expectGone('City Library');
 });
 
@@ -185,4 +187,97 @@ test('in the wheelchair edition the screen reader, and not the app, says a notic
   await press('Search');
   expect(announce).toHaveBeenCalledWith('Offline, showing saved data');
   expect(phone.heard).toEqual([]);
+});
+
+const searches = ({backend}: any) =>
+  backend.calls
+    .filter(({name}: any) => name === 'search')
+    .map(({args}: any) => args[0]);
+
+test('far from where it was asked, the list is asked for again', async () => {
+  const app = await open();
+  await press('Search');
+  app.phone.moveTo(spot(0, 150));
+  await settle();
+  expect(searches(app).at(-1).near).toEqual(spot(0, 150));
+});
+
+test('an empty Search offers kinds in one tap', async () => {
+  const app = await open();
+  await press('Search');
+  await press('Pharmacy');
+  await pass(300);
+  expect(searches(app).at(-1).q).toBe('Pharmacy');
+  expectGone('Groceries');
+});
+
+test('recent places outlast a restart, are listed once, and can be cleared', async () => {
+  const {restart} = await open();
+  await openPlace('Café');
+  await restart();
+  await press('Search');
+  expectShown('Recent', 'Café Müller');
+  await press('Clear recent places');
+  expectGone('Recent');
+  await restart();
+  await press('Search');
+  expectGone('Recent');
+});
+
+test('a house number that is not mapped is said to be missing, and the street is offered', async () => {
+  const {backend, phone} = await open();
+  await press('Search');
+  const street = aPlace({
+    id: 's',
+    name: 'Markt',
+    category: 'street',
+    address: '',
+    access: 'unknown',
+  });
+  backend.answers.search = async () => ({
+    places: [street],
+    missingHouse: {street: 'Markt', number: '99'},
+  });
+  await type('Search', 'Markt 99');
+  const words = 'Number 99 is not mapped on Markt. Here is the street.';
+  expectShown(words, 'Markt');
+  expect(phone.heard).toContain(words);
+});
+
+test('Accessible only leaves out the unknown, on the map too, where a marker opens its place', async () => {
+  await openApp({
+    stored: {edition: 'wheelchair', layersOn: []},
+    data: {places},
+  });
+  await press('Search');
+  await press('Accessible only', 'checkbox');
+  expectShown('City Library');
+  expectGone('Café Müller');
+  await press('Map view');
+  const markers = onMap('marker').filter(
+    ({props}) => props.accessibilityRole === 'button',
+  );
+  expect(markers.map(({props}) => props.accessibilityLabel)).toEqual([
+    'City Library, Accessible, Library',
+  ]);
+  fireEvent.press(markers[0]);
+  await settle();
+  expectShown('Entrances');
+});
+
+test('offline it finds, as online, a place saved in the other edition, and speaks its count', async () => {
+  const {backend, phone, restart} = await openApp({
+    stored: {edition: 'wheelchair'},
+    data: {places},
+  });
+  await openPlace('Café');
+  backend.network.offline = true;
+  deviceStorage.set('edition', '"blind"');
+  await restart();
+  await press('Search');
+  await type('Search', 'cafe mueller');
+  await pass(5000);
+  expect(phone.heard).toContain('1 place');
+  await press(/^Café Müller/);
+  expectShown('Offline, showing saved data', 'Go');
 });

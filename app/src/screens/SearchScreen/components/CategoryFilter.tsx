@@ -1,10 +1,11 @@
 import {mdiTuneVariant} from '@mdi/js';
 import {useState} from 'react';
-import {Keyboard, View} from 'react-native';
+import {Keyboard} from 'react-native';
 
 import Choice from '@/components/Choice';
 import {classes} from '@/components/classes';
 import Control from '@/components/Control';
+import Group from '@/components/Group';
 import Icon from '@/components/Icon';
 import Sheet from '@/components/Sheet';
 import Words from '@/components/Words';
@@ -43,7 +44,7 @@ export default function CategoryFilter({
       </Control>
       {open && (
         <Sheet title="Search for" onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label="Category" className="gap-2">
+          <Group role="radiogroup" label="Category" className="gap-2">
             {categoriesOf(edition).map(option => (
               <Choice
                 key={option.name}
@@ -55,7 +56,7 @@ export default function CategoryFilter({
                 }}
               />
             ))}
-          </View>
+          </Group>
         </Sheet>
       )}
     </>

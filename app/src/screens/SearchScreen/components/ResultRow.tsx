@@ -5,8 +5,6 @@ import {
   type Place,
   placeFacts,
 } from '@navmap/core';
-import {useNavigation} from '@react-navigation/native';
-import {Keyboard} from 'react-native';
 
 import AccessBadge from '@/components/AccessBadge';
 import Row from '@/components/Row';
@@ -15,25 +13,27 @@ import {useEdition} from '@/hooks/useEdition';
 export default function ResultRow({
   place,
   from,
+  tellsAccess = true,
+  onOpen,
 }: {
   place: Place;
   from: LatLng | null;
+  tellsAccess?: boolean;
+  onOpen: (place: Place) => void;
 }) {
-  const navigation = useNavigation();
   const edition = useEdition();
   const facts = placeFacts(place, from);
-  const access = hasAccessToTell(place.category)
-    ? [accessWords(place.access, edition)]
-    : [];
+  const isNoise = edition === 'blind' && place.access === 'unknown';
+  const access =
+    tellsAccess && hasAccessToTell(place.category) && !isNoise
+      ? [accessWords(place.access, edition)]
+      : [];
   return (
     <Row
       title={place.name}
       detail={facts.join(' · ')}
       label={[place.name, ...facts, ...access].join(', ')}
-      onPress={() => {
-        Keyboard.dismiss();
-        navigation.navigate('PlaceDetail', {placeId: place.id});
-      }}>
+      onPress={() => onOpen(place)}>
       {access.length > 0 && <AccessBadge access={place.access} />}
     </Row>
   );

@@ -1,7 +1,7 @@
 import {mdiArrowLeft, mdiCloseCircle} from '@mdi/js';
 import {LIMITS} from '@navmap/core';
 import {useNavigation} from '@react-navigation/native';
-import {useRef} from 'react';
+import {type ReactNode, useRef} from 'react';
 import {type TextInput, View} from 'react-native';
 
 import IconButton from '@/components/IconButton';
@@ -9,10 +9,15 @@ import Input from '@/components/Input';
 
 export default function SearchBar({
   text,
+  placeholder,
   onChange,
+  children,
 }: {
   text: string;
+  placeholder: string;
   onChange: (text: string) => void;
+  /** At the end of the bar. */
+  children: ReactNode;
 }) {
   const navigation = useNavigation();
   const field = useRef<TextInput>(null);
@@ -26,7 +31,7 @@ export default function SearchBar({
       <Input
         ref={field}
         aria-label="Search"
-        placeholder="Place or street"
+        placeholder={placeholder}
         autoFocus
         autoCorrect={false}
         enterKeyHint="search"
@@ -46,6 +51,7 @@ export default function SearchBar({
           }}
         />
       )}
+      {children}
     </View>
   );
 }

@@ -7,10 +7,10 @@ import {
   slopeWords,
 } from '@navmap/core';
 import {useAtom} from 'jotai';
-import {View} from 'react-native';
 
 import {avoidStairsAtom, wheelchairLimitsAtom} from '@/atoms/needs';
 import Choice from '@/components/Choice';
+import Group from '@/components/Group';
 import Section from '@/components/Section';
 import Words from '@/components/Words';
 import {useEdition} from '@/hooks/useEdition';
@@ -32,7 +32,7 @@ function WheelchairNeeds() {
   const [needs, setNeeds] = useAtom(wheelchairLimitsAtom);
   return (
     <>
-      <View role="radiogroup" aria-label="Mobility aid" className="gap-2 pb-2">
+      <Group role="radiogroup" label="Mobility aid" className="gap-2 pb-2">
         {MOBILITY_AIDS.map(aid => (
           <Choice
             key={aid.name}
@@ -42,7 +42,7 @@ function WheelchairNeeds() {
             onPress={() => setNeeds(aid.needs)}
           />
         ))}
-      </View>
+      </Group>
       {LIMITS.map(({need, name, step, words}) => (
         <Stepper
           key={need}

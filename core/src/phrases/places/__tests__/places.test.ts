@@ -6,23 +6,42 @@ import {
   doorAccessWords,
   doorWarning,
   favouriteLabel,
-  noteWords,
+  doorTitle,
+  hoursLines,
+  placeFacts,
+  whichDoorWords,
   placeCountWords,
 } from '../places';
-import {durationWords, instructionCountWords} from '../../planning/preview';
 
 test.each([
-  ['yes', 'wheelchair', 'Place accessible; door not mapped'],
-  ['yes', 'blind', 'Place step-free; door not mapped'],
-  ['limited', 'wheelchair', 'Door not mapped'],
-  ['unknown', 'blind', 'Door not mapped'],
+  ['yes', 'wheelchair', 'Place accessible'],
+  ['yes', 'blind', 'Place step-free'],
+  ['limited', 'wheelchair', 'Place has limited access'],
+  ['no', 'wheelchair', 'Place not accessible'],
+  ['unknown', 'wheelchair', 'Access unknown'],
+  ['unknown', 'blind', null],
 ] as const)(
-  'a guessed door of a place with access %s reads, in the %s edition, "%s"',
+  'a guessed door with access %s is titled as a guess, and in the %s edition reads "%s"',
   (access, edition, words) => {
-    const door: any = {approximate: true, access: 'unknown'};
-    expect(doorAccessWords(door, {access} as any, edition)).toBe(words);
+    const door: any = {name: 'Entrance on Markt', approximate: true, access};
+    expect(doorTitle(door, undefined)).toBe('Door not mapped');
+    expect(doorAccessWords(door, undefined, edition)).toBe(words);
   },
 );
+
+test.each([
+  [
+    'yes',
+    ['unknown', 'no'],
+    /marked accessible, but the map does not tell by which door/,
+  ],
+  ['limited', ['unknown', 'unknown'], /marked partly accessible/],
+  ['yes', ['unknown', 'yes'], /^$/],
+  ['unknown', ['unknown', 'unknown'], /^$/],
+])('a place marked %s with doors %j reads %s', (access, doors, words) => {
+  const place: any = {access, entrances: doors.map(one => ({access: one}))};
+  expect(whichDoorWords(place, 'wheelchair') ?? '').toMatch(words);
+});
 
 test('a good door of the building does not hide that the place is not accessible', () => {
   const [door, place]: any[] = [{access: 'yes', shared: true}, {access: 'no'}];
@@ -32,11 +51,33 @@ test('a good door of the building does not hide that the place is not accessible
 });
 
 test.each([
-  [2, 'Reception. Floor 2. Free.', 'Reception. Free.'],
-  [0, 'Floors 0 to 2.', 'Floors 0 to 2.'],
-  [null, 'Floor 2.', 'Floor 2.'],
-])('on floor %s the note "%s" reads "%s"', (floor, note, words) => {
-  expect(noteWords({floor, note} as any)).toBe(words);
+  ['24/7', ['Open at all hours']],
+  [
+    'Mo-Fr 08:00-12:00,14:00-18:00; PH off',
+    [
+      'Monday to Friday 08:00 to 12:00, 14:00 to 18:00',
+      'Public holidays closed',
+    ],
+  ],
+  ['Apr-Oct Sa 18:00+', ['April to October Saturday 18:00 onwards']],
+  ['Su[1] 10:00-12:00;', ['Sunday (week 1 of the month) 10:00 to 12:00']],
+  ['We "We open on check-in; ring"', ['Wednesday We open on check-in; ring']],
+])('the hours %s are spelt out', (hours, lines) => {
+  expect(hoursLines(hours)).toEqual(lines);
+});
+
+test.each([
+  [
+    {category: 'bakery', floor: -1, address: 'Markt 1'},
+    ['Bakery', 'Floor minus 1', 'Markt 1'],
+  ],
+  [
+    {category: 'bus_stop', towards: 'Vaals', floor: 0},
+    ['Bus stop', 'Towards Vaals'],
+  ],
+  [{category: 'address', address: 'Markt 21'}, ['Address']],
+])('a place with %j has the facts %j', (fields, facts) => {
+  expect(placeFacts({name: 'Markt 21', ...fields} as any, null)).toEqual(facts);
 });
 
 test('any name makes a label that the server takes', () => {
@@ -60,25 +101,6 @@ test('a list at the limit is not given as the whole', () => {
     '29 places',
     'First 30 places',
   ]);
-});
-
-test.each([
-  [0, '1 minute'],
-  [61, '2 minutes'],
-  [3599, '1 hour'],
-  [7260, '2 hours 1 minute'],
-])('%s seconds are "%s"', (seconds, words) => {
-  expect(durationWords(seconds)).toBe(words);
-});
-
-test.each([
-  [['lift'], '3 instructions, no stairs on the map'],
-  [['stairs'], '3 instructions, with stairs'],
-  [['escalator'], '3 instructions, with an escalator'],
-  [['escalator', 'stairs'], '4 instructions, with stairs and an escalator'],
-])('a route with %j has "%s"', (kinds, words) => {
-  const steps = ['depart', ...kinds, 'arrive'].map(kind => ({kind}));
-  expect(instructionCountWords({steps} as any)).toBe(words);
 });
 
 test.each([

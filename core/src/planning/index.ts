@@ -1,0 +1,2 @@
+export * from './itinerary';
+export * from './lesserRoute';
