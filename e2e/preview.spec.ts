@@ -88,3 +88,19 @@ test('a browser that is outside the city starts at its centre', async ({
     '31.22782, 121.46826',
   );
 });
+
+test('Text size + stays under the finger from the smallest size to the largest', async ({
+  page,
+  traveller,
+}) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await traveller.open({stored: {edition: 'blind'}});
+  await traveller.press('Settings');
+  const {x, y} = (await page
+    .getByRole('button', {name: 'Increase text size'})
+    .boundingBox())!;
+  for (const size of ['125%', '150%', '175%', '200%']) {
+    await page.mouse.click(x + 24, y + 24);
+    await expect(page.getByText(size, {exact: true})).toBeVisible();
+  }
+});

@@ -20,5 +20,8 @@ export function useReachableDoor(
     staleTime: Infinity,
     gcTime: 0,
   });
+  if (place.entrances.length === 1) {
+    return place.entrances[0].id;
+  }
   return data && 'steps' in data ? data.entranceId : undefined;
 }

@@ -108,7 +108,7 @@ export default function SearchScreen({
       header={
         <SearchBar
           text={text}
-          placeholder={picksStart ? 'Start from' : 'Place or address'}
+          placeholder={picksStart ? 'Start from' : 'Find a place'}
           onChange={setText}>
           {isSighted && (
             <IconButton
@@ -174,7 +174,7 @@ export default function SearchScreen({
         <Loading label="Looking for places" />
       )}
       {showsMap ? (
-        <View className="-mb-6 mt-1 min-h-80 grow">
+        <View className="-mb-6 mt-1 min-h-64 grow">
           <ResultsMap
             key={places.map(({id}) => id).join()}
             places={places}

@@ -72,7 +72,7 @@ export default function EntranceChooser({
       onClose={onClose}
       footer={<Button title="Show route" onPress={showRoute} />}>
       {edition === 'wheelchair' && (
-        <View className="min-h-36 overflow-hidden rounded-xl">
+        <View className="min-h-40 overflow-hidden rounded-xl">
           <PlaceMap place={place} facility={facility} chosenId={chosen?.id} />
         </View>
       )}

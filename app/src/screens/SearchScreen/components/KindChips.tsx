@@ -19,6 +19,7 @@ const KINDS = {
 const FRAME = {
   borderRadius: TARGET_DP / 2,
   borderWidth: 0,
+  paddingLeft: 4,
   backgroundColor: colour.field,
 };
 
@@ -27,6 +28,8 @@ export default function KindChips({onPick}: {onPick: (word: string) => void}) {
   const label = {
     ...type,
     color: colour.ink,
+    marginLeft: 4,
+    marginRight: 10,
     marginVertical: (TARGET_DP - type.lineHeight) / 2,
   };
   return (

@@ -25,6 +25,9 @@ import {useMapSize} from '@/components/map/useMapSize';
 /** Keeps the outermost results clear of the buttons. */
 const MARGIN_DP = {x: 88, y: 48};
 
+/** With all of a city's results in view, the nearest would be one heap. */
+const FIRST_IN_VIEW = 8;
+
 /** As Home draws a place: by its kind, with its own access. */
 const asMarker = ({
   id,
@@ -59,14 +62,14 @@ export default function ResultsMap({
   onOpen: (place: Place) => void;
 }) {
   const {size, onLayout} = useMapSize();
-  const all = cameraFitting(
-    boundsOf(places.map(({lng, lat}) => [lng, lat])),
+  const best = cameraFitting(
+    boundsOf(places.slice(0, FIRST_IN_VIEW).map(({lng, lat}) => [lng, lat])),
     size,
     MARGIN_DP,
   );
   const {camera, moveTo, zoomTo, rest} = useCamera({
-    ...all,
-    zoom: Math.min(all.zoom, STREET_ZOOM),
+    ...best,
+    zoom: Math.min(best.zoom, STREET_ZOOM),
   });
   const markers = useMemo(() => {
     const view = visibleBounds(camera, size);
