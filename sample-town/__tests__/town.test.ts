@@ -24,7 +24,7 @@ let router: ReturnType<typeof createRouter>;
 beforeAll(async () => {
   const extract = await readOsm(path.join(FILES, 'town.osm'));
   ({info, records} = buildOsmCity(extract));
-  network = buildNetwork(extract, records);
+  network = buildNetwork(extract);
   router = createRouter(network, records, info.bounds);
 });
 

@@ -54,6 +54,7 @@ const noticeKinds = [
   'floor_change',
   'crossings',
   'unaided_crossings',
+  'possible_crossings',
   'rail_crossings',
   'unknown_kerb_crossings',
   'unknown_kerbs',
@@ -138,13 +139,9 @@ const destinationSchema = z.object({
   side: sideSchema.optional(),
   /** The door is drawn in a street's middle. */
   sideUnknown: flagSchema,
-  houseNumber: z.string().optional(),
   /** The places on each hand of someone who faces the door. */
   leftNeighbour: z.string().optional(),
   rightNeighbour: z.string().optional(),
-  /** In plain words, such as "automatic sliding". */
-  doorKind: z.string().optional(),
-  stepCount: z.int().optional(),
 });
 export type RouteDestination = z.infer<typeof destinationSchema>;
 
@@ -164,7 +161,7 @@ export const routeSchema = z.object({
   steps: z.array(routeStepSchema),
   /** From where the traveller joins the network, to the door. It is not shifted to a side of the street. */
   path: z.array(lngLatSchema),
-  /** The floor of each vertex of `path`. A lift's spot stands in the path once for each floor. */
+  /** The floor of each vertex of `path`; the street is 0. A lift's spot stands in the path twice, once for each end. */
   pathFloors: z.array(floorSchema),
   /** In the order in which they begin. */
   hazards: z.array(hazardSchema),

@@ -75,6 +75,13 @@ export const routeRequestSchema = z
   );
 export type RouteRequest = z.infer<typeof routeRequestSchema>;
 
+/** In centimetres or percent. `found` is null where the map gives no figure, as for a kerb that is just "raised". */
+const limitSchema = z.object({
+  kind: z.enum(['kerb', 'slope', 'width']),
+  found: z.number().nullable(),
+  limit: z.number(),
+});
+
 /** What stands in the way, where that is known. */
 const causeSchema = z.discriminatedUnion('kind', [
   /** The door or the facility is itself marked not accessible. `anyway` leads up to it. */
@@ -85,13 +92,9 @@ const causeSchema = z.discriminatedUnion('kind', [
     nearestPath: latLngSchema
       .extend({name: z.string(), distanceM: z.number(), floor: floorSchema})
       .nullable(),
+    limit: limitSchema.optional(),
   }),
-  /** In centimetres or percent. `found` is null where the map gives no figure, as for a kerb that is just "raised". */
-  z.object({
-    kind: z.enum(['kerb', 'slope', 'width']),
-    found: z.number().nullable(),
-    limit: z.number(),
-  }),
+  limitSchema,
   /** `avoided`: one of the request's spots. `closed`: by the team. `shut`: at this hour. */
   z.object({kind: z.enum(['stairs', 'avoided', 'closed', 'shut'])}),
 ]);

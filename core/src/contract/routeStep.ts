@@ -73,13 +73,15 @@ const crossingSchema = z.object({
   toSide: sideSchema.optional(),
   /** It lies straight ahead, and the step's turn is made on its far side. */
   beforeTurn: flagSchema,
+  /** With either of those, the turn to make on the far kerb. */
+  turnAfterDeg: z.number().optional(),
   /** The vertex of `path` by which it is behind the traveller. It is the step's own where the path runs down a street's middle. */
   endIndex: z.int(),
 });
 export type RouteCrossing = z.infer<typeof crossingSchema>;
 
 const junctionSchema = z.object({
-  /** At a `t` the traveller's own street ends. `complex` has five arms or more. */
+  /** Three arms are a `side_street` to someone who heads along the street that runs through, else a `t`. `complex` has five arms or more. */
   shape: z.enum(['side_street', 't', 'crossroads', 'complex']),
   signals: flagSchema,
   /** For a side street that is passed and not crossed: the hand on which it opens, and its name. */
@@ -123,9 +125,11 @@ const cautionSchema = z.object({
     'hours',
     'no_sidewalk',
     'platform',
+    'pier',
     'tracks',
+    'street',
   ]),
-  /** A barrier's name in plain words, such as "chain". Absent where its kind is not known. */
+  /** A barrier's name in plain words, such as "chain", where its kind is known; or that of the `street` that may lie before the path. */
   name: z.string().optional(),
 });
 export type Caution = z.infer<typeof cautionSchema>;

@@ -1,15 +1,7 @@
-import Flatbush from 'flatbush';
-
-import {
-  between,
-  meetingFraction,
-  metresBetween,
-  metresToLine,
-  rayCrosses,
-  searchAround,
-  type XY,
-} from './sightlines';
-import type {Obstacles} from '../pack/network';
+import {Enclosure, type Obstacles} from '../pack/network';
+import {BoxIndex} from './BoxIndex';
+import {between, metresBetween, type Box, type XY} from './plane';
+import {meetingFraction, metresToLine, rayCrosses} from './sightlines';
 
 /** Doors and paths are drawn on walls, so the very ends of a line may touch one. */
 export const TOUCH_M = 0.3;
@@ -19,19 +11,32 @@ export interface Side {
   b: XY;
 }
 
-/** The buildings that a line starts in, and how far along it may leave them. */
+/** The buildings and rooms that a line starts in, and how far along it may leave them. */
 export interface WayOut {
-  buildings: number[];
+  from: number[];
   withinM: number;
+  /** Those of them that it may not leave at all. */
+  staysIn?: number[];
 }
-const OUTDOORS: WayOut = {buildings: [], withinM: 0};
+const OUTDOORS: WayOut = {from: [], withinM: 0};
+
+function boxOfShape({firstSide, sides}: Obstacles, shape: number): Box {
+  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
+  for (let i = firstSide[shape] * 4; i < firstSide[shape + 1] * 4; i++) {
+    box[i & 1] = Math.min(box[i & 1], sides[i]);
+    box[(i & 1) + 2] = Math.max(box[(i & 1) + 2], sides[i]);
+  }
+  return box;
+}
 
 /** Answers whether a straight line can be walked. */
 export class ObstacleMap {
-  private readonly boxes: Flatbush;
+  private readonly boxes: BoxIndex<number>;
 
   constructor(private readonly obstacles: Obstacles) {
-    this.boxes = Flatbush.from(obstacles.boxes);
+    this.boxes = BoxIndex.ofNumbers(obstacles.enclosure.length, shape =>
+      boxOfShape(obstacles, shape),
+    );
   }
 
   /** The first side of the shape that passes the test. */
@@ -51,51 +56,80 @@ export class ObstacleMap {
     return null;
   }
 
-  private touches(shape: number, p: XY): boolean {
-    return (
-      this.findSide(shape, (a, b) => metresToLine(p, a, b) < TOUCH_M) !== null
-    );
-  }
-
   private encloses(shape: number, p: XY): boolean {
     let isInside = false;
     this.findSide(shape, (a, b) => {
       isInside = isInside !== rayCrosses(p, a, b);
       return false;
     });
-    return isInside && !this.touches(shape, p);
+    return isInside && this.metresToWall(shape, p) >= TOUCH_M;
   }
 
-  private buildingsNear(p: XY): number[] {
-    return searchAround(this.boxes, p, p, TOUCH_M).filter(
-      shape => this.obstacles.isBuilding[shape],
-    );
+  isBuilding(shape: number): boolean {
+    return this.obstacles.enclosure[shape] === Enclosure.building;
+  }
+
+  private isOnFloor(shape: number, floor: number): boolean {
+    const {lowestFloor, highestFloor} = this.obstacles;
+    return floor >= lowestFloor[shape] && floor <= highestFloor[shape];
+  }
+
+  /** The buildings that hold the point, and the rooms that do so on this floor. */
+  enclosuresAround(p: XY, floor: number): number[] {
+    return this.boxes
+      .around(p, 0)
+      .filter(
+        shape =>
+          this.obstacles.enclosure[shape] !== Enclosure.none &&
+          (this.isBuilding(shape) || this.isOnFloor(shape, floor)) &&
+          this.encloses(shape, p),
+      );
   }
 
   buildingsAround(p: XY): number[] {
-    return this.buildingsNear(p).filter(shape => this.encloses(shape, p));
+    return this.enclosuresAround(p, NaN);
+  }
+
+  metresToWall(shape: number, p: XY): number {
+    let metres = Infinity;
+    this.findSide(shape, (a, b) => {
+      metres = Math.min(metres, metresToLine(p, a, b));
+      return false;
+    });
+    return metres;
+  }
+
+  /** The buildings with a wall this near. */
+  buildingsNear(p: XY, radiusM: number): number[] {
+    return this.boxes
+      .around(p, radiusM)
+      .filter(
+        shape =>
+          this.isBuilding(shape) && this.metresToWall(shape, p) < radiusM,
+      );
   }
 
   isOnWall(p: XY): boolean {
-    return this.buildingsNear(p).some(shape => this.touches(shape, p));
+    return this.buildingsNear(p, TOUCH_M).length > 0;
   }
 
-  /** Null where the line is clear. Else the side that it crosses, or `inside` where it runs within a building. */
+  /** Null where the line is clear. Else the side that it crosses, or `inside` where it runs within a building or a room. */
   blocker(
     from: XY,
     to: XY,
     floor: number,
     wayOut = OUTDOORS,
   ): Side | 'inside' | null {
-    const {isBuilding, lowestFloor, highestFloor} = this.obstacles;
+    const {enclosure} = this.obstacles;
     const lengthM = metresBetween(from, to);
     const middle = between(from, to, 0.5);
-    for (const shape of searchAround(this.boxes, from, to)) {
-      if (floor < lowestFloor[shape] || floor > highestFloor[shape]) {
+    for (const shape of this.boxes.along(from, to)) {
+      if (!this.isOnFloor(shape, floor)) {
         continue;
       }
-      const isHome = wayOut.buildings.includes(shape);
-      const freeM = isHome ? wayOut.withinM : TOUCH_M;
+      const isHome = wayOut.from.includes(shape);
+      const freeM =
+        isHome && !wayOut.staysIn?.includes(shape) ? wayOut.withinM : TOUCH_M;
       const side = this.findSide(shape, (a, b) => {
         const atM = meetingFraction(from, to, a, b) * lengthM;
         return atM > freeM && atM < lengthM - TOUCH_M;
@@ -103,7 +137,11 @@ export class ObstacleMap {
       if (side) {
         return side;
       }
-      if (isBuilding[shape] && !isHome && this.encloses(shape, middle)) {
+      if (
+        enclosure[shape] !== Enclosure.none &&
+        !isHome &&
+        this.encloses(shape, middle)
+      ) {
         return 'inside';
       }
     }

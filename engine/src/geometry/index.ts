@@ -2,14 +2,4 @@ export * from './BoxIndex';
 export * from './ObstacleMap';
 export * from './plane';
 export * from './PointIndex';
-export {
-  hypot,
-  indexByBox,
-  meetingFraction,
-  metresBetweenLines,
-  metresToLine,
-  rayCrosses,
-  searchAround,
-  sideOf,
-  skewDeg,
-} from './sightlines';
+export * from './sightlines';

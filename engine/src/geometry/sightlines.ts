@@ -1,15 +1,4 @@
-import Flatbush from 'flatbush';
-
-import {
-  between,
-  bearingBetween,
-  boxOf,
-  closestOn,
-  metresBetween,
-  type XY,
-} from './plane';
-
-export {between, bearingBetween, closestOn, metresBetween, type XY};
+import {between, closestOn, metresBetween, type XY} from './plane';
 
 // Math.hypot is several times slower, and these run in hot loops.
 export const hypot = (dx: number, dy: number) => Math.sqrt(dx * dx + dy * dy);
@@ -54,29 +43,12 @@ export function skewDeg(heading: number, otherHeading: number): number {
   return Math.min(apart, 180 - apart);
 }
 
-const NOWHERE_M = 1e9;
-
-/** Indexes each item by the box around its points. */
-export function indexByBox<T>(
-  items: readonly T[],
-  pointsOf: (item: T, index: number) => readonly XY[],
-): Flatbush {
-  // Flatbush cannot be empty.
-  const boxes = new Flatbush(items.length || 1, 16, Float32Array);
-  if (items.length === 0) {
-    boxes.add(NOWHERE_M, NOWHERE_M);
-  }
-  items.forEach((item, index) => {
-    boxes.add(...boxOf(pointsOf(item, index)));
-  });
-  boxes.finish();
-  return boxes;
+/** The point this far to the left of `at`, for someone who heads from a to b. */
+export function leftOf(at: XY, a: XY, b: XY, metres: number): XY {
+  const scale = metres / (metresBetween(a, b) || 1);
+  return {x: at.x - (b.y - a.y) * scale, y: at.y + (b.x - a.x) * scale};
 }
 
-export const searchAround = (boxes: Flatbush, a: XY, b: XY, marginM = 0) =>
-  boxes.search(
-    Math.min(a.x, b.x) - marginM,
-    Math.min(a.y, b.y) - marginM,
-    Math.max(a.x, b.x) + marginM,
-    Math.max(a.y, b.y) + marginM,
-  );
+/** The point this far from a towards b, and no further than b. */
+export const towards = (a: XY, b: XY, metres: number) =>
+  between(a, b, Math.min(1, metres / (metresBetween(a, b) || 1)));

@@ -1,4 +1,6 @@
-import type {Way} from './network';
+import type {Way} from './facts';
+
+type Levelled = Pick<Way, 'floors' | 'tier'>;
 
 const TIER_FLOORS = {
   tunnel: [-Infinity, -0.5],
@@ -7,21 +9,22 @@ const TIER_FLOORS = {
 };
 
 /** The lowest and the highest floor that something may be on. */
-export function floorSpan({floors, tier}: Pick<Way, 'floors' | 'tier'>) {
+export function floorSpan({floors, tier}: Levelled) {
   return floors.length > 0
     ? [floors[0], floors[floors.length - 1]]
     : TIER_FLOORS[tier];
 }
 
-export function nearestFloor(way: Way, floor: number): number {
-  const [low, high] = floorSpan(way);
-  return Math.max(low, Math.min(high, floor));
+export function nearestFloor(way: Levelled, floor: number): number {
+  const span = floorSpan(way);
+  return Math.max(span[0], Math.min(span[1], floor));
 }
 
 /** Where the floor is not known, the street's level is meant. */
-export function isOnFloor(way: Way, floor: number | null): boolean {
-  const [low, high] = floorSpan(way);
-  return floor === null
-    ? way.tier === 'ground' && low <= 0 && high >= 0
-    : low <= floor && high >= floor;
+export const isOnFloor = (way: Levelled, floor: number | null) =>
+  nearestFloor(way, floor ?? 0) === (floor ?? 0);
+
+export function shareAFloor(one: Levelled, other: Levelled): boolean {
+  const [a, b] = [floorSpan(one), floorSpan(other)];
+  return a[0] <= b[1] && b[0] <= a[1];
 }

@@ -1,6 +1,7 @@
 export * from './addresses';
 export * from './basemap';
 export * from './encoding';
+export * from './facts';
 export * from './floors';
 export * from './hours';
 export * from './lines';

@@ -1,169 +1,70 @@
-import {
-  boundsContain,
-  distanceM,
-  LIMITS,
-  localPlane,
-  REFUSAL_WORDS,
-  type Access,
-  type Bounds,
-  type Entrance,
-  type LatLng,
-  type Profile,
-  type Route,
-  type RouteRefusal,
-  type RouteRequest,
-} from '@navmap/core';
-import Flatbush from 'flatbush';
-import {v4 as uuid} from 'uuid';
+import type {Bounds} from '@navmap/core';
 
-import type {CityRecords} from '../pack/records';
-import {describeRoute} from './directions/describeRoute';
-import {Trace} from './directions/Trace';
-import {Doors, type Door} from './Doors';
-import {joinDoor, linkFrom, type Approach} from './ends/joinDoor';
-import {joinStart} from './ends/joinStart';
-import {Terrain} from './ends/Terrain';
-import {ObstacleMap} from '../geometry/ObstacleMap';
+import type {HoursReader} from '../pack/hours';
 import type {Network} from '../pack/network';
-import {accessByRecord, corrected} from './rules/corrections';
-import {byProfile} from './rules/profiles';
-import type {Anchor} from './search/anchors';
+import type {CityRecords} from '../pack/records';
+import {Destinations} from './Destinations';
+import {blocksOf, type BlockedSpot} from './ends/blocks';
+import {Router} from './Router';
+import {corrected} from './rules/corrections';
+import {opennessReader} from './rules/periods';
+import {RULES} from './rules/profiles';
+import {indexNetwork, onPlane, type Steps} from './search/IndexedNetwork';
+import {priceNetwork} from './search/PricedNetwork';
 
-const OFFER_ORDER: Access[] = ['yes', 'limited', 'unknown', 'no'];
-/** This many nearer doors that cannot be reached mean that the start is what is cut off. */
-const MOST_ALTERNATIVES_TRIED = 20;
-
-export interface Router {
-  /** Null for an entrance that the city does not have. */
-  route(request: RouteRequest): Route | RouteRefusal | null;
+interface RouterOptions {
+  /** The records as the map gave them, where the team has changed them since. */
+  mapped?: CityRecords;
+  /** Without it no hours can be read, and whatever has any is told as maybe shut. */
+  readHours?: HoursReader;
+  now?: () => number;
 }
 
-const refusal = <Code extends RouteRefusal['code']>(code: Code) => ({
-  code,
-  message: REFUSAL_WORDS[code],
-});
-
-/** `records` include the team's corrections, which may add or move doors and close lifts and ramps. */
-export function createRouter(
+/** Prices the network and builds its indexes. `records` may add or move doors, and close lifts, ramps and spots. */
+export function* openRouter(
   imported: Network,
   records: CityRecords,
   bounds: Bounds,
-): Router {
-  const doors = new Doors(records);
-  const access = accessByRecord(records);
-  const network = corrected(imported, ({id}) => access.get(id));
-  const ground = {
+  {
+    mapped = records,
+    readHours = () => null,
+    now = Date.now,
+  }: RouterOptions = {},
+): Steps<Router> {
+  const destinations = new Destinations(records);
+  yield;
+  const graph = corrected(imported, mapped, records);
+  yield;
+  const network = yield* indexNetwork(graph);
+  yield;
+  const wheelchair = yield* priceNetwork(network, RULES.wheelchair);
+  yield;
+  const blind = yield* priceNetwork(network, RULES.walk_blind);
+  return new Router({
     network,
-    shapeBoxes: Flatbush.from(network.shapeBoxes),
-    obstacles: new ObstacleMap(network.obstacles),
-    tramTracks: new ObstacleMap(network.tramTracks),
-  };
-  const terrains = byProfile(profile => new Terrain(ground, profile));
-  const plane = localPlane(network.origin);
-  const onPlane = ({lat, lng}: LatLng) => ({x: plane.x(lng), y: plane.y(lat)});
+    priced: {wheelchair, walk_blind: blind},
+    destinations,
+    bounds,
+    closures: records.closures.map(closure => {
+      const spot: BlockedSpot = {
+        ...onPlane(network, closure),
+        floor: closure.floor,
+        cause: 'closed',
+      };
+      return {spot, blocks: blocksOf(network, spot), until: closure.until};
+    }),
+    opennessOf: opennessReader(readHours, imported.origin.lat),
+    now,
+  });
+}
 
-  function approach(
-    profile: Profile,
-    start: Anchor,
-    entrance: Entrance,
-  ): Approach {
-    return profile === 'wheelchair' && entrance.access === 'no'
-      ? 'obstructed'
-      : joinDoor(terrains[profile], start, entrance, onPlane(entrance));
+/** `openRouter` in one go. */
+export function createRouter(...city: Parameters<typeof openRouter>): Router {
+  const steps = openRouter(...city);
+  for (;;) {
+    const {done, value} = steps.next();
+    if (done) {
+      return value;
+    }
   }
-
-  function refuse(
-    {origin, profile}: RouteRequest,
-    start: Anchor,
-    door: Door,
-    why: Approach,
-  ): RouteRefusal {
-    const canReach = (entrance: Entrance) =>
-      distanceM(origin, entrance) <= LIMITS.routeLengthM &&
-      Array.isArray(approach(profile, start, entrance));
-    const otherEntrances = doors
-      .othersOf(door)
-      .filter(canReach)
-      .sort(
-        (a, b) =>
-          OFFER_ORDER.indexOf(a.access) - OFFER_ORDER.indexOf(b.access) ||
-          distanceM(origin, a) - distanceM(origin, b),
-      );
-    const isBarredToWheels =
-      profile === 'wheelchair' &&
-      (why === 'obstructed' ||
-        Array.isArray(approach('walk_blind', start, door.entrance)));
-    if (!isBarredToWheels) {
-      return {...refusal('no_mapped_path'), otherEntrances, alternative: null};
-    }
-    let tries = 0;
-    let alternative: Door | null = null;
-    for (const other of doors.accessibleNear(door)) {
-      alternative = canReach(other.entrance) ? other : null;
-      if (alternative || ++tries === MOST_ALTERNATIVES_TRIED) {
-        break;
-      }
-    }
-    return {
-      ...refusal('no_step_free_route'),
-      otherEntrances,
-      alternative,
-      canGoAnyway: false,
-    };
-  }
-
-  function route(request: RouteRequest): Route | RouteRefusal | null {
-    const {origin, profile} = request;
-    const door = doors.find(request.entranceId ?? '', request.placeId);
-    if (!door) {
-      return null;
-    }
-    const {entrance, place} = door;
-    const terrain = terrains[profile];
-    // The bounds run through the outermost paths, so someone just beyond them may still be beside one.
-    const start = joinStart(terrain, onPlane(origin), origin.floor ?? null);
-    if (!start) {
-      // There may be paths all round, and none that a wheelchair can use.
-      if (
-        profile === 'wheelchair' &&
-        joinStart(terrains.walk_blind, onPlane(origin), origin.floor ?? null)
-      ) {
-        return {
-          ...refusal('no_step_free_route'),
-          otherEntrances: [],
-          alternative: null,
-          canGoAnyway: false,
-        };
-      }
-      return refusal(
-        boundsContain(bounds, origin) ? 'far_from_path' : 'outside_city',
-      );
-    }
-    if (distanceM(origin, entrance) > LIMITS.routeLengthM) {
-      return refusal('route_too_long');
-    }
-    const anchors = approach(profile, start.anchor, entrance);
-    const walk =
-      Array.isArray(anchors) && terrain.finder.find(start.anchor, anchors);
-    if (!walk) {
-      return refuse(request, start.anchor, door, anchors);
-    }
-    const link = linkFrom(ground, walk.to, onPlane(entrance));
-    return {
-      id: uuid(),
-      originLat: origin.lat,
-      originLng: origin.lng,
-      entranceId: entrance.id,
-      entrance,
-      placeName: place.name,
-      profile,
-      ...describeRoute(new Trace(network, start, walk, link), plane, {
-        profile,
-        entrance,
-        placeName: place.name,
-      }),
-    };
-  }
-
-  return {route};
 }

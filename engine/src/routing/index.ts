@@ -1,8 +1,3 @@
 export * from './createRouter';
-export * from './rules/corrections';
-export * from './rules/profiles';
-export * from './rules/types';
-export * from './rules/wheelchair';
-export * from './search/groups';
-export * from './search/landmarks';
-export * from './search/prices';
+export type {Router} from './Router';
+export {TURN_FROM_DEG} from './rules/types';

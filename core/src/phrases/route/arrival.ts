@@ -1,8 +1,9 @@
-import type {FacilityType, Route} from '../../contract';
-import {counted, floorWords, spokenDistance} from '../measures';
+import type {DoorKind, FacilityType, Route} from '../../contract';
+import {counted, spokenDistance} from '../measures';
+import {floorName} from './climbs';
 import {sideWord} from './turns';
 
-type Ending = Pick<Route, 'entrance' | 'placeName' | 'destination'>;
+export type Ending = Pick<Route, 'entrance' | 'placeName' | 'destination'>;
 
 const FACILITY_NOUNS: Record<FacilityType, string> = {
   entrance: 'entrance',
@@ -19,8 +20,25 @@ export const DOOR_ACCESS_WORDS = {
   no: 'The door is not wheelchair accessible',
 };
 
-export const floorName = (floor: number) =>
-  `${floor === 0 ? 'the ' : ''}${floorWords(floor)}`;
+export const GUESSED_DOOR_WORDS =
+  'The door is not mapped, so this spot is approximate';
+export const SIDE_UNKNOWN_WORDS =
+  'The map does not show which side of the street it is on';
+
+const DOOR_NOUNS: Record<DoorKind, string> = {
+  hinged: 'hinged door',
+  swinging: 'swing door',
+  sliding: 'sliding door',
+  folding: 'folding door',
+  revolving: 'revolving door',
+  open: 'open doorway',
+};
+
+/** For a spot that is guessed, or lies beyond the mapped paths. */
+export const roughMetres = (metres: number) =>
+  Math.max(1, Math.round(metres / 5)) * 5;
+export const roughDistance = (metres: number) =>
+  `about ${spokenDistance(roughMetres(metres))}`;
 
 /** What the path ends at: "the toilet", or the place. */
 export const goalName = ({placeName, destination}: Ending) =>
@@ -38,7 +56,7 @@ export function remainderWords({placeName, destination}: Ending) {
   const where = [
     inside && 'inside',
     floor !== undefined && `on ${floorName(floor)}`,
-    metres !== undefined && `about ${spokenDistance(metres)} on`,
+    metres !== undefined && `${roughDistance(metres)} on`,
   ].filter(Boolean);
   const subject = facility ? `The ${FACILITY_NOUNS[facility.type]}` : placeName;
   return `${subject} is ${where.join(', ')}`;
@@ -53,19 +71,18 @@ export function arrivalName(ending: Ending): string {
   return [
     goal,
     isNamed && entrance.name,
-    entrance.floor && `on ${floorName(entrance.floor)}`,
+    ending.destination.remainder?.floor === undefined &&
+      entrance.floor &&
+      `on ${floorName(entrance.floor)}`,
   ]
     .filter(Boolean)
     .join(', ');
 }
 
-export const GUESSED_DOOR_WORDS =
-  'The door is not mapped, so this spot is approximate';
-
-function whereWords({destination}: Ending) {
-  const {houseNumber, street, side, sideUnknown} = destination;
+function whereWords({entrance: {houseNumber}, destination}: Ending) {
+  const {street, side, sideUnknown} = destination;
   if (sideUnknown) {
-    return 'The map does not show which side of the street it is on';
+    return SIDE_UNKNOWN_WORDS;
   }
   const where = [
     houseNumber && `number ${houseNumber}`,
@@ -83,12 +100,16 @@ function neighbourWords({destination}: Ending) {
   return hands.length > 0 && `As you face it, ${hands.join(' and ')}`;
 }
 
-function doorWords({destination: {doorKind, stepCount}}: Ending) {
-  const steps = stepCount ? counted(stepCount, 'step') : '';
-  if (doorKind) {
-    return `The door is ${doorKind}${steps && `, with ${steps}`}`;
+function doorWords({entrance: {doorKind, opens, stepCount}}: Ending) {
+  if (!doorKind && !opens && !stepCount) {
+    return null;
   }
-  return steps && `The door has ${steps}`;
+  const door = `${opens === 'automatic' ? 'automatic ' : ''}${doorKind ? DOOR_NOUNS[doorKind] : 'door'}`;
+  const has = [
+    opens === 'button' && 'a push button',
+    stepCount && counted(stepCount, 'step'),
+  ].filter(Boolean);
+  return `${/^[aeiou]/.test(door) ? 'An' : 'A'} ${door}${has.length > 0 ? `, with ${has.join(' and ')}` : ''}`;
 }
 
 /** What helps once the path has ended, weightiest first: one utterance each, with no full stop. */

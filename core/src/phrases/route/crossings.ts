@@ -1,125 +1,139 @@
-import type {CrossingKind} from '../../contract';
+import type {
+  CrossingKind,
+  Junction,
+  Profile,
+  RouteCrossing,
+} from '../../contract';
+import {speakingTimeMs} from '../../speech/speakingTime';
 import {capitalised} from '../measures';
-import {leadingTo, type Onward, wayWords} from './onward';
+import {kerbWords} from './hazards';
 import {
   briefTurn,
   fullTurn,
   isStraight,
   sideWord,
-  type Turn,
+  withinBreath,
+  type Action,
   type Wording,
 } from './turns';
+import {leadingTo} from './ways';
 
-/** A gentler change of direction leads on along a street, and not to one of its sides. */
-export const TURNING_DEG = 45;
+const LONGEST_CUE_MS = 9500;
 
-export interface Crossing {
-  names: string[];
-  /** Just one of the names is crossed, as where a street changes its name at the junction. */
-  isOneOf: boolean;
-  noun: 'road' | 'service road' | 'driveway' | 'cycle path' | null;
-  rails: 'tram' | 'train' | null;
-  kind: CrossingKind | 'junction';
-  /** Carriageways with an island between them. */
-  parts: number;
-  /** Where the street that is being followed is crossed: -1 to its left side, 1 to its right. Else 0. */
-  toSide: number;
-  /** Where the traveller's side of the street is not known, the side from which they have to cross. Else 0. */
-  ifOnSide: number;
-  /** It lies straight ahead, and the turn is made on its far side. */
-  isBeforeTurn: boolean;
-}
-
-const CROSSING_WORDS: Record<Crossing['kind'], string> = {
-  sound: ' at signals with sound',
-  signals: ' at signals',
-  zebra: ' at a zebra crossing',
-  marked: ' at a marked crossing',
-  unknown: ' at a crossing of unknown kind',
-  unmarked: ' at an unmarked crossing',
-  unmapped: ', with no mapped crossing',
-  junction: ' at the junction',
+const KIND_WORDS: Record<CrossingKind, {at: string; cue: string}> = {
+  sound: {at: ' at signals with sound', cue: 'signals with sound'},
+  signals: {at: ' at signals', cue: 'signals'},
+  zebra: {at: ' at a zebra crossing', cue: 'zebra'},
+  marked: {at: ' at a marked crossing', cue: 'marked'},
+  unknown: {at: ' at a crossing of unknown kind', cue: 'kind not known'},
+  unmarked: {at: ' at an unmarked crossing', cue: 'unmarked'},
+  unmapped: {at: ', with no mapped crossing', cue: 'no mapped crossing'},
 };
 const RAIL_WORDS = {tram: 'tram tracks', train: 'railway tracks'};
+const SHAPE_WORDS: Record<Junction['shape'], string> = {
+  side_street: 'a side street',
+  t: 'a T junction',
+  crossroads: 'a crossroads',
+  complex: 'a large junction',
+};
 
-/** What is crossed, and with what help. */
-function crossedWords({names, isOneOf, noun, rails, kind, parts}: Crossing) {
-  const road =
-    names.join(isOneOf ? ' or ' : ' and ') || (noun && `the ${noun}`);
-  const tracks = rails && `${road ? '' : 'the '}${RAIL_WORDS[rails]}`;
-  const where =
-    kind !== 'unmapped' || noun === 'road' ? CROSSING_WORDS[kind] : '';
-  return {
-    what:
-      [road, tracks].filter(Boolean).join(' and ') +
-      (parts > 1 ? ` in ${parts} parts` : ''),
-    where,
-    // For a sentence about the road's sides, which the tracks do not share.
-    road,
-    how: `${tracks ? ` over ${tracks}` : ''}${where}`,
-    // At the kerb, "Cross" would sound like a signal to go.
-    spot: road ? 'Crossing' : capitalised(RAIL_WORDS[rails ?? 'train']),
-  };
+const roadWords = ({names, road}: RouteCrossing) =>
+  names.join(' and ') || (road ? `the ${road}` : '');
+
+/** Nobody expects a mapped crossing at a driveway or at tracks, so its lack goes unsaid. */
+const kindWords = ({kind, road}: RouteCrossing) =>
+  kind === 'unmapped' && road !== 'road' ? null : KIND_WORDS[kind];
+
+/** "a crossroads". Its lights are told where they are not the crossing's own. */
+export function junctionWords(junction: Junction, crossing?: RouteCrossing) {
+  const hasOwnSignals =
+    crossing?.kind === 'sound' || crossing?.kind === 'signals';
+  const lights =
+    junction.signals && !hasOwnSignals ? ' with traffic lights' : '';
+  return `${SHAPE_WORDS[junction.shape]}${lights}`;
+}
+
+function crossingInstruction(step: Action, crossing: RouteCrossing): string {
+  const {names, rails, parts, toSide, turnAfterDeg} = crossing;
+  const {onward} = step;
+  const road = roadWords(crossing);
+  const tracks = rails && RAIL_WORDS[rails];
+  const how = `${parts ? ` in ${parts} parts` : ''}${kindWords(crossing)?.at ?? ''}`;
+  const what = road
+    ? `${road}${tracks ? ` and ${tracks}` : ''}`
+    : `the ${tracks}`;
+  const isAlongIt = onward.name !== undefined && names.includes(onward.name);
+  const onto = onward.name && `onto ${onward.name}`;
+
+  if (turnAfterDeg === undefined) {
+    const isNew = !onward.staying && !isAlongIt;
+    const goal = isNew && (onto ?? (names.length === 0 && leadingTo(onward)));
+    return `${fullTurn(step)} and cross ${what}${how}${goal ? `, ${goal}` : ''}`;
+  }
+  const goal = isAlongIt ? 'along it' : (onto ?? leadingTo(onward));
+  return toSide && road
+    ? `Cross to the ${sideWord(toSide)} side of ${road}${tracks ? ` over ${tracks}` : ''}${how}, then ${briefTurn({turnAngleDeg: turnAfterDeg}).toLowerCase()} ${goal}`
+    : `Cross ${what}${toSide ? ` on your ${sideWord(toSide)}` : ''}${how}, then ${fullTurn({turnAngleDeg: turnAfterDeg}).toLowerCase()} ${goal}`;
+}
+
+/** At the kerb, "Cross" would sound like a signal to go. */
+function cueOpening(step: Action, crossing: RouteCrossing): string {
+  const {names, road, rails, toSide, beforeTurn} = crossing;
+  const what = [
+    names.join(' and ') || road || (rails && RAIL_WORDS[rails]),
+    kindWords(crossing)?.cue,
+  ].filter(Boolean);
+  const turn =
+    toSide || beforeTurn || isStraight(step) ? '' : `${briefTurn(step)}. `;
+  return `${turn}Crossing ${toSide ? `on your ${sideWord(toSide)}` : 'ahead'}: ${what.join(', ')}`;
+}
+
+function crossingKerbWords({kerb, kerbCm}: RouteCrossing) {
+  return kerb === 'low' && !kerbCm
+    ? 'Low kerbs'
+    : kerb && kerbWords({cm: kerbCm, raised: kerb === 'raised' || undefined});
+}
+
+const listed = (words: (string | false | undefined)[]) =>
+  capitalised(words.filter(Boolean).join(', '));
+
+/** The street and the kind, then what helps and what to listen for. Where that runs long, the aids that she can feel for go unsaid. */
+function kerbCue(step: Action, crossing: RouteCrossing, profile: Profile) {
+  const {road, rails, parts, trafficFrom} = crossing;
+  const isBlind = profile === 'walk_blind';
+  const aids = [
+    crossing.button && 'push button',
+    isBlind && crossing.vibration && 'vibration',
+    isBlind && crossing.tactile && 'tactile paving',
+  ].filter(Boolean);
+  const rest = [
+    listed([
+      parts ? `${parts} parts` : crossing.island && 'island',
+      parts !== undefined && crossing.island && 'with an island',
+      road && rails && RAIL_WORDS[rails],
+      crossing.cycleLane && 'cycle lane',
+    ]),
+    trafficFrom &&
+      `${parts ? 'Cars first' : 'One-way, cars'} from the ${sideWord(trafficFrom)}`,
+    !isBlind && crossingKerbWords(crossing),
+  ];
+  const opening = cueOpening(step, crossing);
+  const cue = () => [opening, listed(aids), ...rest].filter(Boolean).join('. ');
+  while (aids.length > 1 && speakingTimeMs(cue(), 1) > LONGEST_CUE_MS) {
+    aids.pop();
+  }
+  return cue();
 }
 
 /** Says what is there, and never that it is safe. */
-export function crossingWording(
-  turn: Turn,
-  crossing: Crossing,
-  onward: Onward,
-): Wording {
-  const {names, kind, toSide, ifOnSide, isBeforeTurn} = crossing;
-  const {what, where, road, how, spot} = crossedWords(crossing);
-  const onSide =
-    ifOnSide === 0 ? '' : `you are on the ${sideWord(ifOnSide)} side`;
-  const briefIf = onSide && `, if ${onSide}`;
-  const leadsElsewhere =
-    !onward.staying && onward.name !== '' && !names.includes(onward.name);
-  const towards = names.length > 0 ? '' : leadingTo(onward);
-  const onto = leadsElsewhere ? `onto ${onward.name}` : towards;
-  const turning = fullTurn(turn);
-  const leading = onto && ` ${onto}`;
-
-  if (toSide !== 0 && turn.angleDeg * toSide < TURNING_DEG) {
-    const side = sideWord(toSide);
-    return {
-      instruction: onSide
-        ? `If ${onSide} of ${road}, cross to its ${side} side${how}. Either way, ${turning.toLowerCase()}${leading}`
-        : `Cross to the ${side} side of ${road}${how}, then ${turning.toLowerCase()}${leading}`,
-      brief: `${spot} on your ${side}${briefIf}`,
-    };
-  }
-  if (isBeforeTurn && Math.abs(turn.angleDeg) >= TURNING_DEG) {
-    return {
-      instruction: `Cross ${what}${where}, then ${turning.toLowerCase()}${leading}`,
-      brief: `${spot} ahead. Beyond it, ${briefTurn(turn).toLowerCase()}`,
-    };
-  }
-  const brief = `${isStraight(turn) ? '' : `${briefTurn(turn)}. `}${spot} ahead${briefIf}`;
-  if (onSide) {
-    return {
-      instruction: `${turning}${leading}. If ${onSide}${toSide === 0 ? `, you cross ${what}${where}` : ` of ${road}, you cross it${how}`}`,
-      brief,
-    };
-  }
-  const goal = kind === 'junction' || toSide !== 0 ? onto : towards;
-  return {
-    instruction: `${turning} and cross ${what}${where}${goal && `, ${goal}`}`,
-    brief,
-  };
-}
-
-/** For a start in the middle of a street that the route leaves at once. */
-export function unknownSideWording(names: string[], onward: Onward): Wording {
-  const street = names.join(' or ') || 'the road';
-  return {
-    instruction: `Your side of ${street} is not known. You may have to cross it first${names.length > 0 ? '' : `, ${leadingTo(onward)}`}`,
-    brief: `You may have to cross ${street}`,
-  };
-}
-
-/** The traveller's position may be off, so they may be over the tracks already. */
-export const tracksAtStartWording = (onward: Onward): Wording => ({
-  instruction: `You may have to cross tram tracks to reach ${wayWords(onward)}`,
-  brief: 'You may have to cross tram tracks',
+export const crossingWording = (
+  step: Action,
+  crossing: RouteCrossing,
+  profile: Profile,
+): Wording => ({
+  instruction: withinBreath(
+    crossingInstruction(step, crossing),
+    step.junction && `It is ${junctionWords(step.junction, crossing)}`,
+  ),
+  brief: kerbCue(step, crossing, profile),
 });

@@ -1,38 +1,27 @@
-import type {RouteStep, Side, WayAhead} from '../../contract';
+import type {RouteStep} from '../../contract';
 import {briefTurn, isStraight, sideWord} from './turns';
+import {wayName} from './ways';
 
-/** "Markt", "the path along Markt", "the corridor" */
-export function wayName({noun, name, alongside}: WayAhead): string {
-  if (!name) {
-    return `the ${noun}`;
-  }
-  return alongside ? `the ${noun} along ${name}` : name;
-}
-
-/** The side of the street, in terms that can be checked by ear. */
-export const keepTrafficWords = (side: Side) =>
-  `Keep the traffic on your ${sideWord(-side)}`;
-
-/** Once a crossing is behind the traveller: "Now on Markt, with the traffic on your right". */
-export function afterCrossingWords({onward, side}: RouteStep): string | null {
-  if (!onward?.name && !side) {
-    return null;
-  }
+/** Once a crossing is behind the traveller: "Turn right. Now on Markt, with the traffic on your right". */
+export function afterCrossingWords({onward, side, crossing}: RouteStep) {
+  const turnAngleDeg = crossing?.turnAfterDeg;
   const traffic = side ? `, with the traffic on your ${sideWord(-side)}` : '';
-  return `Now on ${onward ? wayName(onward) : 'the sidewalk'}${traffic}`;
+  const words = [
+    turnAngleDeg && briefTurn({turnAngleDeg}),
+    onward && (onward.name || side) && `Now on ${wayName(onward)}${traffic}`,
+  ];
+  return words.filter(Boolean).join('. ') || null;
 }
 
 /** A step in the fewest words, to follow "then" or "next": "Turn left", "Crossing of Markt". */
 export function stepLabel(step: RouteStep): string {
-  const {crossing, turnAngleDeg, shiftM = 0} = step;
+  const {crossing} = step;
   if (!crossing) {
     return step.brief;
   }
-  const turn = {angleDeg: turnAngleDeg, shiftM};
-  const label = crossing.road
-    ? `Crossing${crossing.names.length > 0 ? ` of ${crossing.names[0]}` : ''}`
-    : 'Tracks';
-  return isStraight(turn) || crossing.beforeTurn
-    ? label
-    : `${briefTurn(turn)}, to the ${crossing.road ? 'crossing' : 'tracks'}`;
+  const {road, names, beforeTurn, toSide} = crossing;
+  if (!beforeTurn && !toSide && !isStraight(step)) {
+    return `${briefTurn(step)}, to the ${road ? 'crossing' : 'tracks'}`;
+  }
+  return road ? `Crossing of ${names[0] ?? `a ${road}`}` : 'Tracks';
 }

@@ -1,8 +1,15 @@
-export * from './crossings';
+export {
+  arrivalHelp,
+  arrivalName,
+  goalName,
+  GUESSED_DOOR_WORDS,
+  remainderWords,
+  type Ending,
+} from './arrival';
+export {floorName} from './climbs';
+export * from './cues';
+export {hazardWords} from './hazards';
 export * from './instructions';
 export * from './notices';
-export type {Onward} from './onward';
-export {STRAIGHT_UNDER_DEG, type Wording} from './turns';
-export * from './arrival';
-export * from './cues';
-export * from './hazards';
+export {STRAIGHT_UNDER_DEG, type Action} from './turns';
+export {keepTrafficWords, wayName} from './ways';

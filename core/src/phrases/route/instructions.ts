@@ -1,167 +1,171 @@
-import {compassPoint, counted, floorWords, spokenDistance} from '../measures';
-import {leadingTo, type Onward, wayWords} from './onward';
+import type {Profile, RouteStep, Side, WayAhead} from '../../contract';
+import {compassPoint, spokenDistance} from '../measures';
+import {
+  arrivalName,
+  goalName,
+  GUESSED_DOOR_WORDS,
+  remainderWords,
+  roughDistance,
+  SIDE_UNKNOWN_WORDS,
+  type Ending,
+} from './arrival';
+import {barrierName, cautionWords} from './cautions';
+import {climbWording} from './climbs';
+import {crossingWording, junctionWords} from './crossings';
 import {
   briefTurn,
   fullTurn,
   isStraight,
   sideWord,
   turnAnd,
-  type Turn,
+  withinBreath,
+  type Action,
   type Wording,
 } from './turns';
+import {keepTrafficWords, leadingTo, wayWords} from './ways';
 
-export interface Flight {
-  noun: 'stairs' | 'step' | 'escalator' | 'moving walkway';
-  /** 1 up, -1 down, 0 unknown. */
-  rise: number;
-  stepCount: number | null;
-  floor: number | null;
-}
+const TACTILE_WORDS = 'It has tactile paving';
 
-const RISE_WORDS = [' down', '', ' up'];
+const sentences = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join('. ');
 
 /** A named one is not gone "across", as many are streets and that would sound like a crossing. */
-const isOpenSquare = ({noun, name}: Onward) => noun === 'square' && name === '';
+const isOpenSquare = ({noun, name}: WayAhead) => noun === 'square' && !name;
 
-/** `side` is that of the street which the start lies on. Someone whose position is off can hear that it is. */
 export function departWording(
   bearing: number,
-  onward: Onward,
-  side: number,
+  onward: WayAhead,
+  side: Side | undefined,
+  isFromDoor: boolean,
 ): Wording {
   const isSquare = isOpenSquare(onward);
-  const way = `${side === 0 ? '' : `the ${sideWord(side)} side of `}${wayWords(onward)}`;
+  const way = wayWords(onward);
+  const door = isFromDoor && "Leave by the building's door";
+  const traffic = side && keepTrafficWords(side);
+  const head = `Head ${compassPoint(bearing)} ${isSquare ? 'across' : 'on'} ${way}`;
   return {
-    instruction: `Head ${compassPoint(bearing)} ${isSquare ? 'across' : 'on'} ${way}`,
-    brief: `${isSquare ? 'Go across' : 'Follow'} ${way}`,
+    instruction: sentences(door, head, traffic),
+    brief: sentences(
+      door,
+      `${isSquare ? 'Go across' : 'Follow'} ${way}`,
+      traffic,
+    ),
   };
 }
 
-export function turnWording(turn: Turn, onward: Onward): Wording {
-  let rest = `onto ${wayWords(onward)}`;
+function ontoWords({onward, shiftM}: Action): string {
+  const {noun, name, staying, alongside} = onward;
   if (isOpenSquare(onward)) {
-    rest = `across ${wayWords(onward)}`;
-  } else if (onward.noun === 'corridor' || onward.noun === 'tunnel') {
-    rest = `${onward.staying ? 'in' : 'into'} ${wayWords(onward)}`;
-  } else if (onward.staying) {
-    rest = onward.name
-      ? `${onward.alongside || turn.shiftM !== 0 ? 'along' : 'to stay on'} ${onward.name}`
-      : leadingTo(onward);
+    return `across ${wayWords(onward)}`;
   }
-  return {
-    instruction: `${fullTurn(turn)} ${rest}`,
-    brief: briefTurn(turn),
-  };
+  if (noun === 'corridor' || noun === 'tunnel') {
+    return `${staying ? 'in' : 'into'} ${wayWords(onward)}`;
+  }
+  if (!staying) {
+    return `onto ${wayWords(onward)}`;
+  }
+  return name
+    ? `${alongside || shiftM ? 'along' : 'to stay on'} ${name}`
+    : leadingTo(onward);
 }
 
-export function flightWording(
-  turn: Turn,
-  {noun, rise, stepCount, floor}: Flight,
-  onward: Onward,
-): Wording {
-  const way = `take the ${noun}${RISE_WORDS[rise + 1]}`;
-  const count = stepCount === null ? '' : `, ${counted(stepCount, 'step')},`;
-  const goal = floor === null ? leadingTo(onward) : `to ${floorName(floor)}`;
-  return turnAnd(turn, `${way}${count} ${goal}`, way);
-}
-
-const floorName = (floor: number) =>
-  `${floor === 0 ? 'the ' : ''}${floorWords(floor)}`;
-
-export function liftWording(
-  to: number | 'street' | null,
-  rise: number,
-  onward: Onward,
-): Wording {
-  const lift = `Take the lift${RISE_WORDS[rise + 1]}`;
-  const level = typeof to === 'number' ? floorName(to) : 'street level';
-  const brief = to === null ? lift : `${lift} to ${level}`;
-  return {
-    instruction:
-      typeof to === 'number' ? brief : `${brief}, ${leadingTo(onward)}`,
-    brief,
-  };
-}
-
-export function noSidewalkWording(turn: Turn, onward: Onward): Wording {
-  const {instruction, brief} = turnWording(turn, onward);
-  return {
-    instruction: `${instruction}, with no sidewalk`,
-    brief: `${brief}. No sidewalk`,
-  };
-}
-
-export function platformWording(turn: Turn, onward: Onward): Wording {
-  return {
-    instruction: `${fullTurn(turn)} onto the platform ${leadingTo(onward)}, and mind its edge`,
-    brief: `${briefTurn(turn)}. Platform edge`,
-  };
-}
-
-export function barrierWording(
-  turn: Turn,
-  barrier: string,
-  onward: Onward,
-): Wording {
-  const action = `pass the ${barrier}`;
-  return turnAnd(turn, `${action} ${leadingTo(onward)}`, action);
-}
-
-/** A street that opens on the other side, and need not be crossed. */
-export function sideStreetWording(
-  turn: Turn,
-  name: string,
-  streetAngleDeg: number,
-  onward: Onward,
-): Wording {
-  const side = `on the ${sideWord(streetAngleDeg)}`;
-  return {
-    instruction:
-      name && name !== onward.name
-        ? `${fullTurn(turn)} past ${name} ${side}`
-        : `${fullTurn(turn)} past a side street ${side}, ${onward.name ? `on ${onward.name}` : leadingTo(onward)}`,
-    brief: `Side street ${side}`,
-  };
-}
-
-/** From a street's middle, the side tells a traveller on either sidewalk whether they have to cross. */
-export function unmappedWording(
-  turn: Turn,
-  metres: number,
-  placeName: string,
-  isFromStreet: boolean,
-): Wording {
-  const length = metres < 1.5 ? 'metre' : spokenDistance(metres);
-  const side =
-    isFromStreet && !isStraight(turn)
-      ? `, on the ${sideWord(turn.angleDeg)} side of the street`
+function turnWording(step: Action): Wording {
+  const {junction, onward} = step;
+  if (junction?.side) {
+    const hand = `on the ${sideWord(junction.side)}`;
+    const street =
+      junction.name && junction.name !== onward.name
+        ? `${junction.name} ${hand}`
+        : `a side street ${hand}, ${onward.name ? `on ${onward.name}` : leadingTo(onward)}`;
+    return {
+      instruction: `${fullTurn(step)} past ${street}`,
+      brief: `Side street ${hand}`,
+    };
+  }
+  const where =
+    junction && junction.shape !== 'side_street'
+      ? `, at ${junctionWords(junction)}`
       : '';
   return {
-    instruction: `${fullTurn(turn)} for the last ${length} to ${placeName}${side}. This stretch is unmapped`,
-    brief: `${briefTurn(turn)}. Unmapped from here`,
+    instruction: `${fullTurn(step)} ${ontoWords(step)}${where}`,
+    brief: briefTurn(step),
   };
 }
 
-const ARRIVAL_WORDS = {
-  link: ', at the end of the unmapped stretch',
-  path: '',
-  street: '. The map does not show which side of the street it is on',
-};
-
-export function arriveWording(
-  door: {name: string; approximate: boolean},
-  placeName: string,
-  /** By an unmapped link, along a path, or along a street in whose middle the door is drawn. */
-  reached: 'link' | 'path' | 'street',
-): Wording {
-  const brief = `Arrive at ${placeName}`;
+function unmappedWording(step: Action, ending: Ending): Wording {
+  const {unmappedM = 0} = ending.destination;
+  const goal = goalName(ending);
+  const length = unmappedM < 1.5 ? 'metre' : spokenDistance(unmappedM);
   return {
-    instruction:
-      (door.name === placeName ? brief : `${brief}, ${door.name}`) +
-      ARRIVAL_WORDS[reached] +
-      (door.approximate
-        ? '. The door is not mapped, so this spot is approximate'
-        : ''),
-    brief,
+    instruction: ending.entrance.approximate
+      ? `${fullTurn(step)} towards ${goal}. Its door is unmapped, and may be ${roughDistance(unmappedM)} on`
+      : `${fullTurn(step)} for the last ${length} to ${goal}. This stretch is unmapped`,
+    brief: `${briefTurn(step)}. Unmapped from here`,
   };
 }
+
+function cautionWording(step: Action): Wording {
+  const {kind, cautions = [], climb, onward} = step;
+  if (kind === 'start_caution') {
+    const brief = cautionWords(cautions[0]);
+    return {instruction: `${brief} to reach ${wayWords(onward)}`, brief};
+  }
+  const barrier = climb ? undefined : cautions.find(c => c.kind === 'barrier');
+  const rest = cautions.filter(c => c !== barrier).map(cautionWords);
+  let own = climb ? climbWording(step, climb) : turnWording(step);
+  if (barrier) {
+    const isDoor = barrier.name?.endsWith('door');
+    const action = `${isDoor ? 'go through' : 'pass'} the ${barrierName(barrier)}`;
+    const goal = onward.name ? ontoWords(step) : leadingTo(onward);
+    own = turnAnd(step, `${action} ${goal}`, action);
+  }
+  return {
+    instruction: sentences(own.instruction, ...rest),
+    brief: sentences(
+      Boolean(barrier ?? climb ?? !isStraight(step)) && own.brief,
+      ...rest,
+    ),
+  };
+}
+
+function ownWording(step: Action, profile: Profile, ending: Ending): Wording {
+  if (step.crossing) {
+    return crossingWording(step, step.crossing, profile);
+  }
+  if (step.kind === 'unmapped') {
+    return unmappedWording(step, ending);
+  }
+  return step.cautions || step.climb ? cautionWording(step) : turnWording(step);
+}
+
+/** A step between the first and the last. A blind traveller also hears what is new since the step before. */
+export function actionWording(
+  step: Action,
+  before: RouteStep,
+  profile: Profile,
+  ending: Ending,
+): Wording {
+  const wording = ownWording(step, profile, ending);
+  const {side, onward} = step;
+  if (profile === 'walk_blind' && step.kind !== 'unmapped') {
+    wording.instruction = withinBreath(
+      wording.instruction,
+      side && side !== before.side && keepTrafficWords(side),
+      step.kind === 'turn' &&
+        onward.tactile &&
+        !before.onward?.tactile &&
+        TACTILE_WORDS,
+    );
+  }
+  return wording;
+}
+
+export const arriveWording = (ending: Ending): Wording => ({
+  instruction: sentences(
+    `Arrive at ${arrivalName(ending)}`,
+    ending.entrance.approximate && GUESSED_DOOR_WORDS,
+    ending.destination.sideUnknown && SIDE_UNKNOWN_WORDS,
+    remainderWords(ending),
+  ),
+  brief: `Arrive at ${goalName(ending)}`,
+});

@@ -1,126 +1,86 @@
 import {
   LIMITS,
-  type Entrance,
-  type Profile,
+  type Notice,
+  type NoticeKind,
   type RouteRefusal,
 } from '../../contract';
 import {counted, writtenDistance} from '../measures';
+import {
+  DOOR_ACCESS_WORDS,
+  remainderWords,
+  roughMetres,
+  type Ending,
+} from './arrival';
+import {FLOOR_CHANGE_WORDS} from './climbs';
 
-export const NO_STAIRS_NOTICE = 'No stairs on the map';
+type Words = string | ((notice: Notice, ending: Ending) => string);
 
-/** What a route holds. Counts are of things passed, and `...M` of metres walked. */
-export interface RouteFacts {
-  startGapM: number;
-  stairs: number;
-  escalators: number;
-  lifts: number;
-  crossings: number;
-  /** Crossed or not, by the traveller's side of the street. */
-  possibleCrossings: number;
-  crossingsWithSound: number;
-  unaidedCrossings: number;
-  unknownKerbCrossings: number;
-  otherUnknownKerbs: number;
-  railCrossings: number;
-  gates: number;
-  cobblesM: number;
-  roughM: number;
-  tiringSlopeM: number;
-  steepestPercent: number;
-  unknownSlopeM: number;
-  limitedM: number;
-  noSidewalkM: number;
-  unknownSidewalkM: number;
-  platformM: number;
-  indoorM: number;
-  privateM: number;
-  unmappedM: number;
-}
+const count =
+  (one: string, rest = '', many?: string) =>
+  (notice: Notice) =>
+    `${counted(notice.count ?? 1, one, many)}${rest}`;
+const length = ({metres = 0}: Notice) => writtenDistance(Math.max(1, metres));
+const stretch = (rest: string) => (notice: Notice) =>
+  `${length(notice)} ${rest}`;
 
-/** Shorter than this, a start is at the path and a stretch is not worth a notice. */
-const FAR_START_M = 15;
-const NOTABLE_M = 0.5;
-
-const count = (n: number, one: string, rest = '', many?: string) =>
-  n > 0 && `${counted(n, one, many)}${rest}`;
-const stretch = (metres: number, rest: string) =>
-  metres >= NOTABLE_M && `${writtenDistance(metres)} ${rest}`;
-
-const DOOR_NOTICES = {
-  yes: false,
-  limited: 'Wheelchair access at the door is limited',
-  no: 'The door is not wheelchair accessible',
-  unknown: 'Wheelchair access at the door is unknown',
-} as const;
-
-const wheelchairNotices = (facts: RouteFacts, door: Entrance) => [
-  count(
-    facts.unknownKerbCrossings,
-    'crossing',
-    ' with kerbs of unknown height',
+/** Each says no more than the map does. */
+const NOTICE_WORDS: Record<NoticeKind, Words> = {
+  no_stairs: 'No stairs on the map',
+  stairs: count('flight', ' of stairs'),
+  escalators: count(
+    'escalator or moving walkway',
+    '',
+    'escalators or moving walkways',
   ),
-  count(facts.otherUnknownKerbs, 'kerb', ' of unknown height'),
-  stretch(
-    facts.tiringSlopeM,
-    `of slope, up to ${Math.round(facts.steepestPercent)}%`,
-  ),
-  stretch(facts.unknownSlopeM, 'of slope of unknown steepness'),
-  stretch(facts.limitedM, 'marked as limited for wheelchairs'),
-  DOOR_NOTICES[door.access],
-];
+  lifts: count('lift'),
+  floor_change: FLOOR_CHANGE_WORDS,
+  crossings: notice =>
+    `${count('road crossing')(notice)}, ${notice.withSound || 'none'} known to have sound`,
+  unaided_crossings: count('crossing', ' with no known signals or markings'),
+  possible_crossings: count('possible crossing', ' before the route begins'),
+  rail_crossings: count('crossing', ' of tram or railway tracks'),
+  unknown_kerb_crossings: count('crossing', ' with kerbs of unknown height'),
+  unknown_kerbs: count('kerb', ' of unknown height'),
+  raised_kerbs: count('raised kerb'),
+  slope: notice =>
+    `${length(notice)} of slope, up to ${Math.round(notice.percent ?? 0)}%`,
+  unknown_slope: stretch('of slope of unknown steepness'),
+  slopes_not_mapped: 'Slopes are not mapped',
+  cobbles: stretch('of cobbles'),
+  rough: stretch('of ground that may be rough or soft'),
+  narrow: notice => `${length(notice)} of narrow path, down to ${notice.cm} cm`,
+  limited: stretch('marked as limited for wheelchairs'),
+  no_sidewalk: stretch('of road with no sidewalk'),
+  unknown_sidewalk: stretch('of road with no sidewalk on the map'),
+  platform: stretch('along a platform'),
+  barriers: count('gate or barrier', '', 'gates or barriers'),
+  unknown_barriers: count('barrier', ' of unknown kind'),
+  ford: count('ford', ', where water crosses the path'),
+  stepping_stones: 'Stepping stones over water',
+  tide: 'The tide can cover part of the route',
+  ladder: count('ladder'),
+  climbing: 'Part of the route is a steep mountain path',
+  key: 'A key is needed on the way',
+  fee: 'There is a fee on the way',
+  customers: 'Part of the route is for customers only',
+  hours: 'Part of the route may be shut at times',
+  indoors: stretch('indoors, which may be shut at times'),
+  private: stretch('of private path'),
+  start_door: "The route starts from the building's door",
+  start_gap: notice =>
+    `The first mapped path is ${length(notice)} from the start`,
+  unmapped_end: ({metres = 0}, {entrance}) =>
+    `The last ${writtenDistance(entrance.approximate ? roughMetres(metres) : Math.max(1, metres))} to the door is unmapped`,
+  guessed_door: 'The door is not mapped, so its position is approximate',
+  door_limited: DOOR_ACCESS_WORDS.limited,
+  door_no: DOOR_ACCESS_WORDS.no,
+  door_unknown: 'Wheelchair access at the door is unknown',
+  remainder: (_, ending) => remainderWords(ending) ?? '',
+};
 
-const blindNotices = (facts: RouteFacts) => [
-  count(
-    facts.crossings,
-    'road crossing',
-    `, ${facts.crossingsWithSound || 'none'} known to have sound`,
-  ),
-  count(
-    facts.unaidedCrossings,
-    'crossing',
-    ' with no known signals or markings',
-  ),
-  count(
-    facts.possibleCrossings,
-    'possible crossing',
-    ', where your side of the street is not known',
-  ),
-  stretch(facts.platformM, 'along a platform'),
-];
-
-/** What to expect, with the weightiest first. It says no more than the map does. */
-export function routeNotices(
-  facts: RouteFacts,
-  profile: Profile,
-  door: Entrance,
-): string[] {
-  return [
-    count(facts.stairs, 'flight', ' of stairs') || NO_STAIRS_NOTICE,
-    count(
-      facts.escalators,
-      'escalator or moving walkway',
-      '',
-      'escalators or moving walkways',
-    ),
-    count(facts.lifts, 'lift'),
-    ...(profile === 'wheelchair'
-      ? wheelchairNotices(facts, door)
-      : blindNotices(facts)),
-    count(facts.railCrossings, 'crossing', ' of tram or railway tracks'),
-    stretch(facts.cobblesM, 'of cobbles'),
-    stretch(facts.roughM, 'of ground that may be rough or soft'),
-    stretch(facts.noSidewalkM, 'of road with no sidewalk'),
-    stretch(facts.unknownSidewalkM, 'of road with no sidewalk on the map'),
-    count(facts.gates, 'gate or barrier', '', 'gates or barriers'),
-    stretch(facts.indoorM, 'indoors, which may be shut at times'),
-    stretch(facts.privateM, 'of private path'),
-    facts.startGapM >= FAR_START_M &&
-      `The first mapped path is ${writtenDistance(facts.startGapM)} from the start`,
-    facts.unmappedM > 0 &&
-      `The last ${writtenDistance(Math.max(1, facts.unmappedM))} to the door is unmapped`,
-    door.approximate &&
-      'The door is not mapped, so its position is approximate',
-  ].filter(notice => notice !== false);
+export function noticeWords(notice: Notice, ending: Ending): string {
+  const words = NOTICE_WORDS[notice.kind];
+  return typeof words === 'string' ? words : words(notice, ending);
 }
 
 export const REFUSAL_WORDS: Record<RouteRefusal['code'], string> = {

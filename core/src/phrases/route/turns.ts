@@ -1,36 +1,35 @@
+import type {RouteStep, WayAhead} from '../../contract';
+import {speakingTimeMs} from '../../speech/speakingTime';
 import {capitalised, spokenDistance} from '../measures';
 
 /** Smaller changes of direction are "continue straight". */
 export const STRAIGHT_UNDER_DEG = 15;
 const BEAR_UNDER_DEG = 45;
 const SHARP_FROM_DEG = 135;
+/** Leaves room for "In 30 metres" within ten seconds. */
+const LONGEST_INSTRUCTION_MS = 8500;
 
-/** Right is positive. */
-export interface Turn {
-  angleDeg: number;
-  /** For a path that steps sideways and carries on as before; else 0. */
-  shiftM: number;
-}
+export type Turn = Pick<RouteStep, 'turnAngleDeg' | 'shiftM'>;
 
 /** A command to be heard ahead of the spot, and the few words for the spot itself. */
-export interface Wording {
-  instruction: string;
-  brief: string;
-}
+export type Wording = Pick<RouteStep, 'instruction' | 'brief'>;
+
+/** A step between the first and the last, before it has its words. */
+export type Action = Omit<RouteStep, keyof Wording> & {onward: WayAhead};
 
 export const sideWord = (rightward: number) =>
   rightward < 0 ? 'left' : 'right';
 
-export const isStraight = ({angleDeg, shiftM}: Turn) =>
-  Math.abs(angleDeg) < STRAIGHT_UNDER_DEG && shiftM === 0;
+export const isStraight = ({turnAngleDeg, shiftM}: Turn) =>
+  Math.abs(turnAngleDeg) < STRAIGHT_UNDER_DEG && !shiftM;
 
 export function briefTurn(turn: Turn): string {
-  const size = Math.abs(turn.angleDeg);
-  const side = sideWord(turn.angleDeg);
+  const size = Math.abs(turn.turnAngleDeg);
+  const side = sideWord(turn.turnAngleDeg);
   if (isStraight(turn)) {
     return 'Continue straight';
   }
-  if (turn.shiftM !== 0) {
+  if (turn.shiftM) {
     return `Move to the ${sideWord(turn.shiftM)}`;
   }
   if (size < BEAR_UNDER_DEG) {
@@ -40,11 +39,11 @@ export function briefTurn(turn: Turn): string {
 }
 
 export function fullTurn(turn: Turn): string {
-  const {angleDeg, shiftM} = turn;
-  if (shiftM !== 0) {
+  const {turnAngleDeg, shiftM} = turn;
+  if (shiftM) {
     return `Move about ${spokenDistance(Math.abs(shiftM))} to the ${sideWord(shiftM)}, then continue straight`;
   }
-  const degrees = Math.round(Math.abs(angleDeg) / 10) * 10;
+  const degrees = Math.round(Math.abs(turnAngleDeg) / 10) * 10;
   return isStraight(turn)
     ? briefTurn(turn)
     : `${briefTurn(turn)} about ${degrees} degrees`;
@@ -62,4 +61,19 @@ export function turnAnd(
       ? capitalised(briefAction)
       : `${briefTurn(turn)} and ${briefAction}`,
   };
+}
+
+/** The words, and as many of the further sentences as can be spoken with them in one go. */
+export function withinBreath(
+  words: string,
+  ...further: (string | false | undefined)[]
+): string {
+  let text = words;
+  for (const sentence of further) {
+    const longer = sentence && `${text}. ${sentence}`;
+    if (longer && speakingTimeMs(longer, 1) <= LONGEST_INSTRUCTION_MS) {
+      text = longer;
+    }
+  }
+  return text;
 }

@@ -1,100 +1,115 @@
-import {turnDeg} from '@navmap/core';
+import {turnDeg, type Side} from '@navmap/core';
 
-import type {DoorLink} from '../ends/joinDoor';
-import type {Start} from '../ends/joinStart';
 import {
-  between,
   bearingBetween,
+  between,
   metresBetween,
   type XY,
-} from '../../geometry/sightlines';
-import {PLAIN_POINT} from '../../pack/network';
-import {Traffic, type Graph, type Point, type Way} from '../../pack/network';
-import {SAME_NODE_M, shapePoint, type Anchor} from '../search/anchors';
-import type {Walk} from '../search/PathFinder';
+} from '../../geometry/plane';
+import {PLAIN_NODE, type Way} from '../../pack/facts';
+import type {Arm, Journey, Waypoint} from '../journey/types';
 
-/** Where a path runs this far up to a road's middle with no node, one is put in, so that the crossing is told at the kerb. */
+/** Where a path runs this far up to a road's middle with no vertex, one is put in, so that the crossing is told at the kerb. */
 const LONG_APPROACH_M = 15;
 const KERB_TO_MIDDLE_M = 5;
+const SAME_SPOT_M = 0.05;
 /** A shorter link is no more than the door's own step back from the path. */
 const SHORTEST_LINK_M = 0.5;
+/** An arm this near to the route's own heading is the route. */
+const OWN_ARM_DEG = 2;
 
-/** One vertex of a route's path, and the way that leads on from it. */
-export interface Spot extends XY {
-  atM: number;
-  point: Point;
-  /** Of the graph, or -1. */
-  vertex: number;
-  way: Way;
-  /** The arc that leads on. */
-  arc: number;
+/** One vertex of a route's path, and the leg that leads on from it. */
+export interface Spot extends Omit<Waypoint, 'vertex' | 'acrossHeading'> {
+  /** The journey's waypoint, where this is a vertex of the graph. Else -1. */
+  waypoint: number;
+  /** The streets and rails that are crossed here, in order. */
+  across: readonly Waypoint[];
 }
 
-/** A way out of a spot. */
-interface Arm {
-  arc: number;
-  way: Way;
-  heading: number;
+export interface Span {
+  from: number;
+  to: number;
 }
 
-export const isCrossed = ({traffic, rails}: Point) =>
-  traffic >= Traffic.service || rails !== null;
+const NOTHING: readonly never[] = [];
 
-const plainSpot = ({x, y}: XY, atM: number, {way, arc}: Spot): Spot => ({
+export const signOf = (value: number) =>
+  value === 0 ? undefined : ((value < 0 ? -1 : 1) satisfies Side);
+
+/** The side of the street on which a leg is walked. */
+export const sideAt = ({way, direction}: Spot) => signOf(way.side * direction);
+
+export const toDecimetre = (metres: number) => Math.round(metres * 10) / 10;
+
+const spotAt = ({x, y}: XY, atM: number, leg: Spot | Waypoint): Spot => ({
   x,
   y,
   atM,
-  point: PLAIN_POINT,
-  vertex: -1,
-  way,
-  arc,
+  floor: leg.floor,
+  floorIsTagged: leg.floorIsTagged,
+  node: PLAIN_NODE,
+  way: leg.way,
+  direction: leg.direction,
+  waypoint: -1,
+  across: NOTHING,
 });
 
-/** A walk laid out vertex by vertex. */
+const changesFloor = (way: Way) => way.kind === 'lift' || way.hidesFloorChange;
+
+/** A journey laid out by the vertices of its path. Waypoints on one spot are one vertex, unless the floor changes between them. */
 export class Trace {
   readonly spots: Spot[] = [];
   /** The last spot on the network. Any beyond it is the door, at the end of an unmapped link. */
   readonly lastMapped: number;
 
-  constructor(
-    readonly graph: Graph,
-    readonly start: Start,
-    private readonly walk: Walk,
-    readonly link: DoorLink,
-  ) {
-    const {door} = link;
-    const {from, to, arcs} = walk;
-    const {firstShape, shapeX, shapeY, arcTail} = graph;
-    this.add(from.x, from.y, -1, arcs[0]);
-    arcs.forEach((arc, i) => {
-      const first = firstShape[arc >> 1];
-      const last = firstShape[(arc >> 1) + 1] - 1;
-      const backwards = arc & 1;
-      const step = backwards ? -1 : 1;
-      const head = backwards ? first : last;
-      const isLast = i === arcs.length - 1;
-      const begin = i === 0 ? from.shape + backwards : backwards ? last : first;
-      const end = isLast ? to.shape + backwards : head;
-      for (let shape = begin + step; (end - shape) * step >= 0; shape += step) {
-        const vertex = shape === head ? arcTail[arc ^ 1] : -1;
-        this.add(
-          shapeX[shape],
-          shapeY[shape],
-          vertex,
-          shape === head ? arcs[i + 1] : arc,
-        );
-      }
-    });
-    this.add(to.x, to.y, -1, arcs[arcs.length - 1]);
-    this.lastMapped = this.spots.length - 1;
+  constructor(readonly journey: Journey) {
+    const {waypoints, end} = journey;
+    waypoints.forEach((waypoint, index) => this.add(waypoint, index));
+    const {spots} = this;
+    this.lastMapped = spots.length - 1;
+    const last = this.end;
     if (this.lastMapped > 0) {
-      this.end.way = this.spots[this.lastMapped - 1].way;
+      ({way: last.way, direction: last.direction} = spots[spots.length - 2]);
     }
-    if (this.lastMapped === 0 || metresBetween(to, door) > SAME_NODE_M) {
-      const atM = this.end.atM + metresBetween(this.end, door);
-      this.spots.push(plainSpot(door, atM, this.end));
-    } else {
-      Object.assign(this.end, door);
+    const linkM = metresBetween(last, end.at);
+    if (this.lastMapped === 0 || linkM > SAME_SPOT_M) {
+      spots.push(spotAt(end.at, last.atM + linkM, last));
+    }
+  }
+
+  private add(waypoint: Waypoint, index: number) {
+    const {way, node, atM} = waypoint;
+    const before = this.spots.at(-1);
+    const gapM = before ? atM - before.atM : Infinity;
+    const isInLift = before?.way.kind === 'lift' && way.kind === 'lift';
+    if (isInLift && waypoint.floor === null && gapM <= SAME_SPOT_M) {
+      return;
+    }
+    const isSameSpot =
+      before && gapM <= SAME_SPOT_M && !changesFloor(before.way);
+    const spot = isSameSpot ? before : spotAt(waypoint, atM, waypoint);
+    if (!isSameSpot) {
+      if (
+        before &&
+        gapM > LONG_APPROACH_M &&
+        (way.kind === 'across' || node.crossing) &&
+        !['road', 'crossing', 'stairs', 'escalator'].includes(before.way.kind)
+      ) {
+        const kerb = between(spot, before, KERB_TO_MIDDLE_M / gapM);
+        this.spots.push(spotAt(kerb, atM - KERB_TO_MIDDLE_M, before));
+      }
+      this.spots.push(spot);
+    }
+    spot.way = way;
+    spot.direction = waypoint.direction;
+    if (waypoint.vertex >= 0) {
+      spot.waypoint = index;
+    }
+    if (spot.node === PLAIN_NODE) {
+      spot.node = node;
+    }
+    if (way.kind === 'across' && index < this.journey.waypoints.length - 1) {
+      spot.across = [...spot.across, waypoint];
     }
   }
 
@@ -103,48 +118,34 @@ export class Trace {
   }
 
   get unmappedM(): number {
-    const linkM = this.end.atM - this.spots[this.lastMapped].atM;
+    const linkM = this.metres(this.lastMapped, this.spots.length - 1);
     return linkM >= SHORTEST_LINK_M ? linkM : 0;
   }
 
-  private add(x: number, y: number, vertex: number, arc: number) {
-    const {ways, edgeWay, points, vertexPoint} = this.graph;
-    const point = vertex < 0 ? PLAIN_POINT : points[vertexPoint[vertex]];
-    const spot = {
-      x,
-      y,
-      atM: 0,
-      point,
-      vertex,
-      way: ways[edgeWay[arc >> 1]],
-      arc,
-    };
-    const last = this.spots.at(-1);
-    const gapM = last ? metresBetween(last, spot) : 0;
-    spot.atM = (last?.atM ?? 0) + gapM;
-    if (last && gapM <= SAME_NODE_M && (vertex < 0 || last.vertex < 0)) {
-      // An anchor that stands on a node is that node.
-      if (last.vertex < 0 && (vertex >= 0 || this.spots.length === 1)) {
-        spot.atM = last.atM;
-        this.spots[this.spots.length - 1] = spot;
+  metres(from: number, to: number): number {
+    return this.spots[to].atM - this.spots[from].atM;
+  }
+
+  /** The stretches over whose legs the test holds, joined across gaps up to this long. */
+  runs(holds: (leg: Spot) => boolean, gapM = 0): Span[] {
+    const runs: Span[] = [];
+    let last: Span | undefined;
+    for (let i = 0; i < this.lastMapped; i++) {
+      if (!holds(this.spots[i])) {
+        continue;
       }
-      return;
+      if (last && this.metres(last.to, i) <= gapM) {
+        last.to = i + 1;
+      } else {
+        last = {from: i, to: i + 1};
+        runs.push(last);
+      }
     }
-    if (
-      last &&
-      gapM > LONG_APPROACH_M &&
-      isCrossed(point) &&
-      last.way.kind !== 'road' &&
-      last.way.kind !== 'crossing'
-    ) {
-      const kerb = between(spot, last, KERB_TO_MIDDLE_M / gapM);
-      this.spots.push(plainSpot(kerb, spot.atM - KERB_TO_MIDDLE_M, last));
-    }
-    this.spots.push(spot);
+    return runs;
   }
 
   /** The position this many metres on from a spot, or back where negative. */
-  positionFrom(index: number, metres: number): XY {
+  private positionFrom(index: number, metres: number): XY {
     const {spots} = this;
     const atM = spots[index].atM + metres;
     let i = Math.min(index, spots.length - 2);
@@ -154,7 +155,7 @@ export class Trace {
     while (i < spots.length - 2 && spots[i + 1].atM < atM) {
       i++;
     }
-    const fraction = (atM - spots[i].atM) / (spots[i + 1].atM - spots[i].atM);
+    const fraction = (atM - spots[i].atM) / this.metres(i, i + 1);
     return between(
       spots[i],
       spots[i + 1],
@@ -170,68 +171,28 @@ export class Trace {
     return bearingBetween(this.spots[index], this.positionFrom(index, overM));
   }
 
-  private anchorAt(index: number): Anchor {
-    return index === 0 ? this.walk.from : this.walk.to;
-  }
-
-  /** Of a spot that is a vertex or either end of the walk, which may stand on one. Else -1. */
-  private vertexAt(index: number): number {
-    const spot = this.spots[index];
-    if (spot.vertex >= 0) {
-      return spot.vertex;
+  /** The ways that the route does not take at a spot between its ends, each with its angle from the one that it takes: left is negative. */
+  otherArms(index: number): readonly (Arm & {angleDeg: number})[] {
+    const {spots} = this;
+    const spot = spots[index];
+    const isBetweenEnds = index > 0 && index < this.lastMapped;
+    const arms =
+      spot.waypoint >= 0 && isBetweenEnds
+        ? this.journey.armsAt(spot.waypoint)
+        : NOTHING;
+    if (arms.length <= 2) {
+      return NOTHING;
     }
-    const {arcTail, vertexX, vertexY} = this.graph;
-    const {edge} = this.anchorAt(index);
-    return (
-      [arcTail[edge * 2], arcTail[edge * 2 + 1]].find(
-        v => metresBetween(spot, {x: vertexX[v], y: vertexY[v]}) <= SAME_NODE_M,
-      ) ?? -1
-    );
-  }
-
-  pointAt(index: number): Point {
-    const vertex = this.vertexAt(index);
-    const {points, vertexPoint} = this.graph;
-    return vertex < 0 ? PLAIN_POINT : points[vertexPoint[vertex]];
-  }
-
-  /** Every way out of a vertex, or of either end of the walk. */
-  armsAt(index: number): Arm[] {
-    const {graph} = this;
-    const {firstArc, arcs, arcHeading, ways, edgeWay} = graph;
-    const vertex = this.vertexAt(index);
-    const arm = (arc: number, heading: number) => ({
-      arc,
-      way: ways[edgeWay[arc >> 1]],
-      heading,
-    });
-    if (vertex < 0) {
-      const {edge, shape} = this.anchorAt(index);
-      const heading = bearingBetween(
-        shapePoint(graph, shape),
-        shapePoint(graph, shape + 1),
-      );
-      return [arm(edge * 2, heading), arm(edge * 2 + 1, heading + 180)];
+    const ahead = bearingBetween(spots[index - 1], spot);
+    const taken = turnDeg(ahead, bearingBetween(spot, spots[index + 1]));
+    const others = [];
+    for (const {way, heading} of arms) {
+      const offDeg = turnDeg(ahead, heading);
+      const angleDeg = offDeg - taken;
+      if (Math.min(Math.abs(angleDeg), 180 - Math.abs(offDeg)) > OWN_ARM_DEG) {
+        others.push({way, heading, angleDeg});
+      }
     }
-    const arms = [];
-    for (let slot = firstArc[vertex]; slot < firstArc[vertex + 1]; slot++) {
-      arms.push(arm(arcs[slot], arcHeading[arcs[slot]]));
-    }
-    return arms;
-  }
-
-  /** The ways that the route does not take at a vertex, each with its angle from the one it takes: left is negative. */
-  otherArms(index: number): {way: Way; angleDeg: number}[] {
-    const {arcHeading} = this.graph;
-    const {vertex, arc: out} = this.spots[index];
-    const back = this.spots[index - 1].arc ^ 1;
-    const ahead = arcHeading[back] + 180;
-    const taken = turnDeg(ahead, arcHeading[out]);
-    return (vertex < 0 ? [] : this.armsAt(index))
-      .filter(({arc}) => arc !== out && arc !== back)
-      .map(({way, heading}) => ({
-        way,
-        angleDeg: turnDeg(ahead, heading) - taken,
-      }));
+    return others;
   }
 }

@@ -1,6 +1,7 @@
 import {closestFraction, turnDeg} from '@navmap/core';
 
-import {bearingBetween, hypot} from '../../geometry/sightlines';
+import {bearingBetween} from '../../geometry/plane';
+import {hypot} from '../../geometry/sightlines';
 import type {Spot, Trace} from './Trace';
 
 /** A path that keeps this close to a straight line is straight. */

@@ -1,241 +1,183 @@
-import {turnDeg, type Crossing} from '@navmap/core';
+import {crossingKinds, turnDeg, type RouteCrossing} from '@navmap/core';
 
-import type {DoorLink} from '../ends/joinDoor';
-import {PLAIN_POINT} from '../../pack/network';
-import {isStreet, Traffic} from '../../pack/network';
-import {crossingKind} from '../rules/shared';
-import {
-  crossingAt,
-  crossingOf,
-  FARTHEST_KERB_M,
-  helpRank,
-  isRoad,
-  roadsBeside,
-  tracksAt,
-} from './crossingAt';
-import {isLevelChange, isStraightOver, runsOf, type Feature} from './features';
-import type {Sides} from './planSides';
-import {isCrossed, type Trace} from './Trace';
+import {isFlight, kerbs, Traffic, type Way} from '../../pack/facts';
+import {findCarriageways, type Carriageway} from './carriageways';
+import type {CrossingEvent} from './events';
+import {junctionAt} from './junctions';
+import {signOf, type Spot, type Trace} from './Trace';
 
-type CrossingFeature = Extract<Feature, {type: 'crossing'}>;
-
-/** A crossing is told from a vertex at least this far before the road's middle. */
+/** From a road's middle. */
 const NEAREST_KERB_M = 2.5;
-/** Carriageways and tracks within this span, in one line, are one crossing. */
-const WIDEST_CROSSING_M = 22;
-/** The same along a street, where it runs from middle to middle, and not from the kerb. */
-const WIDEST_JUNCTION_M = 14;
-const SAME_LINE_DEG = 50;
-/** Two marks this close are one carriageway. */
-const SAME_CARRIAGEWAY_M = 4;
-const SAME_SIDE_STREET_M = 30;
+const FARTHEST_KERB_M = 15;
+/** Carriageways and tracks with middles this close, in one line, are one crossing. */
+const WIDEST_GAP_M = 16;
+const SAME_LINE_DEG = 45;
 
-/** The vertex at which to tell of a crossing whose middle is at `middle`. */
-function kerbBefore({spots}: Trace, middle: number, earliest: number): number {
-  const backM = (i: number) => spots[middle].atM - spots[i].atM;
-  let from = middle;
-  while (
-    from > earliest &&
-    !spots[from].point.lift &&
-    !isRoad(spots[from - 1].way) &&
-    !isLevelChange(spots[from - 1].way)
-  ) {
-    const isCrossingWay = spots[from - 1].way.kind === 'crossing';
-    const isFarEnough = isCrossingWay
-      ? from < middle && backM(from - 1) > FARTHEST_KERB_M
-      : backM(from) >= NEAREST_KERB_M || backM(from - 1) > FARTHEST_KERB_M;
-    if (isFarEnough) {
+const ROAD_NOUNS: RouteCrossing['road'][] = [
+  undefined,
+  'cycle path',
+  'driveway',
+  'service road',
+  'road',
+  'road',
+];
+
+const isRoad = ({facts}: Carriageway) => facts.traffic > Traffic.cycles;
+
+/** Two streets of different names are crossed, and told, one by one. */
+function isWalkedAsOne(trace: Trace, parts: Carriageway[], next: Carriageway) {
+  const last = parts[parts.length - 1];
+  const road = parts.find(isRoad)?.facts;
+  const isOtherRoad =
+    road &&
+    isRoad(next) &&
+    (road.name !== next.facts.name ||
+      ROAD_NOUNS[road.traffic] !== ROAD_NOUNS[next.facts.traffic]);
+  return (
+    !isOtherRoad &&
+    trace.metres(last.index, next.index) <= WIDEST_GAP_M &&
+    Math.abs(turnDeg(parts[0].heading, next.heading)) <= SAME_LINE_DEG &&
+    !trace.spots.slice(last.index, next.index).some(leavesTheLevel) &&
+    (last.index === next.index ||
+      Math.abs(turnDeg(last.heading, trace.headingInto(next.index, 3))) <=
+        SAME_LINE_DEG)
+  );
+}
+
+const leavesTheLevel = ({way}: Spot) => isFlight(way) || way.kind === 'lift';
+
+/** The vertex that best stands for the kerb before (-1) or beyond (1) a road's middle. Down a street's middle there is none. */
+function kerbSpot(trace: Trace, middle: number, step: 1 | -1, limit: number) {
+  const {spots} = trace;
+  const awayM = (index: number) => Math.abs(trace.metres(middle, index));
+  let at = middle;
+  while ((limit - at) * step > 0) {
+    const leg = spots[Math.min(at, at + step)];
+    const isDrawn = leg.way.kind === 'crossing';
+    if (
+      leg.way.kind === 'road' ||
+      leavesTheLevel(leg) ||
+      (at !== middle && spots[at].node.kerb !== null) ||
+      (!isDrawn && awayM(at) >= NEAREST_KERB_M) ||
+      (awayM(at + step) > FARTHEST_KERB_M && !(isDrawn && at === middle))
+    ) {
       break;
     }
-    from--;
+    at += step;
   }
-  return from;
+  return at;
 }
 
-const isCarriageway = ({noun}: Crossing) =>
-  noun !== null && noun !== 'cycle path';
-
-/** Takes the next carriageway or track into a crossing, where the two are walked as one. */
-function extend(
-  trace: Trace,
-  last: CrossingFeature,
-  next: Crossing,
-  middle: number,
-): boolean {
-  const {spots} = trace;
-  const {crossing} = last;
-  const gapM = spots[middle].atM - spots[last.to].atM;
-  const turn = turnDeg(
-    trace.headingInto(last.middle, 3),
-    trace.headingFrom(middle, 3),
+/** The worse kerb. One that is mapped where it stands says more than the crossing's own tag, unless that says it is raised. */
+function kerbOf(parts: Carriageway[], ends: Spot[]) {
+  const held = parts.flatMap(
+    ({holder, facts}): Pick<Way, 'kerb' | 'kerbCm'>[] =>
+      holder?.kerb
+        ? [holder]
+        : facts.traffic >= Traffic.street
+          ? [{kerb: 'unknown', kerbCm: null}]
+          : [],
   );
-  const widestM = isStreet(spots[last.from].way)
-    ? WIDEST_JUNCTION_M
-    : WIDEST_CROSSING_M;
-  const areRoads = isCarriageway(crossing) && isCarriageway(next);
-  const isOtherRoad =
-    areRoads &&
-    (crossing.noun !== next.noun ||
-      !(
-        crossing.names.join() === next.names.join() ||
-        (next.names.length > 0 &&
-          next.names.every(name => crossing.names.includes(name)))
-      ));
-  if (
-    spots[middle].atM - spots[last.from].atM > widestM ||
-    (Math.abs(turn) > SAME_LINE_DEG && gapM > SAME_CARRIAGEWAY_M) ||
-    isOtherRoad ||
-    crossing.ifOnSide !== next.ifOnSide ||
-    !isStraightOver(crossing) ||
-    !isStraightOver(next)
-  ) {
-    return false;
-  }
-  const rails =
-    crossing.rails === 'train' ? 'train' : (next.rails ?? crossing.rails);
-  if (areRoads) {
-    crossing.parts +=
-      next.parts -
-      1 +
-      Number(gapM > SAME_CARRIAGEWAY_M || crossing.rails !== null);
-    // The traveller is promised no more help than the worse part gives.
-    crossing.kind =
-      helpRank(next.kind) > helpRank(crossing.kind) ? next.kind : crossing.kind;
-  } else if (
-    isCarriageway(next) ||
-    (crossing.noun === null && next.noun !== null)
-  ) {
-    last.crossing = next;
-  }
-  last.crossing.rails = rails;
-  last.to = middle;
-  return true;
+  const drawn = ends.map(({node}) => node).filter(({kerb}) => kerb !== null);
+  const all = [
+    ...drawn,
+    ...held.filter(({kerb}) => drawn.length < 2 || kerb !== 'unknown'),
+  ];
+  const kerb = kerbs.findLast(kind => all.some(each => each.kerb === kind));
+  const heights = all.filter(each => each.kerb === kerb);
+  return {
+    kerb,
+    kerbCm:
+      kerb && heights.every(({kerbCm}) => kerbCm !== null)
+        ? Math.max(...heights.map(({kerbCm}) => kerbCm!))
+        : undefined,
+  };
 }
 
-function crossingsToDoor({streets, overTramTracks}: DoorLink): Crossing[] {
-  const crossings = streets.map(({traffic, name}) =>
-    crossingOf(traffic, [name], PLAIN_POINT, 'unmapped'),
-  );
-  if (overTramTracks) {
-    crossings[0] ??= crossingOf(Traffic.none, [], PLAIN_POINT, 'unmapped');
-    crossings[0].rails = 'tram';
-  }
-  return crossings;
+/** The traveller is promised no more help than the worst part gives. */
+function describe(
+  {spots}: Trace,
+  parts: Carriageway[],
+  from: number,
+  to: number,
+): RouteCrossing {
+  const roads = parts.filter(isRoad);
+  const main = roads.length > 0 ? roads : parts;
+  const [first] = main;
+  const traffic = Math.max(...main.map(({facts}) => facts.traffic));
+  const all = (test: (part: Carriageway) => boolean | undefined) =>
+    main.every(test) || undefined;
+  const any = (test: (part: Carriageway) => boolean) =>
+    parts.some(test) || undefined;
+  const rails = parts.map(({facts}) => facts.rails);
+  const ends = [from, to]
+    .filter(end => parts.every(({index}) => index !== end))
+    .map(end => spots[end]);
+  const {kerb, kerbCm} = kerbOf(main, ends);
+  return {
+    names: first.facts.name ? [first.facts.name] : [],
+    road: ROAD_NOUNS[traffic],
+    kind: crossingKinds.findLast(kind =>
+      main.some(({facts}) => facts.kind === kind),
+    )!,
+    button: all(({facts}) => facts.button),
+    vibration: all(({facts}) => facts.vibration),
+    tactile:
+      all(({holder}) => holder?.tactile) ??
+      ((from < first.index && spots[from].node.tactile) || undefined),
+    island: any(({facts}) => facts.island),
+    parts: roads.length > 1 ? roads.length : undefined,
+    rails: rails.includes('train')
+      ? 'train'
+      : (rails.find(Boolean) ?? undefined),
+    cycleLane:
+      traffic > Traffic.cycles
+        ? any(({facts}) => facts.cycleLane || facts.traffic === Traffic.cycles)
+        : undefined,
+    trafficFrom: signOf(first.trafficFrom),
+    kerb,
+    kerbCm,
+    toSide: undefined,
+    beforeTurn: undefined,
+    turnAfterDeg: undefined,
+    endIndex: to,
+  };
 }
 
-/** Every road and track that the route crosses. A blind traveller also hears of service roads and side streets. */
-export function findCrossings(
-  trace: Trace,
-  sides: Sides,
-  isBlind: boolean,
-): Feature[] {
-  const {spots, lastMapped} = trace;
-  const leastTraffic = isBlind ? Traffic.service : Traffic.street;
-  const crossings: CrossingFeature[] = [];
-  const sideStreets: Extract<Feature, {type: 'sideStreet'}>[] = [];
-
-  function add(crossing: Crossing, middle: number) {
-    const last = crossings.at(-1);
-    if (!(last && extend(trace, last, crossing, middle))) {
-      const from =
-        crossing.toSide === 0
-          ? kerbBefore(trace, middle, last ? last.to + 1 : 0)
-          : middle;
-      // From a kerb, the turn that follows is an instruction of its own.
-      crossing.isBeforeTurn &&= from === middle;
-      crossings.push({type: 'crossing', from, to: middle, middle, crossing});
+/** Every road and track that the route crosses, from kerb to kerb. */
+export function findCrossings(trace: Trace, isBlind: boolean): CrossingEvent[] {
+  const groups: Carriageway[][] = [];
+  for (const carriageway of findCarriageways(trace, isBlind)) {
+    const parts = groups.at(-1);
+    if (parts && isWalkedAsOne(trace, parts, carriageway)) {
+      parts.push(carriageway);
+    } else {
+      groups.push([carriageway]);
     }
   }
-
-  for (let i = 0; i <= lastMapped; i++) {
-    const {point, way} = spots[i];
-    const isEnd = i === 0 || i === lastMapped;
-    if (
-      !sides.crossings.has(i) &&
-      !isCrossed(point) &&
-      point.crossing === null
-    ) {
-      continue;
-    }
-    const isPlanned = isEnd || isStreet(way) || isStreet(spots[i - 1].way);
-    const crossing = isPlanned
-      ? sides.crossings.get(i)
-      : crossingAt(trace, i, leastTraffic);
-    if (crossing) {
-      add(crossing, i);
-    }
-    const isToldToAll = crossing?.rails && crossing.ifOnSide === 0;
-    const tracks = isPlanned && !isEnd && !isToldToAll && tracksAt(point);
-    if (tracks) {
-      add(tracks, i);
-    }
-    if (
-      !crossing &&
-      !tracks &&
-      !isEnd &&
-      isBlind &&
-      point.traffic >= Traffic.street
-    ) {
-      const {left, right} = roadsBeside(trace, i, Traffic.street);
-      const name = (left ?? right)?.name;
-      const told = sideStreets.at(-1);
-      if (
-        name !== undefined &&
-        isRoad(spots[i - 1].way) === isRoad(spots[i].way) &&
-        !(
-          told?.name === name &&
-          spots[i].atM - spots[told.from].atM < SAME_SIDE_STREET_M
-        )
-      ) {
-        sideStreets.push({
-          type: 'sideStreet',
-          from: i,
-          to: i,
-          name,
-          angleDeg: left ? -90 : 90,
-        });
-      }
-    }
-  }
-  for (const crossing of crossingsToDoor(trace.link)) {
-    crossings.push({
+  let earliest = 0;
+  return groups.map((parts, g) => {
+    const {index: middle, heading} = parts[0];
+    const lastMiddle = parts[parts.length - 1].index;
+    const nextMiddle = groups[g + 1]?.[0].index ?? trace.lastMapped + 1;
+    const from = kerbSpot(trace, middle, -1, earliest);
+    const to = kerbSpot(trace, lastMiddle, 1, nextMiddle - 1);
+    earliest = Math.max(to, lastMiddle + 1);
+    const road = parts.find(({facts}) => facts.traffic >= Traffic.street);
+    const isLast = middle === trace.spots.length - 1;
+    return {
       type: 'crossing',
-      from: lastMapped,
-      to: lastMapped,
-      middle: lastMapped,
-      crossing,
-    });
-  }
-  // A way drawn as a crossing is one, even where the map has no road under it, unless it only leads to a street that is followed.
-  const bare = runsOf(trace, way => way.kind === 'crossing')
-    .filter(
-      ({from, to}) =>
-        !crossings.some(told => told.from <= to && told.to >= from) &&
-        !isStreet(spots[to].way) &&
-        !(from > 0 && isStreet(spots[from - 1].way)),
-    )
-    .map(({from, to}): CrossingFeature => {
-      // A route may start beyond the road's middle.
-      const {points, vertexPoint, arcTail} = trace.graph;
-      const point = spots
-        .slice(from, to + 1)
-        .reduce(
-          (best, spot) =>
-            spot.point.traffic > best.traffic ? spot.point : best,
-          points[vertexPoint[arcTail[spots[from].arc]]],
-        );
-      return {
-        type: 'crossing',
-        from,
-        to,
-        middle: from,
-        crossing: crossingOf(
-          point.traffic || Traffic.street,
-          [point.roadName],
-          point,
-          crossingKind(point, spots[from].way),
-        ),
-      };
-    });
-  return [...crossings, ...bare, ...sideStreets];
+      from,
+      to,
+      middle,
+      heading,
+      isStraightOver:
+        from < middle ||
+        isLast ||
+        Math.abs(turnDeg(heading, trace.headingFrom(middle, 3))) <
+          SAME_LINE_DEG,
+      crossing: describe(trace, parts, from, to),
+      junction: road && junctionAt(trace, road.index, heading),
+    };
+  });
 }

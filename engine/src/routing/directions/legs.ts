@@ -1,4 +1,5 @@
-import {measure, moveAt, type Move} from './moves';
+import {measure} from './measure';
+import {moveAt, type Move} from './Move';
 import type {Trace} from './Trace';
 
 /** A new name is told where it lasts this long, and does not come right after a turn. */
@@ -11,7 +12,8 @@ export function withNameChanges(trace: Trace, moves: Move[]): Move[] {
   const {spots, lastMapped} = trace;
   const all: Move[] = [];
   for (let m = 0; m <= moves.length; m++) {
-    const legStart = m === 0 ? 0 : moves[m - 1].turned;
+    const legStart =
+      m === 0 ? 0 : Math.max(moves[m - 1].turned, moves[m - 1].event?.to ?? 0);
     const legEnd = moves[m]?.from ?? lastMapped;
     let told = spots[mainSpot(trace, legStart, legEnd)].way.name;
     for (let from = legStart, to = from; from < legEnd; from = to) {

@@ -1,233 +1,217 @@
 import {
+  actionWording,
   arriveWording,
-  barrierWording,
-  crossingWording,
   departWording,
-  flightWording,
-  liftWording,
-  noSidewalkWording,
-  platformWording,
-  sideStreetWording,
-  tracksAtStartWording,
-  turnWording,
-  unknownSideWording,
-  unmappedWording,
-  type Entrance,
+  type Action,
+  type Climb,
+  type Ending,
   type LngLat,
-  type Onward,
   type RouteStep,
   type StepKind,
-  type Wording,
+  type WayAhead,
 } from '@navmap/core';
 
-import {isStreet, type Way} from '../../pack/network';
-import {wholeFloor, type Feature} from './features';
+import {isStreet, type Way} from '../../pack/facts';
+import {endFloor} from './destination';
+import type {PathEvent} from './events';
+import {junctionAt} from './junctions';
 import {mainSpot} from './legs';
-import type {Move} from './moves';
-import type {Trace} from './Trace';
+import type {Move} from './Move';
+import {sideAt, signOf, toDecimetre, type Spot, type Trace} from './Trace';
 
 const SETTING_OFF_SPAN_M = 10;
+/** A crossing that another step follows this soon leads onto no way of its own. */
+const CORNER_M = 7;
 
-export const toDecimetre = (metres: number) => Math.round(metres * 10) / 10;
+const CLIMB_KINDS: Record<Climb['by'], StepKind> = {
+  stairs: 'stairs',
+  step: 'stairs',
+  escalator: 'escalator',
+  'moving walkway': 'escalator',
+  lift: 'lift',
+  ramp: 'caution',
+  unknown: 'caution',
+};
+const EVENT_KINDS = {
+  crossing: 'crossing',
+  caution: 'caution',
+  startCaution: 'start_caution',
+  sideStreet: 'caution',
+  unmapped: 'unmapped',
+} as const;
 
-function nounOf(way: Way): Onward['noun'] {
-  if (
-    way.kind === 'road' ||
-    way.kind === 'sidewalk' ||
-    way.kind === 'platform'
-  ) {
-    return way.kind;
+function kindOf(event: PathEvent | null): StepKind {
+  if (!event) {
+    return 'turn';
   }
-  if (way.indoor) {
+  return event.type === 'climb'
+    ? CLIMB_KINDS[event.climb.by]
+    : EVENT_KINDS[event.type];
+}
+
+export const wholeFloor = (floor: number | null) =>
+  Number.isInteger(floor) ? floor : null;
+
+const taggedFloor = ({floor, floorIsTagged}: Spot) =>
+  floorIsTagged ? wholeFloor(floor) : null;
+
+function nounOf({kind, indoor, tier}: Way): WayAhead['noun'] {
+  if (kind === 'road' || kind === 'sidewalk' || kind === 'platform') {
+    return kind;
+  }
+  if (indoor) {
     return 'corridor';
   }
-  if (way.kind === 'square') {
-    return 'square';
+  if (kind === 'square') {
+    return kind;
   }
-  return way.tier === 'tunnel' ? 'tunnel' : 'path';
+  return tier === 'ground' ? 'path' : tier;
 }
+
+const nameOf = ({kind, name}: Way) =>
+  (kind !== 'platform' && kind !== 'lift' && name) || undefined;
 
 /** The next name that the route comes to after a spot. */
-function nextName(trace: Trace, index: number): string | null {
-  const {spots, lastMapped} = trace;
+function nextName({spots, lastMapped}: Trace, index: number) {
   for (let i = index + 1; i < lastMapped; i++) {
-    const {way, point} = spots[i];
-    if (point.roadName || (way.name && way.kind !== 'platform')) {
-      return point.roadName || way.name;
+    const name = spots[i].across[0]?.way.crossing?.name || nameOf(spots[i].way);
+    if (name) {
+      return name;
     }
   }
-  return null;
+  return undefined;
 }
 
-function tell(
-  turn: Move,
-  onward: Onward,
-  unmapped: () => Wording,
-): [StepKind, Wording] {
-  const {feature} = turn;
-  switch (feature?.type) {
-    case 'crossing':
-      return ['crossing', crossingWording(turn, feature.crossing, onward)];
-    case 'flight': {
-      const {noun} = feature.flight;
-      const kind =
-        noun === 'stairs' || noun === 'step' ? 'stairs' : 'escalator';
-      return [kind, flightWording(turn, feature.flight, onward)];
-    }
-    case 'lift':
-      return ['lift', liftWording(feature.floor, feature.rise, onward)];
-    case 'sideStreet':
-      return [
-        'caution',
-        sideStreetWording(turn, feature.name, feature.angleDeg, onward),
-      ];
-    case 'unknownSide':
-      return ['start_caution', unknownSideWording(feature.names, onward)];
-    case 'tracksAtStart':
-      return ['start_caution', tracksAtStartWording(onward)];
-    case 'barrier':
-      return ['caution', barrierWording(turn, feature.barrier, onward)];
-    case 'noSidewalk':
-      return ['caution', noSidewalkWording(turn, onward)];
-    case 'platform':
-      return ['caution', platformWording(turn, onward)];
-    case 'unmapped':
-      return ['unmapped', unmapped()];
-    case undefined:
-      return ['turn', turnWording(turn, onward)];
-  }
-}
-
-function floorAfter(feature: Feature | null): number | null {
-  if (feature?.type === 'flight') {
-    return feature.flight.floor;
-  }
-  return feature?.type === 'lift' && feature.floor !== 'street'
-    ? feature.floor
-    : null;
-}
-
-interface Ends {
-  entrance: Entrance;
-  placeName: string;
-  /** The side of its street to tell the traveller that they start on, or 0. */
-  startSide: number;
+/** The junction of streets at which a plain turn is made. */
+function junctionOfTurn(trace: Trace, {from}: Move) {
+  const isAtOne =
+    from > 0 &&
+    isStreet(trace.spots[from - 1].way) &&
+    trace.otherArms(from).some(({way}) => isStreet(way));
+  return isAtOne
+    ? junctionAt(trace, from, trace.headingInto(from, SETTING_OFF_SPAN_M))
+    : undefined;
 }
 
 export function writeSteps(
   trace: Trace,
   moves: Move[],
   path: LngLat[],
-  {entrance, placeName, startSide}: Ends,
+  ending: Ending,
 ): RouteStep[] {
-  const {spots, lastMapped} = trace;
+  const {spots, lastMapped, journey} = trace;
+  const {profile} = journey;
   const last = spots.length - 1;
+  const legEnd = (m: number) => moves[m]?.from ?? lastMapped;
+  const toNextM = (index: number, m: number) =>
+    toDecimetre(trace.metres(index, moves[m]?.from ?? last));
 
-  const steps: RouteStep[] = [];
-  const add = (
-    kind: StepKind,
-    {instruction, brief}: Wording,
-    pathIndex: number,
-    turnAngleDeg: number,
-    floor: number | null,
-  ) => {
-    const previous = steps.at(-1);
-    if (previous) {
-      previous.distanceM = toDecimetre(
-        spots[pathIndex].atM - spots[previous.pathIndex].atM,
-      );
-    }
-    const [lng, lat] = path[pathIndex];
-    steps.push({
-      kind,
-      instruction,
-      brief,
-      lat,
-      lng,
-      distanceM: 0,
-      turnAngleDeg,
-      floor,
-      pathIndex,
-    });
-  };
-
-  let current: Onward | null = null;
-  const onwardFrom = (from: number, to: number): Onward => {
-    const index = mainSpot(trace, from, to);
+  /** The way that the traveller was last told that she is on. */
+  let told: WayAhead | undefined;
+  function wayAhead(index: number, isNamed = true): WayAhead {
     const {way} = spots[index];
     const noun = nounOf(way);
-    const name = way.kind === 'platform' ? '' : way.name;
+    const name = isNamed ? nameOf(way) : undefined;
+    const isSame = told?.name === name && (!!name || told?.noun === noun);
     return {
       noun,
       name,
-      alongside: way.borrowedName && way.kind !== 'sidewalk',
-      staying: current?.name === name && (name !== '' || current.noun === noun),
-      towards: nextName(trace, index) ?? placeName,
+      alongside:
+        (!!name && way.borrowedName && noun !== 'sidewalk') || undefined,
+      staying: (isNamed && isSame) || undefined,
+      towards: name ? undefined : (nextName(trace, index) ?? ending.placeName),
+      tactile: (isNamed && way.tactile && way.kind !== 'crossing') || undefined,
     };
-  };
-
-  const legEnd = (m: number) => moves[m]?.from ?? lastMapped;
-  current = onwardFrom(0, legEnd(0));
-  const settingOffM = Math.min(
-    SETTING_OFF_SPAN_M,
-    spots[legEnd(0)].atM || spots[moves[0]?.turned ?? 0].atM || Infinity,
-  );
-  add(
-    'depart',
-    departWording(
-      trace.headingFrom(0, settingOffM),
-      current,
-      current.noun === 'road' && current.name === spots[0].way.name
-        ? startSide
-        : 0,
-    ),
-    0,
-    0,
-    wholeFloor(spots[0].way),
-  );
-
-  moves.forEach((move, m) => {
-    const {feature} = move;
-    const done = Math.max(move.turned, feature?.to ?? 0);
-    const onward = onwardFrom(done, legEnd(m + 1));
-    const [kind, wording] = tell(move, onward, () =>
-      unmappedWording(
-        move,
-        trace.unmappedM,
-        placeName,
-        isStreet(spots[lastMapped].way),
-      ),
-    );
-    add(
-      kind,
-      wording,
-      move.from,
-      move.angleDeg,
-      floorAfter(feature) ?? wholeFloor(spots[done].way),
-    );
-    // Other instructions do not name the way ahead, so the next turn must.
-    const isNamed =
-      kind === 'turn' ||
-      feature?.type === 'noSidewalk' ||
-      wording.instruction.includes(`onto ${onward.name}`);
-    current = isNamed || onward.staying ? onward : null;
+  }
+  const blankStep = (kind: StepKind, pathIndex: number): RouteStep => ({
+    kind,
+    instruction: '',
+    brief: '',
+    lat: path[pathIndex][1],
+    lng: path[pathIndex][0],
+    distanceM: 0,
+    turnAngleDeg: 0,
+    floor: null,
+    pathIndex,
+    onward: undefined,
+    side: undefined,
+    shiftM: undefined,
+    crossing: undefined,
+    junction: undefined,
+    climb: undefined,
+    cautions: undefined,
   });
 
-  add(
-    'arrive',
-    arriveWording(
-      entrance,
-      placeName,
-      trace.unmappedM > 0
-        ? 'link'
-        : isStreet(trace.end.way) &&
-            trace.armsAt(lastMapped).filter(({way}) => isStreet(way)).length > 1
-          ? 'street'
-          : 'path',
-    ),
-    last,
+  const depart = blankStep('depart', 0);
+  const first = mainSpot(trace, 0, legEnd(0));
+  const crossed = moves.find(
+    ({from, event}) => from === 0 && event?.type === 'crossing',
+  )?.event;
+  depart.distanceM = toNextM(0, 0);
+  depart.floor = taggedFloor(spots[0]);
+  depart.onward = told = wayAhead(first);
+  // Before a change of side, she is still on the other one.
+  depart.side =
+    crossed?.type === 'crossing'
+      ? signOf(-(crossed.crossing.toSide ?? 0))
+      : sideAt(spots[first]);
+  const firstLegM = moves
+    .map(({from, turned}) => spots[from].atM || spots[turned].atM)
+    .find(metres => metres > 0);
+  const bearing = trace.headingFrom(
     0,
-    entrance.floor ?? wholeFloor(trace.end.way),
+    Math.min(SETTING_OFF_SPAN_M, firstLegM ?? Infinity),
   );
+  const steps = [
+    Object.assign(
+      depart,
+      departWording(bearing, told, depart.side, journey.start.isDoor),
+    ),
+  ];
+
+  moves.forEach((move, m) => {
+    const {event, from} = move;
+    const before = steps[steps.length - 1];
+    const done = Math.max(move.turned, event?.to ?? 0);
+    const isAtCorner =
+      event?.type === 'crossing' &&
+      m + 1 < moves.length &&
+      event.crossing.turnAfterDeg === undefined &&
+      trace.metres(done, legEnd(m + 1)) <= CORNER_M;
+    const ahead = mainSpot(trace, done, legEnd(m + 1));
+    const step = blankStep(kindOf(event), from) as RouteStep & Action;
+    step.distanceM = toNextM(from, m + 1);
+    step.turnAngleDeg = move.angleDeg;
+    step.shiftM = toDecimetre(move.shiftM) || undefined;
+    step.floor = taggedFloor(spots[done]);
+    step.onward = wayAhead(ahead, !isAtCorner);
+    if (event?.type === 'startCaution') {
+      step.side = before.side;
+    } else if (!isAtCorner && event?.type !== 'unmapped') {
+      step.side = sideAt(spots[ahead]);
+    }
+    if (event) {
+      step.crossing = 'crossing' in event ? event.crossing : undefined;
+      step.junction = 'junction' in event ? event.junction : undefined;
+      step.climb = 'climb' in event ? event.climb : undefined;
+      step.cautions = 'cautions' in event ? event.cautions : undefined;
+    } else if (profile === 'walk_blind') {
+      step.junction = junctionOfTurn(trace, move);
+    }
+    steps.push(
+      Object.assign(step, actionWording(step, before, profile, ending)),
+    );
+    // A climb does not name the way ahead, so the next turn must.
+    told =
+      isAtCorner || (step.climb && !step.onward.staying)
+        ? undefined
+        : step.onward;
+  });
+
+  const arrive = blankStep('arrive', last);
+  arrive.floor =
+    taggedFloor(spots[lastMapped]) ??
+    (endFloor(trace) === ending.entrance.floor ? ending.entrance.floor : null);
+  steps.push(Object.assign(arrive, arriveWording(ending)));
   return steps;
 }

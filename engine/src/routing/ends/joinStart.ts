@@ -1,21 +1,18 @@
-import {metresToLine, type XY} from '../../geometry/sightlines';
+import type {WayOut} from '../../geometry/ObstacleMap';
+import {bearingBetween, type XY} from '../../geometry/plane';
+import {leftOf, skewDeg} from '../../geometry/sightlines';
+import {isFlight, isStreet, type Way} from '../../pack/facts';
 import {isOnFloor} from '../../pack/floors';
-import {isFlight, isStreet, wayOf} from '../../pack/network';
-import {SAME_NODE_M} from '../search/anchors';
-import {
-  crossesTramTracks,
-  findLink,
-  HALF_WIDTH_M,
-  linesNear,
-  SIDE_KNOWN_FROM_M,
-  type Link,
-  type NearbyLine,
-} from './links';
-import type {Terrain} from './Terrain';
+import type {End} from '../search/anchors';
+import type {IndexedNetwork} from '../search/IndexedNetwork';
+import type {Footing} from './Footing';
+import {linesNear, offsetM, type NearbyLine} from './lines';
+import {findLink, HALF_WIDTH_M, type Link} from './links';
 
-const FARTHEST_START_M = 120;
 /** Most starts are beside a path, so a small circle is searched first. */
-const RADII_M = [15, 45, FARTHEST_START_M];
+const RADII_M = [15, 45, 120];
+/** A position nearer than this to a street's middle does not tell which side of it the traveller is on. */
+const SIDE_KNOWN_FROM_M = 2.5;
 
 /** How much nearer such a way must be than an ordinary one before the traveller is taken to be on it. */
 const HANDICAP_M = {
@@ -26,24 +23,49 @@ const HANDICAP_M = {
   fragment: 30,
   bridge: 40,
   otherFloor: 80,
+  /** More than the farthest start, so that any way on the floor that she names comes first. */
+  street: 150,
 };
 /** Nobody is on a bridge, or on another floor, who is not right by its way. */
 const OTHER_LEVEL_REACH_M = 12;
+/** A way is plainly the one that she stands on where a link is twice as long as the way is far, and this much more. */
+const PLAINLY_ON_M = {path: 12, road: 30};
 
-export interface Start extends Link {
+/** Where a traveller joins the network. */
+export interface Start {
   from: XY;
-  /** The streets whose middle is so near that the traveller may be on either side. */
-  streets: NearbyLine[];
-  overTramTracks: boolean;
+  ends: End[];
+  /** She is in a building or its yard, and `from` is its door; or it has no mapped door that leads anywhere. */
+  leaves: 'door' | 'building' | null;
+  isSideKnown: boolean;
+  /** The streets whose middle is so near that she may be on either side. */
+  doubtfulStreets: Way[];
 }
 
-/** Where a traveller joins the network: at their own level, through no wall, fence or water, and over no street. */
-export function joinStart(
-  terrain: Terrain,
+/** Her own word puts her on one side of the street, wherever her position is. */
+export function onOwnSide(
+  network: IndexedNetwork,
   from: XY,
-  floor: number | null,
-): Start | null {
-  const {ground, costs} = terrain;
+  bearingDeg: number,
+): XY {
+  const street = linesNear(network, from, RADII_M[0]).find(
+    ({way, a, b}) =>
+      isStreet(way) && skewDeg(bearingBetween(a, b), bearingDeg) > 45,
+  );
+  if (!street) {
+    return from;
+  }
+  const {a, b, closest} = street;
+  const isLeft =
+    Math.sin(((bearingDeg - bearingBetween(a, b)) * Math.PI) / 180) < 0;
+  const isThere =
+    street.metres >= SIDE_KNOWN_FROM_M && isLeft === street.way.side < 0;
+  return isThere
+    ? from
+    : leftOf(closest, a, b, (SIDE_KNOWN_FROM_M + 0.5) * (isLeft ? 1 : -1));
+}
+
+function handicapsFor(footing: Footing, from: XY, floor: number | null) {
   let isOwnFloorNear: boolean | undefined;
 
   function levelHandicapM({way, metres}: NearbyLine): number {
@@ -51,31 +73,43 @@ export function joinStart(
       return 0;
     }
     if (isOnFloor(way, null)) {
-      // No path is mapped on the traveller's floor, so the route starts in the street.
-      return HANDICAP_M.bridge;
+      return HANDICAP_M.street;
     }
-    if (metres > OTHER_LEVEL_REACH_M) {
+    if (metres > OTHER_LEVEL_REACH_M || floor) {
       return Infinity;
     }
-    if (way.tier === 'bridge' && floor === null) {
+    if (way.tier === 'bridge') {
       return HANDICAP_M.bridge;
     }
     // Someone whom a kerb or a fence keeps from the street is not in the subway beneath it.
-    isOwnFloorNear ??= linesNear(ground, from, OTHER_LEVEL_REACH_M).some(line =>
-      isOnFloor(line.way, floor),
-    );
+    isOwnFloorNear ??= linesNear(
+      footing.network,
+      from,
+      OTHER_LEVEL_REACH_M,
+    ).some(line => isOnFloor(line.way, floor));
     return isOwnFloorNear ? Infinity : HANDICAP_M.otherFloor;
   }
 
-  function handicapM(line: NearbyLine): number {
-    const {edge, way} = line;
-    if (!costs.isUsable(edge) || way.kind === 'lift' || way.oneWay !== 0) {
+  return (line: NearbyLine): number => {
+    const {way} = line;
+    const isRidden =
+      way.kind === 'lift' ||
+      way.kind === 'escalator' ||
+      way.kind === 'travelator';
+    let metres = isRidden ? Infinity : levelHandicapM(line);
+    if (
+      metres === Infinity ||
+      footing.endsAt(
+        line,
+        line.closest,
+        offsetM(line, from) >= SIDE_KNOWN_FROM_M,
+      ).length === 0
+    ) {
       return Infinity;
     }
-    let metres = levelHandicapM(line);
-    if (terrain.isFragment(edge)) {
+    if (footing.isFragment(line)) {
       metres += HANDICAP_M.fragment;
-    } else if (terrain.isStranded(edge)) {
+    } else if (footing.isStranded(line)) {
       metres += HANDICAP_M.stranded;
     }
     return (
@@ -84,72 +118,83 @@ export function joinStart(
       (way.sidewalk === 'separate' ? HANDICAP_M.carriageway : 0) +
       (way.permission === 'private' ? HANDICAP_M.private : 0)
     );
-  }
-
-  const isBarrier = ({edge, way}: NearbyLine) =>
-    isFlight(way) || !costs.isUsable(edge);
-
-  /** The route is to join such a street, so that its crossing is told. */
-  const isStreetBeside = ({edge, way, metres}: NearbyLine) =>
-    isStreet(way) && metres >= SIDE_KNOWN_FROM_M && !terrain.isStranded(edge);
-
-  function inTheWayAmong(lines: NearbyLine[]) {
-    // A position right on a way that the traveller cannot be on is simply a little off.
-    const barriers = lines.filter(line =>
-      isBarrier(line) ? line.metres > HALF_WIDTH_M : isStreetBeside(line),
-    );
-    // Leaving a cut-off path by a straight line would pass whatever cuts it off.
-    const withCutOff = barriers.concat(
-      lines.filter(
-        line =>
-          terrain.isStranded(line.edge) &&
-          !terrain.isFragment(line.edge) &&
-          !isBarrier(line),
-      ),
-    );
-    return ({edge}: NearbyLine) =>
-      terrain.isStranded(edge) ? barriers : withCutOff;
-  }
-
-  const wayOut = {
-    buildings: ground.obstacles.buildingsAround(from),
-    withinM: Infinity,
   };
-  let start: Start | null = null;
+}
+
+/**
+ * Joins a position to the network: at its own level, through no wall, fence or water, and over no street.
+ * `barred` where she stands on a way that she cannot use, far from any that she can.
+ */
+export function joinStart(
+  footing: Footing,
+  from: XY,
+  floor: number | null,
+  wayOut: WayOut,
+): Start | 'barred' | null {
+  const {network} = footing;
+  const handicapM = handicapsFor(footing, from, floor);
+
+  function isInTheWay(line: NearbyLine, target: NearbyLine): boolean {
+    if (isFlight(line.way) || !footing.isUsable(line)) {
+      // A position right on a way that she cannot be on is simply a little off.
+      return line.metres > HALF_WIDTH_M;
+    }
+    // Leaving a cut-off path by a straight line would pass whatever cuts it off.
+    return footing.isStranded(line)
+      ? !footing.isFragment(line) && !footing.isStranded(target)
+      : isStreet(line.way) && line.metres >= SIDE_KNOWN_FROM_M;
+  }
+
+  let lines: NearbyLine[] = [];
+  let link: Link | null = null;
   for (const radiusM of RADII_M) {
-    const lines = linesNear(ground, from, radiusM);
-    const link = findLink(ground, {
+    lines = linesNear(network, from, radiusM);
+    link = findLink(network, {
       from,
       floor,
       radiusM,
       lines,
       wayOut,
+      sideKnownFromM: SIDE_KNOWN_FROM_M,
       handicapM,
-      inTheWayOf: inTheWayAmong(lines),
+      isInTheWay,
     });
-    // A street that the route begins on may go on as a bridge, right by the traveller.
-    const own = link && wayOf(ground.network, link.anchor.edge);
-    const goesOnAs = ({way, a, b}: NearbyLine) =>
-      own &&
-      isStreet(own) &&
-      (way.name === own.name || metresToLine(link.anchor, a, b) <= SAME_NODE_M);
-    const streets = lines.filter(
-      line =>
-        line.metres < SIDE_KNOWN_FROM_M &&
-        isStreet(line.way) &&
-        (isOnFloor(line.way, floor) || goesOnAs(line)),
-    );
-    start = link && {
-      anchor: link.anchor,
-      metres: link.metres,
-      score: link.score,
-      from,
-      streets,
-      overTramTracks: crossesTramTracks(ground, link.anchor, from),
-    };
     if (link && link.score <= radiusM) {
       break;
     }
   }
-  return start;
+  if (!link) {
+    return null;
+  }
+  const {line, to, metres} = link;
+  const underfoot = lines.find(({way}) => isOnFloor(way, floor));
+  if (
+    underfoot &&
+    !footing.isUsable(underfoot) &&
+    metres >
+      underfoot.metres * 2 +
+        PLAINLY_ON_M[underfoot.way.kind === 'road' ? 'road' : 'path']
+  ) {
+    return 'barred';
+  }
+  const isSideKnown = offsetM(line, from) >= SIDE_KNOWN_FROM_M;
+  const isOwn = ({name}: Way) => isStreet(line.way) && name === line.way.name;
+  const ends = footing.endsAt(line, to, isSideKnown);
+  return ends.length === 0
+    ? null
+    : {
+        from,
+        ends,
+        leaves: null,
+        isSideKnown,
+        doubtfulStreets: lines
+          .filter(
+            near =>
+              near.metres < SIDE_KNOWN_FROM_M &&
+              isStreet(near.way) &&
+              isOnFloor(near.way, floor),
+          )
+          .map(({way}) => way)
+          .filter(way => !isOwn(way)),
+      };
 }

@@ -1,115 +1,68 @@
+import {TOUCH_M, type WayOut} from '../../geometry/ObstacleMap';
+import {between, metresBetween, type XY} from '../../geometry/plane';
 import {
-  between,
-  closestOn,
+  leftOf,
   meetingFraction,
-  metresBetween,
   metresBetweenLines,
-  searchAround,
-  type XY,
+  towards,
 } from '../../geometry/sightlines';
-import {TOUCH_M, type Side, type WayOut} from '../../geometry/ObstacleMap';
+import {isStreet} from '../../pack/facts';
 import {isOnFloor, nearestFloor} from '../../pack/floors';
-import {CARRIAGEWAY_HALF_M} from '../../pack/network';
-import {isStreet, type Way, wayOf} from '../../pack/network';
-import {anchorAt, shapePoint, type Anchor} from '../search/anchors';
-import type {Ground} from './Terrain';
+import type {IndexedNetwork} from '../search/IndexedNetwork';
+import type {NearbyLine} from './lines';
 
 /** A way is drawn as its middle, so a link this close to it is on it. */
 export const HALF_WIDTH_M = 0.75;
-/** A position nearer than this to a street's middle does not tell which side of it the traveller is on. */
-export const SIDE_KNOWN_FROM_M = 2.5;
 /** A link may end where stairs begin. */
 const LANDING_M = 1;
+const FOOTHOLD_M = 0.5;
 const TRY_EVERY_M = 1.5;
 const MOST_TRIES_PER_LINE = 24;
 
-/** One straight piece of an edge, as seen from a position. */
-export interface NearbyLine extends Side {
-  shape: number;
-  edge: number;
-  way: Way;
-  closest: XY;
-  metres: number;
-}
-
+/** A straight, unmapped way from a position to a point of a line. */
 export interface Link {
-  anchor: Anchor;
+  line: NearbyLine;
+  to: XY;
   metres: number;
   /** Its length plus its line's handicap. */
   score: number;
 }
 
-export function linesNear(ground: Ground, from: XY, radiusM: number) {
-  const {network} = ground;
-  const lines: NearbyLine[] = [];
-  for (const shape of searchAround(ground.shapeBoxes, from, from, radiusM)) {
-    const edge = network.shapeEdge[shape];
-    if (network.shapeEdge[shape + 1] === edge) {
-      const a = shapePoint(network, shape);
-      const b = shapePoint(network, shape + 1);
-      const closest = closestOn(a, b, from);
-      const metres = metresBetween(from, closest);
-      if (metres <= radiusM) {
-        const way = wayOf(network, edge);
-        lines.push({a, b, shape, edge, way, closest, metres});
-      }
-    }
-  }
-  return lines;
-}
-
-/** Tracks in the street that the link joins do not count: they are crossed only with that street. */
-export function crossesTramTracks(
-  {network, tramTracks}: Ground,
-  anchor: Anchor,
-  end: XY,
-): boolean {
-  const way = wayOf(network, anchor.edge);
-  const kerbM = isStreet(way) ? CARRIAGEWAY_HALF_M : 0;
-  const metres = metresBetween(anchor, end);
-  return (
-    metres > kerbM &&
-    tramTracks.blocker(
-      between(anchor, end, kerbM / metres),
-      end,
-      nearestFloor(way, 0),
-    ) !== null
-  );
-}
-
-interface LinkSearch {
+export interface LinkSearch {
   from: XY;
   floor: number | null;
   radiusM: number;
   lines: NearbyLine[];
   wayOut: WayOut;
+  /** A street whose middle is nearer than this may be crossed, as the position may be on either side of it. */
+  sideKnownFromM: number;
   /** Metres added to a line's distance when choosing. Infinity rules it out. */
   handicapM(line: NearbyLine): number;
-  /** The lines that a link to `target` must keep off. */
-  inTheWayOf(target: NearbyLine): NearbyLine[];
+  /** Whether a link to `target` must keep off the line. */
+  isInTheWay(line: NearbyLine, target: NearbyLine): boolean;
 }
 
-interface Attempt {
-  line: NearbyLine;
-  to: XY;
-  metres: number;
-  score: number;
+/** A step onto the line. A line that ends at a wall or in a street's middle is on one side of it, and so is a square. */
+function footholdOn({line: {a, b, way}, to}: Link): XY {
+  const middle = between(a, b, 0.5);
+  const isAtEnd =
+    Math.min(metresBetween(to, a), metresBetween(to, b)) < FOOTHOLD_M;
+  const onLine = isAtEnd ? towards(to, middle, FOOTHOLD_M) : to;
+  return way.kind === 'square' ? leftOf(onLine, a, b, FOOTHOLD_M) : onLine;
 }
-
-const byScore = (a: Attempt, b: Attempt) => a.score - b.score;
 
 /** Whether one wall or line rules out a link to this point of the target. */
 type Shadow = (to: XY, target: NearbyLine) => boolean;
 
 /** Tests links. What hid one point usually hides the next, and is far cheaper to test than the index. */
-function sightFrom(ground: Ground, search: LinkSearch) {
-  const {from} = search;
+function sightFrom({obstacles}: IndexedNetwork, search: LinkSearch) {
+  const {from, lines, wayOut} = search;
   const shadows: Shadow[] = [];
   const floorOf = ({way}: NearbyLine) => nearestFloor(way, search.floor ?? 0);
 
-  function wallShadow({line, to}: Attempt): Shadow | 'inside' | null {
+  function wallShadow({line, to}: Link): Shadow | 'inside' | null {
     const floor = floorOf(line);
-    const wall = ground.obstacles.blocker(from, to, floor, search.wayOut);
+    const wall = obstacles.blocker(from, to, floor, wayOut);
     if (wall === null || wall === 'inside') {
       return wall;
     }
@@ -126,27 +79,51 @@ function sightFrom(ground: Ground, search: LinkSearch) {
 
   function touches(line: NearbyLine, to: XY, target: NearbyLine): boolean {
     const metres = metresBetween(from, to);
-    if (line.metres >= metres || line.edge === target.edge) {
-      return false;
-    }
-    const end = between(to, from, Math.min(1, LANDING_M / metres));
     return (
-      metresBetweenLines(from, end, line.a, line.b) < HALF_WIDTH_M &&
-      isOnFloor(line.way, floorOf(target))
+      line.metres < metres &&
+      line.edge !== target.edge &&
+      metresBetweenLines(from, towards(to, from, LANDING_M), line.a, line.b) <
+        HALF_WIDTH_M &&
+      isOnFloor(line.way, floorOf(target)) &&
+      search.isInTheWay(line, target)
     );
   }
 
-  function lineShadow({line, to}: Attempt): Shadow | null {
-    const lines = search.inTheWayOf(line);
+  function lineShadow({line, to}: Link): Shadow | null {
     const touched = lines.find(other => touches(other, to, line));
-    return touched
-      ? (other, target) =>
-          touches(touched, other, target) && search.inTheWayOf(target) === lines
-      : null;
+    return touched ? (other, target) => touches(touched, other, target) : null;
+  }
+
+  function endsOnFarSide(link: Link): boolean {
+    const {line: target, metres} = link;
+    if (isStreet(target.way)) {
+      return false;
+    }
+    const foothold = footholdOn(link);
+    const floor = floorOf(target);
+    const isBehindWall = () => {
+      const wall = obstacles.blocker(from, foothold, floor, wayOut);
+      return (
+        wall !== null &&
+        wall !== 'inside' &&
+        metresBetweenLines(link.to, link.to, wall.a, wall.b) < TOUCH_M / 3
+      );
+    };
+    return (
+      lines.some(
+        ({way, a, b, metres: apartM}) =>
+          apartM >= search.sideKnownFromM &&
+          apartM <= metres + FOOTHOLD_M &&
+          isStreet(way) &&
+          meetingFraction(from, foothold, a, b) >= 0 &&
+          isOnFloor(way, floor),
+      ) ||
+      (foothold !== link.to && isBehindWall())
+    );
   }
 
   let latest = 0;
-  function isHidden({to, line}: Attempt): boolean {
+  function isHidden({to, line}: Link): boolean {
     for (let i = 0; i < shadows.length; i++) {
       if (shadows[latest](to, line)) {
         return true;
@@ -156,15 +133,15 @@ function sightFrom(ground: Ground, search: LinkSearch) {
     return false;
   }
 
-  function isClear(attempt: Attempt): boolean {
-    if (isHidden(attempt)) {
+  function isClear(link: Link): boolean {
+    if (isHidden(link)) {
       return false;
     }
-    const shadow = wallShadow(attempt) ?? lineShadow(attempt);
+    const shadow = wallShadow(link) ?? lineShadow(link);
     if (shadow !== null && shadow !== 'inside') {
       shadows.push(shadow);
     }
-    return shadow === null;
+    return shadow === null && !endsOnFarSide(link);
   }
 
   /** A shadow is convex, so one that holds both ends of a line holds it all. */
@@ -174,17 +151,14 @@ function sightFrom(ground: Ground, search: LinkSearch) {
   return {isClear, isHidden, isWhollyHidden};
 }
 
-/** Points spread along the part of an attempt's line that is within reach. */
-function otherPoints(
-  {from, radiusM}: LinkSearch,
-  {line, score}: Attempt,
-): Attempt[] {
+/** Points spread along the part of a link's line that is within reach. */
+function otherPoints({from, radiusM}: LinkSearch, {line, score}: Link): Link[] {
   const lengthM = metresBetween(line.a, line.b);
   const middleM = metresBetween(line.a, line.closest);
   const firstM = Math.max(0, middleM - radiusM);
   const spanM = Math.min(lengthM, middleM + radiusM) - firstM;
   const tries = Math.min(MOST_TRIES_PER_LINE, Math.ceil(spanM / TRY_EVERY_M));
-  const attempts: Attempt[] = [];
+  const links: Link[] = [];
   for (let i = 0; i <= tries && tries > 0; i++) {
     const to = between(
       line.a,
@@ -193,41 +167,44 @@ function otherPoints(
     );
     const metres = metresBetween(from, to);
     if (metres <= radiusM) {
-      attempts.push({line, to, metres, score: score - line.metres + metres});
+      links.push({line, to, metres, score: score - line.metres + metres});
     }
   }
-  return attempts;
+  return links;
 }
 
-/** The best straight link to the network that crosses nothing. Where a line's nearest point is hidden, others are tried. */
-export function findLink(ground: Ground, search: LinkSearch): Link | null {
-  const {isClear, isHidden, isWhollyHidden} = sightFrom(ground, search);
-  const nearest = search.lines
-    .map(line => ({
-      line,
-      to: line.closest,
-      metres: line.metres,
-      score: line.metres + search.handicapM(line),
-    }))
-    .filter(({score}) => score < Infinity)
-    .sort(byScore);
-  const plain = nearest.find(isClear);
-  const isBetter = ({score}: Attempt) => score < (plain?.score ?? Infinity);
-  const best =
-    nearest
-      .filter(hidden => isBetter(hidden) && !isWhollyHidden(hidden.line))
-      .flatMap(hidden =>
-        otherPoints(search, hidden).filter(
-          other => isBetter(other) && !isHidden(other),
+/** The best link that crosses nothing. Where a line's nearest point is hidden, others are tried. */
+export function findLink(
+  network: IndexedNetwork,
+  search: LinkSearch,
+): Link | null {
+  const {isClear, isHidden, isWhollyHidden} = sightFrom(network, search);
+  const hidden: Link[] = [];
+  let best: Link | null = null;
+  const isBetter = (score: number) => score < (best?.score ?? Infinity);
+  for (const line of search.lines) {
+    const {closest: to, metres} = line;
+    if (!isBetter(metres)) {
+      break;
+    }
+    const link = {line, to, metres, score: metres + search.handicapM(line)};
+    if (isBetter(link.score)) {
+      if (isClear(link)) {
+        best = link;
+      } else {
+        hidden.push(link);
+      }
+    }
+  }
+  return (
+    hidden
+      .filter(({score, line}) => isBetter(score) && !isWhollyHidden(line))
+      .flatMap(link =>
+        otherPoints(search, link).filter(
+          other => isBetter(other.score) && !isHidden(other),
         ),
       )
-      .sort(byScore)
-      .find(isClear) ?? plain;
-  return best
-    ? {
-        anchor: anchorAt(ground.network, best.line.shape, best.to),
-        metres: best.metres,
-        score: best.score,
-      }
-    : null;
+      .sort((a, b) => a.score - b.score)
+      .find(isClear) ?? best
+  );
 }

@@ -1,58 +1,65 @@
-import type {CrossingKind} from '@navmap/core';
-
-import {Traffic, type Point, type Way} from '../../pack/network';
+import {Traffic, type Crossing, type Passage} from '../../pack/facts';
 import {
-  crossesRoad,
-  crossingKind,
-  SHARED_POINT_RULES,
-  SHARED_WAY_RULES,
+  across,
+  ALONG_RULES,
+  isMidBlock,
+  isUnaided,
+  PASSAGE_RULES,
+  THROUGH_RULES,
 } from './shared';
-import type {Rules} from './types';
+import type {Rule, Rules} from './types';
 
-const crossing =
-  (...kinds: CrossingKind[]) =>
-  (point: Point, way: Way) =>
-    crossesRoad(point, way) &&
-    (point.traffic >= Traffic.street || point.crossing !== null) &&
-    kinds.includes(crossingKind(point, way));
+const isRoad = (crossing: Crossing) => crossing.traffic >= Traffic.street;
+const isSilent = (c: Crossing) => c.kind === 'signals' && !c.vibration;
 
-const bigRoad =
-  (when: (point: Point, way: Way) => boolean) => (point: Point, way: Way) =>
-    point.traffic === Traffic.big && when(point, way);
+// prettier-ignore
+const CROSSINGS: Rule<Crossing>[] = [
+  ['any crossing, with sound included',     5,   () => true],
+  ['signals that only vibrate',             15,  c => isRoad(c) && c.kind === 'signals' && c.vibration],
+  ['silent signals',                        65,  c => isRoad(c) && isSilent(c)],
+  ['markings',                              120, c => isRoad(c) && (c.kind === 'zebra' || c.kind === 'marked')],
+  ['neither',                               170, c => isRoad(c) && isUnaided(c.kind)],
+  ['the same, of a big road',               380, c => c.traffic === Traffic.big && isUnaided(c.kind)],
+  ['the same, between junctions',           40,  isMidBlock],
+  ['tram tracks',                           50,  c => c.rails === 'tram'],
+  ['railway',                               300, c => c.rails === 'train'],
+];
 
-const isUnaided = crossing('unmarked', 'unmapped', 'unknown');
+// prettier-ignore
+const WATER: Rule<Passage>[] = [
+  ['ford or stepping stones',               3000, p => p.danger === 'ford' || p.danger === 'stepping_stones'],
+];
 
 // prettier-ignore
 export const BLIND: Rules = {
   speedMps: 1.1,
   turnM: 12,
-  ways: [
-    ...SHARED_WAY_RULES,
-    ['no tactile paving',                0.2, w => !w.tactile],
+  along: [
+    ...ALONG_RULES,
+    ['no tactile paving',                   0.2, w => !w.tactile],
     ['open square, with no edge to follow', 0.2, w => w.kind === 'square'],
-    ['road with no sidewalk',            2,   w => w.sidewalk === 'no'],
-    ['big road with no sidewalk',        4,   w => w.sidewalk === 'no' && w.traffic === Traffic.big],
-    ['road with no known sidewalk',      0.3, w => w.kind === 'road' && w.sidewalk === 'unknown'],
-    ['shared with cycles',               0.2, w => w.traffic === Traffic.cycles],
-    ['platform',                         3,   w => w.kind === 'platform'],
-    ['stairs',                           2,   w => w.kind === 'stairs'],
-    ['escalator or moving walkway',      3,   w => w.kind === 'escalator' || w.kind === 'travelator'],
-    ['soft or rough ground',             0.5, w => w.surface === 'soft' || w.surface === 'rough'],
+    ['road with no sidewalk',               2,   w => w.sidewalk === 'no'],
+    ['big road with no sidewalk',           4,   w => w.sidewalk === 'no' && w.traffic === Traffic.big],
+    ['road with no known sidewalk',         0.3, w => w.kind === 'road' && w.sidewalk === 'unknown'],
+    ['shared with cycles',                  0.2, w => w.traffic === Traffic.cycles],
+    ['platform or pier',                    3,   w => w.kind === 'platform' || w.kind === 'pier'],
+    ['stairs',                              2,   w => w.kind === 'stairs'],
+    ['escalator or moving walkway',         3,   w => w.kind === 'escalator' || w.kind === 'travelator'],
+    ['soft or rough ground',                0.5, w => w.surface === 'soft' || w.surface === 'rough'],
   ],
-  points: [
-    ...SHARED_POINT_RULES,
-    ['crossing with sound',              5,   crossing('sound')],
-    ['crossing with silent signals',     70,  crossing('signals')],
-    ['crossing with markings',           135, crossing('zebra', 'marked')],
-    ['crossing with neither',            200, isUnaided],
-    ['the same, of a big road',          350, bigRoad(isUnaided)],
-    ['crossing without tactile paving',  15,  (p, w, far) => crossesRoad(p, w) && !(p.tactile || w.tactile || far.tactile)],
-    // Along a road with no sidewalks of its own on the map, a junction is all that tells of a crossing.
-    ['junction',                         40,  (p, w) => p.junction && w.kind === 'road'],
-    ['junction with a big road',         300, (p, w) => p.junction && w.kind === 'road' && p.traffic === Traffic.big && w.traffic < Traffic.big],
-    ['tram tracks',                      50,  p => p.rails === 'tram'],
-    ['railway',                          300, p => p.rails === 'train'],
-    ['stile, turnstile or the like',     40,  p => p.barrier !== null && p.barrier !== 'gate' && p.barrier !== 'door'],
-    ['lift',                             50,  (p, w) => p.lift || w.kind === 'lift'],
+  onto: [
+    ...PASSAGE_RULES,
+    ...WATER,
+    ...CROSSINGS.map(([what, cost, when]): Rules['onto'][number] => [what, cost, across(when)]),
+    ['crossing without tactile paving',     15,  w => w.kind === 'across' && !w.tactile],
+    ['change of floor by nothing mapped',   1000, w => w.hidesFloorChange],
+    ['lift, in or out',                     25,  w => w.kind === 'lift'],
+  ],
+  through: [
+    ...THROUGH_RULES,
+    ...WATER,
+    ...CROSSINGS.map(([what, cost, when]): Rules['through'][number] => [what, cost, n => n.crossing !== null && when(n.crossing)]),
+    ['bollard',                             5,   n => n.barrier === 'bollard'],
+    ['any other barrier',                   40,  n => n.barrier !== null && !['bollard', 'gate', 'door'].includes(n.barrier)],
   ],
 };

@@ -1,38 +1,97 @@
-import type {Access} from '@navmap/core';
+import {localPlane, type Access, type Facility} from '@navmap/core';
 
+import {metresBetween} from '../../geometry/plane';
+import type {Passage} from '../../pack/facts';
+import {wayOf, type Network} from '../../pack/network';
 import type {CityRecords} from '../../pack/records';
-import type {Graph, Point, RecordLink, Way} from '../../pack/network';
 
-/** The access of each door, lift and ramp. A shared door's is its owner's. */
-export function accessByRecord({entrances, facilities}: CityRecords) {
+/** One lift may be drawn as several elements, with one record between them. */
+const SAME_LIFT_M = 4;
+
+const isPassage = ({type}: Facility) => type === 'lift' || type === 'ramp';
+
+/** The access of each door, lift and ramp. A shared door's is its owner's, and a place's own tag says nothing of a node. */
+function accessById({entrances, facilities}: CityRecords) {
   const access = new Map<string, Access>();
-  entrances.toReversed().forEach(door => access.set(door.id, door.access));
-  facilities
-    .filter(({type}) => type === 'lift' || type === 'ramp')
-    .forEach(passage => access.set(passage.id, passage.access));
+  for (const door of entrances.toReversed()) {
+    access.set(door.id, door.fromPlace ? 'unknown' : door.access);
+  }
+  for (const passage of facilities.filter(isPassage)) {
+    access.set(passage.id, passage.access);
+  }
   return access;
 }
 
-/** The graph as the team's records now have it. `accessOf` gives undefined for a record that was removed. */
-export function corrected<G extends Graph>(
-  graph: G,
-  accessOf: (record: RecordLink) => Access | undefined,
-): G {
-  function correct<T extends Way | Point>(item: T, isLift: boolean): T {
-    if (item.record === null) {
-      return item;
+/** The network as the team's `records` have it, where they differ from those that were `mapped`. */
+export function corrected(
+  network: Network,
+  mapped: CityRecords,
+  records: CityRecords,
+): Network {
+  const [before, now] = [accessById(mapped), accessById(records)];
+  const changeOf = (id: string): Partial<Passage> | null => {
+    const access = now.get(id);
+    return access !== undefined &&
+      before.has(id) &&
+      (access === 'no' || access !== before.get(id))
+      ? {wheelchair: access}
+      : null;
+  };
+  const byOsmId = (kind: string) =>
+    new Map(
+      [...before.keys()]
+        .filter(id => id.startsWith(kind) && changeOf(id))
+        .map(id => [Number(id.slice(1)), changeOf(id)]),
+    );
+  const [ofNodes, ofWays] = [byOsmId('n'), byOsmId('w')];
+  const plane = localPlane(network.origin);
+  const lifts = mapped.facilities
+    .filter(({type}) => type === 'lift')
+    .map(({id, lat, lng}) => ({
+      x: plane.x(lng),
+      y: plane.y(lat),
+      change: now.has(id) ? changeOf(id) : {permission: 'closed' as const},
+    }))
+    .filter(({change}) => change);
+
+  const {vertexX, vertexY, arcTail} = network;
+  function changeOfEdge(edge: number) {
+    if (wayOf(network, edge).kind !== 'lift') {
+      return ofWays.get(network.edgeOsmId[edge]);
     }
-    const access = accessOf(item.record);
-    if (access === undefined) {
-      return isLift ? {...item, permission: 'closed'} : item;
-    }
-    return access === 'no' || access !== item.record.access
-      ? {...item, wheelchair: access}
-      : item;
+    const ends = [arcTail[edge * 2], arcTail[edge * 2 + 1]].map(vertex => ({
+      x: vertexX[vertex],
+      y: vertexY[vertex],
+    }));
+    return lifts.find(lift =>
+      ends.some(end => metresBetween(end, lift) <= SAME_LIFT_M),
+    )?.change;
   }
+
+  const ways = [...network.ways];
+  const nodes = [...network.nodes];
+  const {doors} = network;
+  const facts = [...doors.facts];
   return {
-    ...graph,
-    ways: graph.ways.map(way => correct(way, way.kind === 'lift')),
-    points: graph.points.map(point => correct(point, point.lift)),
+    ...network,
+    ways,
+    nodes,
+    doors: {
+      ...doors,
+      facts,
+      doorFacts: doors.doorFacts.map((own, door) => {
+        const change = ofNodes.get(doors.osmId[door]);
+        return change ? facts.push({...facts[own], ...change}) - 1 : own;
+      }),
+    },
+    edgeWay: network.edgeWay.map((way, edge) => {
+      const change = changeOfEdge(edge);
+      return change ? ways.push({...ways[way], ...change}) - 1 : way;
+    }),
+    vertexNode: network.vertexNode.map((node, vertex) => {
+      const change =
+        nodes[node].barrier && ofNodes.get(network.vertexOsmId[vertex]);
+      return change ? nodes.push({...nodes[node], ...change}) - 1 : node;
+    }),
   };
 }

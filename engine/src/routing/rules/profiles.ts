@@ -9,11 +9,4 @@ export const RULES: Record<Profile, Rules> = {
   walk_blind: BLIND,
 };
 
-export const byProfile = <T>(
-  make: (profile: Profile) => T,
-): Record<Profile, T> => ({
-  wheelchair: make('wheelchair'),
-  walk_blind: make('walk_blind'),
-});
-
 export const LIFT_S = 60;

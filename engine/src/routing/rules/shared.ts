@@ -1,30 +1,49 @@
 import type {CrossingKind} from '@navmap/core';
 
-import {Traffic, type Point, type Way} from '../../pack/network';
-import {NEVER, type PointRule, type WayRule} from './types';
+import {
+  Traffic,
+  type Crossing,
+  type NodeFacts,
+  type Passage,
+  type Way,
+} from '../../pack/facts';
+import {NEVER, type Rule} from './types';
 
-/** Whether the way leads across the road through this point, rather than along it. */
-export const crossesRoad = (point: Point, way: Way) =>
-  point.traffic >= Traffic.service && !point.roadEnds && way.kind !== 'road';
+export const isUnaided = (kind: CrossingKind) =>
+  kind === 'unknown' || kind === 'unmarked' || kind === 'unmapped';
 
-export const crossingKind = (point: Point, way: Way): CrossingKind =>
-  point.crossing === null || point.crossing === 'unknown'
-    ? (way.crossing ?? point.crossing ?? 'unmapped')
-    : point.crossing;
+/** Holds for an edge that crosses a street or rails. */
+export const across = (when: (crossing: Crossing) => boolean) => (way: Way) =>
+  way.kind === 'across' && when(way.crossing!);
+
+export const isMidBlock = ({kind, atJunction, traffic}: Crossing) =>
+  kind === 'unmapped' && !atJunction && traffic >= Traffic.street;
 
 // prettier-ignore
-export const SHARED_WAY_RULES: WayRule[] = [
-  ['closed, being built or barred to walkers', NEVER, w => w.permission === 'closed'],
-  // The search takes these only to leave the start or to reach the door.
-  ['private',                                  4,     w => w.permission === 'private'],
-  ['carriageway beside a mapped sidewalk',     2,     w => w.sidewalk === 'separate'],
-  ['road tunnel with no known sidewalk',       5,     w => w.kind === 'road' && w.tier === 'tunnel' && w.sidewalk !== 'yes'],
-  ['through a building, which may be shut',    0.3,   w => w.indoor],
+export const PASSAGE_RULES: Rule<Passage>[] = [
+  ['closed, locked, being built or barred to walkers', NEVER, p => p.permission === 'closed'],
+  ['ladder, or a path that needs climbing',            NEVER, p => p.danger === 'ladder' || p.danger === 'climbing'],
+  ['covered by the tide',                              3000,  p => p.danger === 'tide'],
+  ['needs a key or a fee',                             500,   p => p.conditions.includes('key') || p.conditions.includes('fee')],
+  ['shut at times that are not known',                 300,   p => p.conditions.includes('hours')],
+  ['for customers',                                    40,    p => p.conditions.includes('customers')],
 ];
 
 // prettier-ignore
-export const SHARED_POINT_RULES: PointRule[] = [
-  ['closed lift, locked gate or wall', NEVER, p => p.permission === 'closed'],
-  ['private gate or door',             100,   p => p.permission === 'private'],
-  ['gate or door, which may be shut',  30,    p => p.barrier === 'gate' || p.barrier === 'door'],
+export const ALONG_RULES: Rule<Way>[] = [
+  // The search takes these only to leave the start or to reach the door.
+  ['private',                               4,   w => w.permission === 'private'],
+  ['for customers',                         1,   w => w.conditions.includes('customers')],
+  ['carriageway beside a mapped sidewalk',  3,   w => w.sidewalk === 'separate'],
+  ['no known sidewalk, but one opposite',   1,   w => w.sidewalkOpposite && w.sidewalk === 'unknown'],
+  ['middle strip of a divided road',        6,   w => w.sidewalk === 'median'],
+  ['road tunnel with no known sidewalk',    5,   w => w.kind === 'road' && w.tier === 'tunnel' && w.sidewalk !== 'yes'],
+  ['through a building, which may be shut', 0.3, w => w.indoor],
+];
+
+// prettier-ignore
+export const THROUGH_RULES: Rule<NodeFacts>[] = [
+  ...PASSAGE_RULES,
+  ['private gate or door',            100, n => n.permission === 'private'],
+  ['gate or door, which may be shut', 30,  n => n.barrier === 'gate' || n.barrier === 'door'],
 ];

@@ -1,30 +1,33 @@
-import type {Point, Way} from '../../pack/network';
+import type {NodeFacts, Way} from '../../pack/facts';
 
 export const NEVER = Infinity;
+/** More than any detour in a city: taken only where there is no other way. */
+export const LAST_RESORT_M = 50_000;
 /** A gentler change of direction costs nothing. */
 export const TURN_FROM_DEG = 40;
 
-/** Each metre of such a way counts as this many more. */
-export type WayRule = [
+/** Costs are in metres of easy walking, and every rule that holds adds its own. */
+export type Rule<Facts> = [
   what: string,
-  extra: number,
-  when: (way: Way) => boolean,
+  cost: number,
+  when: (facts: Facts) => boolean,
 ];
 
-/**
- * Passing such a spot counts as this many metres. Half is charged on the way in and half on the
- * way out, each judged with that way and the spot at its far end.
- */
-export type PointRule = [
-  what: string,
-  metres: number,
-  when: (point: Point, way: Way, farPoint: Point) => boolean,
-];
-
+/** What a profile makes of the map, whatever the request. The traveller's own limits only ever add to it. */
 export interface Rules {
   speedMps: number;
-  /** What a turn counts as, in metres. */
   turnM: number;
-  ways: WayRule[];
-  points: PointRule[];
+  /** For each metre of a way. */
+  along: Rule<Way>[];
+  /** Once for a way, however long. */
+  onto: Rule<Way>[];
+  through: Rule<NodeFacts>[];
+}
+
+export function costBy<Facts>(rules: Rule<Facts>[], facts: Facts): number {
+  let sum = 0;
+  for (const [, cost, when] of rules) {
+    sum += when(facts) ? cost : 0;
+  }
+  return sum;
 }

@@ -1,81 +1,97 @@
 import FlatQueue from 'flatqueue';
 
-import {hypot} from '../../geometry/sightlines';
 import {TURN_FROM_DEG} from '../rules/types';
-import {arcBetween, gatesOf, type Anchor, type Gate} from './anchors';
-import type {Costs} from './Costs';
+import type {Gate, Walk} from './anchors';
+import type {IndexedNetwork} from './IndexedNetwork';
 import {LANDMARKS} from './landmarks';
-import type {Regions} from './Regions';
+import {Concern, toCost, type Prices} from './prices';
+import {NO_POCKET, type Regions} from './regions';
+import type {Tariff} from './Tariff';
 
 /** Of the landmarks, the few that best bound this trip guide its search. */
-const GUIDES = 8;
-/** Overstating what is left by this much halves the search, and costs a route under half a percent on average. */
-const HASTE = 1.1;
+const GUIDES = 6;
+const MOST_START_GATES = 16;
 
-/** Arcs in order. The first is walked from `from`, and the last as far as `to`. */
-export interface Walk {
-  from: Anchor;
-  to: Anchor;
-  arcs: number[];
-}
+/** Whether someone who arrived with `back` as the heading behind her turns, to leave on `heading`. */
+export const isTurn = (back: number, heading: number) =>
+  back >= 0 &&
+  heading >= 0 &&
+  Math.abs(Math.abs(heading - back) - 180) > TURN_FROM_DEG;
 
-/** The open arcs, in the order of the vertices that they leave. */
-function openSlots({graph, ofArc}: Costs, {isMainland}: Regions) {
-  const {firstArc, arcs, arcTail, arcHeading, edgeIsPrivate} = graph;
-  const firstSlot = new Uint32Array(firstArc.length);
-  const slotArc = new Uint32Array(arcs.length);
-  const slotHead = new Uint32Array(arcs.length);
-  const slotCost = new Float32Array(arcs.length);
-  const slotHeading = new Uint16Array(arcs.length);
-  const slots = {firstSlot, slotArc, slotHead, slotCost, slotHeading};
-  for (let v = 0, slot = 0; v < isMainland.length; v++) {
-    for (let i = firstArc[v]; i < firstArc[v + 1]; i++) {
+/** The open arcs, side by side in the order of the vertices that they leave. Spare slots follow for a search's start. */
+function openSlots(
+  {graph, firstArc, arcs}: IndexedNetwork,
+  {ofArc, concerns}: Prices,
+) {
+  const {arcTail, arcHeading} = graph;
+  const size = arcs.length + MOST_START_GATES;
+  const slots = {
+    first: new Uint32Array(firstArc.length),
+    arc: new Uint32Array(size),
+    head: new Uint32Array(size),
+    cost: new Int32Array(size),
+    concerns: new Uint8Array(size),
+    heading: new Int16Array(size),
+    back: new Int16Array(size).fill(-1),
+  };
+  for (let vertex = 0, slot = 0; vertex < firstArc.length - 1; vertex++) {
+    for (let i = firstArc[vertex]; i < firstArc[vertex + 1]; i++) {
       const arc = arcs[i];
-      const head = arcTail[arc ^ 1];
-      const isPrivateShortCut =
-        edgeIsPrivate[arc >> 1] & isMainland[v] & isMainland[head];
-      if (ofArc[arc] < Infinity && !isPrivateShortCut) {
-        slotArc[slot] = arc;
-        slotHead[slot] = head;
-        slotCost[slot] = ofArc[arc];
-        slotHeading[slot++] = arcHeading[arc];
+      if (ofArc[arc] < Infinity) {
+        slots.arc[slot] = arc;
+        slots.head[slot] = arcTail[arc ^ 1];
+        slots.cost[slot] = ofArc[arc];
+        slots.concerns[slot] = concerns[arc >> 1];
+        slots.heading[slot] = arcHeading[arc];
+        slots.back[slot++] = arcHeading[arc ^ 1];
       }
     }
-    firstSlot[v + 1] = slot;
+    slots.first[vertex + 1] = slot;
   }
   return slots;
 }
 
-/** A* with landmarks. Its scratch arrays are stamped with the search's number, and so never cleared. */
+/**
+ * An exact A* with landmarks. A turn's cost depends on the way in, so it is arcs that are reached; but an arc that comes to
+ * a vertex a whole turn dearer than another is dropped, so most vertices are still seen once. Its scratch arrays are stamped
+ * with the search's number, and so never cleared.
+ */
 export class PathFinder {
   private readonly slots: ReturnType<typeof openSlots>;
-
-  private search = 0;
-  private readonly reachedIn: Uint32Array;
-  private readonly settledIn: Uint32Array;
-  private readonly cost: Float64Array;
-  private readonly estimate: Float32Array;
-  /** The arc that led here, or for a start gate -1 less its index. */
-  private readonly cameBy: Int32Array;
+  private readonly turnCost: number;
   private readonly queue: FlatQueue;
 
+  private search = 0;
+  private readonly vertexSeenIn: Uint32Array;
+  private readonly isEndIn: Uint32Array;
+  private readonly cheapest: Int32Array;
+  private readonly estimate: Int32Array;
+  private readonly slotSeenIn: Uint32Array;
+  private readonly costVia: Int32Array;
+  private readonly cameFrom: Int32Array;
+
   private readonly guide = new Uint8Array(GUIDES);
-  private readonly guideLow = new Float64Array(GUIDES);
-  private readonly guideHigh = new Float64Array(GUIDES);
+  private readonly guideLow = new Int32Array(GUIDES);
+  private readonly guideHigh = new Int32Array(GUIDES);
 
   constructor(
-    private readonly costs: Costs,
+    network: IndexedNetwork,
+    prices: Prices,
     private readonly regions: Regions,
-    private readonly landmarks: Float32Array,
+    private readonly landmarks: Int32Array,
   ) {
-    const vertices = costs.graph.vertexPoint.length;
-    this.slots = openSlots(costs, regions);
-    this.reachedIn = new Uint32Array(vertices);
-    this.settledIn = new Uint32Array(vertices);
-    this.cost = new Float64Array(vertices);
-    this.estimate = new Float32Array(vertices);
-    this.cameBy = new Int32Array(vertices);
-    this.queue = new FlatQueue(costs.ofArc.length + 2);
+    const vertices = network.graph.vertexNode.length;
+    this.slots = openSlots(network, prices);
+    const {length} = this.slots.arc;
+    this.turnCost = toCost(prices.rules.turnM);
+    this.queue = new FlatQueue(length * 2);
+    this.vertexSeenIn = new Uint32Array(vertices);
+    this.isEndIn = new Uint32Array(vertices);
+    this.cheapest = new Int32Array(vertices);
+    this.estimate = new Int32Array(vertices);
+    this.slotSeenIn = new Uint32Array(length);
+    this.costVia = new Int32Array(length);
+    this.cameFrom = new Int32Array(length);
   }
 
   private chooseGuides(start: number, ends: Gate[]) {
@@ -99,132 +115,138 @@ export class PathFinder {
     }
   }
 
-  private reach(vertex: number, cost: number, cameBy: number, goal: Anchor) {
-    if (this.reachedIn[vertex] !== this.search) {
-      const {vertexX, vertexY} = this.costs.graph;
-      let bound = hypot(vertexX[vertex] - goal.x, vertexY[vertex] - goal.y);
-      for (let i = 0; i < GUIDES; i++) {
-        const own = this.landmarks[vertex * LANDMARKS + this.guide[i]];
-        const before = this.guideLow[i] - own;
-        const beyond = own - this.guideHigh[i];
-        const apart = before > beyond ? before : beyond;
-        bound = apart > bound ? apart : bound;
-      }
-      this.reachedIn[vertex] = this.search;
-      this.estimate[vertex] = bound * HASTE;
-    } else if (cost >= this.cost[vertex]) {
-      return;
+  private boundFrom(vertex: number): number {
+    let bound = 0;
+    for (let i = 0; i < GUIDES; i++) {
+      const own = this.landmarks[vertex * LANDMARKS + this.guide[i]];
+      bound = Math.max(bound, this.guideLow[i] - own, own - this.guideHigh[i]);
     }
-    this.cost[vertex] = cost;
-    this.cameBy[vertex] = cameBy;
-    this.queue.push(vertex, cost + this.estimate[vertex]);
+    return bound;
   }
 
-  private expand(vertex: number, starts: Gate[], ends: Gate[]) {
-    const {regionOf, isMainland} = this.regions;
-    const {firstSlot, slotArc, slotHead, slotCost, slotHeading} = this.slots;
-    const {turnM} = this.costs.rules;
-    const cameBy = this.cameBy[vertex];
-    // The heading back the way we came: a turn is a departure from its opposite.
-    const back = cameBy < 0 ? -1 : this.costs.graph.arcHeading[cameBy ^ 1];
-    const region = regionOf[vertex];
-    const {search, settledIn, reachedIn, cost} = this;
-    const lastSlot = firstSlot[vertex + 1];
-    for (let slot = firstSlot[vertex]; slot < lastSlot; slot++) {
-      const head = slotHead[slot];
-      const straightCost = cost[vertex] + slotCost[slot];
+  private reach(slot: number, cost: number, cameFrom: number) {
+    const {search, cheapest} = this;
+    const vertex = this.slots.head[slot];
+    if (this.vertexSeenIn[vertex] !== search) {
+      this.vertexSeenIn[vertex] = search;
+      this.estimate[vertex] = this.boundFrom(vertex);
+      cheapest[vertex] = cost;
+    } else if (
+      cost >= cheapest[vertex] + this.turnCost ||
+      (this.slotSeenIn[slot] === search && cost >= this.costVia[slot])
+    ) {
+      return;
+    } else if (cost < cheapest[vertex]) {
+      cheapest[vertex] = cost;
+    }
+    this.slotSeenIn[slot] = search;
+    this.costVia[slot] = cost;
+    this.cameFrom[slot] = cameFrom;
+    this.queue.push(slot, cost + this.estimate[vertex]);
+  }
+
+  private entersOtherPocket(slot: number, ends: Gate[]): boolean {
+    const {pocketOf} = this.regions;
+    const pocket = pocketOf[this.slots.head[slot]];
+    return (
+      pocket !== NO_POCKET &&
+      !ends.some(({vertex}) => pocketOf[vertex] === pocket)
+    );
+  }
+
+  private expand(via: number, tariff: Tariff, ends: Gate[]) {
+    const {slots, search, turnCost} = this;
+    const {mask} = tariff;
+    const {blocks} = tariff.demands;
+    const vertex = slots.head[via];
+    for (
+      let slot = slots.first[vertex];
+      slot < slots.first[vertex + 1];
+      slot++
+    ) {
+      const head = slots.head[slot];
+      let cost = this.costVia[via] + slots.cost[slot];
       if (
-        settledIn[head] === search ||
-        (reachedIn[head] === search && straightCost >= cost[head])
+        this.vertexSeenIn[head] === search &&
+        cost >= this.cheapest[head] + turnCost
       ) {
         continue;
       }
-      if (regionOf[head] !== region) {
-        const isAllowed = isMainland[head]
-          ? isMainland[vertex] || this.holdsOneOf(region, starts)
-          : this.holdsOneOf(regionOf[head], ends);
-        if (!isAllowed) {
+      const concerns = slots.concerns[slot] & mask;
+      if (concerns !== 0) {
+        const isBarred =
+          concerns & Concern.pocket && this.entersOtherPocket(slot, ends);
+        const extra = isBarred ? Infinity : tariff.extraOf(slots.arc[slot]);
+        if (extra === Infinity) {
           continue;
         }
+        cost += extra | 0;
       }
-      const isTurn =
-        back >= 0 &&
-        Math.abs(Math.abs(slotHeading[slot] - back) - 180) > TURN_FROM_DEG;
-      this.reach(
-        head,
-        straightCost + (isTurn ? turnM : 0),
-        slotArc[slot],
-        ends[0].anchor,
-      );
-    }
-  }
-
-  private holdsOneOf(region: number, gates: Gate[]): boolean {
-    return gates.some(({vertex}) => this.regions.regionOf[vertex] === region);
-  }
-
-  private walkTo(end: Gate, starts: Gate[]): Walk {
-    const arcs = [end.arc];
-    let cameBy = this.cameBy[end.vertex];
-    while (cameBy >= 0) {
-      arcs.push(cameBy);
-      cameBy = this.cameBy[this.costs.graph.arcTail[cameBy]];
-    }
-    const start = starts[-1 - cameBy];
-    arcs.push(start.arc);
-    return {from: start.anchor, to: end.anchor, arcs: arcs.reverse()};
-  }
-
-  /** The cheapest walk to any of the anchors, which all stand at one position. */
-  find(from: Anchor, targets: Anchor[]): Walk | null {
-    let best: Walk | null = null;
-    let bestCost = Infinity;
-    for (const to of targets) {
-      const {arc, cost} = arcBetween(this.costs, from, to);
-      if (cost < bestCost) {
-        best = {from, to, arcs: [arc]};
-        bestCost = cost;
+      if (blocks.size === 0 || !blocks.has(slots.arc[slot] >> 1)) {
+        this.reach(
+          slot,
+          cost + (isTurn(slots.back[via], slots.heading[slot]) ? turnCost : 0),
+          via,
+        );
       }
     }
-    const allStarts = gatesOf(this.costs, from, 'leaving');
-    const ends = targets
-      .flatMap(to => gatesOf(this.costs, to, 'arriving'))
-      .filter(end =>
-        allStarts.some(start =>
-          this.regions.connects(start.vertex, end.vertex),
-        ),
-      );
-    const starts = allStarts.filter(start =>
-      ends.some(end => this.regions.connects(start.vertex, end.vertex)),
-    );
-    if (starts.length === 0) {
+  }
+
+  /** The cheapest walk from one of the starts to one of the ends, if it beats `best`. */
+  find(
+    tariff: Tariff,
+    starts: Gate[],
+    ends: Gate[],
+    best: Walk | null,
+  ): Walk | null {
+    if (starts.length === 0 || ends.length === 0) {
       return best;
     }
-
-    const {queue} = this;
-    this.search++;
+    const {queue, slots, costVia, cheapest, estimate} = this;
+    const search = ++this.search;
+    const firstSpare = slots.arc.length - MOST_START_GATES;
     queue.clear();
     this.chooseGuides(starts[0].vertex, ends);
-    starts.forEach(({vertex, cost}, index) =>
-      this.reach(vertex, cost, -1 - index, ends[0].anchor),
-    );
-    let bestEnd: Gate | null = null;
-    while (queue.length > 0 && queue.values[0] < bestCost) {
-      const vertex = queue.ids[0];
-      queue.pop();
-      if (this.settledIn[vertex] === this.search) {
+    ends.forEach(({vertex}) => (this.isEndIn[vertex] = search));
+    starts.slice(0, MOST_START_GATES).forEach(({vertex, arc, cost}, i) => {
+      slots.head[firstSpare + i] = vertex;
+      slots.arc[firstSpare + i] = arc;
+      this.reach(firstSpare + i, cost, -1);
+    });
+
+    let cost = best?.cost ?? Infinity;
+    let last = -1;
+    let lastGate = ends[0];
+    while (queue.length > 0 && queue.peekValue()! < cost) {
+      const key = queue.peekValue()!;
+      const via = queue.pop()!;
+      const vertex = slots.head[via];
+      if (
+        key > costVia[via] + estimate[vertex] ||
+        costVia[via] >= cheapest[vertex] + this.turnCost
+      ) {
         continue;
       }
-      this.settledIn[vertex] = this.search;
-      for (let i = 0; i < ends.length; i++) {
-        const end = ends[i];
-        if (end.vertex === vertex && this.cost[vertex] + end.cost < bestCost) {
-          bestCost = this.cost[vertex] + end.cost;
-          bestEnd = end;
+      for (let i = 0; this.isEndIn[vertex] === search && i < ends.length; i++) {
+        if (ends[i].vertex === vertex && costVia[via] + ends[i].cost < cost) {
+          [cost, last, lastGate] = [costVia[via] + ends[i].cost, via, ends[i]];
         }
       }
-      this.expand(vertex, starts, ends);
+      this.expand(via, tariff, ends);
     }
-    return bestEnd ? this.walkTo(bestEnd, starts) : best;
+    if (last < 0) {
+      return best;
+    }
+    const arcs = [lastGate.arc];
+    for (; last < firstSpare; last = this.cameFrom[last]) {
+      arcs.push(slots.arc[last]);
+    }
+    arcs.push(slots.arc[last]);
+    return {
+      from: starts[last - firstSpare].end,
+      to: lastGate.end,
+      arcs: arcs.reverse(),
+      cost,
+    };
   }
 }

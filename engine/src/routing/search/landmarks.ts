@@ -1,40 +1,60 @@
 import FlatQueue from 'flatqueue';
 
 import type {Graph} from '../../pack/network';
-import {corrected} from '../rules/corrections';
-import type {Rules} from '../rules/types';
-import {groupVertices, measureGroups} from './groups';
-import {repriced, type Prices} from './prices';
+import {joinedBy, type IndexedNetwork, type Steps} from './IndexedNetwork';
+import type {Prices} from './prices';
 
 export const LANDMARKS = 12;
+const VERTICES_PER_STEP = 20_000;
+const UNREACHED = 2 ** 31 - 1;
 
-function costsFrom(
-  {firstArc, arcs, arcTail, vertexPoint}: Graph,
-  edgeCost: Float64Array,
-  source: number,
-): Float64Array {
-  const cost = new Float64Array(vertexPoint.length).fill(Infinity);
-  const queue = new FlatQueue(arcs.length + 1);
-  cost[source] = 0;
-  queue.push(source, 0);
-  while (queue.length > 0) {
-    const reached = queue.values[0];
-    const vertex = queue.ids[0];
-    queue.pop();
-    if (reached > cost[vertex]) {
-      continue;
-    }
-    for (let slot = firstArc[vertex]; slot < firstArc[vertex + 1]; slot++) {
-      const arc = arcs[slot];
-      const next = arcTail[arc ^ 1];
-      const total = reached + edgeCost[arc >> 1];
-      if (total < cost[next]) {
-        cost[next] = total;
-        queue.push(next, total);
+/** Dijkstra's search over edges that are as cheap both ways as they are one way. */
+class Flood {
+  readonly cost: Int32Array;
+  private readonly queue: FlatQueue;
+
+  constructor(
+    private readonly firstArc: Uint32Array,
+    private readonly heads: Uint32Array,
+    private readonly costs: Float64Array,
+  ) {
+    this.cost = new Int32Array(firstArc.length - 1);
+    this.queue = new FlatQueue(heads.length + 1);
+  }
+
+  startAt(source: number) {
+    this.cost.fill(UNREACHED)[source] = 0;
+    this.queue.push(source, 0);
+  }
+
+  /** False once it has reached all that it can. */
+  spread(): boolean {
+    const {cost, queue, firstArc, heads, costs} = this;
+    for (let left = VERTICES_PER_STEP; left > 0 && queue.length > 0; left--) {
+      const reached = queue.peekValue()!;
+      const vertex = queue.pop()!;
+      const last = reached > cost[vertex] ? 0 : firstArc[vertex + 1];
+      for (let slot = firstArc[vertex]; slot < last; slot++) {
+        const total = reached + costs[slot];
+        if (total < cost[heads[slot]]) {
+          cost[heads[slot]] = total;
+          queue.push(heads[slot], total);
+        }
       }
     }
+    return queue.length > 0;
   }
-  return cost;
+}
+
+function largestSet(setOf: Int32Array): Int32Array {
+  const sizes = new Uint32Array(setOf.length);
+  let largest = 0;
+  for (const set of setOf) {
+    largest = ++sizes[set] > sizes[largest] ? set : largest;
+  }
+  return setOf
+    .map((_, vertex) => vertex)
+    .filter(vertex => setOf[vertex] === largest);
 }
 
 function farthestOut(
@@ -42,46 +62,41 @@ function farthestOut(
   vertices: Int32Array,
   radians: number,
 ): number {
-  const east = Math.sin(radians);
-  const north = Math.cos(radians);
+  const [east, north] = [Math.sin(radians), Math.cos(radians)];
   const reach = (v: number) => vertexX[v] * east + vertexY[v] * north;
   return vertices.reduce((best, v) => (reach(v) > reach(best) ? v : best));
 }
 
 /**
- * The cost from every vertex to each of a few far-flung ones, `LANDMARKS` numbers a vertex. The difference between
- * two vertices' costs is a lower bound on the cost between them. Every door, lift and ramp counts as open, so
- * that the bound holds whatever the team corrects. Vertices off the main network get zeros, which bound nothing.
+ * The cost from every vertex to each of a few far-flung ones, `LANDMARKS` numbers a vertex. The difference between two
+ * vertices' costs is a lower bound on the cost between them, under any limits. Vertices off the main network get zeros,
+ * which bound nothing.
  */
-export function buildLandmarks(
-  graph: Graph,
-  rules: Rules,
-  prices: Prices,
-): Float32Array {
-  const {ofArc} = repriced(
-    corrected(graph, () => 'yes'),
-    rules,
-    prices,
+export function* buildLandmarks(
+  {graph, firstArc, arcs}: IndexedNetwork,
+  {ofArc}: Prices,
+): Steps<Int32Array> {
+  const cheaper = (arc: number) => Math.min(ofArc[arc], ofArc[arc ^ 1]);
+  const flood = new Flood(
+    firstArc,
+    arcs.map(arc => graph.arcTail[arc ^ 1]),
+    new Float64Array(arcs).map(cheaper),
   );
-  const edgeCost = Float64Array.from(graph.edgeLengthM, (_, edge) =>
-    Math.min(ofArc[edge * 2], ofArc[edge * 2 + 1]),
+  const main = largestSet(
+    joinedBy(graph, edge => cheaper(edge * 2) < Infinity),
   );
-  const group = groupVertices(
-    graph,
-    Uint8Array.from(edgeCost, cost => Number(cost < Infinity)),
-  );
-  const {largest} = measureGroups(graph, group);
-  const main = group.map((_, v) => v).filter(v => group[v] === largest);
-
-  const table = new Float32Array(group.length * LANDMARKS);
+  const table = new Int32Array(graph.vertexNode.length * LANDMARKS);
   for (let landmark = 0; landmark < LANDMARKS && main.length > 0; landmark++) {
-    const source = farthestOut(
-      graph,
-      main,
-      (landmark / LANDMARKS) * 2 * Math.PI,
+    yield;
+    flood.startAt(
+      farthestOut(graph, main, (landmark / LANDMARKS) * 2 * Math.PI),
     );
-    const cost = costsFrom(graph, edgeCost, source);
-    main.forEach(v => (table[v * LANDMARKS + landmark] = cost[v]));
+    while (flood.spread()) {
+      yield;
+    }
+    for (let i = 0; i < main.length; i++) {
+      table[main[i] * LANDMARKS + landmark] = flood.cost[main[i]];
+    }
   }
   return table;
 }

@@ -1,89 +1,95 @@
-import type {Graph, Way} from '../../pack/network';
-import type {Rules} from '../rules/types';
+import {lesserHazards, type LesserHazard} from '@navmap/core';
 
-/** One profile's rule table, applied to a graph. Costs are in metres of easy walking. */
-export interface Prices {
-  /** For each way description. */
-  perMetre: Float32Array;
-  /** For each arc, its share of the cost of the spot that it leaves. */
-  atTail: Float32Array;
-  /** For each arc, the whole of it with both its ends. */
-  ofArc: Float32Array;
-}
+import type {NodeFacts, Way} from '../../pack/facts';
+import type {Graph} from '../../pack/network';
+import {DISLIKES, limitBroken, STRICTEST_NEEDS} from '../rules/limits';
+import {costBy, type Rules} from '../rules/types';
 
-/** Of part of an arc, with its share of the turns and without its ends. */
-export function costAlong(
-  {ways, edgeWay, edgeTurns, edgeLengthM}: Graph,
-  {turnM}: Rules,
-  {perMetre}: Prices,
-  arc: number,
-  metres: number,
-): number {
-  const edge = arc >> 1;
-  const way = edgeWay[edge];
-  const isAgainst = ways[way].oneWay === (arc & 1 ? 1 : -1);
-  if (perMetre[way] === Infinity || (isAgainst && metres > 0)) {
-    return Infinity;
+/** Costs are whole centimetres of easy walking, so that sums are exact and a search can be proved right. */
+export const toCost = (metres: number) => Math.ceil(metres * 100);
+
+/** Why an edge may cost one request more than another. The search looks closer only at these. */
+export const Concern: Record<
+  LesserHazard | 'limits' | 'hours' | 'pocket',
+  number
+> = {
+  limits: 1,
+  hours: 2,
+  pocket: 4,
+  cobbles: 8,
+  rough: 16,
+  slopes: 32,
+  kerbs: 64,
+};
+
+function concernsOf(facts: Way | NodeFacts): number {
+  let concerns =
+    (limitBroken(facts, STRICTEST_NEEDS) ? Concern.limits : 0) |
+    (facts.periods.length > 0 ? Concern.hours : 0);
+  for (const hazard of lesserHazards) {
+    concerns |= DISLIKES[hazard][2](facts) ? Concern[hazard] : 0;
   }
-  const turns = metres > 0 ? (edgeTurns[edge] * metres) / edgeLengthM[edge] : 0;
-  return metres * perMetre[way] + turns * turnM;
+  return concerns;
 }
 
-function costAtTail(graph: Graph, rules: Rules, arc: number): number {
-  const {points, vertexPoint, arcTail} = graph;
-  const point = points[vertexPoint[arcTail[arc]]];
-  const way = graph.ways[graph.edgeWay[arc >> 1]];
-  let metres = 0;
-  // Most junctions are plain, and no rule has anything to say of them.
-  if (point !== points[0] || way.kind === 'lift') {
-    const farPoint = points[vertexPoint[arcTail[arc ^ 1]]];
-    for (const rule of rules.points) {
-      metres += rule[2](point, way, farPoint) ? rule[1] / 2 : 0;
+/** One profile's rule tables, applied to a graph. */
+export class Prices {
+  /** For each arc, the whole of it with half of the node at each end. */
+  readonly ofArc: Float64Array;
+  /** For each edge, with the nodes at its ends. */
+  readonly concerns: Uint8Array;
+  private readonly perMetre: Float64Array;
+  private readonly once: Float64Array;
+  private readonly halfNode: Float64Array;
+
+  constructor(
+    readonly graph: Graph,
+    readonly rules: Rules,
+  ) {
+    const {ways, nodes, edgeWay, vertexNode, arcTail, edgeLengthM} = graph;
+    this.perMetre = new Float64Array(
+      ways.map(way => 1 + costBy(rules.along, way)),
+    );
+    this.once = new Float64Array(ways.map(way => costBy(rules.onto, way)));
+    this.halfNode = new Float64Array(
+      nodes.map(node => toCost(costBy(rules.through, node) / 2)),
+    );
+    const [ofWay, ofNode] = [ways.map(concernsOf), nodes.map(concernsOf)];
+    this.ofArc = new Float64Array(arcTail.length);
+    this.concerns = new Uint8Array(edgeWay.length);
+    for (let arc = 0; arc < arcTail.length; arc++) {
+      const edge = arc >> 1;
+      this.ofArc[arc] =
+        this.halfOf(arcTail[arc]) +
+        this.along(arc, edgeLengthM[edge]) +
+        this.halfOf(arcTail[arc ^ 1]);
+      this.concerns[edge] |=
+        ofWay[edgeWay[edge]] | ofNode[vertexNode[arcTail[arc]]];
     }
   }
-  return metres;
-}
 
-const costPerMetre = (rules: Rules, way: Way) =>
-  rules.ways.reduce(
-    (sum, [, extra, when]) => (when(way) ? sum + extra : sum),
-    1,
-  );
-
-function priceEdge(graph: Graph, rules: Rules, prices: Prices, edge: number) {
-  const {atTail, ofArc} = prices;
-  const forwards = edge * 2;
-  atTail[forwards] = costAtTail(graph, rules, forwards);
-  atTail[forwards + 1] = costAtTail(graph, rules, forwards + 1);
-  for (let arc = forwards; arc <= forwards + 1; arc++) {
-    ofArc[arc] =
-      atTail[arc] +
-      costAlong(graph, rules, prices, arc, graph.edgeLengthM[edge]) +
-      atTail[arc ^ 1];
+  /** Of coming to a vertex, or of leaving it. */
+  halfOf(vertex: number): number {
+    return this.halfNode[this.graph.vertexNode[vertex]];
   }
-}
 
-export function priceGraph(graph: Graph, rules: Rules): Prices {
-  const prices = {
-    perMetre: Float32Array.from(graph.ways, way => costPerMetre(rules, way)),
-    atTail: new Float32Array(graph.arcTail.length),
-    ofArc: new Float32Array(graph.arcTail.length),
-  };
-  graph.edgeWay.forEach((_, edge) => priceEdge(graph, rules, prices, edge));
-  return prices;
-}
-
-/** The prices of a corrected graph, from those of the graph as imported. Only what a record can change is judged again. */
-export function repriced(graph: Graph, rules: Rules, imported: Prices): Prices {
-  const prices = {
-    perMetre: imported.perMetre.slice(),
-    atTail: imported.atTail.slice(),
-    ofArc: imported.ofArc.slice(),
-  };
-  for (const edge of graph.recordEdges) {
-    const way = graph.edgeWay[edge];
-    prices.perMetre[way] = costPerMetre(rules, graph.ways[way]);
-    priceEdge(graph, rules, prices, edge);
+  isUsable(edge: number): boolean {
+    return this.once[this.graph.edgeWay[edge]] < Infinity;
   }
-  return prices;
+
+  /** Of part of an arc, with its share of the turns and without its ends. */
+  along(arc: number, metres: number): number {
+    const {ways, edgeWay, edgeTurns, edgeLengthM} = this.graph;
+    const edge = arc >> 1;
+    const way = edgeWay[edge];
+    const isWalked = metres > 0 || edgeLengthM[edge] === 0;
+    if (isWalked && ways[way].oneWay === (arc & 1 ? 1 : -1)) {
+      return Infinity;
+    }
+    const turns =
+      metres > 0 ? (edgeTurns[edge] * metres) / edgeLengthM[edge] : 0;
+    return toCost(
+      this.once[way] + metres * this.perMetre[way] + turns * this.rules.turnM,
+    );
+  }
 }

@@ -219,8 +219,8 @@ describe.each(['wheelchair', 'walk_blind'] as const)(
         [70, 12],
       ]);
       expect(instructionsOf(route).slice(1)).toEqual([
-        'Turn left about 90 degrees for the last 12 metres to Library, on the left side of the street. This stretch is unmapped',
-        'Arrive at Library, Main entrance, at the end of the unmapped stretch',
+        'Turn left about 90 degrees for the last 12 metres to Library. This stretch is unmapped',
+        'Arrive at Library, Main entrance',
       ]);
     });
 
@@ -240,6 +240,7 @@ describe.each(['wheelchair', 'walk_blind'] as const)(
         code: 'no_mapped_path',
         message: 'No mapped path to this door',
         otherEntrances: [],
+        alternative: null,
       });
     });
 

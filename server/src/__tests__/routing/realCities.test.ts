@@ -15,7 +15,7 @@ import {buildNetwork} from '../../import/network/buildNetwork';
 async function load(file: string) {
   const extract = await readOsm(realFile(file));
   const {info, records} = buildOsmCity(extract, {});
-  const network = buildNetwork(extract, records);
+  const network = buildNetwork(extract);
   return {
     info,
     records,

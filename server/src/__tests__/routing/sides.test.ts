@@ -1,5 +1,7 @@
-import {node, path, street, way} from './tinyMap';
-import {blind, instructionsOf, middleOf, spotsOf, wheel} from './tinyRouter';
+import {afterCrossingWords, arrivalHelp} from '@navmap/core';
+
+import {door, node, path, recordsOf, street, way} from './tinyMap';
+import {blind, instructionsOf, middleOf, wheel} from './tinyRouter';
 
 // Markt runs east along y = 0, so its left side is the north.
 const line: any = [-50, 0, 20, 40, 100, 150].map(x => [x, 0]);
@@ -13,11 +15,16 @@ const [north, south, middle]: any = [5, -5, 1].map(y => [0, y]);
 const northDoor: any = [100, 8];
 const lastStretch =
   'Continue straight for the last 8 metres to Library. This stretch is unmapped';
+const crossingsOf = route => route.steps.filter(step => step.crossing);
 
 describe('a start on one side of a street with no sidewalks drawn', () => {
-  test('is told its side, and reaches a door on that side with no crossing', () => {
+  test('is told where the traffic is, and reaches a door on that side with no crossing', () => {
     const route = blind({ways: [markt]}, {from: north, to: northDoor});
-    expect(route.steps[0].brief).toBe('Follow the left side of Markt');
+    expect(route.steps[0]).toMatchObject({
+      instruction: 'Head east on Markt. Keep the traffic on your right',
+      brief: 'Follow Markt. Keep the traffic on your right',
+      side: -1,
+    });
     expect(route.steps.map(step => step.kind)).toEqual([
       'depart',
       'unmapped',
@@ -25,11 +32,11 @@ describe('a start on one side of a street with no sidewalks drawn', () => {
     ]);
   });
 
-  test.each([blind, wheel])('crosses to a door on the other', go => {
+  test.each([blind, wheel])('crosses once to a door on the other', go => {
     const route = go({ways: [markt]}, {from: south, to: northDoor});
-    expect(middleOf(route)).toEqual([
-      'Turn left about 90 degrees and cross Markt, with no mapped crossing',
-      lastStretch,
+    expect(route.start.side).toBe(1);
+    expect(crossingsOf(route)).toMatchObject([
+      {crossing: {names: ['Markt'], kind: 'unmapped'}},
     ]);
     expect(route.notices.join()).toMatch(/1 (road )?crossing/);
   });
@@ -43,200 +50,182 @@ describe('a start on one side of a street with no sidewalks drawn', () => {
     ]);
   });
 
-  test('does so at a mapped crossing on the way', () => {
-    const route = blind(
-      {nodes: [signals], ways: [markt]},
-      {from: south, to: northDoor},
+  test('does so at a mapped crossing on the way, and is told how to go on', () => {
+    const [step, ...others] = crossingsOf(
+      blind({nodes: [signals], ways: [markt]}, {from: south, to: northDoor}),
     );
-    expect(middleOf(route)[0]).toBe(
-      'Cross to the left side of Markt at signals, then continue straight',
-    );
-    expect(route.steps.filter(step => step.kind === 'crossing')).toHaveLength(
-      1,
+    expect(others).toEqual([]);
+    expect(step).toMatchObject({
+      instruction:
+        'Cross to the left side of Markt at signals, then turn right along it. Keep the traffic on your right',
+      brief: 'Crossing on your left: Markt, signals',
+      turnAngleDeg: 0,
+      side: -1,
+    });
+    expect(afterCrossingWords(step)).toBe(
+      'Turn right. Now on Markt, with the traffic on your right',
     );
   });
 
   test('but not in a wheelchair, where its kerb is raised', () => {
     const nodes = [node([20, 0], {...signals.tags, kerb: 'raised'})];
     expect(
-      middleOf(wheel({nodes, ways: [markt]}, {from: south, to: northDoor}))[0],
-    ).toContain('with no mapped crossing');
+      crossingsOf(wheel({nodes, ways: [markt]}, {from: south, to: northDoor})),
+    ).toMatchObject([{crossing: {kind: 'unmapped'}}]);
   });
 
-  test('nor onto what may be the middle strip of a divided road', () => {
-    const half = way(
-      {highway: 'primary', name: 'Markt', oneway: 'yes'},
-      ...line,
-    );
-    expect(
-      middleOf(
-        blind({nodes: [signals], ways: [half]}, {from: south, to: northDoor}),
-      )[0],
-    ).toMatch(/^Turn left .* and cross Markt/);
-  });
-
-  test.each([0, 20])(
-    'crosses to a path that leaves the other side %d m along',
-    x => {
-      const ways = [markt, path([x, 0], [x, 60])];
-      expect(
-        middleOf(blind({ways}, {from: south, to: [x, 60]})).join(),
-      ).toContain('and cross Markt, with no mapped crossing');
-      expect(
-        middleOf(blind({ways}, {from: [x - 20, 5], to: [x, 60]})).join(),
-      ).not.toMatch(/cross/i);
-    },
-  );
-
-  test('is not joined to a sidewalk over the street without a word', () => {
-    const ways = [
-      markt,
-      way(
-        {highway: 'footway', footway: 'sidewalk'},
-        [20, 0],
-        [20, 4],
-        [150, 4],
-      ),
-      path([20, 4], [-50, 4]),
-    ];
-    const route = blind({ways}, {from: [10, -3], to: [150, 4]});
-    expect(spotsOf(route)[0]).toEqual([10, 0]);
-    expect(middleOf(route).join()).toMatch(/cross.* Markt/i);
+  test('crosses to a path that leaves the other side', () => {
+    const ways = [markt, path([20, 0], [20, 60])];
+    const from = start => blind({ways}, {from: start, to: [20, 60]});
+    expect(crossingsOf(from(south))).toHaveLength(1);
+    expect(crossingsOf(from(north))).toHaveLength(0);
   });
 
   test('crosses the side streets of its own side, and passes the others', () => {
     const map = {ways: [markt, kilnRow]};
     expect(middleOf(blind(map, {from: north, to: northDoor}))[0]).toBe(
-      'Continue straight and cross Kiln Row at the junction',
+      'Continue straight and cross Kiln Row, with no mapped crossing. It is a side street',
     );
     expect(middleOf(blind(map, {from: south, to: [100, -8]}))[0]).toBe(
       'Continue straight past Kiln Row on the left',
     );
   });
 
-  test('crosses the street ahead before a turn, to follow its far side', () => {
-    const trip: any = {from: [45, 40], to: [100, -8]};
-    expect(middleOf(blind({ways: [markt, kilnRow]}, trip))[0]).toBe(
-      'Cross Markt at the junction, then turn left about 90 degrees',
+  test('crosses a side street that leaves at a slant straight ahead', () => {
+    const ways = [markt, street('Kiln Row', [40, 0], [90, 30])];
+    expect(middleOf(blind({ways}, {from: north, to: [150, 8]}))[0]).toMatch(
+      /^Continue straight and cross Kiln Row/,
     );
   });
 
-  test.each([
-    ['right', line],
-    ['left', line.toReversed()],
-  ])('crosses at once to the only sidewalk, tagged %s', (sidewalk, points) => {
+  test('crosses the street ahead before a turn, to follow its far side', () => {
+    const nodes = [node([42, 0], signals.tags)];
     const ways = [
-      way({highway: 'residential', name: 'Markt', sidewalk}, ...points),
+      street('Markt', [-50, 0], [40, 0], [42, 0], [150, 0]),
+      kilnRow,
     ];
-    expect(blind({ways}, {from: north, to: [100, -8]}).steps[1]).toMatchObject({
-      instruction:
-        'Cross to the right side of Markt, with no mapped crossing, then continue straight',
-      pathIndex: 0,
-    });
+    expect(
+      crossingsOf(blind({nodes, ways}, {from: [45, 40], to: [100, -8]})),
+    ).toMatchObject([
+      {
+        instruction: expect.stringMatching(
+          /^Cross Markt at signals, then turn left about 90 degrees along it/,
+        ),
+        crossing: {beforeTurn: true},
+        junction: {shape: 't'},
+      },
+    ]);
   });
 
-  test('crosses where the sidewalk changes sides', () => {
-    const part = (sidewalk, ...points) =>
-      way({highway: 'residential', name: 'Markt', sidewalk}, ...points);
+  test('crosses at once to the only sidewalk', () => {
     const ways = [
-      part('left', [-50, 0], [40, 0]),
-      part('right', [40, 0], [150, 0]),
+      way({highway: 'secondary', name: 'Markt', sidewalk: 'right'}, ...line),
     ];
-    expect(blind({ways}, {from: north, to: [100, -8]}).steps[1]).toMatchObject({
-      kind: 'crossing',
-      pathIndex: 1,
-    });
+    const {steps} = blind({ways}, {from: north, to: [100, -8]});
+    expect(steps[0].side).toBe(-1);
+    expect(steps[1]).toMatchObject({crossing: {toSide: 1}, pathIndex: 0});
   });
 });
 
-describe('where the side is not known', () => {
-  const doubt =
-    '1 possible crossing, where your side of the street is not known';
-
-  test('a crossing to the door is told as depending on it', () => {
-    const route = blind({ways: [markt]}, {from: middle, to: northDoor});
-    expect(instructionsOf(route).slice(0, -1)).toEqual([
-      'Head east on Markt',
-      'Turn left about 90 degrees. If you are on the right side of Markt, you cross it, with no mapped crossing',
-      lastStretch,
-    ]);
-    expect(route.steps[1].brief).toBe(
-      'Turn left. Crossing ahead, if you are on the right side',
-    );
-    expect(route.notices.filter(notice => notice.includes('crossing'))).toEqual(
-      [doubt],
-    );
-  });
-
-  test('it is settled at a mapped crossing, and known from there on', () => {
-    const map = {nodes: [signals], ways: [markt, kilnRow]};
-    expect(middleOf(blind(map, {from: middle, to: [40, 50]}))).toEqual([
-      'If you are on the right side of Markt, cross to its left side at signals. Either way, continue straight',
-      'Turn left about 90 degrees onto Kiln Row',
-    ]);
-  });
-
-  test('a street that begins at the end of a path tells no side', () => {
-    const ways = [path([40, 90], [40, 50]), kilnRow, markt];
-    expect(middleOf(blind({ways}, {from: [40, 90], to: [0, 8]}))).toContain(
-      'Turn right about 90 degrees onto Markt. If you are on the left side of Kiln Row, you cross it at the junction',
-    );
-  });
-
-  test('a start in the street is warned, where the route leaves it at once', () => {
-    const route = blind(
-      {ways: [markt, path([0, 0], [0, 60])]},
-      {from: middle, to: [0, 60]},
-    );
-    expect(middleOf(route)).toEqual([
-      'Your side of Markt is not known. You may have to cross it first',
-    ]);
-    expect(route.notices).toContain(doubt);
-  });
-
-  test('and is warned too where the route soon crosses its other carriageway', () => {
-    const ways = [
-      markt,
-      street('Markt', [-50, 9], [0, 9], [150, 9]),
-      path([0, 0], [0, 3], [0, 9], [0, 60]),
-    ];
-    expect(middleOf(blind({ways}, {from: middle, to: [0, 60]}))).toEqual([
-      'Your side of Markt is not known. You may have to cross it first',
-      'Continue straight and cross Markt, with no mapped crossing',
-    ]);
-  });
-
-  test.each(['Markt', 'Mill Bridge'])(
-    'a start on the bridge %s, just past the end of Markt, is told no side',
-    name => {
-      const ways = [
-        street('Markt', [-50, 0], [0, 0]),
-        way({highway: 'residential', bridge: 'yes', name}, [0, 0], [50, 0]),
-        street('Kiln Row', [50, 0], [150, 0]),
-      ];
-      const route = blind({ways}, {from: [4, -2]});
-      expect(instructionsOf(route)[0]).toBe(`Head east on ${name}`);
-    },
+test('a crossroads is told with its lights, and its two crossings one by one', () => {
+  const map = {
+    nodes: [node([40, 0], {highway: 'traffic_signals'})],
+    ways: [markt, street('Kiln Row', [40, -50], [40, 0], [40, 50])],
+  };
+  expect(middleOf(blind(map, {from: north, to: northDoor}))[0]).toBe(
+    'Continue straight and cross Kiln Row, with no mapped crossing. It is a crossroads with traffic lights',
   );
+  const both = crossingsOf(blind(map, {from: south, to: [48, 40]}));
+  expect(both.map(step => step.crossing.names[0]).sort()).toEqual([
+    'Kiln Row',
+    'Markt',
+  ]);
+  expect(both[0].turnAngleDeg + both[1].turnAngleDeg).toBe(-90);
+});
 
-  test('a door drawn in the street is said to be on no known side', () => {
+test('a drawn sidewalk has its side too', () => {
+  const ways = [
+    markt,
+    way({highway: 'footway', footway: 'sidewalk'}, [0, 6], [100, 6]),
+  ];
+  const trip = (from, to) => blind({ways}, {from, to}).steps[0].brief;
+  expect(trip([0, 6], [100, 6])).toMatch(/traffic on your right$/);
+  expect(trip([100, 6], [0, 6])).toMatch(/traffic on your left$/);
+});
+
+describe("a start in a street's middle", () => {
+  test('is given a side, and no later step hedges', () => {
+    const route = blind(
+      {ways: [markt, kilnRow]},
+      {from: middle, to: northDoor},
+    );
+    expect(route.steps[0].brief).toMatch(/Keep the traffic on your/);
+    expect(instructionsOf(route).join()).not.toMatch(/\b(if|may)\b/i);
+  });
+
+  test('is warned where the route leaves the street at once', () => {
+    const ways = [markt, path([0, 0], [0, 60])];
+    expect(middleOf(blind({ways}, {from: middle, to: [0, 60]}))).toEqual([
+      'You may have to cross Markt to reach the path towards Library',
+    ]);
+  });
+});
+
+describe('the door', () => {
+  test('drawn in the street is said to be on no known side', () => {
     expect(instructionsOf(blind({ways: [markt]}, {from: north})).at(-1)).toBe(
       'Arrive at Library, Main entrance. The map does not show which side of the street it is on',
     );
   });
-});
 
-test('a link to a door tells of the closed carriageway that it crosses', () => {
-  const ways = [
-    way(
-      {highway: 'primary', name: 'Ring', foot: 'use_sidepath'},
-      [0, 6],
-      [150, 6],
-    ),
-    path([0, 0], [150, 0]),
-  ];
-  expect(middleOf(blind({ways}, {to: northDoor}))).toEqual([
-    'Turn left about 90 degrees and cross Ring, with no mapped crossing',
-    lastStretch,
-  ]);
+  test('is told by its side, its number, its kind and its neighbours', () => {
+    const other = (placeId, x, y) => door([x, y], {id: placeId, placeId});
+    const to = recordsOf([
+      door(northDoor, {
+        houseNumber: '12',
+        doorKind: 'sliding',
+        opens: 'automatic',
+        stepCount: 2,
+      }),
+      other('Bakery', 92, 8),
+      other('Florist', 85, 8),
+      other('Bank', 110, 9),
+      other('Opposite', 103, -8),
+    ]);
+    expect(arrivalHelp(blind({ways: [markt]}, {from: north, to}))).toEqual([
+      'It is number 12, on the left side of Markt',
+      'An automatic sliding door, with 2 steps',
+      'As you face it, Bakery is to its left and Bank is to its right',
+    ]);
+  });
+
+  test('that is a guess has no exact distance', () => {
+    const to = recordsOf([door(northDoor, {approximate: true})]);
+    expect(middleOf(blind({ways: [markt]}, {from: north, to}))).toEqual([
+      'Turn left about 90 degrees towards Library. Its door is unmapped, and may be about 10 metres on',
+    ]);
+  });
+
+  test('of a place on another floor says so', () => {
+    const to = recordsOf([door(northDoor)], [], [{id: 'Library', floor: -1}]);
+    const route = wheel({ways: [markt]}, {from: north, to});
+    const words = 'Library is on floor minus 1';
+    expect(route.notices).toContain(words);
+    expect(instructionsOf(route).at(-1)).toContain(words);
+  });
+
+  test('beyond a closed carriageway tells of crossing it', () => {
+    const ways = [
+      way(
+        {highway: 'primary', name: 'Ring', foot: 'use_sidepath'},
+        [0, 6],
+        [150, 6],
+      ),
+      path([0, 0], [150, 0]),
+    ];
+    expect(middleOf(blind({ways}, {to: northDoor}))).toEqual([
+      'Turn left about 90 degrees and cross Ring, with no mapped crossing',
+      lastStretch,
+    ]);
+  });
 });

@@ -50,6 +50,7 @@ export function recordsOf(
     entrances,
     facilities,
     beacons: [],
+    closures: [],
     indoorMaps: [],
   } as unknown as CityRecords;
 }

@@ -1,4 +1,9 @@
-import {fromLngLat, type Profile, type Route} from '@navmap/core';
+import {
+  fromLngLat,
+  type Profile,
+  type Route,
+  type RouteRequest,
+} from '@navmap/core';
 import {type CityRecords, createRouter} from '@navmap/engine';
 
 import {
@@ -9,6 +14,7 @@ import {
   type TinyMap,
 } from '../../import/osm/__tests__/tinyExtract';
 import {buildNetwork} from '../../import/network/buildNetwork';
+import {hoursReaderFor} from '../../serving/openingHours';
 import {door, recordsOf} from './tinyMap';
 
 export interface Trip {
@@ -17,7 +23,16 @@ export interface Trip {
   /** A door on its own, or the records as imported, of which `door` is the one wanted. */
   to?: Spot | CityRecords;
   corrected?: CityRecords;
+  sideBearingDeg?: number;
+  now?: string;
+  request?: Partial<RouteRequest>;
 }
+
+const readHours = hoursReaderFor({
+  timeZone: 'Europe/Berlin',
+  country: 'DE',
+  centre: at(0, 0),
+});
 
 /** By default, from (0, 0) to a door at (100, 0). */
 export function ask(map: TinyMap, profile: Profile, trip: Trip = {}): any {
@@ -25,14 +40,20 @@ export function ask(map: TinyMap, profile: Profile, trip: Trip = {}): any {
   const extract = tinyExtract(map);
   const records = Array.isArray(to) ? recordsOf([door(to)]) : to;
   const router = createRouter(
-    buildNetwork(extract, records),
+    buildNetwork(extract),
     trip.corrected ?? records,
     extract.bounds,
+    {
+      mapped: records,
+      readHours,
+      now: () => Date.parse(trip.now ?? '2027-01-12T12:00:00Z'),
+    },
   );
   return router.route({
-    origin: {...at(...from), floor},
+    origin: {...at(...from), floor, sideBearingDeg: trip.sideBearingDeg},
     entranceId: 'door',
     profile,
+    ...trip.request,
   });
 }
 

@@ -1,29 +1,36 @@
 import {localPlane} from '@navmap/core';
 import {
-  buildLandmarks,
-  byProfile,
-  type CityRecords,
-  groupVertices,
-  type Network,
+  isStreet,
   ObstacleMap,
-  priceGraph,
-  RULES,
+  shareAFloor,
+  type Network,
+  type Way,
 } from '@navmap/engine';
 
 import type {OsmExtract, Tags} from '../osm/extract';
-import {isLift} from '../osm/tagValues';
-import {markCrossings} from './crossings';
-import {Draft} from './Draft';
+import {isLift, levelsOf} from '../osm/vocabulary';
+import {addLinesAcross} from './acrossSquares';
+import {CrossingPlaces} from './crossings';
+import {packDoors} from './doors';
+import {Draft, type Joint} from './Draft';
 import {separateFloors} from './floors';
-import {addLiftOutlines, type LiftOutline} from './lifts';
+import {findLinesMet, type Ray} from './linesMet';
 import {buildObstacles, buildTramTracks} from './obstacles';
 import {packGraph} from './packGraph';
+import {readStreet} from './readStreet';
 import {mayBeWay, readWay} from './readWay';
-import {recordFinder} from './recordFinder';
-import {pairSidewalks} from './sidewalks';
-import {markLongSlopes} from './slopes';
-import {addSquares, type Square} from './squares';
+import {describeSides} from './sidewalks';
+import {markSustainedSlopes} from './slopes';
+import {addOutlines, type Surface} from './squares';
+import {
+  findSteppedAreas,
+  markStairsUnderfoot,
+  SteppedGround,
+} from './steppedAreas';
 import {markStreetTracks} from './streetTracks';
+import {partAtDoors, partAtWalls} from './walls';
+
+const NO_RAYS: Ray[] = [];
 
 /** A closed way is a loop, unless its tags make it a surface. */
 const isSurface = (id: string, tags: Tags) =>
@@ -33,66 +40,94 @@ const isSurface = (id: string, tags: Tags) =>
   (tags.area !== 'no' &&
     (!tags.highway || tags.highway === 'platform' || tags.indoor === 'area'));
 
-/** Turns an extract into the walking network. All that is slow happens here, at import. */
-export function buildNetwork(
-  extract: OsmExtract,
-  records: CityRecords,
-): Network {
-  const [west, south, east, north] = extract.bounds;
-  const origin = {lat: (south + north) / 2, lng: (west + east) / 2};
-  const recordAt = recordFinder(extract.nodes, records);
-  const draft = new Draft(extract, localPlane(origin), recordAt);
+/** A corridor that is drawn once for several floors does not lead from one to another. */
+function onEachFloor(way: Way | null, tags: Tags): Way[] {
+  const isRepeated =
+    (way?.kind === 'path' || way?.kind === 'square') &&
+    !way.slopes &&
+    (tags.repeat_on ? levelsOf({level: tags.level}).length < 2 : !tags.highway);
+  if (isRepeated && way.floors.length > 1) {
+    return way.floors.map(floor => ({...way, floors: [floor]}));
+  }
+  return way ? [way] : [];
+}
 
-  const squares: Square[] = [];
-  const lifts: LiftOutline[] = [];
-  const surfaces = new Set<string>();
+function drawWays(draft: Draft, extract: OsmExtract): Surface[] {
+  const surfaces: Surface[] = [];
+  const areaIds = new Set<string>();
   for (const area of extract.areas) {
-    const {id, tags, outer} = area;
-    const way =
-      mayBeWay(tags) &&
-      isSurface(id, tags) &&
-      readWay(tags, true, recordAt(id, tags, outer[0]));
-    if (way) {
-      surfaces.add(id);
-      if (way.kind === 'lift') {
-        lifts.push({nodes: outer[0], way});
-      } else {
-        squares.push({area, way});
+    const {id, tags} = area;
+    if (mayBeWay(tags) && isSurface(id, tags)) {
+      areaIds.add(id);
+      for (const way of isLift(tags)
+        ? []
+        : onEachFloor(readWay(tags, true), tags)) {
+        surfaces.push({area, way});
       }
     }
   }
   for (const {id, nodes, tags} of extract.ways) {
-    const way =
-      mayBeWay(tags) &&
-      !surfaces.has(`w${id}`) &&
-      readWay(tags, false, recordAt(`w${id}`, tags, nodes));
-    if (way) {
-      draft.addLine(nodes, way);
+    if (mayBeWay(tags) && !areaIds.has(`w${id}`)) {
+      for (const way of onEachFloor(readWay(tags, false), tags)) {
+        const street = isStreet(way) ? readStreet(tags, way) : null;
+        draft.addLine(nodes, way, {osmId: id, tags, isSurface: false}, street);
+      }
     }
   }
+  for (const [node, tags] of extract.nodes.tags) {
+    if (isLift(tags)) {
+      draft.jointAt(node);
+    }
+  }
+  return surfaces;
+}
 
-  const obstacles = buildObstacles(extract, draft);
+/** The roads and rails that are crossed at each joint, on its own floor. */
+function crossedLines(draft: Draft, linesMet: Map<Joint, Ray[]>) {
+  const crossed = new Map<Joint, Ray[]>();
+  for (const [drawn, rays] of linesMet) {
+    for (const joint of draft.family(drawn)) {
+      crossed.set(
+        joint,
+        rays.filter(
+          ({line}) =>
+            line.crossing &&
+            joint.segments.some(
+              ({way, isJump}) =>
+                !isJump && (way.floors.length === 0 || shareAFloor(way, line)),
+            ),
+        ),
+      );
+    }
+  }
+  return (joint: Joint) => crossed.get(joint) ?? NO_RAYS;
+}
+
+/** Turns an extract into the walking network. It records facts, and judges none of them. */
+export function buildNetwork(extract: OsmExtract): Network {
+  const [west, south, east, north] = extract.bounds;
+  const origin = {lat: (south + north) / 2, lng: (west + east) / 2};
+  const draft = new Draft(extract.nodes, localPlane(origin));
+  const surfaces = drawWays(draft, extract);
+
+  const steppedAreas = findSteppedAreas(extract, draft);
+  const steps = new SteppedGround(steppedAreas);
+  const obstacles = buildObstacles(extract, draft, steppedAreas);
   const obstacleMap = new ObstacleMap(obstacles);
-  markLongSlopes(draft);
-  pairSidewalks(draft, obstacleMap);
-  addSquares(draft, squares, obstacleMap);
-  addLiftOutlines(draft, lifts);
-  separateFloors(draft, new Set(squares.map(({way}) => way)));
-  markCrossings(draft, extract);
   const tramTracks = buildTramTracks(extract, draft);
-  markStreetTracks(draft, new ObstacleMap(tramTracks));
 
-  const graph = packGraph(draft);
-  const prices = byProfile(profile => priceGraph(graph, RULES[profile]));
-  return {
-    ...graph,
-    origin,
-    obstacles,
-    tramTracks,
-    pieceOf: groupVertices(graph, new Uint8Array(graph.edgeWay.length).fill(1)),
-    prices,
-    landmarks: byProfile(profile =>
-      buildLandmarks(graph, RULES[profile], prices[profile]),
-    ),
-  };
+  describeSides(draft, obstacleMap);
+  markStreetTracks(draft, new ObstacleMap(tramTracks));
+  const squares = addOutlines(draft, surfaces);
+  markStairsUnderfoot(draft, steps);
+  addLinesAcross(draft, squares, obstacleMap, steps);
+  markSustainedSlopes(draft);
+  const linesMet = findLinesMet(draft, extract);
+
+  separateFloors(draft, extract);
+  partAtWalls(draft, linesMet);
+  partAtDoors(draft, obstacleMap);
+  const raysAt = crossedLines(draft, linesMet);
+  const graph = packGraph(draft, raysAt, new CrossingPlaces(draft, raysAt));
+  return {...graph, origin, doors: packDoors(draft), obstacles, tramTracks};
 }

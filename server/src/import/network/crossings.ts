@@ -1,163 +1,227 @@
 import {
-  bearingBetween,
-  between,
-  indexByBox,
-  meetingFraction,
-  metresBetween,
-  PLAIN_POINT,
-  type Point,
-  searchAround,
-  skewDeg,
+  JUNCTION_M,
+  kerbs,
+  PLAIN_CROSSING,
+  PLAIN_NODE,
   Traffic,
-  type Way,
-  type XY,
+  type Passage,
 } from '@navmap/engine';
 
-import {MISSING_NODE, type OsmExtract, type OsmWay} from '../osm/extract';
-import {amend, otherEnd, type Draft, type Joint, type Segment} from './Draft';
-import {isRailway} from './obstacles';
-import {kerbOf, tierOf} from './readTags';
+import {
+  aidsOf,
+  crossingOf,
+  forbidsCrossing,
+  railsOf,
+  type CrossingAids,
+} from '../osm/vocabulary';
+import {
+  amend,
+  jointsAlong,
+  type Draft,
+  type Joint,
+  type Segment,
+} from './Draft';
+import type {Ray} from './linesMet';
 
-/** Lines that meet at less than this run along each other. */
-const CROSSING_SKEW_DEG = 25;
-const SAME_SPOT_M = 0.05;
+/** From a road's middle. */
+const FARTHEST_KERB_M = 15;
+const SIGNALS_M = 25;
 
-function railsOf({tags}: OsmWay): Point['rails'] {
-  if (tags.railway === 'tram') {
-    return 'tram';
-  }
-  return isRailway(tags.railway) ? 'train' : null;
+type KerbFacts = Pick<Passage, 'kerb' | 'kerbCm'>;
+
+/** What the map says of crossing at one joint, whichever road or rails run through it. */
+export interface CrossingPlace {
+  aids: CrossingAids;
+  passage: KerbFacts & Pick<Passage, 'tactile' | 'wheelchair' | 'permission'>;
 }
 
-/** The joints at which a way of the network crosses the line, rather than runs along it. */
-function jointsAcross(draft: Draft, {nodes}: OsmWay): Joint[] {
-  const line = nodes.map(node => draft.find(node));
-  return line.filter((joint, i): joint is Joint => {
-    const arms = joint?.segments.filter(segment => {
-      const next = otherEnd(segment, joint);
-      return next !== line[i - 1] && next !== line[i + 1];
-    });
-    return arms !== undefined && arms.length > 1;
+const isPath = ({way, isJump}: Segment) => way.kind !== 'road' && !isJump;
+const streetsAt = ({segments}: Joint) => segments.filter(({street}) => street);
+export const isJunction = (joint: Joint) => streetsAt(joint).length > 2;
+
+const onwardPath = ({segments}: Joint, came: Segment) =>
+  segments.length === 2
+    ? segments.find(segment => segment !== came)
+    : undefined;
+
+function onwardStreet(joint: Joint, came: Segment) {
+  const streets = streetsAt(joint);
+  return streets.length === 2
+    ? streets.find(segment => segment !== came)
+    : undefined;
+}
+
+/** A crossing's kerbs are known to be low only where one is mapped on each side of it. */
+function worstKerb(sides: (KerbFacts | undefined)[]): KerbFacts {
+  const known = sides.filter(side => side !== undefined);
+  const isWhole = known.length >= 2 && known.length === sides.length;
+  const rank = Math.max(
+    isWhole ? 0 : 1,
+    ...known.map(({kerb}) => kerbs.indexOf(kerb!)),
+  );
+  const worst = known.filter(({kerb}) => kerb === kerbs[rank]);
+  const isMeasured =
+    worst.length > 0 && worst.every(({kerbCm}) => kerbCm !== null);
+  return {
+    kerb: kerbs[rank],
+    kerbCm: isMeasured ? Math.max(...worst.map(({kerbCm}) => kerbCm!)) : null,
+  };
+}
+
+/** Reads the joint, the crossing that is drawn through it, and that crossing's kerbs. Their tags are often spread over all three. */
+function readPlace(joint: Joint, described: Set<Joint>): CrossingPlace | null {
+  const paths = joint.segments.filter(isPath);
+  const drawn = paths.filter(({way}) => way.kind === 'crossing');
+  const approaches = (drawn.length > 1 ? drawn : paths).map(path =>
+    [...jointsAlong(joint, path, FARTHEST_KERB_M, onwardPath)].filter(near =>
+      near.segments.every(segment => segment.way.kind !== 'road'),
+    ),
+  );
+  const tagged = approaches
+    .flat()
+    .filter(({tags}) => crossingOf(tags) && !railsOf(tags));
+  tagged.forEach(near => described.add(near));
+  const sources = [...tagged, ...drawn.map(({source}) => source)];
+  const tags = Object.assign(
+    drawn.length > 0 || railsOf(joint.tags) ? {highway: 'crossing'} : {},
+    ...sources.map(source => ({...source.tags, highway: 'crossing'})),
+    joint.tags,
+    drawn.length > 0 && {highway: 'crossing'},
+  );
+  if (!crossingOf(tags) && !forbidsCrossing(tags)) {
+    return null;
+  }
+  const {node} = joint;
+  const own = [node, ...drawn.map(({way}) => way)].find(
+    ({kerb}) => kerb !== null,
+  );
+  const kerbNodes = approaches.map(
+    near => near.find(each => each.node.kerb !== null)?.node,
+  );
+  const {kerb, kerbCm} = own ?? worstKerb(kerbNodes);
+  return {
+    aids: aidsOf(tags),
+    passage: {
+      kerb,
+      kerbCm,
+      tactile:
+        tags.tactile_paving === 'yes' ||
+        (kerbNodes.length > 1 && kerbNodes.every(each => each?.tactile)),
+      wheelchair: node.wheelchair,
+      permission: forbidsCrossing(tags) ? 'closed' : node.permission,
+    },
+  };
+}
+
+/** A crossing's kerb stands between its road and the paths that meet it there. Whoever follows the road passes it by. */
+function moveKerbToPaths(joint: Joint) {
+  const {kerb, kerbCm, wheelchair, barrier, permission} = joint.node;
+  if (kerb === 'raised' || kerbCm || wheelchair === 'no') {
+    for (const path of joint.segments.filter(isPath)) {
+      path.way = {
+        ...path.way,
+        ...(kerb && {kerb, kerbCm}),
+        ...(wheelchair === 'no' && {wheelchair}),
+      };
+    }
+  }
+  amend(joint, {
+    kerb: null,
+    kerbCm: null,
+    tactile: false,
+    ...(barrier === null && {wheelchair: 'unknown', widthM: null}),
+    permission: barrier === null ? 'public' : permission,
   });
 }
 
-/** Marks the nodes that ways share with rails, and with kerbs drawn as lines. */
-function markSharedNodes(draft: Draft, {ways}: OsmExtract) {
-  for (const way of ways) {
-    const rails = railsOf(way);
-    const kerb = way.tags.barrier && !way.tags.highway && kerbOf(way.tags);
-    if (rails || kerb) {
-      for (const joint of jointsAcross(draft, way)) {
-        amend(joint, kerb ? {kerb: joint.point.kerb ?? kerb} : {rails});
-      }
+/** A crossing of a service road, of a cycle path, or of a road or rails that are not drawn. */
+function markMinorCrossing(joint: Joint) {
+  const {tags, segments} = joint;
+  const paths = segments.filter(isPath);
+  const road = segments.reduce((a, b) =>
+    b.way.traffic > a.way.traffic ? b : a,
+  ).way;
+  const rails = railsOf(tags);
+  const followsRoad = road.kind === 'road' && !rails;
+  if (forbidsCrossing(tags)) {
+    if (!followsRoad || paths.length > 1) {
+      amend(joint, {permission: 'closed'});
     }
-  }
-}
-
-function markRoads(joint: Joint) {
-  const {segments, point} = joint;
-  if (segments.length < 3 && point === PLAIN_POINT) {
     return;
   }
-  let busiest: Way | null = null;
-  let streetArms = 0;
-  for (const {way} of segments) {
-    streetArms += Number(way.traffic >= Traffic.street);
-    if (
-      way.kind !== 'crossing' &&
-      way.traffic + (way.name ? 0.5 : 0) > (busiest?.traffic ?? 0.5)
-    ) {
-      busiest = way;
-    }
+  if (followsRoad) {
+    moveKerbToPaths(joint);
   }
-  if (busiest) {
+  if (!followsRoad || paths.length > 0) {
+    const traffic = rails ? Traffic.none : road.traffic || Traffic.street;
+    const name = road.traffic && !rails ? road.name : '';
     amend(joint, {
-      traffic: busiest.traffic,
-      roadName: busiest.name,
-      junction: streetArms > 2,
-      roadEnds:
-        point.crossing === null &&
-        segments.filter(({way}) => way.kind === 'road').length === 1,
+      tactile: tags.tactile_paving === 'yes',
+      crossing: {...PLAIN_CROSSING, ...aidsOf(tags), traffic, name, rails},
     });
   }
 }
 
-const isAtStreetLevel = (way: Way) =>
-  way.tier === 'ground' &&
-  !way.indoor &&
-  way.floors.every(floor => floor === 0);
+export class CrossingPlaces {
+  private readonly places = new Map<Joint, CrossingPlace>();
 
-interface Crossed {
-  from: XY;
-  to: XY;
-  facts: Partial<Point>;
-}
-
-function* linesToCross(draft: Draft, {ways}: OsmExtract): Generator<Crossed> {
-  for (const {from, to, way} of draft.segments) {
-    if (way.traffic >= Traffic.street && isAtStreetLevel(way)) {
-      yield {from, to, facts: {traffic: way.traffic, roadName: way.name}};
-    }
-  }
-  for (const way of ways) {
-    const rails = railsOf(way);
-    const kerb = way.tags.barrier && kerbOf(way.tags) === 'raised';
-    if ((rails || kerb) && tierOf(way.tags) === 'ground') {
-      for (let i = 1; i < way.nodes.length; i++) {
-        const ends = way.nodes.slice(i - 1, i + 1);
-        if (!ends.includes(MISSING_NODE)) {
-          const [from, to] = ends.map(node => draft.positionOf(node));
-          yield {from, to, facts: rails ? {rails} : {kerb: 'raised'}};
-        }
-      }
-    }
-  }
-}
-
-/** A road, rails or a raised kerb is crossed whether or not the mapper drew a node there. */
-function markUndrawnCrossings(draft: Draft, extract: OsmExtract) {
-  const indexed = (lines: Crossed[]) => ({
-    lines,
-    boxes: indexByBox(lines, ({from, to}) => [from, to]),
-  });
-  const forPaths = indexed([...linesToCross(draft, extract)]);
-  const forRoads = indexed(forPaths.lines.filter(({facts}) => facts.rails));
-  const walked = draft.segments.filter(
-    ({way}) => way.permission !== 'closed' && isAtStreetLevel(way),
-  );
-  for (const segment of walked) {
-    const {from, to, way} = segment;
-    const {lines, boxes} = way.kind === 'road' ? forRoads : forPaths;
-    const margin = SAME_SPOT_M / metresBetween(from, to);
-    const crossings: {fraction: number; facts: Partial<Point>}[] = [];
-    for (const index of searchAround(boxes, from, to)) {
-      const line = lines[index];
-      const fraction = meetingFraction(from, to, line.from, line.to);
-      if (
-        fraction > margin &&
-        fraction < 1 - margin &&
-        skewDeg(bearingBetween(from, to), bearingBetween(line.from, line.to)) >
-          CROSSING_SKEW_DEG
+  /** Takes what belongs to a crossing out of its node's facts. */
+  constructor(draft: Draft, raysAt: (joint: Joint) => Ray[]) {
+    const described = new Set<Joint>();
+    const others: Joint[] = [];
+    for (const joint of draft.joints) {
+      const isCrossed =
+        joint.segments.some(({street}) => street) || raysAt(joint).length > 0;
+      const isMapped = joint.node !== PLAIN_NODE || joint.segments.some(isPath);
+      const place = isCrossed && isMapped ? readPlace(joint, described) : null;
+      if (place) {
+        this.places.set(joint, place);
+      } else if (
+        !isCrossed &&
+        joint.node !== PLAIN_NODE &&
+        joint.segments.length > 0
       ) {
-        crossings.push({fraction, facts: line.facts});
+        others.push(joint);
       }
     }
-    let rest: Segment = segment;
-    for (const {fraction, facts} of crossings.sort(
-      (a, b) => a.fraction - b.fraction,
-    )) {
-      const point = {...PLAIN_POINT, ...facts};
-      rest = draft.split(
-        rest,
-        draft.addJoint(between(from, to, fraction), point),
-      );
+    for (const joint of this.places.keys()) {
+      moveKerbToPaths(joint);
+    }
+    others
+      .filter(
+        ({tags}) => crossingOf(tags) || forbidsCrossing(tags) || railsOf(tags),
+      )
+      .filter(joint => !described.has(joint))
+      .forEach(markMinorCrossing);
+    for (const joint of draft.joints.filter(isJunction)) {
+      const near = streetsAt(joint).flatMap(arm => [
+        ...jointsAlong(joint, arm, SIGNALS_M, onwardStreet),
+      ]);
+      if (
+        [joint, ...near].some(({tags}) => tags.highway === 'traffic_signals')
+      ) {
+        amend(joint, {signals: true});
+      }
     }
   }
-}
 
-/** Tells each joint which road, rails or kerb passes through it. */
-export function markCrossings(draft: Draft, extract: OsmExtract) {
-  markSharedNodes(draft, extract);
-  draft.joints.forEach(markRoads);
-  markUndrawnCrossings(draft, extract);
+  has(joint: Joint): boolean {
+    return this.places.has(joint);
+  }
+
+  /** Where and how one arm of street is crossed at the joint; with no arm, a line through it. */
+  at(joint: Joint, arm?: Segment): CrossingPlace | undefined {
+    const own = this.places.get(joint);
+    if (!arm || !isJunction(joint)) {
+      return own;
+    }
+    const isOpen = (place?: CrossingPlace) =>
+      place && place.passage.permission !== 'closed';
+    const found = [...jointsAlong(joint, arm, JUNCTION_M, onwardStreet)]
+      .filter(near => !isJunction(near))
+      .map(near => this.places.get(near));
+    return own && !isOpen(own)
+      ? own
+      : (found.find(isOpen) ?? found.find(Boolean) ?? own);
+  }
 }

@@ -10,7 +10,7 @@ const LONGEST_LANDING_M = 40;
  * even where its node is also a corner of the square that the stairs stand on. Ask before the squares are added.
  */
 export function isDoorOnLanding(door: Joint): boolean {
-  if (door.point.barrier !== 'door') {
+  if (door.node.barrier !== 'door') {
     return false;
   }
   const landing = new Set<Segment>(

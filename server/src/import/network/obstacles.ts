@@ -1,18 +1,25 @@
-import {floorSpan, indexByBox, type Obstacles, type XY} from '@navmap/engine';
+import {Enclosure, floorSpan, type Obstacles, type XY} from '@navmap/engine';
 
 import {MISSING_NODE, type OsmExtract, type Tags} from '../osm/extract';
-import {levelsOf} from '../osm/tagValues';
+import {
+  isRailway,
+  isSet,
+  kerbOf,
+  levelsOf,
+  lineBarrierOf,
+  oneOf,
+  tierOf,
+} from '../osm/vocabulary';
 import type {Draft} from './Draft';
-import {isSet, kerbOf, oneOf, tierOf} from './readTags';
+import type {SteppedArea} from './steppedAreas';
 
 /** Long lines are indexed in pieces, so that a river's box does not cover the city. */
 const SIDES_PER_PIECE = 12;
 
 const isOpenSided = oneOf('roof carport canopy bridge');
-const isPermeable = oneOf('no bollard block entrance');
+const isPermeable = oneOf('bollard block');
 const isWatercourse = oneOf('river stream canal ditch drain riverbank dock');
-const isDrop = oneOf('water cliff');
-export const isRailway = oneOf('rail light_rail subway narrow_gauge funicular');
+const isNoGround = oneOf('water coastline wetland mud sand beach scrub');
 
 const hasWalls = (tags: Tags) =>
   isSet(tags.building) &&
@@ -21,18 +28,20 @@ const hasWalls = (tags: Tags) =>
   tierOf(tags) !== 'tunnel' &&
   !(Number(tags['building:min_level'] ?? tags.min_height) > 0);
 
-const isImpassableLine = (tags: Tags) =>
-  (tags.barrier !== undefined &&
-    !isPermeable(tags.barrier) &&
-    kerbOf(tags) !== 'low') ||
-  (isWatercourse(tags.waterway) && tags.intermittent !== 'yes') ||
-  isDrop(tags.natural) ||
-  isRailway(tags.railway) ||
-  tags.amenity === 'fountain' ||
-  tags.indoor === 'room' ||
-  tags.indoor === 'wall';
+const isRoom = (tags: Tags) =>
+  tags.indoor === 'room' && tags.room !== 'corridor' && !tags.highway;
 
-function floorsBlockedBy(tags: Tags): number[] {
+const isImpassableLine = (tags: Tags) =>
+  !isPermeable(lineBarrierOf(tags) ?? 'bollard') ||
+  (tags.barrier !== undefined && (kerbOf(tags).kerb ?? 'low') !== 'low') ||
+  (isWatercourse(tags.waterway) && tags.intermittent !== 'yes') ||
+  isNoGround(tags.natural) ||
+  isRailway(tags.railway) ||
+  tags.landuse === 'construction' ||
+  tags.landuse === 'flowerbed' ||
+  tags.amenity === 'fountain';
+
+export function floorsBlockedBy(tags: Tags): number[] {
   // Open water is tagged with a layer below its bridges, and is in the way all the same.
   const isOpenWater =
     (tags.waterway ?? tags.natural) !== undefined && !isSet(tags.tunnel);
@@ -42,86 +51,94 @@ function floorsBlockedBy(tags: Tags): number[] {
   });
 }
 
-interface Shape {
-  isBuilding: boolean;
-  floors: number[];
-  lines: number[][];
-}
+class ShapeList {
+  private readonly enclosure: number[] = [];
+  private readonly lowest: number[] = [];
+  private readonly highest: number[] = [];
+  private readonly firstSide = [0];
+  private readonly sides: number[] = [];
 
-function* pieces(line: number[], tags: Tags): Generator<Shape> {
-  const floors = floorsBlockedBy(tags);
-  for (let i = 0; i < line.length - 1; i += SIDES_PER_PIECE) {
-    const piece = line.slice(i, i + SIDES_PER_PIECE + 1);
-    if (piece.some(node => node !== MISSING_NODE)) {
-      yield {isBuilding: false, floors, lines: [piece]};
+  constructor(private readonly draft: Draft) {}
+
+  /** A line is broken where a corner is null. */
+  add(lines: (XY | null)[][], [low, high]: number[], enclosure: number) {
+    for (const line of lines) {
+      line.forEach((b, at) => {
+        const a = line[at - 1];
+        if (a && b) {
+          this.sides.push(a.x, a.y, b.x, b.y);
+        }
+      });
     }
+    if (this.sides.length / 4 > this.firstSide.at(-1)!) {
+      this.firstSide.push(this.sides.length / 4);
+      this.enclosure.push(enclosure);
+      this.lowest.push(low);
+      this.highest.push(high);
+    }
+  }
+
+  cornersOf = (nodes: number[]) =>
+    nodes.map(node =>
+      node === MISSING_NODE ? null : this.draft.positionOf(node),
+    );
+
+  addLine(nodes: number[], tags: Tags) {
+    const floors = floorsBlockedBy(tags);
+    for (let i = 0; i < nodes.length - 1; i += SIDES_PER_PIECE) {
+      const piece = nodes.slice(i, i + SIDES_PER_PIECE + 1);
+      this.add([this.cornersOf(piece)], floors, Enclosure.none);
+    }
+  }
+
+  pack(): Obstacles {
+    return {
+      enclosure: new Uint8Array(this.enclosure),
+      lowestFloor: new Float32Array(this.lowest),
+      highestFloor: new Float32Array(this.highest),
+      firstSide: new Uint32Array(this.firstSide),
+      sides: new Float32Array(this.sides),
+    };
   }
 }
 
-function* shapesOf({ways, areas}: OsmExtract): Generator<Shape> {
+export function buildObstacles(
+  {ways, areas}: OsmExtract,
+  draft: Draft,
+  steps: SteppedArea[],
+): Obstacles {
+  const shapes = new ShapeList(draft);
   for (const {id, outer, inner, tags} of areas) {
+    const rings = () => [...outer, ...inner].map(shapes.cornersOf);
     if (hasWalls(tags)) {
-      yield {
-        isBuilding: true,
-        floors: [0, Infinity],
-        lines: [...outer, ...inner],
-      };
+      shapes.add(rings(), [0, Infinity], Enclosure.building);
+    } else if (isRoom(tags)) {
+      shapes.add(rings(), floorsBlockedBy(tags), Enclosure.room);
     } else if (id.startsWith('r') && isImpassableLine(tags)) {
-      for (const ring of [...outer, ...inner]) {
-        yield* pieces(ring, tags);
-      }
+      [...outer, ...inner].forEach(ring => shapes.addLine(ring, tags));
     }
   }
   for (const {nodes, tags} of ways) {
     // A building that was clipped is no longer an outline, but its walls still stand.
-    const isClippedBuilding = nodes.includes(MISSING_NODE) && hasWalls(tags);
-    if (
-      isClippedBuilding ||
-      (!isSet(tags.building) && isImpassableLine(tags))
-    ) {
-      yield* pieces(nodes, tags);
+    const standsOpen = isSet(tags.building)
+      ? nodes.includes(MISSING_NODE) && hasWalls(tags)
+      : isImpassableLine(tags);
+    if (standsOpen) {
+      shapes.addLine(nodes, tags);
     }
   }
+  for (const {ring, way} of steps.filter(({isWide}) => isWide)) {
+    shapes.add([ring], floorSpan(way), Enclosure.none);
+  }
+  return shapes.pack();
 }
 
-function packShapes(shapes: Shape[], draft: Draft): Obstacles {
-  const firstSide = new Uint32Array(shapes.length + 1);
-  const sides: number[] = [];
-  const boxes = indexByBox(shapes, ({lines}, index) => {
-    const corners: XY[] = [];
-    for (const line of lines) {
-      let last: XY | null = null;
-      for (const node of line) {
-        const corner = node === MISSING_NODE ? null : draft.positionOf(node);
-        if (corner) {
-          corners.push(corner);
-        }
-        if (last && corner) {
-          sides.push(last.x, last.y, corner.x, corner.y);
-        }
-        last = corner;
-      }
+export function buildTramTracks({ways}: OsmExtract, draft: Draft): Obstacles {
+  const shapes = new ShapeList(draft);
+  for (const {nodes, tags} of ways) {
+    if (tags.railway === 'tram') {
+      shapes.addLine(nodes, tags);
     }
-    firstSide[index + 1] = sides.length / 4;
-    return corners;
-  });
-  return {
-    boxes: boxes.data as ArrayBuffer,
-    isBuilding: new Uint8Array(shapes.map(shape => Number(shape.isBuilding))),
-    lowestFloor: new Float32Array(shapes.map(shape => shape.floors[0])),
-    highestFloor: new Float32Array(shapes.map(shape => shape.floors[1])),
-    firstSide,
-    sides: new Float32Array(sides),
-  };
+  }
+  return shapes.pack();
 }
-
-export const buildObstacles = (extract: OsmExtract, draft: Draft) =>
-  packShapes([...shapesOf(extract)], draft);
-
-export const buildTramTracks = ({ways}: OsmExtract, draft: Draft) =>
-  packShapes(
-    ways
-      .filter(({tags}) => tags.railway === 'tram')
-      .flatMap(({nodes, tags}) => [...pieces(nodes, tags)]),
-    draft,
-  );

@@ -1,38 +1,26 @@
 import {turnDeg} from '@navmap/core';
 import {
   bearingBetween,
-  type Graph,
-  indexByBox,
-  isFlight,
+  BoxIndex,
   metresBetween,
-  PLAIN_POINT,
-  type Point,
+  NO_LINE,
+  PLAIN_NODE,
   TURN_FROM_DEG,
+  type Graph,
+  type NodeFacts,
   type Way,
 } from '@navmap/engine';
 
+import {Catalogue} from './Catalogue';
+import type {CrossingPlaces} from './crossings';
 import type {Draft, Joint, Segment} from './Draft';
+import type {Ray} from './linesMet';
+import type {Street} from './readStreet';
+import {cornersAt} from './sides';
 
 /** An arc's heading is taken over this much of it, as its first node may be a hand's width away. */
 const HEADING_SPAN_M = 5;
-
-/** Numbers descriptions, giving equal ones the same number. */
-class Catalogue<T extends object> {
-  readonly items: T[] = [];
-  private readonly byContent = new Map<string, number>();
-  private readonly byIdentity = new Map<T, number>();
-
-  numberOf(item: T): number {
-    let number = this.byIdentity.get(item);
-    if (number === undefined) {
-      const content = JSON.stringify(Object.values(item));
-      number = this.byContent.get(content) ?? this.items.push(item) - 1;
-      this.byContent.set(content, number);
-      this.byIdentity.set(item, number);
-    }
-    return number;
-  }
-}
+const NO_HEADING = -1;
 
 function leavingHeading(line: Joint[]): number {
   const ahead =
@@ -51,117 +39,166 @@ function turnsWithin(line: Joint[]): number {
   return turns;
 }
 
-/** Contracts each run of segments with no junction and nothing to know into one edge. */
-export function packGraph(draft: Draft): Graph {
+/** Gives each street its two sides, and contracts each run of segments with no junction and nothing to know into one line. */
+export function packGraph(
+  draft: Draft,
+  raysAt: (joint: Joint) => Ray[],
+  places: CrossingPlaces,
+): Graph {
   const ways = new Catalogue<Way>();
-  const points = new Catalogue<Point>();
-  const plain = points.numberOf(PLAIN_POINT);
+  const nodes = new Catalogue<NodeFacts>();
+  const plain = nodes.numberOf(PLAIN_NODE);
+  const sidesOf = new Map<Street, number[]>();
 
-  /** The segment that carries straight on through the joint, if the joint is a mere bend. */
-  function onwards(joint: Joint): Segment | null {
-    if (
-      joint.segments.length !== 2 ||
-      (joint.point !== PLAIN_POINT && points.numberOf(joint.point) !== plain)
-    ) {
-      return null;
+  function waysAlong({way, street, isJump}: Segment): number[] {
+    if (!street || isJump) {
+      return [ways.numberOf(street ? {...way, kind: 'path'} : way)];
     }
+    const crossing = street.forbidsCrossing ? null : street.crossing;
+    const sides =
+      sidesOf.get(street) ??
+      street.sides.map((side, i) => {
+        const {sidewalk} = street.sides[1 - i];
+        return ways.numberOf({
+          ...side,
+          crossing,
+          sidewalkOpposite: sidewalk === 'yes' || sidewalk === 'separate',
+        });
+      });
+    sidesOf.set(street, sides);
+    return sides;
+  }
+
+  function isMereBend(joint: Joint): boolean {
     const [a, b] = joint.segments;
-    const isAlike =
+    return (
+      joint.segments.length === 2 &&
       (a.from === joint) !== (b.from === joint) &&
-      (a.way === b.way || ways.numberOf(a.way) === ways.numberOf(b.way));
-    if (!isAlike) {
-      return null;
-    }
-    return a.from === joint ? a : b;
+      a.source === b.source &&
+      a.way === b.way &&
+      a.street === b.street &&
+      !a.isJump &&
+      !b.isJump &&
+      (joint.node === PLAIN_NODE || nodes.numberOf(joint.node) === plain) &&
+      !places.has(joint) &&
+      raysAt(joint).length === 0
+    );
   }
 
   // Vertices are numbered along a space-filling curve, so that a search reads nearby memory.
-  const unsorted = draft.joints.filter(
-    joint => joint.segments.length > 0 && !onwards(joint),
-  );
-  const vertices = indexByBox(unsorted, joint => [joint])
-    .search(-Infinity, -Infinity, Infinity, Infinity)
-    .flatMap(index => unsorted[index] ?? []);
-  vertices.forEach((joint, vertex) => (joint.vertex = vertex));
+  const junctions = new BoxIndex(
+    draft.joints.filter(
+      joint => joint.segments.length > 0 && !isMereBend(joint),
+    ),
+    ({x, y}) => [x, y, x, y],
+  ).touching([-Infinity, -Infinity, Infinity, Infinity]);
+  const junctionOf = new Int32Array(draft.joints.length).fill(-1);
+  const firstVertex: number[] = [];
+  const vertices: Joint[] = [];
+  const corners = junctions.map((joint, junction) => {
+    const own = cornersAt(joint, raysAt(joint), places);
+    junctionOf[joint.index] = junction;
+    firstVertex.push(vertices.length);
+    for (let corner = 0; corner < own.count; corner++) {
+      vertices.push(joint);
+    }
+    return own;
+  });
+  const vertexAt = ({index}: Joint, segment: Segment, side: number) =>
+    firstVertex[junctionOf[index]] +
+    corners[junctionOf[index]].of(segment, side);
 
   const shape: Joint[] = [];
-  const shapeEdge: number[] = [];
   const firstShape = [0];
+  const lineEdge: number[] = [];
   const edgeWay: number[] = [];
+  const edgeOsmId: number[] = [];
+  const edgeLine: number[] = [];
   const edgeLengthM: number[] = [];
   const edgeTurns: number[] = [];
-  const edgeIsPrivate: number[] = [];
-  const edgeIsObstructed: number[] = [];
-  const recordEdges: number[] = [];
   const arcTail: number[] = [];
   const arcHeading: number[] = [];
-  vertices.forEach((start, vertex) => {
-    for (const first of start.segments.filter(({from}) => from === start)) {
-      const line = [start];
-      let lengthM = 0;
-      for (let next: Segment | null = first; next; next = onwards(next.to)) {
-        line.push(next.to);
-        lengthM += metresBetween(next.from, next.to);
-      }
-      for (const joint of line) {
-        shape.push(joint);
-        shapeEdge.push(edgeWay.length);
-      }
+
+  function addEdge(
+    way: number,
+    osmId: number,
+    line = NO_LINE,
+    lengthM = 0,
+    turns = 0,
+  ) {
+    edgeWay.push(way);
+    edgeOsmId.push(osmId);
+    edgeLine.push(line);
+    edgeLengthM.push(lengthM);
+    edgeTurns.push(turns);
+  }
+
+  function addRun(first: Segment) {
+    const line = [first.from, first.to];
+    let last = first;
+    let lengthM = metresBetween(first.from, first.to);
+    while (junctionOf[last.to.index] < 0) {
+      const bend = last.to;
+      last = bend.segments.find(({from}) => from === bend)!;
+      line.push(last.to);
+      lengthM += metresBetween(bend, last.to);
+    }
+    const number = first.isJump ? NO_LINE : lineEdge.push(edgeWay.length) - 1;
+    const hasHeading = !first.isJump && first.way.kind !== 'lift';
+    const turns = turnsWithin(line);
+    const there = hasHeading ? leavingHeading(line) : NO_HEADING;
+    const back = hasHeading ? leavingHeading(line.toReversed()) : NO_HEADING;
+    waysAlong(first).forEach((way, i) => {
+      const side = i * 2 - 1;
+      addEdge(way, first.source.osmId, number, lengthM, turns);
+      arcTail.push(
+        vertexAt(first.from, first, side),
+        vertexAt(last.to, last, side),
+      );
+      arcHeading.push(there, back);
+    });
+    if (!first.isJump) {
+      line.forEach(joint => shape.push(joint));
       firstShape.push(shape.length);
-      const ends = [start.point, line[line.length - 1].point];
-      const parts = [first.way, ...ends];
-      if (parts.some(({record}) => record !== null)) {
-        recordEdges.push(edgeWay.length);
-      }
-      edgeIsPrivate.push(
-        Number(parts.some(({permission}) => permission === 'private')),
+    }
+  }
+
+  junctions.forEach((joint, junction) => {
+    joint.segments.filter(({from}) => from === joint).forEach(addRun);
+    for (const {from, to, way, heading} of corners[junction].crossings) {
+      addEdge(ways.numberOf(way), 0);
+      arcTail.push(firstVertex[junction] + from, firstVertex[junction] + to);
+      arcHeading.push(
+        Math.round(heading) % 360,
+        Math.round(heading + 180) % 360,
       );
-      edgeIsObstructed.push(
-        Number(
-          isFlight(first.way) ||
-            ends.some(({barrier}) => barrier !== null && barrier !== 'door'),
-        ),
-      );
-      edgeWay.push(ways.numberOf(first.way));
-      edgeLengthM.push(lengthM);
-      edgeTurns.push(turnsWithin(line));
-      arcTail.push(vertex, line[line.length - 1].vertex);
-      arcHeading.push(leavingHeading(line), leavingHeading(line.reverse()));
     }
   });
 
-  const firstArc = new Uint32Array(vertices.length + 1);
-  vertices.forEach((joint, vertex) => {
-    firstArc[vertex + 1] = firstArc[vertex] + joint.segments.length;
-  });
-  const arcs = new Uint32Array(arcTail.length);
-  const nextSlot = firstArc.slice();
-  arcTail.forEach((tail, arc) => (arcs[nextSlot[tail]++] = arc));
-
   return {
-    vertexPoint: new Uint32Array(
-      vertices.map(({point}) => points.numberOf(point)),
-    ),
+    vertexNode: new Uint32Array(vertices.map(({node}) => nodes.numberOf(node))),
     ways: ways.items,
-    points: points.items,
-    vertexX: new Float32Array(vertices.map(({x}) => x)),
-    vertexY: new Float32Array(vertices.map(({y}) => y)),
-    firstArc,
-    arcs,
+    nodes: nodes.items,
+    vertexOsmId: new Float64Array(vertices.map(({osmId}) => osmId)),
+    vertexX: new Float64Array(vertices.map(({x}) => x)),
+    vertexY: new Float64Array(vertices.map(({y}) => y)),
+    vertexFloor: new Float32Array(vertices.map(({floor}) => floor)),
+    vertexFloorIsTagged: new Uint8Array(
+      vertices.map(joint => Number(joint.floorIsTagged)),
+    ),
+    vertexJoint: new Uint32Array(
+      vertices.map(({index}) => firstVertex[junctionOf[index]]),
+    ),
     arcTail: new Uint32Array(arcTail),
-    arcHeading: new Uint16Array(arcHeading),
+    arcHeading: new Int16Array(arcHeading),
     edgeWay: new Uint32Array(edgeWay),
+    edgeOsmId: new Float64Array(edgeOsmId),
     edgeLengthM: new Float32Array(edgeLengthM),
     edgeTurns: new Uint16Array(edgeTurns),
-    edgeIsPrivate: new Uint8Array(edgeIsPrivate),
-    edgeIsObstructed: new Uint8Array(edgeIsObstructed),
-    recordEdges: new Uint32Array(recordEdges),
+    edgeLine: new Int32Array(edgeLine),
+    lineEdge: new Uint32Array(lineEdge),
     firstShape: new Uint32Array(firstShape),
     shapeX: new Float64Array(shape.map(({x}) => x)),
     shapeY: new Float64Array(shape.map(({y}) => y)),
-    shapeEdge: new Uint32Array(shapeEdge),
-    shapeBoxes: indexByBox(shape, (joint, i) =>
-      shapeEdge[i + 1] === shapeEdge[i] ? [joint, shape[i + 1]] : [joint],
-    ).data as ArrayBuffer,
   };
 }

@@ -1,26 +1,25 @@
 import {
   between,
   CARRIAGEWAY_HALF_M,
-  isStreet,
+  leftOf,
   metresBetween,
   nearestFloor,
   type ObstacleMap,
 } from '@navmap/engine';
 
 import type {Draft, Segment} from './Draft';
+import type {Street} from './readStreet';
 
 const LOOK_EVERY_M = 20;
 
 /** Whether someone who crosses the segment, anywhere along it, may cross tracks. */
 function hasTracksAlong({from, to, way}: Segment, tracks: ObstacleMap) {
-  const lengthM = metresBetween(from, to);
-  const dx = ((to.y - from.y) / lengthM) * CARRIAGEWAY_HALF_M;
-  const dy = ((from.x - to.x) / lengthM) * CARRIAGEWAY_HALF_M;
-  const looks = Math.ceil(lengthM / LOOK_EVERY_M);
-  const floor = nearestFloor(way, 0);
+  const looks = Math.ceil(metresBetween(from, to) / LOOK_EVERY_M);
   for (let look = 0.5; look < looks; look++) {
-    const {x, y} = between(from, to, look / looks);
-    if (tracks.blocker({x: x - dx, y: y - dy}, {x: x + dx, y: y + dy}, floor)) {
+    const middle = between(from, to, look / looks);
+    const left = leftOf(middle, from, to, CARRIAGEWAY_HALF_M);
+    const right = leftOf(middle, from, to, -CARRIAGEWAY_HALF_M);
+    if (tracks.blocker(left, right, nearestFloor(way, 0))) {
       return true;
     }
   }
@@ -29,9 +28,15 @@ function hasTracksAlong({from, to, way}: Segment, tracks: ObstacleMap) {
 
 /** A change of side is on no drawn way, so only the street itself can tell of the tracks that it passes over. */
 export function markStreetTracks(draft: Draft, tracks: ObstacleMap) {
+  const withTracks = new Map<Street, Street>();
   for (const segment of draft.segments) {
-    if (isStreet(segment.way) && hasTracksAlong(segment, tracks)) {
-      segment.way = {...segment.way, hasTramTracks: true};
+    const {street} = segment;
+    if (street && hasTracksAlong(segment, tracks)) {
+      segment.street = withTracks.get(street) ?? {
+        ...street,
+        crossing: {...street.crossing, rails: 'tram'},
+      };
+      withTracks.set(street, segment.street);
     }
   }
 }

@@ -1,0 +1,41 @@
+import type {Climb} from '../../contract';
+import {counted, floorWords} from '../measures';
+import {fullTurn, turnAnd, type Action, type Wording} from './turns';
+import {leadingTo} from './ways';
+
+export const FLOOR_CHANGE_WORDS = 'The map does not show how the floor changes';
+
+export const floorName = (floor: number) =>
+  `${floor === 0 ? 'the ' : ''}${floorWords(floor)}`;
+
+function levelWords({toFloor, toStreet}: Climb): string | null {
+  if (toFloor === undefined) {
+    return toStreet ? 'to street level' : null;
+  }
+  return Number.isInteger(toFloor)
+    ? `to ${floorName(toFloor)}`
+    : `to the level above ${floorName(Math.floor(toFloor))}`;
+}
+
+export function climbWording(step: Action, climb: Climb): Wording {
+  const {by, rise, stepCount} = climb;
+  const upOrDown = rise ? (rise > 0 ? ' up' : ' down') : '';
+  const level = levelWords(climb);
+  const goal = level ?? leadingTo(step.onward);
+  if (by === 'lift') {
+    const lift = `Take the lift${upOrDown}`;
+    return {
+      instruction: `${lift} ${goal}`,
+      brief: level ? `${lift} ${level}` : lift,
+    };
+  }
+  if (by === 'unknown') {
+    return {
+      instruction: `${fullTurn(step)} and go${upOrDown || ' on'} ${goal}. ${FLOOR_CHANGE_WORDS}`,
+      brief: `${turnAnd(step, '', `go${upOrDown || ' on'} ${goal}`).brief}. There may be steps`,
+    };
+  }
+  const action = `take the ${by}${upOrDown}`;
+  const count = stepCount ? `, ${counted(stepCount, 'step')},` : '';
+  return turnAnd(step, `${action}${count} ${goal}`, action);
+}

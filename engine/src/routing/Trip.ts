@@ -1,0 +1,206 @@
+import {
+  distanceM,
+  LIMITS,
+  WHEELCHAIR_NEEDS,
+  type Openness,
+  type Profile,
+  type RefusalCause,
+  type RouteRequest,
+} from '@navmap/core';
+
+import {metresBetween, type XY} from '../geometry/plane';
+import {metresToLine} from '../geometry/sightlines';
+import type {Period} from '../pack/facts';
+import {nodeOf, wayOf} from '../pack/network';
+import type {Target} from './Destinations';
+import {
+  addBlocks,
+  isOnSpotsFloor,
+  SPOT_RADIUS_M,
+  type BlockedSpot,
+} from './ends/blocks';
+import type {Footing} from './ends/Footing';
+import {joinDoor, type Approach, type NoApproach} from './ends/joinDoor';
+import type {Start} from './ends/joinStart';
+import {limitBroken} from './rules/limits';
+import {costBy} from './rules/types';
+import {
+  gatesOf,
+  SAME_NODE_M,
+  walkWithinEdge,
+  type Walk,
+} from './search/anchors';
+import {onPlane} from './search/IndexedNetwork';
+import {Concern} from './search/prices';
+import type {Reached} from './search/Reach';
+
+/** What a request means for the network, whatever its destination. */
+export interface Terms {
+  request: RouteRequest;
+  profile: Profile;
+  spots: BlockedSpot[];
+  /** Once she has gone this far. */
+  opennessAfter(periods: Period[], metres: number): Openness;
+}
+
+/** A route's path, and how it meets its target. */
+export interface Found {
+  target: Target;
+  approach: Approach;
+  walk: Walk;
+}
+
+/** One traveller's ways from one start. */
+export class Trip {
+  readonly reached: Reached;
+
+  constructor(
+    readonly footing: Footing,
+    readonly start: Start,
+    readonly terms: Terms,
+  ) {
+    this.reached = footing.reach.from(start.ends);
+  }
+
+  private spotOn(a: XY, b: XY, floor: number | null) {
+    return this.terms.spots.find(
+      spot =>
+        isOnSpotsFloor(spot, floor) &&
+        metresToLine(spot, a, b) <= SPOT_RADIUS_M,
+    );
+  }
+
+  /** Why she could not use the door even if she got to it. `anyway` sets aside all but a blocked spot. */
+  objectionTo(
+    {entrance, facility}: Target,
+    anyway = false,
+  ): RefusalCause | null {
+    const {network, tariff} = this.footing;
+    const at = onPlane(network, entrance);
+    const spot = this.spotOn(at, at, entrance.floor);
+    if (spot || anyway) {
+      return spot ? {kind: spot.cause} : null;
+    }
+    const {needs} = tariff.demands;
+    const isWheelchair = this.terms.profile === 'wheelchair';
+    if (
+      isWheelchair &&
+      (entrance.access === 'no' || facility?.access === 'no')
+    ) {
+      return {kind: 'door'};
+    }
+    const node = network.doors.around(at, SAME_NODE_M).at(0)?.node;
+    if (!node) {
+      return null;
+    }
+    // A record that calls the door usable outweighs its node's tags, but not a limit stricter than the usual.
+    const isVouchedFor = entrance.access !== 'unknown' && !entrance.fromPlace;
+    const broken = limitBroken(node, needs);
+    const isStricter =
+      needs.maxKerbCm < WHEELCHAIR_NEEDS.maxKerbCm ||
+      needs.maxSlopePercent < WHEELCHAIR_NEEDS.maxSlopePercent ||
+      needs.minWidthCm > WHEELCHAIR_NEEDS.minWidthCm;
+    if (broken && (!isVouchedFor || isStricter || !isWheelchair)) {
+      return broken;
+    }
+    const isBarred =
+      node.permission !== 'closed' &&
+      costBy(tariff.prices.rules.through, node) === Infinity;
+    return isBarred && isWheelchair && !isVouchedFor ? {kind: 'door'} : null;
+  }
+
+  approach({
+    entrance,
+    facility,
+    reachesFacility,
+    place,
+  }: Target): Approach | NoApproach {
+    const at = onPlane(this.footing.network, entrance);
+    const isSpot = facility !== null && reachesFacility && !place.standalone;
+    return joinDoor(
+      this.footing,
+      {
+        at,
+        floor: entrance.floor,
+        kind: isSpot ? 'facility' : entrance.approximate ? 'guessed' : 'mapped',
+        isKnownAccessible: entrance.access === 'yes' && !entrance.fromPlace,
+      },
+      end =>
+        this.reached.end(end) && !this.spotOn(end.anchor, at, entrance.floor),
+    );
+  }
+
+  /** The search takes each gate at the earliest that she could be there. This blocks the first that is shut when she is. */
+  private blockWhatShuts({arcs, from}: Walk): boolean {
+    const {prices, demands} = this.footing.tariff;
+    const {graph, concerns} = prices;
+    const firstM =
+      arcs[0] & 1
+        ? from.anchor.alongM
+        : graph.edgeLengthM[arcs[0] >> 1] - from.anchor.alongM;
+    let metres = metresBetween(this.start.from, from.anchor) + firstM;
+    for (let i = 1; i < arcs.length - 1; i++) {
+      const edge = arcs[i] >> 1;
+      const periods =
+        concerns[edge] & Concern.hours
+          ? [
+              ...nodeOf(graph, graph.arcTail[arcs[i]]).periods,
+              ...wayOf(graph, edge).periods,
+            ]
+          : [];
+      if (
+        periods.length > 0 &&
+        this.terms.opennessAfter(periods, metres) === 'shut'
+      ) {
+        addBlocks(demands.blocks, [
+          [edge, {alongM: graph.edgeLengthM[edge] / 2, cause: 'shut'}],
+        ]);
+        return true;
+      }
+      metres += graph.edgeLengthM[edge];
+    }
+    return false;
+  }
+
+  walkTo({ends}: Approach): Walk | null {
+    const {tariff, reach, priced} = this.footing;
+    const starts = gatesOf(tariff, this.start.ends, 'leaving');
+    const gates = gatesOf(tariff, ends, 'arriving').filter(({vertex}) =>
+      this.reached.vertex(vertex),
+    );
+    const direct = walkWithinEdge(tariff, this.start.ends, ends);
+    const walk = reach.isShutIn(starts, gates)
+      ? direct
+      : priced.finder.find(tariff, starts, gates, direct);
+    return walk && this.blockWhatShuts(walk)
+      ? this.walkTo({ends, isInStreet: false})
+      : walk;
+  }
+
+  private approachIfUsable(target: Target, anyway: boolean): Approach | null {
+    const isNear =
+      distanceM(this.terms.request.origin, target.entrance) <=
+      LIMITS.routeLengthM;
+    const approach =
+      isNear && !this.objectionTo(target, anyway) && this.approach(target);
+    return typeof approach === 'object' ? approach : null;
+  }
+
+  find(target: Target, anyway = false): Found | null {
+    const approach = this.approachIfUsable(target, anyway);
+    const walk = approach && this.walkTo(approach);
+    return walk && {target, approach, walk};
+  }
+
+  /** With no blocks, this needs no search. */
+  canReach(target: Target, anyway = false): boolean {
+    return this.footing.tariff.demands.blocks.size === 0
+      ? this.approachIfUsable(target, anyway) !== null
+      : this.find(target, anyway) !== null;
+  }
+
+  /** The same start on another footing, to learn what stands in the way on this one. */
+  on(footing: Footing, terms: Partial<Terms> = {}): Trip {
+    return new Trip(footing, this.start, {...this.terms, ...terms});
+  }
+}

@@ -1,0 +1,91 @@
+import {
+  PLAIN_CROSSING,
+  Traffic,
+  type Crossing,
+  type NodeFacts,
+  type Way,
+} from '../../pack/facts';
+import type {Trace} from './Trace';
+
+/** A crossing's heading is read from this much of the path, where the network gives none. */
+const HEADING_SPAN_M = 3;
+
+/** One road, or one line of rails, that the route passes over. */
+export interface Carriageway {
+  /** The spot in its middle. */
+  index: number;
+  facts: Crossing;
+  /** What holds its kerb and its tactile paving. */
+  holder: Way | NodeFacts | null;
+  heading: number;
+  /** The hand from which one-way traffic comes, or 0. */
+  trafficFrom: number;
+}
+
+const unmapped = (traffic: number, name: string): Crossing => ({
+  ...PLAIN_CROSSING,
+  traffic,
+  name,
+});
+
+/** A road with no sides of its own: a mapped crossing of it, or, for a blind traveller, a service road that runs over her path. */
+function minorRoadAt(trace: Trace, index: number, isBlind: boolean) {
+  const {spots} = trace;
+  const {node, way} = spots[index];
+  const ownTraffic = Math.min(way.traffic, spots[index - 1].way.traffic);
+  if (node.crossing) {
+    const isFollowed = ownTraffic > 0 && ownTraffic >= node.crossing.traffic;
+    return isFollowed && !node.crossing.rails ? null : node.crossing;
+  }
+  if (!isBlind || ownTraffic >= Traffic.service) {
+    return null;
+  }
+  const roads = trace
+    .otherArms(index)
+    .filter(arm => arm.way.traffic === Traffic.service);
+  return roads.some(arm => arm.angleDeg < 0) &&
+    roads.some(arm => arm.angleDeg > 0)
+    ? unmapped(Traffic.service, roads[0].way.name)
+    : null;
+}
+
+/** In the order in which they are crossed, those before the door included. */
+export function findCarriageways(trace: Trace, isBlind: boolean) {
+  const {spots, lastMapped, journey} = trace;
+  const all: Carriageway[] = [];
+  const addAhead = (index: number, facts: Crossing, holder: NodeFacts | null) =>
+    all.push({
+      index,
+      facts,
+      holder,
+      heading: trace.headingFrom(index, HEADING_SPAN_M),
+      trafficFrom: 0,
+    });
+
+  for (let index = 0; index <= lastMapped; index++) {
+    const {across, node, waypoint} = spots[index];
+    for (const {way, acrossHeading, direction} of across) {
+      all.push({
+        index,
+        facts: way.crossing!,
+        holder: way,
+        heading: acrossHeading,
+        trafficFrom: way.crossing!.trafficFrom * direction,
+      });
+    }
+    if (across.length === 0 && waypoint >= 0 && index > 0) {
+      const facts = index < lastMapped && minorRoadAt(trace, index, isBlind);
+      if (facts) {
+        addAhead(index, facts, node);
+      }
+    }
+  }
+  const {streets, tramTracks} = journey.end.link;
+  for (const {traffic, name} of streets) {
+    addAhead(lastMapped, unmapped(traffic, name), null);
+  }
+  if (tramTracks) {
+    addAhead(lastMapped, {...PLAIN_CROSSING, rails: 'tram'}, null);
+  }
+  return all;
+}

@@ -1,0 +1,149 @@
+import {turnDeg, type Climb} from '@navmap/core';
+
+import {isSlope, type Way} from '../../pack/facts';
+import type {PathEvent} from './events';
+import {signOf, type Span, type Spot, type Trace} from './Trace';
+
+/** Flights with a straight landing this short between them are told as one. */
+const LANDING_M = 4;
+const STRAIGHT_LANDING_DEG = 35;
+
+const MEANS: Partial<Record<Way['kind'], Climb['by']>> = {
+  stairs: 'stairs',
+  escalator: 'escalator',
+  travelator: 'moving walkway',
+  lift: 'lift',
+};
+const TIER_HEIGHT = {tunnel: -1, ground: 0, bridge: 1};
+
+interface Stage extends Span {
+  by: Climb['by'];
+  /** As tagged. */
+  rise: number;
+  stepCount: number | null;
+}
+
+const riseAt = ({way, direction}: Spot) => way.rise * direction || 0;
+
+const isLanding = (trace: Trace, from: number, to: number) =>
+  trace.metres(from, to) <= LANDING_M &&
+  Math.abs(turnDeg(trace.headingInto(from, 1), trace.headingFrom(to, 1))) <
+    STRAIGHT_LANDING_DEG;
+
+/** Flights, lifts, single steps, and legs that hide a change of floor. */
+function findStages(trace: Trace): Stage[] {
+  const {spots, lastMapped} = trace;
+  const stages: Stage[] = [];
+  for (let i = 0; i < lastMapped; i++) {
+    const {way, node, waypoint} = spots[i];
+    const by = way.hidesFloorChange ? 'unknown' : MEANS[way.kind];
+    const last = stages.at(-1);
+    const rise = riseAt(spots[i]);
+    if (!by) {
+      if (node.barrier === 'step' && last?.to !== i) {
+        stages.push({from: i, to: i, by: 'step', rise: 0, stepCount: null});
+      }
+    } else if (
+      last?.by === by &&
+      (by === 'lift' || last.rise === rise) &&
+      (last.to === i || (by === 'stairs' && isLanding(trace, last.to, i)))
+    ) {
+      // Equal ways share one description, so a second flight that meets the first cannot be told from more of it.
+      const isNewFlight = last.to < i || way !== spots[i - 1].way;
+      if (isNewFlight && last.stepCount !== null && way.stepCount !== null) {
+        last.stepCount += way.stepCount;
+      } else if (waypoint >= 0) {
+        last.stepCount = null;
+      }
+      last.to = i + 1;
+    } else {
+      const isWhole = by === 'stairs' && waypoint >= 0;
+      const stepCount = isWhole ? way.stepCount : null;
+      stages.push({from: i, to: i + 1, by, rise, stepCount});
+    }
+  }
+  return stages;
+}
+
+/** Slopes that lead to another floor, where no stage lies between the two. */
+function findRamps({spots, lastMapped}: Trace, stages: Stage[]): Stage[] {
+  const ramps: Stage[] = [];
+  let known = -1;
+  for (let to = 0; to <= lastMapped; to++) {
+    if (spots[to].floor === null) {
+      continue;
+    }
+    const since = known;
+    known = to;
+    if (
+      since < 0 ||
+      spots[since].floor === spots[to].floor ||
+      stages.some(stage => stage.from < to && stage.to > since)
+    ) {
+      continue;
+    }
+    const from = spots.findIndex(
+      ({way}, i) => i >= since && i < to && isSlope(way),
+    );
+    if (from >= 0) {
+      const rise = riseAt(spots[from]);
+      ramps.push({from, to, by: 'ramp', rise, stepCount: null});
+    }
+  }
+  return ramps;
+}
+
+function floorNear({spots}: Trace, index: number, step: 1 | -1) {
+  let at = index;
+  while (spots[at]?.floor === null) {
+    at += step;
+  }
+  return spots[at]?.floor ?? null;
+}
+
+/** The floors outrank an `incline` tag, which is often drawn the wrong way round. Past a landing they only cast doubt on it. */
+function riseOf(trace: Trace, {from, to, rise, by}: Stage): number {
+  const {spots} = trace;
+  const before = floorNear(trace, from, -1);
+  const after = floorNear(trace, to, 1);
+  const byFloors =
+    before === null || after === null ? 0 : Math.sign(after - before);
+  if (
+    byFloors !== 0 &&
+    spots[from].floor !== null &&
+    spots[to].floor !== null
+  ) {
+    return byFloors;
+  }
+  if (rise !== 0 || by === 'step' || by === 'moving walkway') {
+    return rise === -byFloors ? 0 : rise;
+  }
+  const tierBefore = spots[Math.max(0, from - 1)].way.tier;
+  return byFloors || TIER_HEIGHT[spots[to].way.tier] - TIER_HEIGHT[tierBefore];
+}
+
+/** Every change of level, with the floor that it leads to. */
+export function findClimbs(trace: Trace) {
+  const stages = findStages(trace);
+  return [...stages, ...findRamps(trace, stages)].map(
+    (stage): Extract<PathEvent, {type: 'climb'}> => {
+      const {from, to, by, stepCount} = stage;
+      const {floor, floorIsTagged} = trace.spots[to];
+      const isNewFloor =
+        floor !== null && (floor !== trace.spots[from].floor || by === 'lift');
+      return {
+        type: 'climb',
+        from,
+        to,
+        climb: {
+          by,
+          rise: signOf(riseOf(trace, stage)),
+          stepCount: stepCount ?? undefined,
+          toFloor: isNewFloor && floorIsTagged ? floor : undefined,
+          toStreet: (isNewFloor && !floorIsTagged && floor === 0) || undefined,
+          endIndex: to,
+        },
+      };
+    },
+  );
+}

@@ -1,0 +1,49 @@
+import type {XY} from '../../geometry/plane';
+import type {End} from '../search/anchors';
+import type {IndexedNetwork} from '../search/IndexedNetwork';
+import type {PricedNetwork} from '../search/PricedNetwork';
+import {Reach} from '../search/Reach';
+import {Tariff, type Demands} from '../search/Tariff';
+import {endsAt, otherSideOf, type NearbyLine} from './lines';
+
+/** The network as one request meets it: what can be stood on, and what leads anywhere. */
+export class Footing {
+  readonly tariff: Tariff;
+  readonly reach: Reach;
+
+  constructor(
+    readonly network: IndexedNetwork,
+    readonly priced: PricedNetwork,
+    demands: Demands,
+  ) {
+    this.tariff = new Tariff(priced.prices, demands);
+    this.reach = new Reach(network, priced.regions, this.tariff);
+  }
+
+  endsAt(line: NearbyLine, at: XY, isSideKnown: boolean): End[] {
+    return endsAt(this.network, this.tariff, line, at, isSideKnown);
+  }
+
+  /** On either side, if it is a street. */
+  isUsable(line: NearbyLine): boolean {
+    return (
+      this.tariff.isUsable(line.edge) || this.tariff.isUsable(otherSideOf(line))
+    );
+  }
+
+  isStranded(line: NearbyLine): boolean {
+    return !this.reach.leadsOut(this.endsAt(line, line.closest, false));
+  }
+
+  private vertexOf({edge}: NearbyLine): number {
+    return this.network.graph.arcTail[edge * 2];
+  }
+
+  isFragment(line: NearbyLine): boolean {
+    return this.priced.regions.isInFragment[this.vertexOf(line)] === 1;
+  }
+
+  isInObstructedPiece(line: NearbyLine): boolean {
+    return this.priced.regions.isInObstructedPiece[this.vertexOf(line)] === 1;
+  }
+}

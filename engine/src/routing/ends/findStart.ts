@@ -1,0 +1,118 @@
+import type {RouteRequest} from '@navmap/core';
+
+import {metresBetween, type XY} from '../../geometry/plane';
+import {onPlane} from '../search/IndexedNetwork';
+import type {Footing} from './Footing';
+import {joinDoor} from './joinDoor';
+import {joinStart, onOwnSide, type Start} from './joinStart';
+
+/** A position this far inside a wall is as likely to be a poor fix outside it. */
+const POOR_FIX_M = 3;
+/** A yard belongs to the buildings this near. */
+const YARD_M = 40;
+const FARTHEST_DOOR_M = 150;
+const DOOR_IN_WALL_M = 2;
+const MOST_DOORS_TRIED = 8;
+
+/** The nearest door of these buildings, in their order, that she can pass and that leads anywhere. */
+function leaveByDoor(
+  footing: Footing,
+  from: XY,
+  buildings: number[],
+): Start | null {
+  const {network, reach, tariff} = footing;
+  const doors = network.doors
+    .around(from, buildings.length > 0 ? FARTHEST_DOOR_M : 0)
+    .filter(({floor, node}) => !floor && tariff.mayPass(node))
+    .sort((a, b) => metresBetween(from, a) - metresBetween(from, b));
+  const candidates = buildings.flatMap(building =>
+    doors.filter(
+      door => network.obstacles.metresToWall(building, door) < DOOR_IN_WALL_M,
+    ),
+  );
+  for (const at of candidates.slice(0, MOST_DOORS_TRIED)) {
+    const approach = joinDoor(
+      footing,
+      {
+        at,
+        floor: at.floor,
+        kind: 'mapped',
+        isKnownAccessible: at.node.wheelchair === 'yes',
+      },
+      end => reach.leadsOut([end]),
+    );
+    if (typeof approach !== 'string') {
+      return {
+        from: at,
+        ends: approach.ends,
+        leaves: 'door',
+        isSideKnown: !approach.isInStreet,
+        doubtfulStreets: [],
+      };
+    }
+  }
+  return null;
+}
+
+/** Where the traveller sets off: from the path beside her or, in a building or its yard, from that building's door. */
+export function findStart(
+  footing: Footing,
+  origin: RouteRequest['origin'],
+): Start | 'barred' | null {
+  const {network, reach} = footing;
+  const {obstacles} = network;
+  const floor = origin.floor ?? null;
+  const position = onPlane(network, origin);
+  const from: XY =
+    origin.sideBearingDeg === undefined
+      ? position
+      : onOwnSide(network, position, origin.sideBearingDeg);
+  const around = obstacles.enclosuresAround(from, floor ?? 0);
+  const buildings =
+    (floor ?? 0) < 0 ? [] : around.filter(shape => obstacles.isBuilding(shape));
+  const isIndoors = buildings.length > 0;
+
+  const beside = joinStart(footing, from, floor, {
+    from: around,
+    withinM: isIndoors ? POOR_FIX_M : Infinity,
+  });
+  if (beside === 'barred' && !isIndoors) {
+    return beside;
+  }
+  const start = beside === 'barred' ? null : beside;
+  // A path that she is on, and that is cut off, is no yard: to leave it she would have to pass whatever cuts it off.
+  const isOnPath =
+    start &&
+    !isIndoors &&
+    !footing.priced.regions.isInFragment[
+      network.graph.arcTail[start.ends[0].anchor.edge * 2]
+    ] &&
+    metresBetween(from, start.ends[0].anchor) < YARD_M;
+  if (start && (isOnPath || reach.leadsOut(start.ends))) {
+    return start;
+  }
+  const own = isIndoors
+    ? buildings
+    : obstacles
+        .buildingsNear(from, (floor ?? 0) < 0 ? 0 : YARD_M)
+        .map(shape => ({shape, metres: obstacles.metresToWall(shape, from)}))
+        .sort((a, b) => a.metres - b.metres)
+        .map(({shape}) => shape);
+  const byDoor = leaveByDoor(footing, from, own);
+  if (byDoor || own.length === 0) {
+    return byDoor ?? start;
+  }
+  // With no door on the map, the route begins at the path outside.
+  for (const walls of isIndoors
+    ? [own, obstacles.buildingsNear(from, YARD_M)]
+    : [own]) {
+    const outside = joinStart(footing, from, floor, {
+      from: [...around, ...walls],
+      withinM: Infinity,
+    });
+    if (outside && outside !== 'barred' && reach.leadsOut(outside.ends)) {
+      return {...outside, leaves: 'building'};
+    }
+  }
+  return start;
+}

@@ -1,0 +1,105 @@
+import type {Side} from '../../geometry/ObstacleMap';
+import {closestOn, metresBetween, type XY} from '../../geometry/plane';
+import {sideOf} from '../../geometry/sightlines';
+import {isStreet, wayAcross, type Way} from '../../pack/facts';
+import {wayOf} from '../../pack/network';
+import {anchorAt, shapePoint, type Anchor, type End} from '../search/anchors';
+import {arcsFrom, type IndexedNetwork} from '../search/IndexedNetwork';
+import type {Tariff} from '../search/Tariff';
+
+/** Nobody is sent over a street this near to where that is forbidden, or beyond her. */
+const BARRED_CROSSING_M = 15;
+
+/** One straight piece of a drawn line, as seen from a position. */
+export interface NearbyLine extends Side {
+  shape: number;
+  /** For a street, the side that faces the position. */
+  edge: number;
+  way: Way;
+  closest: XY;
+  metres: number;
+}
+
+/** Nearest first. */
+export function linesNear(
+  {graph, shapes, shapeLine}: IndexedNetwork,
+  from: XY,
+  radiusM: number,
+) {
+  const lines: NearbyLine[] = [];
+  for (const shape of shapes.around(from, radiusM)) {
+    const a = shapePoint(graph, shape);
+    const b = shapePoint(graph, shape + 1);
+    const closest = closestOn(a, b, from);
+    const metres = metresBetween(from, closest);
+    if (metres <= radiusM) {
+      const first = graph.lineEdge[shapeLine[shape]];
+      const edge =
+        first + Number(isStreet(wayOf(graph, first)) && sideOf(from, a, b) < 0);
+      lines.push({a, b, shape, edge, way: wayOf(graph, edge), closest, metres});
+    }
+  }
+  return lines.sort((p, q) => p.metres - q.metres);
+}
+
+/** How far the position is to one side of the line, or of where it would run on. */
+export const offsetM = ({a, b}: Side, from: XY) =>
+  Math.abs(sideOf(from, a, b)) / metresBetween(a, b);
+
+export const otherSideOf = ({edge, way}: Pick<NearbyLine, 'edge' | 'way'>) =>
+  isStreet(way) ? edge - way.side : edge;
+
+function isByBarredCrossing(
+  network: IndexedNetwork,
+  tariff: Tariff,
+  {edge, alongM}: Anchor,
+) {
+  const {graph} = network;
+  const twin = otherSideOf({edge, way: wayOf(graph, edge)});
+  return [alongM, graph.edgeLengthM[edge] - alongM].some((metres, end) => {
+    const [here, opposite] = [
+      graph.arcTail[edge * 2 + end],
+      graph.arcTail[twin * 2 + end],
+    ];
+    return (
+      metres < BARRED_CROSSING_M &&
+      here !== opposite &&
+      !arcsFrom(network, here).some(
+        arc => graph.arcTail[arc ^ 1] === opposite && tariff.isOpen(arc),
+      )
+    );
+  });
+}
+
+/**
+ * The ends that a point of a line offers. On a street, someone whose side is known may also cross to the other there and then;
+ * someone whose side is not known may be on either.
+ */
+export function endsAt(
+  network: IndexedNetwork,
+  tariff: Tariff,
+  line: NearbyLine,
+  at: XY,
+  isSideKnown: boolean,
+): End[] {
+  const {edge, way, shape} = line;
+  const anchor = anchorAt(network.graph, edge, shape, at);
+  const ends: End[] = tariff.isUsable(edge)
+    ? [{anchor, across: null, cost: 0}]
+    : [];
+  const opposite = {...anchor, edge: otherSideOf(line)};
+  if (!isStreet(way) || !tariff.isUsable(opposite.edge)) {
+    return ends;
+  }
+  if (!isSideKnown) {
+    ends.push({anchor: opposite, across: null, cost: 0});
+  } else if (way.crossing && !isByBarredCrossing(network, tariff, anchor)) {
+    const across = wayAcross(way.crossing, way.tier);
+    ends.push({
+      anchor: opposite,
+      across,
+      cost: tariff.across(across, network.graph.arcTail[edge * 2]),
+    });
+  }
+  return ends;
+}

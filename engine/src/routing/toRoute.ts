@@ -1,0 +1,88 @@
+import type {Route} from '@navmap/core';
+import {v4 as uuid} from 'uuid';
+
+import {metresBetween} from '../geometry/plane';
+import type {Destinations} from './Destinations';
+import {describeRoute} from './directions/describeRoute';
+import {
+  armsAt,
+  beginOnFloor,
+  crossedByLink,
+  endAtDoor,
+  junctionNear,
+  markUncertainHours,
+} from './journey/details';
+import type {Journey} from './journey/types';
+import {waypointsOf} from './journey/waypoints';
+import {onPlane} from './search/IndexedNetwork';
+import type {Found, Trip} from './Trip';
+
+function journeyOf(
+  {footing: {network}, start, terms}: Trip,
+  destinations: Destinations,
+  {target, approach, walk}: Found,
+): Journey {
+  const {origin} = terms.request;
+  const at = onPlane(network, target.entrance);
+  const waypoints = waypointsOf(network.graph, walk);
+  markUncertainHours(waypoints, terms.opennessAfter);
+  beginOnFloor(waypoints, origin.floor);
+  endAtDoor(waypoints, at);
+  const position = onPlane(network, origin);
+  const byWayOf = start.leaves === 'door' ? start.from : position;
+  return {
+    profile: terms.profile,
+    waypoints,
+    armsAt: index => armsAt(network, waypoints[index].vertex),
+    junctionNear: index => junctionNear(network, waypoints[index].vertex),
+    start: {
+      from: start.from,
+      isDoor: start.leaves === 'door',
+      isInBuilding: start.leaves !== null,
+      gapM:
+        metresBetween(position, byWayOf) +
+        metresBetween(byWayOf, walk.from.anchor),
+      isSideKnown: start.isSideKnown,
+      doubtfulStreets: start.doubtfulStreets,
+      link: crossedByLink(network, walk.from.anchor, start.from),
+    },
+    end: {
+      ...target,
+      at,
+      isInStreet: approach.isInStreet,
+      link: crossedByLink(network, walk.to.anchor, at),
+    },
+    doorsNear: radiusM =>
+      destinations
+        .doorsNear(target.entrance, radiusM)
+        .filter(({place}) => place !== target.place)
+        .map(({place, entrance}) => ({
+          place,
+          entrance,
+          at: onPlane(network, entrance),
+        })),
+  };
+}
+
+export function toRoute(
+  trip: Trip,
+  destinations: Destinations,
+  found: Found,
+): Route {
+  const {origin, profile} = trip.terms.request;
+  const {entrance, place} = found.target;
+  return {
+    id: uuid(),
+    originLat: origin.lat,
+    originLng: origin.lng,
+    entranceId: entrance.id,
+    entrance,
+    placeId: place.id,
+    placeName: place.name,
+    profile,
+    ...describeRoute(
+      journeyOf(trip, destinations, found),
+      trip.footing.network.plane,
+    ),
+  };
+}

@@ -1,0 +1,149 @@
+// Streets and rails cut the ground around a joint into corners. Each corner is a vertex, and each way from one to the next a crossing.
+import {wayAcross, type Crossing, type Way} from '@navmap/engine';
+
+import {isJunction, type CrossingPlaces} from './crossings';
+import {headingFrom, type Joint, type Segment} from './Draft';
+import type {Ray} from './linesMet';
+import {clockwise, degreesApart, groundHeading, sectorOf} from './sectors';
+
+/** Rails that leave a joint this close to a street run in it. */
+const IN_STREET_DEG = 20;
+const ALONG_DEG = 0.2;
+
+/** A street, or a line that is crossed, as it leaves the joint. */
+interface Divider {
+  heading: number;
+  crossing: Crossing;
+  /** 1 where it runs away from the joint, and -1 where it runs towards it. */
+  direction: number;
+  arm?: Segment;
+}
+
+export interface Corners {
+  count: number;
+  /** The corner at which one side of a street, or any other segment, ends. `side` is in the segment's own direction. */
+  of(segment: Segment, side: number): number;
+  crossings: {from: number; to: number; way: Way; heading: number}[];
+}
+
+const ONE_CORNER: Corners = {count: 1, of: () => 0, crossings: []};
+
+function dividersAt(joint: Joint, rays: Ray[]): Divider[] {
+  const arms = joint.segments.filter(({isJump}) => !isJump);
+  const streets = arms
+    .filter(({street}) => street)
+    .map((arm): Divider => ({
+      heading: headingFrom(joint, arm),
+      crossing: arm.street!.crossing,
+      direction: arm.from === joint ? 1 : -1,
+      arm,
+    }));
+  const isFollowed = rays.some(({heading}) =>
+    arms.some(
+      arm =>
+        !arm.street &&
+        !arm.source.isSurface &&
+        degreesApart(heading, headingFrom(joint, arm)) < ALONG_DEG,
+    ),
+  );
+  const lines: Divider[] = [];
+  for (const {heading, direction, line} of isFollowed ? [] : rays) {
+    const crossing = line.crossing!;
+    const street = streets.find(
+      each => degreesApart(each.heading, heading) < IN_STREET_DEG,
+    );
+    if (street && crossing.rails) {
+      street.crossing = {...street.crossing, rails: crossing.rails};
+    } else {
+      lines.push({heading, crossing, direction});
+    }
+  }
+  return [...streets, ...lines].sort(clockwise);
+}
+
+function wayOver(
+  joint: Joint,
+  divider: Divider,
+  places: CrossingPlaces,
+): Way | null {
+  const {arm, crossing, direction} = divider;
+  const place = places.at(joint, arm);
+  const isDrawn =
+    joint.segments.some(({way}) => way.kind !== 'road') &&
+    joint.segments.length > 3;
+  if (
+    place
+      ? place.passage.permission === 'closed'
+      : arm?.street!.forbidsCrossing && !isDrawn
+  ) {
+    return null;
+  }
+  const way = wayAcross(
+    {
+      ...crossing,
+      ...place?.aids,
+      atJunction: arm !== undefined && isJunction(joint),
+      trafficFrom: crossing.trafficFrom * direction || 0,
+    },
+    (arm ?? joint.segments[0]).way.tier,
+  );
+  // Rails have no kerb that is not mapped.
+  const kerb =
+    way.kerb === null && place?.passage.kerb === 'unknown'
+      ? null
+      : (place?.passage.kerb ?? way.kerb);
+  return {...way, ...place?.passage, kerb};
+}
+
+const isSameRoad = (a: Crossing, b: Crossing) =>
+  a.name === b.name && a.traffic === b.traffic && a.rails === b.rails;
+
+export function cornersAt(
+  joint: Joint,
+  rays: Ray[],
+  places: CrossingPlaces,
+): Corners {
+  if (rays.length === 0 && joint.segments.every(({street}) => !street)) {
+    return ONE_CORNER;
+  }
+  const dividers = dividersAt(joint, rays);
+  if (joint.segments.length === 1 && dividers[0]?.arm) {
+    // A street that just ends has two sides to the last. The map may only have been cut there.
+    const [{arm, direction, heading}] = dividers;
+    const way = wayOver(joint, dividers[0], places);
+    return {
+      count: 2,
+      of: (_, side) => Number(side * direction > 0),
+      crossings:
+        arm && way ? [{from: 0, to: 1, way, heading: heading + 90}] : [],
+    };
+  }
+  const count = dividers.length;
+  if (count < 2) {
+    return ONE_CORNER;
+  }
+  const before = (corner: number) => (corner + count - 1) % count;
+  const crossed =
+    count === 2 && isSameRoad(dividers[0].crossing, dividers[1].crossing)
+      ? [dividers[0]]
+      : dividers;
+  return {
+    count,
+    of(segment, side) {
+      const own = dividers.findIndex(({arm}) => arm === segment);
+      if (own < 0) {
+        return sectorOf(
+          segment.isJump ? 0 : groundHeading(joint, segment),
+          dividers,
+        );
+      }
+      return side * dividers[own].direction > 0 ? own : before(own);
+    },
+    crossings: crossed.flatMap((divider, to) => {
+      const way = wayOver(joint, divider, places);
+      return way
+        ? {from: before(to), to, way, heading: divider.heading + 90}
+        : [];
+    }),
+  };
+}
