@@ -1,4 +1,3 @@
-// Most of a city is one cell, so these floods look at a few vertices near each end and no more.
 import {gatesOf, walkWithinEdge, type End, type Gate} from './anchors';
 import {arcsFrom, type IndexedNetwork} from './IndexedNetwork';
 import {NO_POCKET, type Regions} from './regions';
@@ -7,7 +6,10 @@ import type {Tariff} from './Tariff';
 /** Blocks that shut a door in do so close to it. */
 const MOST_VERTICES_SHUT_IN = 300;
 
-/** Where one request can get to, with no search. It knows nothing of blocks, so it may say yes wrongly, and never no. */
+/**
+ * Where one request can get to, with no search: most of a city is one cell, so it floods from cell to cell and sees few.
+ * It knows nothing of blocks, so with them it may say yes wrongly, and never no.
+ */
 export class Reach {
   private readonly stranded = new Set<number>();
 
@@ -17,35 +19,27 @@ export class Reach {
     readonly tariff: Tariff,
   ) {}
 
-  /** Adds to `seen`, by open arcs or against them, until a vertex is the goal. It enters no pocket. */
+  /** Adds cells to `seen`, by open arcs or against them, until one is the goal. It enters no pocket but that. */
   private flood(
     seen: Set<number>,
     against: 0 | 1,
-    isGoal: (vertex: number) => boolean,
-    isBlocked?: (edge: number) => boolean,
+    isGoal: (cell: number) => boolean,
   ): boolean {
-    const {network, tariff} = this;
-    const {pocketOf} = this.regions;
-    if ([...seen].some(isGoal)) {
-      return true;
-    }
-    for (const vertex of seen) {
-      for (const arc of arcsFrom(network, vertex)) {
-        const next = network.graph.arcTail[arc ^ 1];
-        if (
-          !seen.has(next) &&
-          tariff.isOpen(arc ^ against) &&
-          !isBlocked?.(arc >> 1)
-        ) {
-          const isGoalNext = isGoal(next);
-          if (
-            isGoalNext ||
-            pocketOf[next] === NO_POCKET ||
-            pocketOf[next] === pocketOf[vertex]
-          ) {
-            seen.add(next);
-          }
-          if (isGoalNext) {
+    const {arcTail} = this.network.graph;
+    const {pocketOf, cellOf, exits} = this.regions;
+    for (const cell of seen) {
+      if (isGoal(cell)) {
+        return true;
+      }
+      for (const arc of exits.get(cell) ?? []) {
+        const next = cellOf[arcTail[arc ^ 1]];
+        const mayEnter =
+          pocketOf[next] === NO_POCKET ||
+          pocketOf[next] === pocketOf[cell] ||
+          isGoal(next);
+        if (mayEnter && !seen.has(next) && this.tariff.isOpen(arc ^ against)) {
+          seen.add(next);
+          if (isGoal(next)) {
             return true;
           }
         }
@@ -54,16 +48,17 @@ export class Reach {
     return false;
   }
 
-  private readonly isInNetwork = (vertex: number) =>
-    this.regions.isInNetwork[vertex] === 1;
+  private readonly isInNetwork = (cell: number) =>
+    this.regions.isInNetwork[cell] === 1;
 
   /** Whether anything usable leads from these ends to the city's network. */
   leadsOut(ends: End[]): boolean {
     return gatesOf(this.tariff, ends, 'leaving').some(({vertex}) => {
-      if (this.isInNetwork(vertex) || this.stranded.has(vertex)) {
-        return this.isInNetwork(vertex);
+      const cell = this.regions.cellOf[vertex];
+      if (this.isInNetwork(cell) || this.stranded.has(cell)) {
+        return this.isInNetwork(cell);
       }
-      const seen = new Set([vertex]);
+      const seen = new Set([cell]);
       const isOut = this.flood(seen, 0, this.isInNetwork);
       if (!isOut) {
         seen.forEach(each => this.stranded.add(each));
@@ -76,25 +71,32 @@ export class Reach {
   from(starts: End[]) {
     const {tariff} = this;
     const {cellOf, pocketOf} = this.regions;
-    const reachedCells = new Set<number>();
+    const reached = new Set<number>();
+    let goesFurther = false;
     for (const {vertex} of gatesOf(tariff, starts, 'leaving')) {
-      const seen = new Set([vertex]);
-      this.flood(seen, 0, this.isInNetwork);
-      seen.forEach(each => reachedCells.add(cellOf[each]));
+      const seen = new Set([cellOf[vertex]]);
+      goesFurther = this.flood(seen, 0, this.isInNetwork) || goesFurther;
+      seen.forEach(cell => reached.add(cell));
     }
-    const isReached = (vertex: number) => reachedCells.has(cellOf[vertex]);
+    const isReached = (cell: number) => reached.has(cell);
     const unreached = new Set<number>();
 
     const vertex = (goal: number): boolean => {
-      if (isReached(goal) || unreached.has(goal)) {
-        return isReached(goal);
+      const cell = cellOf[goal];
+      const isPublic = pocketOf[cell] === NO_POCKET;
+      if (
+        isReached(cell) ||
+        unreached.has(cell) ||
+        (isPublic && !goesFurther)
+      ) {
+        return isReached(cell);
       }
-      const seen = new Set([goal]);
+      const seen = new Set([cell]);
       const isFound = this.flood(seen, 1, isReached);
       if (!isFound) {
         seen.forEach(each => unreached.add(each));
-      } else if (pocketOf[goal] === NO_POCKET) {
-        reachedCells.add(cellOf[goal]);
+      } else if (isPublic) {
+        reached.add(cell);
       }
       return isFound;
     };
@@ -106,20 +108,23 @@ export class Reach {
 
   /** Whether blocks cut the ends off from the starts, where that is quick to see. A search would first flood the city. */
   isShutIn(starts: Gate[], ends: Gate[]): boolean {
-    const {blocks} = this.tariff.demands;
-    const {pocketOf} = this.regions;
-    const seen = new Set(ends.map(({vertex}) => vertex));
-    const isGoal = (vertex: number) =>
-      seen.size > MOST_VERTICES_SHUT_IN ||
-      starts.some(
-        start =>
-          start.vertex === vertex ||
-          (pocketOf[vertex] !== NO_POCKET &&
-            pocketOf[vertex] === pocketOf[start.vertex]),
-      );
-    return (
-      blocks.size > 0 && !this.flood(seen, 1, isGoal, edge => blocks.has(edge))
-    );
+    const {network, tariff} = this;
+    const {blocks} = tariff.demands;
+    const seen = new Set(blocks.size > 0 ? ends.map(({vertex}) => vertex) : []);
+    for (const vertex of seen) {
+      if (
+        seen.size > MOST_VERTICES_SHUT_IN ||
+        starts.some(start => start.vertex === vertex)
+      ) {
+        return false;
+      }
+      for (const arc of arcsFrom(network, vertex)) {
+        if (!blocks.has(arc >> 1) && tariff.isOpen(arc ^ 1)) {
+          seen.add(network.graph.arcTail[arc ^ 1]);
+        }
+      }
+    }
+    return blocks.size > 0;
   }
 }
 

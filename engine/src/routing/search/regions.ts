@@ -1,3 +1,4 @@
+import {groupBy} from '../../collections/groupBy';
 import {isFlight} from '../../pack/facts';
 import {nodeOf, wayOf, type Graph} from '../../pack/network';
 import {joinedBy, type IndexedNetwork, type Steps} from './IndexedNetwork';
@@ -11,8 +12,10 @@ export const NO_POCKET = -1;
 export interface Regions {
   /** A pocket lies off the public network, as grounds behind a private gate do. A route may start or end in one, and never passes through. */
   pocketOf: Int32Array;
-  /** Within a cell, every request can get from anywhere to anywhere. */
+  /** Within a cell, every request can get from anywhere to anywhere. A cell's number is one of its vertices. */
   cellOf: Int32Array;
+  /** By cell, the arcs to other cells that are open one way or the other. */
+  exits: Map<number, number[]>;
   /** Its cell is a network in its own right. */
   isInNetwork: Uint8Array;
   /** It is drawn apart from the city's network. */
@@ -101,6 +104,16 @@ export function* findRegions(
   return {
     pocketOf,
     cellOf,
+    exits: groupBy(
+      arcTail
+        .map((_, arc) => arc)
+        .filter(
+          arc =>
+            cellOf[arcTail[arc]] !== cellOf[arcTail[arc ^ 1]] &&
+            isOpen(arc >> 1),
+        ),
+      arc => cellOf[arcTail[arc]],
+    ),
     // In a very small map the longest cell may be private, or every way may have a width.
     isInNetwork: isInNetwork.includes(1) ? isInNetwork : isPublic,
     isInFragment: new Uint8Array(
