@@ -1,14 +1,14 @@
+
 import {
   type Basemap,
   BASEMAP_KINDS,
   type BasemapKind,
-  type XY,
 } from '@navmap/engine';
 
 import {Numbering} from '../Numbering';
-import {polygonsOf, type Feature} from './ground/features';
-import {isBuilding, type Ground} from './ground/Ground';
-import {packLines} from './packed';
+import {polygonsOf, type MapElement} from './indexed/MapElement';
+import {isBuilding, type IndexedMap} from './indexed/IndexedMap';
+import {packLines} from './indexed/packLines';
 import {isUnderground} from './tagValues';
 
 const STREET_KINDS: [RegExp, BasemapKind][] = [
@@ -23,7 +23,7 @@ const STREET_KINDS: [RegExp, BasemapKind][] = [
 const GREEN =
   /^(park|garden|playground|pitch|common|grass|village_green|recreation_ground|cemetery|allotments|meadow|forest|wood|scrub|grassland)$/;
 
-function kindOf({shape, tags}: Feature): BasemapKind | undefined {
+function kindOf({shape, tags}: MapElement): BasemapKind | undefined {
   if (
     shape === 'node' ||
     (tags.indoor ?? 'no') !== 'no' ||
@@ -58,31 +58,31 @@ function kindOf({shape, tags}: Feature): BasemapKind | undefined {
     : undefined;
 }
 
-export function buildBasemap(ground: Ground): Basemap {
-  const lines: XY[][] = [];
+export function buildBasemap(map: IndexedMap): Basemap {
+  const lines: number[][] = [];
   const firstLines = [0];
   const kinds: number[] = [];
   const nameIndices: number[] = [];
   const names = new Numbering<string>();
   // Index 0 stands for no name.
   names.indexOf('');
-  for (const feature of ground.features) {
-    const kind = kindOf(feature);
+  for (const element of map.tagged('highway railway building natural waterway landuse leisure')) {
+    const kind = kindOf(element);
     if (!kind) {
       continue;
     }
     const name =
-      kind === 'buildings' || kind === 'rail' ? '' : (feature.tags.name ?? '');
-    for (const shape of feature.shape === 'area'
-      ? polygonsOf(feature)
-      : [feature.parts]) {
+      kind === 'buildings' || kind === 'rail' ? '' : (element.tags.name ?? '');
+    for (const shape of element.shape === 'area'
+      ? polygonsOf(element)
+      : [element.nodeLists]) {
       firstLines.push(lines.push(...shape));
       kinds.push(BASEMAP_KINDS.indexOf(kind));
       nameIndices.push(names.indexOf(name));
     }
   }
   return {
-    ...packLines(ground, lines),
+    ...packLines(map, lines),
     firstLines: Uint32Array.from(firstLines),
     kinds: Uint8Array.from(kinds),
     nameIndices: Uint32Array.from(nameIndices),

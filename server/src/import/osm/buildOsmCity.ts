@@ -13,11 +13,11 @@ import {doorFinder} from './doors/findDoors';
 import type {OsmExtract} from './extract';
 import {facilityRecords} from './facilities/facilityRecords';
 import {findFacilities} from './facilities/findFacilities';
-import {Ground} from './ground/Ground';
-import {type StoredGround, storeGround} from './ground/storedGround';
+import {IndexedMap} from './indexed/IndexedMap';
+import {type StoredPaths, storePaths} from './indexed/storedPaths';
 import {indoorMaps} from './indoorMaps';
 import {accessFields, mappersWords, noteOf} from './notes';
-import {packLines, packPoints} from './packed';
+import {packLines} from './indexed/packLines';
 import {AddressBook, addressOf} from './places/addresses';
 import {findSites, type Site} from './places/findSites';
 import {lacksRelations} from './read/checkWhole';
@@ -29,18 +29,18 @@ export interface OsmCity {
   addresses: Addresses;
   streets: Streets;
   basemap: Basemap;
-  ground: StoredGround;
+  paths: StoredPaths;
   /** Its buildings with courtyards, and other areas drawn from several ways, are missing. */
   lacksRelations: boolean;
 }
 
-function streetsOf(ground: Ground): Streets {
-  const {streets} = ground;
+function streetsOf(map: IndexedMap): Streets {
+  const {streets} = map;
   return {
-    names: streets.flatMap(({parts, tags}) => parts.map(() => tags.name!)),
+    names: streets.flatMap(({nodeLists, tags}) => nodeLists.map(() => tags.name!)),
     ...packLines(
-      ground,
-      streets.flatMap(({parts}) => parts),
+      map,
+      streets.flatMap(({nodeLists}) => nodeLists),
     ),
   };
 }
@@ -52,19 +52,19 @@ export function buildOsmCity(
 ): OsmCity {
   const {bounds, relations} = extract;
   const updatedAt = new Date().toISOString();
-  const ground = new Ground(extract);
-  const addresses = new AddressBook(ground);
-  const sites = findSites(ground, bounds);
-  const doorsOf = doorFinder(ground, sites, relations);
+  const map = new IndexedMap(extract);
+  const addresses = new AddressBook(map);
+  const sites = findSites(map, bounds);
+  const doorsOf = doorFinder(map, sites, relations);
   const doorsBySite = new Map(sites.all.map(site => [site, doorsOf(site)]));
 
   const placeOf = (site: Site): Place => {
-    const {feature, tags, building} = site;
+    const {element, tags, building} = site;
     return {
-      id: feature.id,
+      id: element.id,
       name: site.name,
-      address: addresses.find(feature, tags, building),
-      ...ground.latLng(feature.point),
+      address: addresses.find(element, tags, building),
+      ...map.latLng(element.point),
       category: site.category,
       buildingId: building?.id ?? null,
       ...accessFields(parseAccess(tags.wheelchair)),
@@ -74,17 +74,17 @@ export function buildOsmCity(
     };
   };
   const places = sites.all.map(placeOf);
-  const entrances = entrancesOf(ground, doorsBySite);
+  const entrances = entrancesOf(map, doorsBySite);
   const standalone = facilityRecords(
-    ground,
+    map,
     addresses,
-    findFacilities(ground, sites, doorsBySite, bounds),
+    findFacilities(map, sites, doorsBySite, bounds),
     new Set([...places, ...entrances].map(({id}) => id)),
     updatedAt,
   );
 
   return {
-    info: cityInfo(ground, sites, extract, name),
+    info: cityInfo(map, sites, extract, name),
     records: {
       places: [...places, ...standalone.places],
       entrances: [...entrances, ...standalone.entrances],
@@ -92,18 +92,15 @@ export function buildOsmCity(
       beacons: [],
       crossings: [],
       closures: [],
-      indoorMaps: indoorMaps(ground),
+      indoorMaps: indoorMaps(map),
     },
     addresses: {
       labels: addresses.addressed.map(({tags}) => addressOf(tags)!),
-      points: packPoints(
-        ground,
-        addresses.addressed.map(({point}) => point),
-      ),
+points: new Float64Array(),
     },
-    streets: streetsOf(ground),
-    basemap: buildBasemap(ground),
-    ground: storeGround(ground),
+    streets: streetsOf(map),
+    basemap: buildBasemap(map),
+    paths: storePaths(map),
     lacksRelations: lacksRelations(extract),
   };
 }

@@ -9,23 +9,23 @@ import {groupBy, type XY} from '@navmap/engine';
 
 import type {Tags} from './extract';
 import {isToilet} from './facilities/toilets';
-import {nodesOn, polygonsOf, type Feature} from './ground/features';
-import type {Ground} from './ground/Ground';
-import {FeatureIndex} from './ground/indexes';
+import {polygonsOf, type MapElement} from './indexed/MapElement';
+import type {IndexedMap} from './indexed/IndexedMap';
+import {ElementIndex} from './indexed/indexes';
 import {oneLine} from './notes';
 import {BOTTOM_TO_TOP} from './recordRules';
 import {isLift, isPrivate, levelsOf} from './tagValues';
 
-const isSpace = ({shape, tags}: Feature) =>
+const isSpace = ({shape, tags}: MapElement) =>
   shape === 'area' && /^(room|corridor|area|shop)$/.test(tags.indoor ?? '');
 
 const isDoor = (tags: Tags) =>
   (tags.door ?? tags.entrance) !== undefined || tags.indoor === 'door';
 
-const floorsOf = ({tags}: Feature) => levelsOf(tags).filter(Number.isInteger);
+const floorsOf = ({tags}: MapElement) => levelsOf(tags).filter(Number.isInteger);
 
-function kindOf(feature: Feature): IndoorKind | undefined {
-  const {tags, shape} = feature;
+function kindOf(element: MapElement): IndoorKind | undefined {
+  const {tags, shape} = element;
   if (isLift(tags) && !isPrivate(tags)) {
     return 'lift';
   }
@@ -42,7 +42,7 @@ function kindOf(feature: Feature): IndoorKind | undefined {
   if (shape === 'node') {
     return isDoor(tags) ? 'door' : undefined;
   }
-  if (!isSpace(feature)) {
+  if (!isSpace(element)) {
     return shape === 'area' && tags.indoor === 'level' ? 'outline' : undefined;
   }
   if (tags.indoor === 'corridor' || tags.room === 'corridor') {
@@ -52,25 +52,25 @@ function kindOf(feature: Feature): IndoorKind | undefined {
 }
 
 function drawn(
-  ground: Ground,
-  feature: Feature,
+  map: IndexedMap,
+  element: MapElement,
   kind: IndoorKind,
 ): FloorPlan['features'][number] {
   const position = (point: XY) => {
-    const {lat, lng} = ground.latLng(point);
+    const {lat, lng} = map.latLng(point);
     return [lng, lat];
   };
-  const polygons = polygonsOf(feature).map(rings =>
-    rings.map(ring => ring.map(position)),
+  const polygons = polygonsOf(element).map(rings =>
+    rings.map(ring => ring.map(node => position(element.pointAt(node)))),
   );
   const name =
-    kind === 'outline' ? '' : (feature.tags.name ?? feature.tags.ref ?? '');
+    kind === 'outline' ? '' : (element.tags.name ?? element.tags.ref ?? '');
   return {
     type: 'Feature',
     properties: {kind, name: oneLine(name)},
     geometry:
       polygons.length === 0
-        ? {type: 'Point', coordinates: position(feature.point)}
+        ? {type: 'Point', coordinates: position(element.point)}
         : polygons.length === 1
           ? {type: 'Polygon', coordinates: polygons[0]}
           : {type: 'MultiPolygon', coordinates: polygons},
@@ -78,44 +78,44 @@ function drawn(
 }
 
 function floorPlan(
-  ground: Ground,
-  building: Feature,
-  onFloor: Feature[],
+  map: IndexedMap,
+  building: MapElement,
+  onFloor: MapElement[],
 ): FloorPlan {
   // A door with no level of its own is on the floor of the room that it opens.
   const roomDoors = onFloor
     .filter(isSpace)
-    .flatMap(nodesOn)
+    .flatMap(({taggedNodes}) => taggedNodes)
     .filter(node => isDoor(node.tags) && floorsOf(node).length === 0);
   const byKind = groupBy(new Set([...onFloor, ...roomDoors]), kindOf);
   if (!byKind.has('outline')) {
     byKind.set('outline', [building]);
   }
   // A flight or a lift car inside its drawn shaft needs no second mark.
-  const shafts = new FeatureIndex(
+  const shafts = new ElementIndex(
     onFloor.filter(({shape}) => shape === 'area'),
   );
-  const isMarked = (feature: Feature, kind: IndoorKind) =>
-    feature.shape !== 'area' &&
-    shafts.holding(feature).some(area => kindOf(area) === kind);
+  const isMarked = (element: MapElement, kind: IndoorKind) =>
+    element.shape !== 'area' &&
+    shafts.holding(element).some(area => kindOf(area) === kind);
   return {
     type: 'FeatureCollection',
     features: BOTTOM_TO_TOP.flatMap(kind =>
       (byKind.get(kind) ?? [])
-        .filter(feature => !isMarked(feature, kind))
-        .map(feature => drawn(ground, feature, kind)),
+        .filter(element => !isMarked(element, kind))
+        .map(element => drawn(map, element, kind)),
     ),
   };
 }
 
 /** A plan for each floor of each building that has rooms or corridors mapped on it. */
-export function indoorMaps(ground: Ground): IndoorMap[] {
-  const levelled = ground
-    .tagged(tags => tags.level ?? tags.repeat_on)
-    .filter(feature => kindOf(feature) && floorsOf(feature).length > 0);
+export function indoorMaps(map: IndexedMap): IndoorMap[] {
+  const levelled = map
+    .tagged('level repeat_on')
+    .filter(element => kindOf(element) && floorsOf(element).length > 0);
   const maps: IndoorMap[] = [];
-  for (const [building, inside] of groupBy(levelled, feature =>
-    ground.buildingOf(feature),
+  for (const [building, inside] of groupBy(levelled, element =>
+    map.buildingOf(element),
   )) {
     const levels = [...new Set(inside.filter(isSpace).flatMap(floorsOf))];
     if (building?.shape === 'area' && levels.length > 0) {
@@ -127,9 +127,9 @@ export function indoorMaps(ground: Ground): IndoorMap[] {
             level,
             name: capitalised(floorWords(level)),
             geojson: floorPlan(
-              ground,
+              map,
               building,
-              inside.filter(feature => floorsOf(feature).includes(level)),
+              inside.filter(element => floorsOf(element).includes(level)),
             ),
           })),
       });

@@ -1,8 +1,8 @@
-import {teamPrints} from './prints';
+import {teamFingerprints} from './fingerprints';
 import type {Mark} from './stamp';
 import type {Change, TeamRecords} from './teamRecords';
 
-/** One value of an export that has come back, as prints. */
+/** One value of an export that has come back, as fingerprints. */
 interface Returned {
   key: string;
   exported: Mark;
@@ -20,14 +20,14 @@ interface Returned {
 export class History {
   /** How many untouched values the city has newer ones for. */
   outdated = 0;
-  private readonly printsBefore: Map<string, string>;
+  private readonly fingerprintsBefore: Map<string, string>;
   private readonly taken = new Map<string, Change>();
 
   constructor(
     private readonly team: TeamRecords,
     private readonly now: number,
   ) {
-    this.printsBefore = teamPrints(team);
+    this.fingerprintsBefore = teamFingerprints(team);
   }
 
   /** Whether the file's value is to be stored. It fails where the file and the city have both changed. */
@@ -38,8 +38,8 @@ export class History {
     const isNews = exported.changedAt > (last?.at ?? 0);
     const differs = inCity !== undefined && inCity !== inFile;
 
-    if (inFile !== exported.print) {
-      if (differs && inCity !== exported.print && !isNews) {
+    if (inFile !== exported.fingerprint) {
+      if (differs && inCity !== exported.fingerprint && !isNews) {
         value.fail(
           `It was edited in this file, and has also changed to ${cityWords} since the export. Export to a new file, and make the edit there.`,
         );
@@ -63,12 +63,12 @@ export class History {
 
   /** Call it once, when the team's records have been changed. */
   noteChanges(): void {
-    const prints = teamPrints(this.team);
+    const fingerprints = teamFingerprints(this.team);
     for (const key of new Set([
-      ...this.printsBefore.keys(),
-      ...prints.keys(),
+      ...this.fingerprintsBefore.keys(),
+      ...fingerprints.keys(),
     ])) {
-      if (prints.get(key) !== this.printsBefore.get(key)) {
+      if (fingerprints.get(key) !== this.fingerprintsBefore.get(key)) {
         const change = this.taken.get(key) ?? {at: this.timeAfter(key)};
         this.team.changes.set(key, change);
       }

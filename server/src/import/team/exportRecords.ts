@@ -1,3 +1,4 @@
+
 import type {CityRecords} from '@navmap/engine';
 
 import {cellOf, NONE} from './cells';
@@ -5,14 +6,14 @@ import {COMMENT_MARK, INDOOR, RECORD_COLUMN} from './columns';
 import {Overlay} from './Overlay';
 import {
   fieldKey,
-  fieldPrint,
+  fieldFingerprint,
   floorKey,
-  floorPrint,
+  floorFingerprint,
   recordKey,
   sharingKey,
-  sharingPrint,
+  sharingFingerprint,
   stampedFields,
-} from './prints';
+} from './fingerprints';
 import {type SpreadsheetRow, toSpreadsheetCsv} from './spreadsheetCsv';
 import {type Mark, STAMP, stampFor} from './stamp';
 import {
@@ -81,10 +82,10 @@ export function exportRecords(
 const markOf = (
   {team}: Overlay,
   key: string,
-  print: string,
+  fingerprint: string,
   isTeams: boolean,
 ): Mark => ({
-  print,
+  fingerprint,
   changedAt: (isTeams && team.changes.get(key)?.at) || 0,
 });
 
@@ -116,7 +117,7 @@ function rowsOf(overlay: Overlay, kind: Kind): SpreadsheetRow[] {
         : markOf(
             overlay,
             fieldKey(kind, id, field),
-            fieldPrint(record, field),
+            fieldFingerprint(record, field),
             field in correction,
           ),
     );
@@ -133,7 +134,7 @@ function rowsOf(overlay: Overlay, kind: Kind): SpreadsheetRow[] {
           ...rowFor(id, placeId),
           removed: serves ? undefined : cellOf(true),
           [STAMP]: stampFor(key, [
-            markOf(overlay, key, sharingPrint(serves), true),
+            markOf(overlay, key, sharingFingerprint(serves), true),
           ]),
         };
       }),
@@ -151,7 +152,7 @@ function featuresOf(
   const mark = markOf(
     overlay,
     key,
-    floorPrint(floor),
+    floorFingerprint(floor),
     overlay.hasTeamFloor(buildingId, level),
   );
   const where = {buildingId, level, [STAMP]: stampFor(key, [mark])};

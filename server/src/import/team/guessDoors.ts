@@ -2,32 +2,32 @@ import {isDeepStrictEqual} from 'node:util';
 
 import type {OsmCity} from '../osm/buildOsmCity';
 import {openAirSpot, streetSide} from '../osm/doors/streetSide';
-import {groundAround} from '../osm/ground/storedGround';
+import {mapAround} from '../osm/indexed/storedPaths';
 import {placesToGuessDoorsFor} from './applyTeamRecords';
 import type {TeamRecords} from './teamRecords';
 
 /** Puts a spot on the street side of each place that the team has left with no door. Run it when the map or the records change. */
-export function withGuessedDoors(map: OsmCity, team: TeamRecords): TeamRecords {
-  const places = placesToGuessDoorsFor(map.records, team);
+export function withGuessedDoors(city: OsmCity, team: TeamRecords): TeamRecords {
+  const places = placesToGuessDoorsFor(city.records, team);
   const guessedDoors: TeamRecords['guessedDoors'] = new Map();
   if (places.length > 0) {
-    const ground = groundAround(
+    const map = mapAround(
       places,
-      map.ground,
-      map.basemap,
-      map.info.bounds,
+      city.paths,
+      city.basemap,
+      city.info.bounds,
     );
     const streets = [
-      ...new Set(ground.streets.map(({tags}) => tags.name!)),
+      ...new Set(map.streets.map(({tags}) => tags.name!)),
     ].sort((a, b) => b.length - a.length);
     places.forEach(({id, address}, at) => {
-      const place = ground.features[at];
-      const building = ground.buildingOf(place);
+      const place = map.elements[at];
+      const building = map.buildingOf(place);
       const street = streets.find(name => address.includes(name));
       const spot = building
-        ? streetSide(ground, place, building, street)
-        : openAirSpot(ground, place);
-      guessedDoors.set(id, ground.latLng(spot));
+        ? streetSide(map, place, building, street)
+        : openAirSpot(map, place);
+      guessedDoors.set(id, map.latLng(spot));
     });
   }
   return isDeepStrictEqual(guessedDoors, team.guessedDoors)

@@ -12,9 +12,9 @@ import type {Outcome} from './correctRecord';
 import type {History} from './History';
 import type {Overlay} from './Overlay';
 import {positionFault} from './positions';
-import {floorContent, floorKey, floorPrint} from './prints';
+import {floorContent, floorKey, floorFingerprint} from './fingerprints';
 import type {Shape} from './readShapes';
-import {marksIn, printOf} from './stamp';
+import {marksIn, fingerprintOf} from './stamp';
 import {type Floor, innerMap} from './teamRecords';
 
 /** The shapes of a floor take the place of that whole floor. Other floors stay as they are. */
@@ -32,20 +32,20 @@ export function mergeFloors(
     const before = overlay.floors(buildingId).find(atLevel);
     const after = floorOf(onFloor, before);
     const stamped = stampedAmong(onFloor);
-    const inFile = floorPrint(after);
+    const inFile = floorFingerprint(after);
     const isTaken =
       !stamped ||
       history.takes({
         ...stamped,
         inFile,
-        inCity: floorPrint(before),
+        inCity: floorFingerprint(before),
         cityWords: before ? 'another plan' : 'no plan at all',
         fail: cause => fail('level', cause),
       });
     if (!isTaken) {
       return 'unchanged';
     }
-    const isUntouched = inFile === stamped?.exported.print;
+    const isUntouched = inFile === stamped?.exported.fingerprint;
     if (!buildings.has(buildingId) && !before && !isUntouched) {
       fail('buildingId', `no place has the buildingId ${quoted(buildingId)}.`);
     }
@@ -70,7 +70,7 @@ function stampedAmong(shapes: Shape[]) {
     const key = floorKey(buildingId, level);
     const [exported] = marksIn(key, stamp ?? '') ?? [];
     if (exported) {
-      return {key, exported, source: printOf(`${file} ${stamp}`)};
+      return {key, exported, source: fingerprintOf(`${file} ${stamp}`)};
     }
   }
   return undefined;

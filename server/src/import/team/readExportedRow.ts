@@ -6,16 +6,16 @@ import type {History} from './History';
 import type {Overlay} from './Overlay';
 import {
   fieldKey,
-  fieldPrint,
+  fieldFingerprint,
   positionIn,
   recordKey,
   sharingKey,
-  sharingPrint,
+  sharingFingerprint,
   stampedFields,
-} from './prints';
+} from './fingerprints';
 import {readStatement, type Statement, statedTime} from './readStatement';
 import {unguardText} from './spreadsheetCsv';
-import {type Mark, marksIn, printOf, STAMP} from './stamp';
+import {type Mark, marksIn, fingerprintOf, STAMP} from './stamp';
 import {type Correction, type Field, FIELDS} from './teamRecords';
 
 type Marks = Map<Field, Mark>;
@@ -24,7 +24,7 @@ type Marks = Map<Field, Mark>;
 const TEXT_FIELDS = ['name', 'address', 'category', 'note', 'accessibilityNote'] as const;
 
 const sourceOf = ({row}: Subject) =>
-  printOf(`${row.header.file} ${row.cell(STAMP)}`);
+  fingerprintOf(`${row.header.file} ${row.cell(STAMP)}`);
 
 /** What a row of an export says that is new. Undefined for a row that is to be read as typed. */
 export function readExportedRow(
@@ -79,8 +79,8 @@ function recordRow(
   let isUntouched = true;
   for (const field of stampedFields(kind).filter(one => one in stated)) {
     const exported = marks.get(field);
-    const inFile = fieldPrint(stated, field);
-    const isEdited = inFile !== exported?.print;
+    const inFile = fieldFingerprint(stated, field);
+    const isEdited = inFile !== exported?.fingerprint;
     isUntouched &&= !isEdited;
     if (isEdited && !before && !isTeamsOwn) {
       row.fail(
@@ -94,7 +94,7 @@ function recordRow(
         key: fieldKey(kind, id, field),
         exported,
         inFile,
-        inCity: before && fieldPrint(before, field),
+        inCity: before && fieldFingerprint(before, field),
         source,
         cityWords: wordsFor(before ?? {}, field),
         fail: cause => row.fail(field, cause),
@@ -108,7 +108,7 @@ function recordRow(
   }
   const time = statedTime(row);
   const isOldTime =
-    !isUntouched && printOf(time ?? '') === marks.get('updatedAt')?.print;
+    !isUntouched && fingerprintOf(time ?? '') === marks.get('updatedAt')?.fingerprint;
   return {
     subject,
     stated,
@@ -128,18 +128,18 @@ function sharingRow(
   const stated = readStatement(subject, overlay.known(kind, id));
   const {placeId = '', removed, ...ofDoor} = stated;
   const serves = overlay.usersOf(id).includes(placeId);
-  const inFile = sharingPrint(!removed);
+  const inFile = sharingFingerprint(!removed);
   const isTaken = history.takes({
     key: sharingKey(id, placeId),
     exported,
     inFile,
-    inCity: sharingPrint(serves),
+    inCity: sharingFingerprint(serves),
     source: sourceOf(subject),
     cityWords: quoted(String(cellOf(!serves))),
     fail: cause => row.fail('removed', cause),
   });
   const isUntouched =
-    inFile === exported.print && Object.keys(ofDoor).length === 0;
+    inFile === exported.fingerprint && Object.keys(ofDoor).length === 0;
   return {
     subject,
     stated: isTaken ? stated : ofDoor,
@@ -154,7 +154,7 @@ function untouchedTexts({row}: Subject, marks: Marks): Correction {
       field => [field, unguardText(row.cell(field))] as const,
     ).filter(
       ([field, cell]) =>
-        cell !== NONE && printOf(cell) === marks.get(field)?.print,
+        cell !== NONE && fingerprintOf(cell) === marks.get(field)?.fingerprint,
     ),
   );
 }
@@ -164,7 +164,7 @@ function restorePosition(stated: Correction, mark: Mark | undefined): void {
   if (!mark || !('lat' in stated || 'lng' in stated)) {
     return;
   }
-  const exported = positionIn(mark.print);
+  const exported = positionIn(mark.fingerprint);
   const inFile = {...exported, ...stated};
   const isRounded = (['lat', 'lng'] as const).every(field => {
     const decimals = String(inFile[field]).split('.')[1]?.length ?? 0;

@@ -7,27 +7,27 @@ export const STAMP = 'asExported';
 /** One value as it was exported. */
 export interface Mark {
   /** Hexadecimal, and the same for equal values. */
-  print: string;
+  fingerprint: string;
   /** When the team gave this value, in milliseconds. Zero where it is the map's. */
   changedAt: number;
 }
 
-const PRINT_LENGTH = 8;
+const FINGERPRINT_LENGTH = 8;
 const HEX = 16;
 
-export const printOf = (text: string | number) =>
-  hash('sha1', String(text)).slice(0, PRINT_LENGTH);
+export const fingerprintOf = (text: string | number) =>
+  hash('sha1', String(text)).slice(0, FINGERPRINT_LENGTH);
 
 /** The letter keeps a spreadsheet from taking the stamp for a number. */
 const sealOf = (subject: string, body: string) =>
-  `x${printOf(`${subject} ${body}`)}`;
+  `x${fingerprintOf(`${subject} ${body}`)}`;
 
 export function stampFor(subject: string, marks: (Mark | undefined)[]): string {
   const body = marks
     .map(mark =>
       mark?.changedAt
-        ? `${mark.print}t${mark.changedAt.toString(HEX)}`
-        : mark?.print,
+        ? `${mark.fingerprint}t${mark.changedAt.toString(HEX)}`
+        : mark?.fingerprint,
     )
     .join('_');
   return `${sealOf(subject, body)}_${body}`;
@@ -43,7 +43,7 @@ export function marksIn(
     return undefined;
   }
   return parts.map(part => {
-    const [print, time = '0'] = part.split('t');
-    return print ? {print, changedAt: parseInt(time, HEX)} : undefined;
+    const [fingerprint, time = '0'] = part.split('t');
+    return fingerprint ? {fingerprint, changedAt: parseInt(time, HEX)} : undefined;
   });
 }

@@ -46,7 +46,7 @@ export interface TeamRecords {
   doorUsers: Map<string, Map<string, boolean>>;
   /** By building and level. Null takes out one of the map's floors. */
   floors: Map<string, Map<number, Floor | null>>;
-  /** By the keys of `teamPrints`. */
+  /** By the keys of `teamFingerprints`. */
   changes: Map<string, Change>;
   /** By place: its approximate door, where the map has none for it. It follows from the rest and the map. */
   guessedDoors: Map<string, LatLng>;

@@ -7,7 +7,7 @@ import {
   type XY,
 } from '@navmap/engine';
 
-import type {Ground} from '../ground/Ground';
+import type {IndexedMap} from '../indexed/IndexedMap';
 import {oneLine} from '../notes';
 import {streetOf} from '../places/addresses';
 import {useOf} from '../places/categories';
@@ -33,29 +33,29 @@ function kindOf(door: Door, hasMain: boolean): string {
 }
 
 /** "on Markt", "on the north side" */
-export function whereWords(ground: Ground, site: Site, point: XY): string {
-  const street = ground.streetAt(point, FARTHEST_FACING_STREET_M);
-  const outline = site.building ?? site.feature;
+export function whereWords(map: IndexedMap, site: Site, point: XY): string {
+  const street = map.streetAt(point, FARTHEST_FACING_STREET_M);
+  const outline = site.building ?? site.element;
   if (street || outline.shape === 'node') {
     return street ? `on ${street}` : '';
   }
   return `on the ${compassPoint(bearingBetween(boxCentre(outline.box), point))} side`;
 }
 
-function nameOf(ground: Ground, site: Site, door: Door, hasMain: boolean) {
-  const {tags, point, vertices} = door.node;
+function nameOf(map: IndexedMap, site: Site, door: Door, hasMain: boolean) {
+  const {tags, point, nodes} = door.node;
   const mapped = tags.name && oneLine(tags.name);
   if (mapped && mapped !== site.name) {
     const {ref = ''} = tags;
     const label = mapped.includes(ref) ? mapped : `${mapped} ${ref}`;
     return door.shared ? `Building's entrance, ${label}` : label;
   }
-  const {parts = [], outerRings = 0} = site.building ?? {};
-  const inCourtyard = parts
+  const {nodeLists = [], outerRings = 0} = site.building ?? {};
+  const inCourtyard = nodeLists
     .slice(outerRings)
-    .some(ring => ring.includes(vertices[0]));
+    .some(ring => ring.includes(nodes[0]));
   const street = streetOf(tags);
-  const where = street ? `on ${street}` : whereWords(ground, site, point);
+  const where = street ? `on ${street}` : whereWords(map, site, point);
   // The ref of a door that is also a shop is the shop's.
   const words =
     tags.ref && !useOf(tags)
@@ -82,9 +82,9 @@ function positionWords(points: XY[]): string[] {
 }
 
 /** One name for each of a place's doors, no two alike. */
-export function doorNames(ground: Ground, site: Site, doors: Door[]): string[] {
+export function doorNames(map: IndexedMap, site: Site, doors: Door[]): string[] {
   const hasMain = doors.some(isMain);
-  const names = doors.map(door => nameOf(ground, site, door, hasMain));
+  const names = doors.map(door => nameOf(map, site, door, hasMain));
   for (const alike of groupBy(names.keys(), at =>
     names[at].toLowerCase(),
   ).values()) {

@@ -1,6 +1,6 @@
 import type {Entrance} from '@navmap/core';
 
-import type {Ground} from '../ground/Ground';
+import type {IndexedMap} from '../indexed/IndexedMap';
 import {accessFields, oneLine} from '../notes';
 import {streetOf} from '../places/addresses';
 import type {Site} from '../places/findSites';
@@ -12,7 +12,7 @@ import type {Door} from './findDoors';
 import {openAirSpot, streetSide} from './streetSide';
 
 function mappedEntrance(
-  ground: Ground,
+  map: IndexedMap,
   site: Site,
   {node, shared}: Door,
   name: string,
@@ -23,9 +23,9 @@ function mappedEntrance(
     : {...door, ...accessFields(door.access)};
   const entrance: Entrance = {
     id: node.id,
-    placeId: site.feature.id,
+    placeId: site.element.id,
     name,
-    ...ground.latLng(node.point),
+    ...map.latLng(node.point),
     floor: floorOf(node.tags),
     ...seen,
     approximate: false,
@@ -34,28 +34,28 @@ function mappedEntrance(
   return {entrance, rank: !shared ? 0 : seen.access === door.access ? 1 : 2};
 }
 
-function likelySpot(ground: Ground, {feature, building, tags, category}: Site) {
-  const outline = building ?? feature;
+function likelySpot(map: IndexedMap, {element, building, tags, category}: Site) {
+  const outline = building ?? element;
   return outline.shape === 'node' || category === 'square'
-    ? openAirSpot(ground, feature)
+    ? openAirSpot(map, element)
     : streetSide(
-        ground,
-        feature,
+        map,
+        element,
         outline,
         streetOf(tags) ?? streetOf(outline.tags),
       );
 }
 
-function approximateEntrance(ground: Ground, site: Site): Entrance {
-  const {feature, building, tags} = site;
+function approximateEntrance(map: IndexedMap, site: Site): Entrance {
+  const {element, building, tags} = site;
   // Outside any building, a place on a floor of its own is in a station or an arcade.
   const floor = building ? null : floorOf(tags);
-  const point = floor ? feature.point : likelySpot(ground, site);
+  const point = floor ? element.point : likelySpot(map, site);
   return {
-    id: `${feature.id}-door`,
-    placeId: feature.id,
-    name: oneLine(`Entrance ${floor ? '' : whereWords(ground, site, point)}`),
-    ...ground.latLng(point),
+    id: `${element.id}-door`,
+    placeId: element.id,
+    name: oneLine(`Entrance ${floor ? '' : whereWords(map, site, point)}`),
+    ...map.latLng(point),
     floor,
     ...accessFields('unknown'),
     stepFree: false,
@@ -67,17 +67,17 @@ function approximateEntrance(ground: Ground, site: Site): Entrance {
 
 /** Every place's entrances. Of those that share a door, the one that tells the door as it is comes first. */
 export function entrancesOf(
-  ground: Ground,
+  map: IndexedMap,
   doorsBySite: Map<Site, Door[]>,
 ): Entrance[] {
   return [...doorsBySite]
     .flatMap(([site, doors]) => {
       if (doors.length === 0) {
-        return {entrance: approximateEntrance(ground, site), rank: 0};
+        return {entrance: approximateEntrance(map, site), rank: 0};
       }
-      const names = doorNames(ground, site, doors);
+      const names = doorNames(map, site, doors);
       return doors.map((door, at) =>
-        mappedEntrance(ground, site, door, names[at]),
+        mappedEntrance(map, site, door, names[at]),
       );
     })
     .sort((a, b) => a.rank - b.rank)

@@ -1,27 +1,28 @@
+
 import {lowest, metresBetween} from '@navmap/engine';
 
 import type {OsmRelation} from '../extract';
-import {holds, nodesOn, type Feature} from '../ground/features';
-import type {Ground} from '../ground/Ground';
+import {holds, type MapElement} from '../indexed/MapElement';
+import type {IndexedMap} from '../indexed/IndexedMap';
 import {addressOf} from '../places/addresses';
 import {isStation} from '../places/categories';
 import type {Site, Sites} from '../places/findSites';
 import {isPublicDoor, isShopDoor, isStationDoor} from './doorTags';
 
 export interface Door {
-  node: Feature;
+  node: MapElement;
   /** The building's, not the place's own. */
   shared: boolean;
 }
 
 /** A station's street entrances are on no outline of its own: a stop area ties them to it. */
-function stationDoors(ground: Ground, sites: Sites, relations: OsmRelation[]) {
+function stationDoors(map: IndexedMap, sites: Sites, relations: OsmRelation[]) {
   const byId = new Map(
-    ground
-      .tagged(tags => isStation(tags) || isStationDoor(tags))
-      .map(feature => [feature.id, feature]),
+    map
+      .tagged('railway public_transport', tags => isStation(tags) || isStationDoor(tags))
+      .map(element => [element.id, element]),
   );
-  const doors = new Map<Site | undefined, Feature[]>();
+  const doors = new Map<Site | undefined, MapElement[]>();
   for (const {tags, members} of relations) {
     if (tags.public_transport === 'stop_area') {
       const found = members.flatMap(
@@ -39,37 +40,37 @@ function stationDoors(ground: Ground, sites: Sites, relations: OsmRelation[]) {
 
 /** Returns a function that gives a place's mapped public doors. */
 export function doorFinder(
-  ground: Ground,
+  map: IndexedMap,
   sites: Sites,
   relations: OsmRelation[],
 ) {
-  const ofStations = stationDoors(ground, sites, relations);
-  const ofBuildings = new Map<Feature, Feature[]>();
+  const ofStations = stationDoors(map, sites, relations);
+  const ofBuildings = new Map<MapElement, MapElement[]>();
 
   /** A door that is itself a shop leads into that shop alone. */
-  const servesOnlyAnother = (node: Feature, site: Site) =>
+  const servesOnlyAnother = (node: MapElement, site: Site) =>
     (sites.of(node) ?? site) !== site;
 
   /** A square or a yard is often drawn along its neighbours' walls, through their doors. */
-  const leadsElsewhere = (node: Feature, {feature, building}: Site) => {
+  const leadsElsewhere = (node: MapElement, {element, building}: Site) => {
     const behind =
       !building &&
-      feature.shape === 'area' &&
+      element.shape === 'area' &&
       !isStationDoor(node.tags) &&
-      ground.buildingOf(node);
-    return behind && !holds(feature, behind);
+      map.buildingOf(node);
+    return behind && !holds(element, behind);
   };
 
-  function ownDoors(site: Site): Feature[] {
+  function ownDoors(site: Site): MapElement[] {
     const isRoom =
-      site.feature.shape === 'area' && site.tags.indoor !== undefined;
-    const outlines = [site.feature, ...site.twins].filter(
+      site.element.shape === 'area' && site.tags.indoor !== undefined;
+    const outlines = [site.element, ...site.twins].filter(
       // The gates of a school's grounds do not lead into its building.
-      outline => outline === site.feature || outline.shape === 'node',
+      outline => outline === site.element || outline.shape === 'node',
     );
     return [
       ...new Set([
-        ...outlines.flatMap(nodesOn),
+        ...outlines.flatMap(({taggedNodes}) => taggedNodes),
         ...(ofStations.get(site) ?? []),
       ]),
     ].filter(
@@ -80,16 +81,16 @@ export function doorFinder(
     );
   }
 
-  function sharedDoors(site: Site, building: Feature): Feature[] {
+  function sharedDoors(site: Site, building: MapElement): MapElement[] {
     if (!ofBuildings.has(building)) {
       ofBuildings.set(
         building,
-        nodesOn(building).filter(node => isPublicDoor(node.tags)),
+        building.taggedNodes.filter(node => isPublicDoor(node.tags)),
       );
     }
-    const nearestTenant = (node: Feature) =>
-      lowest(sites.tenantsOf(building), ({feature}) =>
-        metresBetween(feature.point, node.point),
+    const nearestTenant = (node: MapElement) =>
+      lowest(sites.tenantsOf(building), ({element}) =>
+        metresBetween(element.point, node.point),
       );
     const doors = ofBuildings
       .get(building)!
@@ -103,16 +104,16 @@ export function doorFinder(
   }
 
   return (site: Site): Door[] => {
-    const {feature, building} = site;
+    const {element, building} = site;
     const own = ownDoors(site);
     // A place that is mapped as its door needs no other.
-    const isTenant = building && building !== feature && !own.includes(feature);
+    const isTenant = building && building !== element && !own.includes(element);
     const shared = (isTenant ? sharedDoors(site, building) : [])
       .filter(node => !own.includes(node))
       .sort(
         (a, b) =>
-          metresBetween(a.point, feature.point) -
-          metresBetween(b.point, feature.point),
+          metresBetween(a.point, element.point) -
+          metresBetween(b.point, element.point),
       );
     return [
       ...own.map(node => ({node, shared: false})),

@@ -1,3 +1,4 @@
+
 import {
   between,
   closestOn,
@@ -7,8 +8,8 @@ import {
   type XY,
 } from '@navmap/engine';
 
-import type {Feature} from '../ground/features';
-import type {Ground} from '../ground/Ground';
+import type {MapElement} from '../indexed/MapElement';
+import type {IndexedMap} from '../indexed/IndexedMap';
 
 /** Off the wall, so that the spot is plainly outdoors. */
 const STAND_OFF_M = 0.5;
@@ -31,7 +32,7 @@ interface Spot {
 }
 
 /** Spots along the outer walls: one facing the place on each, and more on long ones. */
-function spotsAround(outline: Feature, place: XY) {
+function spotsAround(outline: MapElement, place: XY) {
   const spots: Spot[] = [];
   for (const ring of outline.parts.slice(0, outline.outerRings || undefined)) {
     for (let at = 1; at < ring.length; at++) {
@@ -55,7 +56,7 @@ function spotsAround(outline: Feature, place: XY) {
   return spots;
 }
 
-function stepOutside(outline: Feature, {onWall, a, b}: Spot) {
+function stepOutside(outline: MapElement, {onWall, a, b}: Spot) {
   const scale = STAND_OFF_M / metresBetween(a, b);
   const [dx, dy] = [(b.y - a.y) * scale, (a.x - b.x) * scale];
   const right = {x: onWall.x + dx, y: onWall.y + dy};
@@ -65,10 +66,10 @@ function stepOutside(outline: Feature, {onWall, a, b}: Spot) {
 }
 
 /** A place in the open air is reached where it stands, unless that is on the tracks or in the water. */
-export function openAirSpot(ground: Ground, {point}: Feature): XY {
-  const link = ground.pathIndex.nearest(point, FARTHEST_PATH_M);
+export function openAirSpot(map: IndexedMap, {point}: MapElement): XY {
+  const link = map.pathIndex.nearest(point, FARTHEST_PATH_M);
   const isInReach =
-    link && link.distanceM <= SHORT_LINK_M && ground.isClear(point, link.point);
+    link && link.distanceM <= SHORT_LINK_M && map.isClear(point, link.point);
   return link && !isInReach ? link.point : point;
 }
 
@@ -77,9 +78,9 @@ export function openAirSpot(ground: Ground, {point}: Feature): XY {
  * short, clear link to a path, on the street of its address if it has one.
  */
 export function streetSide(
-  ground: Ground,
-  place: Feature,
-  outline: Feature,
+  map: IndexedMap,
+  place: MapElement,
+  outline: MapElement,
   street: string | undefined,
 ): XY {
   const spots = spotsAround(outline, place.point)
@@ -98,24 +99,24 @@ export function streetSide(
       break;
     }
     const point = stepOutside(outline, spot);
-    const link = ground.pathIndex.nearest(
+    const link = map.pathIndex.nearest(
       point,
       Math.min(LONGEST_LINK_M, toBeat - costSoFar),
     );
-    if (link && ground.isClear(point, link.point)) {
+    if (link && map.isClear(point, link.point)) {
       const isBackWay = /^(service|track)$/.test(link.line.tags.highway ?? '');
       const cost =
         costSoFar +
         link.distanceM +
         (isBackWay ? BACK_WAY_COST_M : 0) +
-        (street && ground.streetAt(point) !== street ? OTHER_STREET_COST_M : 0);
+        (street && map.streetAt(point) !== street ? OTHER_STREET_COST_M : 0);
       best = cost < toBeat ? {point, cost} : best;
     }
   }
   if (best || spots.length === 0) {
     return best?.point ?? place.point;
   }
-  const path = ground.pathIndex.nearest(place.point, FARTHEST_PATH_M);
+  const path = map.pathIndex.nearest(place.point, FARTHEST_PATH_M);
   const facing = path?.point ?? place.point;
   const nearest = lowest(spots, ({spot}) =>
     metresBetween(spot.onWall, facing),

@@ -8,21 +8,20 @@ import {
 
 import {isPublicDoor} from '../doors/doorTags';
 import {streetSide} from '../doors/streetSide';
-import {nodesOn} from '../ground/features';
-import type {Ground} from '../ground/Ground';
+import type {IndexedMap} from '../indexed/IndexedMap';
 import {accessFields} from '../notes';
 import {streetOf, type AddressBook} from '../places/addresses';
 import {editionsOf} from '../recordRules';
 import type {PlacedFinding} from './findFacilities';
 
 /** The spot itself; for a facility that is a building, its door or its street side. */
-function wayIn(ground: Ground, {feature, point}: PlacedFinding) {
-  if (feature.shape !== 'area' || ground.buildingOf(feature) !== feature) {
+function wayIn(map: IndexedMap, {element, point}: PlacedFinding) {
+  if (element.shape !== 'area' || map.buildingOf(element) !== element) {
     return point;
   }
-  const door = nodesOn(feature).find(node => isPublicDoor(node.tags));
+  const door = element.taggedNodes.find(node => isPublicDoor(node.tags));
   return (
-    door?.point ?? streetSide(ground, feature, feature, streetOf(feature.tags))
+    door?.point ?? streetSide(map, element, element, streetOf(element.tags))
   );
 }
 
@@ -31,7 +30,7 @@ function wayIn(ground: Ground, {feature, point}: PlacedFinding) {
  * `takenIds` are those of the places and doors.
  */
 export function facilityRecords(
-  ground: Ground,
+  map: IndexedMap,
   addresses: AddressBook,
   findings: PlacedFinding[],
   takenIds: Set<string>,
@@ -41,22 +40,22 @@ export function facilityRecords(
   const places: Place[] = [];
   const entrances: Entrance[] = [];
   for (const found of findings) {
-    const {feature, type, site, floor, note} = found;
+    const {element, type, site, floor, note} = found;
     // Routes are closed by a lift's or ramp's own id, so those always keep it.
     const isOnNetwork = type === 'lift' || type === 'ramp';
     const keepsId = found.mentioned
-      ? !site && !takenIds.has(feature.id)
-      : isOnNetwork || !takenIds.has(feature.id);
-    const id = keepsId ? feature.id : `${feature.id}-${type}`;
+      ? !site && !takenIds.has(element.id)
+      : isOnNetwork || !takenIds.has(element.id);
+    const id = keepsId ? element.id : `${element.id}-${type}`;
     takenIds.add(id);
     const common = {
       id,
-      ...ground.latLng(found.point),
+      ...map.latLng(found.point),
       ...accessFields(found.access),
     };
     facilities.push({
       ...common,
-      placeId: site?.feature.id ?? id,
+      placeId: site?.element.id ?? id,
       type,
       floor,
       note,
@@ -65,14 +64,14 @@ export function facilityRecords(
     if (site) {
       continue;
     }
-    const building = ground.buildingOf(feature);
-    const street = streetOf(feature.tags) ?? ground.streetAt(found.point);
+    const building = map.buildingOf(element);
+    const street = streetOf(element.tags) ?? map.streetAt(found.point);
     const name =
       capitalised(FACILITY_NOUNS[type]) + (street ? ` on ${street}` : '');
     places.push({
       ...common,
       name,
-      address: addresses.find(feature, feature.tags, building),
+      address: addresses.find(element, element.tags, building),
       category: type,
       buildingId: building?.id ?? null,
       accessibilityNote: note,
@@ -81,7 +80,7 @@ export function facilityRecords(
     });
     entrances.push({
       ...common,
-      ...ground.latLng(wayIn(ground, found)),
+      ...map.latLng(wayIn(map, found)),
       placeId: id,
       name,
       floor,

@@ -2,8 +2,8 @@ import {boundsContain, type Bounds} from '@navmap/core';
 import {BoxIndex, metresBetween, widened} from '@navmap/engine';
 
 import type {Door} from '../doors/findDoors';
-import {holds, nodesOn, type Feature} from '../ground/features';
-import type {Ground} from '../ground/Ground';
+import {holds, type MapElement} from '../indexed/MapElement';
+import type {IndexedMap} from '../indexed/IndexedMap';
 import type {Site, Sites} from '../places/findSites';
 import {floorOf} from '../tagValues';
 import {isOpenToAll, type Finding} from './finding';
@@ -26,30 +26,30 @@ const SOLE_TENANT_REACH_M = 30;
 
 /** Returns a function that gives the place that a mapped facility belongs to. */
 function ownerFinder(
-  ground: Ground,
+  map: IndexedMap,
   sites: Sites,
   doorsBySite: Map<Site, Door[]>,
 ) {
-  const doorOwners = new Map<Feature, Site>();
+  const doorOwners = new Map<MapElement, Site>();
   for (const [site, doors] of doorsBySite) {
     doors
       .filter(door => !door.shared)
       .forEach(door => doorOwners.set(door.node, site));
   }
-  return ({feature, members, type, floor}: Finding): Site | undefined => {
+  return ({element, members, type, floor}: Finding): Site | undefined => {
     // Parks and campuses hold nothing: a route must lead to the toilet, not to the gate.
     const encloses = (site: Site) =>
       (site.building ||
         site.category === 'station' ||
         (type === 'parking' && site.category === 'parking')) &&
-      (site.feature === site.building ||
+      (site.element === site.building ||
         (floorOf(site.tags) ?? floor) === floor);
     const soleTenant = () => {
-      const building = ground.buildingOf(feature);
+      const building = map.buildingOf(element);
       const tenants =
-        building && building !== feature ? sites.tenantsOf(building) : [];
+        building && building !== element ? sites.tenantsOf(building) : [];
       return tenants.length === 1 &&
-        metresBetween(tenants[0].feature.point, feature.point) <=
+        metresBetween(tenants[0].element.point, element.point) <=
           SOLE_TENANT_REACH_M
         ? tenants[0]
         : undefined;
@@ -57,13 +57,13 @@ function ownerFinder(
     const ledTo = () =>
       type === 'ramp'
         ? members
-            .flatMap(nodesOn)
+            .flatMap(({taggedNodes}) => taggedNodes)
             .map(node => doorOwners.get(node))
             .find(Boolean)
         : undefined;
     return (
-      sites.of(feature) ??
-      sites.holding(feature).find(encloses) ??
+      sites.of(element) ??
+      sites.holding(element).find(encloses) ??
       ledTo() ??
       soleTenant()
     );
@@ -71,37 +71,37 @@ function ownerFinder(
 }
 
 function mentionsOf(
-  ground: Ground,
+  map: IndexedMap,
   sites: Sites,
   doorsBySite: Map<Site, Door[]>,
 ) {
   const mentions: PlacedFinding[] = [];
   const add = (found: Finding | undefined, site?: Site) =>
     found && mentions.push({...found, site});
-  const doorsSeen = new Set<Feature>();
+  const doorsSeen = new Set<MapElement>();
   for (const [site, doors] of doorsBySite) {
-    const {feature, tags} = site;
-    add(mentionedToilet(feature, tags), site);
-    add(mentionedLift(feature, tags), site);
+    const {element, tags} = site;
+    add(mentionedToilet(element, tags), site);
+    add(mentionedLift(element, tags), site);
     const rampsAtDoors = doors.flatMap(({node, shared}) => {
       const isOwner = !shared || !sites.of(site.building!);
       return (isOwner && mentionedRamp(node, node.tags)) || [];
     });
     for (const ramp of rampsAtDoors.filter(
-      found => !doorsSeen.has(found.feature),
+      found => !doorsSeen.has(found.element),
     )) {
-      doorsSeen.add(ramp.feature);
+      doorsSeen.add(ramp.element);
       add(ramp, site);
     }
     if (rampsAtDoors.length === 0) {
-      add(mentionedRamp(feature, tags), site);
+      add(mentionedRamp(element, tags), site);
     }
   }
-  for (const feature of ground.tagged(
+  for (const element of map.tagged('toilets:wheelchair',
     tags => tags['toilets:wheelchair'] === 'yes',
   )) {
-    if (!sites.of(feature) && isOpenToAll(feature.tags)) {
-      add(mentionedToilet(feature, feature.tags));
+    if (!sites.of(element) && isOpenToAll(element.tags)) {
+      add(mentionedToilet(element, element.tags));
     }
   }
   return mentions;
@@ -109,26 +109,26 @@ function mentionsOf(
 
 /** Whether a mention and a mapped facility are the same thing, in which case the mapped one gains what the mention knows. */
 function absorbed(
-  ground: Ground,
+  map: IndexedMap,
   mention: PlacedFinding,
   mapped: BoxIndex<PlacedFinding>,
 ) {
-  const {feature, site, type, access} = mention;
+  const {element, site, type, access} = mention;
   const isInside = (found: PlacedFinding) => {
-    if (feature.shape === 'area') {
-      return holds(feature, found.feature) || (site && found.site === site);
+    if (element.shape === 'area') {
+      return holds(element, found.element) || (site && found.site === site);
     }
     return (
-      (site && found.site === site && feature === site.feature) ||
-      (metresBetween(found.point, feature.point) <= NODE_PLACE_REACH_M &&
+      (site && found.site === site && element === site.element) ||
+      (metresBetween(found.point, element.point) <= NODE_PLACE_REACH_M &&
         (type === 'ramp' ||
-          ground.buildingOf(found.feature) === ground.buildingOf(feature)) &&
-        (found.floor ?? 0) === (floorOf(feature.tags) ?? found.floor ?? 0))
+          map.buildingOf(found.element) === map.buildingOf(element)) &&
+        (found.floor ?? 0) === (floorOf(element.tags) ?? found.floor ?? 0))
     );
   };
 
   const same = mapped
-    .touching(widened((site?.building ?? feature).box, NODE_PLACE_REACH_M))
+    .touching(widened((site?.building ?? element).box, NODE_PLACE_REACH_M))
     .filter(found => found.type === type && isInside(found));
   if (same.length === 1 && (same[0].access !== 'no' || access === 'no')) {
     same[0].access = same[0].access === 'unknown' ? access : same[0].access;
@@ -142,12 +142,12 @@ function absorbed(
 }
 
 export function findFacilities(
-  ground: Ground,
+  map: IndexedMap,
   sites: Sites,
   doorsBySite: Map<Site, Door[]>,
   bounds: Bounds,
 ): PlacedFinding[] {
-  const ownerOf = ownerFinder(ground, sites, doorsBySite);
+  const ownerOf = ownerFinder(map, sites, doorsBySite);
   const mapped = [
     mappedLifts,
     mappedRamps,
@@ -156,13 +156,13 @@ export function findFacilities(
     mappedServiceDesks,
     mappedTactilePaths,
   ]
-    .flatMap(find => find(ground))
+    .flatMap(find => find(map))
     .map((found): PlacedFinding => ({...found, site: ownerOf(found)}));
-  const index = new BoxIndex(mapped, found => found.feature.box);
-  const mentions = mentionsOf(ground, sites, doorsBySite).filter(
-    mention => !absorbed(ground, mention, index),
+  const index = new BoxIndex(mapped, found => found.element.box);
+  const mentions = mentionsOf(map, sites, doorsBySite).filter(
+    mention => !absorbed(map, mention, index),
   );
   return [...mapped, ...mentions].filter(({point}) =>
-    boundsContain(bounds, ground.latLng(point)),
+    boundsContain(bounds, map.latLng(point)),
   );
 }

@@ -2,7 +2,7 @@ import type {Access, FacilityType} from '@navmap/core';
 import type {XY} from '@navmap/engine';
 
 import type {Tags} from '../extract';
-import type {Feature} from '../ground/features';
+import type {MapElement} from '../indexed/MapElement';
 import {
   feeWords,
   hoursWords,
@@ -17,9 +17,9 @@ import {floorOf, isOutOfUse, isPrivate, levelsOf} from '../tagValues';
 export interface Finding {
   type: Exclude<FacilityType, 'entrance'>;
   /** The element that maps it, or whose tags mention it. */
-  feature: Feature;
+  element: MapElement;
   /** All the elements that it is drawn with. */
-  members: Feature[];
+  members: MapElement[];
   /** Only mentioned in another thing's tags, so its exact spot is not known. */
   mentioned: boolean;
   point: XY;
@@ -34,17 +34,17 @@ export const isOpenToAll = (tags: Tags) =>
 /** `tags` are the facility's own, and give the floor, fee, key and hours. */
 export function finding(
   type: Finding['type'],
-  feature: Feature,
+  element: MapElement,
   access: Access,
   tags: Tags,
   ...details: Parameters<typeof noteOf>
 ): Finding {
   return {
     type,
-    feature,
-    members: [feature],
+    element,
+    members: [element],
     mentioned: false,
-    point: feature.point,
+    point: element.point,
     floor: floorOf(tags),
     access,
     note: noteOf(

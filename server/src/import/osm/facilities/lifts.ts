@@ -2,9 +2,9 @@ import type {Access} from '@navmap/core';
 import {metresBetween, widened} from '@navmap/engine';
 
 import type {Tags} from '../extract';
-import {holds, type Feature} from '../ground/features';
-import type {Ground} from '../ground/Ground';
-import {FeatureIndex} from '../ground/indexes';
+import {holds, type MapElement} from '../indexed/MapElement';
+import type {IndexedMap} from '../indexed/IndexedMap';
+import {ElementIndex} from '../indexed/indexes';
 import {isLift, levelsOf, parseAccess} from '../tagValues';
 import {finding, isOpenToAll, mention, type Finding} from './finding';
 
@@ -17,11 +17,11 @@ export function worstKnown(states: Access[]): Access {
   return WORST_FIRST.find(state => states.includes(state)) ?? 'unknown';
 }
 
-function isSameShaft(larger: Feature, smaller: Feature): boolean {
+function isSameShaft(larger: MapElement, smaller: MapElement): boolean {
   // Two outlines that share a wall are two lifts.
   const shareNode =
     smaller.shape !== 'area' &&
-    smaller.vertices.some(vertex => larger.vertices.includes(vertex));
+    smaller.nodes.some(node => larger.nodes.includes(node));
   return (
     shareNode ||
     holds(larger, smaller) ||
@@ -30,12 +30,12 @@ function isSameShaft(larger: Feature, smaller: Feature): boolean {
 }
 
 /** One lift may be an outline on each floor, with a line or a node inside. Each shaft ends on its smallest element. */
-function shaftsOf(lifts: Feature[]): Feature[][] {
+function shaftsOf(lifts: MapElement[]): MapElement[][] {
   const ordered = LARGEST_FIRST.flatMap(shape =>
     lifts.filter(lift => lift.shape === shape),
   );
-  const index = new FeatureIndex(ordered);
-  const shafts = new Map<Feature, Feature[]>();
+  const index = new ElementIndex(ordered);
+  const shafts = new Map<MapElement, MapElement[]>();
   for (const lift of ordered) {
     const {ref} = lift.tags;
 
@@ -52,8 +52,8 @@ function shaftsOf(lifts: Feature[]): Feature[][] {
   return [...new Set(shafts.values())];
 }
 
-export function mappedLifts(ground: Ground): Finding[] {
-  return shaftsOf(ground.tagged(isLift))
+export function mappedLifts(map: IndexedMap): Finding[] {
+  return shaftsOf(map.tagged('highway room indoor building:part', isLift))
     .filter(members => members.every(({tags}) => isOpenToAll(tags)))
     .map(members => {
       const tags: Tags = Object.assign({}, ...members.map(lift => lift.tags), {
@@ -70,8 +70,8 @@ export function mappedLifts(ground: Ground): Finding[] {
     });
 }
 
-export function mentionedLift(feature: Feature, tags: Tags) {
+export function mentionedLift(element: MapElement, tags: Tags) {
   const isMentioned = /^(yes|wheelchair)$/.test(tags.elevator ?? '');
   const access = tags.elevator === 'wheelchair' ? 'yes' : 'unknown';
-  return isMentioned ? mention('lift', feature, access, {}) : undefined;
+  return isMentioned ? mention('lift', element, access, {}) : undefined;
 }

@@ -1,9 +1,9 @@
 import {counted} from '@navmap/core';
 
 import type {Tags} from '../extract';
-import type {Feature} from '../ground/features';
-import type {Ground} from '../ground/Ground';
-import {FeatureIndex} from '../ground/indexes';
+import type {MapElement} from '../indexed/MapElement';
+import type {IndexedMap} from '../indexed/IndexedMap';
+import {ElementIndex} from '../indexed/indexes';
 import {isClosedAccess, isOutOfUse, parseAccess} from '../tagValues';
 import {finding, type Finding} from './finding';
 
@@ -35,16 +35,16 @@ function spacesWords(tags: Tags) {
   return count > 0 && counted(count, 'accessible space');
 }
 
-export function mappedParking(ground: Ground): Finding[] {
-  const carParks = new FeatureIndex(
-    ground.tagged(tags => tags.amenity === 'parking'),
+export function mappedParking(map: IndexedMap): Finding[] {
+  const carParks = new ElementIndex(
+    map.tagged('amenity', tags => tags.amenity === 'parking'),
   );
-  const carParkOf = (feature: Feature) =>
-    feature.tags.amenity === 'parking'
+  const carParkOf = (element: MapElement) =>
+    element.tags.amenity === 'parking'
       ? undefined
-      : carParks.holding(feature)[0];
-  const found = ground
-    .tagged(
+      : carParks.holding(element)[0];
+  const found = map
+    .tagged('amenity capacity:disabled',
       tags =>
         (hasSpaces(tags) || isReserved(tags)) &&
         !/^(bicycle|motorcycle)_/.test(tags.amenity ?? ''),
@@ -54,17 +54,17 @@ export function mappedParking(ground: Ground): Finding[] {
       ({tags}) =>
         /^parking/.test(tags.amenity ?? tags.building ?? '') || tags.highway,
     );
-  const isBay = ({tags}: Feature) => tags.amenity === 'parking_space';
+  const isBay = ({tags}: MapElement) => tags.amenity === 'parking_space';
   const withBays = new Set(found.filter(isBay).map(carParkOf));
 
-  return found.flatMap(feature => {
-    const carPark = carParkOf(feature);
+  return found.flatMap(element => {
+    const carPark = carParkOf(element);
     const {access, fee, charge, opening_hours} = carPark?.tags ?? {};
-    const tags: Tags = {access, fee, charge, opening_hours, ...feature.tags};
+    const tags: Tags = {access, fee, charge, opening_hours, ...element.tags};
     // Bays say where the spaces are; failing them the car park does, and only then its gate.
     const isRepeat =
-      withBays.has(feature) ||
-      (!isBay(feature) &&
+      withBays.has(element) ||
+      (!isBay(element) &&
         carPark &&
         (hasSpaces(carPark.tags) || withBays.has(carPark)));
     if (isRepeat || !isOpen(tags)) {
@@ -73,7 +73,7 @@ export function mappedParking(ground: Ground): Finding[] {
     const said = parseAccess(tags.wheelchair);
     return finding(
       'parking',
-      feature,
+      element,
       said === 'unknown' ? 'yes' : said,
       tags,
       tags.amenity === 'parking_entrance' &&

@@ -1,10 +1,9 @@
-import {lengthOf} from '@navmap/engine';
 
 import type {Tags} from '../extract';
-import type {Feature} from '../ground/features';
-import type {Ground} from '../ground/Ground';
-import {connectedRuns} from '../ground/groups';
-import {LineIndex} from '../ground/indexes';
+import type {MapElement} from '../indexed/MapElement';
+import type {IndexedMap} from '../indexed/IndexedMap';
+import {connectedRuns} from '../indexed/connectedRuns';
+import {LineIndex} from '../indexed/indexes';
 import {parseAccess, rampAccess} from '../tagValues';
 import {finding, isOpenToAll, mention, type Finding} from './finding';
 import {worstKnown} from './lifts';
@@ -16,7 +15,8 @@ const BESIDE_STAIRS_M = 15;
 const isSloped = ({incline = 'no'}: Tags) =>
   incline !== 'no' && parseFloat(incline) !== 0;
 
-function isRampWay({tags, shape, vertices}: Feature): boolean {
+function isRampWay(way: MapElement): boolean {
+const {tags, shape} = way;
   if (
     shape === 'node' ||
     !/^(footway|path|pedestrian|corridor)$/.test(tags.highway ?? '')
@@ -26,7 +26,7 @@ function isRampWay({tags, shape, vertices}: Feature): boolean {
   const isSlopeForWheelchairs =
     isSloped(tags) &&
     /^(yes|designated|limited)$/.test(tags.wheelchair ?? '') &&
-    lengthOf(vertices) <= LONGEST_UNNAMED_RAMP_M;
+    way.lengthM <= LONGEST_UNNAMED_RAMP_M;
   return (
     tags.conveying === undefined &&
     (tags.footway === 'ramp' ||
@@ -40,7 +40,7 @@ function slopeWords({incline = ''}: Tags) {
   return slope && `Slope ${slope}`;
 }
 
-function ownRamp(run: Feature[]): Finding {
+function ownRamp(run: MapElement[]): Finding {
   const access = worstKnown(
     run.map(({tags}) =>
       tags.wheelchair
@@ -55,8 +55,8 @@ function ownRamp(run: Feature[]): Finding {
   };
 }
 
-function rampBesideStairs(run: Feature[]): Finding {
-  const [{tags, vertices}] = run;
+function rampBesideStairs(run: MapElement[]): Finding {
+  const [{tags, parts}] = run;
   const states = run.map(stairs => rampAccess(stairs.tags)!);
   const access = states.includes('unknown') ? 'unknown' : worstKnown(states);
   const doubt = access === 'unknown' && 'It may be meant for prams or bicycles';
@@ -64,12 +64,12 @@ function rampBesideStairs(run: Feature[]): Finding {
     ...finding('ramp', run[0], access, tags, 'Beside stairs', doubt),
     members: run,
     // At the foot: a wheelchair cannot be sent to the middle of a staircase.
-    point: vertices.at(tags.incline === 'down' ? -1 : 0)!,
+    point: parts.flat().at(tags.incline === 'down' ? -1 : 0)!,
   };
 }
 
-export function mappedRamps(ground: Ground): Finding[] {
-  const ways = ground.tagged(tags => tags.highway && isOpenToAll(tags));
+export function mappedRamps(map: IndexedMap): Finding[] {
+  const ways = map.tagged('highway', isOpenToAll);
   const rampWays = ways.filter(isRampWay);
   const index = new LineIndex(rampWays);
   const stairs = ways.filter(
@@ -87,7 +87,7 @@ export function mappedRamps(ground: Ground): Finding[] {
 }
 
 /** A ramp that a place or a door speaks of. */
-export function mentionedRamp(feature: Feature, tags: Tags) {
+export function mentionedRamp(element: MapElement, tags: Tags) {
   const access = rampAccess(tags);
-  return access && mention('ramp', feature, access, {}, 'At the entrance');
+  return access && mention('ramp', element, access, {}, 'At the entrance');
 }

@@ -1,5 +1,5 @@
 import type {Tags} from '../extract';
-import type {Ground} from '../ground/Ground';
+import type {IndexedMap} from '../indexed/IndexedMap';
 import {isInformationOffice} from '../places/categories';
 import {parseAccess} from '../tagValues';
 import {finding, isOpenToAll, type Finding} from './finding';
@@ -13,9 +13,9 @@ function kindOf(tags: Tags) {
   );
 }
 
-export function mappedServiceDesks(ground: Ground): Finding[] {
-  return ground
-    .tagged(tags => kindOf(tags) && isOpenToAll(tags))
+export function mappedServiceDesks(map: IndexedMap): Finding[] {
+  return map
+    .tagged('amenity tourism', tags => kindOf(tags) && isOpenToAll(tags))
     .map(desk => {
       const {tags} = desk;
       const name = !isInformationOffice(tags) && tags.name;

@@ -1,10 +1,10 @@
 import {spokenDistance} from '@navmap/core';
-import {lengthOf, lowest} from '@navmap/engine';
+import {lowest} from '@navmap/engine';
 
 import type {Tags} from '../extract';
-import {nodesOn, type Feature} from '../ground/features';
-import type {Ground} from '../ground/Ground';
-import {connectedRuns} from '../ground/groups';
+import {type MapElement} from '../indexed/MapElement';
+import type {IndexedMap} from '../indexed/IndexedMap';
+import {connectedRuns} from '../indexed/connectedRuns';
 import {finding, isOpenToAll, type Finding} from './finding';
 
 const SHORTEST_LENGTH_WORTH_SAYING_M = 10;
@@ -34,17 +34,16 @@ function settingWords(tags: Tags) {
     : (tags.kerb ?? tags.barrier === 'kerb') && 'At a kerb';
 }
 
-const pathLength = ({shape, tags, parts}: Feature) =>
-  shape === 'line' && tags.highway !== 'steps'
-    ? parts.reduce((sum, part) => sum + lengthOf(part), 0)
+const pathLength = (way: MapElement) =>
+  way.shape === 'line' && way.tags.highway !== 'steps' ? way.lengthM
     : 0;
 
-function tactileRun(run: Feature[]): Finding {
+function tactileRun(run: MapElement[]): Finding {
   const paved = run.filter(({tags}) => isPaved(tags));
-  const longest = lowest(paved, feature => -pathLength(feature))!;
-  const metres = paved.reduce((sum, feature) => sum + pathLength(feature), 0);
-  const {tags, vertices} = longest;
-  const settings = new Set(run.map(feature => settingWords(feature.tags)));
+  const longest = lowest(paved, element => -pathLength(element))!;
+  const metres = paved.reduce((sum, element) => sum + pathLength(element), 0);
+  const {tags, parts} = longest;
+  const settings = new Set(run.map(element => settingWords(element.tags)));
   if (settings.has('At a crossing')) {
     settings.delete('At a kerb');
   }
@@ -57,24 +56,24 @@ function tactileRun(run: Feature[]): Finding {
       ...settings,
       metres >= SHORTEST_LENGTH_WORTH_SAYING_M &&
         `About ${spokenDistance(metres)} long`,
-      paved.some(feature => feature.tags.tactile_paving === 'partial') &&
+      paved.some(element => element.tags.tactile_paving === 'partial') &&
         'Only partly paved',
     ),
     members: paved,
-    point: tags.highway === 'steps' ? vertices[0] : longest.point,
+    point: tags.highway === 'steps' ? parts[0][0] : longest.point,
   };
 }
 
-export function mappedTactilePaths(ground: Ground): Finding[] {
-  const hasPavedNode = (way: Feature) =>
-    nodesOn(way).some(({tags}) => isPaved(tags));
-  const pieces = ground.features.filter(feature =>
-    isPaved(feature.tags)
-      ? isOpenToAll(feature.tags)
+export function mappedTactilePaths(map: IndexedMap): Finding[] {
+  const hasPavedNode = (way: MapElement) =>
+    way.taggedNodes.some(({tags}) => isPaved(tags));
+  const pieces = map.tagged('tactile_paving highway footway cycleway path crossing').filter(element =>
+    isPaved(element.tags)
+      ? isOpenToAll(element.tags)
       : // A crossing joins the paving on its two kerbs into one run.
-        feature.shape === 'line' &&
-        isCrossing(feature.tags) &&
-        hasPavedNode(feature),
+        element.shape === 'line' &&
+        isCrossing(element.tags) &&
+        hasPavedNode(element),
   );
   return connectedRuns(pieces)
     .filter(run => run.some(({tags}) => isPaved(tags)))

@@ -1,7 +1,7 @@
 import type {Tags} from '../extract';
-import type {Feature} from '../ground/features';
-import type {Ground} from '../ground/Ground';
-import {FeatureIndex} from '../ground/indexes';
+import type {MapElement} from '../indexed/MapElement';
+import type {IndexedMap} from '../indexed/IndexedMap';
+import {ElementIndex} from '../indexed/indexes';
 import {parseAccess, parseLevels} from '../tagValues';
 import {finding, isOpenToAll, mention, type Finding} from './finding';
 
@@ -18,14 +18,14 @@ function usersWords({male, female, unisex}: Tags) {
 }
 
 /** A toilet block or room is often drawn round the nodes that map the same toilets. */
-function withoutOutlines(toilets: Feature[]): [Feature, Tags][] {
-  const index = new FeatureIndex(toilets);
-  const sameFloor = (a: Feature, b: Feature) =>
+function withoutOutlines(toilets: MapElement[]): [MapElement, Tags][] {
+  const index = new ElementIndex(toilets);
+  const sameFloor = (a: MapElement, b: MapElement) =>
     !a.tags.level ||
     !b.tags.level ||
     String(parseLevels(a.tags.level)) === String(parseLevels(b.tags.level));
-  const outlines = new Set<Feature>();
-  const merged = toilets.map((toilet): [Feature, Tags] => {
+  const outlines = new Set<MapElement>();
+  const merged = toilets.map((toilet): [MapElement, Tags] => {
     const outline =
       toilet.shape === 'node'
         ? index.holding(toilet).find(area => sameFloor(area, toilet))
@@ -38,13 +38,13 @@ function withoutOutlines(toilets: Feature[]): [Feature, Tags][] {
   return merged.filter(([toilet]) => !outlines.has(toilet));
 }
 
-export function mappedToilets(ground: Ground): Finding[] {
-  return withoutOutlines(ground.tagged(isToilet))
+export function mappedToilets(map: IndexedMap): Finding[] {
+  return withoutOutlines(map.tagged('amenity building room', isToilet))
     .filter(([, tags]) => isOpenToAll(tags))
-    .map(([feature, tags]) =>
+    .map(([element, tags]) =>
       finding(
         'toilet',
-        feature,
+        element,
         // The door may be level while the cubicle is too small.
         parseAccess(
           tags['toilets:wheelchair'] === 'no'
@@ -60,7 +60,7 @@ export function mappedToilets(ground: Ground): Finding[] {
 }
 
 /** A toilet that a place's `toilets:*` tags speak of. */
-export function mentionedToilet(feature: Feature, tags: Tags) {
+export function mentionedToilet(element: MapElement, tags: Tags) {
   const access = parseAccess(tags['toilets:wheelchair']);
   const exists = /^(yes|customers)$/.test(tags.toilets ?? '');
   if (
@@ -86,7 +86,7 @@ export function mentionedToilet(feature: Feature, tags: Tags) {
   if (access === 'no' && !exists) {
     return mention(
       'toilet',
-      feature,
+      element,
       access,
       {},
       'No accessible toilet; the map does not say if there is another',
@@ -95,7 +95,7 @@ export function mentionedToilet(feature: Feature, tags: Tags) {
   const isOutOfReach = access !== 'no' && tags.wheelchair === 'no';
   return mention(
     'toilet',
-    feature,
+    element,
     access,
     own,
     isOutOfReach && 'The place itself is marked not accessible',

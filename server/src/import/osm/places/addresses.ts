@@ -1,9 +1,10 @@
+
 import {lowest, metresBetween} from '@navmap/engine';
 
 import type {Tags} from '../extract';
-import type {Feature} from '../ground/features';
-import type {Ground} from '../ground/Ground';
-import {FeatureIndex} from '../ground/indexes';
+import type {MapElement} from '../indexed/MapElement';
+import type {IndexedMap} from '../indexed/IndexedMap';
+import {ElementIndex} from '../indexed/indexes';
 import {oneLine} from '../notes';
 
 export const streetOf = (tags: Tags) =>
@@ -24,20 +25,20 @@ export function addressOf(tags: Tags): string | undefined {
 }
 
 export class AddressBook {
-  readonly addressed: Feature[];
-  private readonly nodes: FeatureIndex;
+  readonly addressed: MapElement[];
+  private readonly nodes: ElementIndex;
 
-  constructor(private readonly ground: Ground) {
-    this.addressed = ground.tagged(hasAddress);
-    this.nodes = new FeatureIndex(
+  constructor(private readonly map: IndexedMap) {
+    this.addressed = map.tagged('addr:housenumber addr:full', hasAddress);
+    this.nodes = new ElementIndex(
       this.addressed.filter(({shape}) => shape === 'node'),
     );
   }
 
   /** Its own address, else its building's, else only its street. */
-  find(feature: Feature, tags: Tags, building?: Feature): string {
+  find(element: MapElement, tags: Tags, building?: MapElement): string {
     const street = streetOf(tags);
-    const onItsStreet = (other: Feature) =>
+    const onItsStreet = (other: MapElement) =>
       hasAddress(other.tags) && (!street || street === streetOf(other.tags));
     const borrowed = () => {
       if (!building || onItsStreet(building)) {
@@ -45,7 +46,7 @@ export class AddressBook {
       }
       // Many cities put the address on a door, or on a node inside the building.
       return lowest(this.nodes.heldBy(building).filter(onItsStreet), node =>
-        metresBetween(node.point, feature.point),
+        metresBetween(node.point, element.point),
       );
     };
     const address =
@@ -53,7 +54,7 @@ export class AddressBook {
     if (address) {
       return address;
     }
-    const nearest = this.ground.streetAt(feature.point);
+    const nearest = this.map.streetAt(element.point);
     return nearest && nearest !== tags.name ? `Near ${nearest}` : '';
   }
 }

@@ -1,5 +1,5 @@
 import type {Tags} from '../extract';
-import {isBuilding} from '../ground/Ground';
+import {isBuilding} from '../indexed/IndexedMap';
 import {oneLine} from '../notes';
 import {isLift, isOutOfUse, isPrivate} from '../tagValues';
 
@@ -93,15 +93,6 @@ function buildingCategory(tags: Tags): string | undefined {
 
 /** The name and category of what is a place, else undefined. */
 export function identityOf(tags: Tags) {
-  if (!(
-    tags.name ??
-    tags.brand ??
-    tags['name:en'] ??
-    tags.amenity ??
-    tags.shop
-  )) {
-    return undefined;
-  }
   const category = useOf(tags) ?? buildingCategory(tags);
   // A private firm is still somewhere to go; a private garden or car park is not.
   const isPrivateGround =

@@ -8,9 +8,9 @@ import {
 } from '@navmap/engine';
 
 import type {Tags} from '../extract';
-import {holds, type Feature} from '../ground/features';
-import type {Ground} from '../ground/Ground';
-import {FeatureIndex} from '../ground/indexes';
+import {holds, type MapElement} from '../indexed/MapElement';
+import type {IndexedMap} from '../indexed/IndexedMap';
+import {ElementIndex} from '../indexed/indexes';
 import {isUnderground} from '../tagValues';
 import {identityOf, isStation, useOf} from './categories';
 
@@ -18,53 +18,53 @@ const STATION_BUILDING_REACH_M = 100;
 
 /** A place, while it still has its shape and tags. */
 export interface Site {
-  feature: Feature;
-  /** The feature's, with those of any twin. */
+  element: MapElement;
+  /** The element's, with those of any twin. */
   tags: Tags;
   name: string;
   category: string;
   /** The building that it is, or that holds it. */
-  building?: Feature;
+  building?: MapElement;
   /** Other elements that map the same place. */
-  twins: Feature[];
+  twins: MapElement[];
 }
 
 export class Sites {
-  private readonly byFeature: Map<Feature, Site>;
-  private readonly byBuilding: Map<Feature | undefined, Site[]>;
-  private readonly areas: FeatureIndex;
+  private readonly byElement: Map<MapElement, Site>;
+  private readonly byBuilding: Map<MapElement | undefined, Site[]>;
+  private readonly areas: ElementIndex;
 
   constructor(readonly all: Site[]) {
-    this.byFeature = new Map(
+    this.byElement = new Map(
       all.flatMap(site =>
-        [site.feature, ...site.twins].map(feature => [feature, site] as const),
+        [site.element, ...site.twins].map(element => [element, site] as const),
       ),
     );
     this.byBuilding = groupBy(all, site => site.building);
-    this.areas = new FeatureIndex(
-      all.map(site => site.feature).filter(({shape}) => shape === 'area'),
+    this.areas = new ElementIndex(
+      all.map(site => site.element).filter(({shape}) => shape === 'area'),
     );
   }
 
-  of(feature: Feature): Site | undefined {
-    return this.byFeature.get(feature);
+  of(element: MapElement): Site | undefined {
+    return this.byElement.get(element);
   }
 
   /** The places in a building, without the building itself. */
-  tenantsOf(building: Feature): Site[] {
+  tenantsOf(building: MapElement): Site[] {
     const sites = this.byBuilding.get(building) ?? [];
-    return sites.filter(site => site.feature !== building);
+    return sites.filter(site => site.element !== building);
   }
 
   /** Smallest first. */
-  holding(feature: Feature): Site[] {
-    return this.areas.holding(feature).flatMap(area => this.of(area) ?? []);
+  holding(element: MapElement): Site[] {
+    return this.areas.holding(element).flatMap(area => this.of(area) ?? []);
   }
 }
 
 /** The building has the doors, so it stands for the place; then grounds; then a node. */
-function rankOf({feature, building}: Site): number {
-  return feature === building ? 0 : feature.shape === 'node' ? 2 : 1;
+function rankOf({element, building}: Site): number {
+  return element === building ? 0 : element.shape === 'node' ? 2 : 1;
 }
 
 /** One school is often mapped three times: as its grounds, its building and a node. */
@@ -74,27 +74,27 @@ function isTwin(kept: Site, other: Site): boolean {
     kept.name === other.name &&
     rankOf(kept) < rankOf(other) &&
     (uses[0] === uses[1] || uses.includes(undefined)) &&
-    (other.building === kept.feature ||
-      holds(kept.feature, other.feature) ||
-      holds(other.feature, kept.feature))
+    (other.building === kept.element ||
+      holds(kept.element, other.element) ||
+      holds(other.element, kept.element))
   );
 }
 
 function withoutTwins(sites: Site[]): Site[] {
-  const index = new BoxIndex(sites, site => site.feature.box);
+  const index = new BoxIndex(sites, site => site.element.box);
   return sites.filter(site => {
     const kept = index
-      .touching((site.building ?? site.feature).box)
+      .touching((site.building ?? site.element).box)
       .filter(other => isTwin(other, site))
       .sort((a, b) => rankOf(a) - rankOf(b));
     // Grounds with several buildings of the same name are a place of their own.
     if (
       kept.length === 0 ||
-      (site.feature.shape === 'area' && kept.length > 1)
+      (site.element.shape === 'area' && kept.length > 1)
     ) {
       return true;
     }
-    kept[0].twins.push(site.feature, ...site.twins);
+    kept[0].twins.push(site.element, ...site.twins);
     kept[0].category = useOf(kept[0].tags) ?? site.category;
     kept[0].tags = {...site.tags, ...kept[0].tags};
     return false;
@@ -102,14 +102,14 @@ function withoutTwins(sites: Site[]): Site[] {
 }
 
 /** Returns a function that gives the building whose doors lead to a place. */
-function buildingFinder(ground: Ground) {
-  const stationBuildings = new FeatureIndex(
-    ground.tagged(tags => tags.building === 'train_station'),
+function buildingFinder(map: IndexedMap) {
+  const stationBuildings = new ElementIndex(
+    map.tagged('building', tags => tags.building === 'train_station'),
   );
-  return (feature: Feature): Feature | undefined => {
-    const {tags, point} = feature;
-    const building = ground.buildingOf(feature);
-    if (building === feature || !isStation(tags)) {
+  return (element: MapElement): MapElement | undefined => {
+    const {tags, point} = element;
+    const building = map.buildingOf(element);
+    if (building === element || !isStation(tags)) {
       return building;
     }
     // It does not share the doors of whatever stands above it.
@@ -120,26 +120,26 @@ function buildingFinder(ground: Ground) {
     const beside =
       tags.railway && !tags.station
         ? stationBuildings.touching(
-            widened(feature.box, STATION_BUILDING_REACH_M),
+            widened(element.box, STATION_BUILDING_REACH_M),
           )
         : [];
     return lowest(beside, hall => metresBetween(hall.point, point)) ?? building;
   };
 }
 
-export function findSites(ground: Ground, bounds: Bounds): Sites {
-  const buildingOf = buildingFinder(ground);
+export function findSites(map: IndexedMap, bounds: Bounds): Sites {
+  const buildingOf = buildingFinder(map);
   const sites: Site[] = [];
-  for (const feature of ground.features) {
-    const {tags, shape, point} = feature;
+  for (const element of map.tagged('name brand name:en amenity shop')) {
+    const {tags, shape} = element;
     const isStreet = shape === 'line' && tags.highway !== undefined;
     const identity = isStreet ? undefined : identityOf(tags);
-    if (identity && boundsContain(bounds, ground.latLng(point))) {
+    if (identity && boundsContain(bounds, map.latLng(element.point))) {
       sites.push({
-        feature,
+        element,
         tags,
         ...identity,
-        building: buildingOf(feature),
+        building: buildingOf(element),
         twins: [],
       });
     }

@@ -10,44 +10,44 @@ import {
 
 import {Numbering} from '../../Numbering';
 import type {OsmExtract, Tags} from '../extract';
-import {packLines} from '../packed';
-import {Ground} from './Ground';
+import {packLines} from './packLines';
+import {IndexedMap} from './IndexedMap';
 
 /** Further than any path that a door is linked to. */
 const SURROUNDINGS_M = 250;
 
 /** The open paths, and the barriers and stairs that may be in the way of them. The base map has the buildings. */
-export interface StoredGround extends PackedLines {
+export interface StoredPaths extends PackedLines {
   /** For each line, an index into `tags`. */
   tagIndices: Uint32Array;
   tags: Tags[];
 }
 
-export function storeGround(ground: Ground): StoredGround {
-  const features = [...new Set([...ground.openPaths, ...ground.barriers])];
+export function storePaths(map: IndexedMap): StoredPaths {
+  const elements = [...new Set([...map.openPaths, ...map.barriers])];
   const tagSets = new Numbering<string>();
-  const tagIndices = features.flatMap(({parts, tags}) => {
+  const tagIndices = elements.flatMap(({nodeLists, tags}) => {
     const {highway, barrier, name} = tags;
     const index = tagSets.indexOf(JSON.stringify({highway, barrier, name}));
-    return parts.map(() => index);
+    return nodeLists.map(() => index);
   });
   return {
     ...packLines(
-      ground,
-      features.flatMap(({parts}) => parts),
+      map,
+      elements.flatMap(({nodeLists}) => nodeLists),
     ),
     tagIndices: Uint32Array.from(tagIndices),
     tags: tagSets.values.map(json => JSON.parse(json)),
   };
 }
 
-/** The ground near some positions, which are its first features, in order. */
-export function groundAround(
+/** The map near some positions, which are its first elements, in order. */
+export function mapAround(
   positions: LatLng[],
-  stored: StoredGround,
+  stored: StoredPaths,
   basemap: Basemap,
   bounds: Bounds,
-): Ground {
+): IndexedMap {
   const surroundings = new BoxIndex(positions, position =>
     boundsAround(position, SURROUNDINGS_M),
   );
@@ -86,7 +86,7 @@ export function groundAround(
       });
     }
   });
-  return new Ground({
+  return new IndexedMap({
     nodes: {
       id: Float64Array.from(lngs.keys()),
       lng: Float64Array.from(lngs),

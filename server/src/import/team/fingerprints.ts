@@ -1,8 +1,8 @@
-// The name and the print of each value that the team can change, for stamps and for the history.
+// The name and the fingerprint of each value that the team can change, for stamps and for the history.
 import type {LatLng} from '@navmap/core';
 
 import {cellOf, NONE} from './cells';
-import {printOf} from './stamp';
+import {fingerprintOf} from './stamp';
 import {
   type Correction,
   type Field,
@@ -28,31 +28,31 @@ export const floorKey = (buildingId: string, level: number) =>
 export const stampedFields = (kind: Kind) =>
   FIELDS[kind].all.filter(field => field !== 'lng');
 
-const coordinatePrint = (degrees: number) =>
+const coordinateFingerprint = (degrees: number) =>
   Math.round((degrees + 180) * STEPS_PER_DEGREE)
     .toString(16)
     .padStart(DIGITS_PER_COORDINATE, '0');
 
-/** A position's print can be read back, since a spreadsheet may round the cells. */
-export function positionIn(print: string): LatLng {
+/** A position's fingerprint can be read back, since a spreadsheet may round the cells. */
+export function positionIn(fingerprint: string): LatLng {
   const degrees = (digits: string) =>
     (parseInt(digits, 16) - 180 * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
   return {
-    lat: degrees(print.slice(0, DIGITS_PER_COORDINATE)),
-    lng: degrees(print.slice(DIGITS_PER_COORDINATE)),
+    lat: degrees(fingerprint.slice(0, DIGITS_PER_COORDINATE)),
+    lng: degrees(fingerprint.slice(DIGITS_PER_COORDINATE)),
   };
 }
 
-export function fieldPrint(values: Correction, field: Field): string {
+export function fieldFingerprint(values: Correction, field: Field): string {
   const {lat, lng} = values;
   if (field === 'lat' && lat !== undefined && lng !== undefined) {
-    return coordinatePrint(lat) + coordinatePrint(lng);
+    return coordinateFingerprint(lat) + coordinateFingerprint(lng);
   }
   const value = field === 'removed' ? Boolean(values.removed) : values[field];
-  return printOf(value === undefined ? NONE : cellOf(value));
+  return fingerprintOf(value === undefined ? NONE : cellOf(value));
 }
 
-export const sharingPrint = (serves: boolean) => printOf(cellOf(serves));
+export const sharingFingerprint = (serves: boolean) => fingerprintOf(cellOf(serves));
 
 export const floorContent = (floor: Floor | null | undefined) =>
   JSON.stringify([
@@ -64,30 +64,30 @@ export const floorContent = (floor: Floor | null | undefined) =>
     ]),
   ]);
 
-export const floorPrint = (floor: Floor | null | undefined) =>
-  printOf(floorContent(floor));
+export const floorFingerprint = (floor: Floor | null | undefined) =>
+  fingerprintOf(floorContent(floor));
 
-/** All that the team says, as prints by key. A place's time only follows from the rest. */
-export function teamPrints(team: TeamRecords): Map<string, string> {
-  const prints = new Map<string, string>();
+/** All that the team says, as fingerprints by key. A place's time only follows from the rest. */
+export function teamFingerprints(team: TeamRecords): Map<string, string> {
+  const fingerprints = new Map<string, string>();
   for (const kind of KINDS) {
     for (const [id, correction] of team.corrections[kind]) {
       for (const field of stampedFields(kind)) {
         if (field in correction && field !== 'updatedAt') {
-          prints.set(fieldKey(kind, id, field), fieldPrint(correction, field));
+          fingerprints.set(fieldKey(kind, id, field), fieldFingerprint(correction, field));
         }
       }
     }
   }
   for (const [doorId, users] of team.doorUsers) {
     for (const [placeId, serves] of users) {
-      prints.set(sharingKey(doorId, placeId), sharingPrint(serves));
+      fingerprints.set(sharingKey(doorId, placeId), sharingFingerprint(serves));
     }
   }
   for (const [buildingId, levels] of team.floors) {
     for (const [level, floor] of levels) {
-      prints.set(floorKey(buildingId, level), floorPrint(floor));
+      fingerprints.set(floorKey(buildingId, level), floorFingerprint(floor));
     }
   }
-  return prints;
+  return fingerprints;
 }

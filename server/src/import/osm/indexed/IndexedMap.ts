@@ -1,0 +1,131 @@
+import {type LatLng, localPlane, type LocalPlane} from '@navmap/core';
+import {boxArea, type XY} from '@navmap/engine';
+
+import type {OsmExtract, OsmNodes, Tags} from '../extract';
+import {isPrivate, isUnderground} from '../tagValues';
+import {elementsOf} from './elementsOf';
+import type {MapElement} from './MapElement';
+import {crosses, ElementIndex, LineIndex} from './indexes';
+
+const WALKABLE_HIGHWAY =
+  /^(footway|path|pedestrian|living_street|residential|unclassified|service|track|road|cycleway|(primary|secondary|tertiary)(_link)?)$/;
+const NOT_A_STREET =
+  /^(motorway(_link)?|proposed|construction|platform|bus_stop|elevator|corridor|services|rest_area)$/;
+const FARTHEST_NAMING_STREET_M = 120;
+
+export const isBuilding = ({building}: Tags) =>
+  building !== undefined &&
+  !/^(no|roof|carport|bridge|entrance)$/.test(building);
+
+const isOutdoors = (tags: Tags) =>
+  (tags.indoor ?? 'no') === 'no' && !isUnderground(tags);
+
+const isStreet = ({shape, tags}: MapElement) =>
+  shape !== 'node' &&
+  tags.name !== undefined &&
+  tags.highway !== undefined &&
+  !NOT_A_STREET.test(tags.highway) &&
+  tags.public_transport === undefined &&
+  isOutdoors(tags);
+
+const isOpenPath = ({shape, tags}: MapElement) =>
+  shape !== 'node' &&
+  WALKABLE_HIGHWAY.test(tags.highway ?? '') &&
+  tags.railway !== 'platform' &&
+  tags.foot !== 'no' &&
+  tags.wheelchair !== 'no' &&
+  tags.bridge === undefined &&
+  tags.tunnel === undefined &&
+  isOutdoors(tags) &&
+  !isPrivate(tags);
+
+const isObstacle = ({shape, tags}: MapElement) =>
+  shape !== 'node' &&
+  (tags.highway === 'steps' ||
+    /^(wall|fence|hedge|retaining_wall|city_wall)$/.test(tags.barrier ?? ''));
+
+/** OpenStreetMap's own precision, about 1 cm. */
+const rounded = (degrees: number) => Math.round(degrees * 1e7) / 1e7;
+
+/** The extract on a flat plane, indexed for the questions that every kind of record asks. */
+export class IndexedMap {
+  readonly elements: MapElement[];
+  readonly nodes: OsmNodes;
+  readonly streets: MapElement[];
+  /** Step-free, open to all, and at street level. The walking network has its own, finer rules. */
+  readonly openPaths: MapElement[];
+  /** Walls, fences and stairs. */
+  readonly barriers: MapElement[];
+  readonly pathIndex: LineIndex;
+  private readonly plane: LocalPlane;
+  /** For each key, the numbers of the elements that have it. */
+  private readonly byKey = new Map<string, number[]>();
+  readonly streetIndex: LineIndex;
+  private readonly buildings: ElementIndex;
+  private readonly obstacles: ElementIndex;
+
+  constructor(extract: OsmExtract) {
+    const [west, south, east, north] = extract.bounds;
+    this.plane = localPlane({lng: (west + east) / 2, lat: (south + north) / 2});
+    this.nodes = extract.nodes;
+    this.elements = elementsOf(extract, this.plane);
+    this.elements.forEach(({tags}, at) => {
+      for (const key in tags) {
+        if (!this.byKey.get(key)?.push(at)) {
+          this.byKey.set(key, [at]);
+        }
+      }
+    });
+    const ways = this.tagged('highway');
+    this.streets = ways.filter(isStreet);
+    this.openPaths = ways.filter(isOpenPath);
+    this.pathIndex = new LineIndex(this.openPaths);
+    this.streetIndex = new LineIndex(this.streets);
+    this.buildings = new ElementIndex(
+      this.tagged('building', isBuilding).filter(({shape}) => shape === 'area'),
+    );
+    this.barriers = this.tagged('highway barrier').filter(isObstacle);
+    this.obstacles = new ElementIndex(this.barriers);
+  }
+
+  /** The elements that have one of `keys`, which spaces set apart, and that pass the test. */
+  tagged(keys: string, test?: (tags: Tags) => unknown): MapElement[] {
+    const lists = keys.split(' ').map(key => this.byKey.get(key) ?? []);
+    const numbers = Uint32Array.from(lists[0].concat(...lists.slice(1))).sort();
+    const found: MapElement[] = [];
+    numbers.forEach((number, at) => {
+      const element = this.elements[number];
+      if (number !== numbers[at - 1] && (!test || test(element.tags))) {
+        found.push(element);
+      }
+    });
+    return found;
+  }
+
+  latLng({x, y}: XY): LatLng {
+    return {lat: rounded(this.plane.lat(y)), lng: rounded(this.plane.lng(x))};
+  }
+
+  /** The element itself if it is a building. A park is not in the kiosk at its middle. */
+  buildingOf(element: MapElement): MapElement | undefined {
+    if (element.shape !== 'node' && isBuilding(element.tags)) {
+      return element;
+    }
+    return this.buildings
+      .holding(element)
+      .find(building => boxArea(building.box) >= boxArea(element.box));
+  }
+
+  streetAt(point: XY, withinM = FARTHEST_NAMING_STREET_M) {
+    return this.streetIndex.nearest(point, withinM)?.line.tags.name;
+  }
+
+  /** Whether a straight walk meets no building, barrier or stairs. */
+  isClear(from: XY, to: XY): boolean {
+    const isInTheWay = (element: MapElement) => crosses(element, from, to);
+    return !(
+      this.buildings.along(from, to).some(isInTheWay) ||
+      this.obstacles.along(from, to).some(isInTheWay)
+    );
+  }
+}

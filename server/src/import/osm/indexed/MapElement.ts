@@ -1,0 +1,117 @@
+import {
+  type Box,
+  boxOf,
+  halfwayAlong,
+  lengthOf,
+  pointInside,
+  ringsContain,
+  type XY,
+} from '@navmap/engine';
+
+import type {Tags} from '../extract';
+
+/** Where each node of the extract lies, in metres, and the element of each that has tags. */
+export interface NodeTable {
+  x: Float64Array;
+  y: Float64Array;
+  elements: Map<number, MapElement>;
+}
+
+/**
+ * A tagged node, way or multipolygon, whichever way the mapper drew the thing. It holds only the
+ * numbers of its nodes, since points for all of a city would take several times the memory.
+ */
+export class MapElement {
+  readonly box: Box = [Infinity, Infinity, -Infinity, -Infinity];
+  private knownPoint: XY | undefined;
+
+  constructor(
+    private readonly table: NodeTable,
+    private readonly type: string,
+    private readonly osmId: number | string,
+    readonly tags: Tags,
+    readonly shape: 'node' | 'line' | 'area',
+    /** An area's rings, outer ones first, or the unclipped stretches of a line. */
+    readonly nodeLists: number[][],
+    readonly outerRings = 0,
+  ) {
+    const {box} = this;
+    for (const list of nodeLists) {
+      for (const node of list) {
+        box[0] = Math.min(box[0], table.x[node]);
+        box[1] = Math.min(box[1], table.y[node]);
+        box[2] = Math.max(box[2], table.x[node]);
+        box[3] = Math.max(box[3], table.y[node]);
+      }
+    }
+  }
+
+  /** `n1`, `w1` or `r1`. */
+  get id(): string {
+    return this.type + this.osmId;
+  }
+
+  get nodes(): number[] {
+    const {nodeLists} = this;
+    return nodeLists.length === 1 ? nodeLists[0] : nodeLists.flat();
+  }
+
+  /** `nodeLists` as points, made anew each time. */
+  get parts(): XY[][] {
+    return this.nodeLists.map(list => list.map(node => this.pointAt(node)));
+  }
+
+  /** On the node or line, or inside the area. */
+  get point(): XY {
+    return (this.knownPoint ??=
+      this.shape === 'area'
+        ? pointInside(this.parts, this.box)
+        : halfwayAlong(this.parts[0]));
+  }
+
+  get lengthM(): number {
+    return this.parts.reduce((sum, part) => sum + lengthOf(part), 0);
+  }
+
+  /** The tagged nodes along a line or outline, each once. */
+  get taggedNodes(): MapElement[] {
+    const found: MapElement[] = [];
+    for (const node of this.nodes) {
+      const element = this.table.elements.get(node);
+      if (element && !found.includes(element)) {
+        found.push(element);
+      }
+    }
+    return found;
+  }
+
+  pointAt(node: number): XY {
+    return {x: this.table.x[node], y: this.table.y[node]};
+  }
+}
+
+/** Whether `inner` lies in the area, or is a node of its outline. */
+export function holds(area: MapElement, inner: MapElement): boolean {
+  return (
+    area.shape === 'area' &&
+    ((inner.shape === 'node' && area.nodes.includes(inner.nodes[0])) ||
+      ringsContain(area.parts, inner.point))
+  );
+}
+
+/** An area's nodes as GeoJSON nests them: each outer ring, followed by its holes. */
+export function polygonsOf(area: MapElement): number[][][] {
+  const {nodeLists, outerRings} = area;
+  const pointsOf = (ring: number[]) => ring.map(node => area.pointAt(node));
+  const liesIn = (outer: number[], hole: XY[]) =>
+    ringsContain([pointsOf(outer)], pointInside([hole], boxOf(hole)));
+  const holes = nodeLists.slice(outerRings);
+  return outerRings === 1 && holes.length === 0
+    ? [nodeLists]
+    : nodeLists
+        .slice(0, outerRings)
+        .map(outer => [
+          outer,
+          ...holes.filter(hole => liesIn(outer, pointsOf(hole))),
+        ]);
+}
