@@ -1,10 +1,5 @@
-import type {CityInfo, Place} from '@navmap/core';
-import {
-  type Addresses,
-  type Basemap,
-  type CityRecords,
-  type Streets,
-} from '@navmap/engine';
+import {boundsContain, type CityInfo, type Place} from '@navmap/core';
+import type {Addresses, Basemap, CityRecords, Streets} from '@navmap/engine';
 
 import {buildBasemap} from './buildBasemap';
 import {cityInfo} from './cityInfo';
@@ -15,13 +10,18 @@ import {facilityRecords} from './facilities/facilityRecords';
 import {findFacilities} from './facilities/findFacilities';
 import {IndexedMap} from './indexed/IndexedMap';
 import {type StoredPaths, storePaths} from './indexed/storedPaths';
-import {indoorMaps} from './indoorMaps';
+import {indoorMaps, stationsOf} from './indoorMaps';
 import {accessFields, mappersWords, noteOf} from './notes';
-import {packLines} from './indexed/packLines';
-import {AddressBook, addressOf} from './places/addresses';
+import {AddressBook} from './places/addresses';
 import {findSites, type Site} from './places/findSites';
+import {findStops} from './places/findStops';
+import {findHouses} from './places/houses';
+import {placeFacts} from './places/placeFacts';
+import {stopPlace} from './places/stopPlaces';
+import {streetLines, streetPlaces} from './places/streets';
 import {lacksRelations} from './read/checkWhole';
-import {parseAccess} from './tagValues';
+import {roadCrossings} from './roadCrossings';
+import {levelsOf, parseAccess} from './tagValues';
 
 export interface OsmCity {
   info: CityInfo;
@@ -34,17 +34,6 @@ export interface OsmCity {
   lacksRelations: boolean;
 }
 
-function streetsOf(map: IndexedMap): Streets {
-  const {streets} = map;
-  return {
-    names: streets.flatMap(({nodeLists, tags}) => nodeLists.map(() => tags.name!)),
-    ...packLines(
-      map,
-      streets.flatMap(({nodeLists}) => nodeLists),
-    ),
-  };
-}
-
 /** `name` is used only where the data does not name the city. */
 export function buildOsmCity(
   extract: OsmExtract,
@@ -53,24 +42,29 @@ export function buildOsmCity(
   const {bounds, relations} = extract;
   const updatedAt = new Date().toISOString();
   const map = new IndexedMap(extract);
-  const addresses = new AddressBook(map);
+  const addresses = new AddressBook(map, relations);
   const sites = findSites(map, bounds);
+  const stations = stationsOf(sites);
   const doorsOf = doorFinder(map, sites, relations);
   const doorsBySite = new Map(sites.all.map(site => [site, doorsOf(site)]));
 
   const placeOf = (site: Site): Place => {
     const {element, tags, building} = site;
+    const isOnItsFloors = site.category === 'station' || levelsOf(tags).length > 0;
+    const holder =
+      building ?? (isOnItsFloors ? stations.holding(element).at(0) : undefined);
     return {
       id: element.id,
       name: site.name,
       address: addresses.find(element, tags, building),
       ...map.latLng(element.point),
       category: site.category,
-      buildingId: building?.id ?? null,
+      buildingId: holder?.id ?? null,
       ...accessFields(parseAccess(tags.wheelchair)),
       accessibilityNote: noteOf(...mappersWords(tags)),
       standalone: false,
       updatedAt,
+      ...placeFacts(site.name, tags),
     };
   };
   const places = sites.all.map(placeOf);
@@ -82,23 +76,28 @@ export function buildOsmCity(
     new Set([...places, ...entrances].map(({id}) => id)),
     updatedAt,
   );
+  const others = [
+    ...findStops(map, relations)
+      .map(stop => stopPlace(map, stop))
+      .filter(({place}) => boundsContain(bounds, place)),
+    ...streetPlaces(map, bounds),
+    ...findHouses(map, addresses, sites, bounds),
+  ];
+  others.forEach(({place}) => (place.updatedAt = updatedAt));
 
   return {
     info: cityInfo(map, sites, extract, name),
     records: {
-      places: [...places, ...standalone.places],
-      entrances: [...entrances, ...standalone.entrances],
+      places: places.concat(standalone.places, others.map(({place}) => place)),
+      entrances: entrances.concat(standalone.entrances, others.flatMap(other => other.entrances)),
       facilities: standalone.facilities,
       beacons: [],
-      crossings: [],
+      indoorMaps: indoorMaps(map, stations),
+      crossings: roadCrossings(map).filter(one => boundsContain(bounds, one)),
       closures: [],
-      indoorMaps: indoorMaps(map),
     },
-    addresses: {
-      labels: addresses.addressed.map(({tags}) => addressOf(tags)!),
-points: new Float64Array(),
-    },
-    streets: streetsOf(map),
+    addresses: addresses.packed(),
+    streets: streetLines(map),
     basemap: buildBasemap(map),
     paths: storePaths(map),
     lacksRelations: lacksRelations(extract),

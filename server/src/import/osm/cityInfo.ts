@@ -11,7 +11,7 @@ import {
 import type {OsmExtract} from './extract';
 import type {MapElement} from './indexed/MapElement';
 import type {IndexedMap} from './indexed/IndexedMap';
-import {connectedRuns} from './indexed/connectedRuns';
+import {connectedRuns} from './indexed/groups';
 import {LineIndex} from './indexed/indexes';
 import type {Sites} from './places/findSites';
 import {zoneAndCountry} from './zoneAndCountry';

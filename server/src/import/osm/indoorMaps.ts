@@ -13,11 +13,20 @@ import {polygonsOf, type MapElement} from './indexed/MapElement';
 import type {IndexedMap} from './indexed/IndexedMap';
 import {ElementIndex} from './indexed/indexes';
 import {oneLine} from './notes';
+import {useOf} from './places/categories';
+import type {Sites} from './places/findSites';
 import {BOTTOM_TO_TOP} from './recordRules';
 import {isLift, isPrivate, levelsOf} from './tagValues';
 
+/** A station's halls and platforms are often mapped only as surfaces on a level. */
+const isConcourse = (tags: Tags) =>
+  /^(pedestrian|footway|platform)$/.test(tags.highway ?? tags.railway ?? '') ||
+  tags.public_transport === 'platform';
+
 const isSpace = ({shape, tags}: MapElement) =>
-  shape === 'area' && /^(room|corridor|area|shop)$/.test(tags.indoor ?? '');
+  shape === 'area' &&
+  (/^(room|corridor|area|shop)$/.test(tags.indoor ?? '') ||
+    (tags.indoor === 'yes' && !tags.building && (isConcourse(tags) || useOf(tags) !== undefined)));
 
 const isDoor = (tags: Tags) =>
   (tags.door ?? tags.entrance) !== undefined || tags.indoor === 'door';
@@ -48,7 +57,11 @@ function kindOf(element: MapElement): IndoorKind | undefined {
   if (tags.indoor === 'corridor' || tags.room === 'corridor') {
     return 'corridor';
   }
-  return tags.indoor === 'area' ? 'area' : 'room';
+  return tags.indoor === 'area' || isConcourse(tags) ? 'area' : 'room';
+}
+
+function labelOf({name, ref, railway}: Tags): string {
+  return ref && railway === 'platform' ? `Platform ${ref.replaceAll(';', ' and ')}` : (name ?? ref ?? '');
 }
 
 function drawn(
@@ -63,8 +76,7 @@ function drawn(
   const polygons = polygonsOf(element).map(rings =>
     rings.map(ring => ring.map(node => position(element.pointAt(node)))),
   );
-  const name =
-    kind === 'outline' ? '' : (element.tags.name ?? element.tags.ref ?? '');
+  const name = kind === 'outline' ? '' : labelOf(element.tags);
   return {
     type: 'Feature',
     properties: {kind, name: oneLine(name)},
@@ -108,32 +120,41 @@ function floorPlan(
   };
 }
 
-/** A plan for each floor of each building that has rooms or corridors mapped on it. */
-export function indoorMaps(map: IndexedMap): IndoorMap[] {
+/** The stations that are mapped as their grounds. Their floors reach far beyond any one building. */
+export const stationsOf = (sites: Sites) =>
+  new ElementIndex(
+    sites.all
+      .filter(({category, building}) => category === 'station' && !building)
+      .map(({element}) => element)
+      .filter(({shape}) => shape === 'area'),
+  );
+
+/** A plan for each floor of each building or station that has rooms, halls or corridors mapped on it. */
+export function indoorMaps(map: IndexedMap, stations: ElementIndex): IndoorMap[] {
   const levelled = map
     .tagged('level repeat_on')
     .filter(element => kindOf(element) && floorsOf(element).length > 0);
-  const maps: IndoorMap[] = [];
-  for (const [building, inside] of groupBy(levelled, element =>
-    map.buildingOf(element),
-  )) {
-    const levels = [...new Set(inside.filter(isSpace).flatMap(floorsOf))];
-    if (building?.shape === 'area' && levels.length > 0) {
-      maps.push({
-        buildingId: building.id,
-        floors: levels
-          .sort((a, b) => a - b)
-          .map(level => ({
-            level,
-            name: capitalised(floorWords(level)),
-            geojson: floorPlan(
-              map,
-              building,
-              inside.filter(element => floorsOf(element).includes(level)),
-            ),
-          })),
-      });
+  const holders = [
+    ...groupBy(levelled, element => map.buildingOf(element)),
+    ...groupBy(levelled, element => stations.holding(element).at(-1)),
+  ];
+  return holders.flatMap(([holder, inside]) => {
+    const spaces = inside.filter(isSpace);
+    if (holder?.shape !== 'area' || spaces.length === 0) {
+      return [];
     }
-  }
-  return maps;
+    // In a station, a floor that only a lift or stairs reach still tells where they come out.
+    const isStation = [holder.tags.building, useOf(holder.tags)].some(kind => /station$/.test(kind ?? ''));
+    const levels = new Set((isStation ? inside : spaces).flatMap(floorsOf));
+    return {
+      buildingId: holder.id,
+      floors: [...levels]
+        .sort((a, b) => a - b)
+        .map(level => ({
+          level,
+          name: capitalised(floorWords(level)),
+          geojson: floorPlan(map, holder, inside.filter(element => floorsOf(element).includes(level))),
+        })),
+    };
+  });
 }

@@ -64,32 +64,3 @@ export function keyWords({centralkey, access, locked}: Tags): Sentence {
   }
   return (locked === 'yes' || /key$/.test(access ?? '')) && 'Needs a key';
 }
-
-const HOURS_WORDS: Record<string, string> = {
-  Mo: 'Monday',
-  Tu: 'Tuesday',
-  We: 'Wednesday',
-  Th: 'Thursday',
-  Fr: 'Friday',
-  Sa: 'Saturday',
-  Su: 'Sunday',
-  PH: 'public holidays',
-  SH: 'school holidays',
-  off: 'closed',
-};
-const HOURS_TOKEN = new RegExp(
-  `\\b(${Object.keys(HOURS_WORDS).join('|')})\\b`,
-  'g',
-);
-
-/** Spelt out, since a speech engine makes nothing of "Mo-Fr". */
-export function hoursWords({opening_hours: hours}: Tags): Sentence {
-  if (hours === '24/7') {
-    return 'Open at all hours';
-  }
-  const words = hours
-    ?.replace(HOURS_TOKEN, token => HOURS_WORDS[token])
-    .replace(/\s*-\s*/g, ' to ')
-    .replace(/,\s*/g, ', ');
-  return words && `Open ${words}`;
-}

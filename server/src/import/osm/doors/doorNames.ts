@@ -9,7 +9,7 @@ import {
 
 import type {IndexedMap} from '../indexed/IndexedMap';
 import {oneLine} from '../notes';
-import {streetOf} from '../places/addresses';
+import {houseNumberOf, streetOf} from '../places/addresses';
 import {useOf} from '../places/categories';
 import type {Site} from '../places/findSites';
 import {isShopDoor} from './doorTags';
@@ -64,20 +64,39 @@ function nameOf(map: IndexedMap, site: Site, door: Door, hasMain: boolean) {
   return oneLine(door.shared ? `Building's ${words}` : capitalised(words));
 }
 
-/** Tells doors of one name apart by where they are: "north end", "2 of 3 from the west". */
-function positionWords(points: XY[]): string[] {
-  const [west, south, east, north] = boxOf(points);
-  const runsEast = east - west >= north - south;
-  const [first, last] = runsEast ? ['west', 'east'] : ['north', 'south'];
-  const along = (at: number) => (runsEast ? points[at].x : -points[at].y);
-  const order = [...points.keys()].sort((a, b) => along(a) - along(b));
+const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
+
+function rankWords(rank: number, count: number): string {
+  const fromRight = count - 1 - rank;
+  if (rank === 0 || fromRight === 0) {
+    return rank === 0 ? 'left-hand door' : 'right-hand door';
+  }
+  if (count === 3) {
+    return 'middle door';
+  }
+  const [nth, side] = rank <= fromRight ? [rank, 'left'] : [fromRight, 'right'];
+  return nth < ORDINALS.length
+    ? `${ORDINALS[nth]} door from the ${side}`
+    : `door ${nth + 1} from the ${side}`;
+}
+
+/** Tells doors of one name apart by their house numbers, else as someone who faces them finds them. */
+function tellingWords(map: IndexedMap, site: Site, doors: Door[]): string[] {
+  const numbers = doors.map(({node}) => houseNumberOf(node.tags));
+  if (numbers.every(Boolean) && new Set(numbers).size === doors.length) {
+    return numbers.map(number => `number ${number}`);
+  }
+  const points = doors.map(({node}) => node.point);
+  const middle = boxCentre(boxOf(points));
+  const inside = (site.building ?? site.element).point;
+  const outside = map.streetIndex.nearest(middle, FARTHEST_FACING_STREET_M)?.point;
+  const [from, to] = outside ? [outside, middle] : [middle, inside];
+  const rightward = (at: number) =>
+    points[at].x * (to.y - from.y) - points[at].y * (to.x - from.x);
   const words: string[] = [];
-  order.forEach((at, rank) => {
-    words[at] =
-      points.length === 2
-        ? `${rank === 0 ? first : last} door`
-        : `${rank + 1} of ${points.length} from the ${first}`;
-  });
+  [...points.keys()]
+    .sort((a, b) => rightward(a) - rightward(b))
+    .forEach((at, rank) => (words[at] = rankWords(rank, points.length)));
   return words;
 }
 
@@ -89,7 +108,7 @@ export function doorNames(map: IndexedMap, site: Site, doors: Door[]): string[] 
     names[at].toLowerCase(),
   ).values()) {
     if (alike.length > 1) {
-      const positions = positionWords(alike.map(at => doors[at].node.point));
+      const positions = tellingWords(map, site, alike.map(at => doors[at]));
       alike.forEach((at, rank) => (names[at] += `, ${positions[rank]}`));
     }
   }

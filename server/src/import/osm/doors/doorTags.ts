@@ -1,12 +1,15 @@
-import {counted, type Access} from '@navmap/core';
+import {counted, type Access, doorKinds, type Entrance} from '@navmap/core';
 
 import type {Tags} from '../extract';
 import {keyWords, mappersWords, noteOf} from '../notes';
+import {houseNumberOf} from '../places/addresses';
+import {known} from '../places/placeFacts';
 import {isOutOfUse, isPrivate, parseAccess, rampAccess} from '../tagValues';
 
 /** Any other kind is an exit, or an emergency, service, garage, staircase or home door. */
 const PUBLIC_KIND =
   /^(yes|main|main_entrance|entrance|secondary|secondary_entrance|side|shop|restaurant|office|gate)$/;
+const HOUSE_KIND = /^(yes|main|main_entrance|entrance|secondary|side|home|staircase)$/;
 const ONLY_FOR_SOME = /^(exit|emergency|service|garage|staircase|home)$/;
 
 export const isStationDoor = ({railway}: Tags) =>
@@ -14,6 +17,21 @@ export const isStationDoor = ({railway}: Tags) =>
 
 export const isShopDoor = ({entrance}: Tags) =>
   entrance === 'shop' || entrance === 'restaurant';
+
+const isOnlyAnExit = ({exit}: Tags) => exit === 'emergency' || exit === 'only';
+
+/** A door that someone who lives there, or visits, would use. It may be locked, and have a bell. */
+export function isHouseDoor(tags: Tags): boolean {
+  const kind = tags.entrance ?? (tags.building === 'entrance' ? 'yes' : '');
+  return (
+    HOUSE_KIND.test(kind) &&
+    !/^(exit|emergency|service|garage|overhead)$/.test(tags.door ?? '') &&
+    !isOnlyAnExit(tags) &&
+    tags.amenity === undefined &&
+    tags.access !== 'no' &&
+    !isOutOfUse(tags)
+  );
+}
 
 /** `ofRoom`: an indoor room's doors are tagged `door`, and seldom `entrance`. */
 export function isPublicDoor(tags: Tags, ofRoom = false): boolean {
@@ -25,7 +43,7 @@ export function isPublicDoor(tags: Tags, ofRoom = false): boolean {
   return (
     kinds.every(kind => PUBLIC_KIND.test(kind.trim())) &&
     !ONLY_FOR_SOME.test(tags.door ?? '') &&
-    tags.exit !== 'emergency' &&
+    !isOnlyAnExit(tags) &&
     !/^(parking_entrance|toilets)$/.test(tags.amenity ?? '') &&
     tags['addr:flats'] === undefined &&
     tags.locked !== 'yes' &&
@@ -66,14 +84,31 @@ export function doorAccess(tags: Tags): {access: Access; stepFree: boolean} {
   return {access: said, stepFree: said === 'yes' || steps === 0 || isRamped};
 }
 
-function openingWords({automatic_door: automatic, door}: Tags) {
-  if (door === 'revolving') {
-    return 'Revolving door';
+function opensOf({automatic_door: automatic = 'no'}: Tags): Entrance['opens'] {
+  if (automatic === 'no') {
+    return undefined;
   }
-  if (automatic === 'button') {
-    return 'Opens with a button';
-  }
-  return automatic && automatic !== 'no' && 'Automatic door';
+  return /button/.test(automatic) ? 'button' : 'automatic';
+}
+
+export function doorFacts(tags: Tags) {
+  const kind = tags.door === 'no' ? 'open' : tags.door;
+  return known({
+    doorKind: doorKinds.find(one => one === kind),
+    opens: opensOf(tags),
+    stepCount: stepCountOf(tags),
+    houseNumber: houseNumberOf(tags),
+  });
+}
+
+const OPENING_WORDS = {
+  button: 'Opens with a button',
+  automatic: 'Automatic door',
+};
+
+function openingWords(tags: Tags) {
+  const opens = opensOf(tags);
+  return tags.door === 'revolving' ? 'Revolving door' : opens && OPENING_WORDS[opens];
 }
 
 export function doorNote(tags: Tags): string {

@@ -1,49 +1,57 @@
 import type {Entrance} from '@navmap/core';
 
 import type {IndexedMap} from '../indexed/IndexedMap';
+import type {MapElement} from '../indexed/MapElement';
 import {accessFields, oneLine} from '../notes';
 import {streetOf} from '../places/addresses';
+import {guessedEntrance} from '../places/Destination';
 import type {Site} from '../places/findSites';
 import {asSharedDoor} from '../recordRules';
 import {floorOf, parseAccess} from '../tagValues';
 import {doorNames, whereWords} from './doorNames';
-import {doorAccess, doorNote} from './doorTags';
+import {doorAccess, doorFacts, doorNote} from './doorTags';
 import type {Door} from './findDoors';
 import {openAirSpot, streetSide} from './streetSide';
 
-function mappedEntrance(
+/** A door as its own tags tell it. */
+export function mappedEntrance(
   map: IndexedMap,
-  site: Site,
-  {node, shared}: Door,
+  placeId: string,
+  {id, point, tags}: MapElement,
   name: string,
-) {
-  const door = {...doorAccess(node.tags), note: doorNote(node.tags)};
-  const seen = shared
-    ? asSharedDoor(door, parseAccess(site.tags.wheelchair))
-    : {...door, ...accessFields(door.access)};
-  const entrance: Entrance = {
-    id: node.id,
-    placeId: site.element.id,
+): Entrance {
+  const {access, stepFree} = doorAccess(tags);
+  return {
+    id,
+    placeId,
     name,
-    ...map.latLng(node.point),
-    floor: floorOf(node.tags),
-    ...seen,
+    ...map.latLng(point),
+    floor: floorOf(tags),
+    ...accessFields(access),
+    stepFree,
     approximate: false,
-    shared,
+    shared: false,
+    note: doorNote(tags),
+    ...doorFacts(tags),
   };
-  return {entrance, rank: !shared ? 0 : seen.access === door.access ? 1 : 2};
+}
+
+function asSeenFrom(site: Site, door: Entrance, shared: boolean) {
+  if (!shared) {
+    return {entrance: door, rank: 0};
+  }
+  const seen = asSharedDoor(door, parseAccess(site.tags.wheelchair));
+  return {
+    entrance: {...door, ...seen, shared},
+    rank: seen.access === door.access ? 1 : 2,
+  };
 }
 
 function likelySpot(map: IndexedMap, {element, building, tags, category}: Site) {
   const outline = building ?? element;
   return outline.shape === 'node' || category === 'square'
     ? openAirSpot(map, element)
-    : streetSide(
-        map,
-        element,
-        outline,
-        streetOf(tags) ?? streetOf(outline.tags),
-      );
+    : streetSide(map, element, outline, streetOf(tags) ?? streetOf(outline.tags));
 }
 
 function approximateEntrance(map: IndexedMap, site: Site): Entrance {
@@ -51,18 +59,8 @@ function approximateEntrance(map: IndexedMap, site: Site): Entrance {
   // Outside any building, a place on a floor of its own is in a station or an arcade.
   const floor = building ? null : floorOf(tags);
   const point = floor ? element.point : likelySpot(map, site);
-  return {
-    id: `${element.id}-door`,
-    placeId: element.id,
-    name: oneLine(`Entrance ${floor ? '' : whereWords(map, site, point)}`),
-    ...map.latLng(point),
-    floor,
-    ...accessFields('unknown'),
-    stepFree: false,
-    approximate: true,
-    shared: false,
-    note: '',
-  };
+  const name = oneLine(`Entrance ${floor ? '' : whereWords(map, site, point)}`);
+  return {...guessedEntrance(map, element.id, name, point), floor};
 }
 
 /** Every place's entrances. Of those that share a door, the one that tells the door as it is comes first. */
@@ -76,8 +74,8 @@ export function entrancesOf(
         return {entrance: approximateEntrance(map, site), rank: 0};
       }
       const names = doorNames(map, site, doors);
-      return doors.map((door, at) =>
-        mappedEntrance(map, site, door, names[at]),
+      return doors.map(({node, shared}, at) =>
+        asSeenFrom(site, mappedEntrance(map, site.element.id, node, names[at]), shared),
       );
     })
     .sort((a, b) => a.rank - b.rank)

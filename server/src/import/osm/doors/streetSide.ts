@@ -18,6 +18,7 @@ const CORNER_MARGIN_M = 1.5;
 const SPOT_SPACING_M = 15;
 const SHORT_LINK_M = 10;
 const LONGEST_LINK_M = 30;
+const FARTHEST_OWN_STREET_M = 48;
 const FARTHEST_PATH_M = 200;
 /** What a metre between the place and its spot costs, where a metre of link costs 1. */
 const COST_PER_METRE_FROM_PLACE = {node: 1, line: 0.3, area: 0.3};
@@ -66,7 +67,7 @@ function stepOutside(outline: MapElement, {onWall, a, b}: Spot) {
 }
 
 /** A place in the open air is reached where it stands, unless that is on the tracks or in the water. */
-export function openAirSpot(map: IndexedMap, {point}: MapElement): XY {
+export function openAirSpot(map: IndexedMap, {point}: {point: XY}): XY {
   const link = map.pathIndex.nearest(point, FARTHEST_PATH_M);
   const isInReach =
     link && link.distanceM <= SHORT_LINK_M && map.isClear(point, link.point);
@@ -122,4 +123,35 @@ export function streetSide(
     metresBetween(spot.onWall, facing),
   )!;
   return stepOutside(outline, nearest.spot);
+}
+
+/**
+ * As `streetSide`, for a house, with the street that the spot faces. Most houses plainly face the
+ * street of their address, which spares the search round their walls.
+ */
+export function frontOf(
+  map: IndexedMap,
+  house: MapElement,
+  outline: MapElement,
+  street: string | undefined,
+): {point: XY; street: string | undefined} {
+  const ahead = map.streetIndex.nearest(
+    house.point,
+    FARTHEST_OWN_STREET_M,
+    ({tags}) => tags.name === street,
+  )?.point;
+  const front =
+    ahead &&
+    lowest(
+      spotsAround(outline, house.point),
+      ({onWall}) =>
+        metresBetween(onWall, ahead) +
+        metresBetween(onWall, house.point) * COST_PER_METRE_FROM_PLACE.area,
+    );
+  const spot = front && stepOutside(outline, front);
+  if (spot && metresBetween(spot, ahead) <= LONGEST_LINK_M && map.isClear(spot, ahead)) {
+    return {point: spot, street};
+  }
+  const point = streetSide(map, house, outline, street);
+  return {point, street: map.streetAt(point, LONGEST_LINK_M)};
 }

@@ -11,6 +11,7 @@ import {streetSide} from '../doors/streetSide';
 import type {IndexedMap} from '../indexed/IndexedMap';
 import {accessFields} from '../notes';
 import {streetOf, type AddressBook} from '../places/addresses';
+import {known} from '../places/placeFacts';
 import {editionsOf} from '../recordRules';
 import type {PlacedFinding} from './findFacilities';
 
@@ -40,7 +41,7 @@ export function facilityRecords(
   const places: Place[] = [];
   const entrances: Entrance[] = [];
   for (const found of findings) {
-    const {element, type, site, floor, note} = found;
+    const {element, type, site, floor, note, openingHours} = found;
     // Routes are closed by a lift's or ramp's own id, so those always keep it.
     const isOnNetwork = type === 'lift' || type === 'ramp';
     const keepsId = found.mentioned
@@ -60,6 +61,7 @@ export function facilityRecords(
       floor,
       note,
       editions: editionsOf(type),
+      ...known({openingHours, approximate: found.mentioned || undefined}),
     });
     if (site) {
       continue;
@@ -77,6 +79,7 @@ export function facilityRecords(
       accessibilityNote: note,
       standalone: true,
       updatedAt,
+      ...known({floor: floor ?? undefined, openingHours}),
     });
     entrances.push({
       ...common,

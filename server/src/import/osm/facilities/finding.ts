@@ -5,7 +5,6 @@ import type {Tags} from '../extract';
 import type {MapElement} from '../indexed/MapElement';
 import {
   feeWords,
-  hoursWords,
   keyWords,
   levelWords,
   mappersWords,
@@ -26,6 +25,7 @@ export interface Finding {
   floor: number | null;
   access: Access;
   note: string;
+  openingHours?: string;
 }
 
 export const isOpenToAll = (tags: Tags) =>
@@ -39,21 +39,22 @@ export function finding(
   tags: Tags,
   ...details: Parameters<typeof noteOf>
 ): Finding {
+  const floor = floorOf(tags);
   return {
     type,
     element,
     members: [element],
     mentioned: false,
     point: element.point,
-    floor: floorOf(tags),
+    floor,
+    openingHours: tags.opening_hours,
     access,
     note: noteOf(
       ...details,
-      levelWords(levelsOf(tags)),
+      floor === null && levelWords(levelsOf(tags)),
       tags.access === 'customers' && 'For customers',
       feeWords(tags),
       keyWords(tags),
-      hoursWords(tags),
       ...mappersWords(tags),
     ),
   };

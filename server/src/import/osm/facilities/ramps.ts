@@ -2,7 +2,7 @@
 import type {Tags} from '../extract';
 import type {MapElement} from '../indexed/MapElement';
 import type {IndexedMap} from '../indexed/IndexedMap';
-import {connectedRuns} from '../indexed/connectedRuns';
+import {connectedRuns} from '../indexed/groups';
 import {LineIndex} from '../indexed/indexes';
 import {parseAccess, rampAccess} from '../tagValues';
 import {finding, isOpenToAll, mention, type Finding} from './finding';

@@ -4,7 +4,7 @@ import {lowest} from '@navmap/engine';
 import type {Tags} from '../extract';
 import {type MapElement} from '../indexed/MapElement';
 import type {IndexedMap} from '../indexed/IndexedMap';
-import {connectedRuns} from '../indexed/connectedRuns';
+import {connectedRuns} from '../indexed/groups';
 import {finding, isOpenToAll, type Finding} from './finding';
 
 const SHORTEST_LENGTH_WORTH_SAYING_M = 10;

@@ -2,7 +2,7 @@ import type {Tags} from '../extract';
 import type {MapElement} from '../indexed/MapElement';
 import type {IndexedMap} from '../indexed/IndexedMap';
 import {ElementIndex} from '../indexed/indexes';
-import {parseAccess, parseLevels} from '../tagValues';
+import {isOutOfUse, parseAccess, parseLevels} from '../tagValues';
 import {finding, isOpenToAll, mention, type Finding} from './finding';
 
 export const isToilet = (tags: Tags) =>
@@ -78,9 +78,9 @@ export function mentionedToilet(element: MapElement, tags: Tags) {
     charge: tags['toilets:charge'],
     centralkey: tags['toilets:centralkey'] ?? tags.centralkey,
     level: tags['toilets:level'],
-    opening_hours: tags['toilets:opening_hours'] ?? tags.opening_hours,
+    opening_hours: tags['toilets:opening_hours'],
   };
-  if (!isOpenToAll(own)) {
+  if (!isOpenToAll(own) || isOutOfUse(tags)) {
     return undefined;
   }
   if (access === 'no' && !exists) {
@@ -92,12 +92,5 @@ export function mentionedToilet(element: MapElement, tags: Tags) {
       'No accessible toilet; the map does not say if there is another',
     );
   }
-  const isOutOfReach = access !== 'no' && tags.wheelchair === 'no';
-  return mention(
-    'toilet',
-    element,
-    access,
-    own,
-    isOutOfReach && 'The place itself is marked not accessible',
-  );
+  return mention('toilet', element, access, own);
 }

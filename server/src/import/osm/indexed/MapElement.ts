@@ -53,7 +53,7 @@ export class MapElement {
 
   get nodes(): number[] {
     const {nodeLists} = this;
-    return nodeLists.length === 1 ? nodeLists[0] : nodeLists.flat();
+    return nodeLists.length === 1 ? nodeLists[0] : nodeLists[0].concat(...nodeLists.slice(1));
   }
 
   /** `nodeLists` as points, made anew each time. */
@@ -94,7 +94,7 @@ export class MapElement {
 export function holds(area: MapElement, inner: MapElement): boolean {
   return (
     area.shape === 'area' &&
-    ((inner.shape === 'node' && area.nodes.includes(inner.nodes[0])) ||
+    ((inner.shape === 'node' && area.nodeLists.some(ring => ring.includes(inner.nodes[0]))) ||
       ringsContain(area.parts, inner.point))
   );
 }

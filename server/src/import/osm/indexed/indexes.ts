@@ -61,11 +61,12 @@ export class LineIndex {
     return {x: this.ends[2 * at], y: this.ends[2 * at + 1]};
   }
 
-  nearest(to: XY, withinM: number): NearestLine | undefined {
+  nearest(to: XY, withinM: number, accepts?: (line: MapElement) => boolean): NearestLine | undefined {
     for (let reach = FIRST_SEARCH_RADIUS_M; ; reach *= 2) {
       const radiusM = Math.min(reach, withinM);
       let best: NearestLine | undefined;
       for (const at of this.segments.around(to, radiusM)) {
+        if (accepts && !accepts(this.lines[at])) {continue;}
         const point = closestOn(this.end(2 * at), this.end(2 * at + 1), to);
         const distanceM = metresBetween(point, to);
         if (distanceM < (best?.distanceM ?? radiusM)) {
@@ -78,6 +79,21 @@ export class LineIndex {
     }
   }
 }
+
+/** The point of a node, line or outline that is nearest `to`. */
+export function closestOf(element: MapElement, to: XY): XY {
+  let best = element.pointAt(element.nodeLists[0][0]);
+  for (const nodes of element.nodeLists) {
+    for (let at = 1; at < nodes.length; at++) {
+      const point = closestOn(element.pointAt(nodes[at - 1]), element.pointAt(nodes[at]), to);
+      best = metresBetween(point, to) < metresBetween(best, to) ? point : best;
+    }
+  }
+  return best;
+}
+
+export const distanceTo = (element: MapElement, from: XY) =>
+  metresBetween(closestOf(element, from), from);
 
 export function crosses(element: MapElement, from: XY, to: XY): boolean {
   for (const nodes of element.nodeLists) {
