@@ -4,6 +4,8 @@ import type {PackedLines} from './lines';
 export interface Addresses {
   labels: string[];
   points: Float64Array;
+  /** 1 for an address that is a whole building's, and not that of a door or a shop in it. */
+  ofBuilding: Uint8Array;
 }
 
 /** Named streets and squares in the open air. Line `i` is part of `names[i]`. */

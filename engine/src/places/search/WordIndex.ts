@@ -1,31 +1,16 @@
 import {groupBy} from '../../collections/groupBy';
+import {forEachInSteps, type Steps} from '../steps';
+import {formsOf, withStreetsJoined} from './abbreviations';
 import {letterBits, LetterSieve} from './LetterSieve';
-import {spellingsOf, wordsOf} from './words';
+import {isOneTypoApart, wordsOf} from './words';
 
 /** How well a typed word fits an indexed one. */
-export const FIT = {whole: 1, prefix: 0.8, insideCompound: 0.65, typo: 0.6};
+const FIT = {whole: 1, prefix: 0.8, insideCompound: 0.65, typo: 0.6};
 /** Shorter words are too like each other to be forgiven much. */
 const SHORTEST_FORGIVEN_WORD = 3;
 const SHORTEST_COMPOUND_PART = 4;
 
 const hasOneBitAtMost = (bits: number) => (bits & (bits - 1)) === 0;
-
-/** One letter is wrong, missing or extra, or two are swapped. */
-function isOneTypoApart(a: string, b: string): boolean {
-  let at = 0;
-  while (at < a.length && a[at] === b[at]) {
-    at++;
-  }
-  const sameAfter = (skipA: number, skipB: number) =>
-    a.slice(at + skipA) === b.slice(at + skipB);
-  const isSwapped = a[at] === b[at + 1] && a[at + 1] === b[at];
-  return (
-    sameAfter(1, 1) ||
-    sameAfter(0, 1) ||
-    sameAfter(1, 0) ||
-    (isSwapped && sameAfter(2, 2))
-  );
-}
 
 function fitInside(typed: string, word: string): number {
   const at = word.indexOf(typed);
@@ -47,27 +32,37 @@ export class WordIndex {
   private readonly documents: number[][];
   private readonly sieve: LetterSieve;
 
-  /** A document's number is its place in `texts`. */
-  constructor(texts: string[]) {
-    const holders = new Map<string, number[]>();
-    // Many places share a category or a name, which is then taken apart once.
-    for (const [text, sharers] of groupBy(texts.keys(), at => texts[at])) {
-      for (const spelling of wordsOf(text).flatMap(spellingsOf)) {
-        const documents = holders.get(spelling) ?? [];
-        sharers.forEach(document => documents.push(document));
-        holders.set(spelling, documents);
-      }
-    }
+  private constructor(holders: Map<string, number[]>) {
     this.words = [...holders.keys()];
     this.documents = [...holders.values()];
     this.letters = this.words.map(letterBits);
     this.sieve = new LetterSieve(this.letters);
   }
 
+  /** A document's number is its place in `items`. `expand` may add words to each text. */
+  static *of<T>(
+    items: readonly T[],
+    textOf: (item: T) => string,
+    expand = (text: string) => text,
+  ): Steps<WordIndex> {
+    const holders = new Map<string, number[]>();
+    // Many places share a category or a name, which is then taken apart once.
+    const texts = [...groupBy(items.keys(), at => textOf(items[at]))];
+    yield* forEachInSteps(texts, ([text, sharers]) => {
+      const words = withStreetsJoined(wordsOf(expand(text)));
+      for (const form of new Set(words.flatMap(formsOf))) {
+        const documents = holders.get(form) ?? [];
+        sharers.forEach(document => documents.push(document));
+        holders.set(form, documents);
+      }
+    });
+    return new WordIndex(holders);
+  }
+
   /** Calls `found` for each match, so perhaps several times for a document. */
   match(word: string, found: (documents: number[], fit: number) => void) {
     const {words, letters, documents} = this;
-    for (const typed of spellingsOf(word)) {
+    for (const typed of formsOf(word)) {
       const typedLetters = letterBits(typed);
       // House number 113 is no typo for 118.
       const forgivesTypos =

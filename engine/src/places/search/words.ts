@@ -1,14 +1,13 @@
 /** Chinese, Japanese and Korean names have no spaces to go by, so each of their characters counts as a word. */
-const UNSPACED = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}`;
-const WORD = new RegExp(
-  String.raw`[${UNSPACED}]|(?:(?![${UNSPACED}])[\p{L}\p{N}\p{M}])+`,
-  'gu',
-);
-const UNSPACED_WORD = new RegExp(`^[${UNSPACED}]`, 'u');
+const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/gu;
+// Literals, since the app's compiler rewrites those, and only those, for Hermes.
+const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 const ACCENT = /(?=\p{Mn})\p{Diacritic}/gu;
 const APOSTROPHE = /['’`´]/g;
 /** "C.A.R.L." is typed as "carl". */
 const INITIALS = /(?<![\p{L}\p{N}])\p{L}(?:\.\p{L}(?!\p{L}))+/gu;
+/** Most names need none of the care that follows. */
+const PLAIN_TEXT = /^[\wÄÖÜäöüß ,&-]*$/;
 const PLAIN_WORD = /^[a-z0-9]+$/;
 
 /** Letters that Unicode does not take apart into a base and an accent. */
@@ -43,23 +42,48 @@ const withoutAccents = (word: string) =>
   ).normalize();
 
 export function wordsOf(text: string): string[] {
+  if (PLAIN_TEXT.test(text)) {
+    return text.toLowerCase().match(/[a-z0-9äöüß]+/g) ?? [];
+  }
   return (
     text
       .replace(APOSTROPHE, '')
       .replace(INITIALS, initials => initials.replaceAll('.', ''))
       .normalize('NFKC')
       .toLowerCase()
+      .replace(UNSPACED, ' $& ')
       .match(WORD) ?? []
   );
 }
 
-/** "müller" gives "muller" and "mueller". */
+/** "müller" gives "muller" and "mueller". A single s for ß keeps a slip at that letter one typo. */
 export function spellingsOf(word: string): string[] {
   if (PLAIN_WORD.test(word)) {
     return [word];
   }
-  const spellings = [word, replaced(word, SPELT_OUT)].map(withoutAccents);
-  return [...new Set(spellings)].filter(spelling => spelling !== '');
+  const spellings = [
+    word,
+    replaced(word, SPELT_OUT),
+    word.replaceAll('ß', 's'),
+  ].map(withoutAccents);
+  return [...new Set(spellings)];
 }
 
-export const isUnspaced = (word: string) => UNSPACED_WORD.test(word);
+export const isUnspaced = (word: string) => word.search(UNSPACED) === 0;
+
+/** One letter is wrong, missing or extra, or two are swapped. */
+export function isOneTypoApart(a: string, b: string): boolean {
+  let at = 0;
+  while (at < a.length && a[at] === b[at]) {
+    at++;
+  }
+  const sameAfter = (skipA: number, skipB: number) =>
+    a.slice(at + skipA) === b.slice(at + skipB);
+  const isSwapped = a[at] === b[at + 1] && a[at + 1] === b[at];
+  return (
+    sameAfter(1, 1) ||
+    sameAfter(0, 1) ||
+    sameAfter(1, 0) ||
+    (isSwapped && sameAfter(2, 2))
+  );
+}

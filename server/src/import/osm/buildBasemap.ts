@@ -1,9 +1,4 @@
-
-import {
-  type Basemap,
-  BASEMAP_KINDS,
-  type BasemapKind,
-} from '@navmap/engine';
+import {type Basemap, BASEMAP_KINDS, type BasemapKind} from '@navmap/engine';
 
 import {Numbering} from '../Numbering';
 import {polygonsOf, type MapElement} from './indexed/MapElement';
@@ -66,7 +61,9 @@ export function buildBasemap(map: IndexedMap): Basemap {
   const names = new Numbering<string>();
   // Index 0 stands for no name.
   names.indexOf('');
-  for (const element of map.tagged('highway railway building natural waterway landuse leisure')) {
+  for (const element of map.tagged(
+    'highway railway building natural waterway landuse leisure',
+  )) {
     const kind = kindOf(element);
     if (!kind) {
       continue;

@@ -50,7 +50,8 @@ export function buildOsmCity(
 
   const placeOf = (site: Site): Place => {
     const {element, tags, building} = site;
-    const isOnItsFloors = site.category === 'station' || levelsOf(tags).length > 0;
+    const isOnItsFloors =
+      site.category === 'station' || levelsOf(tags).length > 0;
     const holder =
       building ?? (isOnItsFloors ? stations.holding(element).at(0) : undefined);
     return {
@@ -76,9 +77,10 @@ export function buildOsmCity(
     new Set([...places, ...entrances].map(({id}) => id)),
     updatedAt,
   );
+  const info = cityInfo(map, sites, extract, name);
   const others = [
     ...findStops(map, relations)
-      .map(stop => stopPlace(map, stop))
+      .map(stop => stopPlace(map, stop, info.name))
       .filter(({place}) => boundsContain(bounds, place)),
     ...streetPlaces(map, bounds),
     ...findHouses(map, addresses, sites, bounds),
@@ -86,10 +88,16 @@ export function buildOsmCity(
   others.forEach(({place}) => (place.updatedAt = updatedAt));
 
   return {
-    info: cityInfo(map, sites, extract, name),
+    info,
     records: {
-      places: places.concat(standalone.places, others.map(({place}) => place)),
-      entrances: entrances.concat(standalone.entrances, others.flatMap(other => other.entrances)),
+      places: places.concat(
+        standalone.places,
+        others.map(({place}) => place),
+      ),
+      entrances: entrances.concat(
+        standalone.entrances,
+        others.flatMap(other => other.entrances),
+      ),
       facilities: standalone.facilities,
       beacons: [],
       indoorMaps: indoorMaps(map, stations),

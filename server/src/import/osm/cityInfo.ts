@@ -48,8 +48,9 @@ function startNear(map: IndexedMap, middle: XY): XY | undefined {
   const nearest = lowest(
     network,
     path =>
-      Math.min(...path.nodes.map(node => metresBetween(path.pointAt(node), middle))) +
-      (isFootway(path) ? 0 : DETOUR_FOR_A_FOOTWAY_M),
+      Math.min(
+        ...path.nodes.map(node => metresBetween(path.pointAt(node), middle)),
+      ) + (isFootway(path) ? 0 : DETOUR_FOR_A_FOOTWAY_M),
   );
   return nearest && new LineIndex([nearest]).nearest(middle, Infinity)?.point;
 }

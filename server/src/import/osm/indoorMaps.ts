@@ -13,7 +13,7 @@ import {polygonsOf, type MapElement} from './indexed/MapElement';
 import type {IndexedMap} from './indexed/IndexedMap';
 import {ElementIndex} from './indexed/indexes';
 import {oneLine} from './notes';
-import {useOf} from './places/categories';
+import {isStation, useOf} from './places/categories';
 import type {Sites} from './places/findSites';
 import {BOTTOM_TO_TOP} from './recordRules';
 import {isLift, isPrivate, levelsOf} from './tagValues';
@@ -26,12 +26,15 @@ const isConcourse = (tags: Tags) =>
 const isSpace = ({shape, tags}: MapElement) =>
   shape === 'area' &&
   (/^(room|corridor|area|shop)$/.test(tags.indoor ?? '') ||
-    (tags.indoor === 'yes' && !tags.building && (isConcourse(tags) || useOf(tags) !== undefined)));
+    (tags.indoor === 'yes' &&
+      !tags.building &&
+      (isConcourse(tags) || useOf(tags) !== undefined)));
 
 const isDoor = (tags: Tags) =>
   (tags.door ?? tags.entrance) !== undefined || tags.indoor === 'door';
 
-const floorsOf = ({tags}: MapElement) => levelsOf(tags).filter(Number.isInteger);
+const floorsOf = ({tags}: MapElement) =>
+  levelsOf(tags).filter(Number.isInteger);
 
 function kindOf(element: MapElement): IndoorKind | undefined {
   const {tags, shape} = element;
@@ -61,7 +64,9 @@ function kindOf(element: MapElement): IndoorKind | undefined {
 }
 
 function labelOf({name, ref, railway}: Tags): string {
-  return ref && railway === 'platform' ? `Platform ${ref.replaceAll(';', ' and ')}` : (name ?? ref ?? '');
+  return ref && railway === 'platform'
+    ? `Platform ${ref.replaceAll(';', ' and ')}`
+    : (name ?? ref ?? '');
 }
 
 function drawn(
@@ -130,7 +135,10 @@ export const stationsOf = (sites: Sites) =>
   );
 
 /** A plan for each floor of each building or station that has rooms, halls or corridors mapped on it. */
-export function indoorMaps(map: IndexedMap, stations: ElementIndex): IndoorMap[] {
+export function indoorMaps(
+  map: IndexedMap,
+  stations: ElementIndex,
+): IndoorMap[] {
   const levelled = map
     .tagged('level repeat_on')
     .filter(element => kindOf(element) && floorsOf(element).length > 0);
@@ -143,9 +151,11 @@ export function indoorMaps(map: IndexedMap, stations: ElementIndex): IndoorMap[]
     if (holder?.shape !== 'area' || spaces.length === 0) {
       return [];
     }
-    // In a station, a floor that only a lift or stairs reach still tells where they come out.
-    const isStation = [holder.tags.building, useOf(holder.tags)].some(kind => /station$/.test(kind ?? ''));
-    const levels = new Set((isStation ? inside : spaces).flatMap(floorsOf));
+    const levels = new Set(spaces.flatMap(floorsOf));
+    // Where a station's lifts and stairs come out matters, even with no hall mapped there.
+    if (isStation(holder.tags) && inside.flatMap(floorsOf).includes(0)) {
+      levels.add(0);
+    }
     return {
       buildingId: holder.id,
       floors: [...levels]
@@ -153,7 +163,11 @@ export function indoorMaps(map: IndexedMap, stations: ElementIndex): IndoorMap[]
         .map(level => ({
           level,
           name: capitalised(floorWords(level)),
-          geojson: floorPlan(map, holder, inside.filter(element => floorsOf(element).includes(level))),
+          geojson: floorPlan(
+            map,
+            holder,
+            inside.filter(element => floorsOf(element).includes(level)),
+          ),
         })),
     };
   });

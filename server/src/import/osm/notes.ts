@@ -4,7 +4,8 @@ import type {Tags} from './extract';
 
 type Sentence = string | false | null | undefined;
 
-export const oneLine = (text: string) => text.replace(/\s+/g, ' ').trim();
+export const oneLine = (text: string) =>
+  text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 
 /** Joins what is known into sentences, each once. */
 export function noteOf(...sentences: Sentence[]): string {

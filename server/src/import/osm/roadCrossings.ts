@@ -23,14 +23,16 @@ export function roadCrossings(map: IndexedMap): RoadCrossing[] {
   }
   const roads = map.tagged(
     'highway',
-    tags => ROAD.test(tags.highway!) && !isPrivate(tags) && !isUnderground(tags),
+    tags =>
+      ROAD.test(tags.highway!) && !isPrivate(tags) && !isUnderground(tags),
   );
   const crossings: RoadCrossing[] = [];
   for (const road of roads) {
     for (const node of road.nodes) {
       const tags = tagsAt.get(node);
       // A driveway is worth a row only where its node is mapped as a crossing.
-      const isDriveway = road.tags.highway === 'service' && tags?.highway !== 'crossing';
+      const isDriveway =
+        road.tags.highway === 'service' && tags?.highway !== 'crossing';
       if (tags && tags.crossing !== 'no' && !isDriveway) {
         tagsAt.delete(node);
         const kind = crossingOf(tags);

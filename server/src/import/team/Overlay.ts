@@ -1,9 +1,10 @@
-import {capitalised, type Entrance, FACILITY_NOUNS} from '@navmap/core';
+import {capitalised, type Entrance, FACILITY_NOUNS, isStop} from '@navmap/core';
 import {type CityRecords, groupBy} from '@navmap/engine';
 
 import {editionsOf} from '../osm/recordRules';
 import {
   type Correction,
+  type Field,
   FIELDS,
   type Fields,
   type Floor,
@@ -28,12 +29,28 @@ function defaultsFor(kind: Kind, {type = 'toilet'}: Correction): Correction {
     entrance: {...common, name: 'Entrance', stepFree: false},
     facility: {...common, editions: editionsOf(type)},
     beacon: {floor: null},
+    closure: {floor: null, note: ''},
   }[kind];
 }
 
+/** What the map says beyond the team's fields, and the corrections that it does not outlive. */
+const OUTDATED_BY: Record<string, Field[]> = {
+  stepCount: ['access', 'stepFree', 'note'],
+  doorKind: ['note'],
+  opens: ['note'],
+  approximate: ['lat'],
+};
+
+const withoutOutdated = (original: Correction, correction: Correction) =>
+  Object.fromEntries(
+    Object.entries(original).filter(
+      ([fact]) => !OUTDATED_BY[fact]?.some(field => field in correction),
+    ),
+  );
+
 /** The team's records laid over the map's, one record at a time. */
 export class Overlay {
-  /** Mapped doors alone: a guessed spot, or that of a stand-alone facility, follows its place. */
+  /** Mapped doors alone: a guessed spot, or that of a stop or a stand-alone facility, follows its place. */
   readonly mapDoors: Map<string, Entrance[]>;
   readonly mapPlaces;
   private readonly mapped: Record<Kind, Map<string, Correction>>;
@@ -45,10 +62,10 @@ export class Overlay {
   ) {
     this.mapPlaces = byId(map.places);
     this.mapDoors = groupBy(
-      map.entrances.filter(
-        door =>
-          !door.approximate && !this.mapPlaces.get(door.placeId)?.standalone,
-      ),
+      map.entrances.filter(({approximate, placeId}) => {
+        const place = this.mapPlaces.get(placeId);
+        return !approximate && !(place && (place.standalone || isStop(place)));
+      }),
       door => door.id,
     );
     this.mapped = {
@@ -56,6 +73,7 @@ export class Overlay {
       entrance: byId([...this.mapDoors.values()].map(([first]) => first)),
       facility: byId(map.facilities),
       beacon: byId(map.beacons),
+      closure: new Map(),
     };
   }
 
@@ -109,7 +127,7 @@ export class Overlay {
       return undefined;
     }
     return {
-      ...(original ?? defaultsFor(kind, correction)),
+      ...withoutOutdated(original ?? defaultsFor(kind, correction), correction),
       // What the map knew of steps does not outlive a correction of the door's access.
       ...(kind === 'entrance' &&
         correction.access && {stepFree: correction.access === 'yes'}),

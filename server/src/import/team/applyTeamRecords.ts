@@ -1,5 +1,6 @@
 import type {Beacon, Entrance, Facility, Place} from '@navmap/core';
-import type {CityRecords} from '@navmap/engine';
+import type {CityRecords, Closure} from '@navmap/engine';
+import {DateTime} from 'luxon';
 
 import {accessFields} from '../osm/notes';
 import {asSharedDoor} from '../osm/recordRules';
@@ -8,28 +9,47 @@ import type {Fields, Kind, TeamRecords} from './teamRecords';
 
 type Places = Map<string, Place>;
 
-/** The city's records as travellers get them. What belongs to a place that has gone is left out. */
+/** The map's records with the team's laid over them. A closure ends at midnight in `timeZone`. */
 export function applyTeamRecords(
   map: CityRecords,
   team: TeamRecords | undefined,
+  timeZone: string,
 ): CityRecords {
   if (!team) {
     return map;
   }
   const overlay = new Overlay(map, team);
-  const places: Places = new Map(
-    standing(overlay, 'place').flatMap(({id, ...fields}) => {
-      const place = placeOf(overlay, id, fields);
-      return place ? [[id, place]] : [];
+  const closures = standing(overlay, 'closure').map(
+    ({id, lat, lng, floor, until, note}): Closure => ({
+      id,
+      lat,
+      lng,
+      floor,
+      until: DateTime.fromISO(until, {zone: timeZone})
+        .plus({days: 1})
+        .toMillis(),
+      note,
     }),
   );
+  return {...correctedRecords(overlay), closures};
+}
+
+/** What belongs to a place that has gone is left out. */
+export function correctedRecords(overlay: Overlay): CityRecords {
+  const places: Places = new Map();
+  for (const id of overlay.ids('place')) {
+    const place = placeOf(overlay, id);
+    if (place) {
+      places.set(id, place);
+    }
+  }
   const inAPlace = (kind: Kind) =>
     standing(overlay, kind).filter(({placeId}) => places.has(placeId));
   const doors = standing(overlay, 'entrance').flatMap(({id, ...door}) =>
     entrancesAt(overlay, id, door, places),
   );
   return {
-    ...map,
+    ...overlay.map,
     places: [...places.values()],
     entrances: [...doors, ...spotsFor(overlay, places, doors)],
     facilities: inAPlace('facility').map((one): Facility => ({
@@ -57,17 +77,28 @@ function standing(overlay: Overlay, kind: Kind) {
 
 type Standing = Omit<Fields, 'removed'>;
 
-function placeOf(overlay: Overlay, id: string, {floor, ...fields}: Standing) {
+const withFloor = (floor: number | null | undefined) =>
+  typeof floor === 'number' && {floor};
+
+function placeOf(overlay: Overlay, id: string): Place | undefined {
+  const mapped = overlay.mapPlaces.get(id);
+  if (mapped && !mapped.standalone && !overlay.team.corrections.place.has(id)) {
+    return mapped;
+  }
+  const record = overlay.current('place', id);
+  if (!record || record.removed) {
+    return undefined;
+  }
+  const {floor, removed: _removed, ...fields} = record;
   const place: Place = {
     ...fields,
-    ...(typeof floor === 'number' && {floor}),
     id,
     ...accessFields(fields.access),
     standalone: overlay.standsAlone(id),
   };
   if (!place.standalone) {
     // Its facility has been put inside another place.
-    return overlay.mapPlaces.get(id)?.standalone ? undefined : place;
+    return mapped?.standalone ? undefined : {...place, ...withFloor(floor)};
   }
   const facility = overlay.current('facility', id)!;
   const {lat, lng, type, access, note, removed} = facility;
@@ -78,6 +109,7 @@ function placeOf(overlay: Overlay, id: string, {floor, ...fields}: Standing) {
         lat,
         lng,
         category: type,
+        ...withFloor(facility.floor),
         ...accessFields(access),
         accessibilityNote: note,
         // One that the team added has no time of its own, and takes the map's.
@@ -138,8 +170,9 @@ export function placesToGuessDoorsFor(
   map: CityRecords,
   team: TeamRecords,
 ): Place[] {
-  const {places, entrances} = applyTeamRecords(map, team);
-  const mapSpots = keptMapSpots(new Overlay(map, team));
+  const overlay = new Overlay(map, team);
+  const {places, entrances} = correctedRecords(overlay);
+  const mapSpots = keptMapSpots(overlay);
   const doorless = new Set(
     entrances.filter(door => door.approximate).map(door => door.placeId),
   );
@@ -155,17 +188,18 @@ function spotsFor(overlay: Overlay, places: Places, doors: Entrance[]) {
     .map((place): Entrance => {
       const {id, standalone} = place;
       const mapped = mapSpots.get(id);
+      if (mapped && !standalone) {
+        return mapped;
+      }
       const access = standalone ? place.access : 'unknown';
       const {lat, lng} = mapped ?? overlay.team.guessedDoors.get(id) ?? place;
       return {
         id: standalone ? id : `${id}-door`,
         placeId: id,
-        name: standalone ? place.name : (mapped?.name ?? 'Entrance'),
+        name: standalone ? place.name : 'Entrance',
         lat,
         lng,
-        floor: standalone
-          ? overlay.current('facility', id)!.floor
-          : (mapped?.floor ?? null),
+        floor: standalone ? overlay.current('facility', id)!.floor : null,
         ...accessFields(access),
         stepFree: access === 'yes',
         approximate: !standalone,

@@ -5,6 +5,7 @@ import {
   floorSchema,
   idSchema,
 } from '@navmap/core';
+import {DateTime} from 'luxon';
 
 import {oneLine} from '../osm/notes';
 import {columnKey, type Row} from '../table/Row';
@@ -107,6 +108,22 @@ function accessIn(row: Row, column: string) {
   return oneOf(row, column, accessStates);
 }
 
+/** Only with the year first: 03/04/2027 is March in one country and April in the next. */
+function dayIn(row: Row, column: string): string {
+  const [, year, month, day] =
+    /^'?(\d{4})[-/.](\d\d?)[-/.](\d\d?)([ T]00:00(:00)?)?$/.exec(
+      keywordIn(row, column).toUpperCase(),
+    ) ?? [];
+  return (
+    (year &&
+      DateTime.utc(Number(year), Number(month), Number(day)).toISODate()) ||
+    row.reject(
+      column,
+      'is not a date like 2027-01-31. In a spreadsheet, put an apostrophe before it.',
+    )
+  );
+}
+
 const degrees = (value: number) => Number(value.toFixed(DEGREE_DECIMALS));
 const floors = floorSchema.unwrap();
 
@@ -139,6 +156,7 @@ export const READERS: Readers = {
   note,
   accessibilityNote: note,
   announceText: name,
+  until: dayIn,
   removed: yesOrNo,
 };
 

@@ -78,7 +78,12 @@ function bestFitting(columns: string[], kinds: readonly Kind[]): Kind[] {
 
 function kindOf(row: Row, id: string, overlay: Overlay): Kind {
   const present = RECORD_COLUMNS.filter(column => row.header.has(column));
-  const fitting = bestFitting(present, KINDS);
+  // Its other columns are common ones, so only a date or a known id tells a closure.
+  const kinds = KINDS.filter(
+    kind =>
+      kind !== 'closure' || row.header.has('until') || overlay.known(kind, id),
+  );
+  const fitting = bestFitting(present, kinds);
   const existing = fitting.filter(kind =>
     overlay.known(kind, kind === 'beacon' ? (beaconIdOf(id) ?? id) : id),
   );

@@ -19,7 +19,7 @@ export function dormantRecords(
   const records = KINDS.flatMap(kind =>
     [...team.corrections[kind]].flatMap(([id, {removed}]) => {
       const record = overlay.current(kind, id);
-      if (removed || (record && kind === 'place')) {
+      if (removed || (record && (kind === 'place' || kind === 'closure'))) {
         return [];
       }
       if (!record) {

@@ -1,4 +1,4 @@
-
+import {isHouseOrStreet} from '@navmap/core';
 import type {CityRecords} from '@navmap/engine';
 
 import {cellOf, NONE} from './cells';
@@ -30,6 +30,7 @@ const KIND_OF = {
   entrances: 'entrance',
   facilities: 'facility',
   beacons: 'beacon',
+  closures: 'closure',
 } as const satisfies Record<string, Kind>;
 
 export type ExportChoice = keyof typeof KIND_OF | 'indoor';
@@ -43,7 +44,7 @@ const PLACE_NAME_COLUMN = `${COMMENT_MARK}place`;
 // prettier-ignore
 const ALL_COLUMNS = [
   RECORD_COLUMN, 'id', 'placeId', PLACE_NAME_COLUMN, 'name', 'type', 'category', 'address', 'buildingId', 'floor', 'lat', 'lng',
-  'access', 'stepFree', 'editions', 'note', 'accessibilityNote', 'announceText', 'removed', 'updatedAt', INDOOR.column, STAMP,
+  'access', 'stepFree', 'editions', 'note', 'accessibilityNote', 'announceText', 'until', 'removed', 'updatedAt', INDOOR.column, STAMP,
 ];
 
 /**
@@ -96,50 +97,66 @@ function rowsOf(overlay: Overlay, kind: Kind): SpreadsheetRow[] {
     placeId,
     [PLACE_NAME_COLUMN]: placeId && overlay.current('place', placeId)?.name,
   });
-  return overlay.ids(kind).flatMap(id => {
-    const record = overlay.known(kind, id)!;
-    const correction = overlay.team.corrections[kind].get(id) ?? {};
-    const fields =
-      kind === 'place' && overlay.standsAlone(id)
-        ? STANDALONE_FIELDS
-        : FIELDS[kind].all;
-    const cells = fields.flatMap(field => {
-      const value = record[field];
-      const cell = value === undefined ? NONE : cellOf(value);
-      // Left blank, step-free follows a change of access, which it would otherwise contradict.
-      const isImplied = cell === NONE || field === 'stepFree';
-      return isImplied && !(field in correction) ? [] : [[field, cell]];
-    });
-    const marks = stampedFields(kind).map(field =>
-      // Step-free is blank even where it is known, so whatever is typed there is an edit.
-      field === 'stepFree' && !(field in correction)
-        ? undefined
-        : markOf(
-            overlay,
-            fieldKey(kind, id, field),
-            fieldFingerprint(record, field),
-            field in correction,
-          ),
+  // Houses and streets outnumber the rest several times. They can still be corrected by their ids.
+  const isWorthARow = (id: string) => {
+    const {placeId = id} = kind === 'entrance' ? overlay.known(kind, id)! : {};
+    const place =
+      kind === 'place' || kind === 'entrance'
+        ? overlay.mapPlaces.get(placeId)
+        : undefined;
+    return (
+      !(place && isHouseOrStreet(place)) ||
+      overlay.team.corrections[kind].has(id) ||
+      overlay.team.doorUsers.has(id)
     );
-    const users = kind === 'entrance' ? overlay.team.doorUsers.get(id) : [];
-    return [
-      {
-        ...rowFor(id, record.placeId),
-        ...Object.fromEntries(cells),
-        [STAMP]: stampFor(recordKey(kind, id), marks),
-      },
-      ...[...(users ?? [])].map(([placeId, serves]) => {
-        const key = sharingKey(id, placeId);
-        return {
-          ...rowFor(id, placeId),
-          removed: serves ? undefined : cellOf(true),
-          [STAMP]: stampFor(key, [
-            markOf(overlay, key, sharingFingerprint(serves), true),
-          ]),
-        };
-      }),
-    ];
-  });
+  };
+  return overlay
+    .ids(kind)
+    .filter(isWorthARow)
+    .flatMap(id => {
+      const record = overlay.known(kind, id)!;
+      const correction = overlay.team.corrections[kind].get(id) ?? {};
+      const fields =
+        kind === 'place' && overlay.standsAlone(id)
+          ? STANDALONE_FIELDS
+          : FIELDS[kind].all;
+      const cells = fields.flatMap(field => {
+        const value = record[field];
+        const cell = value === undefined ? NONE : cellOf(value);
+        // Left blank, step-free follows a change of access, which it would otherwise contradict.
+        const isImplied = cell === NONE || field === 'stepFree';
+        return isImplied && !(field in correction) ? [] : [[field, cell]];
+      });
+      const marks = stampedFields(kind).map(field =>
+        // Step-free is blank even where it is known, so whatever is typed there is an edit.
+        field === 'stepFree' && !(field in correction)
+          ? undefined
+          : markOf(
+              overlay,
+              fieldKey(kind, id, field),
+              fieldFingerprint(record, field),
+              field in correction,
+            ),
+      );
+      const users = kind === 'entrance' ? overlay.team.doorUsers.get(id) : [];
+      return [
+        {
+          ...rowFor(id, record.placeId),
+          ...Object.fromEntries(cells),
+          [STAMP]: stampFor(recordKey(kind, id), marks),
+        },
+        ...[...(users ?? [])].map(([placeId, serves]) => {
+          const key = sharingKey(id, placeId);
+          return {
+            ...rowFor(id, placeId),
+            removed: serves ? undefined : cellOf(true),
+            [STAMP]: stampFor(key, [
+              markOf(overlay, key, sharingFingerprint(serves), true),
+            ]),
+          };
+        }),
+      ];
+    });
 }
 
 function featuresOf(

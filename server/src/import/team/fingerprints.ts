@@ -52,7 +52,8 @@ export function fieldFingerprint(values: Correction, field: Field): string {
   return fingerprintOf(value === undefined ? NONE : cellOf(value));
 }
 
-export const sharingFingerprint = (serves: boolean) => fingerprintOf(cellOf(serves));
+export const sharingFingerprint = (serves: boolean) =>
+  fingerprintOf(cellOf(serves));
 
 export const floorContent = (floor: Floor | null | undefined) =>
   JSON.stringify([
@@ -74,7 +75,10 @@ export function teamFingerprints(team: TeamRecords): Map<string, string> {
     for (const [id, correction] of team.corrections[kind]) {
       for (const field of stampedFields(kind)) {
         if (field in correction && field !== 'updatedAt') {
-          fingerprints.set(fieldKey(kind, id, field), fieldFingerprint(correction, field));
+          fingerprints.set(
+            fieldKey(kind, id, field),
+            fieldFingerprint(correction, field),
+          );
         }
       }
     }

@@ -7,19 +7,17 @@ import {placesToGuessDoorsFor} from './applyTeamRecords';
 import type {TeamRecords} from './teamRecords';
 
 /** Puts a spot on the street side of each place that the team has left with no door. Run it when the map or the records change. */
-export function withGuessedDoors(city: OsmCity, team: TeamRecords): TeamRecords {
+export function withGuessedDoors(
+  city: OsmCity,
+  team: TeamRecords,
+): TeamRecords {
   const places = placesToGuessDoorsFor(city.records, team);
   const guessedDoors: TeamRecords['guessedDoors'] = new Map();
   if (places.length > 0) {
-    const map = mapAround(
-      places,
-      city.paths,
-      city.basemap,
-      city.info.bounds,
+    const map = mapAround(places, city.paths, city.basemap, city.info.bounds);
+    const streets = [...new Set(map.streets.map(({tags}) => tags.name!))].sort(
+      (a, b) => b.length - a.length,
     );
-    const streets = [
-      ...new Set(map.streets.map(({tags}) => tags.name!)),
-    ].sort((a, b) => b.length - a.length);
     places.forEach(({id, address}, at) => {
       const place = map.elements[at];
       const building = map.buildingOf(place);

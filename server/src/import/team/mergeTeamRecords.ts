@@ -2,7 +2,7 @@ import type {Bounds} from '@navmap/core';
 import {type CityRecords, groupBy} from '@navmap/engine';
 
 import {quoted, Row} from '../table/Row';
-import {applyTeamRecords} from './applyTeamRecords';
+import {correctedRecords} from './applyTeamRecords';
 import {
   INDOOR,
   skippedColumns,
@@ -176,7 +176,7 @@ function checkPlaces(overlay: Overlay, changed: Statement[]): void {
 
 /** A traveller who hears two doors by one name cannot choose between them. */
 function checkDoorNames(overlay: Overlay, changed: Statement[]): void {
-  const {map, team} = overlay;
+  const {team} = overlay;
   const named = changed.filter(
     ({subject: {kind, id}}) =>
       kind === 'entrance' &&
@@ -185,7 +185,7 @@ function checkDoorNames(overlay: Overlay, changed: Statement[]): void {
   if (named.length === 0) {
     return;
   }
-  const {entrances} = applyTeamRecords(map, team);
+  const {entrances} = correctedRecords(new Overlay(overlay.map, team));
   const doors = groupBy(entrances, ({id}) => id);
   const keyOf = (door: {placeId: string; name: string}) =>
     `${door.placeId}\n${door.name.toLowerCase()}`;

@@ -108,7 +108,8 @@ function recordRow(
   }
   const time = statedTime(row);
   const isOldTime =
-    !isUntouched && fingerprintOf(time ?? '') === marks.get('updatedAt')?.fingerprint;
+    !isUntouched &&
+    fingerprintOf(time ?? '') === marks.get('updatedAt')?.fingerprint;
   return {
     subject,
     stated,

@@ -4,12 +4,21 @@ import {stringify} from 'csv-stringify/sync';
 const NOT_TAKEN_AS_TEXT =
   /^'*(\s*[=+\-@＝＋－＠]|[\t\r]|[\d\s.,:/%()-]+(e[-+]?\d+)?$|(true|false)$)/i;
 
-const guardText = (text: string) =>
-  NOT_TAKEN_AS_TEXT.test(text) ? `'${text}` : text;
+/** A spreadsheet that splits at these starts a cell after them, whatever the quotes say. */
+const INNER_FORMULA = /([;\t\r\n])(?='*[\s"]*[=+\-@＝＋－＠])/g;
+const GUARDED_INNER_FORMULA = /([;\t\r\n])'(?='*[\s"]*[=+\-@＝＋－＠])/g;
 
-/** Takes off the apostrophe that `toSpreadsheetCsv` put in front. */
-export const unguardText = (cell: string) =>
-  cell.startsWith("'") && NOT_TAKEN_AS_TEXT.test(cell) ? cell.slice(1) : cell;
+const guardText = (text: string) =>
+  (NOT_TAKEN_AS_TEXT.test(text) ? "'" : '') +
+  text.replace(INNER_FORMULA, "$1'");
+
+/** Takes off the apostrophes that `toSpreadsheetCsv` put in. */
+export function unguardText(cell: string): string {
+  const text = cell.replace(GUARDED_INNER_FORMULA, '$1');
+  return text.startsWith("'") && NOT_TAKEN_AS_TEXT.test(text)
+    ? text.slice(1)
+    : text;
+}
 
 export type SpreadsheetRow = Record<string, string | number | null | undefined>;
 

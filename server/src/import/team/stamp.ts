@@ -44,6 +44,8 @@ export function marksIn(
   }
   return parts.map(part => {
     const [fingerprint, time = '0'] = part.split('t');
-    return fingerprint ? {fingerprint, changedAt: parseInt(time, HEX)} : undefined;
+    return fingerprint
+      ? {fingerprint, changedAt: parseInt(time, HEX)}
+      : undefined;
   });
 }

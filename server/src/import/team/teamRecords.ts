@@ -1,7 +1,13 @@
 import type {Access, Edition, Facility, IndoorMap, LatLng} from '@navmap/core';
 
 /** Facilities come first, as one that stands alone makes a place. */
-export const KINDS = ['facility', 'place', 'entrance', 'beacon'] as const;
+export const KINDS = [
+  'facility',
+  'place',
+  'entrance',
+  'beacon',
+  'closure',
+] as const;
 export type Kind = (typeof KINDS)[number];
 
 /** Everything that the team can say about a record of any kind. */
@@ -21,6 +27,8 @@ export interface Fields {
   note: string;
   accessibilityNote: string;
   announceText: string;
+  /** The last day on which a spot is closed, as `2027-01-31`. */
+  until: string;
   removed: boolean;
   updatedAt: string;
 }
@@ -62,6 +70,7 @@ export const copyOf = (team?: TeamRecords): TeamRecords => ({
     place: new Map(team?.corrections.place),
     entrance: new Map(team?.corrections.entrance),
     beacon: new Map(team?.corrections.beacon),
+    closure: new Map(team?.corrections.closure),
   },
   doorUsers: copyOfNested(team?.doorUsers),
   floors: copyOfNested(team?.floors),
@@ -89,6 +98,10 @@ export const FIELDS: Record<Kind, {all: Field[]; needed: Field[]}> = {
   beacon: {
     all: ['placeId', 'floor', 'lat', 'lng', 'announceText', 'removed'],
     needed: ['placeId', 'lat', 'lng', 'announceText'],
+  },
+  closure: {
+    all: ['floor', 'lat', 'lng', 'until', 'note', 'removed'],
+    needed: ['lat', 'lng', 'until'],
   },
 };
 

@@ -64,7 +64,8 @@ function nameOf(map: IndexedMap, site: Site, door: Door, hasMain: boolean) {
   return oneLine(door.shared ? `Building's ${words}` : capitalised(words));
 }
 
-const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
+const ORDINALS =
+  'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
 
 function rankWords(rank: number, count: number): string {
   const fromRight = count - 1 - rank;
@@ -89,7 +90,10 @@ function tellingWords(map: IndexedMap, site: Site, doors: Door[]): string[] {
   const points = doors.map(({node}) => node.point);
   const middle = boxCentre(boxOf(points));
   const inside = (site.building ?? site.element).point;
-  const outside = map.streetIndex.nearest(middle, FARTHEST_FACING_STREET_M)?.point;
+  const outside = map.streetIndex.nearest(
+    middle,
+    FARTHEST_FACING_STREET_M,
+  )?.point;
   const [from, to] = outside ? [outside, middle] : [middle, inside];
   const rightward = (at: number) =>
     points[at].x * (to.y - from.y) - points[at].y * (to.x - from.x);
@@ -101,14 +105,22 @@ function tellingWords(map: IndexedMap, site: Site, doors: Door[]): string[] {
 }
 
 /** One name for each of a place's doors, no two alike. */
-export function doorNames(map: IndexedMap, site: Site, doors: Door[]): string[] {
+export function doorNames(
+  map: IndexedMap,
+  site: Site,
+  doors: Door[],
+): string[] {
   const hasMain = doors.some(isMain);
   const names = doors.map(door => nameOf(map, site, door, hasMain));
   for (const alike of groupBy(names.keys(), at =>
     names[at].toLowerCase(),
   ).values()) {
     if (alike.length > 1) {
-      const positions = tellingWords(map, site, alike.map(at => doors[at]));
+      const positions = tellingWords(
+        map,
+        site,
+        alike.map(at => doors[at]),
+      );
       alike.forEach((at, rank) => (names[at] += `, ${positions[rank]}`));
     }
   }

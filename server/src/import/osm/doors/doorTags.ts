@@ -9,7 +9,8 @@ import {isOutOfUse, isPrivate, parseAccess, rampAccess} from '../tagValues';
 /** Any other kind is an exit, or an emergency, service, garage, staircase or home door. */
 const PUBLIC_KIND =
   /^(yes|main|main_entrance|entrance|secondary|secondary_entrance|side|shop|restaurant|office|gate)$/;
-const HOUSE_KIND = /^(yes|main|main_entrance|entrance|secondary|side|home|staircase)$/;
+const HOUSE_KIND =
+  /^(yes|main|main_entrance|entrance|secondary|side|home|staircase)$/;
 const ONLY_FOR_SOME = /^(exit|emergency|service|garage|staircase|home)$/;
 
 export const isStationDoor = ({railway}: Tags) =>
@@ -108,7 +109,9 @@ const OPENING_WORDS = {
 
 function openingWords(tags: Tags) {
   const opens = opensOf(tags);
-  return tags.door === 'revolving' ? 'Revolving door' : opens && OPENING_WORDS[opens];
+  return tags.door === 'revolving'
+    ? 'Revolving door'
+    : opens && OPENING_WORDS[opens];
 }
 
 export function doorNote(tags: Tags): string {

@@ -47,11 +47,19 @@ function asSeenFrom(site: Site, door: Entrance, shared: boolean) {
   };
 }
 
-function likelySpot(map: IndexedMap, {element, building, tags, category}: Site) {
+function likelySpot(
+  map: IndexedMap,
+  {element, building, tags, category}: Site,
+) {
   const outline = building ?? element;
   return outline.shape === 'node' || category === 'square'
     ? openAirSpot(map, element)
-    : streetSide(map, element, outline, streetOf(tags) ?? streetOf(outline.tags));
+    : streetSide(
+        map,
+        element,
+        outline,
+        streetOf(tags) ?? streetOf(outline.tags),
+      );
 }
 
 function approximateEntrance(map: IndexedMap, site: Site): Entrance {
@@ -75,7 +83,11 @@ export function entrancesOf(
       }
       const names = doorNames(map, site, doors);
       return doors.map(({node, shared}, at) =>
-        asSeenFrom(site, mappedEntrance(map, site.element.id, node, names[at]), shared),
+        asSeenFrom(
+          site,
+          mappedEntrance(map, site.element.id, node, names[at]),
+          shared,
+        ),
       );
     })
     .sort((a, b) => a.rank - b.rank)

@@ -1,4 +1,3 @@
-
 import {lowest, metresBetween} from '@navmap/engine';
 
 import type {OsmRelation} from '../extract';
@@ -19,7 +18,10 @@ export interface Door {
 function stationDoors(map: IndexedMap, sites: Sites, relations: OsmRelation[]) {
   const byId = new Map(
     map
-      .tagged('railway public_transport', tags => isStation(tags) || isStationDoor(tags))
+      .tagged(
+        'railway public_transport',
+        tags => isStation(tags) || isStationDoor(tags),
+      )
       .map(element => [element.id, element]),
   );
   const doors = new Map<Site | undefined, MapElement[]>();

@@ -1,4 +1,3 @@
-
 import {
   between,
   closestOn,
@@ -149,7 +148,11 @@ export function frontOf(
         metresBetween(onWall, house.point) * COST_PER_METRE_FROM_PLACE.area,
     );
   const spot = front && stepOutside(outline, front);
-  if (spot && metresBetween(spot, ahead) <= LONGEST_LINK_M && map.isClear(spot, ahead)) {
+  if (
+    spot &&
+    metresBetween(spot, ahead) <= LONGEST_LINK_M &&
+    map.isClear(spot, ahead)
+  ) {
     return {point: spot, street};
   }
   const point = streetSide(map, house, outline, street);

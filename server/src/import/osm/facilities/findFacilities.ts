@@ -97,7 +97,8 @@ function mentionsOf(
       add(mentionedRamp(element, tags), site);
     }
   }
-  for (const element of map.tagged('toilets:wheelchair',
+  for (const element of map.tagged(
+    'toilets:wheelchair',
     tags => tags['toilets:wheelchair'] === 'yes',
   )) {
     if (!sites.of(element) && isOpenToAll(element.tags)) {

@@ -44,7 +44,8 @@ export function mappedParking(map: IndexedMap): Finding[] {
       ? undefined
       : carParks.holding(element)[0];
   const found = map
-    .tagged('amenity capacity:disabled',
+    .tagged(
+      'amenity capacity:disabled',
       tags =>
         (hasSpaces(tags) || isReserved(tags)) &&
         !/^(bicycle|motorcycle)_/.test(tags.amenity ?? ''),

@@ -1,4 +1,3 @@
-
 import type {Tags} from '../extract';
 import type {MapElement} from '../indexed/MapElement';
 import type {IndexedMap} from '../indexed/IndexedMap';
@@ -16,7 +15,7 @@ const isSloped = ({incline = 'no'}: Tags) =>
   incline !== 'no' && parseFloat(incline) !== 0;
 
 function isRampWay(way: MapElement): boolean {
-const {tags, shape} = way;
+  const {tags, shape} = way;
   if (
     shape === 'node' ||
     !/^(footway|path|pedestrian|corridor)$/.test(tags.highway ?? '')

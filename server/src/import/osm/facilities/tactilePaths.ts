@@ -35,8 +35,7 @@ function settingWords(tags: Tags) {
 }
 
 const pathLength = (way: MapElement) =>
-  way.shape === 'line' && way.tags.highway !== 'steps' ? way.lengthM
-    : 0;
+  way.shape === 'line' && way.tags.highway !== 'steps' ? way.lengthM : 0;
 
 function tactileRun(run: MapElement[]): Finding {
   const paved = run.filter(({tags}) => isPaved(tags));
@@ -67,14 +66,16 @@ function tactileRun(run: MapElement[]): Finding {
 export function mappedTactilePaths(map: IndexedMap): Finding[] {
   const hasPavedNode = (way: MapElement) =>
     way.taggedNodes.some(({tags}) => isPaved(tags));
-  const pieces = map.tagged('tactile_paving highway footway cycleway path crossing').filter(element =>
-    isPaved(element.tags)
-      ? isOpenToAll(element.tags)
-      : // A crossing joins the paving on its two kerbs into one run.
-        element.shape === 'line' &&
-        isCrossing(element.tags) &&
-        hasPavedNode(element),
-  );
+  const pieces = map
+    .tagged('tactile_paving highway footway cycleway path crossing')
+    .filter(element =>
+      isPaved(element.tags)
+        ? isOpenToAll(element.tags)
+        : // A crossing joins the paving on its two kerbs into one run.
+          element.shape === 'line' &&
+          isCrossing(element.tags) &&
+          hasPavedNode(element),
+    );
   return connectedRuns(pieces)
     .filter(run => run.some(({tags}) => isPaved(tags)))
     .map(tactileRun);

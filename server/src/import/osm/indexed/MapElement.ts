@@ -14,7 +14,7 @@ import type {Tags} from '../extract';
 export interface NodeTable {
   x: Float64Array;
   y: Float64Array;
-  elements: Map<number, MapElement>;
+  elements: (MapElement | undefined)[];
 }
 
 /**
@@ -53,7 +53,9 @@ export class MapElement {
 
   get nodes(): number[] {
     const {nodeLists} = this;
-    return nodeLists.length === 1 ? nodeLists[0] : nodeLists[0].concat(...nodeLists.slice(1));
+    return nodeLists.length === 1
+      ? nodeLists[0]
+      : nodeLists[0].concat(...nodeLists.slice(1));
   }
 
   /** `nodeLists` as points, made anew each time. */
@@ -77,7 +79,7 @@ export class MapElement {
   get taggedNodes(): MapElement[] {
     const found: MapElement[] = [];
     for (const node of this.nodes) {
-      const element = this.table.elements.get(node);
+      const element = this.table.elements[node];
       if (element && !found.includes(element)) {
         found.push(element);
       }
@@ -94,7 +96,8 @@ export class MapElement {
 export function holds(area: MapElement, inner: MapElement): boolean {
   return (
     area.shape === 'area' &&
-    ((inner.shape === 'node' && area.nodeLists.some(ring => ring.includes(inner.nodes[0]))) ||
+    ((inner.shape === 'node' &&
+      area.nodeLists.some(ring => ring.includes(inner.nodes[0]))) ||
       ringsContain(area.parts, inner.point))
   );
 }

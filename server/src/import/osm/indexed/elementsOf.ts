@@ -35,20 +35,23 @@ export function elementsOf(
   const table: NodeTable = {
     x: nodes.lng.map(lng => plane.x(lng)),
     y: nodes.lat.map(lat => plane.y(lat)),
-    elements: new Map(),
+    elements: new Array(nodes.id.length),
   };
-  nodes.tags.forEach((tags, node) =>
-    table.elements.set(
-      node,
-      new MapElement(table, 'n', nodes.id[node], tags, 'node', [[node]]),
-    ),
-  );
-  const all = [...table.elements.values()];
+  const all: MapElement[] = [];
+  nodes.tags.forEach((tags, node) => {
+    const element = new MapElement(table, 'n', nodes.id[node], tags, 'node', [
+      [node],
+    ]);
+    table.elements[node] = element;
+    all.push(element);
+  });
   const surfaces = new Set<Tags>();
   for (const {id, tags, outer, inner} of areas) {
     if (!isLoop(tags)) {
       const rings = inner.length === 0 ? outer : [...outer, ...inner];
-      all.push(new MapElement(table, '', id, tags, 'area', rings, outer.length));
+      all.push(
+        new MapElement(table, '', id, tags, 'area', rings, outer.length),
+      );
       surfaces.add(tags);
     }
   }

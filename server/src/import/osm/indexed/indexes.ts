@@ -1,4 +1,3 @@
-
 import {
   boxArea,
   BoxIndex,
@@ -61,12 +60,18 @@ export class LineIndex {
     return {x: this.ends[2 * at], y: this.ends[2 * at + 1]};
   }
 
-  nearest(to: XY, withinM: number, accepts?: (line: MapElement) => boolean): NearestLine | undefined {
+  nearest(
+    to: XY,
+    withinM: number,
+    accepts?: (line: MapElement) => boolean,
+  ): NearestLine | undefined {
     for (let reach = FIRST_SEARCH_RADIUS_M; ; reach *= 2) {
       const radiusM = Math.min(reach, withinM);
       let best: NearestLine | undefined;
       for (const at of this.segments.around(to, radiusM)) {
-        if (accepts && !accepts(this.lines[at])) {continue;}
+        if (accepts && !accepts(this.lines[at])) {
+          continue;
+        }
         const point = closestOn(this.end(2 * at), this.end(2 * at + 1), to);
         const distanceM = metresBetween(point, to);
         if (distanceM < (best?.distanceM ?? radiusM)) {
@@ -85,7 +90,11 @@ export function closestOf(element: MapElement, to: XY): XY {
   let best = element.pointAt(element.nodeLists[0][0]);
   for (const nodes of element.nodeLists) {
     for (let at = 1; at < nodes.length; at++) {
-      const point = closestOn(element.pointAt(nodes[at - 1]), element.pointAt(nodes[at]), to);
+      const point = closestOn(
+        element.pointAt(nodes[at - 1]),
+        element.pointAt(nodes[at]),
+        to,
+      );
       best = metresBetween(point, to) < metresBetween(best, to) ? point : best;
     }
   }

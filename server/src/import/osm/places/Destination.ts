@@ -13,7 +13,12 @@ export interface Destination {
 export function plainPlace(
   map: IndexedMap,
   point: XY,
-  {id, name, address, category}: Pick<Place, 'id' | 'name' | 'address' | 'category'>,
+  {
+    id,
+    name,
+    address,
+    category,
+  }: Pick<Place, 'id' | 'name' | 'address' | 'category'>,
 ): Place {
   const {lat, lng} = map.latLng(point);
   return {

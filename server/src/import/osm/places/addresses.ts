@@ -1,7 +1,7 @@
 import {type Addresses, lowest, metresBetween} from '@navmap/engine';
 
 import type {OsmRelation, Tags} from '../extract';
-import type {IndexedMap} from '../indexed/IndexedMap';
+import {type IndexedMap, isBuilding} from '../indexed/IndexedMap';
 import {ElementIndex} from '../indexed/indexes';
 import type {MapElement} from '../indexed/MapElement';
 import {oneLine} from '../notes';
@@ -42,7 +42,10 @@ export class AddressBook {
     const streets = streetsByMember(relations);
     for (const element of map.tagged('addr:housenumber addr:full')) {
       const {tags} = element;
-      const address = addressOf(tags, streetOf(tags) ?? streets.get(element.id));
+      const address = addressOf(
+        tags,
+        streetOf(tags) ?? streets.get(element.id),
+      );
       if (address) {
         this.addresses.set(element, address);
       }
@@ -93,6 +96,9 @@ export class AddressBook {
       points[2 * at] = lng;
       points[2 * at + 1] = lat;
     });
-    return {labels: [...this.addresses.values()], points};
+    const ofBuilding = Uint8Array.from(this.addressed, ({shape, tags}) =>
+      Number(shape === 'area' && isBuilding(tags)),
+    );
+    return {labels: [...this.addresses.values()], points, ofBuilding};
   }
 }

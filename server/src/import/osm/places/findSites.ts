@@ -1,11 +1,5 @@
 import {boundsContain, type Bounds} from '@navmap/core';
-import {
-  BoxIndex,
-  groupBy,
-  lowest,
-  metresBetween,
-  widened,
-} from '@navmap/engine';
+import {groupBy, lowest, metresBetween, widened} from '@navmap/engine';
 
 import type {Tags} from '../extract';
 import {holds, type MapElement} from '../indexed/MapElement';
@@ -69,10 +63,11 @@ function rankOf({element, building}: Site): number {
 
 /** One school is often mapped three times: as its grounds, its building and a node. */
 function isTwin(kept: Site, other: Site): boolean {
+  if (rankOf(kept) >= rankOf(other)) {
+    return false;
+  }
   const uses = [useOf(kept.tags), useOf(other.tags)];
   return (
-    kept.name === other.name &&
-    rankOf(kept) < rankOf(other) &&
     (uses[0] === uses[1] || uses.includes(undefined)) &&
     (other.building === kept.element ||
       holds(kept.element, other.element) ||
@@ -81,10 +76,10 @@ function isTwin(kept: Site, other: Site): boolean {
 }
 
 function withoutTwins(sites: Site[]): Site[] {
-  const index = new BoxIndex(sites, site => site.element.box);
+  const namesakes = groupBy(sites, site => site.name);
   return sites.filter(site => {
-    const kept = index
-      .touching((site.building ?? site.element).box)
+    const kept = namesakes
+      .get(site.name)!
       .filter(other => isTwin(other, site))
       .sort((a, b) => rankOf(a) - rankOf(b));
     // Grounds with several buildings of the same name are a place of their own.

@@ -36,13 +36,16 @@ function callsByMember(relations: OsmRelation[]): Map<string, Call[]> {
   const calls = relations
     .filter(({tags}) => /^(bus|trolleybus|tram)$/.test(tags.route ?? ''))
     .flatMap(route => {
-      const stops = route.members.filter(({role}) => /stop|platform/.test(role));
+      const stops = route.members.filter(({role}) =>
+        /stop|platform/.test(role),
+      );
       // The older way of mapping holds both directions in one route.
       const isOneWay = !route.members.some(({role}) => /ward/.test(role));
       return stops.map(({type, id, role}, at) => ({
         id: type[0] + id,
         route,
-        boards: isOneWay && !role.endsWith('exit_only') && at < stops.length - 1,
+        boards:
+          isOneWay && !role.endsWith('exit_only') && at < stops.length - 1,
       }));
     });
   return groupBy(calls, ({id}) => id);
@@ -50,7 +53,10 @@ function callsByMember(relations: OsmRelation[]): Map<string, Call[]> {
 
 function modesOf(tags: Tags, calls: Call[]): Set<Mode> {
   const modes = new Set(calls.map(({route}) => modeOf(route.tags)));
-  if (tags.highway === 'bus_stop' || [tags.bus, tags.trolleybus].includes('yes')) {
+  if (
+    tags.highway === 'bus_stop' ||
+    [tags.bus, tags.trolleybus].includes('yes')
+  ) {
     modes.add('bus');
   }
   if (tags.railway === 'tram_stop' || tags.tram === 'yes') {
@@ -118,7 +124,8 @@ export function findStops(map: IndexedMap, relations: OsmRelation[]): Stop[] {
       lowest(
         near.filter(stop =>
           isHalt(part)
-            ? (stop.tags.name ?? part.tags.name) === (part.tags.name ?? stop.tags.name)
+            ? (stop.tags.name ?? part.tags.name) ===
+              (part.tags.name ?? stop.tags.name)
             : gapM(stop) <= BESIDE_POLE_M,
         ),
         gapM,
@@ -133,7 +140,14 @@ export function findStops(map: IndexedMap, relations: OsmRelation[]): Stop[] {
     } else {
       const {tags} = part;
       const isOnRoad = isHalt(part);
-      stops.push({element: part, isOnRoad, tags, modes, calls: [...own], destinations: []});
+      stops.push({
+        element: part,
+        isOnRoad,
+        tags,
+        modes,
+        calls: [...own],
+        destinations: [],
+      });
     }
   }
   return stops

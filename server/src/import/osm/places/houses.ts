@@ -79,7 +79,9 @@ class HouseFinder {
     }));
     if (doors.length > 0) {
       const names = doorNames(map, site, doors);
-      return doors.map(({node}, at) => mappedEntrance(map, id, node, names[at]));
+      return doors.map(({node}, at) =>
+        mappedEntrance(map, id, node, names[at]),
+      );
     }
     const outline = building ?? element;
     const {point, street} =
@@ -95,7 +97,12 @@ class HouseFinder {
     const id = `${element.id}-address`;
     const category = 'address';
     const building = map.buildingOf(element);
-    const place = plainPlace(map, element.point, {id, name, address: name, category});
+    const place = plainPlace(map, element.point, {
+      id,
+      name,
+      address: name,
+      category,
+    });
     place.buildingId = building?.id ?? null;
     if (element === building) {
       place.access = parseAccess(tags.wheelchair);
@@ -128,8 +135,15 @@ export function findHouses(
     if (!byAddress.has(name)) {
       byAddress.set(name, []);
       houses.push({
-        place: plainPlace(map, point, {id, name, address: name, category: 'address'}),
-        entrances: [guessedEntrance(map, id, 'Entrance', openAirSpot(map, {point}))],
+        place: plainPlace(map, point, {
+          id,
+          name,
+          address: name,
+          category: 'address',
+        }),
+        entrances: [
+          guessedEntrance(map, id, 'Entrance', openAirSpot(map, {point})),
+        ],
       });
     }
   }

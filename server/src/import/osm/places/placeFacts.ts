@@ -35,7 +35,10 @@ export function otherNamesOf(name: string, ...tagSets: Tags[]) {
 
 function phoneOf(tags: Tags) {
   const numbers =
-    tags.phone ?? tags['contact:phone'] ?? tags.mobile ?? tags['contact:mobile'];
+    tags.phone ??
+    tags['contact:phone'] ??
+    tags.mobile ??
+    tags['contact:mobile'];
   // Other text, such as "ask at the desk", cannot be dialled.
   return /^\s*(\+?[\d(][\d ()./-]{2,}\d)\s*([;,]|$)/.exec(numbers ?? '')?.[1];
 }

@@ -21,17 +21,31 @@ function sideWords(map: IndexedMap, {element, isOnRoad}: Stop): string {
     : `${compassPoint(bearingBetween(nearest.point, element.point))} side of ${street}`;
 }
 
-export function stopPlace(map: IndexedMap, stop: Stop): Destination {
+export function stopPlace(
+  map: IndexedMap,
+  stop: Stop,
+  cityName: string,
+): Destination {
   const {element, tags, modes, isOnRoad, destinations} = stop;
   const mode = modes.has('tram') ? 'tram' : 'bus';
   const noun = capitalised(`${mode} stop`);
   const id = `${element.id}-stop`;
   const name = oneLine(tags.name ?? noun);
-  const letter = tags.local_ref && !name.endsWith(` ${tags.local_ref}`) && `stop ${tags.local_ref}`;
-  const address = capitalised([letter, sideWords(map, stop)].filter(Boolean).join(', '));
+  const letter =
+    tags.local_ref &&
+    !name.endsWith(` ${tags.local_ref}`) &&
+    `stop ${tags.local_ref}`;
+  const address = capitalised(
+    [letter, sideWords(map, stop)].filter(Boolean).join(', '),
+  );
   const floor = floorOf(tags);
   const place = {
-    ...plainPlace(map, element.point, {id, name, address, category: `${mode}_stop`}),
+    ...plainPlace(map, element.point, {
+      id,
+      name,
+      address,
+      category: `${mode}_stop`,
+    }),
     ...accessFields(parseAccess(tags.wheelchair)),
     accessibilityNote: noteOf(
       modes.size > 1 && 'Buses stop here too',
@@ -40,7 +54,13 @@ export function stopPlace(map: IndexedMap, stop: Stop): Destination {
     ...known({
       floor: floor ?? undefined,
       otherNames: otherNamesOf(name, tags),
-      towards: tags.towards ?? towardsOf(destinations.filter(to => to !== name)),
+      towards:
+        tags.towards ??
+        towardsOf(
+          destinations
+            .map(to => to.replace(`${cityName}, `, ''))
+            .filter(to => to !== name && to !== `${cityName} ${name}`),
+        ),
     }),
   };
   const spot = guessedEntrance(map, id, noun, element.point);

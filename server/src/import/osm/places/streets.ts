@@ -23,8 +23,13 @@ const SAME_STREET_M = 250;
 export function streetLines(map: IndexedMap): Streets {
   const {streets} = map;
   return {
-    names: streets.flatMap(({nodeLists, tags}) => nodeLists.map(() => tags.name!)),
-    ...packLines(map, streets.flatMap(({nodeLists}) => nodeLists)),
+    names: streets.flatMap(({nodeLists, tags}) =>
+      nodeLists.map(() => tags.name!),
+    ),
+    ...packLines(
+      map,
+      streets.flatMap(({nodeLists}) => nodeLists),
+    ),
   };
 }
 
@@ -36,7 +41,12 @@ function streetOf(map: IndexedMap, pieces: MapElement[]): Destination {
   const otherNames = otherNamesOf(name, ...pieces.map(({tags}) => tags));
   return {
     place: {
-      ...plainPlace(map, middle.point, {id, name, address: '', category: 'street'}),
+      ...plainPlace(map, middle.point, {
+        id,
+        name,
+        address: '',
+        category: 'street',
+      }),
       ...known({otherNames}),
     },
     entrances: [

@@ -1,0 +1,168 @@
+import {isStop, type LocalPlane, type Place} from '@navmap/core';
+
+import {forEachInSteps} from '../steps';
+import {nameKeys, withoutSkipped} from './abbreviations';
+import {wordsFor} from './kinds';
+import {NameIndex} from './NameIndex';
+import {metresOn, nearness, type Ranking} from './Ranking';
+import {WordIndex} from './WordIndex';
+import {isUnspaced, wordsOf} from './words';
+
+/** What a text scores as a whole name. Word by word, it scores its fit, from 0 to 1. */
+export const WHOLE = {
+  name: 10,
+  otherName: 8,
+  mistyped: 1.25,
+  shortMistyped: 0.85,
+};
+export const BONUS = {
+  atTheSpot: 0.3,
+  /** For a name that the text covers fully: "Theater Aachen" over "Theater Aachen Box Office". */
+  coverage: 0.15,
+  wordsInARow: 0.1,
+  /** What is named after a street comes after it, and a stop after what it is named for. */
+  namesake: 0.35,
+};
+const FIELD_WEIGHT = {name: 1, otherNames: 0.85, category: 0.8, address: 0.55};
+const MOST_WORDS = 16;
+/** In a name this long, one wrong character is a typo. */
+const SHORTEST_FORGIVEN = {unspaced: 3, name: 3, surely: 5};
+
+export type Findable = Pick<
+  Place,
+  'name' | 'otherNames' | 'category' | 'address' | 'standalone' | 'lat' | 'lng'
+>;
+
+/** Whether the text is the whole name of something, even of what the ranking does not accept. */
+export type Naming = 'exact' | 'mistyped' | 'none';
+
+function* indexNames(items: readonly Findable[]) {
+  const [names, otherNames] = [new NameIndex(), new NameIndex()];
+  const firstKeys: string[] = [];
+  yield* forEachInSteps(items, (item, at) => {
+    const keys = nameKeys(wordsOf(item.name));
+    firstKeys.push(keys[0] ?? '');
+    // A stand-alone facility's name is ours, so a bare "Toilet" is no better a match than a nearer one.
+    if (!item.standalone) {
+      keys.forEach(key => names.add(key, at));
+    }
+    for (const other of item.otherNames ?? []) {
+      // "Rewe" names the nearer "Rewe City" as much as a shop that is called just that.
+      const index = item.name
+        .toLowerCase()
+        .startsWith(`${other.toLowerCase()} `)
+        ? names
+        : otherNames;
+      nameKeys(wordsOf(other)).forEach(key => index.add(key, at));
+    }
+  });
+  return {names, otherNames, firstKeys};
+}
+
+/** Gives a function that offers a ranking everything that has all of a text's words, or is named by it. */
+export function* buildTextSearch<T extends Findable>(items: readonly T[]) {
+  const {names, otherNames, firstKeys} = yield* indexNames(items);
+  const fields = [
+    [yield* WordIndex.of(items, item => item.name), FIELD_WEIGHT.name],
+    [
+      yield* WordIndex.of(items, item => item.otherNames?.join(' ') ?? ''),
+      FIELD_WEIGHT.otherNames,
+    ],
+    [
+      yield* WordIndex.of(items, item => item.category, wordsFor),
+      FIELD_WEIGHT.category,
+    ],
+    [yield* WordIndex.of(items, item => item.address), FIELD_WEIGHT.address],
+  ] as const;
+
+  /** For each item, how many of the words it has, and the sum of their fits. */
+  function matchWords(words: string[]) {
+    const counts = new Uint8Array(items.length);
+    const totals = new Float32Array(items.length);
+    const fits = new Float32Array(items.length);
+    for (const word of words) {
+      fits.fill(0);
+      for (const [index, weight] of fields) {
+        index.match(word, (matches, fit) => {
+          for (const at of matches) {
+            const gain = fit * weight - fits[at];
+            if (gain > 0) {
+              counts[at] += fits[at] === 0 ? 1 : 0;
+              totals[at] += gain;
+              fits[at] += gain;
+            }
+          }
+        });
+      }
+    }
+    return {counts, totals};
+  }
+
+  return (
+    allWords: string[],
+    plane: LocalPlane,
+    ranking: Ranking<T>,
+  ): Naming => {
+    const offer = (at: number, score: number) =>
+      ranking.offer(
+        items[at],
+        score + BONUS.atTheSpot * nearness(metresOn(plane, items[at])),
+      );
+    const offerNamed = (found: number[], score: number) => {
+      for (const at of found) {
+        const rank =
+          items[at].category === 'street' ? 1 : isStop(items[at]) ? -1 : 0;
+        offer(
+          at,
+          score +
+            BONUS.namesake *
+              (score > WHOLE.mistyped ? rank : Math.max(rank, 0)),
+        );
+      }
+      return found.length > 0;
+    };
+
+    const keys = nameKeys(allWords);
+    const [typed] = keys;
+    const isNamed = [
+      offerNamed(names.named(keys), WHOLE.name),
+      offerNamed(otherNames.named(keys), WHOLE.otherName),
+    ].includes(true);
+    const mistyped =
+      typed.length < SHORTEST_FORGIVEN.surely
+        ? WHOLE.shortMistyped
+        : WHOLE.mistyped;
+    const isNearlyNamed =
+      !isNamed &&
+      typed.length >= SHORTEST_FORGIVEN.name &&
+      [
+        offerNamed(names.nearlyNamed(keys), mistyped),
+        offerNamed(otherNames.nearlyNamed(keys), mistyped - BONUS.wordsInARow),
+      ].includes(true);
+
+    const words = withoutSkipped(allWords).slice(0, MOST_WORDS);
+    const {counts, totals} = matchWords(words);
+    const nameBonus = (at: number) =>
+      firstKeys[at].includes(typed)
+        ? BONUS.wordsInARow +
+          (items[at].standalone
+            ? 0
+            : (BONUS.coverage * typed.length) / firstKeys[at].length)
+        : 0;
+    const offerHaving = (wordCount: number) => {
+      for (let at = 0; at < items.length; at++) {
+        if (counts[at] >= wordCount) {
+          offer(at, totals[at] / words.length + nameBonus(at));
+        }
+      }
+    };
+    offerHaving(words.length);
+    if (
+      ranking.top.length === 0 &&
+      words.filter(isUnspaced).length >= SHORTEST_FORGIVEN.unspaced
+    ) {
+      offerHaving(words.length - 1);
+    }
+    return isNamed ? 'exact' : isNearlyNamed ? 'mistyped' : 'none';
+  };
+}

@@ -1,0 +1,31 @@
+/** Work that pauses every few milliseconds, so that a server can answer requests meanwhile. */
+export type Steps<T> = Generator<void, T>;
+
+const ITEMS_PER_STEP = 500;
+
+export function atOnce<T>(steps: Steps<T>): T {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) {
+      return step.value;
+    }
+  }
+}
+
+export function* forEachInSteps<T>(
+  items: readonly T[],
+  visit: (item: T, at: number) => void,
+): Steps<void> {
+  for (let at = 0; at < items.length; at++) {
+    if (at % ITEMS_PER_STEP === 0) {
+      yield;
+    }
+    visit(items[at], at);
+  }
+}
+
+export function addTo<K, V>(groups: Map<K, V[]>, key: K, value: V): void {
+  if (!groups.get(key)?.push(value)) {
+    groups.set(key, [value]);
+  }
+}
