@@ -115,7 +115,121 @@ test('a place says whether its building has an indoor map', () => {
 
 test('a city with no records answers with empty lists', () => {
   const empty = directoryOf({});
-  expect(empty.search({q: 'a'})).toEqual([]);
+  expect(empty.search({q: 'a'}).places).toEqual([]);
   expect(empty.facilities(BOX)).toEqual([]);
   expect(empty.beacons(HERE)).toEqual([]);
+});
+
+describe("a place's own access", () => {
+  const opened = (access: string, doors: object[]) =>
+    directoryOf({
+      places: [place('p', 'Shop', {access})],
+      entrances: doors.map((fields, at) =>
+        door(`d${at}`, 'p', {...east(5), ...fields}),
+      ),
+      facilities: [facility('wc', 'p', 'toilet', {access: 'yes'})],
+    });
+  const [yes, limited, no] = ['yes', 'limited', 'no'].map(access => ({access}));
+
+  test.each([
+    ['no', [{}, yes, {shared: true}], ['no', 'yes', 'no']],
+    ['no', [{approximate: true}], ['no']],
+    ['yes', [{}], ['yes']],
+    ['limited', [{approximate: true}], ['limited']],
+    ['limited', [yes], ['limited']],
+    ['yes', [limited], ['limited']],
+    ['yes', [no], ['no']],
+    ['yes', [{shared: true}], ['unknown']],
+    ['yes', [{}, {}], ['unknown', 'unknown']],
+  ])('%s with doors %j makes them %j', (access, doors, expected) => {
+    const {entrances} = opened(access, doors).place('p');
+    expect(entrances.map(one => one.access)).toEqual(expected);
+  });
+
+  test.each([
+    [[{}], {id: 'd0', fromPlace: true}],
+    [[{approximate: true}], {id: 'd0', fromPlace: true, approximate: true}],
+    [[{}, {}], {id: 'p-place', fromPlace: true, approximate: true}],
+    [[{shared: true}], {id: 'p-place', fromPlace: true, approximate: true}],
+    [
+      [no],
+      {
+        id: 'p-place',
+        fromPlace: true,
+        approximate: true,
+        wayInNotAccessible: true,
+      },
+    ],
+    [[yes, {}], {id: 'd0'}],
+  ])('with doors %j it is on the map once, as %j', (doors, expected) => {
+    const drawn = opened('yes', doors)
+      .facilities(BOX)
+      .filter(({type, accessible}) => type === 'entrance' && accessible)
+      .map(({id, fromPlace, approximate, wayInNotAccessible}) => ({
+        id,
+        fromPlace,
+        approximate,
+        wayInNotAccessible,
+      }));
+    expect(drawn).toEqual([expected]);
+  });
+
+  test.each([
+    ['limited', [no], true],
+    ['no', [{approximate: true}], true],
+    ['no', [yes], undefined],
+    ['unknown', [no, {}], undefined],
+  ])(
+    'a toilet in a place marked %s with doors %j is cut off: %s',
+    (access, doors, isCutOff) => {
+      const city = opened(access, doors);
+      const toilet = city.facilities(BOX).find(({id}) => id === 'wc');
+      expect(toilet.wayInNotAccessible).toBe(isCutOff);
+      expect(city.search({q: 'accessible toilet'}).places).toHaveLength(
+        isCutOff ? 0 : 1,
+      );
+    },
+  );
+});
+
+test('surroundings has each place once, at its best door, and no house is in any list', () => {
+  const city = directoryOf({
+    places: [
+      place('shop', 'Shop', {floor: -2}),
+      place('house', 'Markt 1', {category: 'address', access: 'yes'}),
+    ],
+    entrances: [
+      door('side', 'shop'),
+      door('level', 'shop', {...east(9), access: 'yes'}),
+      door('home', 'house', {access: 'yes'}),
+    ],
+    crossings: [{id: 'x', kind: 'zebra', ...east(30)}],
+  });
+  expect(city.surroundings(BOX)).toMatchObject({
+    places: [{id: 'shop', entranceId: 'level', floor: -2, ...east(9)}],
+    crossings: [{id: 'x'}],
+  });
+  expect(ids(city.facilities(BOX))).toEqual(['side', 'level']);
+  expect(ids(city.nearby({...HERE, radius: 50}).places)).toEqual(['shop']);
+});
+
+test('a place is open by the clock at the time of asking, and unknown where its hours cannot be read', () => {
+  let clock = 0;
+  const city = directoryOf(
+    {
+      places: ['mornings', 'ask', undefined].map(hours =>
+        place(`${hours}`, 'P', {openingHours: hours}),
+      ),
+    },
+    {
+      now: () => clock,
+      readHours: hours =>
+        hours === 'ask' ? null : at => (at < 12 ? 'open' : 'shut'),
+    },
+  );
+  const states = () =>
+    ['mornings', 'ask', 'undefined'].map(id => city.place(id).openNow);
+  expect(states()).toEqual(['open', 'unknown', undefined]);
+  clock = 13;
+  expect(states()[0]).toBe('shut');
 });

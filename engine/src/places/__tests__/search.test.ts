@@ -32,9 +32,17 @@ describe('searching by text', () => {
     'H&M',
     'C.A.R.L. Hörsaal',
     'St.Pauli',
+    "Saint Anne's Hospital",
+    'Hart & Finch',
+    'Fish and Chips',
+    'The Old Mill',
+    'Abbey Road Studios',
+    'Aachen Hauptbahnhof',
+    'Kölner Straße',
+    'Pontstraße',
   ];
   const directory = directoryOf({places: names.map(name => place(name, name))});
-  const first = (q: string) => directory.search({q})[0]?.name;
+  const first = (q: string) => directory.search({q}).places[0]?.name;
 
   test.each([
     ['THEATER aachen', 'Theater Aachen'],
@@ -65,6 +73,18 @@ describe('searching by text', () => {
     ['c.a.r.l', 'C.A.R.L. Hörsaal'],
     ['st pauli', 'St.Pauli'],
     ['h & m', 'H&M'],
+    ['St Annes Hospital', "Saint Anne's Hospital"],
+    ['st annes', "Saint Anne's Hospital"],
+    ['sankt pauli', 'St.Pauli'],
+    ['hart and finch', 'Hart & Finch'],
+    ['fish & chips', 'Fish and Chips'],
+    ['old mill', 'The Old Mill'],
+    ['the city library', 'City Library'],
+    ['abbey rd', 'Abbey Road Studios'],
+    ['hbf', 'Aachen Hauptbahnhof'],
+    ['Kölnerstr.', 'Kölner Straße'],
+    ['Pont Strasse', 'Pontstraße'],
+    ['Pontstrawe', 'Pontstraße'],
   ])('"%s" finds %s', (text, name) => {
     expect(first(text)).toBe(name);
   });
@@ -93,7 +113,7 @@ describe('searching by text', () => {
   test.each(['zoo', 'theater zoo', 'thxxter', '!!!', '\u0301', 'constructor'])(
     '"%s" finds nothing',
     text => {
-      expect(directory.search({q: text})).toEqual([]);
+      expect(directory.search({q: text}).places).toEqual([]);
     },
   );
 
@@ -104,7 +124,7 @@ describe('searching by text', () => {
         const found = directoryOf({places: [place('p', name)]}).search({
           q: name,
         });
-        expect(ids(found)).toEqual(['p']);
+        expect(ids(found.places)).toEqual(['p']);
       }),
       {seed: 1, numRuns: 300},
     );
@@ -123,13 +143,14 @@ describe('the order of results', () => {
   });
 
   test('the nearer of two like matches comes first', () => {
-    const from = position => ids(directory.search({q: 'bakery'}, position));
+    const from = position =>
+      ids(directory.search({q: 'bakery', ...position}).places);
     expect(from(HERE)).toEqual(['near', 'far']);
     expect(from(east(2900))).toEqual(['far', 'near']);
   });
 
   test('an exact name wins however far away, and a name beats an address', () => {
-    expect(ids(directory.search({q: 'moon'}, HERE))).toEqual([
+    expect(ids(directory.search({q: 'moon', ...HERE}).places)).toEqual([
       'exact',
       'near',
       'street',
@@ -137,9 +158,11 @@ describe('the order of results', () => {
   });
 
   test('a kind of place and an address are found, but not another house number', () => {
-    expect(ids(directory.search({q: 'fast food'}))).toEqual(['kind']);
-    expect(ids(directory.search({q: 'moon street 113'}))).toEqual(['street']);
-    expect(directory.search({q: 'moon street 118'})).toEqual([]);
+    expect(ids(directory.search({q: 'fast food'}).places)).toEqual(['kind']);
+    expect(ids(directory.search({q: 'moon street 113'}).places)).toEqual([
+      'street',
+    ]);
+    expect(directory.search({q: 'moon street 118'}).places).toEqual([]);
   });
 
   test('stand-alone toilets come nearest first, whatever their names', () => {
@@ -156,7 +179,7 @@ describe('the order of results', () => {
         facility(name, `${metres}`, 'toilet'),
       ),
     }).search({q: 'toilet'});
-    expect(ids(found)).toEqual(['140', '200', '900']);
+    expect(ids(found.places)).toEqual(['140', '200', '900']);
   });
 
   test('of many matches, the nearest are kept', () => {
@@ -164,7 +187,9 @@ describe('the order of results', () => {
       place(`p${n}`, 'Kiosk', east(n * 10)),
     );
     const found = directoryOf({places: places.toReversed()}).search({q: 'kio'});
-    expect(ids(found)).toEqual(ids(places.slice(0, LIMITS.searchResults)));
+    expect(ids(found.places)).toEqual(
+      ids(places.slice(0, LIMITS.searchResults)),
+    );
   });
 });
 
@@ -198,6 +223,6 @@ describe('searching by category', () => {
     [{category: 'zoo'}, []],
     [{category: '', q: ' '}, ['pub', 'cafe', 'wc', 'bay']],
   ])('%j lists %j', (query, expected) => {
-    expect(ids(directory.search({...query}, HERE))).toEqual(expected);
+    expect(ids(directory.search({...query, ...HERE}).places)).toEqual(expected);
   });
 });

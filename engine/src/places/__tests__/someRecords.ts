@@ -1,6 +1,7 @@
 import {moved} from '@navmap/core';
 
 import {createDirectory} from '../createDirectory';
+import {withPlaceAccess} from '../withPlaceAccess';
 
 export const HERE = {lat: 50.7766, lng: 6.0837};
 export const east = (metres: number) => moved(HERE, 90, metres);
@@ -33,9 +34,9 @@ export const facility = (
   fields = {},
 ) => record({id, placeId, type, editions: ['blind', 'wheelchair'], ...fields});
 
-export const directoryOf = (records: any) =>
+export const directoryOf = (records: any, options = {}) =>
   createDirectory(
-    {
+    withPlaceAccess({
       places: [],
       entrances: [],
       facilities: [],
@@ -44,8 +45,9 @@ export const directoryOf = (records: any) =>
       closures: [],
       indoorMaps: [],
       ...records,
-    },
+    }),
     HERE,
+    options,
   );
 
 export const ids = (records: {id: string}[]) => records.map(({id}) => id);

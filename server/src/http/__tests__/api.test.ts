@@ -14,7 +14,7 @@ import {
   townFile,
   writeFile,
 } from '../../__tests__/testServer';
-import {importFiles} from '../../import/importFiles';
+import {importFiles} from '../../updates/importFiles';
 
 const AT = 'lat=31.23&lng=121.47';
 const boxOf = (sideM: number) =>
@@ -196,7 +196,7 @@ describeOnEachDatabase('the API', engine => {
 
   test('the OpenAPI document has every call, with its parameters', async () => {
     const {paths} = (await call('GET /openapi.json')).body;
-    expect(Object.values(paths).flatMap(Object.keys)).toHaveLength(21);
+    expect(Object.values(paths).flatMap(Object.keys)).toHaveLength(22);
     expect(
       paths['/places'].get.parameters.map(({name}) => name).sort(),
     ).toEqual(['category', 'edition', 'lat', 'lng', 'q']);

@@ -1,4 +1,10 @@
-import type {Beacon, Entrance, Facility, Place} from '@navmap/core';
+import {
+  type Beacon,
+  type Entrance,
+  type Facility,
+  isHouseOrStreet,
+  type Place,
+} from '@navmap/core';
 import type {CityRecords, Closure} from '@navmap/engine';
 import {DateTime} from 'luxon';
 
@@ -117,7 +123,7 @@ function placeOf(overlay: Overlay, id: string): Place | undefined {
       };
 }
 
-/** A record for each place that the door serves. The one that tells the door as it is comes first. */
+/** A record for each place that the door serves. The one that tells the door as it is comes first, and a house's last. */
 function entrancesAt(
   overlay: Overlay,
   id: string,
@@ -126,7 +132,8 @@ function entrancesAt(
 ): Entrance[] {
   const {corrections} = overlay.team;
   const correction = corrections.entrance.get(id);
-  const isLowered = ({access}: Entrance) => Number(access !== door.access);
+  const rankOf = ({access, placeId}: Entrance) =>
+    isHouseOrStreet(places.get(placeId)!) ? 2 : Number(access !== door.access);
   return overlay
     .usersOf(id)
     .filter(placeId => places.has(placeId))
@@ -149,7 +156,7 @@ function entrancesAt(
         ...(shared && asSharedDoor(door, places.get(placeId)!.access)),
       };
     })
-    .sort((a, b) => isLowered(a) - isLowered(b));
+    .sort((a, b) => rankOf(a) - rankOf(b));
 }
 
 /** The map's spots by place, for the places that have not been moved. */

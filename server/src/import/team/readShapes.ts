@@ -6,6 +6,7 @@ import {oneLine} from '../osm/notes';
 import {BOTTOM_TO_TOP} from '../osm/recordRules';
 import {isGarbled, type Row} from '../table/Row';
 import {INDOOR} from './columns';
+import {unguardText} from './spreadsheetCsv';
 import {STAMP} from './stamp';
 
 const MAX_NAME_LENGTH = 200;
@@ -176,7 +177,7 @@ export function shapesIn(json: string, file: string, source = file): Shape[] {
 
 export const shapesInRow = (row: Row) =>
   shapesIn(
-    row.required(INDOOR.column),
+    unguardText(row.required(INDOOR.column)),
     row.header.file,
     `${row.header.file}, row ${row.number}, column ${INDOOR.column}`,
   );

@@ -4,9 +4,9 @@ import {stringify} from 'csv-stringify/sync';
 const NOT_TAKEN_AS_TEXT =
   /^'*(\s*[=+\-@＝＋－＠]|[\t\r]|[\d\s.,:/%()-]+(e[-+]?\d+)?$|(true|false)$)/i;
 
-/** A spreadsheet that splits at these starts a cell after them, whatever the quotes say. */
-const INNER_FORMULA = /([;\t\r\n])(?='*[\s"]*[=+\-@＝＋－＠])/g;
-const GUARDED_INNER_FORMULA = /([;\t\r\n])'(?='*[\s"]*[=+\-@＝＋－＠])/g;
+/** A spreadsheet that splits at semicolons starts a cell after each, whatever the quotes say. */
+const INNER_FORMULA = /(;)(?='*[\s"]*[=+\-@＝＋－＠])/g;
+const GUARDED_INNER_FORMULA = /(;)'(?='*[\s"]*[=+\-@＝＋－＠])/g;
 
 const guardText = (text: string) =>
   (NOT_TAKEN_AS_TEXT.test(text) ? "'" : '') +

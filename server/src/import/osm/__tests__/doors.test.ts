@@ -215,8 +215,8 @@ describe("doors' names", () => {
 
   it('never read alike', () => {
     expect(names(door(10), door(20))).toEqual([
-      'Entrance on High Street, west door',
-      'Entrance on High Street, east door',
+      'Entrance on High Street, left-hand door',
+      'Entrance on High Street, right-hand door',
     ]);
     expect(
       names(
@@ -224,7 +224,7 @@ describe("doors' names", () => {
         door(20, {ref: 'A'}),
         door(30, {ref: 'A'}),
       )[1],
-    ).toBe('Entrance A, 2 of 3 from the west');
+    ).toBe('Entrance A, middle door');
   });
 });
 

@@ -54,7 +54,7 @@ describe('toilets', () => {
     );
   });
 
-  it('puts floor, fee, key and hours in the note', () => {
+  it('keeps floor and hours as data, and puts fee and key in the note', () => {
     const tags = {
       level: '-1',
       fee: 'yes',
@@ -68,7 +68,8 @@ describe('toilets', () => {
       {
         placeId: 'w1',
         floor: -1,
-        note: 'Floor minus 1. Fee: 1 EUR. Opens with a Euro key. Open Monday to Friday 08:00 to 18:00; public holidays closed.',
+        note: 'Fee: 1 EUR. Opens with a Euro key.',
+        openingHours: tags.opening_hours,
       },
     ]);
   });

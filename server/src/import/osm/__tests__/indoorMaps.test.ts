@@ -52,3 +52,35 @@ it('makes no plan of a building with only a lift, or of rooms with no level', ()
   });
   expect(indoorMaps).toEqual([]);
 });
+
+it('gives a station every floor within its grounds, the ground floor included', () => {
+  const hall = (west: number, tags: Tags) => ({
+    line: box(west, 30, west + 10, 40),
+    tags: {indoor: 'yes', area: 'yes', ...tags},
+  });
+  const {indoorMaps, places} = recordsOf({
+    nodes: [
+      node(55, 35, {highway: 'elevator', level: '-2;-1;0;1'}),
+      node(52, 32, {shop: 'bakery', name: 'Crumbs', level: '-1'}),
+    ],
+    ways: [
+      {
+        line: box(0, 0, 90, 60),
+        tags: {public_transport: 'station', name: 'Central'},
+      },
+      hall(50, {highway: 'pedestrian', level: '-1'}),
+      hall(70, {railway: 'platform', ref: '1;2', level: '-2'}),
+    ],
+  });
+  expect(indoorMaps).toMatchObject([
+    {buildingId: 'w1', floors: [{level: -2}, {level: -1}, {level: 0}]},
+  ]);
+  expect(indoorMaps[0].floors[0].geojson.features[1].properties).toEqual({
+    kind: 'area',
+    name: 'Platform 1 and 2',
+  });
+  expect(places.filter(place => !place.standalone)).toMatchObject([
+    {name: 'Crumbs', buildingId: 'w1', floor: -1},
+    {name: 'Central', buildingId: 'w1'},
+  ]);
+});

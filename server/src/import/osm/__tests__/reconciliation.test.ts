@@ -129,7 +129,13 @@ describeWithRealData.each(Object.entries(EXPECTED))(
     beforeAll(async () => {
       extract = await readOsm(realFile(`${city}.osm.pbf`));
       elements = elementsOf(extract);
-      records = buildOsmCity(extract).records;
+      const all = buildOsmCity(extract).records;
+      const isOfAHouse = (id: string) => id.endsWith('-address');
+      records = {
+        ...all,
+        places: all.places.filter(({id}) => !isOfAHouse(id)),
+        entrances: all.entrances.filter(({placeId}) => !isOfAHouse(placeId)),
+      };
     });
 
     const tagged = (test: (tags: Tags) => unknown) =>

@@ -133,8 +133,12 @@ export function findStops(map: IndexedMap, relations: OsmRelation[]): Stop[] {
     if (same) {
       same.tags = {...part.tags, ...same.tags};
       modes.forEach(mode => same.modes.add(mode));
-      // A halt that only lies nearest may serve the other side too, so its routes say nothing of this one.
-      if (!isHalt(part) || sharesRoute(same) || near.length === 1) {
+      // One halt may serve both sides of the street, and then its routes say nothing of this one.
+      if (
+        !isHalt(part) ||
+        near.length === 1 ||
+        near.filter(sharesRoute).length === 1
+      ) {
         same.calls.push(...own);
       }
     } else {

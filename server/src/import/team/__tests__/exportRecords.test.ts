@@ -128,10 +128,10 @@ describe('text in a spreadsheet', () => {
     expect(saved(text)).toBe(`'${text}`);
   });
 
-  test('numbers and plain words are left alone, and a semicolon starts no cell', () => {
+  test('numbers and plain words are left alone, and a semicolon starts no formula', () => {
     expect(
       toSpreadsheetCsv(['a', 'b', 'c'], [{a: -1.5, b: 'Café', c: 'x;=1'}]),
-    ).toBe('\uFEFFa,b,c\n-1.5,Café,"x;=1"\n');
+    ).toBe('\uFEFFa,b,c\n-1.5,Café,"x;\'=1"\n');
   });
 
   test('any text comes back as it was', () => {

@@ -7,7 +7,7 @@ import {
   townFile,
   writeFile,
 } from '../../../__tests__/testServer';
-import {importFiles} from '../../importFiles';
+import {importFiles} from '../../../updates/importFiles';
 import {applyTeamRecords} from '../applyTeamRecords';
 import {deskForEachTest, type TeamDesk} from './teamDesk';
 

@@ -69,7 +69,11 @@ export class TeamDesk {
   }
 
   get city() {
-    return applyTeamRecords(this.map.records, this.team);
+    return applyTeamRecords(
+      this.map.records,
+      this.team,
+      this.map.info.timeZone,
+    );
   }
 
   place = (id: string) => this.city.places.find(one => one.id === id);
