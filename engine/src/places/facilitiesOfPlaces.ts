@@ -38,7 +38,7 @@ function asFacility(door: Entrance, id = door.id): Facility {
 function placeAsFacility(place: Place, only?: Entrance): Facility {
   const {id, lat, lng, access, accessible, floor, accessibilityNote} = place;
   const spot = only ?? {
-    id: `${id}-place`,
+    id: `${id}-entrance`,
     lat,
     lng,
     approximate: true,

@@ -149,12 +149,12 @@ describe("a place's own access", () => {
   test.each([
     [[{}], {id: 'd0', fromPlace: true}],
     [[{approximate: true}], {id: 'd0', fromPlace: true, approximate: true}],
-    [[{}, {}], {id: 'p-place', fromPlace: true, approximate: true}],
-    [[{shared: true}], {id: 'p-place', fromPlace: true, approximate: true}],
+    [[{}, {}], {id: 'p-entrance', fromPlace: true, approximate: true}],
+    [[{shared: true}], {id: 'p-entrance', fromPlace: true, approximate: true}],
     [
       [no],
       {
-        id: 'p-place',
+        id: 'p-entrance',
         fromPlace: true,
         approximate: true,
         wayInNotAccessible: true,

@@ -4,7 +4,7 @@ import {Numbering} from '../Numbering';
 import {polygonsOf, type MapElement} from './indexed/MapElement';
 import {isBuilding, type IndexedMap} from './indexed/IndexedMap';
 import {packLines} from './indexed/packLines';
-import {isUnderground} from './tagValues';
+import {isUnderground} from './vocabulary';
 
 const STREET_KINDS: [RegExp, BasemapKind][] = [
   [/^(motorway|trunk|primary|secondary|tertiary)(_link)?$/, 'major'],

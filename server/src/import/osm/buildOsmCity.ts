@@ -21,7 +21,7 @@ import {stopPlace} from './places/stopPlaces';
 import {streetLines, streetPlaces} from './places/streets';
 import {lacksRelations} from './read/checkWhole';
 import {roadCrossings} from './roadCrossings';
-import {levelsOf, parseAccess} from './tagValues';
+import {levelsOf, parseAccess} from './vocabulary';
 
 export interface OsmCity {
   info: CityInfo;

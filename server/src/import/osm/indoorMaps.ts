@@ -16,7 +16,7 @@ import {oneLine} from './notes';
 import {isStation, useOf} from './places/categories';
 import type {Sites} from './places/findSites';
 import {BOTTOM_TO_TOP} from './recordRules';
-import {isLift, isPrivate, levelsOf} from './tagValues';
+import {isDoor, isLift, isPrivate, isStairwell, levelsOf} from './vocabulary';
 
 /** A station's halls and platforms are often mapped only as surfaces on a level. */
 const isConcourse = (tags: Tags) =>
@@ -30,9 +30,6 @@ const isSpace = ({shape, tags}: MapElement) =>
       !tags.building &&
       (isConcourse(tags) || useOf(tags) !== undefined)));
 
-const isDoor = (tags: Tags) =>
-  (tags.door ?? tags.entrance) !== undefined || tags.indoor === 'door';
-
 const floorsOf = ({tags}: MapElement) =>
   levelsOf(tags).filter(Number.isInteger);
 
@@ -44,11 +41,7 @@ function kindOf(element: MapElement): IndoorKind | undefined {
   if (isToilet(tags) && !isPrivate(tags)) {
     return 'toilet';
   }
-  if (
-    tags.highway === 'steps' ||
-    tags.room === 'stairs' ||
-    tags.stairs === 'yes'
-  ) {
+  if (tags.highway === 'steps' || isStairwell(tags)) {
     return 'stairs';
   }
   if (shape === 'node') {
@@ -140,7 +133,7 @@ export function indoorMaps(
   stations: ElementIndex,
 ): IndoorMap[] {
   const levelled = map
-    .tagged('level repeat_on')
+    .tagged('level floor repeat_on')
     .filter(element => kindOf(element) && floorsOf(element).length > 0);
   const holders = [
     ...groupBy(levelled, element => map.buildingOf(element)),

@@ -3,7 +3,12 @@ import type {RoadCrossing} from '@navmap/core';
 import type {Tags} from './extract';
 import type {IndexedMap} from './indexed/IndexedMap';
 import {known} from './places/placeFacts';
-import {crossingOf, isPrivate, isUnderground} from './tagValues';
+import {
+  crossingOf,
+  forbidsCrossing,
+  isPrivate,
+  isUnderground,
+} from './vocabulary';
 
 const ROAD =
   /^((trunk|primary|secondary|tertiary)(_link)?|residential|unclassified|living_street|busway|road|service)$/;
@@ -33,7 +38,7 @@ export function roadCrossings(map: IndexedMap): RoadCrossing[] {
       // A driveway is worth a row only where its node is mapped as a crossing.
       const isDriveway =
         road.tags.highway === 'service' && tags?.highway !== 'crossing';
-      if (tags && tags.crossing !== 'no' && !isDriveway) {
+      if (tags && !forbidsCrossing(tags) && !isDriveway) {
         tagsAt.delete(node);
         const kind = crossingOf(tags);
         crossings.push({

@@ -4,7 +4,13 @@ import type {Tags} from '../extract';
 import {keyWords, mappersWords, noteOf} from '../notes';
 import {houseNumberOf} from '../places/addresses';
 import {known} from '../places/placeFacts';
-import {isOutOfUse, isPrivate, parseAccess, rampAccess} from '../tagValues';
+import {
+  isDoor,
+  isOutOfUse,
+  isPrivate,
+  parseAccess,
+  rampAccess,
+} from '../vocabulary';
 
 /** Any other kind is an exit, or an emergency, service, garage, staircase or home door. */
 const PUBLIC_KIND =
@@ -39,7 +45,7 @@ export function isPublicDoor(tags: Tags, ofRoom = false): boolean {
   const isImplied =
     isStationDoor(tags) ||
     tags.building === 'entrance' ||
-    (ofRoom && (tags.door !== undefined || tags.indoor === 'door'));
+    (ofRoom && isDoor(tags));
   const kinds = (tags.entrance ?? (isImplied ? 'yes' : '')).split(';');
   return (
     kinds.every(kind => PUBLIC_KIND.test(kind.trim())) &&

@@ -7,7 +7,7 @@ import {streetOf} from '../places/addresses';
 import {guessedEntrance} from '../places/Destination';
 import type {Site} from '../places/findSites';
 import {asSharedDoor} from '../recordRules';
-import {floorOf, parseAccess} from '../tagValues';
+import {floorOf, parseAccess} from '../vocabulary';
 import {doorNames, whereWords} from './doorNames';
 import {doorAccess, doorFacts, doorNote} from './doorTags';
 import type {Door} from './findDoors';

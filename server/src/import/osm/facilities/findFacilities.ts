@@ -5,7 +5,7 @@ import type {Door} from '../doors/findDoors';
 import {holds, type MapElement} from '../indexed/MapElement';
 import type {IndexedMap} from '../indexed/IndexedMap';
 import type {Site, Sites} from '../places/findSites';
-import {floorOf} from '../tagValues';
+import {floorOf} from '../vocabulary';
 import {isOpenToAll, type Finding} from './finding';
 import {mappedLifts, mentionedLift} from './lifts';
 import {mappedParking} from './parking';

@@ -4,7 +4,7 @@ import type {XY} from '@navmap/engine';
 import type {Tags} from '../extract';
 import type {MapElement} from '../indexed/MapElement';
 import {feeWords, keyWords, levelWords, mappersWords, noteOf} from '../notes';
-import {floorOf, isOutOfUse, isPrivate, levelsOf} from '../tagValues';
+import {floorOf, isOutOfUse, isPrivate, levelsOf} from '../vocabulary';
 
 /** A facility before it has an id and a place. */
 export interface Finding {

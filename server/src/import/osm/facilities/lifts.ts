@@ -5,7 +5,7 @@ import type {Tags} from '../extract';
 import {holds, type MapElement} from '../indexed/MapElement';
 import type {IndexedMap} from '../indexed/IndexedMap';
 import {ElementIndex} from '../indexed/indexes';
-import {isLift, levelsOf, parseAccess} from '../tagValues';
+import {isLift, levelsOf, parseAccess} from '../vocabulary';
 import {finding, isOpenToAll, mention, type Finding} from './finding';
 
 /** No two shafts are as close as this. */
@@ -53,7 +53,9 @@ function shaftsOf(lifts: MapElement[]): MapElement[][] {
 }
 
 export function mappedLifts(map: IndexedMap): Finding[] {
-  return shaftsOf(map.tagged('highway room indoor building:part', isLift))
+  return shaftsOf(
+    map.tagged('highway room indoor stairwell building:part', isLift),
+  )
     .filter(members => members.every(({tags}) => isOpenToAll(tags)))
     .map(members => {
       const tags: Tags = Object.assign({}, ...members.map(lift => lift.tags), {

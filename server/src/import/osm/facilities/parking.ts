@@ -4,7 +4,7 @@ import type {Tags} from '../extract';
 import type {MapElement} from '../indexed/MapElement';
 import type {IndexedMap} from '../indexed/IndexedMap';
 import {ElementIndex} from '../indexed/indexes';
-import {isClosedAccess, isOutOfUse, parseAccess} from '../tagValues';
+import {isClosedAccess, isOutOfUse, parseAccess} from '../vocabulary';
 import {finding, type Finding} from './finding';
 
 const reservation = (tags: Tags) => tags['access:disabled'] ?? tags.disabled;

@@ -3,7 +3,7 @@ import type {MapElement} from '../indexed/MapElement';
 import type {IndexedMap} from '../indexed/IndexedMap';
 import {connectedRuns} from '../indexed/groups';
 import {LineIndex} from '../indexed/indexes';
-import {parseAccess, rampAccess} from '../tagValues';
+import {parseAccess, rampAccess} from '../vocabulary';
 import {finding, isOpenToAll, mention, type Finding} from './finding';
 import {worstKnown} from './lifts';
 

@@ -1,7 +1,7 @@
 import type {Tags} from '../extract';
 import type {IndexedMap} from '../indexed/IndexedMap';
 import {isInformationOffice} from '../places/categories';
-import {parseAccess} from '../tagValues';
+import {parseAccess} from '../vocabulary';
 import {finding, isOpenToAll, type Finding} from './finding';
 
 function kindOf(tags: Tags) {

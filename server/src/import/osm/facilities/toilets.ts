@@ -2,7 +2,7 @@ import type {Tags} from '../extract';
 import type {MapElement} from '../indexed/MapElement';
 import type {IndexedMap} from '../indexed/IndexedMap';
 import {ElementIndex} from '../indexed/indexes';
-import {isOutOfUse, parseAccess, parseLevels} from '../tagValues';
+import {isOutOfUse, parseAccess, parseLevels} from '../vocabulary';
 import {finding, isOpenToAll, mention, type Finding} from './finding';
 
 export const isToilet = (tags: Tags) =>

@@ -2,7 +2,7 @@ import {type LatLng, localPlane, type LocalPlane} from '@navmap/core';
 import {boxArea, type XY} from '@navmap/engine';
 
 import type {OsmExtract, OsmNodes, Tags} from '../extract';
-import {isPrivate, isUnderground} from '../tagValues';
+import {isPrivate, isUnderground} from '../vocabulary';
 import {elementsOf} from './elementsOf';
 import type {MapElement} from './MapElement';
 import {crosses, ElementIndex, LineIndex} from './indexes';

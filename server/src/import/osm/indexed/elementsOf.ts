@@ -1,7 +1,7 @@
 import type {LocalPlane} from '@navmap/core';
 
 import {MISSING_NODE, type OsmExtract, type Tags} from '../extract';
-import {isLift} from '../tagValues';
+import {isLift} from '../vocabulary';
 import {MapElement, type NodeTable} from './MapElement';
 
 /** A closed street or path is a loop, unless it says that it is a surface. */

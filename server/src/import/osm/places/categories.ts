@@ -1,7 +1,7 @@
 import type {Tags} from '../extract';
 import {isBuilding} from '../indexed/IndexedMap';
 import {oneLine} from '../notes';
-import {isLift, isOutOfUse, isPrivate} from '../tagValues';
+import {isLift, isOutOfUse, isPrivate} from '../vocabulary';
 
 const any = (values: string) =>
   new RegExp(`^(${values.trim().split(/\s+/).join('|')})$`);

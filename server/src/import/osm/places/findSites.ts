@@ -5,7 +5,7 @@ import type {Tags} from '../extract';
 import {holds, type MapElement} from '../indexed/MapElement';
 import type {IndexedMap} from '../indexed/IndexedMap';
 import {ElementIndex} from '../indexed/indexes';
-import {isUnderground} from '../tagValues';
+import {isUnderground} from '../vocabulary';
 import {identityOf, isStation, useOf} from './categories';
 
 const STATION_BUILDING_REACH_M = 100;

@@ -4,7 +4,7 @@ import type {OsmRelation, Tags} from '../extract';
 import type {IndexedMap} from '../indexed/IndexedMap';
 import {distanceTo} from '../indexed/indexes';
 import type {MapElement} from '../indexed/MapElement';
-import {isOutOfUse} from '../tagValues';
+import {isOutOfUse} from '../vocabulary';
 
 /** A stop's pole, its platform and the spot where the vehicle halts lie within this of each other. */
 const SAME_STOP_M = 25;

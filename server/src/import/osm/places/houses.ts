@@ -8,7 +8,7 @@ import {frontOf, openAirSpot} from '../doors/streetSide';
 import {nearbyGroups} from '../indexed/groups';
 import type {IndexedMap} from '../indexed/IndexedMap';
 import type {MapElement} from '../indexed/MapElement';
-import {parseAccess} from '../tagValues';
+import {parseAccess} from '../vocabulary';
 import {type AddressBook, addressOf, streetOf} from './addresses';
 import {type Destination, guessedEntrance, plainPlace} from './Destination';
 import type {Site, Sites} from './findSites';

@@ -2,7 +2,7 @@ import type {Place} from '@navmap/core';
 
 import type {Tags} from '../extract';
 import {oneLine} from '../notes';
-import {floorOf} from '../tagValues';
+import {floorOf} from '../vocabulary';
 
 /** `alt_name`, `name:sv` and `old_name:de`, but not `name:etymology` or `name:left`. */
 const NAME_KEY =

@@ -3,7 +3,7 @@ import {bearingBetween, towardsOf} from '@navmap/engine';
 
 import type {IndexedMap} from '../indexed/IndexedMap';
 import {accessFields, mappersWords, noteOf, oneLine} from '../notes';
-import {floorOf, parseAccess} from '../tagValues';
+import {floorOf, parseAccess} from '../vocabulary';
 import {type Destination, guessedEntrance, plainPlace} from './Destination';
 import type {Stop} from './findStops';
 import {known, otherNamesOf} from './placeFacts';
