@@ -1,4 +1,4 @@
-import {createDirectory, createLocator, createRouter} from '@navmap/engine';
+import {createDirectory, createLocator, openRouter} from '@navmap/engine';
 
 import {applyTeamRecords} from '../import/team/applyTeamRecords';
 import type {StoredCity} from '../store/cityVersions';
@@ -33,7 +33,11 @@ function* buildIndexes(
   yield;
   const locate = createLocator(map.addresses, map.streets);
   yield;
-  const router = createRouter(map.network, records, info.bounds);
+  const router = yield* openRouter(map.network, records, info.bounds, {
+    mapped: map.records,
+    readHours,
+    now,
+  });
   yield;
   const buses = createBusService(timetable, busFeed);
   const {tile, close} = tileCutter(map.basemap, tileThread);

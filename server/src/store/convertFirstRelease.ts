@@ -325,8 +325,8 @@ export function convertMap(stored: unknown): CityMap {
   const {network, info, ...old} = stored as OldMap;
   const drawing = new Drawing(localPlane(network.origin));
   drawPaths(drawing, network);
-  // Walls, water and railways were stored alike, as what a straight line may not cross.
-  drawShapes(drawing, network.obstacles, {barrier: 'wall'});
+  // Walls, water and railways were stored alike, as what a straight line may not cross and a mapped way may. So is this.
+  drawShapes(drawing, network.obstacles, {landuse: 'flowerbed'});
   drawShapes(drawing, network.tramTracks, {railway: 'tram'});
   const {nodes, ways, areas} = drawing;
   const records = {...old.records, crossings: [], closures: []};
@@ -334,10 +334,13 @@ export function convertMap(stored: unknown): CityMap {
     ...old,
     info: {...info, ...zoneAndCountry(info.centre)},
     records,
-    network: buildNetwork(
-      {nodes, ways, areas, relations: [], bounds: info.bounds},
-      records,
-    ),
+    network: buildNetwork({
+      nodes,
+      ways,
+      areas,
+      relations: [],
+      bounds: info.bounds,
+    }),
   };
 }
 

@@ -7,10 +7,25 @@ export interface Builder {
   onProgress: OnProgress;
 }
 
+/** Side by side, the two jobs take half the time and twice the memory. */
+const SIDE_BY_SIDE = {mostElements: 1e6, leastFreeBytes: 1.5 * 2 ** 30};
+
 export async function buildMap(
   file: string,
   {runJob, onProgress}: Builder,
 ): Promise<CityMap> {
   const elements = await estimateElements(file);
-  return runJob({name: 'places', input: file, elements}, onProgress);
+  const job = {input: file, elements};
+  const places = runJob({name: 'places', ...job}, onProgress);
+  if (
+    elements > SIDE_BY_SIDE.mostElements ||
+    process.availableMemory() < SIDE_BY_SIDE.leastFreeBytes
+  ) {
+    await places;
+  }
+  const [city, network] = await Promise.all([
+    places,
+    runJob({name: 'network', ...job}, onProgress),
+  ]);
+  return {...city, network};
 }

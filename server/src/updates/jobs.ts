@@ -13,10 +13,17 @@ export const JOBS = {
       readOsm(file, share => onProgress(`Reading ${name}`, share)),
       import('../import/osm/buildOsmCity'),
     ]);
-    onProgress('Finding places and entrances, and building the network');
-    const city = buildOsmCity(extract, {name: name.split('.')[0]});
-    const {buildNetwork} = await import('../import/network/buildNetwork');
-    return {...city, network: buildNetwork(extract, city.records)};
+    onProgress('Building the places, their entrances and the walking network');
+    return buildOsmCity(extract, {name: name.split('.')[0]});
+  },
+
+  /** Reads the file for itself, as that is quicker than to be sent the extract. */
+  async network(file: string) {
+    const [extract, {buildNetwork}] = await Promise.all([
+      readOsm(file),
+      import('../import/network/buildNetwork'),
+    ]);
+    return buildNetwork(extract);
   },
 
   async conversion(stored: unknown) {

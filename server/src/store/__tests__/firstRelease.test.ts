@@ -136,7 +136,7 @@ test('what the first release left of a deleted account is wiped', async () => {
 
 test('a converted map takes no wheelchair to a door that only stairs reach', async () => {
   const {call} = await serve(await restore('SQLite', 'stairs'));
-  for (const entranceId of ['n12']) {
+  for (const entranceId of ['n12', 'n22']) {
     const route = async profile =>
       (
         await call('POST /routes', {
