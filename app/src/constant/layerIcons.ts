@@ -7,12 +7,12 @@ import {
   mdiCash,
   mdiCoffee,
   mdiContentCut,
-  mdiDomain,
   mdiDramaMasks,
   mdiDumbbell,
   mdiEmail,
   mdiGlassMugVariant,
   mdiHandsPray,
+  mdiMapMarker,
   mdiMedicalBag,
   mdiPill,
   mdiSchool,
@@ -51,7 +51,7 @@ const PLACE_ICONS: Record<PlaceKind, string> = {
   school: mdiSchool,
   park: mdiTree,
   sport: mdiDumbbell,
-  other: mdiDomain,
+  other: mdiMapMarker,
 };
 
 export const placeIcon = (category: string) =>

@@ -19,21 +19,24 @@ export function withinRadius<T extends LatLng>(
   return things.filter(thing => distanceM(centre, thing) <= radiusM);
 }
 
-/** Nearest first. With no beacon to give her `floor`, the traveller is taken to be on the ground. */
+/** Nearest first, and behind one door by floor. With no beacon to give her `floor`, the traveller is taken to be on the ground. */
 export function radarEntries(
   from: LatLng,
   floor: number | null,
   shown: readonly Landmark[],
 ): RadarEntry[] {
+  const ownFloor = floor ?? 0;
+  const floorsAway = ({otherFloor}: RadarEntry) =>
+    Math.abs((otherFloor ?? ownFloor) - ownFloor);
   return shown
     .map(landmark => ({
       key: landmarkKey(landmark),
       landmark,
       distanceM: distanceM(from, landmark),
       bearingDeg: bearingDeg(from, landmark),
-      otherFloor: landmark.floor === (floor ?? 0) ? null : landmark.floor,
+      otherFloor: landmark.floor === ownFloor ? null : landmark.floor,
     }))
-    .sort((a, b) => a.distanceM - b.distanceM);
+    .sort((a, b) => a.distanceM - b.distanceM || floorsAway(a) - floorsAway(b));
 }
 
 /**

@@ -311,11 +311,11 @@ describe('places', () => {
     expect(glyphs(/^Cafe Blau/)).toContain(mdiCoffee);
     expect(glyphs(/^Apotheke/)).toContain(mdiPill);
     expect(glyphs(/^Entrance, Museum/)).toContain(FACILITY_ICONS.entrance);
-    expect(markers()).toContain('Cafe Blau, Accessible, Cafe, door not mapped');
+    expect(markers()).toContain('Cafe Blau, Accessible, Cafe, door not known');
     await press('List view');
     expect(names('button', / m, /)).toEqual([
       'Apotheke, 60 m, Limited access, Pharmacy',
-      'Cafe Blau, 85 m, Accessible, Cafe, door not mapped',
+      'Cafe Blau, 85 m, Accessible, Cafe, door not known',
       'Entrance, Museum, 130 m, Accessible',
     ]);
     await press(/^Cafe Blau/);

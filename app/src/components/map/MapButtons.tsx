@@ -14,6 +14,7 @@ export const FLOATING = 'border border-hairline bg-white shadow-sm';
 
 const RESTS = {
   traveller: {label: 'My position', icon: mdiCrosshairsGps},
+  results: {label: 'Best results', icon: mdiFitToScreenOutline},
   route: {label: 'Whole route', icon: mdiFitToScreenOutline},
 };
 

@@ -109,8 +109,10 @@ export function layoutMarkers(
       }
       const caption = captionOf(marker.cluster[0].placeName, textScale);
       const {widthDp: width, heightDp: height} = caption;
-      const reach = (FACE_DP.entrance + height) / 2 + 1;
-      const room = [reach, -reach]
+      // Close by, or else far enough to pass a larger marker beside it.
+      const room = Object.values(FACE_DP)
+        .map(side => (side + height) / 2 + 1)
+        .flatMap(reach => [reach, -reach])
         .map(offsetDp => ({offsetDp, x, y: y + offsetDp, width, height}))
         .find(
           box =>

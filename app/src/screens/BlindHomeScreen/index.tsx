@@ -10,6 +10,7 @@ import {View} from 'react-native';
 
 import CityCredit from '@/components/CityCredit';
 import Control from '@/components/Control';
+import ResumeTrip from '@/components/guidance/ResumeTrip';
 import Icon from '@/components/Icon';
 import Page from '@/components/Page';
 import Words from '@/components/Words';
@@ -34,6 +35,7 @@ export default function BlindHomeScreen({navigation}: ScreenProps<'Home'>) {
   const {data: city} = useCity();
   return (
     <Page title={city?.name ?? 'Home'}>
+      <ResumeTrip />
       <View className="grow gap-2 px-5">
         {FUNCTIONS.map(({name, icon, open}) => (
           <Control

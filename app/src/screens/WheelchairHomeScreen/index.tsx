@@ -3,6 +3,7 @@ import {useCallback, useState} from 'react';
 import {View} from 'react-native';
 
 import Failure from '@/components/Failure';
+import ResumeTrip from '@/components/guidance/ResumeTrip';
 import Loading from '@/components/Loading';
 import {mapProblem} from '@/components/map/mapProblem';
 import Page from '@/components/Page';
@@ -46,6 +47,7 @@ export default function WheelchairHomeScreen({
           <LayerChips view={asList ? home.around : home.view} />
         </View>
       }>
+      <ResumeTrip />
       <View className="flex-1" onLayout={home.onLayout}>
         {camera ? (
           <Facilities home={home} camera={camera} onOpen={open} />

@@ -1,4 +1,9 @@
-import type {Edition, NamedFacility, RoadCrossing} from '../../contract';
+import {
+  type Edition,
+  isStop,
+  type NamedFacility,
+  type RoadCrossing,
+} from '../../contract';
 import {isPlace, type Landmark} from '../../layers';
 import {capitalised, floorWords} from '../measures';
 import {accessWords, FACILITY_NOUNS} from '../places/access';
@@ -23,6 +28,8 @@ const CATEGORY_WORDS = new Map([
   ['alternative', 'alternative medicine'],
   ['centre', 'health centre'],
   ['public', 'public building'],
+  ['townhall', 'town hall'],
+  ['government', 'public office'],
   ['taxi', 'taxi rank'],
 ]);
 
@@ -50,12 +57,14 @@ export function facilityAccessWords(
     : WAY_IN_NOT_ACCESSIBLE;
 }
 
-/** ["Bakery", "door not mapped", "floor 2"] */
+/** ["Bakery", "door not known", "floor 2"] */
 export function facilityFacts(facility: NamedFacility): string[] {
   const {fromPlace, placeCategory, approximate, type, floor} = facility;
   return [
     fromPlace ? capitalised(kindWords(placeCategory)) : '',
-    approximate && type === 'entrance' ? 'door not mapped' : '',
+    approximate && type === 'entrance' && !isStop({category: placeCategory})
+      ? 'door not known'
+      : '',
     floor === null ? '' : floorWords(floor),
   ].filter(Boolean);
 }

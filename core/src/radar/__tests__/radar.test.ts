@@ -65,6 +65,23 @@ it('keeps a held order, and adds what comes into range at the end', () => {
   ]);
 });
 
+it('tells those behind one door from her own floor outwards', () => {
+  const mall = [3, 1, 0].map(floor => ({
+    ...place(`On ${floor}`, 0, 30),
+    floor,
+  }));
+  expect(radarEntries(here, null, mall).map(radarTitle)).toEqual([
+    'On 0',
+    'On 1',
+    'On 3',
+  ]);
+  expect(radarEntries(here, 3, mall).map(radarTitle)).toEqual([
+    'On 3',
+    'On 1',
+    'On 0',
+  ]);
+});
+
 it('never holds on to what a layer has hidden', () => {
   const held = entries.map(entry => entry.key);
   expect(

@@ -25,6 +25,7 @@ export default memo(function LayerChip({
   count,
   coverage,
   radiusM,
+  inSheet,
   onTurn,
 }: {
   layer: Layer;
@@ -33,6 +34,7 @@ export default memo(function LayerChip({
   coverage: Coverage;
   /** Given where the count is of a circle, and not of the map. */
   radiusM?: number;
+  inSheet: boolean;
   onTurn: (layers: Layer[], on: boolean) => void;
 }) {
   const scale = useTextScale();
@@ -45,6 +47,7 @@ export default memo(function LayerChip({
       onPress={() => onTurn([layer], !on)}
       className={classes(
         'grow flex-row items-center gap-1 rounded-full border px-1.5 py-0.5',
+        inSheet && 'justify-start rounded-xl',
         on ? 'border-brand bg-tint' : 'border-dashed border-outline',
       )}>
       <Icon

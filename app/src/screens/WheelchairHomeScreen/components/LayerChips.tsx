@@ -33,6 +33,7 @@ export default function LayerChips({
       count={counts[layer.id]}
       coverage={view.coverage}
       radiusM={view.radiusM}
+      inSheet={inSheet}
       onTurn={turn}
     />
   ));

@@ -8,6 +8,7 @@ import {memo, useState} from 'react';
 import {View} from 'react-native';
 
 import Icon from '@/components/Icon';
+import IconButton from '@/components/IconButton';
 import {
   clusterFace,
   entrancesFace,
@@ -20,6 +21,7 @@ import Sheet from '@/components/Sheet';
 import Words from '@/components/Words';
 import {FACILITY_ICONS} from '@/constant/facilityIcons';
 
+import {useLargeText} from '../useLargeText';
 import ToolButton from './ToolButton';
 
 const BADGES = [
@@ -48,7 +50,7 @@ const OTHER_FACES = [
   {
     title: 'A place',
     meaning:
-      'Its kind, such as a cup. The place is marked usable, but its door may not be mapped.',
+      'Its kind, such as a cup. The place is marked usable, but the map may not say by which door.',
     face: markerFace({...ENTRANCE, fromPlace: true}),
   },
   {
@@ -66,13 +68,15 @@ const OTHER_FACES = [
 
 export default memo(function Legend() {
   const [open, setOpen] = useState(false);
+  const iconOnly = useLargeText();
+  const button = {icon: mdiInformationOutline, onPress: () => setOpen(true)};
   return (
     <>
-      <ToolButton
-        title="Legend"
-        icon={mdiInformationOutline}
-        onPress={() => setOpen(true)}
-      />
+      {iconOnly ? (
+        <IconButton label="Legend" tone="action" {...button} />
+      ) : (
+        <ToolButton title="Legend" {...button} />
+      )}
       {open && (
         <Sheet title="Legend" onClose={() => setOpen(false)}>
           <View className="flex-row flex-wrap gap-x-4 gap-y-2">
