@@ -10,6 +10,7 @@ import {
   styleProblems,
 } from './phoneChecks/bundles';
 import {
+  bundleInputProblems,
   fontProblems,
   pathProblems,
   permissionProblems,
@@ -23,6 +24,7 @@ import {
   patchProblems,
 } from './phoneChecks/linking';
 import {PLATFORMS} from './phoneChecks/project';
+import {syntaxProblems} from './phoneChecks/syntax';
 
 function report(check: string, problems: string[]) {
   console.log(`${problems.length === 0 ? 'ok    ' : 'FAILED'} ${check}`);
@@ -33,6 +35,7 @@ function report(check: string, problems: string[]) {
 }
 
 async function checkPhoneBuilds(out: string) {
+  report('native files parse', await syntaxProblems());
   report('permissions are declared', permissionProblems(readProject()));
   report('paths lead to the hoisted packages', pathProblems());
   report('fonts are in both projects', fontProblems());
@@ -49,6 +52,12 @@ async function checkPhoneBuilds(out: string) {
       ...previewProblems(built),
       ...styleProblems(built),
     ]);
+    if (platform === 'android') {
+      report(
+        "Gradle watches the bundle's sources",
+        bundleInputProblems(built.sources),
+      );
+    }
     report(`${platform} autolinking`, linkingProblems(built, libraries));
     compiling.push(
       compileWithHermes(built).then(

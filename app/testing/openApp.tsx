@@ -2,6 +2,7 @@ import type {LatLng} from '@navmap/core';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 
 import {deviceStorage} from '@/atoms/storedAtom';
+import type {Device} from '@/device/types';
 
 import App from '../App';
 import {CENTRE} from './fixtures';
@@ -34,20 +35,25 @@ export async function openApp({
   data,
   at = CENTRE,
   heading = 0,
+  device,
 }: {
   stored?: Record<string, unknown>;
   data?: Partial<StandInData>;
   at?: LatLng | 'denied' | 'unavailable';
   heading?: number | null;
+  /** In place of the stand-in. It brings its own fake clock. */
+  device?: Device;
 } = {}) {
-  jest.useFakeTimers();
+  if (!device) {
+    jest.useFakeTimers();
+  }
   Object.entries(stored).forEach(([key, value]) =>
     deviceStorage.set(key, JSON.stringify(value)),
   );
   const backend = createStandInApi(data);
   const phone = createStandInDevice(at, heading);
   const start = async () => {
-    render(<App api={backend.api} device={phone.device} />);
+    render(<App api={backend.api} device={device ?? phone.device} />);
     await settle();
   };
   await start();

@@ -1,4 +1,5 @@
 import {existsSync} from 'node:fs';
+import path from 'node:path';
 
 import {captures, filesUnder, inRoot, read} from './project';
 
@@ -33,6 +34,18 @@ const OBLIGATIONS: {use: string; android?: RegExp[]; ios?: RegExp[]}[] = [
     use: 'react-native-tts',
     android: [/android.intent.action.TTS_SERVICE/],
     ios: [backgroundMode('audio')],
+  },
+  {use: 'Vibration.vibrate', android: [permission('VIBRATE')]},
+  {
+    use: 'class SceneDelegate',
+    ios: [/UIApplicationSceneManifest[^]*\)\.SceneDelegate</],
+  },
+  {
+    // A restart of the activity would end guidance.
+    use: 'runInBackground',
+    android: ['density', 'fontScale', 'layoutDirection', 'locale'].map(
+      change => new RegExp(`configChanges="[^"]*${change}`),
+    ),
   },
   {use: 'requestWhenInUseAuthorization', ios: [reason('LocationWhenInUse')]},
   {use: 'allowsBackgroundLocationUpdates', ios: [backgroundMode('location')]},
@@ -85,6 +98,7 @@ export function pathProblems(): string[] {
   const paths = [
     ['app/android', 'app/android/settings.gradle', /["'](\.\.\/[^"']+)/g],
     ['app/android/app', GRADLE, /file\("(\.\.\/[^"]+)/g],
+    ['.', GRADLE, /"\$workspace\/([^"]+)/g],
     ['node_modules', GRADLE, /"\$nodeModules\/([^"%]+)/g],
     ['app/ios', 'app/ios/Podfile', /:path => '([^']+)/g],
     ['app/ios', XCODE, /path = "?((?:\.\.|Navmap)\/[^";]+)/g],
@@ -94,6 +108,19 @@ export function pathProblems(): string[] {
       .filter(target => !existsSync(inRoot(folder, target)))
       .map(target => `${file} names ${target}, which is not there`),
   );
+}
+
+/** React Native's bundle task watches only the scripts in app/. The lockfile stands for the packages. */
+export function bundleInputProblems(sources: string[]): string[] {
+  const declared = captures(read(GRADLE), /"\$workspace\/([^"]+)"/g);
+  const isWatched = (file: string) =>
+    /(^|\/)node_modules\/|^app\/.*\.[jt]sx?$/.test(file) ||
+    declared.some(input => `${file}/`.startsWith(`${input}/`));
+  return sources
+    .filter(source => existsSync(source))
+    .map(source => path.relative(inRoot(), source))
+    .filter(file => !isWatched(file))
+    .map(file => `${GRADLE} does not declare ${file} as an input`);
 }
 
 export function fontProblems(): string[] {

@@ -1,6 +1,11 @@
 import {previewProblems} from '../bundles';
-import {permissionProblems, readProject} from '../declarations';
+import {
+  bundleInputProblems,
+  permissionProblems,
+  readProject,
+} from '../declarations';
 import {linkingProblems} from '../linking';
+import {inRoot} from '../project';
 
 const project = readProject();
 const iosBundle = (...sources: string[]) => ({
@@ -18,6 +23,10 @@ test.each([
   ['manifest', 'BLUETOOTH_CONNECT'],
   ['manifest', 'FOREGROUND_SERVICE_MEDIA_PLAYBACK'],
   ['manifest', 'WAKE_LOCK'],
+  ['manifest', 'POST_NOTIFICATIONS'],
+  ['manifest', 'VIBRATE'],
+  ['manifest', 'fontScale'],
+  ['infoPlist', 'UIApplicationSceneManifest'],
   ['manifest', 'TTS_SERVICE'],
   ['manifest', 'tools:remove'],
   ['infoPlist', 'NSBluetoothAlwaysUsageDescription'],
@@ -48,5 +57,16 @@ test('A native library that is bundled but not linked is noticed', () => {
   };
   expect(linkingProblems(bundle, libraries)).toEqual([
     'react-native-sensors is in the ios bundle but is not linked',
+  ]);
+});
+
+test('A bundled file that Gradle does not watch is noticed', () => {
+  const sources = [
+    'app/App.tsx',
+    'engine/src/index.ts',
+    'core/testing/walk.ts',
+  ];
+  expect(bundleInputProblems(sources.map(file => inRoot(file)))).toEqual([
+    expect.stringContaining('core/testing/walk.ts'),
   ]);
 });
