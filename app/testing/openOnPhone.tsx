@@ -69,9 +69,9 @@ export function loadOnPhone(os: 'android' | 'ios') {
     });
   }
 
-  async function stand(seconds: number) {
+  async function stand(seconds: number, at = CENTRE) {
     for (let count = 0; count < seconds; count++) {
-      await second({at: CENTRE});
+      await second({at});
     }
   }
 
