@@ -55,6 +55,8 @@ module.exports = (_env, {mode}) => ({
         ],
         loader: 'swc-loader',
         options: {
+          // NativeWind has JSX in CommonJS files, which an added `import` would break.
+          isModule: 'unknown',
           jsc: {
             target: 'es2022',
             parser: {syntax: 'typescript', tsx: true},
