@@ -1,16 +1,17 @@
 import {distanceM, type LatLng, type SearchAnswer} from '@navmap/core';
+import {searchSavedPlaces} from '@navmap/engine/places';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 
 import {isOffline} from '@/api/ApiError';
 import {useApi} from '@/api/useApi';
 import {useSteadyError} from '@/api/useSteadyError';
+import {useCity} from '@/hooks/useCity';
 import {useDebounced} from '@/hooks/useDebounced';
 import {useEdition} from '@/hooks/useEdition';
 import {readSavedPlaces} from '@/hooks/usePlace';
 
 import type {Filters} from './categories';
-import {searchSaved} from './searchSaved';
 
 const TYPING_PAUSE_MS = 250;
 /** Any sooner, and the list would reorder under a walking traveller's finger. Any later, and "nearest first" would be false. */
@@ -25,6 +26,7 @@ export function usePlaceSearch(
 ) {
   const api = useApi();
   const edition = useEdition();
+  const cityName = useCity().data?.name;
   const q = useDebounced(text.trim(), TYPING_PAUSE_MS);
   const [asked, setAsked] = useState<{q: string; near?: LatLng}>({q});
   const {near} = asked;
@@ -69,8 +71,8 @@ export function usePlaceSearch(
     [usesSaved, edition],
   );
   const savedAnswer = useMemo(
-    () => saved && {places: searchSaved(saved, request)},
-    [saved, request],
+    () => saved && {places: searchSavedPlaces(saved, {...request, cityName})},
+    [saved, request, cityName],
   );
   const answer: SearchAnswer | undefined =
     savedAnswer ?? (error ? NOTHING : query.data);

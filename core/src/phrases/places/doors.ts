@@ -1,20 +1,25 @@
-import type {
-  Access,
-  Edition,
-  Entrance,
-  Place,
-  PlaceDetail,
+import {
+  type Access,
+  type Edition,
+  type Entrance,
+  isStop,
+  type Place,
+  type PlaceDetail,
 } from '../../contract';
 import {capitalised, floorWords} from '../measures';
 import {accessWords, placeAccessWords} from './access';
 
+/** A street has no door to guess at: its entrance is simply its middle. */
+const isGuess = (door: Entrance, place: Place | undefined) =>
+  door.approximate && place?.category !== 'street';
+
 /** A guess is said first, and never under a name that sounds like a door's. */
 export function doorTitle(door: Entrance, place: Place | undefined): string {
-  if (!door.approximate) {
+  if (!isGuess(door, place)) {
     return door.name;
   }
-  return place?.category === 'street'
-    ? 'A point on the street'
+  return place && isStop(place)
+    ? 'Side of the street not mapped'
     : 'Door not mapped';
 }
 
@@ -36,9 +41,12 @@ export function doorAccessWords(
 
 /** What else is known of a door. The ground floor goes without saying. */
 export function doorFacts(door: Entrance, place: Place | undefined): string[] {
-  const isGuess = door.approximate && place?.category !== 'street';
+  const spot =
+    place && isStop(place)
+      ? 'Approximate spot'
+      : 'Approximate spot on the street side';
   return [
-    isGuess ? 'Approximate spot on the street side' : '',
+    isGuess(door, place) ? spot : '',
     door.floor ? capitalised(floorWords(door.floor)) : '',
     door.note,
   ].filter(Boolean);

@@ -2,6 +2,7 @@ import {
   doorTitle,
   type Facility,
   facilityWords,
+  isStop,
   type PlaceDetail,
   preselectedEntrance,
   rankEntrances,
@@ -68,7 +69,11 @@ export default function EntranceChooser({
 
   return (
     <Sheet
-      title={facility ? 'Choose where to go' : 'Choose an entrance'}
+      title={
+        facility || isStop(place) || place.category === 'street'
+          ? 'Choose where to go'
+          : 'Choose an entrance'
+      }
       onClose={onClose}
       footer={<Button title="Show route" onPress={showRoute} />}>
       {edition === 'wheelchair' && (

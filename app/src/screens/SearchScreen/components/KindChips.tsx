@@ -14,7 +14,7 @@ const KINDS = {
   Cafe: placeIcon('cafe'),
   Groceries: placeIcon('supermarket'),
   'Bus stop': placeIcon('bus_stop'),
-  Station: placeIcon('station'),
+  Doctor: placeIcon('doctors'),
 };
 const FRAME = {
   borderRadius: TARGET_DP / 2,
