@@ -1,6 +1,6 @@
 import {FEEDBACK_COLUMNS, listFeedback} from '../accounts/feedback';
-import {applyTeamRecords} from '../import/team/applyTeamRecords';
 import {toSpreadsheetCsv} from '../import/team/spreadsheetCsv';
+import {recordsOf} from '../store/parts';
 import {openCity} from './openCity';
 import {withExistingDatabase} from './withDatabase';
 import {writeOut} from './writeOut';
@@ -25,7 +25,7 @@ export async function feedbackCommand(
     async database =>
       [await listFeedback(database), await openCity(database)] as const,
   );
-  const records = parts.map && applyTeamRecords(parts.map.records, parts.team);
+  const records = parts.map && recordsOf(parts.map, parts);
   const names = new Map(records?.places.map(({id, name}) => [id, name]));
   const rows = feedback.map(row =>
     Object.fromEntries(

@@ -1,9 +1,14 @@
-import {boundsContain, FACILITY_NOUNS, facilityTypes} from '@navmap/core';
+import {
+  boundsContain,
+  FACILITY_NOUNS,
+  facilityTypes,
+  isHouseOrStreet,
+  isStop,
+} from '@navmap/core';
 import type {CityRecords} from '@navmap/engine';
 
-import type {CityParts} from '../store/parts';
-import {applyTeamRecords} from '../import/team/applyTeamRecords';
 import {dormantRecords} from '../import/team/dormantRecords';
+import {type CityParts, recordsOf} from '../store/parts';
 import {hasRunOut} from '../transit/calendar';
 import type {Timetable} from '../transit/timetable';
 
@@ -11,11 +16,16 @@ const counted = (count: number, one: string, many = `${one}s`) =>
   `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
 
 function describeRecords(records: CityRecords): string[] {
-  const {places, entrances, facilities, beacons, indoorMaps} = records;
-  const spots = new Set(places.filter(p => p.standalone).map(({id}) => id));
-  const doors = entrances.filter(
-    door => !door.approximate && !spots.has(door.placeId),
+  const {facilities, beacons, indoorMaps} = records;
+  const places = new Set(
+    records.places
+      .filter(one => !one.standalone && !isHouseOrStreet(one) && !isStop(one))
+      .map(({id}) => id),
   );
+  const ofCategory = (name: string) =>
+    records.places.filter(({category}) => category === name).length;
+  const entrances = records.entrances.filter(door => places.has(door.placeId));
+  const doors = entrances.filter(door => !door.approximate);
   const distinct = (some: typeof doors) => new Set(some.map(({id}) => id)).size;
   const byType = facilityTypes.flatMap(type => {
     const count = facilities.filter(one => one.type === type).length;
@@ -28,10 +38,11 @@ function describeRecords(records: CityRecords): string[] {
   });
   const doorless = entrances.filter(door => door.approximate).length;
   return [
-    `${counted(places.length - spots.size, 'place')}, ${doorless.toLocaleString('en')} of them with no mapped door`,
+    `${counted(places.size, 'place')}, ${doorless.toLocaleString('en')} of them with no mapped door`,
     `${counted(distinct(doors), 'entrance')}, ${distinct(doors.filter(door => door.accessible)).toLocaleString('en')} of them known to be accessible`,
     counted(facilities.length, 'facility', 'facilities') +
       (byType.length > 0 ? `: ${byType.join(', ')}` : ''),
+    `${counted(ofCategory('address'), 'house')}, ${counted(ofCategory('street'), 'street')}, ${counted(records.places.filter(isStop).length, 'mapped stop')}`,
     `${counted(indoorMaps.length, 'indoor map')}, ${counted(beacons.length, 'beacon')}`,
   ];
 }
@@ -40,10 +51,11 @@ const describeTimetable = ({stops, lines, trips, lastDay}: Timetable) =>
   `${counted(stops.length, 'bus stop')}, ${counted(lines.length, 'line')}, ${counted(trips.length, 'trip')}, until ${lastDay}`;
 
 /** The closing count: what travellers now get, the team's corrections included. */
-export function summarise({map, timetable, team, choices}: CityParts): string {
+export function summarise(parts: CityParts): string {
+  const {map, timetable, choices} = parts;
   return [
     `${choices?.name ?? map?.info.name ?? 'The city'} now has:`,
-    ...(map ? describeRecords(applyTeamRecords(map.records, team)) : []),
+    ...(map ? describeRecords(recordsOf(map, parts)) : []),
     ...(timetable ? [describeTimetable(timetable)] : []),
   ].join('\n  ');
 }

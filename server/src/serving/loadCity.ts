@@ -1,8 +1,13 @@
-import {createDirectory, createLocator, openRouter} from '@navmap/engine';
+import {
+  buildDirectory,
+  buildLocator,
+  openRouter,
+  withPlaceAccess,
+  withStops,
+} from '@navmap/engine';
 
-import {applyTeamRecords} from '../import/team/applyTeamRecords';
 import type {StoredCity} from '../store/cityVersions';
-import {type CityMap, infoOf} from '../store/parts';
+import {type CityMap, infoOf, recordsOf} from '../store/parts';
 import {createBusService} from '../transit/createBusService';
 import type {BusFeed} from '../transit/watchBusFeed';
 import {inSlices} from './inSlices';
@@ -17,29 +22,31 @@ export interface CityServices {
 
 function* buildIndexes(
   map: CityMap,
-  {version, parts: {timetable, team, choices}}: StoredCity,
+  {version, parts}: StoredCity,
   {busFeed, tileThread}: CityServices,
 ) {
-  const info = infoOf(map, choices);
+  const info = infoOf(map, parts.choices);
   const readHours = hoursReaderFor(info);
   const now = () => Date.now();
-  const records = applyTeamRecords(map.records, team);
+  const corrected = recordsOf(map, parts);
   yield;
-  const directory = createDirectory(records, info.centre, {
+  const stops = withStops(corrected, parts.timetable?.stops ?? [], info.bounds);
+  yield;
+  const records = withPlaceAccess(stops.records);
+  yield;
+  const directory = yield* buildDirectory(records, info.centre, {
     cityName: info.name,
     readHours,
     now,
   });
-  yield;
-  const locate = createLocator(map.addresses, map.streets);
-  yield;
+  const locate = yield* buildLocator(map.addresses, map.streets, map.basemap);
   const router = yield* openRouter(map.network, records, info.bounds, {
     mapped: map.records,
     readHours,
     now,
   });
   yield;
-  const buses = createBusService(timetable, busFeed);
+  const buses = createBusService(parts.timetable, busFeed);
   const {tile, close} = tileCutter(map.basemap, tileThread);
   return {version, info, directory, locate, router, buses, tile, close};
 }

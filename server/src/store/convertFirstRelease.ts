@@ -4,7 +4,7 @@ import {buffer} from 'node:stream/consumers';
 import {deserialize} from 'node:v8';
 
 import {type LatLng, localPlane} from '@navmap/core';
-import {DamagedPackError} from '@navmap/engine';
+import {type CityRecords, DamagedPackError} from '@navmap/engine';
 
 import {buildNetwork} from '../import/network/buildNetwork';
 import type {OsmCity} from '../import/osm/buildOsmCity';
@@ -17,7 +17,7 @@ import type {CityMap} from './parts';
 export const FIRST_FORMAT = 1;
 
 export const NEEDS_FRESH_IMPORT = {
-  map: 'The map was converted from navmap 0.1.0, which kept no map file. Import the map again for what that release did not store: kerb heights, the facts of each side of a street, more kinds of barrier, timed gates, opening hours, phone numbers and other names of places.',
+  map: 'The map was converted from navmap 0.1.0, which kept no map file. Import the map again for what that release did not store: houses, streets, stops and road crossings; the floors, hours, phone numbers and other names of places; kinds of door; indoor halls, kerb heights, the facts of each side of a street, timed gates and the rarer barriers.',
   timetable:
     'The timetable was converted from navmap 0.1.0, which kept no GTFS file. Import it again for which stops and buses take a wheelchair.',
 };
@@ -194,6 +194,7 @@ class Drawing {
 }
 
 const LONGEST_LANDING_M = 40;
+const APART_M = 1;
 
 function drawPaths(drawing: Drawing, old: OldNetwork) {
   const {arcTail, firstShape, shapeX, shapeY} = old;
@@ -244,11 +245,25 @@ function drawPaths(drawing: Drawing, old: OldNetwork) {
   const nodes = new Map<number, number>();
   function endOf(arc: number) {
     const vertex = arcTail[arc];
-    const at = arc & 1 ? firstShape[(arc >> 1) + 1] - 1 : firstShape[arc >> 1];
-    const key = isApart(wayOf(arc), vertex) ? ~vertex : vertex;
+    const isJoined = !isApart(wayOf(arc), vertex);
+    const key = isJoined ? vertex : ~vertex;
     if (!nodes.has(key)) {
-      const point = key === vertex ? pointOf(vertex) : undefined;
-      nodes.set(key, drawing.node(shapeX[at], shapeY[at], point));
+      const at =
+        arc & 1 ? firstShape[(arc >> 1) + 1] - 1 : firstShape[arc >> 1];
+      const next = arc & 1 ? at - 1 : at + 1;
+      const [east, north] = [
+        shapeX[next] - shapeX[at],
+        shapeY[next] - shapeY[at],
+      ];
+      // A door is found by its position, so the square's corner is moved off it.
+      const share = isJoined
+        ? 0
+        : Math.min(0.5, APART_M / Math.hypot(east, north));
+      const [x, y] = [shapeX[at] + share * east, shapeY[at] + share * north];
+      nodes.set(
+        key,
+        drawing.node(x, y, isJoined ? pointOf(vertex) : undefined),
+      );
     }
     return nodes.get(key)!;
   }
@@ -311,29 +326,75 @@ function drawShapes(drawing: Drawing, shapes: OldShapes, tags: Tags) {
   });
 }
 
-type OldMap = Omit<OsmCity, 'info' | 'records'> & {
-  info: Omit<OsmCity['info'], 'timeZone' | 'country'>;
-  records: Omit<OsmCity['records'], 'crossings' | 'closures'>;
+type OldMap = Omit<OsmCity, 'paths'> & {
+  ground: OsmCity['paths'];
   network: OldNetwork;
 };
+
+/** What notes said in words is now in fields. */
+function convertRecords(old: CityRecords): CityRecords {
+  const reworded = (note: string, floor: number | null) =>
+    note
+      .replace(
+        floor === null ? '' : /(?<=^|\. )(Ground floor|Floor (minus )?\d+)\./,
+        '',
+      )
+      .replace('The place itself is marked not accessible.', '')
+      .replace(/ +/g, ' ')
+      .trim();
+  const floors = new Map([
+    ...old.entrances
+      .filter(({approximate}) => approximate)
+      .map(({placeId, floor}) => [placeId, floor] as const),
+    ...old.facilities
+      .filter(({id, placeId}) => id === placeId)
+      .map(({id, floor}) => [id, floor] as const),
+  ]);
+  return {
+    ...old,
+    places: old.places.map(place => {
+      const floor = floors.get(place.id) ?? null;
+      return {
+        ...place,
+        ...(floor !== null && {floor}),
+        ...(place.standalone && {
+          accessibilityNote: reworded(place.accessibilityNote, floor),
+        }),
+      };
+    }),
+    facilities: old.facilities.map(one => ({
+      ...one,
+      note: reworded(one.note, one.floor),
+      ...(one.id === `${one.placeId}-${one.type}` && {
+        approximate: true as const,
+      }),
+    })),
+    crossings: [],
+    closures: [],
+  };
+}
 
 /** About as many as its file held. */
 export const elementsOf = (map: unknown) =>
   (map as OldMap).basemap.points.length / 2;
 
 export function convertMap(stored: unknown): CityMap {
-  const {network, info, ...old} = stored as OldMap;
+  const {network, info, records, addresses, ground, ...old} = stored as OldMap;
   const drawing = new Drawing(localPlane(network.origin));
   drawPaths(drawing, network);
   // Walls, water and railways were stored alike, as what a straight line may not cross and a mapped way may. So is this.
   drawShapes(drawing, network.obstacles, {landuse: 'flowerbed'});
   drawShapes(drawing, network.tramTracks, {railway: 'tram'});
   const {nodes, ways, areas} = drawing;
-  const records = {...old.records, crossings: [], closures: []};
   return {
     ...old,
     info: {...info, ...zoneAndCountry(info.centre)},
-    records,
+    records: convertRecords(records),
+    addresses: {
+      ...addresses,
+      ofBuilding: new Uint8Array(addresses.labels.length),
+    },
+    paths: ground,
     network: buildNetwork({
       nodes,
       ways,

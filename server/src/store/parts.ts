@@ -2,6 +2,7 @@ import type {Network} from '@navmap/engine';
 
 import type {OsmCity} from '../import/osm/buildOsmCity';
 import type {SourceFile} from '../import/sourceFile';
+import {applyTeamRecords} from '../import/team/applyTeamRecords';
 import type {TeamRecords} from '../import/team/teamRecords';
 import type {Timetable} from '../transit/timetable';
 
@@ -40,3 +41,7 @@ export const infoOf = (map: CityMap, choices?: Choices) => ({
   ...map.info,
   ...choices,
 });
+
+/** The map's records with the team's laid over them. */
+export const recordsOf = (map: CityMap, {team, choices}: CityParts) =>
+  applyTeamRecords(map.records, team, infoOf(map, choices).timeZone);

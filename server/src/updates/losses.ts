@@ -4,6 +4,8 @@ import {
   boundsAround,
   boundsContain,
   boundsOf,
+  isHouseOrStreet,
+  isStop,
   type LatLng,
 } from '@navmap/core';
 import {BASEMAP_KINDS} from '@navmap/engine';
@@ -34,7 +36,9 @@ function shrinkage(counts: Record<string, [stored: number, next: number]>) {
 }
 
 const placesOf = ({records}: CityMap) =>
-  records.places.filter(place => !place.standalone);
+  records.places.filter(
+    one => !one.standalone && !isHouseOrStreet(one) && !isStop(one),
+  );
 
 const pathCount = ({basemap}: CityMap) =>
   basemap.kinds.filter(kind => PATH_KINDS.includes(kind)).length;
