@@ -1,21 +1,17 @@
 import {
   between,
-  BoxIndex,
-  boxOf,
-  isFlight,
   meetingFraction,
   metresBetween,
   nearestFloor,
   rayCrosses,
-  ringsContain,
   sideOf,
   towards,
   type ObstacleMap,
 } from '@navmap/engine';
 
-import {isLift, levelsOf} from '../osm/vocabulary';
+import {isLift} from '../osm/vocabulary';
 import type {Draft, Joint} from './Draft';
-import {floorAtEnd} from './floorHints';
+import {findLooseEnds} from './looseEnds';
 import {connectOnce, type Square} from './squares';
 import type {SteppedGround} from './steppedAreas';
 import {Walks} from './Walks';
@@ -123,23 +119,6 @@ function crossSquare(
   }
 }
 
-/** The floors on which a lift, a flight or a path ends at the joint with nothing drawn onward. */
-function looseFloors(joint: Joint): number[] {
-  if (isLift(joint.tags)) {
-    return levelsOf(joint.tags);
-  }
-  if (joint.segments.length !== 1) {
-    return [];
-  }
-  const [only] = joint.segments;
-  const {floors} = only.way;
-  if (floors.length > 1) {
-    return [floorAtEnd(only, joint)];
-  }
-  // The head of a few steps within one floor is not at the hall's height.
-  return isFlight(only.way) ? [] : floors;
-}
-
 /** Lets each square be walked straight across where nothing stands in the way. */
 export function addLinesAcross(
   draft: Draft,
@@ -147,26 +126,12 @@ export function addLinesAcross(
   obstacles: ObstacleMap,
   steps: SteppedGround,
 ) {
-  const loose = new BoxIndex(
-    draft.joints.filter(joint => looseFloors(joint).length > 0),
-    joint => boxOf([joint]),
-  );
-  for (const square of squares) {
-    const {way, rings} = square;
-    const closed = rings.map(ring => [...ring, ring[0]]);
-    // Indoors, what stands in a hall on its own floor is seldom tied to its outline.
-    const looseEnds = loose
-      .touching(boxOf(rings.flat()))
-      .filter(
-        joint =>
-          way.floors.length === 1 &&
-          looseFloors(joint).includes(way.floors[0]) &&
-          !rings.some(ring => ring.includes(joint)) &&
-          ringsContain(closed, joint),
-      );
+  const looseEnds = findLooseEnds(draft, squares);
+  for (const [i, square] of squares.entries()) {
+    const {way} = square;
     const floor = nearestFloor(way, 0);
     const isUnderRoof = way.indoor || floor !== 0;
-    crossSquare(draft, square, looseEnds, (from, to) => {
+    crossSquare(draft, square, looseEnds[i], (from, to) => {
       const home = isUnderRoof
         ? obstacles.buildingsAround(towards(from, between(from, to, 0.5), 1))
         : [];

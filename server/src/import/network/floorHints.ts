@@ -90,7 +90,10 @@ function floorOfRun(
     .flatMap(joint => [taggedFloorOf(joint), ...taggedFloorsAt(joint)])
     .filter(isKnown);
   if (outdoorM < STUB_M && joined.length > 0) {
-    return joined[0];
+    // Of several, a tunnel is on the lowest that is commonest.
+    const count = (floor: number) =>
+      joined.filter(other => other === floor).length;
+    return joined.sort((a, b) => count(b) - count(a) || a - b)[0];
   }
   const hints = new Set(
     joints.flatMap(joint => hintsAt(joint, liftAt(joint))).filter(isKnown),
@@ -98,7 +101,18 @@ function floorOfRun(
   if (hints.size === 1 && !joined.includes(0)) {
     return [...hints][0];
   }
-  return outdoorM > (hints.size > 1 ? LANDING_M : 0) ? 0 : NaN;
+  const own = new Set(run);
+  const opensOut = joints.some(
+    joint =>
+      !liftAt(joint) &&
+      joint.segments.some(
+        segment =>
+          !own.has(segment) &&
+          segment.way.floors.length === 0 &&
+          !joinsFloors(segment.way),
+      ),
+  );
+  return opensOut || outdoorM > (hints.size > 1 ? LANDING_M : 0) ? 0 : NaN;
 }
 
 /**
@@ -111,14 +125,21 @@ export function inferFloors(draft: Draft, liftFloors: Map<Joint, number[]>) {
   const untagged = draft.segments.filter(
     ({way}) => way.floors.length === 0 && !joinsFloors(way),
   );
-  const runs = new DisjointSets(draft.joints.length);
-  for (const {from, to} of untagged) {
+  // What runs in a tunnel is a run of its own, which need not be on the street's floor.
+  const {length} = draft.joints;
+  const memberOf = ({way, street}: Segment, joint: Joint) =>
+    joint.index + (way.tier === 'tunnel' && !street ? length : 0);
+  const runs = new DisjointSets(length * 2);
+  for (const segment of untagged) {
+    const {from, to} = segment;
     if (!liftAt(from) && !liftAt(to)) {
-      runs.join(from.index, to.index);
+      runs.join(memberOf(segment, from), memberOf(segment, to));
     }
   }
-  const byRun = groupBy(untagged, ({from, to}) =>
-    runs.setOf((liftAt(from) ? to : from).index),
+  const byRun = groupBy(untagged, segment =>
+    runs.setOf(
+      memberOf(segment, liftAt(segment.from) ? segment.to : segment.from),
+    ),
   );
   const floors = [...byRun.values()].map(
     run => [run, floorOfRun(run, liftAt)] as const,

@@ -3,6 +3,7 @@ import {
   boxOf,
   groupBy,
   isFlight,
+  metresBetween,
   PLAIN_NODE,
   PLAIN_WAY,
   ringsContain,
@@ -11,7 +12,7 @@ import {
 
 import type {OsmExtract} from '../osm/extract';
 import {hasSteps, isLift, levelsOf} from '../osm/vocabulary';
-import type {Draft, Joint, Segment} from './Draft';
+import {otherEnd, type Draft, type Joint, type Segment} from './Draft';
 import {
   farEndOf,
   floorAtEnd,
@@ -22,6 +23,8 @@ import {
 } from './floorHints';
 import {readWay} from './readWay';
 import {middleOf, Shafts, type Shaft} from './shafts';
+
+const LIFT_DOOR_M = 4;
 
 /** The segments that meet at a node on one floor. */
 interface Storey {
@@ -96,6 +99,7 @@ function stepBetween(
   const isOnlyAnOutline = (storey: Storey, other: Storey) =>
     !hasLines(storey) &&
     (other.segments.length > 1 ||
+      upper.floor - lower.floor > 1 ||
       (tagged.length > 0 && !tagged.includes(storey.floor)));
   if (
     arms.some(({way}) => isFlight(way)) ||
@@ -173,9 +177,30 @@ function joinShafts(draft: Draft, shafts: Shafts, hubs: Joint[]) {
   }
 }
 
+/** A lift's door is often drawn once for all its floors, on a stub of path with no level of its own. */
+function extendLifts(draft: Draft) {
+  for (const lift of draft.joints.filter(({tags}) => isLift(tags))) {
+    for (const stub of lift.segments) {
+      const door = otherEnd(stub, lift);
+      if (
+        isDrawnLine(stub) &&
+        stub.way.floors.length !== 1 &&
+        !isFlight(stub.way) &&
+        metresBetween(lift, door) <= LIFT_DOOR_M &&
+        new Set(taggedFloorsAt(door)).size +
+          Number(levelsOf(door.tags).length > 1) >
+          1
+      ) {
+        stub.way = readWay(lift.tags, false)!;
+      }
+    }
+  }
+}
+
 /** Gives every joint one floor. From here on, a floor changes only along a segment. */
 export function separateFloors(draft: Draft, extract: OsmExtract) {
   const shafts = new Shafts(extract, draft);
+  extendLifts(draft);
   const liftFloors = new Map<Joint, number[]>();
   for (const {way, doors} of shafts.all.filter(
     shaft => shaft.way.kind === 'lift',

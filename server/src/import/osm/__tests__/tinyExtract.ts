@@ -73,7 +73,7 @@ export function tinyExtract(map: TinyMap): OsmExtract {
     addNode(node.id ?? index + 1, node.at, node.tags),
   );
   map.ways?.forEach(({id, line, tags = {}}, index) =>
-    elements.addWay({id: id ?? index + 1, nodes: line.map(nodeAt), tags}),
+    elements.addWay(id ?? index + 1, line.map(nodeAt), tags),
   );
   map.multipolygons?.forEach(({id, outer, inner = [], tags}, index) =>
     elements.addRelation({

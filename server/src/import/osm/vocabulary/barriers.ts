@@ -43,7 +43,7 @@ const NO_BARRIER = /^(no|entrance|height_restrictor|kerb|curb)$/;
 /** Of itself, it has no way through. */
 export const isSolid = oneOf('wall fence hedge ditch debris railing');
 
-const isRevolving = (tags: Tags) =>
+export const isRevolving = (tags: Tags) =>
   tags.door === 'revolving' ||
   isSet(tags.revolving) ||
   tags.automatic_door === 'continuous' ||

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {floorOf, levelsOf, parseAccess, parseLevels} from '../tagValues';
+import {floorOf, levelsOf, parseAccess, parseLevels} from '..';
 
 describe('levels', () => {
   it.each([
