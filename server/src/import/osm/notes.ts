@@ -23,12 +23,15 @@ export const accessFields = (access: Access) => ({
 
 /** What mappers wrote for wheelchair users and blind people, in English where there is a choice. */
 export function mappersWords(tags: Tags): Sentence[] {
-  return ['wheelchair:description', 'blind:description'].map(
-    key =>
-      tags[`${key}:en`] ??
-      tags[key] ??
-      Object.entries(tags).find(([other]) => other.startsWith(`${key}:`))?.[1],
-  );
+  const keys = Object.keys(tags).filter(key => key.includes(':description'));
+  return keys.length === 0
+    ? []
+    : ['wheelchair:description', 'blind:description'].map(
+        key =>
+          tags[`${key}:en`] ??
+          tags[key] ??
+          tags[keys.find(other => other.startsWith(`${key}:`)) ?? key],
+      );
 }
 
 /** "floor 2", "floors minus 1, 0 and 3" */

@@ -9,6 +9,7 @@ import {
 import {describeWithRealData, realFile} from '../../../__tests__/realData';
 import {buildOsmCity, type OsmCity} from '../buildOsmCity';
 import {readOsm} from '../readOsm';
+import {checkRealCity} from './checksOfRealCity';
 
 const NAMES = {
   'aachen-centre': 'Aachen',
@@ -19,10 +20,29 @@ const repeats = (keys: string[]) => keys.length - new Set(keys).size;
 
 describeWithRealData('real cities', () => {
   const cities: Record<string, OsmCity> = {};
+  const extracts = {};
   beforeAll(async () => {
     for (const file of Object.keys(NAMES)) {
-      cities[file] = buildOsmCity(await readOsm(realFile(`${file}.osm.pbf`)));
+      extracts[file] = await readOsm(realFile(`${file}.osm.pbf`));
+      cities[file] = buildOsmCity(extracts[file]);
     }
+  });
+
+  describe.each([
+    ['aachen-centre', {marked: {tagged: 0}, doors: {all: 3308, wrong: 12}}],
+    ['helsinki', {marked: {tagged: 0}, doors: {all: 208, wrong: 2}}],
+  ])('%s', (file, expected) => {
+    checkRealCity(
+      () => ({extract: extracts[file], city: cities[file]}),
+      expected,
+    );
+  });
+
+  it('gives Zürich Hauptbahnhof its floors', () => {
+    const {places, indoorMaps} = cities['zurich-hb'].records;
+    const {buildingId} = places.find(({id}) => id === 'w1420729449');
+    const {floors} = indoorMaps.find(map => map.buildingId === buildingId);
+    expect(floors.map(({level}) => level)).toEqual([-4, -3, -2, -1, 0]);
   });
 
   it.each(Object.entries(NAMES))(

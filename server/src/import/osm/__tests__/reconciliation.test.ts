@@ -3,9 +3,10 @@
 import {boundsContain, distanceM, type LatLng} from '@navmap/core';
 
 import {describeWithRealData, realFile} from '../../../__tests__/realData';
-import {buildOsmCity} from '../buildOsmCity';
+import {buildOsmCity, type OsmCity} from '../buildOsmCity';
 import type {OsmExtract, Tags} from '../extract';
 import {readOsm} from '../readOsm';
+import {checkRealCity} from './checksOfRealCity';
 
 interface Element {
   id: string;
@@ -51,6 +52,8 @@ const closed = ({tags}: Element) =>
 
 const EXPECTED = {
   aachen: {
+    marked: {tagged: 0},
+    doors: {all: 6401, wrong: 17},
     // One place and its twin both tag the same toilet.
     toilets: {
       facilities: 207,
@@ -103,6 +106,8 @@ const EXPECTED = {
     },
   },
   'zurich-hb': {
+    marked: {tagged: 0},
+    doors: {all: 67, wrong: 0},
     toilets: {facilities: 29, tagged: 32, imported: 29, alsoMapped: 3},
     lifts: {
       facilities: 38,
@@ -123,13 +128,15 @@ describeWithRealData.each(Object.entries(EXPECTED))(
   'the layers of %s',
   (city, expected: any) => {
     let extract: OsmExtract;
+    let whole: OsmCity;
     let elements: Element[];
     let records: ReturnType<typeof buildOsmCity>['records'];
 
     beforeAll(async () => {
       extract = await readOsm(realFile(`${city}.osm.pbf`));
       elements = elementsOf(extract);
-      const all = buildOsmCity(extract).records;
+      whole = buildOsmCity(extract);
+      const all = whole.records;
       const isOfAHouse = (id: string) => id.endsWith('-address');
       records = {
         ...all,
@@ -137,6 +144,8 @@ describeWithRealData.each(Object.entries(EXPECTED))(
         entrances: all.entrances.filter(({placeId}) => !isOfAHouse(placeId)),
       };
     });
+
+    checkRealCity(() => ({extract, city: whole}), expected);
 
     const tagged = (test: (tags: Tags) => unknown) =>
       elements.filter(({tags}) => test(tags));

@@ -68,7 +68,10 @@ function rampBesideStairs(run: MapElement[]): Finding {
 }
 
 export function mappedRamps(map: IndexedMap): Finding[] {
-  const ways = map.tagged('highway', isOpenToAll);
+  const ways = map.tagged(
+    'footway incline ramp ramp:wheelchair',
+    tags => tags.highway && isOpenToAll(tags),
+  );
   const rampWays = ways.filter(isRampWay);
   const index = new LineIndex(rampWays);
   const stairs = ways.filter(

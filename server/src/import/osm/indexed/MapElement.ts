@@ -94,8 +94,14 @@ export class MapElement {
 
 /** Whether `inner` lies in the area, or is a node of its outline. */
 export function holds(area: MapElement, inner: MapElement): boolean {
+  const {box} = area;
+  const {x, y} = inner.point;
   return (
     area.shape === 'area' &&
+    x >= box[0] &&
+    y >= box[1] &&
+    x <= box[2] &&
+    y <= box[3] &&
     ((inner.shape === 'node' &&
       area.nodeLists.some(ring => ring.includes(inner.nodes[0]))) ||
       ringsContain(area.parts, inner.point))

@@ -1,8 +1,8 @@
-import {groupBy, lowest, metresBetween} from '@navmap/engine';
+import {groupBy, lowest, widened} from '@navmap/engine';
 
 import type {OsmRelation, Tags} from '../extract';
 import type {IndexedMap} from '../indexed/IndexedMap';
-import {distanceTo} from '../indexed/indexes';
+import {distanceTo, ElementIndex} from '../indexed/indexes';
 import type {MapElement} from '../indexed/MapElement';
 import {isOutOfUse} from '../vocabulary';
 
@@ -93,73 +93,75 @@ function onRoads(map: IndexedMap, parts: MapElement[]): Set<MapElement> {
   return found;
 }
 
-/** Bus and tram stops, each once: a pole takes in its platform, and either the spot where the vehicle halts. */
-export function findStops(map: IndexedMap, relations: OsmRelation[]): Stop[] {
-  const calls = callsByMember(relations);
-  const parts = map.tagged('highway railway public_transport', isPartOfStop);
-  const halts = onRoads(map, parts);
-  const isHalt = (part: MapElement) =>
-    halts.has(part) || part.tags.public_transport === 'stop_position';
-  const rankOf = (part: MapElement) =>
-    isHalt(part) ? 2 : part.shape === 'node' ? 0 : 1;
+/** A stop while its parts are being gathered. */
+interface Gathered extends Omit<Stop, 'destinations'> {
+  calls: Call[];
+}
 
-  const stops: (Stop & {calls: Call[]})[] = [];
+/** A pole stands for its stop; then a platform; then the spot where the vehicle halts. */
+const rankOf = ({isOnRoad, element}: Gathered) =>
+  isOnRoad ? 2 : element.shape === 'node' ? 0 : 1;
+
+/** Adds a part to the stop among `others` that it belongs to, if there is one. */
+function joinedStop(part: Gathered, others: Gathered[]): boolean {
+  const gapM = ({element}: Gathered) =>
+    part.element.shape === 'node'
+      ? distanceTo(element, part.element.point)
+      : distanceTo(part.element, element.point);
+  const near = others.filter(
+    stop => rankOf(stop) < rankOf(part) && gapM(stop) <= SAME_STOP_M,
+  );
+  const onItsRoutes = near.filter(({calls}) =>
+    calls.some(call => part.calls.some(({route}) => route === call.route)),
+  );
+  const isLikeIt = (stop: Gathered) =>
+    part.isOnRoad
+      ? !stop.tags.name || !part.tags.name || stop.tags.name === part.tags.name
+      : gapM(stop) <= BESIDE_POLE_M;
+  const stop = lowest(onItsRoutes, gapM) ?? lowest(near.filter(isLikeIt), gapM);
+  if (!stop) {
+    return false;
+  }
+  stop.tags = {...part.tags, ...stop.tags};
+  part.modes.forEach(mode => stop.modes.add(mode));
+  // One halt may serve both sides of the street, and then its routes say nothing of this one.
+  if (!part.isOnRoad || near.length === 1 || onItsRoutes.length === 1) {
+    stop.calls = [...stop.calls, ...part.calls];
+  }
+  return true;
+}
+
+/** Bus and tram stops, each once. */
+export function findStops(map: IndexedMap, relations: OsmRelation[]): Stop[] {
+  const callsAt = callsByMember(relations);
+  const elements = map.tagged('highway railway public_transport', isPartOfStop);
+  const halts = onRoads(map, elements);
+  const parts = elements.map((element): Gathered => {
+    const {id, tags} = element;
+    const calls = callsAt.get(id) ?? [];
+    const isOnRoad =
+      halts.has(element) || tags.public_transport === 'stop_position';
+    return {element, tags, calls, isOnRoad, modes: modesOf(tags, calls)};
+  });
+  const index = new ElementIndex(elements);
+  const stops = new Map<MapElement, Gathered>();
   for (const part of parts.sort((a, b) => rankOf(a) - rankOf(b))) {
-    const own = calls.get(part.id) ?? [];
-    const modes = modesOf(part.tags, own);
-    const gapM = ({element}: Stop) =>
-      part.shape === 'node'
-        ? distanceTo(element, part.point)
-        : distanceTo(part, element.point);
-    const sharesRoute = (stop: {calls: Call[]}) =>
-      stop.calls.some(call => own.some(({route}) => route === call.route));
-    const near = stops.filter(
-      stop =>
-        rankOf(stop.element) < rankOf(part) &&
-        metresBetween(stop.element.point, part.point) < 4 * SAME_STOP_M &&
-        gapM(stop) <= SAME_STOP_M,
-    );
-    const same =
-      lowest(near.filter(sharesRoute), gapM) ??
-      lowest(
-        near.filter(stop =>
-          isHalt(part)
-            ? (stop.tags.name ?? part.tags.name) ===
-              (part.tags.name ?? stop.tags.name)
-            : gapM(stop) <= BESIDE_POLE_M,
-        ),
-        gapM,
-      );
-    if (same) {
-      same.tags = {...part.tags, ...same.tags};
-      modes.forEach(mode => same.modes.add(mode));
-      // One halt may serve both sides of the street, and then its routes say nothing of this one.
-      if (
-        !isHalt(part) ||
-        near.length === 1 ||
-        near.filter(sharesRoute).length === 1
-      ) {
-        same.calls.push(...own);
-      }
-    } else {
-      const {tags} = part;
-      const isOnRoad = isHalt(part);
-      stops.push({
-        element: part,
-        isOnRoad,
-        tags,
-        modes,
-        calls: [...own],
-        destinations: [],
-      });
+    const around = index.touching(widened(part.element.box, SAME_STOP_M));
+    if (
+      !joinedStop(
+        part,
+        around.flatMap(element => stops.get(element) ?? []),
+      )
+    ) {
+      stops.set(part.element, part);
     }
   }
-  return stops
+  return [...stops.values()]
     .filter(({modes}) => modes.size > 0)
-    .map(({calls: served, ...stop}) => ({
+    .map(({calls, ...stop}) => ({
       ...stop,
       destinations: [
-        ...new Set(served.filter(({boards}) => boards).map(({route}) => route)),
+        ...new Set(calls.filter(({boards}) => boards).map(({route}) => route)),
       ].flatMap(({tags}) => tags.to ?? []),
     }));
 }
