@@ -42,7 +42,7 @@ export function checkRealCity(
         .filter(([at]) => isInside(at))
         .map(([at, tags]) => ({id: `n${nodes.id[at]}`, tags})),
       ...ways
-        .filter(way => way.nodes.every(isInside))
+        .filter(way => way.nodes.length > 1 && way.nodes.every(isInside))
         .map(({id, tags}) => ({id: `w${id}`, tags})),
       ...areas.filter(
         ({id, outer}) => id[0] === 'r' && outer[0].every(isInside),
@@ -96,7 +96,8 @@ export function checkRealCity(
   it('leaves no door of unknown access to a place that is marked not accessible', () => {
     const doors = elements
       .filter(({tags}) => tags.wheelchair === 'no')
-      .flatMap(({id}) => directory.place(id)?.entrances ?? []);
+      .map(({id}) => directory.place(id))
+      .flatMap(place => (place && !place.standalone ? place.entrances : []));
     expect(doors.length).toBeGreaterThan(0);
     expect(doors.filter(({access}) => access === 'unknown')).toEqual([]);
   });

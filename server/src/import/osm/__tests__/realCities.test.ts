@@ -29,8 +29,17 @@ describeWithRealData('real cities', () => {
   });
 
   describe.each([
-    ['aachen-centre', {marked: {tagged: 0}, doors: {all: 3308, wrong: 12}}],
-    ['helsinki', {marked: {tagged: 0}, doors: {all: 208, wrong: 2}}],
+    [
+      'aachen-centre',
+      {marked: {tagged: 461, shown: 461}, doors: {all: 3308, wrong: 12}},
+    ],
+    [
+      'helsinki',
+      {
+        marked: {tagged: 350, shown: 348, asItsTwin: 2},
+        doors: {all: 208, wrong: 2},
+      },
+    ],
   ])('%s', (file, expected) => {
     checkRealCity(
       () => ({extract: extracts[file], city: cities[file]}),

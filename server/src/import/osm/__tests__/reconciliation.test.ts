@@ -52,7 +52,7 @@ const closed = ({tags}: Element) =>
 
 const EXPECTED = {
   aachen: {
-    marked: {tagged: 0},
+    marked: {tagged: 693, shown: 692, asItsTwin: 1},
     doors: {all: 6401, wrong: 17},
     // One place and its twin both tag the same toilet.
     toilets: {
@@ -106,7 +106,7 @@ const EXPECTED = {
     },
   },
   'zurich-hb': {
-    marked: {tagged: 0},
+    marked: {tagged: 202, shown: 202},
     doors: {all: 67, wrong: 0},
     toilets: {facilities: 29, tagged: 32, imported: 29, alsoMapped: 3},
     lifts: {

@@ -124,7 +124,13 @@ export function findHouses(
   const byAddress = groupBy(book.addressed, element => book.addressOf(element));
   const houses: Destination[] = [];
   for (const [address, elements] of byAddress) {
-    const unnamed = elements.filter(element => !sites.of(element));
+    const unnamed = elements.filter(element => {
+      const site = sites.of(element);
+      // A place that is mapped twice has only one of the two addresses.
+      return (
+        !site || (site.element !== element && addressOf(site.tags) !== address)
+      );
+    });
     for (const same of nearbyGroups(unnamed, SAME_HOUSE_M)) {
       houses.push(finder.houseAt(lowest(same, rankOf)!, address));
     }
