@@ -1,11 +1,11 @@
 import {ALL_LAYER_IDS} from '@navmap/core';
 import {expectShown} from '@testing/actions';
 import {aFacility, anEntrance, aPlace, CENTRE, spot} from '@testing/fixtures';
-import {openApp, pass, press, settle} from '@testing/openApp';
+import {openApp, pass, settle} from '@testing/openApp';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 
-import {aUsablePlace, BAKERY, checked, FACILITIES, names} from './views';
+import {aUsablePlace, BAKERY, checked, FACILITIES, names, press} from './views';
 
 async function open(title, {stored = {}, data = {}, ...rest} = {}) {
   const app = await openApp({

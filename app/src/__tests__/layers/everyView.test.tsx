@@ -2,8 +2,8 @@ import {ALL_LAYER_IDS, facilityWords} from '@navmap/core';
 import {openPlace} from '@testing/actions';
 import {aPlace, CENTRE, LEVEL_DOOR, spot} from '@testing/fixtures';
 import {onMap} from '@testing/onMap';
-import {openApp, press, settle} from '@testing/openApp';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {openApp} from '@testing/openApp';
+import {screen} from '@testing-library/react-native';
 import fc from 'fast-check';
 
 import {answerStorage, stampStorage} from '@/api/savedAnswers';
@@ -16,6 +16,7 @@ import {
   FACILITIES,
   facilityMarkers,
   markers,
+  press,
 } from './views';
 
 // These take no part in the journeys, but most of their time.
@@ -89,13 +90,6 @@ const SHOWS = {
 };
 const WITH_ALL_ON = {wheelchair: 7, blind: 12};
 
-async function tap(name: RegExp) {
-  fireEvent.press(
-    controls().find(one => one.role !== 'heading' && name.test(one.name)).node,
-  );
-  await settle();
-}
-
 /** Drives the real screens beside a model that is nothing but the edition and the names of what is off. */
 async function journey(edition) {
   [deviceStorage, answerStorage, stampStorage].forEach(one => one.clearAll());
@@ -114,13 +108,13 @@ async function journey(edition) {
 
   async function show(next) {
     if (view !== next && view !== 'home') {
-      await tap(view === 'list' ? /^Map view/ : /^Back/);
+      await press(view === 'list' ? /^Map view/ : /^Back/);
     }
     if (view !== next && next !== 'home') {
       if (next === 'settings' && edition === 'wheelchair') {
-        await tap(/^Menu/);
+        await press(/^Menu/);
       }
-      await tap(
+      await press(
         {list: /^List view/, radar: /^Radar/, settings: /^Settings/}[next],
       );
     }
@@ -130,7 +124,7 @@ async function journey(edition) {
     if (edition === 'blind') {
       await show('settings');
     }
-    await tap(control);
+    await press(control);
     some.forEach(name => off[edition][isOn ? 'delete' : 'add'](name));
   }
 
@@ -174,7 +168,11 @@ async function journey(edition) {
     expectAgreement,
     toggle(pick) {
       const name = layers()[pick % layers().length];
-      return turn(new RegExp(`^${name}`), [name], off[edition].has(name));
+      return turn(
+        new RegExp(`^${name}( in Radar)?, (at least )?\\d+ (in view|within)`),
+        [name],
+        off[edition].has(name),
+      );
     },
     all: pick => turn(pick % 2 ? /^All on/ : /^All off/, layers(), pick % 2),
     look: () =>
@@ -182,7 +180,9 @@ async function journey(edition) {
     async changeEdition() {
       await show('settings');
       edition = edition === 'blind' ? 'wheelchair' : 'blind';
-      await tap(edition === 'blind' ? /^Blind edition/ : /^Wheelchair edition/);
+      await press(
+        edition === 'blind' ? /^Blind edition/ : /^Wheelchair edition/,
+      );
       await show('home');
     },
     async restart(pick) {

@@ -112,6 +112,17 @@ export const checked = (role: string): string[] =>
     .filter(one => one.role === role && one.checked)
     .map(one => one.name);
 
+export async function press(name: string | RegExp, role?: string) {
+  const found = controls().filter(
+    one =>
+      (role ? one.role === role : one.role !== 'heading') &&
+      (typeof name === 'string' ? one.name === name : name.test(one.name)),
+  );
+  expect(found.map(one => one.name)).toHaveLength(1);
+  fireEvent.press(found[0].node);
+  await settle();
+}
+
 export const markers = () => onMap('marker').map(nameOf);
 
 export const facilityMarkers = () =>

@@ -2,7 +2,7 @@ import {mdiCloseThick, mdiCoffee, mdiPill} from '@mdi/js';
 import {expectShown} from '@testing/actions';
 import {aFacility, CENTRE, spot} from '@testing/fixtures';
 import {onMap} from '@testing/onMap';
-import {openApp, pass, press, settle} from '@testing/openApp';
+import {openApp, pass, settle} from '@testing/openApp';
 import {animateCamera, markerWork} from '@testing/standInMaps';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
@@ -27,6 +27,7 @@ import {
   markerNamed,
   markers,
   names,
+  press,
   pressMarker,
 } from './views';
 

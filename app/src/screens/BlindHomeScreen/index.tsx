@@ -35,7 +35,7 @@ export default function BlindHomeScreen({navigation}: ScreenProps<'Home'>) {
   const {data: city} = useCity();
   return (
     <Page title={city?.name ?? 'Home'}>
-      <ResumeTrip />
+      <ResumeTrip className="pb-2 pl-5 pr-2" />
       <View className="grow gap-2 px-5">
         {FUNCTIONS.map(({name, icon, open}) => (
           <Control

@@ -47,7 +47,7 @@ export default function WheelchairHomeScreen({
           <LayerChips view={asList ? home.around : home.view} />
         </View>
       }>
-      <ResumeTrip />
+      <ResumeTrip className="py-2 pl-3 pr-1" />
       <View className="flex-1" onLayout={home.onLayout}>
         {camera ? (
           <Facilities home={home} camera={camera} onOpen={open} />

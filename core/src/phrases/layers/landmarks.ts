@@ -1,5 +1,6 @@
 import {
   type Edition,
+  type Facility,
   isStop,
   type NamedFacility,
   type RoadCrossing,
@@ -7,6 +8,7 @@ import {
 import {isPlace, type Landmark} from '../../layers';
 import {capitalised, floorWords} from '../measures';
 import {accessWords, FACILITY_NOUNS} from '../places/access';
+import {categoryWords} from '../places/categories';
 
 export const WAY_IN_NOT_ACCESSIBLE = 'Way in not accessible';
 
@@ -19,23 +21,6 @@ const CROSSING_NAMES: Record<RoadCrossing['kind'], string> = {
   unmarked: 'Unmarked crossing',
 };
 
-/** Tags that are not the everyday word. */
-const CATEGORY_WORDS = new Map([
-  ['atm', 'cash machine'],
-  ['doityourself', 'DIY shop'],
-  ['doctors', 'doctor'],
-  ['convenience', 'convenience shop'],
-  ['alternative', 'alternative medicine'],
-  ['centre', 'health centre'],
-  ['public', 'public building'],
-  ['townhall', 'town hall'],
-  ['government', 'public office'],
-  ['taxi', 'taxi rank'],
-]);
-
-const kindWords = (category: string) =>
-  CATEGORY_WORDS.get(category) ?? category.replaceAll('_', ' ');
-
 /** "Toilet, City Library". It is the name alone where that says what it is, or where it stands for a place and not a door. */
 export function facilityTitle(facility: NamedFacility): string {
   const {type, placeName, standalone, fromPlace} = facility;
@@ -46,7 +31,7 @@ export function facilityTitle(facility: NamedFacility): string {
 
 /** "Limited access". A barrier on the way in outweighs the facility's own access. */
 export function facilityAccessWords(
-  {access, wayInNotAccessible}: NamedFacility,
+  {access, wayInNotAccessible}: Facility,
   edition: Edition,
 ): string {
   if (!wayInNotAccessible) {
@@ -61,7 +46,7 @@ export function facilityAccessWords(
 export function facilityFacts(facility: NamedFacility): string[] {
   const {fromPlace, placeCategory, approximate, type, floor} = facility;
   return [
-    fromPlace ? capitalised(kindWords(placeCategory)) : '',
+    fromPlace ? capitalised(categoryWords(placeCategory)) : '',
     approximate && type === 'entrance' && !isStop({category: placeCategory})
       ? 'door not known'
       : '',
@@ -85,7 +70,10 @@ export function landmarkTitle(landmark: Landmark): string {
 export function landmarkFacts(landmark: Landmark): string[] {
   if (isPlace(landmark)) {
     const {category, towards} = landmark;
-    return [kindWords(category), ...(towards ? [`towards ${towards}`] : [])];
+    return [
+      categoryWords(category),
+      ...(towards ? [`towards ${towards}`] : []),
+    ];
   }
   return landmark.type === 'crossing' ||
     (landmark.access === 'unknown' && !landmark.wayInNotAccessible)
