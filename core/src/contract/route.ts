@@ -83,6 +83,7 @@ const noticeKinds = [
   'indoors',
   'private',
   'start_door',
+  'start_building',
   'start_gap',
   'unmapped_end',
   'guessed_door',
@@ -107,8 +108,8 @@ const noticeSchema = z.object({
 export type Notice = z.infer<typeof noticeSchema>;
 
 const startSchema = z.object({
-  /** `door`: the origin is in a building or its yard, and the path begins at its door. */
-  from: z.enum(['path', 'door']),
+  /** From a building or its yard, the path begins at its `door`; or outside the `building`, where the map has no door of it. */
+  from: z.enum(['path', 'door', 'building']),
   /** From the origin to the path's first vertex. */
   gapM: z.number(),
   /** The side of the street that the route sets off on. */
@@ -128,6 +129,8 @@ const destinationSchema = z.object({
       metres: z.number().optional(),
     })
     .optional(),
+  /** The path ends at a stop, a street or the facility itself, for which `entrance` stands. */
+  noDoor: flagSchema,
   /** The length of the straight, unmapped stretch that ends the path. */
   unmappedM: z.number().optional(),
   /** For a wheelchair, where the door is known to be less than accessible. */

@@ -1,5 +1,5 @@
-import type {DoorKind, FacilityType, Route} from '../../contract';
-import {counted, spokenDistance} from '../measures';
+import type {Access, DoorKind, FacilityType, Route} from '../../contract';
+import {capitalised, counted, spokenDistance} from '../measures';
 import {floorName} from './climbs';
 import {sideWord} from './turns';
 
@@ -15,10 +15,18 @@ const FACILITY_NOUNS: Record<FacilityType, string> = {
   service_desk: 'service desk',
 };
 
-export const DOOR_ACCESS_WORDS = {
-  limited: 'Wheelchair access at the door is limited',
-  no: 'The door is not wheelchair accessible',
-};
+export function accessWords(access: Exclude<Access, 'yes'>, ending: Ending) {
+  const {noDoor} = ending.destination;
+  return access === 'no'
+    ? `${noDoor ? capitalised(goalName(ending)) : 'The door'} is not wheelchair accessible`
+    : `Wheelchair access at ${noDoor ? goalName(ending) : 'the door'} is ${access}`;
+}
+
+/** A street's end is approximate too, but there is no door to find. */
+export const isGuessedDoor = ({
+  entrance,
+  destination,
+}: Omit<Ending, 'placeName'>) => entrance.approximate && !destination.noDoor;
 
 export const GUESSED_DOOR_WORDS =
   'The door is not mapped, so this spot is approximate';
@@ -37,7 +45,7 @@ const DOOR_NOUNS: Record<DoorKind, string> = {
 /** For a spot that is guessed, or lies beyond the mapped paths. */
 export const roughMetres = (metres: number) =>
   Math.max(1, Math.round(metres / 5)) * 5;
-export const roughDistance = (metres: number) =>
+const roughDistance = (metres: number) =>
   `about ${spokenDistance(roughMetres(metres))}`;
 
 /** What the path ends at: "the toilet", or the place. */
@@ -116,7 +124,7 @@ function doorWords({entrance: {doorKind, opens, stepCount}}: Ending) {
 export function arrivalHelp(ending: Ending): string[] {
   const {doorAccess} = ending.destination;
   return [
-    doorAccess && DOOR_ACCESS_WORDS[doorAccess],
+    doorAccess && accessWords(doorAccess, ending),
     remainderWords(ending),
     whereWords(ending),
     doorWords(ending),

@@ -1,5 +1,5 @@
 import type {Climb} from '../../contract';
-import {counted, floorWords} from '../measures';
+import {compassPoint, counted, floorWords} from '../measures';
 import {fullTurn, turnAnd, type Action, type Wording} from './turns';
 import {leadingTo} from './ways';
 
@@ -17,16 +17,20 @@ function levelWords({toFloor, toStreet}: Climb): string | null {
     : `to the level above ${floorName(Math.floor(toFloor))}`;
 }
 
-export function climbWording(step: Action, climb: Climb): Wording {
+export function climbWording(
+  step: Action,
+  climb: Climb,
+  bearing: number,
+): Wording {
   const {by, rise, stepCount} = climb;
   const upOrDown = rise ? (rise > 0 ? ' up' : ' down') : '';
   const level = levelWords(climb);
   const goal = level ?? leadingTo(step.onward);
   if (by === 'lift') {
-    const lift = `Take the lift${upOrDown}`;
+    const brief = `Take the lift${upOrDown}${level ? ` ${level}` : ''}`;
     return {
-      instruction: `${lift} ${goal}`,
-      brief: level ? `${lift} ${level}` : lift,
+      instruction: `${brief}, then head ${compassPoint(bearing)} ${leadingTo(step.onward)}`,
+      brief,
     };
   }
   if (by === 'unknown') {

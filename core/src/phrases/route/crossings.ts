@@ -3,6 +3,7 @@ import type {
   Junction,
   Profile,
   RouteCrossing,
+  RouteStep,
 } from '../../contract';
 import {speakingTimeMs} from '../../speech/speakingTime';
 import {capitalised} from '../measures';
@@ -12,13 +13,14 @@ import {
   fullTurn,
   isStraight,
   sideWord,
-  withinBreath,
   type Action,
   type Wording,
 } from './turns';
 import {leadingTo} from './ways';
 
 const LONGEST_CUE_MS = 9500;
+const NEXT_PART_M = 20;
+const NEXT_PART_DEG = 45;
 
 const KIND_WORDS: Record<CrossingKind, {at: string; cue: string}> = {
   sound: {at: ' at signals with sound', cue: 'signals with sound'},
@@ -31,10 +33,10 @@ const KIND_WORDS: Record<CrossingKind, {at: string; cue: string}> = {
 };
 const RAIL_WORDS = {tram: 'tram tracks', train: 'railway tracks'};
 const SHAPE_WORDS: Record<Junction['shape'], string> = {
-  side_street: 'a side street',
-  t: 'a T junction',
-  crossroads: 'a crossroads',
-  complex: 'a large junction',
+  side_street: 'side street',
+  t: 'T junction',
+  crossroads: 'crossroads',
+  complex: 'large junction',
 };
 
 const roadWords = ({names, road}: RouteCrossing) =>
@@ -44,7 +46,7 @@ const roadWords = ({names, road}: RouteCrossing) =>
 const kindWords = ({kind, road}: RouteCrossing) =>
   kind === 'unmapped' && road !== 'road' ? null : KIND_WORDS[kind];
 
-/** "a crossroads". Its lights are told where they are not the crossing's own. */
+/** Its lights are told where they are not the crossing's own. */
 export function junctionWords(junction: Junction, crossing?: RouteCrossing) {
   const hasOwnSignals =
     crossing?.kind === 'sound' || crossing?.kind === 'signals';
@@ -53,27 +55,55 @@ export function junctionWords(junction: Junction, crossing?: RouteCrossing) {
   return `${SHAPE_WORDS[junction.shape]}${lights}`;
 }
 
-function crossingInstruction(step: Action, crossing: RouteCrossing): string {
+/** Over an island from another carriageway of the same street. */
+const isNextPart = (step: Action, {names}: RouteCrossing, before: RouteStep) =>
+  names.length > 0 &&
+  before.crossing?.names[0] === names[0] &&
+  before.pathIndex < step.pathIndex &&
+  before.distanceM <= NEXT_PART_M &&
+  Math.abs(step.turnAngleDeg) < NEXT_PART_DEG;
+
+function crossingInstruction(
+  step: Action,
+  crossing: RouteCrossing,
+  before: RouteStep,
+): string {
   const {names, rails, parts, toSide, turnAfterDeg} = crossing;
   const {onward} = step;
-  const road = roadWords(crossing);
+  const goesOn = !toSide && isNextPart(step, crossing, before);
+  const junction =
+    before.crossing && before.distanceM <= NEXT_PART_M
+      ? undefined
+      : step.junction;
+  const shape = junction && junctionWords(junction, crossing);
+  const isSideStreet = junction?.shape === 'side_street';
+  const road = `${goesOn ? 'the next part of ' : ''}${roadWords(crossing)}`;
   const tracks = rails && RAIL_WORDS[rails];
-  const how = `${parts ? ` in ${parts} parts` : ''}${kindWords(crossing)?.at ?? ''}`;
+  const aside =
+    isSideStreet && names.length > 0 && !toSide ? `, a ${shape},` : '';
+  const how =
+    `${aside}${parts ? ` in ${parts} parts` : ''}${kindWords(crossing)?.at ?? ''}`.replace(
+      ',,',
+      ',',
+    );
   const what = road
     ? `${road}${tracks ? ` and ${tracks}` : ''}`
     : `the ${tracks}`;
+  const where = shape && !isSideStreet ? ` at the ${shape}` : '';
   const isAlongIt = onward.name !== undefined && names.includes(onward.name);
   const onto = onward.name && `onto ${onward.name}`;
 
   if (turnAfterDeg === undefined) {
     const isNew = !onward.staying && !isAlongIt;
     const goal = isNew && (onto ?? (names.length === 0 && leadingTo(onward)));
-    return `${fullTurn(step)} and cross ${what}${how}${goal ? `, ${goal}` : ''}`;
+    return `${fullTurn(step)}${where} and cross ${what}${how}${goal ? `, ${goal}` : ''}`;
   }
+  const cross = where ? `${capitalised(where.trim())}, cross` : 'Cross';
+  const turn = {turnAngleDeg: turnAfterDeg};
   const goal = isAlongIt ? 'along it' : (onto ?? leadingTo(onward));
   return toSide && road
-    ? `Cross to the ${sideWord(toSide)} side of ${road}${tracks ? ` over ${tracks}` : ''}${how}, then ${briefTurn({turnAngleDeg: turnAfterDeg}).toLowerCase()} ${goal}`
-    : `Cross ${what}${toSide ? ` on your ${sideWord(toSide)}` : ''}${how}, then ${fullTurn({turnAngleDeg: turnAfterDeg}).toLowerCase()} ${goal}`;
+    ? `${cross} to the ${sideWord(toSide)} side of ${road}${tracks ? ` over ${tracks}` : ''}${how}, then ${briefTurn(turn).toLowerCase()} ${goal}`
+    : `${cross} ${what}${toSide ? ` on your ${sideWord(toSide)}` : ''}${how}, then ${fullTurn(turn).toLowerCase()} ${goal}`;
 }
 
 /** At the kerb, "Cross" would sound like a signal to go. */
@@ -99,7 +129,7 @@ const listed = (words: (string | false | undefined)[]) =>
 
 /** The street and the kind, then what helps and what to listen for. Where that runs long, the aids that she can feel for go unsaid. */
 function kerbCue(step: Action, crossing: RouteCrossing, profile: Profile) {
-  const {road, rails, parts, trafficFrom} = crossing;
+  const {road, rails, parts, trafficFrom, turnAfterDeg} = crossing;
   const isBlind = profile === 'walk_blind';
   const aids = [
     crossing.button && 'push button',
@@ -116,10 +146,12 @@ function kerbCue(step: Action, crossing: RouteCrossing, profile: Profile) {
     trafficFrom &&
       `${parts ? 'Cars first' : 'One-way, cars'} from the ${sideWord(trafficFrom)}`,
     !isBlind && crossingKerbWords(crossing),
+    turnAfterDeg &&
+      `Beyond it, ${briefTurn({turnAngleDeg: turnAfterDeg}).toLowerCase()}`,
   ];
   const opening = cueOpening(step, crossing);
   const cue = () => [opening, listed(aids), ...rest].filter(Boolean).join('. ');
-  while (aids.length > 1 && speakingTimeMs(cue(), 1) > LONGEST_CUE_MS) {
+  while (aids.length > 0 && speakingTimeMs(cue(), 1) > LONGEST_CUE_MS) {
     aids.pop();
   }
   return cue();
@@ -129,11 +161,9 @@ function kerbCue(step: Action, crossing: RouteCrossing, profile: Profile) {
 export const crossingWording = (
   step: Action,
   crossing: RouteCrossing,
+  before: RouteStep,
   profile: Profile,
 ): Wording => ({
-  instruction: withinBreath(
-    crossingInstruction(step, crossing),
-    step.junction && `It is ${junctionWords(step.junction, crossing)}`,
-  ),
+  instruction: crossingInstruction(step, crossing, before),
   brief: kerbCue(step, crossing, profile),
 });

@@ -3,6 +3,7 @@ export {
   arrivalName,
   goalName,
   GUESSED_DOOR_WORDS,
+  isGuessedDoor,
   remainderWords,
   type Ending,
 } from './arrival';

@@ -1,11 +1,17 @@
-import type {Profile, RouteStep, Side, WayAhead} from '../../contract';
+import type {
+  Profile,
+  RouteStart,
+  RouteStep,
+  Side,
+  WayAhead,
+} from '../../contract';
 import {compassPoint, spokenDistance} from '../measures';
 import {
   arrivalName,
   goalName,
+  isGuessedDoor,
   GUESSED_DOOR_WORDS,
   remainderWords,
-  roughDistance,
   SIDE_UNKNOWN_WORDS,
   type Ending,
 } from './arrival';
@@ -24,7 +30,14 @@ import {
 } from './turns';
 import {keepTrafficWords, leadingTo, wayWords} from './ways';
 
+const GUESS_GRAIN_M = 5;
 const TACTILE_WORDS = 'It has tactile paving';
+
+const LEAVING_WORDS = {
+  path: '',
+  door: "Leave by the building's door",
+  building: 'Leave the building',
+};
 
 const sentences = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join('. ');
@@ -36,11 +49,11 @@ export function departWording(
   bearing: number,
   onward: WayAhead,
   side: Side | undefined,
-  isFromDoor: boolean,
+  from: RouteStart['from'],
 ): Wording {
   const isSquare = isOpenSquare(onward);
   const way = wayWords(onward);
-  const door = isFromDoor && "Leave by the building's door";
+  const door = LEAVING_WORDS[from];
   const traffic = side && keepTrafficWords(side);
   const head = `Head ${compassPoint(bearing)} ${isSquare ? 'across' : 'on'} ${way}`;
   return {
@@ -84,7 +97,7 @@ function turnWording(step: Action): Wording {
   }
   const where =
     junction && junction.shape !== 'side_street'
-      ? `, at ${junctionWords(junction)}`
+      ? `, at the ${junctionWords(junction)}`
       : '';
   return {
     instruction: `${fullTurn(step)} ${ontoWords(step)}${where}`,
@@ -97,27 +110,37 @@ function unmappedWording(step: Action, ending: Ending): Wording {
   const goal = goalName(ending);
   const length = unmappedM < 1.5 ? 'metre' : spokenDistance(unmappedM);
   return {
-    instruction: ending.entrance.approximate
-      ? `${fullTurn(step)} towards ${goal}. Its door is unmapped, and may be ${roughDistance(unmappedM)} on`
+    instruction: isGuessedDoor(ending)
+      ? `${fullTurn(step)} towards ${goal}. Its door is unmapped, and guessed to be within ${spokenDistance(Math.ceil(unmappedM / GUESS_GRAIN_M) * GUESS_GRAIN_M)}`
       : `${fullTurn(step)} for the last ${length} to ${goal}. This stretch is unmapped`,
     brief: `${briefTurn(step)}. Unmapped from here`,
   };
 }
 
-function cautionWording(step: Action): Wording {
+function cautionWording(step: Action, bearing: number): Wording {
   const {kind, cautions = [], climb, onward} = step;
   if (kind === 'start_caution') {
     const brief = cautionWords(cautions[0]);
-    return {instruction: `${brief} to reach ${wayWords(onward)}`, brief};
+    const isOwnStreet =
+      cautions[0].name !== undefined &&
+      cautions[0].name === (onward.name ?? onward.towards);
+    return {
+      instruction: `${brief} ${isOwnStreet ? 'first' : `to reach ${wayWords(onward)}`}`,
+      brief,
+    };
   }
   const barrier = climb ? undefined : cautions.find(c => c.kind === 'barrier');
   const rest = cautions.filter(c => c !== barrier).map(cautionWords);
-  let own = climb ? climbWording(step, climb) : turnWording(step);
+  let own = climb ? climbWording(step, climb, bearing) : turnWording(step);
   if (barrier) {
     const isDoor = barrier.name?.endsWith('door');
     const action = `${isDoor ? 'go through' : 'pass'} the ${barrierName(barrier)}`;
-    const goal = onward.name ? ontoWords(step) : leadingTo(onward);
-    own = turnAnd(step, `${action} ${goal}`, action);
+    const goal = onward.staying ? `on ${onward.name}` : ontoWords(step);
+    own = turnAnd(
+      step,
+      `${action} ${onward.name ? goal : leadingTo(onward)}`,
+      action,
+    );
   }
   return {
     instruction: sentences(own.instruction, ...rest),
@@ -128,42 +151,52 @@ function cautionWording(step: Action): Wording {
   };
 }
 
-function ownWording(step: Action, profile: Profile, ending: Ending): Wording {
+/** What a step's words depend on besides its own fields. */
+interface Setting {
+  profile: Profile;
+  ending: Ending;
+  before: RouteStep;
+  tellsSide: boolean;
+  /** For a lift, whose doors may face any way: that of the path on leaving it. */
+  bearing: number;
+}
+
+function ownWording(step: Action, setting: Setting): Wording {
+  const {profile, ending, before, bearing} = setting;
   if (step.crossing) {
-    return crossingWording(step, step.crossing, profile);
+    return crossingWording(step, step.crossing, before, profile);
   }
   if (step.kind === 'unmapped') {
     return unmappedWording(step, ending);
   }
-  return step.cautions || step.climb ? cautionWording(step) : turnWording(step);
+  return step.cautions || step.climb
+    ? cautionWording(step, bearing)
+    : turnWording(step);
 }
 
-/** A step between the first and the last. A blind traveller also hears what is new since the step before. */
-export function actionWording(
-  step: Action,
-  before: RouteStep,
-  profile: Profile,
-  ending: Ending,
-): Wording {
-  const wording = ownWording(step, profile, ending);
-  const {side, onward} = step;
-  if (profile === 'walk_blind' && step.kind !== 'unmapped') {
-    wording.instruction = withinBreath(
-      wording.instruction,
-      side && side !== before.side && keepTrafficWords(side),
-      step.kind === 'turn' &&
-        onward.tactile &&
-        !before.onward?.tactile &&
-        TACTILE_WORDS,
-    );
-  }
-  return wording;
+/** For a step between the first and the last. */
+export function actionWording(step: Action, setting: Setting): Wording {
+  const {instruction, brief} = ownWording(step, setting);
+  const {kind, side, onward} = step;
+  const isNewlyTactile =
+    setting.profile === 'walk_blind' &&
+    kind === 'turn' &&
+    onward.tactile &&
+    !setting.before.onward?.tactile;
+  return {
+    instruction: withinBreath(
+      instruction,
+      setting.tellsSide && side && keepTrafficWords(side),
+      isNewlyTactile && TACTILE_WORDS,
+    ),
+    brief,
+  };
 }
 
 export const arriveWording = (ending: Ending): Wording => ({
   instruction: sentences(
     `Arrive at ${arrivalName(ending)}`,
-    ending.entrance.approximate && GUESSED_DOOR_WORDS,
+    isGuessedDoor(ending) && GUESSED_DOOR_WORDS,
     ending.destination.sideUnknown && SIDE_UNKNOWN_WORDS,
     remainderWords(ending),
   ),

@@ -5,12 +5,7 @@ import {
   type RouteRefusal,
 } from '../../contract';
 import {counted, writtenDistance} from '../measures';
-import {
-  DOOR_ACCESS_WORDS,
-  remainderWords,
-  roughMetres,
-  type Ending,
-} from './arrival';
+import {accessWords, remainderWords, roughMetres, type Ending} from './arrival';
 import {FLOOR_CHANGE_WORDS} from './climbs';
 
 type Words = string | ((notice: Notice, ending: Ending) => string);
@@ -67,14 +62,15 @@ const NOTICE_WORDS: Record<NoticeKind, Words> = {
   indoors: stretch('indoors, which may be shut at times'),
   private: stretch('of private path'),
   start_door: "The route starts from the building's door",
+  start_building: 'The route starts on the path outside the building',
   start_gap: notice =>
     `The first mapped path is ${length(notice)} from the start`,
-  unmapped_end: ({metres = 0}, {entrance}) =>
-    `The last ${writtenDistance(entrance.approximate ? roughMetres(metres) : Math.max(1, metres))} to the door is unmapped`,
+  unmapped_end: ({metres = 0}, {entrance, destination}) =>
+    `The last ${writtenDistance(entrance.approximate ? roughMetres(metres) : Math.max(1, metres))}${destination.noDoor ? '' : ' to the door'} is unmapped`,
   guessed_door: 'The door is not mapped, so its position is approximate',
-  door_limited: DOOR_ACCESS_WORDS.limited,
-  door_no: DOOR_ACCESS_WORDS.no,
-  door_unknown: 'Wheelchair access at the door is unknown',
+  door_limited: (_, ending) => accessWords('limited', ending),
+  door_no: (_, ending) => accessWords('no', ending),
+  door_unknown: (_, ending) => accessWords('unknown', ending),
   remainder: (_, ending) => remainderWords(ending) ?? '',
 };
 

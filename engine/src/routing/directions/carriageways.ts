@@ -1,14 +1,18 @@
+import {turnDeg} from '@navmap/core';
+
 import {
+  isStreet,
   PLAIN_CROSSING,
   Traffic,
   type Crossing,
   type NodeFacts,
   type Way,
 } from '../../pack/facts';
-import type {Trace} from './Trace';
+import {sideAt, type Trace} from './Trace';
 
 /** A crossing's heading is read from this much of the path, where the network gives none. */
 const HEADING_SPAN_M = 3;
+const STEEPEST_SLANT_DEG = 80;
 
 /** One road, or one line of rails, that the route passes over. */
 export interface Carriageway {
@@ -27,6 +31,28 @@ const unmapped = (traffic: number, name: string): Crossing => ({
   traffic,
   name,
 });
+
+/** The network crosses a street squarely. A drawn path, and someone who keeps her side past a slanting street, hold their own line. */
+function headingOver(trace: Trace, index: number, square: number): number {
+  const {spots, lastMapped} = trace;
+  if (index === 0 || index === lastMapped) {
+    return square;
+  }
+  const [before, spot] = [spots[index - 1], spots[index]];
+  const holdsLine = isStreet(before.way)
+    ? isStreet(spot.way) &&
+      spot.across.length === 1 &&
+      sideAt(before) === sideAt(spot)
+    : !isStreet(spot.way);
+  if (!holdsLine) {
+    return square;
+  }
+  const slant = (heading: number) => Math.abs(turnDeg(square, heading));
+  const into = trace.headingInto(index, HEADING_SPAN_M);
+  const onward = trace.headingFrom(index, HEADING_SPAN_M);
+  const own = slant(into) <= slant(onward) ? into : onward;
+  return slant(own) < STEEPEST_SLANT_DEG ? own : square;
+}
 
 /** A road with no sides of its own: a mapped crossing of it, or, for a blind traveller, a service road that runs over her path. */
 function minorRoadAt(trace: Trace, index: number, isBlind: boolean) {
@@ -69,7 +95,7 @@ export function findCarriageways(trace: Trace, isBlind: boolean) {
         index,
         facts: way.crossing!,
         holder: way,
-        heading: acrossHeading,
+        heading: headingOver(trace, index, acrossHeading),
         trafficFrom: way.crossing!.trafficFrom * direction,
       });
     }

@@ -19,7 +19,7 @@ import {findSideStreets} from './junctions';
 import {withNameChanges} from './legs';
 import {findMoves} from './findMoves';
 import {toDecimetre, Trace} from './Trace';
-import {wholeFloor, writeSteps} from './writeSteps';
+import {startsFrom, wholeFloor, writeSteps} from './writeSteps';
 
 type Description = Omit<
   Route,
@@ -95,7 +95,7 @@ export function describeRoute(
   const ending = {entrance, placeName: place.name, destination};
   const steps = writeSteps(trace, moves, path, ending);
   const start = {
-    from: journey.start.isDoor ? 'door' : 'path',
+    from: startsFrom(journey),
     gapM: toDecimetre(journey.start.gapM),
     side: steps[0].side,
   } as const;

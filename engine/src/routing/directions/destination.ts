@@ -80,7 +80,7 @@ function neighboursOf(trace: Trace): (string | undefined)[] {
 
 export function describeDestination(trace: Trace): RouteDestination {
   const {journey, spots, lastMapped, unmappedM} = trace;
-  const {entrance, facility, isInStreet} = journey.end;
+  const {place, entrance, facility, reachesFacility, isInStreet} = journey.end;
   const isBlind = journey.profile === 'walk_blind';
   const last = spots[lastMapped];
   const offDeg =
@@ -102,6 +102,11 @@ export function describeDestination(trace: Trace): RouteDestination {
   return {
     facility: facility ?? undefined,
     remainder: remainderOf(trace),
+    noDoor:
+      isStop(place) ||
+      place.category === 'street' ||
+      (facility !== null && facility.type !== 'entrance' && reachesFacility) ||
+      undefined,
     unmappedM: toDecimetre(unmappedM) || undefined,
     doorAccess:
       !isBlind && (access === 'no' || access === 'limited')

@@ -96,7 +96,7 @@ export function findCautions(trace: Trace, isBlind: boolean): CautionEvent[] {
       if (isBlind && lacksSidewalk(way)) {
         meet(i, i + 1, 'no_sidewalk');
       }
-      if (isBlind && (way.kind === 'platform' || way.kind === 'pier')) {
+      if (way.kind === 'platform' || way.kind === 'pier') {
         meet(i, i + 1, way.kind);
       }
     }

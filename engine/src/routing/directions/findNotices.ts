@@ -1,19 +1,22 @@
-import type {
-  Caution,
-  Climb,
-  Notice,
-  NoticeKind,
-  Route,
-  RouteCrossing,
+import {
+  isGuessedDoor,
+  type Caution,
+  type Climb,
+  type Notice,
+  type NoticeKind,
+  type Route,
+  type RouteCrossing,
 } from '@navmap/core';
 
-import {isFlight, isSlope, isStreet, type Way} from '../../pack/facts';
+import {isFlight, isStreet, type Way} from '../../pack/facts';
 import {isOfUnknownSlope, isTiring, STRETCHES} from './findHazards';
 import {toDecimetre} from './Trace';
 
 /** Shorter than this, a start is at the path and a stretch is not worth a notice. */
 const FAR_START_M = 15;
 const NOTABLE_M = 0.5;
+/** A guessed door is no more exact than this. */
+const GUESS_M = 5;
 
 const DANGERS_AND_CONDITIONS = [
   'ford',
@@ -36,6 +39,7 @@ const SEVERITIES: Partial<Record<NoticeKind, Notice['severity']>> = {
   unknown_sidewalk: 'info',
   indoors: 'info',
   start_door: 'info',
+  start_building: 'info',
   unmapped_end: 'info',
 };
 
@@ -160,19 +164,23 @@ export function findNotices(
     barriers.filter(({name}) => name && name !== 'door'),
   );
   stretch('private', way => way.permission === 'private');
-  if (isWheelchair && entrance.access === 'unknown') {
+  if (
+    isWheelchair &&
+    entrance.access === 'unknown' &&
+    !(destination.noDoor && entrance.approximate)
+  ) {
     add('door_unknown');
   }
-  if (entrance.approximate) {
+  if (isGuessedDoor({entrance, destination})) {
     add('guessed_door');
   }
-  if (start.from === 'door') {
-    add('start_door');
+  if (start.from !== 'path') {
+    add(`start_${start.from}`);
   } else if (start.gapM >= FAR_START_M) {
     add('start_gap', {metres: start.gapM});
   }
   const hasSlopeTag = (way: Way) =>
-    way.slopePercent !== null || isSlope(way) || isFlight(way);
+    way.slopePercent !== null || way.slopes || isFlight(way);
   if (metresWhere(way => !hasSlopeTag(way)) > metresWhere(hasSlopeTag)) {
     add('slopes_not_mapped');
   }
@@ -181,8 +189,9 @@ export function findNotices(
     way => isStreet(way) && way.sidewalk === 'unknown',
   );
   stretch('indoors', way => way.indoor);
-  if (destination.unmappedM) {
-    add('unmapped_end', {metres: destination.unmappedM});
+  const {unmappedM = 0} = destination;
+  if (unmappedM > (entrance.approximate ? GUESS_M : 0)) {
+    add('unmapped_end', {metres: unmappedM});
   }
   return notices;
 }

@@ -10,6 +10,7 @@ import {sideAt, signOf, type Trace} from './Trace';
 const THROUGH_DEG = 45;
 /** The two halves of a divided side street are passed as one. */
 const SAME_SIDE_STREET_M = 30;
+const AT_START_M = 15;
 
 /** Of three arms, for someone who walks on this heading. A Y has no shape that would help her. */
 function threeArmShape(arms: Arm[], heading: number) {
@@ -53,6 +54,7 @@ export function findSideStreets(trace: Trace): PathEvent[] {
     const spot = spots[i];
     if (
       spot.across.length > 0 ||
+      spot.atM < AT_START_M ||
       !isStreet(spot.way) ||
       !isStreet(spots[i - 1].way)
     ) {

@@ -3,7 +3,7 @@ import {turnDeg} from '@navmap/core';
 import {bearingBetween, metresBetween} from '../../geometry/plane';
 import type {CrossingEvent} from './events';
 import {isLift, type Move} from './Move';
-import {sideAt, signOf, type Trace} from './Trace';
+import {signOf, type Trace} from './Trace';
 
 /** Headings are taken over this much of the path on each side of a turn. */
 const HEADING_SPAN_M = 10;
@@ -24,23 +24,14 @@ const crossingOn = (index: number, move?: Move) =>
 
 /** The path shows one turn where a street's middle is followed, but she may turn before the crossing, beyond it, or both. */
 function placeTurn(
-  {spots}: Trace,
-  {crossing, heading, middle}: CrossingEvent,
+  {crossing, heading}: CrossingEvent,
   before: number,
   after: number,
 ) {
   const toKerb = turnDeg(before, heading);
   const fromKerb = turnDeg(heading, after);
-  const spot = spots[middle];
-  // A side street that leaves at a slant is still crossed straight ahead.
-  const keepsSide =
-    middle > 0 &&
-    spot.across.length === 1 &&
-    spot.way.kind === 'road' &&
-    sideAt(spot) !== undefined &&
-    sideAt(spot) === sideAt(spots[middle - 1]);
   const least = Math.min(Math.abs(toKerb), Math.abs(fromKerb));
-  if (least >= TURNING_DEG && !keepsSide) {
+  if (least >= TURNING_DEG) {
     crossing.toSide = signOf(toKerb);
     crossing.turnAfterDeg = Math.round(fromKerb);
   } else if (
@@ -103,7 +94,7 @@ export function measure(
     ? Math.sign(move.angleDeg) * 180
     : Math.round(angleDeg) || 0;
   if (crossing) {
-    placeTurn(trace, crossing, before, after);
+    placeTurn(crossing, before, after);
   } else if (turned > from) {
     const offDeg = turnDeg(before, bearingBetween(spots[from], spots[turned]));
     move.shiftM =

@@ -6,12 +6,14 @@ import {
   type Climb,
   type Ending,
   type LngLat,
+  type RouteStart,
   type RouteStep,
   type StepKind,
   type WayAhead,
 } from '@navmap/core';
 
 import {isStreet, type Way} from '../../pack/facts';
+import type {Journey} from '../journey/types';
 import {endFloor} from './destination';
 import type {PathEvent} from './events';
 import {junctionAt} from './junctions';
@@ -22,6 +24,8 @@ import {sideAt, signOf, toDecimetre, type Spot, type Trace} from './Trace';
 const SETTING_OFF_SPAN_M = 10;
 /** A crossing that another step follows this soon leads onto no way of its own. */
 const CORNER_M = 7;
+const NOTABLE_LEG_M = 15;
+const LEAVING_LIFT_M = 5;
 
 const CLIMB_KINDS: Record<Climb['by'], StepKind> = {
   stairs: 'stairs',
@@ -51,6 +55,9 @@ function kindOf(event: PathEvent | null): StepKind {
 
 export const wholeFloor = (floor: number | null) =>
   Number.isInteger(floor) ? floor : null;
+
+export const startsFrom = ({start}: Journey): RouteStart['from'] =>
+  start.isDoor ? 'door' : start.isInBuilding ? 'building' : 'path';
 
 const taggedFloor = ({floor, floorIsTagged}: Spot) =>
   floorIsTagged ? wholeFloor(floor) : null;
@@ -165,10 +172,11 @@ export function writeSteps(
   const steps = [
     Object.assign(
       depart,
-      departWording(bearing, told, depart.side, journey.start.isDoor),
+      departWording(bearing, told, depart.side, startsFrom(journey)),
     ),
   ];
 
+  let toldSide = depart.side;
   moves.forEach((move, m) => {
     const {event, from} = move;
     const before = steps[steps.length - 1];
@@ -198,8 +206,29 @@ export function writeSteps(
     } else if (profile === 'walk_blind') {
       step.junction = junctionOfTurn(trace, move);
     }
+    // A side is worth telling where it is new, and lasts. After a crossing it is confirmed anyway.
+    const lasts = step.distanceM >= NOTABLE_LEG_M;
+    const tellsSide =
+      profile === 'walk_blind' &&
+      step.side !== undefined &&
+      (step.crossing
+        ? step.crossing.toSide !== undefined
+        : lasts && step.side !== toldSide);
+    if (lasts || step.crossing) {
+      toldSide = step.side;
+    }
     steps.push(
-      Object.assign(step, actionWording(step, before, profile, ending)),
+      Object.assign(
+        step,
+        actionWording(step, {
+          profile,
+          ending,
+          before,
+          tellsSide,
+          bearing:
+            step.kind === 'lift' ? trace.headingFrom(done, LEAVING_LIFT_M) : 0,
+        }),
+      ),
     );
     // A climb does not name the way ahead, so the next turn must.
     told =

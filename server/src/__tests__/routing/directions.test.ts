@@ -95,9 +95,13 @@ describe('names', () => {
       street('Markt', [0, -6], [106, -6]),
       street('Mill Lane', [106, -6], [106, 100]),
       sidewalk([0, 0], [100, 0], [100, 100]),
+      path([0, 0], [0, -6]),
     ];
     expect(instructionsOf(wheel({ways}, {to: [100, 100]})).slice(0, 2)).toEqual(
-      ['Head east on Markt', 'Turn left about 90 degrees onto Mill Lane'],
+      [
+        'Head east on Markt. Keep the traffic on your right',
+        'Turn left about 90 degrees onto Mill Lane',
+      ],
     );
   });
 

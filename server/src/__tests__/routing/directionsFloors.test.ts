@@ -80,7 +80,9 @@ describe('a lift', () => {
 
   test('names its floor, and stands in the path at each end', () => {
     const route = wheel(map({}), doorOn(-1));
-    expect(middleOf(route)).toEqual(['Take the lift down to floor minus 1']);
+    expect(middleOf(route)).toEqual([
+      'Take the lift down to floor minus 1, then head east towards Library',
+    ]);
     expect(route.pathFloors).toEqual([0, 0, -1, -1]);
     expect(route.steps.at(-1)).toMatchObject({
       floor: -1,
@@ -91,13 +93,15 @@ describe('a lift', () => {
   test('leads up to the street, which has no floor on the map', () => {
     expect(
       middleOf(wheel(map({}), {from: [100, 0], floor: -1, to: [0, 0]})),
-    ).toEqual(['Take the lift up to street level']);
+    ).toEqual([
+      'Take the lift up to street level, then head west towards Library',
+    ]);
   });
 
   test('tells of its key', () => {
     const route = wheel(map({centralkey: 'eurokey'}), doorOn(-1));
     expect(middleOf(route)).toEqual([
-      'Take the lift down to floor minus 1. A key is needed',
+      'Take the lift down to floor minus 1, then head east towards Library. A key is needed',
     ]);
     expect(route.notices).toContain('A key is needed on the way');
   });

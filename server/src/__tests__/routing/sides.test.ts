@@ -58,12 +58,12 @@ describe('a start on one side of a street with no sidewalks drawn', () => {
     expect(step).toMatchObject({
       instruction:
         'Cross to the left side of Markt at signals, then turn right along it. Keep the traffic on your right',
-      brief: 'Crossing on your left: Markt, signals',
+      brief: 'Crossing on your left: Markt, signals. Beyond it, turn right',
       turnAngleDeg: 0,
       side: -1,
     });
     expect(afterCrossingWords(step)).toBe(
-      'Turn right. Now on Markt, with the traffic on your right',
+      'Now on Markt, with the traffic on your right',
     );
   });
 
@@ -84,7 +84,7 @@ describe('a start on one side of a street with no sidewalks drawn', () => {
   test('crosses the side streets of its own side, and passes the others', () => {
     const map = {ways: [markt, kilnRow]};
     expect(middleOf(blind(map, {from: north, to: northDoor}))[0]).toBe(
-      'Continue straight and cross Kiln Row, with no mapped crossing. It is a side street',
+      'Continue straight and cross Kiln Row, a side street, with no mapped crossing',
     );
     expect(middleOf(blind(map, {from: south, to: [100, -8]}))[0]).toBe(
       'Continue straight past Kiln Row on the left',
@@ -99,17 +99,16 @@ describe('a start on one side of a street with no sidewalks drawn', () => {
   });
 
   test('crosses the street ahead before a turn, to follow its far side', () => {
-    const nodes = [node([42, 0], signals.tags)];
     const ways = [
-      street('Markt', [-50, 0], [40, 0], [42, 0], [150, 0]),
+      way({highway: 'secondary', name: 'Markt', sidewalk: 'right'}, ...line),
       kilnRow,
     ];
     expect(
-      crossingsOf(blind({nodes, ways}, {from: [45, 40], to: [100, -8]})),
+      crossingsOf(blind({ways}, {from: [45, 40], to: [100, -8]})),
     ).toMatchObject([
       {
         instruction: expect.stringMatching(
-          /^Cross Markt at signals, then turn left about 90 degrees along it/,
+          /^At the T junction, cross Markt, with no mapped crossing, then turn left about 90 degrees along it/,
         ),
         crossing: {beforeTurn: true},
         junction: {shape: 't'},
@@ -133,7 +132,7 @@ test('a crossroads is told with its lights, and its two crossings one by one', (
     ways: [markt, street('Kiln Row', [40, -50], [40, 0], [40, 50])],
   };
   expect(middleOf(blind(map, {from: north, to: northDoor}))[0]).toBe(
-    'Continue straight and cross Kiln Row, with no mapped crossing. It is a crossroads with traffic lights',
+    'Continue straight at the crossroads with traffic lights and cross Kiln Row, with no mapped crossing',
   );
   const both = crossingsOf(blind(map, {from: south, to: [48, 40]}));
   expect(both.map(step => step.crossing.names[0]).sort()).toEqual([
@@ -202,7 +201,7 @@ describe('the door', () => {
   test('that is a guess has no exact distance', () => {
     const to = recordsOf([door(northDoor, {approximate: true})]);
     expect(middleOf(blind({ways: [markt]}, {from: north, to}))).toEqual([
-      'Turn left about 90 degrees towards Library. Its door is unmapped, and may be about 10 metres on',
+      'Turn left about 90 degrees towards Library. Its door is unmapped, and guessed to be within 10 metres',
     ]);
   });
 
