@@ -64,7 +64,21 @@ describeOnEachDatabase('a database of the first release', engine => {
     ({call, said} = await serveAndListen(location));
   });
 
-  test.each(Object.keys(before.reads))('answers %s as it did', async target => {
+  const {'/places/green-kiosk': kiosk, ...reads} = before.reads;
+
+  test("keeps the team's own place, whose door now takes its access from it", async () => {
+    const {
+      facilities: _none,
+      entrances: [{lat, lng}],
+      ...place
+    } = kiosk;
+    expect((await call('GET /places/green-kiosk')).body).toMatchObject({
+      ...place,
+      entrances: [{lat, lng, access: 'yes', fromPlace: true}],
+    });
+  });
+
+  test.each(Object.keys(reads))('answers %s as it did', async target => {
     expect((await call(`GET ${target}`, {token})).body).toMatchObject(
       essentials(before.reads[target]),
     );
