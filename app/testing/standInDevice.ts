@@ -23,6 +23,7 @@ function sensor<Reading>(latest?: Reading) {
       }
       return () => void listeners.delete(listener);
     },
+    forget: () => void (latest = undefined),
     emit(reading: Reading, remember = true) {
       latest = remember ? reading : undefined;
       act(() => [...listeners].forEach(listener => listener(reading)));
@@ -102,6 +103,8 @@ export function createStandInDevice(
     moveTo: (to: LatLng, accuracyM?: number) =>
       position.emit(fixAt(to, accuracyM)),
     losePosition: (type: 'denied' | 'unavailable') => position.emit({type}),
+    /** A new watcher then waits for its first fix. */
+    forgetPosition: position.forget,
     face: heading.emit,
     sightBeacon: (id: string, distanceM = 1) =>
       sightings.emit({id, distanceM, at: Date.now()}, false),

@@ -5,7 +5,7 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
-import {View} from 'react-native';
+import {Platform, type TextStyle, View} from 'react-native';
 import {TextInput, type TextInputProps} from 'react-native-paper';
 
 import {colour, textStyle} from '@/constant/theme';
@@ -16,6 +16,8 @@ import SpokenNotice from './SpokenNotice';
 import Words from './Words';
 
 const MULTILINE = {minHeight: 128, paddingTop: 12, paddingBottom: 12};
+/** Paper would remove the browser's focus ring. */
+const KEEP_RING = Platform.select({web: {outline: null} as TextStyle});
 
 /** A text field of a form. Its error goes above it, where the keyboard cannot hide it. */
 export default function FormField<Values extends FieldValues>({
@@ -67,7 +69,11 @@ export default function FormField<Values extends FieldValues>({
         onBlur={field.onBlur}
         style={{fontSize: type.fontSize, backgroundColor: colour.field}}
         // On iOS a line height pushes a single line off centre.
-        contentStyle={[type, rest.multiline && {...MULTILINE, lineHeight}]}
+        contentStyle={[
+          type,
+          KEEP_RING,
+          rest.multiline && {...MULTILINE, lineHeight},
+        ]}
       />
     </View>
   );

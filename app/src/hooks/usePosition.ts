@@ -18,21 +18,18 @@ type Status = 'locating' | 'found' | 'denied' | 'unavailable';
 /** After a longer break in the watch, she may be anywhere. */
 const LONGEST_BREAK_MS = 10_000;
 
-/** Watches while its screen is in front; for guidance, also in a pocket. `position` is null unless `found`. */
-export function usePosition(
-  need: PositionNeed,
-  enabled = true,
-): {status: Status; position: Position | null} {
+/** Watches while its screen is in front. `position` is null unless `found`. */
+export function usePosition(need: PositionNeed): {
+  status: Status;
+  position: Position | null;
+} {
   const device = useDevice();
   const store = useStore();
   // Not `useAtomValue`: the screens under guidance would then redraw with every fix.
   const [position, setPosition] = useState<Position | null>(null);
   const [satellites, setSatellites] = useState<Status>('locating');
   const screenInFront = useIsFocused();
-  const appInFront = useAppInFront();
-  // A denied watch starts over on the way back from the phone's settings.
-  const inPocket = need === 'guidance' && satellites !== 'denied';
-  const watching = enabled && (inPocket || (screenInFront && appInFront));
+  const watching = useAppInFront() && screenInFront;
 
   const [stoppedAt, setStoppedAt] = useState<number | null>(null);
   if (!watching && stoppedAt === null) {
