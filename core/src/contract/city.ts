@@ -5,6 +5,7 @@ import {
   beaconSchema,
   entranceSchema,
   facilitySchema,
+  facilityTypeSchema,
   opennessSchema,
   placeSchema,
   roadCrossingSchema,
@@ -27,7 +28,14 @@ const foundPlaceSchema = placeSchema.extend({
 });
 
 export const searchAnswerSchema = z.object({
-  places: z.array(foundPlaceSchema),
+  places: z.array(
+    foundPlaceSchema.extend({
+      /** The text is the name of this facility of the place. */
+      facilityId: idSchema.optional(),
+    }),
+  ),
+  /** The text is a word for this type of facility, and the places are listed for having one. */
+  facilityType: facilityTypeSchema.optional(),
   /** The text names a house that the map lacks. Its street is then the first of `places`. */
   missingHouse: z.object({street: z.string(), number: z.string()}).optional(),
 });

@@ -18,7 +18,7 @@ export const facilityTypes = [
   'tactile_path',
   'service_desk',
 ] as const;
-const facilityTypeSchema = z.enum(facilityTypes);
+export const facilityTypeSchema = z.enum(facilityTypes);
 export type FacilityType = z.infer<typeof facilityTypeSchema>;
 
 const accessFields = {
@@ -110,6 +110,8 @@ export const facilitySchema = latLngSchema.extend({
   ...accessFields,
   note: z.string(),
   editions: z.array(editionSchema),
+  /** Few have one. */
+  name: z.string().optional(),
   /** Its own. Without them, its place's hold. */
   openingHours: openingHoursSchema,
   /** An entrance whose `access` is what its place is marked as. */

@@ -119,7 +119,7 @@ function* addressFinder(
         addressIndex
           .touching(boundsOf(shape))
           .filter(at => metresToWalls(rings, pointOf(at)) <= WALL_THICKNESS_M),
-        at => (ofBuilding?.[at] ? AT_A_DOOR_M : metresTo(at)),
+        at => (ofBuilding[at] ? AT_A_DOOR_M : metresTo(at)),
       );
       if (own !== undefined) {
         return labels[own];
@@ -133,7 +133,7 @@ function* addressFinder(
 export function* buildLocator(
   addresses: Addresses,
   streets: Streets,
-  basemap: Basemap = {firstLines: [], kinds: []} as never,
+  basemap: Basemap,
 ) {
   const streetAt = streetFinder(streets);
   yield;

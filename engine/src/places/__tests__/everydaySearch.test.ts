@@ -39,6 +39,8 @@ const records = {
     place('infirmary', 'Northern General Infirmary', {
       otherNames: ['NGI', 'Old Granary'],
     }),
+    place('botanic', 'Botanischer Garten', east(2000)),
+    ofKind('park', 15),
     place('bakery', 'Station Bakery'),
     place('super', 'Super Supermarket', {
       ...east(850),
@@ -58,7 +60,7 @@ const records = {
   facilities: [
     facility('paving', 'paving', 'tactile_path'),
     facility('bay', 'parking 70', 'parking', {access: 'yes'}),
-    facility('level', 'museum 80', 'toilet', {access: 'yes'}),
+    facility('level', 'museum 80', 'toilet', {access: 'yes', name: 'McClean'}),
     facility('lift', 'museum 80', 'lift'),
     facility('other', 'cafe 30', 'toilet'),
   ],
@@ -83,6 +85,7 @@ test.each([
   ['Kölnerstraße 5', 'adler'],
   ['Kiln Row 3, Newbury', 'pharmacy 10'],
   ['keys markt 21', 'shop'],
+  ['Garten', 'botanic'],
   ['NGI', 'infirmary'],
   ['old granary', 'infirmary'],
   ['Northern General Infirmary Aachen', 'infirmary'],
@@ -143,4 +146,12 @@ test('saved places are found as the whole city finds them', () => {
     );
   }
   expect(searchSavedPlaces([], {q: 'wc'})).toEqual([]);
+});
+
+test('the answer tells which facility is meant, by its type or its name', () => {
+  expect(search('wc').facilityType).toBe('toilet');
+  expect(search('pharmacy').facilityType).toBeUndefined();
+  expect(search('mcclean').places).toMatchObject([
+    {id: 'museum 80', facilityId: 'level'},
+  ]);
 });

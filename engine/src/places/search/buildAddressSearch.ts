@@ -1,10 +1,10 @@
-import type {LocalPlane, Place} from '@navmap/core';
+import {distanceM, type LatLng, type Place} from '@navmap/core';
 
 import {lowest} from '../../geometry/plane';
 import {forEachInSteps} from '../steps';
 import {BONUS, buildTextSearch, type Findable, WHOLE} from './buildTextSearch';
 import {type Address, numberMatcher, splitAddress} from './houseNumbers';
-import {metresOn, nearness, Ranking} from './Ranking';
+import {nearness, Ranking} from './Ranking';
 import {wordsOf} from './words';
 
 /** Added to the street's score. A house comes before the shops in it. */
@@ -21,7 +21,8 @@ interface Street<T> extends Findable {
   mapped: T[];
 }
 
-export interface AddressOutcome<T> {
+interface AddressOutcome<T> {
+  /** The street was named in full, and has the number. */
   isFound: boolean;
   /** The street that was surely meant, where it lacks the number. */
   lackingStreet?: T;
@@ -68,59 +69,56 @@ export function* buildAddressSearch<T extends Place>(places: readonly T[]) {
   });
   const searchStreets = yield* buildTextSearch([...streets.values()]);
 
+  /** Best first. `meant` are those that the words surely name. */
+  function streetsFor(words: string[], from: LatLng) {
+    const ranking = new Ranking<Street<T>>();
+    const search = searchStreets(words, from, ranking);
+    const isNamed = search.byWholeName() || search.byMistypedName();
+    const named = ranking.items;
+    search.byWords();
+    const {top} = ranking;
+    return {top, meant: isNamed || top.length > 1 ? named : ranking.items};
+  }
+
   function searchAddresses(
     {street: name, numbers, rest}: Address,
-    plane: LocalPlane,
+    from: LatLng,
     ranking: Ranking<T>,
   ): AddressOutcome<T> {
     const words = wordsOf(name);
     if (words.length === 0) {
       return {isFound: false};
     }
-    const found = new Ranking<Street<T>>();
-    const naming = searchStreets(words, plane, found);
+    const forNearness = (to: LatLng) =>
+      BONUS.atTheSpot * nearness(distanceM(from, to));
+    const {top, meant} = streetsFor(words, from);
     const fitOf = numberMatcher(numbers);
     // With more words after it, the text may rather be a name.
     const highest = wordsOf(rest).some(word => word.length > 2)
       ? WHOLE.mistyped
       : WHOLE.name - 1;
-    const meant = found.top.filter(
-      ({score}, rank) =>
-        rank === 0 || score >= WHOLE.otherName || naming !== 'exact',
-    );
     let isFound = false;
-    for (const {item: street, score: withNearness} of found.top) {
-      const score =
-        withNearness - BONUS.atTheSpot * nearness(metresOn(plane, street));
-      const isMeant = meant.some(({item}) => item === street);
-      street.places.forEach((place, at) => {
-        const fit = fitOf(street.numbers[at]);
-        if (
-          fit === undefined ||
-          (fit === 'beside' && street !== found.top[0].item)
-        ) {
-          return;
+    for (const {item: street, score} of top) {
+      const isMeant = meant.includes(street);
+      const forStreet = Math.min(score - forNearness(street) + 1, highest);
+      street.numbers.forEach((mapped, at) => {
+        const fit = fitOf(mapped);
+        if (fit && (isMeant || fit !== 'beside')) {
+          const place = street.places[at];
+          isFound ||= isMeant && fit !== 'beside';
+          ranking.offer(
+            place,
+            (fit === 'beside' ? SCORE_BESIDE : forStreet + FOR_NUMBER[fit]) +
+              (place.category === 'address' ? FOR_NUMBER.house : 0) +
+              forNearness(place),
+          );
         }
-        isFound ||= isMeant && fit !== 'beside';
-        const base =
-          fit === 'beside'
-            ? SCORE_BESIDE
-            : Math.min(score + 1, highest) + FOR_NUMBER[fit];
-        ranking.offer(
-          place,
-          base +
-            (place.category === 'address' ? FOR_NUMBER.house : 0) +
-            BONUS.atTheSpot * nearness(metresOn(plane, place)),
-        );
       });
     }
-    const isSure = naming !== 'none' || found.top.length === 1;
+    const mapped = isFound ? [] : meant.flatMap(street => street.mapped);
     return {
       isFound,
-      lackingStreet:
-        !isFound && isSure
-          ? lowest(found.top[0].item.mapped, one => metresOn(plane, one))
-          : undefined,
+      lackingStreet: lowest(mapped, one => distanceM(from, one)),
     };
   }
 

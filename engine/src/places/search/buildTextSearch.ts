@@ -1,10 +1,11 @@
-import {isStop, type LocalPlane, type Place} from '@navmap/core';
+import {isStop, type LatLng, type Place} from '@navmap/core';
 
 import {forEachInSteps} from '../steps';
 import {nameKeys, withoutSkipped} from './abbreviations';
 import {wordsFor} from './kinds';
 import {NameIndex} from './NameIndex';
-import {metresOn, nearness, type Ranking} from './Ranking';
+import {nearness, type Ranking} from './Ranking';
+import {Spots} from './Spots';
 import {WordIndex} from './WordIndex';
 import {isUnspaced, wordsOf} from './words';
 
@@ -33,10 +34,10 @@ export type Findable = Pick<
   'name' | 'otherNames' | 'category' | 'address' | 'standalone' | 'lat' | 'lng'
 >;
 
-/** Whether the text is the whole name of something, even of what the ranking does not accept. */
-export type Naming = 'exact' | 'mistyped' | 'none';
-
-function* indexNames(items: readonly Findable[]) {
+function* indexNames<T extends Findable>(
+  items: readonly T[],
+  otherNamesOf: (item: T) => string[],
+) {
   const [names, otherNames] = [new NameIndex(), new NameIndex()];
   const firstKeys: string[] = [];
   yield* forEachInSteps(items, (item, at) => {
@@ -46,7 +47,7 @@ function* indexNames(items: readonly Findable[]) {
     if (!item.standalone) {
       keys.forEach(key => names.add(key, at));
     }
-    for (const other of item.otherNames ?? []) {
+    for (const other of otherNamesOf(item)) {
       // "Rewe" names the nearer "Rewe City" as much as a shop that is called just that.
       const index = item.name
         .toLowerCase()
@@ -59,13 +60,17 @@ function* indexNames(items: readonly Findable[]) {
   return {names, otherNames, firstKeys};
 }
 
-/** Gives a function that offers a ranking everything that has all of a text's words, or is named by it. */
-export function* buildTextSearch<T extends Findable>(items: readonly T[]) {
-  const {names, otherNames, firstKeys} = yield* indexNames(items);
+/** Finds items by their names, categories and addresses. */
+export function* buildTextSearch<T extends Findable>(
+  items: readonly T[],
+  otherNamesOf = (item: T) => item.otherNames ?? [],
+) {
+  const spots = new Spots(items);
+  const {names, otherNames, firstKeys} = yield* indexNames(items, otherNamesOf);
   const fields = [
     [yield* WordIndex.of(items, item => item.name), FIELD_WEIGHT.name],
     [
-      yield* WordIndex.of(items, item => item.otherNames?.join(' ') ?? ''),
+      yield* WordIndex.of(items, item => otherNamesOf(item).join(' ')),
       FIELD_WEIGHT.otherNames,
     ],
     [
@@ -98,71 +103,78 @@ export function* buildTextSearch<T extends Findable>(items: readonly T[]) {
     return {counts, totals};
   }
 
-  return (
-    allWords: string[],
-    plane: LocalPlane,
-    ranking: Ranking<T>,
-  ): Naming => {
-    const offer = (at: number, score: number) =>
-      ranking.offer(
-        items[at],
-        score + BONUS.atTheSpot * nearness(metresOn(plane, items[at])),
-      );
-    const offerNamed = (found: number[], score: number) => {
+  /** Each of the search's methods offers `ranking` what it finds for the words. */
+  return (allWords: string[], from: LatLng, ranking: Ranking<T>) => {
+    const keys = nameKeys(allWords);
+    const [typed] = keys;
+    const metresTo = spots.metresFrom(from);
+    const forNearness = (at: number) =>
+      BONUS.atTheSpot * nearness(metresTo(at));
+
+    function offerNamed(found: number[], score: number): boolean {
       for (const at of found) {
-        const rank =
-          items[at].category === 'street' ? 1 : isStop(items[at]) ? -1 : 0;
-        offer(
-          at,
-          score +
-            BONUS.namesake *
-              (score > WHOLE.mistyped ? rank : Math.max(rank, 0)),
+        const isExactStop = score > WHOLE.mistyped && isStop(items[at]);
+        const rank = items[at].category === 'street' ? 1 : isExactStop ? -1 : 0;
+        ranking.offer(
+          items[at],
+          score + BONUS.namesake * rank + forNearness(at),
         );
       }
       return found.length > 0;
-    };
-
-    const keys = nameKeys(allWords);
-    const [typed] = keys;
-    const isNamed = [
-      offerNamed(names.named(keys), WHOLE.name),
-      offerNamed(otherNames.named(keys), WHOLE.otherName),
-    ].includes(true);
-    const mistyped =
-      typed.length < SHORTEST_FORGIVEN.surely
-        ? WHOLE.shortMistyped
-        : WHOLE.mistyped;
-    const isNearlyNamed =
-      !isNamed &&
-      typed.length >= SHORTEST_FORGIVEN.name &&
-      [
-        offerNamed(names.nearlyNamed(keys), mistyped),
-        offerNamed(otherNames.nearlyNamed(keys), mistyped - BONUS.wordsInARow),
-      ].includes(true);
-
-    const words = withoutSkipped(allWords).slice(0, MOST_WORDS);
-    const {counts, totals} = matchWords(words);
-    const nameBonus = (at: number) =>
-      firstKeys[at].includes(typed)
-        ? BONUS.wordsInARow +
-          (items[at].standalone
-            ? 0
-            : (BONUS.coverage * typed.length) / firstKeys[at].length)
-        : 0;
-    const offerHaving = (wordCount: number) => {
-      for (let at = 0; at < items.length; at++) {
-        if (counts[at] >= wordCount) {
-          offer(at, totals[at] / words.length + nameBonus(at));
-        }
-      }
-    };
-    offerHaving(words.length);
-    if (
-      ranking.top.length === 0 &&
-      words.filter(isUnspaced).length >= SHORTEST_FORGIVEN.unspaced
-    ) {
-      offerHaving(words.length - 1);
     }
-    return isNamed ? 'exact' : isNearlyNamed ? 'mistyped' : 'none';
+
+    function nameBonus(at: number): number {
+      const name = firstKeys[at];
+      if (!name.includes(typed)) {
+        return 0;
+      }
+      const coverage = items[at].standalone ? 0 : typed.length / name.length;
+      return BONUS.wordsInARow + BONUS.coverage * coverage;
+    }
+
+    return {
+      /** Whether the text is the whole name of something, even of what the ranking does not accept. */
+      byWholeName: () =>
+        [
+          offerNamed(names.named(keys), WHOLE.name),
+          offerNamed(otherNames.named(keys), WHOLE.otherName),
+        ].includes(true),
+
+      /** Likewise, but for one typo. */
+      byMistypedName() {
+        const score =
+          typed.length < SHORTEST_FORGIVEN.surely
+            ? WHOLE.shortMistyped
+            : WHOLE.mistyped;
+        return (
+          typed.length >= SHORTEST_FORGIVEN.name &&
+          [
+            offerNamed(names.nearlyNamed(keys), score),
+            offerNamed(otherNames.nearlyNamed(keys), score - BONUS.wordsInARow),
+          ].includes(true)
+        );
+      },
+
+      byWords() {
+        const words = withoutSkipped(allWords).slice(0, MOST_WORDS);
+        const {counts, totals} = matchWords(words);
+        const offerHaving = (wordCount: number) => {
+          for (let at = 0; at < counts.length; at++) {
+            if (counts[at] >= wordCount) {
+              const score = totals[at] / words.length + forNearness(at);
+              if (score + BONUS.wordsInARow + BONUS.coverage > ranking.toBeat) {
+                ranking.offer(items[at], score + nameBonus(at));
+              }
+            }
+          }
+        };
+        offerHaving(words.length);
+        const isUnspacedName =
+          words.filter(isUnspaced).length >= SHORTEST_FORGIVEN.unspaced;
+        if (ranking.top.length === 0 && isUnspacedName) {
+          offerHaving(words.length - 1);
+        }
+      },
+    };
   };
 }

@@ -49,6 +49,10 @@ export function facilityRecords(
       : isOnNetwork || !takenIds.has(element.id);
     const id = keepsId ? element.id : `${element.id}-${type}`;
     takenIds.add(id);
+    const isNameable =
+      !found.mentioned && (type === 'toilet' || type === 'service_desk');
+    const ownName =
+      isNameable && site?.element !== element ? element.tags.name : undefined;
     const common = {
       id,
       ...map.latLng(found.point),
@@ -61,7 +65,11 @@ export function facilityRecords(
       floor,
       note,
       editions: editionsOf(type),
-      ...known({openingHours, approximate: found.mentioned || undefined}),
+      ...known({
+        name: ownName,
+        openingHours,
+        approximate: found.mentioned || undefined,
+      }),
     });
     if (site) {
       continue;

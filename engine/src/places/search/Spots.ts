@@ -1,0 +1,39 @@
+import {type LatLng, METRES_PER_DEGREE, metresPerDegreeLng} from '@navmap/core';
+
+import type {Ranking} from './Ranking';
+
+/** Positions in plain arrays. A short text matches thousands of places, and this touches far less memory than they do. */
+export class Spots<T extends LatLng> {
+  private readonly lats: Float64Array;
+  private readonly lngs: Float64Array;
+
+  constructor(private readonly items: readonly T[]) {
+    this.lats = new Float64Array(items.length);
+    this.lngs = new Float64Array(items.length);
+    items.forEach(({lat, lng}, at) => {
+      this.lats[at] = lat;
+      this.lngs[at] = lng;
+    });
+  }
+
+  /** Gives a function from an item's number to its distance. */
+  metresFrom({lat, lng}: LatLng): (at: number) => number {
+    const {lats, lngs} = this;
+    const eastward = metresPerDegreeLng(lat);
+    return at => {
+      const east = (lngs[at] - lng) * eastward;
+      const north = (lats[at] - lat) * METRES_PER_DEGREE;
+      return Math.sqrt(east * east + north * north);
+    };
+  }
+
+  offerNearest(from: LatLng, ranking: Ranking<T>): void {
+    const metresTo = this.metresFrom(from);
+    for (let at = 0; at < this.items.length; at++) {
+      const score = -metresTo(at);
+      if (score > ranking.toBeat) {
+        ranking.offer(this.items[at], score);
+      }
+    }
+  }
+}
