@@ -129,11 +129,11 @@ export class Destinations {
   }
 
   /** Nearest first. */
-  doorsNear(from: LatLng, radiusM: number): Target[] {
+  doorsNear = (from: LatLng, radiusM: number): Target[] => {
     return this.doors
       .within(from, radiusM)
       .map(door => doorOf(this.places.get(door.placeId)!, door));
-  }
+  };
 
   /** The accessible doors of other buildings, nearest first. */
   *accessibleNear({place, entrance}: Target): Generator<Target> {

@@ -14,7 +14,12 @@ import {metresBetween} from '../geometry/plane';
 import type {Period} from '../pack/facts';
 import {firstFound, nearestFacility, targetsFor} from './choices';
 import type {Destinations, Target} from './Destinations';
-import {addBlocks, blocksOf, type BlockedSpot} from './ends/blocks';
+import {
+  addBlocks,
+  blockedSpot,
+  blocksOf,
+  type BlockedSpot,
+} from './ends/blocks';
 import {findStart} from './ends/findStart';
 import {Footing} from './ends/Footing';
 import {refusal, refuse, refuseStart} from './refusals';
@@ -41,18 +46,16 @@ export class Router {
   constructor(private readonly city: RoutedCity) {}
 
   private termsOf(request: RouteRequest): [Terms, Demands] {
-    const {network, priced, opennessOf} = this.city;
+    const {network, priced, opennessOf, destinations} = this.city;
     const {profile, origin, lessOf} = request;
     const nowMs = this.city.now();
     const {speedMps} = priced[profile].prices.rules;
     const opennessAfter = (periods: Period[], metres: number) =>
       opennessOf(periods, nowMs + (metres / speedMps) * 1000);
     const closures = this.city.closures.filter(({until}) => nowMs < until);
-    const avoided = (request.avoid ?? []).map((spot): BlockedSpot => ({
-      ...onPlane(network, spot),
-      floor: spot.floor ?? null,
-      cause: 'avoided',
-    }));
+    const avoided = (request.avoid ?? []).map(spot =>
+      blockedSpot(network, spot, 'avoided', destinations.doorsNear),
+    );
     const needs = needsOf(request);
     const from = onPlane(network, origin);
     return [

@@ -10,7 +10,7 @@ import {
 
 import {metresBetween, type XY} from '../geometry/plane';
 import {metresToLine} from '../geometry/sightlines';
-import type {Period} from '../pack/facts';
+import type {Passage, Period} from '../pack/facts';
 import {nodeOf, wayOf} from '../pack/network';
 import type {Target} from './Destinations';
 import {
@@ -139,23 +139,36 @@ export class Trip {
         ? from.anchor.alongM
         : graph.edgeLengthM[arcs[0] >> 1] - from.anchor.alongM;
     let metres = metresBetween(this.start.from, from.anchor) + firstM;
-    for (let i = 1; i < arcs.length - 1; i++) {
+    const isShut = ({periods}: Passage) =>
+      periods.length > 0 &&
+      this.terms.opennessAfter(periods, metres) === 'shut';
+    /** Just within the arc, at its tail or its head. */
+    const block = (arc: number, isAtHead: boolean) => {
+      const lengthM = graph.edgeLengthM[arc >> 1];
+      const alongM = isAtHead === Boolean(arc & 1) ? 0 : lengthM;
+      const isNew = !demands.blocks
+        .get(arc >> 1)
+        ?.some(({cause}) => cause === 'shut');
+      addBlocks(demands.blocks, [
+        [
+          arc >> 1,
+          {
+            alongM: isAtHead ? alongM : Math.abs(alongM - SAME_NODE_M),
+            cause: 'shut',
+          },
+        ],
+      ]);
+      return isNew;
+    };
+    for (let i = 1; i < arcs.length; i++) {
       const edge = arcs[i] >> 1;
-      const periods =
-        concerns[edge] & Concern.hours
-          ? [
-              ...nodeOf(graph, graph.arcTail[arcs[i]]).periods,
-              ...wayOf(graph, edge).periods,
-            ]
-          : [];
-      if (
-        periods.length > 0 &&
-        this.terms.opennessAfter(periods, metres) === 'shut'
-      ) {
-        addBlocks(demands.blocks, [
-          [edge, {alongM: graph.edgeLengthM[edge] / 2, cause: 'shut'}],
-        ]);
-        return true;
+      if (concerns[edge] & Concern.hours) {
+        if (isShut(nodeOf(graph, graph.arcTail[arcs[i]]))) {
+          return block(arcs[i - 1], true);
+        }
+        if (isShut(wayOf(graph, edge))) {
+          return block(arcs[i], false);
+        }
       }
       metres += graph.edgeLengthM[edge];
     }

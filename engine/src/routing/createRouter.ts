@@ -4,12 +4,12 @@ import type {HoursReader} from '../pack/hours';
 import type {Network} from '../pack/network';
 import type {CityRecords} from '../pack/records';
 import {Destinations} from './Destinations';
-import {blocksOf, type BlockedSpot} from './ends/blocks';
+import {blockedSpot, blocksOf} from './ends/blocks';
 import {Router} from './Router';
 import {corrected} from './rules/corrections';
 import {opennessReader} from './rules/periods';
 import {RULES} from './rules/profiles';
-import {indexNetwork, onPlane, type Steps} from './search/IndexedNetwork';
+import {indexNetwork, type Steps} from './search/IndexedNetwork';
 import {priceNetwork} from './search/PricedNetwork';
 
 interface RouterOptions {
@@ -46,11 +46,12 @@ export function* openRouter(
     destinations,
     bounds,
     closures: records.closures.map(closure => {
-      const spot: BlockedSpot = {
-        ...onPlane(network, closure),
-        floor: closure.floor,
-        cause: 'closed',
-      };
+      const spot = blockedSpot(
+        network,
+        closure,
+        'closed',
+        destinations.doorsNear,
+      );
       return {spot, blocks: blocksOf(network, spot), until: closure.until};
     }),
     opennessOf: opennessReader(readHours, imported.origin.lat),

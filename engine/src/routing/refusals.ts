@@ -29,7 +29,9 @@ function cutOffStart(
     onPlane(footing.network, origin),
     origin.floor ?? null,
   );
-  return {kind: 'start', nearestPath, ...(by && 'found' in by && {limit: by})};
+  return by && !nearestPath
+    ? by
+    : {kind: 'start', nearestPath, ...(by && 'found' in by && {limit: by})};
 }
 
 /** For a traveller who can get onto no path. */

@@ -1,10 +1,12 @@
-import type {XY} from '../../geometry/plane';
-import {metresBetween} from '../../geometry/plane';
+import type {LatLng, Spot} from '@navmap/core';
+
+import {metresBetween, type XY} from '../../geometry/plane';
 import {isOnFloor} from '../../pack/floors';
 import {NO_LINE, wayOf} from '../../pack/network';
 import {anchorAt} from '../search/anchors';
 import {
   arcsFrom,
+  onPlane,
   vertexAt,
   type IndexedNetwork,
 } from '../search/IndexedNetwork';
@@ -13,17 +15,30 @@ import {linesNear, otherSideOf} from './lines';
 
 /** A spot closes all that passes this near to it. */
 export const SPOT_RADIUS_M = 2;
-/** Where nothing does, it closes the nearest way within this, and of a street only its own side. */
+/** Where nothing does, and it is no door, it closes the nearest way within this, and of a street only its own side. */
 const FARTHEST_SPOT_M = 15;
 
 /** A spot that is not to be passed. Without a floor, it is on every floor. */
 export interface BlockedSpot extends XY {
   floor: number | null;
   cause: Block['cause'];
+  isAtDoor: boolean;
 }
 
 export const isOnSpotsFloor = (spot: BlockedSpot, floor: number | null) =>
   spot.floor === null || spot.floor === (floor ?? 0);
+
+export const blockedSpot = (
+  network: IndexedNetwork,
+  spot: Spot,
+  cause: Block['cause'],
+  doorsNear: (at: LatLng, radiusM: number) => unknown[],
+): BlockedSpot => ({
+  ...onPlane(network, spot),
+  floor: spot.floor ?? null,
+  cause,
+  isAtDoor: doorsNear(spot, SPOT_RADIUS_M).length > 0,
+});
 
 /** The edges that a spot closes, and where along each. */
 export function blocksOf(
@@ -42,7 +57,7 @@ export function blocksOf(
   const within = near(SPOT_RADIUS_M);
   const blocks: [number, Block][] = [];
   const vertices = new Set<number>();
-  for (const line of within.length > 0
+  for (const line of within.length > 0 || spot.isAtDoor
     ? within
     : near(FARTHEST_SPOT_M).slice(0, 1)) {
     const {alongM} = anchorAt(graph, line.edge, line.shape, line.closest);

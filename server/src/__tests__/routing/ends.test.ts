@@ -74,6 +74,41 @@ describe('the start', () => {
     );
   });
 
+  test.each([
+    ['the building', [20, 10]],
+    ['its yard', [20, 25]],
+  ])('leaves %s by a door that she can use, and says so', (_, from: any) => {
+    const map = {
+      nodes: [
+        node([30, 5], {entrance: 'yes', step_count: '2'}),
+        node([38, 5], {entrance: 'main'}),
+      ],
+      ways: [
+        highStreet,
+        way({}, ...box(0, 5, 40, 40, [30, 38])),
+        way({}, ...box(10, 15, 30, 35)),
+      ],
+      multipolygons: [{outer: [2], inner: [3], tags: {building: 'yes'}}],
+    };
+    expect(startOf(blind(map, {from}))).toEqual([30, 0]);
+    expect(startOf(wheel(map, {from}))).toEqual([38, 0]);
+    expect(wheel(map, {from}).start.from).toBe('door');
+  });
+
+  test.each([{incline: '20%'}, {surface: 'sand'}, {highway: 'construction'}])(
+    'on a way tagged %j is not joined to a far path, and is told where that is',
+    tags => {
+      const ways = [
+        way({highway: 'footway', ...tags}, [0, 0], [90, 0]),
+        path([90, 0], [100, 0]),
+      ];
+      expect(wheel({ways}, {from: [5, 0]}).cause).toMatchObject({
+        kind: 'start',
+        nearestPath: {distanceM: 85},
+      });
+    },
+  );
+
   test('is never in the middle of stairs for a wheelchair', () => {
     const ways = [
       highStreet,
