@@ -61,7 +61,7 @@ export const routeRequestSchema = z
     avoid: z.array(spotSchema).max(MOST_AVOIDED_SPOTS).optional(),
     /** A step-free route up to a door that is itself not accessible. */
     anyway: z.boolean().optional(),
-    /** Goes well out of its way to have less of this. */
+    /** Goes up to a third further to have less of this. */
     lessOf: z.enum(lesserHazards).optional(),
   })
   .refine(

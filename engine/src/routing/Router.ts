@@ -12,7 +12,7 @@ import {
 
 import {metresBetween} from '../geometry/plane';
 import type {Period} from '../pack/facts';
-import {firstFound, nearestFacility, targetsFor} from './choices';
+import {firstFound, gentler, nearestFacility, targetsFor} from './choices';
 import type {Destinations, Target} from './Destinations';
 import {
   addBlocks,
@@ -47,7 +47,7 @@ export class Router {
 
   private termsOf(request: RouteRequest): [Terms, Demands] {
     const {network, priced, opennessOf, destinations} = this.city;
-    const {profile, origin, lessOf} = request;
+    const {profile, origin} = request;
     const nowMs = this.city.now();
     const {speedMps} = priced[profile].prices.rules;
     const opennessAfter = (periods: Period[], metres: number) =>
@@ -67,12 +67,7 @@ export class Router {
       },
       {
         needs,
-        dislikes: [
-          ...new Set([
-            ...(needs.avoidCobbles ? (['cobbles'] as const) : []),
-            ...(lessOf ? [lessOf] : []),
-          ]),
-        ],
+        dislikes: needs.avoidCobbles ? [['cobbles', 1]] : [],
         blocks: addBlocks(new Map(), [
           ...closures.flatMap(({blocks}) => blocks),
           ...avoided.flatMap(spot => blocksOf(network, spot)),
@@ -152,7 +147,7 @@ export class Router {
         destinations.facilitiesNear(origin, nearest!),
       );
       if (found) {
-        return toRoute(trip, destinations, found);
+        return toRoute(trip, destinations, gentler(trip, found));
       }
       return trip.footing.reach.leadsOut(trip.start.ends)
         ? refusal('none_nearby')
@@ -171,7 +166,7 @@ export class Router {
       firstFound(trip, targets) ??
       (anyway ? firstFound(trip, targets, true) : null);
     return found
-      ? toRoute(trip, destinations, found)
+      ? toRoute(trip, destinations, gentler(trip, found))
       : refuse(trip, destinations, priced.walk_blind, targets);
   };
 }

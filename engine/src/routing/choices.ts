@@ -16,6 +16,32 @@ import {LOOSEST_NEEDS} from './rules/limits';
 /** This many nearer ones that cannot be reached mean that the start is what is cut off. */
 export const MOST_TRIED = 20;
 
+const LONGEST_GENTLER_WAY = 4 / 3;
+const STRENGTHS = [1, 0.5, 0.25, 0.12];
+
+/** For `lessOf`, the way with the least of that hazard that is found within a third more distance. */
+export function gentler(trip: Trip, found: Found): Found {
+  const {lessOf} = trip.terms.request;
+  const {
+    network,
+    priced,
+    tariff: {demands},
+  } = trip.footing;
+  const longestM =
+    lengthOfWalk(network.graph, found.walk) * LONGEST_GENTLER_WAY;
+  for (const strength of lessOf ? STRENGTHS : []) {
+    const footing = new Footing(network, priced, {
+      ...demands,
+      dislikes: [...demands.dislikes, [lessOf!, strength]],
+    });
+    const walk = trip.on(footing).walkTo(found.approach);
+    if (walk && lengthOfWalk(network.graph, walk) <= longestM) {
+      return {...found, walk};
+    }
+  }
+  return found;
+}
+
 export function firstFound(
   trip: Trip,
   targets: Target[],

@@ -22,7 +22,8 @@ export type Blocks = Map<number, Block[]>;
 /** All that one request asks beyond its profile. */
 export interface Demands {
   needs: Needs;
-  dislikes: LesserHazard[];
+  /** How strongly, up to 1, she wants less of each. */
+  dislikes: [LesserHazard, number][];
   blocks: Blocks;
   /** At the earliest that she can be there. */
   opennessAt(periods: Period[], at: XY): Openness;
@@ -38,7 +39,7 @@ export class Tariff {
     readonly demands: Demands,
   ) {
     this.mask = demands.dislikes.reduce(
-      (mask, hazard) => mask | Concern[hazard],
+      (mask, [hazard]) => mask | Concern[hazard],
       Concern.limits | Concern.hours | Concern.pocket,
     );
   }
@@ -67,9 +68,9 @@ export class Tariff {
     }
     let extraM =
       this.opennessOf(facts, vertex) === 'unknown' ? MAYBE_SHUT_M : 0;
-    for (const hazard of this.demands.dislikes) {
+    for (const [hazard, strength] of this.demands.dislikes) {
       const [perMetre, once, when] = DISLIKES[hazard];
-      extraM += when(facts) ? perMetre * metres + once : 0;
+      extraM += when(facts) ? (perMetre * metres + once) * strength : 0;
     }
     return toCost(extraM);
   }
