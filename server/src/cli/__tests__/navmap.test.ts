@@ -8,6 +8,7 @@ import {
   readFileSync,
   rmSync,
   statSync,
+  writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
 import {text} from 'node:stream/consumers';
@@ -36,6 +37,7 @@ import {importFiles} from '../../updates/importFiles';
 import {runInThreads} from '../../updates/runInThreads';
 
 const ROOT = path.resolve(__dirname, '../../../..');
+const PAGE_BYTES = 4096;
 let bundle: string;
 
 beforeAll(() => {
@@ -277,19 +279,26 @@ describe("the team's commands", () => {
     );
   });
 
-  test('no backup is made of a damaged city', async () => {
-    const damaged = await newStore('SQLite');
-    await damaged.database.write(db =>
-      sql`update city_chunks set content = substr(content, 2) where part_id = (select team from current_city)`.execute(
-        db,
-      ),
-    );
+  test('no backup is made of a damaged file, until an import has mended it', async () => {
+    const damaged = {dataDir: path.join(scratchFolder(), 'damaged')};
+    await navmap(store, 'backup', damaged.dataDir);
+    const file = sqliteFile(damaged.dataDir);
+    const bytes = readFileSync(file);
+    // A whole page in the middle of the map, with the number of the page that follows it.
+    const page = bytes.indexOf('Garden Street 100') & -PAGE_BYTES;
+    writeFileSync(file, bytes.fill(0xff, page, page + PAGE_BYTES));
+
     const folder = scratchFolder();
     expect(await navmap(damaged, 'backup', folder)).toMatchObject({
       status: 1,
-      stderr: expect.stringContaining('Your stored records are damaged'),
+      stderr: expect.stringContaining('The stored map is damaged'),
     });
     expect(readdirSync(folder)).toEqual([]);
+
+    const database = await openDatabase(damaged);
+    afterThisFile(database.close);
+    await importFiles(database, [townFile('town.osm')]);
+    expect((await navmap(damaged, 'backup', folder)).status).toBe(0);
   });
 
   test('a mistake gets one line that names its cause, and status 1', async () => {
