@@ -1,17 +1,26 @@
 import js from '@eslint/js';
+import {createTypeScriptImportResolver} from 'eslint-import-resolver-typescript';
+import {importX} from 'eslint-plugin-import-x';
 import jest from 'eslint-plugin-jest';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import {builtinModules} from 'node:module';
+import {fileURLToPath} from 'node:url';
 import typescript from 'typescript-eslint';
+
+import {zones} from './eslint.boundaries.mjs';
 
 const workspace = name => ({
   regex: `^@navmap/${name}|(^|/)\\.\\./${name}/`,
-  message: 'app and server import core, and never each other.',
+  message: 'The app and the server meet only in core.',
 });
+const engineButPlaces = {
+  regex: '^@navmap/engine$|(^|/)\\.\\./engine/',
+  message: 'The app may use only @navmap/engine/places.',
+};
 const node = {
   regex: `^(node:|(${builtinModules.join('|')})$)`,
-  message: 'This code runs on the phone.',
+  message: 'Node belongs in server.',
 };
 const react = {
   regex: '^(@react-|react($|[-/]))',
@@ -79,7 +88,26 @@ export default typescript.config(
     rules: {'@typescript-eslint/no-require-imports': 'off'},
   },
   {
-    files: ['core/**'],
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    plugins: {'import-x': importX},
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/parsers': {'@typescript-eslint/parser': ['.ts', '.tsx']},
+      'import-x/resolver-next': [
+        createTypeScriptImportResolver({project: 'app'}),
+      ],
+    },
+    rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        {zones, basePath: fileURLToPath(new URL('.', import.meta.url))},
+      ],
+      'import-x/no-cycle': ['error', {ignoreExternal: true}],
+    },
+  },
+  {
+    files: ['core/**', 'engine/**'],
     rules: barred(workspace('app'), workspace('server'), node, react),
   },
   {files: ['server/**'], rules: barred(workspace('app'), react)},
@@ -89,14 +117,20 @@ export default typescript.config(
     rules: {
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
-      ...barred(workspace('server'), node, hardware, rawTouchables),
+      ...barred(
+        workspace('server'),
+        engineButPlaces,
+        node,
+        hardware,
+        rawTouchables,
+      ),
     },
   },
-  {files: ['app/src/device/**'], rules: barred(workspace('server'), node)},
   {
-    files: ['app/src/components/Control.tsx'],
-    rules: barred(workspace('server'), node, hardware),
+    files: ['app/src/device/**'],
+    rules: barred(workspace('server'), engineButPlaces, node),
   },
+
   {
     files: ['app/**/__tests__/**', 'app/testing/**'],
     rules: barred(workspace('server')),

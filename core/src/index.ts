@@ -8,5 +8,4 @@ export * from './phrases';
 export * from './planning';
 export * from './positioning';
 export * from './radar';
-export * from './search';
 export * from './speech';

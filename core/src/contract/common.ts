@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+export type {Bounds, LatLng, LngLat} from '../geometry/positions';
+
 export const editions = ['blind', 'wheelchair'] as const;
 export const editionSchema = z.enum(editions);
 export type Edition = z.infer<typeof editionSchema>;
@@ -25,10 +27,8 @@ export const lngSchema = z.number().min(-180).max(180);
 export const floorSchema = z.int().min(-20).max(200).nullable();
 
 export const latLngSchema = z.object({lat: latSchema, lng: lngSchema});
-export type LatLng = z.infer<typeof latLngSchema>;
 
 export const lngLatSchema = z.tuple([lngSchema, latSchema]);
-export type LngLat = z.infer<typeof lngLatSchema>;
 
 /** West, south, east, north. */
 export const boundsSchema = z.tuple([
@@ -37,7 +37,6 @@ export const boundsSchema = z.tuple([
   lngSchema,
   latSchema,
 ]);
-export type Bounds = z.infer<typeof boundsSchema>;
 
 export const errorSchema = z.object({code: z.string(), message: z.string()});
 export type ErrorBody = z.infer<typeof errorSchema>;

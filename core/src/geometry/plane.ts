@@ -1,4 +1,4 @@
-import type {LatLng} from '../contract';
+import type {LatLng} from './positions';
 import {METRES_PER_DEGREE, metresPerDegreeLng} from './sphere';
 
 /** A flat map in metres, x east and y north, that is true near its origin. */

@@ -1,4 +1,4 @@
-import type {Bounds, LatLng, LngLat} from '../contract';
+import type {Bounds, LatLng, LngLat} from './positions';
 
 const RADIANS = Math.PI / 180;
 export const METRES_PER_DEGREE = 6371008.8 * RADIANS;
