@@ -1,4 +1,11 @@
-import type {BusStop, Place, Route, Spot, TripPlan} from '@navmap/core';
+import type {
+  BusStop,
+  FacilityType,
+  Place,
+  Route,
+  Spot,
+  TripPlan,
+} from '@navmap/core';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 /** With a place alone, the router picks its best door that can be reached. */
@@ -14,7 +21,12 @@ export type ScreenParameters = {
   Home: undefined;
   /** With `picksStart`, a result goes back to Route preview as its `from`. */
   Search: {picksStart: true} | undefined;
-  PlaceDetail: {placeId: string; facilityId?: string};
+  /** The place opens at that facility, or at its best one of that type. */
+  PlaceDetail: {
+    placeId: string;
+    facilityId?: string;
+    facilityType?: FacilityType;
+  };
   IndoorPreview: {placeId: string; buildingId: string};
   /** Without `from`, the route starts where the traveller is. */
   RoutePreview: Goal & {from?: StartPlace | null};

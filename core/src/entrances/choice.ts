@@ -1,4 +1,10 @@
-import type {Entrance, LatLng} from '../contract';
+import type {
+  Access,
+  Entrance,
+  Facility,
+  FacilityType,
+  LatLng,
+} from '../contract';
 import {distanceM} from '../geometry';
 
 /** Best first. A real door of unknown access beats a guessed spot, and both beat a known barrier. */
@@ -34,4 +40,17 @@ export function preselectedEntrance(
     entrances.find(({id}) => id === askedForId) ??
     rankEntrances(entrances, from).at(0)
   );
+}
+
+const BEST_FIRST: readonly Access[] = ['yes', 'limited', 'unknown', 'no'];
+
+/** The most usable of a place's facilities of one type. */
+export function bestFacility(
+  facilities: readonly Facility[],
+  type: FacilityType,
+): Facility | undefined {
+  return facilities
+    .filter(facility => facility.type === type)
+    .sort((a, b) => BEST_FIRST.indexOf(a.access) - BEST_FIRST.indexOf(b.access))
+    .at(0);
 }

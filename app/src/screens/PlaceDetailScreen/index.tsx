@@ -1,5 +1,10 @@
 import {mdiMessageAlertOutline, mdiNavigationVariant} from '@mdi/js';
-import {isHouseOrStreet, isStop, SHOWING_SAVED_DATA} from '@navmap/core';
+import {
+  bestFacility,
+  isHouseOrStreet,
+  isStop,
+  SHOWING_SAVED_DATA,
+} from '@navmap/core';
 import {useState} from 'react';
 
 import Button from '@/components/Button';
@@ -24,7 +29,7 @@ export default function PlaceDetailScreen({
   navigation,
   route,
 }: ScreenProps<'PlaceDetail'>) {
-  const {placeId, facilityId} = route.params;
+  const {placeId, facilityId, facilityType} = route.params;
   const {data: place, error, showingSaved, refetch} = usePlace(placeId);
   const edition = useEdition();
   const {position} = usePosition('ambient');
@@ -43,7 +48,9 @@ export default function PlaceDetailScreen({
   }
   const opened = place.standalone
     ? place.facilities.at(0)
-    : place.facilities.find(({id}) => id === facilityId);
+    : facilityType
+      ? bestFacility(place.facilities, facilityType)
+      : place.facilities.find(({id}) => id === facilityId);
   const isPremises =
     !place.standalone && !isStop(place) && !isHouseOrStreet(place);
   const go = (

@@ -1,5 +1,6 @@
 import {mdiCrosshairsGps, mdiFormatListBulleted, mdiMapOutline} from '@mdi/js';
 import {
+  FACILITY_NOUNS,
   LIMITS,
   missingHouseWords,
   NO_MATCHING_PLACES,
@@ -49,8 +50,15 @@ export default function SearchScreen({
   const [wantsMap, setWantsMap] = useState(false);
   const steady = useSteadyPosition();
   const position = steady.status === 'found' ? steady.position : null;
-  const {places, missingHouse, usesSaved, error, retry, outdated} =
-    usePlaceSearch(text, filters, position);
+  const {
+    places,
+    missingHouse,
+    facilityType,
+    usesSaved,
+    error,
+    retry,
+    outdated,
+  } = usePlaceSearch(text, filters, position);
   const recent = useRecentPlaces();
   // The field takes the focus on arrival, but not on the way back from a place.
   const [wasLeft, setWasLeft] = useState(false);
@@ -96,7 +104,7 @@ export default function SearchScreen({
     if (picksStart) {
       startFrom({name, lat, lng, floor});
     } else {
-      navigation.navigate('PlaceDetail', {placeId: id});
+      navigation.navigate('PlaceDetail', {placeId: id, facilityType});
     }
   }
 
@@ -164,9 +172,9 @@ export default function SearchScreen({
         {missingHouse && !outdated && (
           <SpokenNotice kind="caution" text={missingHouseWords(missingHouse)} />
         )}
-        {hasPlaces && category.id && category.id !== 'place' && (
+        {hasPlaces && facilityType && (
           <Words variant="small" tone="muted">
-            {`The access given is the place's. Open it for its ${category.name.toLowerCase()}.`}
+            {`The access given is the place's. Open it for its ${FACILITY_NOUNS[facilityType]}.`}
           </Words>
         )}
       </View>

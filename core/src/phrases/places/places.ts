@@ -1,5 +1,4 @@
 import {
-  type Access,
   type Edition,
   type Facility,
   type FacilityType,
@@ -10,7 +9,7 @@ import {
   type Place,
   type PlaceDetail,
 } from '../../contract';
-import {rankEntrances} from '../../entrances';
+import {bestFacility, rankEntrances} from '../../entrances';
 import {distanceM} from '../../geometry';
 import {capitalised, counted, floorWords, writtenDistance} from '../measures';
 import {accessWords, FACILITY_NOUNS} from './access';
@@ -70,7 +69,6 @@ export function facilityNotes(facility: Facility): string[] {
   ].filter(Boolean);
 }
 
-const BEST_FIRST: readonly Access[] = ['yes', 'limited', 'unknown', 'no'];
 /** What the map lacks may still be there. */
 const NONE_MAPPED = 'None mapped';
 
@@ -85,10 +83,7 @@ export function accessSummary(place: PlaceDetail, edition: Edition) {
         : (doorAccessWords(door, place, edition) ??
           accessWords('unknown', edition)),
   };
-  const bestOf = (type: FacilityType) =>
-    BEST_FIRST.find(state =>
-      place.facilities.some(one => one.type === type && one.access === state),
-    );
+  const bestOf = (type: FacilityType) => bestFacility(place.facilities, type);
   if (edition === 'blind') {
     const kinds = facilityTypes
       .filter(type => type !== 'entrance' && bestOf(type))
@@ -102,7 +97,9 @@ export function accessSummary(place: PlaceDetail, edition: Edition) {
     const best = bestOf(type);
     return {
       subject: capitalised(FACILITY_NOUNS[type]),
-      finding: best ? accessWords(best, edition) : NONE_MAPPED,
+      finding: best
+        ? accessWords(best.wayInNotAccessible ? 'no' : best.access, edition)
+        : NONE_MAPPED,
     };
   });
   return [wayIn, ...rows];

@@ -281,3 +281,16 @@ test('offline it finds, as online, a place saved in the other edition, and speak
   await press(/^Café Müller/);
   expectShown('Offline, showing saved data', 'Go');
 });
+
+test('a place that was found for its toilet leads to the toilet', async () => {
+  const {backend} = await open();
+  backend.answers.search = async () => ({
+    places: [LIBRARY],
+    facilityType: 'toilet',
+  });
+  await openPlace();
+  await press('Go');
+  expect(screen.getByRole('radio', {checked: true})).toHaveAccessibleName(
+    /^Toilet, ground floor/,
+  );
+});
