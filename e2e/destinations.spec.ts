@@ -32,7 +32,7 @@ for (const edition of editions) {
     await traveller.press(edition === 'blind' ? 'Radar' : 'List view');
     await page
       .getByRole('button', {
-        name: /^Toilet, Zürich Hauptbahnhof, (25|30) m.*floor minus 1/,
+        name: /^Toilet, Zürich Hauptbahnhof, 25 m.*floor minus 1/,
       })
       .click();
     await traveller.press('Go');

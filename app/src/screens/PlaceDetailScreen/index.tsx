@@ -48,9 +48,8 @@ export default function PlaceDetailScreen({
   }
   const opened = place.standalone
     ? place.facilities.at(0)
-    : facilityType
-      ? bestFacility(place.facilities, facilityType)
-      : place.facilities.find(({id}) => id === facilityId);
+    : (place.facilities.find(({id}) => id === facilityId) ??
+      (facilityType && bestFacility(place.facilities, facilityType)));
   const isPremises =
     !place.standalone && !isStop(place) && !isHouseOrStreet(place);
   const go = (

@@ -1,10 +1,16 @@
-import {mdiCrosshairsGps, mdiFormatListBulleted, mdiMapOutline} from '@mdi/js';
+import {
+  mdiCheckboxBlankOutline,
+  mdiCheckboxMarked,
+  mdiCrosshairsGps,
+  mdiFormatListBulleted,
+  mdiMapOutline,
+} from '@mdi/js';
 import {
   FACILITY_NOUNS,
   LIMITS,
   missingHouseWords,
   NO_MATCHING_PLACES,
-  type Place,
+  type SearchAnswer,
   placeCountWords,
   SHOWING_SAVED_DATA,
 } from '@navmap/core';
@@ -28,8 +34,8 @@ import {useSteadyPosition} from '@/hooks/useSteadyPosition';
 import type {ScreenProps, StartPlace} from '@/navigation/screens';
 
 import {filterNames, NO_FILTERS} from './categories';
-import AccessibleOnly from './components/AccessibleOnly';
 import CategoryFilter from './components/CategoryFilter';
+import Chip from './components/Chip';
 import KindChips from './components/KindChips';
 import NoResults from './components/NoResults';
 import RecentPlaces from './components/RecentPlaces';
@@ -66,7 +72,9 @@ export default function SearchScreen({
   const page = useRef<ScrollView>(null);
   useEffect(() => page.current?.scrollTo({y: 0, animated: false}), [text]);
 
-  const {category} = filters;
+  const {category, accessibleOnly} = filters;
+  const foundFor =
+    facilityType ?? (category.id === 'place' ? undefined : category.id);
   const typed = text.trim() !== '';
   const asks = typed || filterNames(filters) !== '';
   const hasPlaces = places !== undefined && places.length > 0;
@@ -97,14 +105,18 @@ export default function SearchScreen({
     navigation.dispatch(
       StackActions.popTo('RoutePreview', {from}, {merge: true}),
     );
-  function open(place: Place) {
+  function open(place: SearchAnswer['places'][number]) {
     Keyboard.dismiss();
     recent.remember(place);
-    const {id, name, lat, lng, floor} = place;
+    const {id, name, lat, lng, floor, facilityId} = place;
     if (picksStart) {
       startFrom({name, lat, lng, floor});
     } else {
-      navigation.navigate('PlaceDetail', {placeId: id, facilityType});
+      navigation.navigate('PlaceDetail', {
+        placeId: id,
+        facilityId,
+        facilityType,
+      });
     }
   }
 
@@ -140,9 +152,17 @@ export default function SearchScreen({
       )}
       <View className="flex-row flex-wrap gap-2 px-5 pt-3">
         {isSighted && !picksStart && (
-          <AccessibleOnly
-            on={filters.accessibleOnly}
-            onTurn={accessibleOnly => setFilters({...filters, accessibleOnly})}
+          <Chip
+            role="checkbox"
+            label="Accessible only"
+            title="Accessible only"
+            hint="Places marked accessible or limited"
+            checked={accessibleOnly}
+            icon={accessibleOnly ? mdiCheckboxMarked : mdiCheckboxBlankOutline}
+            look={accessibleOnly ? 'chosen' : 'plain'}
+            onPress={() =>
+              setFilters({...filters, accessibleOnly: !accessibleOnly})
+            }
           />
         )}
         <CategoryFilter
@@ -172,9 +192,9 @@ export default function SearchScreen({
         {missingHouse && !outdated && (
           <SpokenNotice kind="caution" text={missingHouseWords(missingHouse)} />
         )}
-        {hasPlaces && facilityType && (
+        {hasPlaces && foundFor && (
           <Words variant="small" tone="muted">
-            {`The access given is the place's. Open it for its ${FACILITY_NOUNS[facilityType]}.`}
+            {`The access given is the place's. Open it for its ${FACILITY_NOUNS[foundFor]}.`}
           </Words>
         )}
       </View>

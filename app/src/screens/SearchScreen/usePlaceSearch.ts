@@ -76,12 +76,8 @@ export function usePlaceSearch(
   );
   const answer: SearchAnswer | undefined =
     savedAnswer ?? (error ? NOTHING : query.data);
-  const wanted = answer?.facilityType ?? category.id;
   return {
     ...answer,
-    /** The facility that the results were found for. A door is chosen later. */
-    facilityType:
-      wanted === 'place' || wanted === 'entrance' ? undefined : wanted,
     usesSaved,
     error,
     retry,

@@ -13,6 +13,7 @@ import {bestFacility, rankEntrances} from '../../entrances';
 import {distanceM} from '../../geometry';
 import {capitalised, counted, floorWords, writtenDistance} from '../measures';
 import {accessWords, FACILITY_NOUNS} from './access';
+import {categoryWords} from './categories';
 import {doorAccessWords} from './doors';
 import {hoursLines} from './hours';
 
@@ -33,7 +34,7 @@ export function placeFacts(place: Place, from: LatLng | null): string[] {
   const {standalone, category, towards, floor, address, name} = place;
   return [
     from ? writtenDistance(distanceM(from, place)) : '',
-    standalone ? '' : capitalised(category.replaceAll('_', ' ')),
+    standalone ? '' : capitalised(categoryWords(category)),
     towards && !name.includes(towards) ? `Towards ${towards}` : '',
     floor ? capitalised(floorWords(floor)) : '',
     address === name ? '' : address,

@@ -1,11 +1,8 @@
-import {Chip} from 'react-native-paper';
-
 import Group from '@/components/Group';
-import Icon from '@/components/Icon';
 import {FACILITY_ICONS} from '@/constant/facilityIcons';
 import {placeIcon} from '@/constant/layerIcons';
-import {colour, TARGET_DP, textStyle} from '@/constant/theme';
-import {useTextScale} from '@/hooks/useTextScale';
+
+import Chip from './Chip';
 
 /** Each name is a word that the search knows as a kind of place. */
 const KINDS = {
@@ -16,22 +13,8 @@ const KINDS = {
   'Bus stop': placeIcon('bus_stop'),
   Doctor: placeIcon('doctors'),
 };
-const FRAME = {
-  borderRadius: TARGET_DP / 2,
-  borderWidth: 0,
-  paddingLeft: 4,
-  backgroundColor: colour.field,
-};
 
 export default function KindChips({onPick}: {onPick: (word: string) => void}) {
-  const type = textStyle('tag', useTextScale());
-  const label = {
-    ...type,
-    color: colour.ink,
-    marginLeft: 4,
-    marginRight: 10,
-    marginVertical: (TARGET_DP - type.lineHeight) / 2,
-  };
   return (
     <Group
       label="Kinds of place"
@@ -39,15 +22,13 @@ export default function KindChips({onPick}: {onPick: (word: string) => void}) {
       {Object.entries(KINDS).map(([word, icon]) => (
         <Chip
           key={word}
-          compact
-          accessibilityLabel={word}
-          icon={() => <Icon path={icon} size={18} tone="action" />}
-          style={FRAME}
-          textStyle={label}
-          maxFontSizeMultiplier={1}
-          onPress={() => onPick(word)}>
-          {word}
-        </Chip>
+          role="button"
+          label={word}
+          title={word}
+          icon={icon}
+          look="suggested"
+          onPress={() => onPick(word)}
+        />
       ))}
     </Group>
   );
