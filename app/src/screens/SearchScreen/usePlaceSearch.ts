@@ -1,4 +1,9 @@
-import {distanceM, type LatLng, type SearchAnswer} from '@navmap/core';
+import {
+  type Access,
+  distanceM,
+  type LatLng,
+  type SearchAnswer,
+} from '@navmap/core';
 import {searchSavedPlaces} from '@navmap/engine/places';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
@@ -16,7 +21,7 @@ import type {Filters} from './categories';
 const TYPING_PAUSE_MS = 250;
 /** Any sooner, and the list would reorder under a walking traveller's finger. Any later, and "nearest first" would be false. */
 const ASK_AGAIN_AFTER_M = 100;
-const USABLE = ['yes', 'limited'] as const;
+const USABLE: Access[] = ['yes', 'limited'];
 const NOTHING: SearchAnswer = {places: []};
 
 export function usePlaceSearch(
