@@ -12,7 +12,10 @@ export const expectShown = (page: Page, text: string | RegExp) =>
 /** From Search. */
 export async function openPlace(page: Page, name: string) {
   await page.getByRole('textbox', {name: 'Search'}).fill(name);
-  await button(page, new RegExp(`^${name},`)).click();
+  await expectShown(page, /^(First )?\d+ places?$/);
+  await button(page, new RegExp(`^${name},`))
+    .first()
+    .click();
   await expect(button(page, 'Go')).toBeVisible();
 }
 

@@ -114,6 +114,3 @@ export function favouriteLabel(name: string): string {
   const start = name.slice(0, FAVOURITE_LABEL_MAX - 1);
   return `${start.replace(/[\ud800-\udbff]$/, '').trimEnd()}…`;
 }
-
-export * from './doors';
-export * from './hours';

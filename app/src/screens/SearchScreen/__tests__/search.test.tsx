@@ -66,13 +66,13 @@ describe.each(['blind', 'wheelchair'])('in the %s edition', edition => {
     backend.network.offline = true;
     await restart();
     await press('Search');
-    await type('Search', 'library');
+    await type('Search', 'museum');
     expectShown('Needs connection');
     expectGone('No matching places', 'Offline, showing saved data');
     await type('Search', 'MULLER cafe');
     expectShown('Needs connection', 'Offline, showing saved data');
     await press(/^Café/);
-    expectShown('Offline, showing saved data', 'Entrances');
+    expectShown('Offline, showing saved data', 'Accessibility');
   });
 
   test('with location denied it works, and gives no distance', async () => {

@@ -11,7 +11,7 @@ import {
   placeFacts,
   whichDoorWords,
   placeCountWords,
-} from '../places';
+} from '..';
 
 test.each([
   ['yes', 'wheelchair', 'Place accessible'],
