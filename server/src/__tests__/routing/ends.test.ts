@@ -69,9 +69,7 @@ describe('the start', () => {
     const ways = [highStreet, way({building: 'yes'}, ...box(0, 5, 40, 40))];
     const route = wheel({ways}, {from: [20, 20]});
     expect(startOf(route)).toEqual([20, 0]);
-    expect(route.notices).toContain(
-      'The first mapped path is 20 m from the start',
-    );
+    expect(route.start.gapM).toBe(20);
   });
 
   test.each([

@@ -1,6 +1,7 @@
 import type {LocalPlane} from '@navmap/core';
 import {
   bearingBetween,
+  metresBetween,
   PLAIN_NODE,
   type NodeFacts,
   type Way,
@@ -10,6 +11,7 @@ import {
 import {MISSING_NODE, type OsmNodes, type Tags} from '../osm/extract';
 import {readNode} from './readPassage';
 import type {Street} from './readStreet';
+import {remembered} from './remembered';
 
 const NO_TAGS: Tags = {};
 
@@ -58,6 +60,9 @@ export function amend(joint: Joint, facts: Partial<NodeFacts>) {
 export class Draft {
   readonly segments: Segment[] = [];
   readonly joints: Joint[] = [];
+  /** The joints that are lifts, whether or not a way meets them. */
+  readonly lifts: Joint[] = [];
+  readonly factsOf = remembered(readNode);
   private readonly jointOfNode: Int32Array;
   private readonly copies = new Map<Joint, Joint[]>();
 
@@ -98,7 +103,7 @@ export class Draft {
     joint.osmId = this.nodes.id[node];
     if (tags) {
       joint.tags = tags;
-      joint.node = readNode(tags);
+      joint.node = this.factsOf(tags);
     }
     return joint;
   }
@@ -180,7 +185,7 @@ export function* jointsAlong(
   let at = joint;
   for (let next: Segment | undefined = first; next; next = goesOn(at, next)) {
     const far = otherEnd(next, at);
-    leftM -= Math.hypot(far.x - at.x, far.y - at.y);
+    leftM -= metresBetween(at, far);
     if (leftM < 0 || far === joint) {
       return;
     }

@@ -17,8 +17,9 @@ import {separateFloors} from './floors';
 import {findLinesMet, type Ray} from './linesMet';
 import {buildObstacles, buildTramTracks} from './obstacles';
 import {packGraph} from './packGraph';
-import {readStreet} from './readStreet';
-import {mayBeWay, readWay} from './readWay';
+import {named, readStreet} from './readStreet';
+import {mayBeWay, nameOf, readWay} from './readWay';
+import {remembered} from './remembered';
 import {describeSides} from './sidewalks';
 import {markSustainedSlopes} from './slopes';
 import {addOutlines, type Surface} from './squares';
@@ -66,17 +67,31 @@ function drawWays(draft: Draft, extract: OsmExtract): Surface[] {
       }
     }
   }
+  const linesOf = remembered(tags =>
+    onEachFloor(readWay(tags, false), tags).map(way => ({
+      way,
+      street: isStreet(way) ? readStreet(tags, way) : null,
+    })),
+  );
   for (const {id, nodes, tags} of extract.ways) {
-    if (mayBeWay(tags) && !areaIds.has(`w${id}`)) {
-      for (const way of onEachFloor(readWay(tags, false), tags)) {
-        const street = isStreet(way) ? readStreet(tags, way) : null;
-        draft.addLine(nodes, way, {osmId: id, tags, isSurface: false}, street);
+    if (
+      mayBeWay(tags) &&
+      !(nodes[0] === nodes.at(-1) && areaIds.has(`w${id}`))
+    ) {
+      for (const {way, street} of linesOf(tags)) {
+        const name = nameOf(tags);
+        draft.addLine(
+          nodes,
+          {...way, name},
+          {osmId: id, tags, isSurface: false},
+          street && named(street, name),
+        );
       }
     }
   }
   for (const [node, tags] of extract.nodes.tags) {
     if (isLift(tags)) {
-      draft.jointAt(node);
+      draft.lifts.push(draft.jointAt(node));
     }
   }
   return surfaces;

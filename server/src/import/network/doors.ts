@@ -3,7 +3,6 @@ import type {Doors, NodeFacts} from '@navmap/engine';
 import {floorOf, isDoor} from '../osm/vocabulary';
 import {Catalogue} from './Catalogue';
 import type {Draft} from './Draft';
-import {readNode} from './readPassage';
 
 /** Every mapped door, on a path or not. */
 export function packDoors(draft: Draft): Doors {
@@ -12,7 +11,7 @@ export function packDoors(draft: Draft): Doors {
   const facts = new Catalogue<NodeFacts>();
   return {
     doorFacts: new Uint32Array(
-      doors.map(([, tags]) => facts.numberOf(readNode(tags))),
+      doors.map(([, tags]) => facts.numberOf(draft.factsOf(tags))),
     ),
     facts: facts.items,
     osmId: new Float64Array(doors.map(([node]) => draft.nodes.id[node])),

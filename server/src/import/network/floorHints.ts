@@ -7,7 +7,7 @@ import {
   type Way,
 } from '@navmap/engine';
 
-import {isLift, levelsOf} from '../osm/vocabulary';
+import {levelsOf} from '../osm/vocabulary';
 import {otherEnd, type Draft, type Joint, type Segment} from './Draft';
 
 /** With less than this in the open air, a run of ways is a stub of whatever it hangs from. */
@@ -119,9 +119,8 @@ function floorOfRun(
  * The floor of each segment that is on one floor and has no `level`; NaN where nothing tells.
  * Off the street's level, it is written into the segment's way.
  */
-export function inferFloors(draft: Draft, liftFloors: Map<Joint, number[]>) {
-  const liftAt = (joint: Joint) =>
-    isLift(joint.tags) ? levelsOf(joint.tags) : liftFloors.get(joint);
+export function inferFloors(draft: Draft, lifts: Map<Joint, Way>) {
+  const liftAt = (joint: Joint) => lifts.get(joint)?.floors;
   const untagged = draft.segments.filter(
     ({way}) => way.floors.length === 0 && !joinsFloors(way),
   );

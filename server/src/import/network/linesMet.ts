@@ -26,6 +26,7 @@ import {
 } from '../osm/vocabulary';
 import type {Draft, Joint, Segment} from './Draft';
 import {readNode} from './readPassage';
+import {remembered} from './remembered';
 
 /** Lines that meet at less than this run along each other. */
 const CROSSING_SKEW_DEG = 25;
@@ -44,6 +45,14 @@ export interface Ray {
   /** 1 where the line runs away from the joint, and -1 where it runs towards it. */
   direction: number;
 }
+
+/** A quick test that passes over buildings and land. */
+const mayBeLine = (tags: Tags) =>
+  (tags.barrier ??
+    tags.railway ??
+    tags.natural ??
+    tags.indoor ??
+    tags.fenced) !== undefined;
 
 function readLine(tags: Tags): Line | null {
   if (tags.highway && tags.barrier) {
@@ -109,6 +118,7 @@ export function findLinesMet(
     }
   };
 
+  const lineOf = remembered(readLine);
   const pieces: Piece[] = [];
   for (const {from, to, way, street} of draft.segments) {
     if (street) {
@@ -121,7 +131,7 @@ export function findLinesMet(
     }
   }
   for (const {nodes, tags} of ways) {
-    const line = readLine(tags);
+    const line = mayBeLine(tags) ? lineOf(tags) : null;
     for (let i = 1; line && i < nodes.length; i++) {
       const [a, b] = [nodes[i - 1], nodes[i]];
       if (a !== MISSING_NODE && b !== MISSING_NODE && a !== b) {

@@ -5,6 +5,7 @@ import {
   closestOn,
   isFlight,
   metresBetween,
+  PLAIN_NODE,
   ringsContain,
 } from '@navmap/engine';
 
@@ -18,7 +19,7 @@ const NEAR_MISS_M = 1;
 
 /** The floors on which a lift, a flight or a path ends at the joint with nothing drawn onward. */
 function looseFloors(joint: Joint): number[] {
-  if (isLift(joint.tags)) {
+  if (joint.node !== PLAIN_NODE && isLift(joint.tags)) {
     return levelsOf(joint.tags);
   }
   if (joint.segments.length !== 1) {

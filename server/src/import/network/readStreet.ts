@@ -94,3 +94,16 @@ const hasContraflow = (tags: Tags) =>
   );
 
 export const isOneWay = (tags: Tags) => trafficDirection(tags) !== 0;
+
+/** A copy, to which what is learnt of one street can be added. */
+export const named = (
+  {sides: [left, right], crossing, forbidsCrossing: forbids}: Street,
+  name: string,
+): Street => ({
+  sides: [
+    {...left, name},
+    {...right, name},
+  ],
+  crossing: {...crossing, name},
+  forbidsCrossing: forbids,
+});

@@ -117,6 +117,9 @@ function barredDirections(tags: Tags, kind: Way['kind']): boolean[] {
   );
 }
 
+export const nameOf = (tags: Tags) =>
+  tags.name && !isLift(tags) ? tags.name.trim() : '';
+
 /** A quick test that passes over buildings and land. */
 export const mayBeWay = (tags: Tags) =>
   (tags.highway ?? tags.indoor ?? tags.room) !== undefined ||
@@ -150,7 +153,7 @@ export function readWay(tags: Tags, isArea: boolean): Way | null {
     kerb: hasKerbAlong ? null : passage.kerb,
     kerbCm: hasKerbAlong ? null : passage.kerbCm,
     kind,
-    name: kind === 'lift' ? '' : (tags.name?.trim() ?? ''),
+    name: nameOf(tags),
     traffic: trafficOf(tags),
     surface: surfaceOf(
       tags,

@@ -1,0 +1,22 @@
+import type {Tags} from '../osm/extract';
+
+/** Keys that tell elements apart, and that no reader of the network looks at. */
+const ASIDE =
+  /^(name|addr|source|note|ref|created_by|check_date|wiki\w+|lit|maxspeed|lanes|turn|parking|description|fixme)(:|$)/;
+
+/** Reads each set of tags once. Most ways and doors of a city are tagged alike, but for their names. */
+export function remembered<Facts>(read: (tags: Tags) => Facts) {
+  const known = new Map<string, Facts>();
+  const isAside = new Map<string, boolean>();
+  return (tags: Tags): Facts => {
+    let content = '';
+    for (const key in tags) {
+      if (!(isAside.get(key) ?? isAside.set(key, ASIDE.test(key)).get(key))) {
+        content += `${key}\0${tags[key]}\0`;
+      }
+    }
+    return (known.has(content) ? known : known.set(content, read(tags))).get(
+      content,
+    )!;
+  };
+}
