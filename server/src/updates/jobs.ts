@@ -1,6 +1,7 @@
 // The slow work of building a map. Each job loads its own code, as it usually has a thread to itself.
 import path from 'node:path';
 
+import {slimForNetwork} from '../import/osm/read/slimForNetwork';
 import {readOsm} from '../import/osm/readOsm';
 
 /** `share` runs from 0 to 1, for the steps that can tell. */
@@ -23,7 +24,7 @@ export const JOBS = {
       readOsm(file),
       import('../import/network/buildNetwork'),
     ]);
-    return buildNetwork(extract);
+    return buildNetwork(slimForNetwork(extract));
   },
 
   async conversion(stored: unknown) {

@@ -5,6 +5,9 @@ import {
   type OsmWay,
 } from '../extract';
 
+/** Shared, as most areas are buildings with none. */
+const NO_HOLES: number[][] = [];
+
 const isRing = (nodes: number[]) =>
   nodes.length > 3 && nodes[0] === nodes[nodes.length - 1];
 
@@ -53,7 +56,7 @@ export function assembleAreas(
     .map(({id, nodes, tags}) => ({
       id: `w${id}`,
       outer: [nodes],
-      inner: [],
+      inner: NO_HOLES,
       tags,
     }));
 
