@@ -87,7 +87,9 @@ describe.each(['android', 'ios'] as const)(
       await setOff();
       await walk(0, 15);
       app.phone.system.inCall = true;
-      expect(await walk(15, 36)).toBe('');
+      await walk(15, 36);
+      await app.stand(10, spotAfter(36));
+      expect(app.heard).toEqual([]);
       app.phone.system.inCall = false;
       // She stands, so that no later prompt falls due.
       await app.stand(20, spotAfter(36));
