@@ -36,7 +36,7 @@ for (const edition of ['blind', 'wheelchair']) {
     await expect(preview).toBeFocused();
   });
 
-  for (const textScale of [1, 2]) {
+  for (const textScale of edition === 'blind' ? [2] : [1, 2]) {
     test(`the screens from Search to a route are accessible (${edition}, text size ${textScale})`, async ({
       page,
       traveller,

@@ -1,9 +1,11 @@
-import type {
-  Access,
-  Entrance,
-  Facility,
-  FacilityType,
-  LatLng,
+import {
+  type Access,
+  type Entrance,
+  type Facility,
+  type FacilityType,
+  isStop,
+  type LatLng,
+  type Place,
 } from '../contract';
 import {distanceM} from '../geometry';
 
@@ -54,3 +56,7 @@ export function bestFacility(
     .sort((a, b) => BEST_FIRST.indexOf(a.access) - BEST_FIRST.indexOf(b.access))
     .at(0);
 }
+
+/** A stop, a street or a facility in the open is itself where a route ends. */
+export const hasDoors = (place: Place) =>
+  !place.standalone && !isStop(place) && place.category !== 'street';

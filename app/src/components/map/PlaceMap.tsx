@@ -4,6 +4,7 @@ import {
   type Entrance,
   type Facility,
   facilityWords,
+  hasDoors,
   type PlaceDetail,
   usableAccess,
 } from '@navmap/core';
@@ -49,7 +50,7 @@ export default function PlaceMap({
     return <NoMap reason={problem} />;
   }
   const markers = [
-    ...(place.standalone ? [] : place.entrances).map(door => ({
+    ...(hasDoors(place) ? place.entrances : []).map(door => ({
       at: door,
       label: doorLabel(door, place, edition),
       face: doorFace(door),

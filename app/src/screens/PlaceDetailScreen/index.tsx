@@ -1,8 +1,8 @@
 import {mdiMessageAlertOutline, mdiNavigationVariant} from '@mdi/js';
 import {
   bestFacility,
+  hasDoors,
   isHouseOrStreet,
-  isStop,
   SHOWING_SAVED_DATA,
 } from '@navmap/core';
 import {useState} from 'react';
@@ -50,8 +50,7 @@ export default function PlaceDetailScreen({
     ? place.facilities.at(0)
     : (place.facilities.find(({id}) => id === facilityId) ??
       (facilityType && bestFacility(place.facilities, facilityType)));
-  const isPremises =
-    !place.standalone && !isStop(place) && !isHouseOrStreet(place);
+  const isPremises = hasDoors(place) && !isHouseOrStreet(place);
   const go = (
     <Button
       title="Go"
@@ -83,9 +82,11 @@ export default function PlaceDetailScreen({
       <IntroSection place={place} from={position} opened={opened} />
       <ContactSection place={place} refresh={refetch} />
       {isPremises && !place.isPartial && <AccessSection place={place} />}
-      {(isPremises || place.category === 'address') &&
-        place.entrances.length > 0 && <EntrancesSection place={place} />}
-      {(isPremises || place.facilities.length > 0) && (
+      {hasDoors(place) && place.entrances.length > 0 && (
+        <EntrancesSection place={place} />
+      )}
+      {(isPremises ||
+        place.facilities.some(({type}) => type !== 'entrance')) && (
         <FacilitiesSection place={place} />
       )}
       <Button

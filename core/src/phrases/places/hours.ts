@@ -36,6 +36,7 @@ const spelt = (rules: string) =>
         ? ` (week ${nth.slice(1)} from the month's end)`
         : ` (week ${nth} of the month)`,
     )
+    .replace(/(-\s*\d\d:\d\d)\+/g, '$1 or later')
     .replace(/(\d)\+/g, '$1 onwards')
     .replace(/\s*-\s*/g, ' to ')
     .replace(/,\s*/g, ', ')

@@ -1,4 +1,9 @@
-import type {LatLng, RefusalCause, RouteRefusal} from '../../contract';
+import type {
+  Entrance,
+  LatLng,
+  RefusalCause,
+  RouteRefusal,
+} from '../../contract';
 import {bearingDeg} from '../../geometry';
 import {compassPoint, counted, floorWords, writtenDistance} from '../measures';
 import {FACILITY_NOUNS} from '../places';
@@ -59,6 +64,11 @@ export const isOwnLimit = (cause: RefusalCause | undefined, isBlind: boolean) =>
   cause !== undefined &&
   ('limit' in cause || (isBlind && cause.kind === 'stairs'));
 
+const otherBuildingWords = ({accessible, approximate}: Entrance) =>
+  accessible && !approximate
+    ? 'Another building has an accessible entrance.'
+    : 'Another place nearby is marked accessible.';
+
 function offerWords(
   refusal: Extract<RouteRefusal, {otherEntrances: unknown}>,
 ): string[] {
@@ -76,7 +86,7 @@ function offerWords(
   return [
     // With a cut-off start, the place may have any number of good doors.
     cause?.kind === 'start' ? '' : 'The map shows no other way in.',
-    alternative ? 'Another building has an accessible entrance.' : '',
+    alternative ? otherBuildingWords(alternative.entrance) : '',
   ];
 }
 

@@ -2,7 +2,7 @@ import {
   doorTitle,
   type Facility,
   facilityWords,
-  isStop,
+  hasDoors,
   type PlaceDetail,
   preselectedEntrance,
   rankEntrances,
@@ -70,7 +70,7 @@ export default function EntranceChooser({
   return (
     <Sheet
       title={
-        facility || isStop(place) || place.category === 'street'
+        facility || !hasDoors(place)
           ? 'Choose where to go'
           : 'Choose an entrance'
       }

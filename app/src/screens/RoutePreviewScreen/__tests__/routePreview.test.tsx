@@ -266,7 +266,7 @@ test('From takes any place, whose route can be simulated, but guidance starts on
   });
   expectShown('From Markt 21', '300 m', 'Simulate');
   expectGone('Start navigation');
-  await press('Plan from here');
+  await press('Use my position');
   expectShown('From my position', '400 m', 'Start navigation');
 });
 
@@ -429,4 +429,23 @@ describe('over cobbles', () => {
       'Instructions',
     ]);
   });
+});
+
+test('an accessible place whose door is unknown is offered as that, and no more', async () => {
+  const place = aPlace({id: 'p2', name: 'Post Office'});
+  const entrance = anEntrance({
+    id: 'e3',
+    placeId: 'p2',
+    name: 'Front door',
+    access: 'unknown',
+  });
+  const app = await openApp({stored: {edition: 'wheelchair'}});
+  refuse(app, {code: 'no_step_free_route', alternative: {place, entrance}});
+  await showRoute();
+  expectShown(/Another place nearby is marked accessible/);
+  expect(
+    screen.getByRole('button', {name: /^Post Office/}),
+  ).toHaveAccessibleName(
+    'Post Office, Place accessible, Front door, Access unknown',
+  );
 });

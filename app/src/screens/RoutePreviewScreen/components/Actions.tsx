@@ -44,7 +44,7 @@ export default function Actions({
       />
       {start.kind === 'chosen' && (
         <Button
-          title="Plan from here"
+          title="Use my position"
           icon={mdiCrosshairsGps}
           look="secondary"
           className="max-w-full grow"

@@ -4,11 +4,14 @@ import {
   type Facility,
   facilityWords,
   type Place,
+  placeAccessWords,
 } from '@navmap/core';
 
+import AccessBadge from '@/components/AccessBadge';
 import DoorFacts, {doorLabel} from '@/components/DoorFacts';
 import FacilityFacts, {facilityRowLabel} from '@/components/FacilityFacts';
 import Row from '@/components/Row';
+import Words from '@/components/Words';
 import {useEdition} from '@/hooks/useEdition';
 import type {Goal} from '@/navigation/screens';
 
@@ -33,11 +36,15 @@ export default function Offer({
   const label = facility
     ? facilityRowLabel(facility, edition)
     : doorLabel(door, place, edition);
+  // Why another place is offered, where its door does not show that.
+  const reason =
+    heading && place && !facility && door.access === 'unknown'
+      ? placeAccessWords(place.access, edition)
+      : null;
   return (
     <Row
       title={heading ?? title}
-      detail={heading && title}
-      label={heading ? `${heading}, ${label}` : label}
+      label={[heading, reason, label].filter(Boolean).join(', ')}
       onPress={() =>
         onChoose(
           facility
@@ -45,6 +52,12 @@ export default function Offer({
             : {placeId, entranceId: door.id},
         )
       }>
+      {place && reason && <AccessBadge access={place.access} text={reason} />}
+      {heading && (
+        <Words variant="small" tone="muted">
+          {title}
+        </Words>
+      )}
       {facility ? (
         <FacilityFacts facility={facility} />
       ) : (

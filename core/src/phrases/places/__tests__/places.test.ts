@@ -51,6 +51,7 @@ test('a good door of the building does not hide that the place is not accessible
 });
 
 test.each([
+  ['09:00-01:00+', ['09:00 to 01:00 or later']],
   ['24/7', ['Open at all hours']],
   [
     'Mo-Fr 08:00-12:00,14:00-18:00; PH off',
