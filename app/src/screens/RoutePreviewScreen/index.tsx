@@ -53,7 +53,7 @@ export default function RoutePreviewScreen({
 
   const actions = trip && start && <Actions trip={trip} start={start} />;
   const {facility, remainder} = route?.destination ?? {};
-  const endsAtDoor = !facility || remainder !== undefined;
+  const endsAtDoor = !facility || remainder || route?.entrance.approximate;
   return (
     <Page title="Route preview" footer={hasBar && actions}>
       {showingSaved && (
