@@ -67,6 +67,23 @@ export function* piecesOf(value: unknown, path: Path = []): Generator<Piece> {
   }
 }
 
+/** A record mostly repeats the words of the one before it, and a copy for each would be a fifth of their memory. */
+function sharingTexts(items: unknown[]) {
+  const records = items as Record<string, unknown>[];
+  for (let at = 1; at < records.length; at++) {
+    const record = records[at];
+    if (record?.constructor === Object) {
+      for (const key in record) {
+        const before = records[at - 1]?.[key];
+        if (typeof before === 'string' && before === record[key]) {
+          record[key] = before;
+        }
+      }
+    }
+  }
+  return items;
+}
+
 /** Gives the memory for the typed array at a path. */
 export type Allocate = (path: Path, byteLength: number) => ArrayBufferLike;
 
@@ -82,7 +99,7 @@ export class Assembly {
       case 'value':
         return this.put(path, piece[2]);
       case 'items':
-        return this.at<unknown[]>(path).push(...piece[2]);
+        return this.at<unknown[]>(path).push(...sharingTexts(piece[2]));
       case 'entries':
         return piece[2].forEach(entry =>
           this.at<Map<unknown, unknown>>(path).set(...entry),

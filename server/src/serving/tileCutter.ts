@@ -4,7 +4,7 @@ import type {Piscina} from 'piscina';
 
 import {Refusal} from '../Refusal';
 
-const CACHE_BYTES = 16 * 2 ** 20;
+const CACHE_BYTES = 8 * 2 ** 20;
 /** What an empty tile counts for. */
 const ENTRY_BYTES = 256;
 /** Several screens of the map. Past that, the wait would be longer than anyone's patience. */
@@ -25,7 +25,7 @@ export function tileCutter(basemap: Basemap, threadFile: string) {
       maxThreads: 1,
       idleTimeout: IDLE_MS,
       recordTiming: false,
-      resourceLimits: {maxYoungGenerationSizeMb: 16},
+      resourceLimits: {maxYoungGenerationSizeMb: 6},
     });
 
   const cache = new LRUCache<string, {tile: Uint8Array | null}>({
