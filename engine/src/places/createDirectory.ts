@@ -23,7 +23,7 @@ import type {HoursReader} from '../pack/hours';
 import type {CityRecords} from '../pack/records';
 import {facilitiesOfPlaces} from './facilitiesOfPlaces';
 import {buildPlaceSearch} from './search/buildPlaceSearch';
-import {addTo, atOnce, forEachInSteps} from './steps';
+import {addTo, atOnce, forEachInSteps} from '../collections/steps';
 
 const inEdition = (edition?: Edition) => (facility: Facility) =>
   !edition || facility.editions.includes(edition);

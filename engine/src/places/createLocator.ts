@@ -12,7 +12,7 @@ import {lowest, ringsContain, type XY} from '../geometry/plane';
 import type {Addresses, Streets} from '../pack/addresses';
 import {type Basemap, BASEMAP_KINDS} from '../pack/basemap';
 import {boundsOfLines, type PackedLines} from '../pack/lines';
-import {atOnce} from './steps';
+import {atOnce} from '../collections/steps';
 
 /** Farther than these, an address or a street is no longer "here". */
 const ADDRESS_REACH_M = 50;

@@ -9,7 +9,7 @@ import {
 
 import {groupBy} from '../collections/groupBy';
 import type {CityRecords} from '../pack/records';
-import type {Steps} from './steps';
+import type {Steps} from '../collections/steps';
 
 /** A ramp or a parking bay is of use outside a place that cannot be entered. */
 const INDOOR_TYPES: Facility['type'][] = ['toilet', 'lift', 'service_desk'];

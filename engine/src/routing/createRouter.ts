@@ -9,8 +9,10 @@ import {Router} from './Router';
 import {corrected} from './rules/corrections';
 import {opennessReader} from './rules/periods';
 import {RULES} from './rules/profiles';
-import {indexNetwork, type Steps} from './search/IndexedNetwork';
+import {buildHierarchy} from './search/hierarchy';
+import {indexNetwork} from './search/IndexedNetwork';
 import {priceNetwork} from './search/PricedNetwork';
+import {atOnce, type Steps} from '../collections/steps';
 
 interface RouterOptions {
   /** The records as the map gave them, where the team has changed them since. */
@@ -37,9 +39,11 @@ export function* openRouter(
   yield;
   const network = yield* indexNetwork(graph);
   yield;
-  const wheelchair = yield* priceNetwork(network, RULES.wheelchair);
+  const hierarchy = yield* buildHierarchy(graph);
   yield;
-  const blind = yield* priceNetwork(network, RULES.walk_blind);
+  const wheelchair = yield* priceNetwork(network, hierarchy, RULES.wheelchair);
+  yield;
+  const blind = yield* priceNetwork(network, hierarchy, RULES.walk_blind);
   return new Router({
     network,
     priced: {wheelchair, walk_blind: blind},
@@ -59,13 +63,5 @@ export function* openRouter(
   });
 }
 
-/** `openRouter` in one go. */
-export function createRouter(...city: Parameters<typeof openRouter>): Router {
-  const steps = openRouter(...city);
-  for (;;) {
-    const {done, value} = steps.next();
-    if (done) {
-      return value;
-    }
-  }
-}
+export const createRouter = (...city: Parameters<typeof openRouter>) =>
+  atOnce(openRouter(...city));

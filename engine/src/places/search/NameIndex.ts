@@ -1,4 +1,4 @@
-import {addTo} from '../steps';
+import {addTo} from '../../collections/steps';
 import {isOneTypoApart} from './words';
 
 /** Finds numbered documents by the keys of a whole name. */

@@ -1,5 +1,5 @@
 import {groupBy} from '../../collections/groupBy';
-import {forEachInSteps, type Steps} from '../steps';
+import {forEachInSteps, type Steps} from '../../collections/steps';
 import {formsOf, withStreetsJoined} from './abbreviations';
 import {letterBits, LetterSieve} from './LetterSieve';
 import {isOneTypoApart, wordsOf} from './words';

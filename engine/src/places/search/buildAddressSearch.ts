@@ -1,7 +1,7 @@
 import {distanceM, type LatLng, type Place} from '@navmap/core';
 
 import {lowest} from '../../geometry/plane';
-import {forEachInSteps} from '../steps';
+import {forEachInSteps} from '../../collections/steps';
 import {BONUS, buildTextSearch, type Findable, WHOLE} from './buildTextSearch';
 import {type Address, numberMatcher, splitAddress} from './houseNumbers';
 import {nearness, Ranking} from './Ranking';

@@ -8,7 +8,7 @@ import {
   type SearchAnswer,
 } from '@navmap/core';
 
-import {addTo, forEachInSteps} from '../steps';
+import {addTo, forEachInSteps} from '../../collections/steps';
 import {nameKeys} from './abbreviations';
 import {buildAddressSearch} from './buildAddressSearch';
 import {buildTextSearch} from './buildTextSearch';

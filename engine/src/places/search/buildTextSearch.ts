@@ -1,6 +1,6 @@
 import {isStop, type LatLng, type Place} from '@navmap/core';
 
-import {forEachInSteps} from '../steps';
+import {forEachInSteps} from '../../collections/steps';
 import {nameKeys, withoutSkipped} from './abbreviations';
 import {wordsFor} from './kinds';
 import {NameIndex} from './NameIndex';

@@ -1,6 +1,6 @@
 import type {LatLng, PlaceDetail} from '@navmap/core';
 
-import {atOnce} from '../steps';
+import {atOnce} from '../../collections/steps';
 import {buildPlaceSearch} from './buildPlaceSearch';
 import type {PlaceQuery} from './placeFilter';
 

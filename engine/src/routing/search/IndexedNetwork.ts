@@ -6,9 +6,7 @@ import {ObstacleMap} from '../../geometry/ObstacleMap';
 import type {XY} from '../../geometry/plane';
 import type {NodeFacts} from '../../pack/facts';
 import {NO_LINE, type Graph, type Network} from '../../pack/network';
-
-/** Work that is done in short steps, so that a server can answer requests between them. */
-export type Steps<Result> = Generator<void, Result>;
+import type {Steps} from '../../collections/steps';
 
 export interface MappedDoor extends XY {
   floor: number | null;

@@ -3,17 +3,16 @@ import FlatQueue from 'flatqueue';
 import {TURN_FROM_DEG} from '../rules/types';
 import type {Gate, Walk} from './anchors';
 import type {IndexedNetwork} from './IndexedNetwork';
-import {LANDMARKS} from './landmarks';
+import type {LowerBounds} from './LowerBounds';
 import {Concern, toCost, type Prices} from './prices';
 import {NO_POCKET, type Regions} from './regions';
+import {NO_WAY} from './shortcuts';
 import type {Tariff} from './Tariff';
 
-/** Of the landmarks, the few that best bound this trip guide its search. */
-const GUIDES = 6;
 const MOST_START_GATES = 16;
 
 /** Whether someone who arrived with `back` as the heading behind her turns, to leave on `heading`. */
-export const isTurn = (back: number, heading: number) =>
+const isTurn = (back: number, heading: number) =>
   back >= 0 &&
   heading >= 0 &&
   Math.abs(Math.abs(heading - back) - 180) > TURN_FROM_DEG;
@@ -52,7 +51,7 @@ function openSlots(
 }
 
 /**
- * An exact A* with landmarks. A turn's cost depends on the way in, so it is arcs that are reached; but an arc that comes to
+ * An exact A*. A turn's cost depends on the way in, so it is arcs that are reached; but an arc that comes to
  * a vertex a whole turn dearer than another is dropped, so most vertices are still seen once. Its scratch arrays are stamped
  * with the search's number, and so never cleared.
  */
@@ -70,15 +69,11 @@ export class PathFinder {
   private readonly costVia: Int32Array;
   private readonly cameFrom: Int32Array;
 
-  private readonly guide = new Uint8Array(GUIDES);
-  private readonly guideLow = new Int32Array(GUIDES);
-  private readonly guideHigh = new Int32Array(GUIDES);
-
   constructor(
     network: IndexedNetwork,
     prices: Prices,
     private readonly regions: Regions,
-    private readonly landmarks: Int32Array,
+    private readonly bounds: LowerBounds,
   ) {
     const vertices = network.graph.vertexNode.length;
     this.slots = openSlots(network, prices);
@@ -94,42 +89,12 @@ export class PathFinder {
     this.cameFrom = new Int32Array(length);
   }
 
-  private chooseGuides(start: number, ends: Gate[]) {
-    const bounds = [];
-    for (let landmark = 0; landmark < LANDMARKS; landmark++) {
-      let low = Infinity;
-      let high = -Infinity;
-      for (const {vertex, cost} of ends) {
-        const own = this.landmarks[vertex * LANDMARKS + landmark];
-        low = Math.min(low, own + cost);
-        high = Math.max(high, own - cost);
-      }
-      const own = this.landmarks[start * LANDMARKS + landmark];
-      bounds.push({landmark, low, high, gain: Math.max(low - own, own - high)});
-    }
-    bounds.sort((a, b) => b.gain - a.gain);
-    for (let i = 0; i < GUIDES; i++) {
-      this.guide[i] = bounds[i].landmark;
-      this.guideLow[i] = bounds[i].low;
-      this.guideHigh[i] = bounds[i].high;
-    }
-  }
-
-  private boundFrom(vertex: number): number {
-    let bound = 0;
-    for (let i = 0; i < GUIDES; i++) {
-      const own = this.landmarks[vertex * LANDMARKS + this.guide[i]];
-      bound = Math.max(bound, this.guideLow[i] - own, own - this.guideHigh[i]);
-    }
-    return bound;
-  }
-
   private reach(slot: number, cost: number, cameFrom: number) {
     const {search, cheapest} = this;
     const vertex = this.slots.head[slot];
     if (this.vertexSeenIn[vertex] !== search) {
       this.vertexSeenIn[vertex] = search;
-      this.estimate[vertex] = this.boundFrom(vertex);
+      this.estimate[vertex] = this.bounds.from(vertex);
       cheapest[vertex] = cost;
     } else if (
       cost >= cheapest[vertex] + this.turnCost ||
@@ -206,7 +171,7 @@ export class PathFinder {
     const search = ++this.search;
     const firstSpare = slots.arc.length - MOST_START_GATES;
     queue.clear();
-    this.chooseGuides(starts[0].vertex, ends);
+    this.bounds.aimAt(ends);
     ends.forEach(({vertex}) => (this.isEndIn[vertex] = search));
     starts.slice(0, MOST_START_GATES).forEach(({vertex, arc, cost}, i) => {
       slots.head[firstSpare + i] = vertex;
@@ -214,7 +179,7 @@ export class PathFinder {
       this.reach(firstSpare + i, cost, -1);
     });
 
-    let cost = best?.cost ?? Infinity;
+    let cost = best?.cost ?? NO_WAY;
     let last = -1;
     let lastGate = ends[0];
     while (queue.length > 0 && queue.peekValue()! < cost) {

@@ -1,9 +1,12 @@
 import type {Rules} from '../rules/types';
-import type {IndexedNetwork, Steps} from './IndexedNetwork';
-import {buildLandmarks} from './landmarks';
+import type {Hierarchy} from './hierarchy';
+import type {IndexedNetwork} from './IndexedNetwork';
+import {LowerBounds} from './LowerBounds';
 import {PathFinder} from './PathFinder';
 import {Prices} from './prices';
 import {findRegions, type Regions} from './regions';
+import {findShortcuts} from './shortcuts';
+import type {Steps} from '../../collections/steps';
 
 /** The network as one profile meets it. It is priced when the city is opened, so a change of rule reaches every stored city. */
 export interface PricedNetwork {
@@ -14,15 +17,16 @@ export interface PricedNetwork {
 
 export function* priceNetwork(
   network: IndexedNetwork,
+  hierarchy: Hierarchy,
   rules: Rules,
 ): Steps<PricedNetwork> {
   const prices = new Prices(network.graph, rules);
   yield;
   const regions = yield* findRegions(network, prices);
-  const landmarks = yield* buildLandmarks(network, prices);
+  const bounds = new LowerBounds(yield* findShortcuts(hierarchy, prices));
   return {
     prices,
     regions,
-    finder: new PathFinder(network, prices, regions, landmarks),
+    finder: new PathFinder(network, prices, regions, bounds),
   };
 }

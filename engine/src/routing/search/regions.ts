@@ -1,8 +1,9 @@
 import {groupBy} from '../../collections/groupBy';
 import {isFlight} from '../../pack/facts';
 import {nodeOf, wayOf, type Graph} from '../../pack/network';
-import {joinedBy, type IndexedNetwork, type Steps} from './IndexedNetwork';
+import {joinedBy, type IndexedNetwork} from './IndexedNetwork';
 import {Concern, type Prices} from './prices';
+import type {Steps} from '../../collections/steps';
 
 /** Connected public way of this length is a network in its own right. */
 const NETWORK_M = 1000;

@@ -8,7 +8,7 @@ import {
 import {arcsFrom} from '../../../../engine/src/routing/search/IndexedNetwork';
 import type {Trip} from '../../../../engine/src/routing/Trip';
 
-/** The least cost to any of the ends, over every arc in turn: no landmarks, no pruning, no regions but the private ones. */
+/** The least cost to any of the ends, over every arc in turn: no bounds, no pruning, no regions but the private ones. */
 export function leastCost({footing, start}: Trip, ends: End[]): number {
   const {network, tariff, priced} = footing;
   const {arcTail, arcHeading} = network.graph;

@@ -1,0 +1,108 @@
+// The shape of a customisable contraction hierarchy. It depends on no rule, so both profiles share it.
+
+import type {Graph} from '../../pack/network';
+import type {Steps} from '../../collections/steps';
+
+/** The work of removing a vertex grows with the square of its neighbours. What has more than this stays, as the core. */
+const MOST_NEIGHBOURS = 64;
+const LINKS_PER_STEP = 200_000;
+
+/**
+ * Vertices are removed one by one, and the neighbours of each are linked to one another. A vertex's rank is its turn.
+ * Its links lead to the neighbours that it then had, all of higher rank; in the core, to every neighbour.
+ */
+export interface Hierarchy {
+  rankOf: Uint32Array;
+  /** The lowest rank in the core. */
+  core: number;
+  /** The links of rank r lead to `linkTo[firstLink[r]]` up to `linkTo[firstLink[r + 1]]`, in ascending order. */
+  firstLink: Uint32Array;
+  linkTo: Uint32Array;
+}
+
+function neighboursOf({vertexNode, arcTail}: Graph): number[][] {
+  const neighbours = Array.from(vertexNode, (): number[] => []);
+  arcTail.forEach((tail, arc) => {
+    const head = arcTail[arc ^ 1];
+    if (head !== tail && !neighbours[tail].includes(head)) {
+      neighbours[tail].push(head);
+    }
+  });
+  return neighbours;
+}
+
+/** Removes the vertex with the fewest neighbours, again and again. Gives them in order. */
+function* removeInTurn(neighbours: number[][]): Steps<number[]> {
+  const order: number[] = [];
+  const isRemoved = new Uint8Array(neighbours.length);
+  const knownIn = new Float64Array(neighbours.length);
+  // By how many neighbours each had when it was filed.
+  const waiting = Array.from({length: MOST_NEIGHBOURS + 1}, (): number[] => []);
+  neighbours.forEach(({length}, vertex) => waiting[length]?.push(vertex));
+  let turn = 0;
+  let links = 0;
+  for (let count = 0; count <= MOST_NEIGHBOURS;) {
+    const vertex = waiting[count].pop();
+    if (vertex === undefined) {
+      count++;
+      continue;
+    }
+    const own = neighbours[vertex];
+    if (isRemoved[vertex] || own.length !== count) {
+      continue;
+    }
+    isRemoved[vertex] = 1;
+    order.push(vertex);
+    for (const neighbour of own) {
+      const theirs = neighbours[neighbour];
+      theirs[theirs.indexOf(vertex)] = theirs[theirs.length - 1];
+      theirs.pop();
+      knownIn[neighbour] = ++turn;
+      for (let i = 0; i < theirs.length; i++) {
+        knownIn[theirs[i]] = turn;
+      }
+      for (let i = 0; i < own.length; i++) {
+        if (knownIn[own[i]] !== turn) {
+          theirs.push(own[i]);
+        }
+      }
+      waiting[theirs.length]?.push(neighbour);
+      count = Math.min(count, theirs.length);
+      links += theirs.length;
+    }
+    if (links > LINKS_PER_STEP) {
+      links = 0;
+      yield;
+    }
+  }
+  return order;
+}
+
+export function* buildHierarchy(graph: Graph): Steps<Hierarchy> {
+  const neighbours = neighboursOf(graph);
+  yield;
+  const order = yield* removeInTurn(neighbours);
+  const core = order.length;
+  const rankOf = new Uint32Array(neighbours.length).fill(core);
+  order.forEach((vertex, rank) => (rankOf[vertex] = rank));
+  rankOf.forEach((rank, vertex) => {
+    rankOf[vertex] = rank < core ? rank : order.push(vertex) - 1;
+  });
+  const firstLink = new Uint32Array(order.length + 1);
+  order.forEach(
+    (vertex, rank) =>
+      (firstLink[rank + 1] = firstLink[rank] + neighbours[vertex].length),
+  );
+  const linkTo = new Uint32Array(firstLink[order.length]);
+  for (let rank = 0; rank < order.length; rank++) {
+    const links = neighbours[order[rank]].map(vertex => rankOf[vertex]);
+    linkTo.set(
+      links.sort((a, b) => a - b),
+      firstLink[rank],
+    );
+    if (rank % 10_000 === 0) {
+      yield;
+    }
+  }
+  return {rankOf, core, firstLink, linkTo};
+}
