@@ -38,10 +38,12 @@ export default function PlaceMap({
   place,
   facility,
   chosenId,
+  label = `Map around ${place.name}`,
 }: {
   place: PlaceDetail;
   facility?: Facility;
   chosenId?: string;
+  label?: string;
 }) {
   const edition = useEdition();
   const {size, onLayout} = useMapSize();
@@ -70,7 +72,7 @@ export default function PlaceMap({
   return (
     <View className="flex-1 overflow-hidden bg-field" onLayout={onLayout}>
       <MapSurface
-        label={`Map around ${place.name}`}
+        label={label}
         camera={{centre, zoom: Math.min(zoom, CLOSEST_ZOOM)}}
         size={size}>
         <MapMarker

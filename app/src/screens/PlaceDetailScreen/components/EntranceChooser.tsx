@@ -78,7 +78,12 @@ export default function EntranceChooser({
       footer={<Button title="Show route" onPress={showRoute} />}>
       {edition === 'wheelchair' && (
         <View className="min-h-40 overflow-hidden rounded-xl">
-          <PlaceMap place={place} facility={facility} chosenId={chosen?.id} />
+          <PlaceMap
+            label="Map of the choices"
+            place={place}
+            facility={facility}
+            chosenId={chosen?.id}
+          />
         </View>
       )}
       {whichDoor && <Notice text={whichDoor} />}
