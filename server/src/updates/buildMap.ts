@@ -16,16 +16,20 @@ export async function buildMap(
 ): Promise<CityMap> {
   const elements = await estimateElements(file);
   const job = {input: file, elements};
-  const places = runJob({name: 'places', ...job}, onProgress);
-  if (
-    elements > SIDE_BY_SIDE.mostElements ||
-    process.availableMemory() < SIDE_BY_SIDE.leastFreeBytes
-  ) {
-    await places;
+  const isSideBySide =
+    elements <= SIDE_BY_SIDE.mostElements &&
+    process.availableMemory() >= SIDE_BY_SIDE.leastFreeBytes;
+  // First, as it is the slower job, and what it gives is the smaller to hold during the other.
+  const walking = runJob(
+    {name: 'network', ...job},
+    isSideBySide ? () => {} : onProgress,
+  );
+  if (!isSideBySide) {
+    await walking;
   }
-  const [city, network] = await Promise.all([
-    places,
-    runJob({name: 'network', ...job}, onProgress),
+  const [network, city] = await Promise.all([
+    walking,
+    runJob({name: 'places', ...job}, onProgress),
   ]);
   return {...city, network};
 }

@@ -1,11 +1,10 @@
 // The thread that `runInThreads` starts for one job.
-import {parentPort, workerData} from 'node:worker_threads';
+import {type MessagePort, parentPort, workerData} from 'node:worker_threads';
 
 import {InputError} from '../InputError';
-import {type OnProgress, runHere} from './jobs';
+import {type Job, runHere} from './jobs';
 
-export type Report =
-  {progress: Parameters<OnProgress>} | {refusal: string} | {output: unknown};
+export type Outcome = {output: unknown} | {refusal: string};
 
 /** The large arrays, which are handed over and not copied. */
 function buffersIn(value: unknown): ArrayBuffer[] {
@@ -22,10 +21,11 @@ function buffersIn(value: unknown): ArrayBuffer[] {
     : [];
 }
 
-const report = (message: Report) =>
-  parentPort!.postMessage(message, [...new Set(buffersIn(message))]);
+const {job, outbox} = workerData as {job: Job; outbox: MessagePort};
+const report = (outcome: Outcome) =>
+  outbox.postMessage(outcome, [...new Set(buffersIn(outcome))]);
 
-runHere(workerData, (...progress) => report({progress})).then(
+runHere(job, (...progress) => parentPort!.postMessage(progress)).then(
   output => report({output}),
   error => {
     // An error that crosses to another thread loses its class.

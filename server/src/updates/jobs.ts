@@ -7,23 +7,26 @@ import {readOsm} from '../import/osm/readOsm';
 /** `share` runs from 0 to 1, for the steps that can tell. */
 export type OnProgress = (step: string, share?: number) => void;
 
+const read = (file: string, onProgress: OnProgress) =>
+  readOsm(file, share => onProgress(`Reading ${path.basename(file)}`, share));
+
 export const JOBS = {
   async places(file: string, onProgress: OnProgress) {
-    const name = path.basename(file);
     const [extract, {buildOsmCity}] = await Promise.all([
-      readOsm(file, share => onProgress(`Reading ${name}`, share)),
+      read(file, onProgress),
       import('../import/osm/buildOsmCity'),
     ]);
-    onProgress('Building the places, their entrances and the walking network');
-    return buildOsmCity(extract, {name: name.split('.')[0]});
+    onProgress('Finding places, entrances and facilities');
+    return buildOsmCity(extract, {name: path.basename(file).split('.')[0]});
   },
 
   /** Reads the file for itself, as that is quicker than to be sent the extract. */
-  async network(file: string) {
+  async network(file: string, onProgress: OnProgress) {
     const [extract, {buildNetwork}] = await Promise.all([
-      readOsm(file),
+      read(file, onProgress),
       import('../import/network/buildNetwork'),
     ]);
+    onProgress('Building the walking network');
     return buildNetwork(slimForNetwork(extract));
   },
 

@@ -1,42 +1,46 @@
-import {Worker} from 'node:worker_threads';
+import {once} from 'node:events';
+import {
+  MessageChannel,
+  receiveMessageOnPort,
+  Worker,
+} from 'node:worker_threads';
 
 import {CUT_SMALLER} from '../import/osm/read/limits';
 import {InputError} from '../InputError';
 import {errorKind} from '../log';
 import type {Job, OnProgress, RunJob} from './jobs';
-import type {Report} from './jobThread';
+import type {Outcome} from './jobThread';
 
 /** What an import takes in all, for each million elements. */
-const NEEDED_MB = 300;
+const NEEDED_MB = 450;
 /** The heap's part of that. V8 fills whatever it is given before it clears up. */
-const HEAP_MB = 190;
+const HEAP_MB = 290;
 const SMALLEST_HEAP_MB = 400;
 const YOUNG_HEAP_MB = 48;
 
-function runInThread(
+async function runInThread(
   threadFile: string,
   job: Job,
   heapMb: number,
   onProgress: OnProgress,
 ) {
+  const {port1: inbox, port2: outbox} = new MessageChannel();
   const thread = new Worker(threadFile, {
-    workerData: job,
+    workerData: {job, outbox},
+    transferList: [outbox],
     resourceLimits: {
       maxOldGenerationSizeMb: heapMb,
       maxYoungGenerationSizeMb: YOUNG_HEAP_MB,
     },
   });
-  return new Promise<never>((resolve, reject) =>
-    thread.on('error', reject).on('message', (report: Report) => {
-      if ('progress' in report) {
-        onProgress(...report.progress);
-      } else if ('refusal' in report) {
-        reject(new InputError(report.refusal));
-      } else {
-        resolve(report.output as never);
-      }
-    }),
-  );
+  thread.on('message', ([step, share]) => onProgress(step, share));
+  // The outcome is unpacked only once the thread has given its memory back.
+  await once(thread, 'exit');
+  const outcome: Outcome = receiveMessageOnPort(inbox)!.message;
+  if ('refusal' in outcome) {
+    throw new InputError(outcome.refusal);
+  }
+  return outcome.output as never;
 }
 
 /** Gives each job a thread, with a heap that suits the map. A thread that outgrows it fails without ending the process. */
