@@ -67,10 +67,18 @@ mkdirSync(data, {recursive: true});
 const imported = step(path.join(data, '.stamp'), [
   ...files,
   'core/src',
+  'engine/src',
   'server/src',
 ]);
 if (!imported.isDone()) {
-  run(process.execPath, [navmap, 'import', ...files, '--data', data]);
+  run(process.execPath, [
+    navmap,
+    'import',
+    ...files,
+    '--replace',
+    '--data',
+    data,
+  ]);
   imported.markDone();
 }
 

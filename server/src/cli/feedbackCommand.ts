@@ -7,8 +7,8 @@ import {writeOut} from './writeOut';
 
 /** What a terminal would obey, and what would make a line read in another order than it is written. */
 const CONTROLS = /(?![\t\n])[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
-/** A spreadsheet that splits on one of these pays no heed to quotes in the middle of what it takes for a cell. */
-const SEPARATOR_BEFORE_FORMULA = /[;\t\n](?=[\s"]*[=+\-@＝＋－＠])/g;
+/** A spreadsheet that does not split at commas pays no heed to our quotes, and may start a cell after one of these. */
+const SEPARATOR_BEFORE_FORMULA = /[\t\n](?=[\s"]*[=+\-@＝＋－＠])/g;
 
 const harmless = (text: string) =>
   text
