@@ -1,4 +1,4 @@
-import {Enclosure, type Obstacles} from '../pack/network';
+import {Shape, type Obstacles} from '../pack/network';
 import {BoxIndex} from './BoxIndex';
 import {between, metresBetween, type Box, type XY} from './plane';
 import {meetingFraction, metresToLine, rayCrosses} from './sightlines';
@@ -17,6 +17,8 @@ export interface WayOut {
   withinM: number;
   /** Those of them that it may not leave at all. */
   staysIn?: number[];
+  /** A line no longer than this may pass the edge of a building site or the like. */
+  overEdgesM?: number;
 }
 const OUTDOORS: WayOut = {from: [], withinM: 0};
 
@@ -34,7 +36,7 @@ export class ObstacleMap {
   private readonly boxes: BoxIndex<number>;
 
   constructor(private readonly obstacles: Obstacles) {
-    this.boxes = BoxIndex.ofNumbers(obstacles.enclosure.length, shape =>
+    this.boxes = BoxIndex.ofNumbers(obstacles.kind.length, shape =>
       boxOfShape(obstacles, shape),
     );
   }
@@ -66,7 +68,7 @@ export class ObstacleMap {
   }
 
   isBuilding(shape: number): boolean {
-    return this.obstacles.enclosure[shape] === Enclosure.building;
+    return this.obstacles.kind[shape] === Shape.building;
   }
 
   private isOnFloor(shape: number, floor: number): boolean {
@@ -80,7 +82,7 @@ export class ObstacleMap {
       .around(p, 0)
       .filter(
         shape =>
-          this.obstacles.enclosure[shape] !== Enclosure.none &&
+          this.obstacles.kind[shape] >= Shape.building &&
           (this.isBuilding(shape) || this.isOnFloor(shape, floor)) &&
           this.encloses(shape, p),
       );
@@ -120,11 +122,14 @@ export class ObstacleMap {
     floor: number,
     wayOut = OUTDOORS,
   ): Side | 'inside' | null {
-    const {enclosure} = this.obstacles;
+    const {kind} = this.obstacles;
     const lengthM = metresBetween(from, to);
     const middle = between(from, to, 0.5);
     for (const shape of this.boxes.along(from, to)) {
-      if (!this.isOnFloor(shape, floor)) {
+      if (
+        !this.isOnFloor(shape, floor) ||
+        (kind[shape] === Shape.edge && lengthM <= (wayOut.overEdgesM ?? 0))
+      ) {
         continue;
       }
       const isHome = wayOut.from.includes(shape);
@@ -138,7 +143,7 @@ export class ObstacleMap {
         return side;
       }
       if (
-        enclosure[shape] !== Enclosure.none &&
+        kind[shape] >= Shape.building &&
         !isHome &&
         this.encloses(shape, middle)
       ) {

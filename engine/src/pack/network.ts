@@ -8,12 +8,12 @@ export const CARRIAGEWAY_HALF_M = 4.5;
 /** A crossing this near to a junction is how that arm of it is crossed. */
 export const JUNCTION_M = 20;
 
-/** A mere line has no inside. */
-export const Enclosure = {none: 0, building: 1, room: 2} as const;
+/** Buildings and rooms have an inside. `edge` is that of a building site, of sand or the like, with nothing known to stand on it. */
+export const Shape = {line: 0, edge: 1, building: 2, room: 3} as const;
 
 /** Walls, fences, water, railways and wide stairs, which an unmapped link may not cross. */
 export interface Obstacles {
-  enclosure: Uint8Array;
+  kind: Uint8Array;
   lowestFloor: Float32Array;
   highestFloor: Float32Array;
   firstSide: Uint32Array;

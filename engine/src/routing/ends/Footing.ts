@@ -1,5 +1,6 @@
 import type {XY} from '../../geometry/plane';
-import type {End} from '../search/anchors';
+import {isFlight} from '../../pack/facts';
+import {anchorAt, type End} from '../search/anchors';
 import type {IndexedNetwork} from '../search/IndexedNetwork';
 import type {PricedNetwork} from '../search/PricedNetwork';
 import {Reach} from '../search/Reach';
@@ -33,6 +34,28 @@ export class Footing {
 
   isStranded(line: NearbyLine): boolean {
     return !this.reach.leadsOut(this.endsAt(line, line.closest, false));
+  }
+
+  /** Stairs and ramps between floors can be stepped onto only at the end that is on her floor. */
+  isEnteredAt(
+    {edge, shape, way}: NearbyLine,
+    at: XY,
+    floor: number | null,
+  ): boolean {
+    const {graph} = this.network;
+    const [first, last] = [edge * 2, edge * 2 + 1].map(
+      arc => graph.vertexFloor[graph.arcTail[arc]],
+    );
+    if (first === last || !(isFlight(way) || way.floors.length > 1)) {
+      return true;
+    }
+    const {alongM} = anchorAt(graph, edge, shape, at);
+    const isAtEnd = alongM === 0 || alongM === graph.edgeLengthM[edge];
+    const there = alongM === 0 ? first : last;
+    return (
+      isAtEnd &&
+      (there === (floor ?? 0) || (Number.isNaN(there) && way.floors.length < 2))
+    );
   }
 
   private vertexOf({edge}: NearbyLine): number {

@@ -42,6 +42,7 @@ function wayOutOf({network: {obstacles}}: Footing, {at, floor, kind}: Doorway) {
   return {
     from,
     withinM: kind === 'guessed' ? Infinity : WALL_SLACK_M,
+    overEdgesM: RADII_M[0],
     staysIn:
       kind === 'facility'
         ? from.filter(shape => obstacles.isBuilding(shape))
@@ -83,6 +84,9 @@ function linkDoor(
       lines: linesNear(network, at, RADII_M[i]),
       wayOut,
       sideKnownFromM: KERBSIDE_M,
+      mayEndAt: (line, to) =>
+        (floor === null && line.metres < HALF_WIDTH_M) ||
+        footing.isEnteredAt(line, to, floor),
       handicapM: line =>
         isLevel(line) &&
         line.way.kind !== 'lift' &&
@@ -116,6 +120,7 @@ function linkDoor(
         isCutOff(line)
           ? 0
           : Infinity,
+      mayEndAt: () => true,
       isInTheWay: () => false,
     });
   return ownWay && isPlainlyNearer(ownWay)

@@ -157,6 +157,8 @@ export function joinStart(
       wayOut,
       sideKnownFromM: SIDE_KNOWN_FROM_M,
       handicapM,
+      mayEndAt: (line, to) =>
+        line.metres < SIDE_KNOWN_FROM_M || footing.isEnteredAt(line, to, floor),
       isInTheWay,
     });
     if (link && link.score <= radiusM) {

@@ -38,6 +38,8 @@ export interface LinkSearch {
   sideKnownFromM: number;
   /** Metres added to a line's distance when choosing. Infinity rules it out. */
   handicapM(line: NearbyLine): number;
+  /** Whether a link may end at this point of the line. */
+  mayEndAt(line: NearbyLine, at: XY): boolean;
   /** Whether a link to `target` must keep off the line. */
   isInTheWay(line: NearbyLine, target: NearbyLine): boolean;
 }
@@ -134,7 +136,7 @@ function sightFrom({obstacles}: IndexedNetwork, search: LinkSearch) {
   }
 
   function isClear(link: Link): boolean {
-    if (isHidden(link)) {
+    if (isHidden(link) || !search.mayEndAt(link.line, link.to)) {
       return false;
     }
     const shadow = wallShadow(link) ?? lineShadow(link);

@@ -145,12 +145,7 @@ export function beginOnFloor(
   floor: number | null | undefined,
 ) {
   const [first] = waypoints;
-  if (
-    floor &&
-    first.floor !== null &&
-    Math.abs(first.floor - floor) >= 1 &&
-    !isOnFloor(first.way, floor)
-  ) {
+  if (floor && first.floor !== null && Math.abs(first.floor - floor) >= 1) {
     waypoints.unshift({
       ...first,
       floor,

@@ -1,5 +1,14 @@
 import {box, type Spot} from '../../import/osm/__tests__/tinyExtract';
-import {fork, node, path, stairs, street, way} from './tinyMap';
+import {
+  door,
+  fork,
+  node,
+  path,
+  recordsOf,
+  stairs,
+  street,
+  way,
+} from './tinyMap';
 import {ask, blind, goesRound, spotsOf, wheel} from './tinyRouter';
 
 const only = map => ({...map, ways: map.ways.slice(0, 3)});
@@ -347,4 +356,58 @@ describe('floors', () => {
       'The map does not show how the floor changes',
     );
   });
+});
+
+test('tracks that end at the path, where the map was cut, are crossed all the same', () => {
+  const ways = [
+    path([0, 0], [50, 0], [100, 0]),
+    way({railway: 'tram'}, [50, 30], [50, 0], null),
+  ];
+  expect(blind({ways}).steps[1].crossing.rails).toBe('tram');
+});
+
+test('a crossing of a cycle path lends no aid to the street beside it', () => {
+  const map = {
+    nodes: [node([57, 0], {highway: 'crossing', crossing: 'zebra'})],
+    ways: [
+      path([0, 0], [50, 0], [57, 0], [100, 0]),
+      street('Markt', [50, -400], [50, 0], [50, 400]),
+      way({highway: 'cycleway'}, [57, -9], [57, 0], [57, 9]),
+    ],
+  };
+  expect(blind(map).steps[1].crossing).toMatchObject({
+    names: ['Markt'],
+    kind: 'unmapped',
+  });
+});
+
+test('a platform does not cross the street on a bridge above it', () => {
+  const ways = [
+    way({highway: 'footway', level: '1', layer: '1'}, [0, 0], [100, 0]),
+    way({highway: 'primary', bridge: 'yes', layer: '2'}, [50, -400], [50, 400]),
+  ];
+  expect(
+    blind({ways}, {floor: 1, to: recordsOf([door([100, 0], {floor: 1})])})
+      .steps,
+  ).toHaveLength(2);
+});
+
+test('a door is not reached from the middle of a flight that passes its floor', () => {
+  const ways = [
+    way({highway: 'footway', level: '0'}, [0, 0], [40, 0]),
+    way({highway: 'steps', level: '-1;0'}, [40, 0], [60, 0]),
+    way({highway: 'footway', level: '-1'}, [60, 0], [60, 20], [50, 20]),
+  ];
+  expect(
+    spotsOf(blind({ways}, {to: recordsOf([door([50, 5], {floor: -1})])})),
+  ).toContainEqual([60, 0]);
+});
+
+test('a start in a building site is not led out of it by a straight line, though a door just within one is reached', () => {
+  const ways = [
+    path([0, 0], [100, 0]),
+    way({landuse: 'construction'}, ...box(-50, 3, 150, 90)),
+  ];
+  expect(wheel({ways}, {from: [10, 80]}).path).toBeUndefined();
+  expect(wheel({ways}, {to: [90, 6]}).destination.unmappedM).toBe(6);
 });

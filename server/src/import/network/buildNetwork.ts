@@ -68,7 +68,7 @@ function drawWays(draft: Draft, extract: OsmExtract): Surface[] {
     }
   }
   const linesOf = remembered(tags =>
-    onEachFloor(readWay(tags, false), tags).map(way => ({
+    onEachFloor(readWay(tags, tags.area === 'yes'), tags).map(way => ({
       way,
       street: isStreet(way) ? readStreet(tags, way) : null,
     })),

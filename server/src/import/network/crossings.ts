@@ -79,7 +79,12 @@ function readPlace(joint: Joint, described: Set<Joint>): CrossingPlace | null {
   );
   const tagged = approaches
     .flat()
-    .filter(({tags}) => crossingOf(tags) && !railsOf(tags));
+    .filter(
+      ({tags, segments}) =>
+        crossingOf(tags) &&
+        !railsOf(tags) &&
+        segments.every(({way}) => way.traffic === Traffic.none),
+    );
   tagged.forEach(near => described.add(near));
   const sources = [...tagged, ...drawn.map(({source}) => source)];
   const tags = Object.assign(

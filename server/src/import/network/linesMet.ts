@@ -83,10 +83,15 @@ interface Piece {
   line: Line;
 }
 
+/** Bridges and tunnels pass over one another at heights that the map does not give. */
+const hasKnownHeight = ({tier, floors}: Pick<Way, 'floors' | 'tier'>) =>
+  tier === 'ground' || floors.length === 1;
+
 function meets({way}: Segment, line: Line): boolean {
   if (
     !shareAFloor(way, line) ||
     way.tier !== line.tier ||
+    !hasKnownHeight(line) ||
     way.kind === 'lift'
   ) {
     return false;
@@ -151,9 +156,8 @@ export function findLinesMet(
   for (const segment of draft.segments.slice()) {
     const {from, to, way} = segment;
     const found: {fraction: number; piece: Piece}[] = [];
-    // Ways on bridges and in tunnels pass over one another at heights that the map does not give.
-    const isLevel = way.tier === 'ground' || way.floors.length === 1;
-    for (const piece of isLevel && way.permission !== 'closed'
+
+    for (const piece of hasKnownHeight(way) && way.permission !== 'closed'
       ? index.along(from, to)
       : []) {
       const fraction = meetingFraction(from, to, piece.from, piece.to);

@@ -1,4 +1,4 @@
-import {Enclosure, floorSpan, type Obstacles, type XY} from '@navmap/engine';
+import {Shape, floorSpan, type Obstacles, type XY} from '@navmap/engine';
 
 import {MISSING_NODE, type OsmExtract, type Tags} from '../osm/extract';
 import {
@@ -19,7 +19,8 @@ const SIDES_PER_PIECE = 12;
 const isOpenSided = oneOf('roof carport canopy bridge');
 const isPermeable = oneOf('bollard block');
 const isWatercourse = oneOf('river stream canal ditch drain riverbank dock');
-const isNoGround = oneOf('water coastline wetland mud sand beach scrub');
+const isNoGround = oneOf('water coastline wetland mud');
+const isPoorGround = oneOf('sand beach scrub construction flowerbed');
 
 const hasWalls = (tags: Tags) =>
   isSet(tags.building) &&
@@ -31,15 +32,16 @@ const hasWalls = (tags: Tags) =>
 const isRoom = (tags: Tags) =>
   tags.indoor === 'room' && tags.room !== 'corridor' && !tags.highway;
 
-const isImpassableLine = (tags: Tags) =>
+const isWalledOff = (tags: Tags) =>
   !isPermeable(lineBarrierOf(tags) ?? 'bollard') ||
   (tags.barrier !== undefined && (kerbOf(tags).kerb ?? 'low') !== 'low') ||
   (isWatercourse(tags.waterway) && tags.intermittent !== 'yes') ||
   isNoGround(tags.natural) ||
   isRailway(tags.railway) ||
-  tags.landuse === 'construction' ||
-  tags.landuse === 'flowerbed' ||
   tags.amenity === 'fountain';
+
+const isImpassableLine = (tags: Tags) =>
+  isWalledOff(tags) || isPoorGround(tags.natural ?? tags.landuse);
 
 export function floorsBlockedBy(tags: Tags): number[] {
   // Open water is tagged with a layer below its bridges, and is in the way all the same.
@@ -52,7 +54,7 @@ export function floorsBlockedBy(tags: Tags): number[] {
 }
 
 class ShapeList {
-  private readonly enclosure: number[] = [];
+  private readonly kind: number[] = [];
   private readonly lowest: number[] = [];
   private readonly highest: number[] = [];
   private readonly firstSide = [0];
@@ -61,7 +63,7 @@ class ShapeList {
   constructor(private readonly draft: Draft) {}
 
   /** A line is broken where a corner is null. */
-  add(lines: (XY | null)[][], [low, high]: number[], enclosure: number) {
+  add(lines: (XY | null)[][], [low, high]: number[], kind: number) {
     for (const line of lines) {
       line.forEach((b, at) => {
         const a = line[at - 1];
@@ -72,7 +74,7 @@ class ShapeList {
     }
     if (this.sides.length / 4 > this.firstSide.at(-1)!) {
       this.firstSide.push(this.sides.length / 4);
-      this.enclosure.push(enclosure);
+      this.kind.push(kind);
       this.lowest.push(low);
       this.highest.push(high);
     }
@@ -85,15 +87,17 @@ class ShapeList {
 
   addLine(nodes: number[], tags: Tags) {
     const floors = floorsBlockedBy(tags);
+    const kind =
+      isWalledOff(tags) || isSet(tags.building) ? Shape.line : Shape.edge;
     for (let i = 0; i < nodes.length - 1; i += SIDES_PER_PIECE) {
       const piece = nodes.slice(i, i + SIDES_PER_PIECE + 1);
-      this.add([this.cornersOf(piece)], floors, Enclosure.none);
+      this.add([this.cornersOf(piece)], floors, kind);
     }
   }
 
   pack(): Obstacles {
     return {
-      enclosure: new Uint8Array(this.enclosure),
+      kind: new Uint8Array(this.kind),
       lowestFloor: new Float32Array(this.lowest),
       highestFloor: new Float32Array(this.highest),
       firstSide: new Uint32Array(this.firstSide),
@@ -111,9 +115,9 @@ export function buildObstacles(
   for (const {id, outer, inner, tags} of areas) {
     const rings = () => [...outer, ...inner].map(shapes.cornersOf);
     if (hasWalls(tags)) {
-      shapes.add(rings(), [0, Infinity], Enclosure.building);
+      shapes.add(rings(), [0, Infinity], Shape.building);
     } else if (isRoom(tags)) {
-      shapes.add(rings(), floorsBlockedBy(tags), Enclosure.room);
+      shapes.add(rings(), floorsBlockedBy(tags), Shape.room);
     } else if (id.startsWith('r') && isImpassableLine(tags)) {
       [...outer, ...inner].forEach(ring => shapes.addLine(ring, tags));
     }
@@ -128,7 +132,7 @@ export function buildObstacles(
     }
   }
   for (const {ring, way} of steps.filter(({isWide}) => isWide)) {
-    shapes.add([ring], floorSpan(way), Enclosure.none);
+    shapes.add([ring], floorSpan(way), Shape.line);
   }
   return shapes.pack();
 }

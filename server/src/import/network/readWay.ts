@@ -154,7 +154,9 @@ export function readWay(tags: Tags, isArea: boolean): Way | null {
     kerbCm: hasKerbAlong ? null : passage.kerbCm,
     kind,
     name: nameOf(tags),
-    traffic: trafficOf(tags),
+    traffic: isArea ? Traffic.none : trafficOf(tags),
+    // An area that is driven over.
+    sidewalk: isArea && trafficOf(tags) >= Traffic.driveway ? 'no' : 'unknown',
     surface: surfaceOf(
       tags,
       tags['footway:surface'],

@@ -58,7 +58,18 @@ function dividersAt(joint: Joint, rays: Ray[]): Divider[] {
       lines.push({heading, crossing, direction});
     }
   }
-  return [...streets, ...lines].sort(clockwise);
+  // Rails that end here, or were cut off at the map's edge, are crossed all the same.
+  const [lone] = rays.length === 1 ? lines : [];
+  const beyond = lone
+    ? [
+        {
+          ...lone,
+          heading: (lone.heading + 180) % 360,
+          direction: -lone.direction,
+        },
+      ]
+    : [];
+  return [...streets, ...lines, ...beyond].sort(clockwise);
 }
 
 function wayOver(

@@ -77,6 +77,10 @@ export function findSteppedAreas(
   return [...outlined, ...drawn];
 }
 
+/** A flight between floors may pass under a hall's edge, or over it. */
+const isLevelWith = ({isOutlined, way}: SteppedArea) =>
+  isOutlined || way.floors.length < 2;
+
 export class SteppedGround {
   private readonly index: BoxIndex<SteppedArea>;
 
@@ -119,7 +123,7 @@ export function markStairsUnderfoot(draft: Draft, ground: SteppedGround) {
     // A ramp is often drawn through the outline of the steps that it climbs beside.
     const isRamp = way.slopes || way.wheelchair === 'yes';
     const span = source.isSurface
-      ? ground.spanOn(inside(from), inside(to), way)
+      ? ground.spanOn(inside(from), inside(to), way, isLevelWith)
       : ground.spanOn(from, to, way, area => area.isOutlined && !isRamp);
     const lengthM = metresBetween(from, to);
     if (span && (span[1] - span[0]) * lengthM >= SHORTEST_FLIGHT_M) {

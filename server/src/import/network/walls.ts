@@ -99,7 +99,16 @@ export function partAtWalls(draft: Draft, linesMet: Map<Joint, Ray[]>) {
           amend(joint, withKerb(joint.node, barrier));
         }
       } else if (isGapInWall(joint)) {
-        continue;
+        // The square over a tunnel's mouth is behind the wall all the same.
+        const isOverTunnel = (side: Segment[]) =>
+          side.some(({way}) => way.tier === 'tunnel');
+        const above = sides
+          .filter(isOverTunnel)
+          .flat()
+          .filter(({source, way}) => source.isSurface && way.tier !== 'tunnel');
+        if (above.length > 0 && joint.node.barrier === null) {
+          draft.splitOff(joint, above);
+        }
       } else if (barrier.permission === 'closed') {
         sides.slice(1).forEach(side => draft.splitOff(joint, side));
       } else {
