@@ -25,6 +25,8 @@ export interface TripOptions {
   answerMs?: number;
   /** What the first route was asked with, beyond its ends. */
   terms?: Partial<RouteRequest>;
+  /** Where on the route the trip is resumed. */
+  alongM?: number;
   /** Whether an utterance goes unheard, as during a call. */
   drops?: (text: string) => boolean;
   /** False where timers are frozen. */
@@ -49,11 +51,11 @@ export class Trip {
     route: Route,
     readonly options: TripOptions = {},
   ) {
-    const {announceDistanceM = 30, terms} = options;
+    const {announceDistanceM = 30, terms, alongM} = options;
     const origin = {lat: route.originLat, lng: route.originLng};
     const request = {origin, profile: route.profile, ...terms};
     const settings = {announceDistanceM, speechRate: 1};
-    this.state = startGuidance({route, request}, settings, 0);
+    this.state = startGuidance({route, request, alongM}, settings, 0);
     this.send({type: 'heading', heading: options.heading ?? null});
   }
 

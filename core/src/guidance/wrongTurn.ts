@@ -15,7 +15,13 @@ import {courseOverGround} from './whereabouts';
 const WRONG_WAY_M = 20;
 const RIGHT_WAY_AGAIN_M = 6;
 
-export const TUNE = {aside: 12, grown: 11, along: 0.6, ms: 25000};
+/** A wrong turn takes the traveller this far from the route, nearly all of it within the trail, with little progress along it. */
+const ASIDE_M = 12;
+const ASIDE_BEFORE_M = 1;
+const MOST_PROGRESS_PER_M = 0.6;
+/** Drift alone looks the same for someone who waits at a kerb or a lift, so there it takes more. */
+const ASIDE_WAITING_M = 14;
+const WAITING_WITHIN_M = 10;
 /** A poorer fix needs more distance before it is believed. */
 const ASIDE_PER_ACCURACY = 1.5;
 const BESIDE_ROUTE_M = 7;
@@ -33,20 +39,31 @@ export function wayBack(state: Guidance, from: Position): string {
   });
 }
 
+function isWaiting({line, trail}: Guidance): boolean {
+  return line.steps.some(
+    ({kind, alongM}) =>
+      (kind === 'crossing' || kind === 'lift') &&
+      trail.every(then => Math.abs(then.alongM - alongM) <= WAITING_WITHIN_M),
+  );
+}
+
 /** The course over the ground leads away from the route and not along it. A steady offset, as on a wide street, does not. */
-function isHeadingAway({trail, progress}: Guidance, fix: Position): boolean {
-  const {offsetM, alongM} = progress;
-  if (offsetM < Math.max(TUNE.aside, ASIDE_PER_ACCURACY * fix.accuracyM)) {
+function isHeadingAway(state: Guidance, fix: Position): boolean {
+  const {offsetM, alongM} = state.progress;
+  if (offsetM < Math.max(ASIDE_M, ASIDE_PER_ACCURACY * fix.accuracyM)) {
     return false;
   }
-  return trail.some(then => {
-    const grownM = Math.min(offsetM - then.offsetM, distanceM(then, fix));
-    return (
-      fix.at - then.at <= TUNE.ms &&
-      grownM >= TUNE.grown &&
-      alongM - then.alongM <= TUNE.along * grownM
-    );
-  });
+  const asideM = isWaiting(state) ? ASIDE_WAITING_M : ASIDE_M;
+  return (
+    offsetM >= asideM &&
+    state.trail.some(then => {
+      const grownM = Math.min(offsetM - then.offsetM, distanceM(then, fix));
+      return (
+        grownM >= asideM - ASIDE_BEFORE_M &&
+        alongM - then.alongM <= MOST_PROGRESS_PER_M * grownM
+      );
+    })
+  );
 }
 
 function followAside(state: Guidance): GuidanceChange {
@@ -75,7 +92,7 @@ export function noticeWrongTurn(
   if (way === 'aside') {
     return followAside(state);
   }
-  if (way === 'on' && !isInLift(state) && isHeadingAway(state, fix)) {
+  if (way === 'on' && isHeadingAway(state, fix)) {
     return alerting(
       {...state, walking: {way: 'aside', farthestM: progress.alongM}},
       'route',
