@@ -76,7 +76,7 @@ export function noticeArrival(state: Guidance): GuidanceChange {
     ),
   });
   return causing(
-    {...state, phase: {state: 'arrived', sentences}, owed: 'repeat'},
+    {...state, phase: {state: 'arrived', sentences, at: now}, owed: 'repeat'},
     {type: 'vibrate', cue: 'arrival'},
   );
 }

@@ -10,15 +10,17 @@ import {
 } from './onTheWay';
 import {currentPrompt, duePrompt, type Prompt, setOffPrompt} from './prompts';
 import {dueSight} from './sights';
-import {type Guidance, isInLift, isOnRoute} from './state';
+import {type Guidance, isInLift, isOnRoute, type Owed} from './state';
 import {spokenInstead} from './trouble';
 import {intoUtterances} from './utterances';
+import {courseOverGround} from './whereabouts';
 import {placeOnRoute} from './whereAmI';
 
 /** A distance goes out of date as the traveller walks. A dropped prompt is worded afresh. */
 const PROMPT_FRESH_MS = 2000;
 /** The first words wait this long for a position and a heading. */
 const SENSOR_WAIT_MS = 2000;
+const ARRIVAL_OWED_MS = 120_000;
 
 type Speaking = Omit<NonNullable<Guidance['speaking']>, 'id' | 'rest'>;
 
@@ -147,6 +149,16 @@ export function speakNext(state: Guidance): GuidanceChange {
   return speaking || isInLift(state) ? quietly(state) : mentionAside(state);
 }
 
+/** What goes unheard is tried again while it helps. A voice that never reports an end must not hold up the turns for ever. */
+function stillOwed(state: Guidance): Owed | null {
+  const {phase, speaking, now} = state;
+  if (phase.state === 'arrived') {
+    return now - phase.at < ARRIVAL_OWED_MS ? 'repeat' : null;
+  }
+  const isStanding = courseOverGround(state) === null;
+  return speaking?.owed === 'setOff' && isStanding ? 'setOff' : null;
+}
+
 /** Only what was heard to its end counts as told. */
 export function noteSpoken(
   state: Guidance,
@@ -162,7 +174,7 @@ export function noteSpoken(
     return quietly(
       speaking.isAside
         ? silent
-        : {...silent, muted: true, owed: state.owed ?? speaking.owed},
+        : {...silent, muted: true, owed: state.owed ?? stillOwed(state)},
     );
   }
   return speaking.rest.length > 0

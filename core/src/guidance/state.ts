@@ -49,7 +49,7 @@ export interface Rerouting {
 export type Phase =
   | {state: 'active'; offRouteSince: number | null}
   | Rerouting
-  | {state: 'arrived'; sentences: readonly string[]}
+  | {state: 'arrived'; sentences: readonly string[]; at: number}
   | {state: 'cancelled'};
 
 export interface Signal {

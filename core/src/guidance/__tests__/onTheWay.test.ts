@@ -92,6 +92,12 @@ describe('a wrong turn', () => {
 });
 
 describe('what goes unheard', () => {
+  test('does not hold up the turns, nor the end of the trip, for ever', () => {
+    const trip = new Walker(CORNER, {drops: text => /Head|arrived/.test(text)});
+    expect(trip.walkTo().stay(130).texts).toContain('Turn right.');
+    expect(trip.state.owed).toBeNull();
+  });
+
   test('is said again at the next fix, with no timer', () => {
     let isOnCall = true;
     const trip = new Walker(CORNER, {ticks: false, drops: () => isOnCall});
