@@ -1,7 +1,8 @@
 import type {LatLng, Spot} from '../contract';
+import {moved} from '../geometry';
 import {obstacleName, type ObstacleKind} from '../phrases/guidance';
 import {originAt, sideBearingBefore} from './origins';
-import {floorAlong, type PlacedStep, pointAlong} from './routeLine';
+import {bearingOnward, floorAlong, type PlacedStep, pointAlong} from './routeLine';
 import {type Guidance, isByHand, type Obstacle} from './state';
 import {standingAtM} from './whereabouts';
 
@@ -23,9 +24,16 @@ function obstacleAt(
   beginsM: number,
 ): Obstacle {
   const {line} = state;
-  const fromM = Math.min(standingAtM(state), beginsM - CLEARANCE_M);
+  const clearM = Math.min(standingAtM(state), beginsM - CLEARANCE_M);
+  // No route starts in the middle of a road or of a flight of stairs.
+  const underfoot = line.steps.find(
+    ({alongM, endM}) => alongM < clearM && clearM < endM,
+  );
+  const fromM = underfoot?.alongM ?? clearM;
   const origin = originAt(
-    pointAlong(line, fromM),
+    fromM < 0
+      ? moved(pointAlong(line, 0), bearingOnward(line, 0), fromM)
+      : pointAlong(line, fromM),
     floorAlong(line, fromM),
     sideBearingBefore(state, fromM),
   );

@@ -25,6 +25,7 @@ const LATEST_CONFIRMATION_M = 25;
 const HAZARD_AHEAD_M = 12;
 /** A hazard that reads like the last of its kind is not said again within this. */
 const SAME_HAZARD_M = 40;
+const SHORTEST_COBBLES_ON_FOOT_M = 30;
 const REMINDER_EVERY_M = 150;
 /** No reminder comes this soon before an announcement. */
 const REMINDER_CLEARANCE_M = 50;
@@ -122,18 +123,26 @@ function isEcho({line}: Guidance, hazard: PlacedHazard, index: number) {
 /** Those that begin shortly, together. One that lies round a corner waits for the turn. */
 export function dueHazards(state: Guidance): Prompt | null {
   const {line, progress, hazardsTold, stepIndex, told} = state;
+  const isBlind = line.route.profile === 'walk_blind';
+  const leg = currentLeg(state);
+  // In the road she needs her ears for the traffic.
+  if (isBlind && leg.crossing && progress.alongM < leg.endM) {
+    return null;
+  }
   const next = line.steps[stepIndex];
   const turnsFirst = needsCue(next) && told[stepIndex] !== 'cued';
   const horizonM = Math.min(
     progress.alongM + HAZARD_AHEAD_M,
-    turnsFirst ? next.alongM - 1 : Infinity,
+    turnsFirst || (isBlind && next.crossing) ? next.alongM - 1 : Infinity,
   );
   const sentences = new Set<string>();
   let index = hazardsTold;
   for (; line.hazards[index]?.alongM <= horizonM; index++) {
     const hazard = line.hazards[index];
     const leftM = hazard.endM - Math.max(hazard.alongM, progress.alongM);
-    if (leftM >= -AT_STEP_M && !isEcho(state, hazard, index)) {
+    const isTrifle =
+      isBlind && hazard.kind === 'cobbles' && leftM < SHORTEST_COBBLES_ON_FOOT_M;
+    if (leftM >= -AT_STEP_M && !isTrifle && !isEcho(state, hazard, index)) {
       sentences.add(
         `${hazardWords({...hazard, lengthM: Math.max(0, leftM)})}.`,
       );

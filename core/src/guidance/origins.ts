@@ -1,7 +1,7 @@
-import type {LatLng} from '../contract';
+import type {LatLng, Route} from '../contract';
 import {bearingDeg, turnDeg} from '../geometry';
 import type {Position} from '../positioning';
-import {bearingOnward, bearingUpTo, pointAlong} from './routeLine';
+import {bearingOnward, bearingUpTo, layOutRoute, pointAlong} from './routeLine';
 import type {Guidance, Origin} from './state';
 import {AT_STEP_M, believedFloor, currentLeg, standingAtM} from './whereabouts';
 
@@ -45,6 +45,16 @@ export function strayOrigin(state: Guidance, fix: Position): Origin {
     believedFloor(state),
     staysOnStreet ? sideBearingBefore(state, beforeM) : undefined,
   );
+}
+
+/** The map has no way on the side that was asked for, so the route sets off on the opposite one. */
+export function startsOpposite(route: Route, {sideBearingDeg}: Origin) {
+  const {side} = route.start;
+  if (!side || sideBearingDeg === undefined) {
+    return false;
+  }
+  const ownDeg = bearingToSide(bearingOnward(layOutRoute(route), 0), side);
+  return Math.abs(turnDeg(ownDeg, sideBearingDeg)) > 180 - 2 * SAME_STREET_DEG;
 }
 
 /** Across the street from where the route has the traveller. Null where it follows no side. */

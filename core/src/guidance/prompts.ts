@@ -1,5 +1,6 @@
 import {
   aheadWords,
+  farSideWords,
   leavingLiftWords,
   setOffWords,
   thenWords,
@@ -24,6 +25,8 @@ import {
 const LEAD_M = 1;
 /** A step this close behind another is told with it. */
 export const CHAIN_GAP_M = 15;
+/** A leg this little longer than the set distance is still a short one. */
+const SHORT_LEG_EXTRA_M = 8;
 /** Two turns this close share one cue. */
 const ONE_CUE_M = 5;
 /** Past a step by more than this, its words are outdated. */
@@ -72,7 +75,10 @@ function follower(state: Guidance, head: number, isCue: boolean) {
   const gapM = next ? next.alongM - step.alongM : Infinity;
   // The last, unmapped stretch says itself where it ends.
   const endsThere = step.kind === 'unmapped' && next?.kind === 'arrive';
-  if (gapM >= CHAIN_GAP_M || endsThere) {
+  // Better heard at the kerb than in the middle of the road.
+  const isOnFarKerb =
+    Boolean(step.crossing) && next?.alongM - step.endM <= AT_STEP_M;
+  if ((gapM >= CHAIN_GAP_M && !(isCue && isOnFarKerb)) || endsThere) {
     return null;
   }
   const sharesCue =
@@ -81,7 +87,8 @@ function follower(state: Guidance, head: number, isCue: boolean) {
   if (state.told[head + 1] === 'untold') {
     // The arrival itself names the door.
     const words = next.kind === 'arrive' ? next.brief : next.instruction;
-    return {text: thenWords(gapM, words), status};
+    const text = isOnFarKerb ? farSideWords(words) : thenWords(gapM, words);
+    return {text, status};
   }
   return sharesCue && needsCue(next)
     ? {text: thenWords(gapM, next.brief), status}
@@ -126,7 +133,7 @@ export function announceAheadM(state: Guidance, index: number): number {
   const setM = state.settings.announceDistanceM + LEAD_M;
   const before = steps[index - 1];
   const legM = steps[index].alongM - before.alongM;
-  return before.crossing && legM <= setM
+  return before.crossing && legM <= setM + SHORT_LEG_EXTRA_M
     ? Math.min(setM, Math.max(CHAIN_GAP_M, steps[index].alongM - before.endM))
     : setM;
 }

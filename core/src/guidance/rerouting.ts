@@ -11,7 +11,7 @@ import {
 import type {Position} from '../positioning';
 import {alerting, causing, type GuidanceChange, quietly} from './events';
 import {setOffAgain} from './following';
-import {originAt, strayOrigin} from './origins';
+import {originAt, startsOpposite, strayOrigin} from './origins';
 import {matchFix, progressAt} from './progress';
 import {closestOnLine} from './routeLine';
 import {
@@ -207,7 +207,10 @@ export function takeAnswer(
   if (phase.state !== 'rerouting' || phase.requestId !== id) {
     return quietly(state);
   }
-  return 'code' in answer
-    ? takeFailure(state, phase, answer)
+  if ('code' in answer) {
+    return takeFailure(state, phase, answer);
+  }
+  return phase.reason === 'otherSide' && startsOpposite(answer, phase.origin)
+    ? takeFailure(state, phase, {code: 'failed'})
     : quietly(takeRoute(state, answer));
 }

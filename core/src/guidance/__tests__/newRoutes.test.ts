@@ -85,6 +85,13 @@ describe('being on the other side', () => {
     expect(guidanceView(trip.stay(2).state).route).toBe(ROUND);
   });
 
+  test('does not pass off a route on the same side as the one asked for', () => {
+    const same = {...ACROSS, start: {...ACROSS.start, side: -1 as const}};
+    const trip = new Walker(ACROSS, {reroute: () => same}).walkTo(10);
+    trip.send({type: 'otherSide'});
+    expect(trip.stay(8).texts.at(-1)).toMatch(/stays on the other side/);
+  });
+
   test('with no connection, says that the route stays where it was', () => {
     const trip = new Walker(ACROSS).walkTo(40);
     trip.send({type: 'otherSide'});

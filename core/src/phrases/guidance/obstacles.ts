@@ -2,6 +2,7 @@ import type {Place, Route, RouteRequest, RouteStep} from '../../contract';
 import {NEEDS_CONNECTION} from '../connection';
 import {capitalised} from '../measures';
 import {goalName} from '../route';
+import {crossingName} from './onTheWay';
 import type {RouteFailure} from './trouble';
 
 export type ObstacleKind =
@@ -18,10 +19,9 @@ export function obstacleName(
   step: RouteStep | null,
   route: Route,
 ): string {
-  const [street] = step?.crossing?.names ?? [];
   switch (kind) {
     case 'crossing':
-      return street ? `the crossing of ${street}` : 'the crossing';
+      return crossingName(step!);
     case 'facility':
       return goalName(route);
     case 'path':

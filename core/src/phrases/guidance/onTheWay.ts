@@ -1,12 +1,34 @@
 import type {NearbyAnswer, Route, RouteStep, WayAhead} from '../../contract';
 import {compassPoint} from '../measures';
-import {floorName, goalName, stepLabel, wayName} from '../route';
+import {floorName, goalName, stepLabel, STRAIGHT_UNDER_DEG, wayName} from '../route';
 import {AHEAD_DEG, handWords, roughDistance} from './bearings';
 import {continued, metres} from './prompts';
 
+/** "on Markt", "in the tunnel" */
+function onWay(way: WayAhead): string {
+  const isIn = !way.name && (way.noun === 'tunnel' || way.noun === 'corridor');
+  return `${isIn ? 'in' : 'on'} ${wayName(way)}`;
+}
+
 /** "Continue on Markt for 250 metres" */
 export function continueWords(distance: number, way?: WayAhead): string {
-  return `Continue${way ? ` on ${wayName(way)}` : ''} for ${metres(distance)}`;
+  return `Continue${way ? ` ${onWay(way)}` : ''} for ${metres(distance)}`;
+}
+
+export function crossingName({crossing}: RouteStep): string {
+  const [street] = crossing?.names ?? [];
+  return `the crossing${street ? ` of ${street}` : ''}`;
+}
+
+function nextWords(next: RouteStep): string {
+  const {kind, crossing, turnAngleDeg, shiftM, onward} = next;
+  const goesOn = Math.abs(turnAngleDeg) < STRAIGHT_UNDER_DEG && !shiftM;
+  if (crossing?.road) {
+    return `to ${crossingName(next)}`;
+  }
+  return kind === 'turn' && goesOn && onward?.name && !onward.staying
+    ? `to ${onward.name}`
+    : `then ${continued(stepLabel(next))}`;
 }
 
 /** "Continue on Markt for 250 metres, then turn left." */
@@ -15,7 +37,7 @@ export function reminderWords(
   way: WayAhead | undefined,
   next: RouteStep,
 ): string {
-  return `${continueWords(distance, way)}, then ${continued(stepLabel(next))}.`;
+  return `${continueWords(distance, way)}, ${nextWords(next)}.`;
 }
 
 /** "Accessible toilet on your right, 10 metres." */
@@ -24,15 +46,15 @@ export function sightWords(name: string, distance: number, angle: number) {
   return `${name} ${handWords(hand)}, ${roughDistance(distance)}.`;
 }
 
-function legWords({onward, side, crossing}: RouteStep, isCrossing: boolean) {
+function legWords(leg: RouteStep, isCrossing: boolean) {
+  const {onward, side} = leg;
   if (isCrossing) {
-    const [street] = crossing?.names ?? [];
-    return `at the crossing${street ? ` of ${street}` : ''}`;
+    return `at ${crossingName(leg)}`;
   }
   const traffic = side
     ? `, with the traffic on your ${side < 0 ? 'right' : 'left'}`
     : '';
-  return `on ${onward ? wayName(onward) : 'the route'}${traffic}`;
+  return `${onward ? onWay(onward) : 'on the route'}${traffic}`;
 }
 
 /** Where am I, from the route alone. Without a position, it never passes as the current one. */

@@ -27,6 +27,9 @@ export function thenWords(gap: number, command: string): string {
     : `Then after ${metres(gap)}, ${continued(command)}.`;
 }
 
+export const farSideWords = (command: string) =>
+  `Then on the far side, ${continued(command)}.`;
+
 /** "Head towards 2 o'clock. Follow Markt.", or "Head north-east." with no compass. */
 export function setOffWords(way: Direction, depart: RouteStep | null): string {
   return `Head ${towardsWords(way)}.${depart ? ` ${depart.brief}.` : ''}`;
