@@ -8,6 +8,7 @@ import {PAST_STEP_M} from './whereabouts';
 const BACK_BEFORE_STEP_M = 15;
 const FIRST_REMINDER_AFTER_M = 8;
 const TRAIL_MS = 25_000;
+const USUAL_OVER_MS = 60_000;
 
 function followSteps(state: Guidance): Guidance {
   const {steps} = state.line;
@@ -35,9 +36,12 @@ function followSteps(state: Guidance): Guidance {
 export function follow(state: Guidance, fix: Position): Guidance {
   const progress = matchFix(state.line, state.progress, fix);
   const {lat, lng, at} = fix;
+  const last = state.trail[state.trail.length - 1];
+  const weight = last ? Math.min(1, (at - last.at) / USUAL_OVER_MS) : 1;
+  const usualM = weight * progress.offsetM + (1 - weight) * (last?.usualM ?? 0);
   const trail = [
     ...state.trail.filter(footprint => at - footprint.at <= TRAIL_MS),
-    {lat, lng, at, alongM: progress.alongM, offsetM: progress.offsetM},
+    {lat, lng, at, alongM: progress.alongM, offsetM: progress.offsetM, usualM},
   ];
   const matched = followLift({...state, progress, trail, heardByHand: 0}, fix);
   return isInLift(matched) ? matched : followSteps(matched);

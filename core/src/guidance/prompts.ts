@@ -26,7 +26,11 @@ const LEAD_M = 1;
 /** A step this close behind another is told with it. */
 export const CHAIN_GAP_M = 15;
 /** A leg this little longer than the set distance is still a short one. */
-const SHORT_LEG_EXTRA_M = 8;
+const SHORT_LEG_EXTRA_M = 9;
+/** A step this close behind another cannot wait for that one's cue. */
+const TIGHT_GAP_M = 9;
+/** An announcement that holds two steps starts this much sooner, where the set distance leaves little time. */
+const PAIR_LEAD_M = 3;
 /** Two turns this close share one cue. */
 const ONE_CUE_M = 5;
 /** Past a step by more than this, its words are outdated. */
@@ -54,9 +58,12 @@ export const cueAheadM = (step: PlacedStep) => AT_STEP_M + kerbBeforeM(step);
 
 /** At the step, or so little past it that its cue still holds. */
 export function isAtStep(state: Guidance, index: number): boolean {
+  const step = state.line.steps[index];
   const aheadM = metresTo(state, index);
+  // What is known of a crossing holds for as long as the traveller may be on it.
+  const latestM = step.crossing ? step.endM - step.alongM : 0;
   return (
-    aheadM <= cueAheadM(state.line.steps[index]) && aheadM >= -LATEST_CUE_M
+    aheadM <= cueAheadM(step) && aheadM >= -Math.max(LATEST_CUE_M, latestM)
   );
 }
 
@@ -69,20 +76,37 @@ export function isStillToTell(state: Guidance, index: number): boolean {
   );
 }
 
+const gapAfterM = ({line: {steps}}: Guidance, index: number) =>
+  (steps[index + 1]?.alongM ?? Infinity) - steps[index].alongM;
+
+const hasTightFollower = (state: Guidance, index: number) =>
+  gapAfterM(state, index) < TIGHT_GAP_M &&
+  state.told[index + 1] === 'untold' &&
+  state.line.steps[index + 1].kind !== 'arrive';
+
+const isShortLeg = ({settings}: Guidance, legM: number) =>
+  legM <= settings.announceDistanceM + SHORT_LEG_EXTRA_M;
+
 /** The next action, where it follows too closely to be told by itself. */
 function follower(state: Guidance, head: number, isCue: boolean) {
   const [step, next] = state.line.steps.slice(head, head + 2);
-  const gapM = next ? next.alongM - step.alongM : Infinity;
+  const gapM = gapAfterM(state, head);
   // The last, unmapped stretch says itself where it ends.
   const endsThere = step.kind === 'unmapped' && next?.kind === 'arrive';
   // Better heard at the kerb than in the middle of the road.
   const isOnFarKerb =
     Boolean(step.crossing) && next?.alongM - step.endM <= AT_STEP_M;
-  if ((gapM >= CHAIN_GAP_M && !(isCue && isOnFarKerb)) || endsThere) {
+  const isClose =
+    gapM < CHAIN_GAP_M || (isCue && isOnFarKerb && isShortLeg(state, gapM));
+  if (!isClose || endsThere) {
     return null;
   }
   const sharesCue =
-    isCue && gapM <= ONE_CUE_M && step.kind !== 'lift' && !next.crossing;
+    isCue &&
+    gapM <= ONE_CUE_M &&
+    step.kind !== 'lift' &&
+    next.kind !== 'lift' &&
+    !next.crossing;
   const status = sharesCue ? ('cued' as const) : ('announced' as const);
   if (state.told[head + 1] === 'untold') {
     // The arrival itself names the door.
@@ -102,8 +126,11 @@ function tell(state: Guidance, head: number): Prompt {
   const aheadM = metresTo(state, head);
   const isNew = state.told[head] === 'untold';
   // The cue at a kerb says more than the announcement, so it is never left out.
-  const isCue = !isNew || (aheadM <= AT_STEP_M && !step.crossing);
-  const words = isNew && step.kind !== 'arrive' ? step.instruction : step.brief;
+  const isCue = isNew
+    ? aheadM <= AT_STEP_M && !step.crossing
+    : isAtStep(state, head);
+  const briefly = isCue ? step.brief : stepLabel(step);
+  const words = isNew && step.kind !== 'arrive' ? step.instruction : briefly;
   const sentences = [
     aheadWords(isCue || aheadM <= AT_STEP_M ? null : aheadM, words),
   ];
@@ -112,28 +139,45 @@ function tell(state: Guidance, head: number): Prompt {
   }
   const told = [...state.told];
   told[head] = isCue ? 'cued' : 'announced';
+  const text = sentences.join(' ');
   const then = follower(state, head, isCue);
-  if (then) {
-    // Words that would hold up the cue wait, and only name the action now.
-    const inFull = [...sentences, then.text].join(' ');
-    const hasTime = isCue || aheadM >= CHAIN_GAP_M || fitsOneUtterance(inFull);
-    if (hasTime) {
-      told[head + 1] = then.status;
-    }
-    sentences.push(
-      hasTime ? then.text : thenWords(0, stepLabel(line.steps[head + 1])),
-    );
+  if (then && fitsOneUtterance(`${text} ${then.text}`)) {
+    told[head + 1] = then.status;
+    return {text: `${text} ${then.text}`, heard: {told}};
   }
-  return {text: sentences.join(' '), heard: {told}};
+  return {text, heard: {told, justTold: head}};
+}
+
+/** The next action, where it did not fit into the utterance before. It must not hold up the cue, unless it cannot wait. */
+function dueFollower(state: Guidance): Prompt | null {
+  const {justTold: head} = state;
+  if (head === null || state.told[head + 1] !== 'untold') {
+    return null;
+  }
+  const isCued = state.told[head] === 'cued';
+  const then = follower(state, head, isCued);
+  const hasTime =
+    isCued ||
+    metresTo(state, head) >= CHAIN_GAP_M ||
+    hasTightFollower(state, head);
+  if (!then || !hasTime) {
+    return null;
+  }
+  const told = [...state.told];
+  told[head + 1] = 'announced';
+  return {text: then.text, heard: {told}};
 }
 
 /** How far ahead a step is announced. On a short leg after a crossing, that waits until the road is behind the traveller. */
 export function announceAheadM(state: Guidance, index: number): number {
   const {steps} = state.line;
-  const setM = state.settings.announceDistanceM + LEAD_M;
+  const {announceDistanceM} = state.settings;
+  const isHurried =
+    announceDistanceM < CHAIN_GAP_M && gapAfterM(state, index) < CHAIN_GAP_M;
+  const setM = announceDistanceM + LEAD_M + (isHurried ? PAIR_LEAD_M : 0);
   const before = steps[index - 1];
   const legM = steps[index].alongM - before.alongM;
-  return before.crossing && legM <= setM + SHORT_LEG_EXTRA_M
+  return before.crossing && isShortLeg(state, legM)
     ? Math.min(setM, Math.max(CHAIN_GAP_M, steps[index].alongM - before.endM))
     : setM;
 }
@@ -141,11 +185,15 @@ export function announceAheadM(state: Guidance, index: number): number {
 /** The cue or the announcement that is due now. */
 export function duePrompt(state: Guidance): Prompt | null {
   const {line, told, stepIndex, settings} = state;
+  const chained = dueFollower(state);
+  if (chained) {
+    return chained;
+  }
   const last = isInLift(state) ? stepIndex : line.steps.length - 1;
   for (let index = 1; index <= last; index++) {
     const step = line.steps[index];
     const aheadM = metresTo(state, index);
-    if (aheadM > settings.announceDistanceM + LEAD_M) {
+    if (aheadM > settings.announceDistanceM + LEAD_M + PAIR_LEAD_M) {
       break;
     }
     const isNext =
@@ -158,8 +206,11 @@ export function duePrompt(state: Guidance): Prompt | null {
           isStillToTell(state, index) &&
           (step.kind !== 'arrive' || aheadM >= CHAIN_GAP_M)
         : told[index] === 'announced' &&
-          needsCue(step) &&
-          isAtStep(state, index);
+          ((needsCue(step) && isAtStep(state, index)) ||
+            (isNext &&
+              aheadM > 0 &&
+              aheadM < CHAIN_GAP_M &&
+              hasTightFollower(state, index)));
     if (due) {
       return tell(state, index);
     }

@@ -8,18 +8,26 @@ import {
   hasTimeFor,
   isFacingOnward,
 } from './onTheWay';
-import {currentPrompt, duePrompt, type Prompt, setOffPrompt} from './prompts';
+import {
+  currentPrompt,
+  duePrompt,
+  metresTo,
+  type Prompt,
+  setOffPrompt,
+} from './prompts';
 import {dueSight} from './sights';
 import {type Guidance, isInLift, isOnRoute, type Owed} from './state';
 import {spokenInstead} from './trouble';
 import {intoUtterances} from './utterances';
 import {courseOverGround} from './whereabouts';
 import {placeOnRoute} from './whereAmI';
+import {isEdgingAway} from './wrongTurn';
 
 /** A distance goes out of date as the traveller walks. A dropped prompt is worded afresh. */
 const PROMPT_FRESH_MS = 2000;
 /** The first words wait this long for a position and a heading. */
 const SENSOR_WAIT_MS = 2000;
+const WELL_AHEAD_M = 12;
 const ARRIVAL_OWED_MS = 120_000;
 
 type Speaking = Omit<NonNullable<Guidance['speaking']>, 'id' | 'rest'>;
@@ -28,6 +36,7 @@ function utter(
   state: Guidance,
   [text, ...rest]: readonly string[],
   speaking: Speaking,
+  freshForMs?: number,
 ): GuidanceChange {
   const id = state.lastId + 1;
   return causing(
@@ -45,25 +54,26 @@ function utter(
         text,
         priority: speaking.isAside ? 'info' : 'turn',
         topic: GUIDANCE_TOPICS.steps,
-        freshForMs: speaking.owed ? undefined : PROMPT_FRESH_MS,
+        freshForMs,
       },
     },
   );
 }
 
-const instruct = (state: Guidance, {text, heard}: Prompt) =>
-  utter({...state, owed: null}, intoUtterances(text), {
-    heard,
-    owed: state.owed,
-    isAside: false,
-  });
+/** What was asked for waits its turn. Anything else is worded afresh rather than said late. */
+const begin = (state: Guidance, {text, heard}: Prompt, isAside: boolean) =>
+  utter(
+    {...state, owed: null, justTold: null},
+    intoUtterances(text),
+    {heard, owed: state.owed, isAside},
+    state.owed ? undefined : PROMPT_FRESH_MS,
+  );
+
+const instruct = (state: Guidance, prompt: Prompt) =>
+  begin(state, prompt, false);
 
 const mention = (state: Guidance, text: string) =>
-  utter({...state, owed: null}, intoUtterances(text), {
-    heard: {},
-    owed: state.owed,
-    isAside: true,
-  });
+  begin(state, {text, heard: {}}, true);
 
 function answerPress(state: Guidance): GuidanceChange {
   const instead = spokenInstead(state);
@@ -140,6 +150,10 @@ export function speakNext(state: Guidance): GuidanceChange {
     return setOff(state);
   }
   if (signal.status !== 'good') {
+    return quietly(state);
+  }
+  // The next step can wait a moment while it is still well ahead.
+  if (metresTo(state, state.stepIndex) >= WELL_AHEAD_M && isEdgingAway(state)) {
     return quietly(state);
   }
   const prompt = dueInstruction(state);

@@ -68,6 +68,8 @@ export interface Footprint extends LatLng {
   at: number;
   alongM: number;
   offsetM: number;
+  /** The mean offset over the minute before. */
+  usualM: number;
 }
 
 /** A step is `announced` ahead in full, then `cued` briefly at the spot. */
@@ -76,6 +78,8 @@ export type StepStatus = 'untold' | 'announced' | 'cued';
 /** What the traveller has heard of the route. */
 export interface Heard {
   told: readonly StepStatus[];
+  /** The step that the last utterance was about, so that "then" may follow it. */
+  justTold: number | null;
   /** The last step that was heard by Next, Previous or Repeat. */
   heardByHand: number;
   /** The last crossing whose far side was confirmed. */
@@ -168,6 +172,7 @@ export function startOf(route: Route): RouteState {
     progress: progressAt(0),
     stepIndex: 1,
     told: line.steps.map((_, index) => (index === 0 ? 'cued' : 'untold')),
+    justTold: null,
     heardByHand: 0,
     confirmed: 0,
     hazardsTold: 0,

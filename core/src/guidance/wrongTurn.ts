@@ -16,12 +16,12 @@ const WRONG_WAY_M = 20;
 const RIGHT_WAY_AGAIN_M = 6;
 
 /** A wrong turn takes the traveller this far from the route, nearly all of it within the trail, with little progress along it. */
-const ASIDE_M = 12;
+const ASIDE_M = 10.5;
+const EDGING_AWAY_M = 5;
 const ASIDE_BEFORE_M = 1;
-const MOST_PROGRESS_PER_M = 0.6;
-/** Drift alone looks the same for someone who waits at a kerb or a lift, so there it takes more. */
-const ASIDE_WAITING_M = 14;
-const WAITING_WITHIN_M = 10;
+const MOST_PROGRESS_PER_M = 0.42;
+/** Fixes that have been wandering have to go that much farther, up to this. */
+const MOST_WANDER_M = 3;
 /** A poorer fix needs more distance before it is believed. */
 const ASIDE_PER_ACCURACY = 1.5;
 const BESIDE_ROUTE_M = 7;
@@ -39,37 +39,41 @@ export function wayBack(state: Guidance, from: Position): string {
   });
 }
 
-function isWaiting({line, trail}: Guidance): boolean {
-  return line.steps.some(
-    ({kind, alongM}) =>
-      (kind === 'crossing' || kind === 'lift') &&
-      trail.every(then => Math.abs(then.alongM - alongM) <= WAITING_WITHIN_M),
+/** The course over the ground leads away from the route and not along it. A steady offset, as on a wide street, does not. */
+function hasMovedAside({progress, trail}: Guidance, asideM: number): boolean {
+  const {offsetM, alongM} = progress;
+  return (
+    offsetM >= asideM &&
+    trail.some(then => {
+      const movedM = distanceM(then, trail[trail.length - 1]);
+      const grownM = Math.min(offsetM - then.offsetM, movedM);
+      return (
+        grownM >= asideM - ASIDE_BEFORE_M &&
+        alongM - then.alongM <= MOST_PROGRESS_PER_M * grownM + offsetM - asideM
+      );
+    })
   );
 }
 
-/** The course over the ground leads away from the route and not along it. A steady offset, as on a wide street, does not. */
-function isHeadingAway(state: Guidance, fix: Position): boolean {
-  const {offsetM, alongM} = state.progress;
-  if (offsetM < Math.max(ASIDE_M, ASIDE_PER_ACCURACY * fix.accuracyM)) {
-    return false;
-  }
-  const asideM = isWaiting(state) ? ASIDE_WAITING_M : ASIDE_M;
-  return (
-    offsetM >= asideM &&
-    state.trail.some(then => {
-      const grownM = Math.min(offsetM - then.offsetM, distanceM(then, fix));
-      return (
-        grownM >= asideM - ASIDE_BEFORE_M &&
-        alongM - then.alongM <= MOST_PROGRESS_PER_M * grownM
-      );
-    })
+/** It may turn out to be a wrong turn, and then the voice has to be free. */
+export const isEdgingAway = (state: Guidance) =>
+  hasMovedAside(state, EDGING_AWAY_M);
+
+function isHeadingAway(state: Guidance, {accuracyM}: Position): boolean {
+  // As it was before this excursion.
+  const wanderM = Math.min(MOST_WANDER_M, state.trail[0].usualM);
+  return hasMovedAside(
+    state,
+    Math.max(ASIDE_M + wanderM, ASIDE_PER_ACCURACY * accuracyM),
   );
 }
 
 function followAside(state: Guidance): GuidanceChange {
   const {progress, walking} = state;
   const isBack = progress.offsetM <= BESIDE_ROUTE_M;
-  if (!isBack && progress.alongM - walking.farthestM < ALONGSIDE_M) {
+  const isAlongside =
+    progress.alongM - walking.farthestM >= ALONGSIDE_M && !isEdgingAway(state);
+  if (!isBack && !isAlongside) {
     return quietly(state);
   }
   const resumed: Guidance = {
