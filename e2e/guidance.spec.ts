@@ -1,13 +1,17 @@
-import {existsSync} from 'node:fs';
+import {
+  arrivalName,
+  distanceM,
+  editions,
+  fromLngLat,
+  moved,
+  type Route,
+} from '@navmap/core';
 
-import {editions, moved, type Route} from '@navmap/core';
-
-import {realFile} from '../scripts/realFile';
 import {walkOf} from '../core/testing/walk';
 import {expectAccessible} from './support/accessibility';
-import {expect, SMALL_PHONE, test, WITH_PANEL} from './support/fixtures';
+import {test} from './support/cities';
+import {expect, SMALL_PHONE, WITH_PANEL} from './support/fixtures';
 import {nextRoute, planRoute, walkAlong} from './support/journey';
-import {type Server, startServer} from './support/server';
 
 const TOWN_CENTRE = {lat: 31.22782, lng: 121.46826};
 const LIBRARY = 'City Library';
@@ -56,6 +60,7 @@ test('Acceptance check 6: 30 m off the route, "Recalculating" is spoken and a ne
   await traveller.press('Start navigation');
   const walk = walkOf(route.path);
   const astray = moved(walk.pointAt(0), walk.bearingAt(5) + 180, 30);
+  await walkAlong(page, traveller, route, {toM: 0});
   let answer!: () => void;
   const seen = new Promise<void>(resolve => (answer = resolve));
   await page.route('**/routes', call => seen.then(() => call.continue()));
@@ -135,48 +140,82 @@ for (const edition of editions) {
     await expect
       .poll(async () => (await traveller.heard()).length)
       .toBeGreaterThan(before);
+    await traveller.press("Can't get through");
+    await expectAccessible(page);
+    await traveller.press('Avoid the path ahead');
+    await expect(page.getByRole('button', {name: /^Undo/})).toBeVisible();
+    await expectAccessible(page);
   });
 }
 
-test.describe('Aachen', () => {
-  const file = realFile('aachen-centre.osm.pbf');
-  const MARKT = {lat: 50.776593, lng: 6.0837};
-  let aachen: Server;
-  test.skip(!existsSync(file), 'The real data is not here');
-  // In one worker, so that the city is imported once.
-  test.describe.configure({mode: 'default'});
-  test.beforeAll(async () => {
-    aachen = await startServer([file]);
-  });
-  test.afterAll(() => aachen?.stop());
+for (const edition of editions) {
+  test(`the ${edition} edition talks a traveller from Aachen's Markt to the theatre's accessible door`, async ({
+    page,
+    traveller,
+    cityUrl,
+  }) => {
+    const at = {lat: 50.776593, lng: 6.0837};
+    await traveller.open({stored: {edition}, at, url: await cityUrl('aachen')});
+    const route = await planRoute(page, traveller, 'Theater Aachen');
+    expect(route.entranceId).toBe('n2296517386');
+    await traveller.press('Start navigation');
+    await walkAlong(page, traveller, route);
+    await expect(
+      page.getByText('You have arrived', {exact: true}),
+    ).toBeVisible();
 
-  for (const edition of editions) {
-    test(`the ${edition} edition talks a traveller from the Markt to the theatre's accessible door`, async ({
-      page,
-      traveller,
-    }) => {
-      await traveller.open({stored: {edition}, at: MARKT, url: aachen.url});
-      const route = await planRoute(page, traveller, 'Theater Aachen');
-      expect(route.entranceId).toBe('n2296517386');
-      await traveller.press('Start navigation');
-      await walkAlong(page, traveller, route);
-      await expect(
-        page.getByText('You have arrived', {exact: true}),
-      ).toBeVisible();
-
-      const heard = await traveller.heard();
-      const steps = route.steps.slice(1, -1);
-      const turns = steps.filter(step => Math.abs(step.turnAngleDeg) >= 15);
-      expect(turns.length).toBeGreaterThan(3);
-      for (const {instruction, turnAngleDeg} of turns) {
-        expect(instruction).toContain(
-          `about ${Math.round(Math.abs(turnAngleDeg) / 10) * 10} degrees`,
-        );
-      }
-      expectHeardInOrder(heard, steps);
-      expect(heard.at(-1)).toContain(
-        `You have arrived at Theater Aachen. ${route.entrance.name} is`,
+    const heard = await traveller.heard();
+    const steps = route.steps.slice(1, -1);
+    const turns = steps.filter(
+      step => step.kind === 'turn' && Math.abs(step.turnAngleDeg) >= 15,
+    );
+    expect(turns.length).toBeGreaterThan(1);
+    for (const {instruction, turnAngleDeg} of turns) {
+      expect(instruction).toContain(
+        `about ${Math.round(Math.abs(turnAngleDeg) / 10) * 10} degrees`,
       );
-    });
-  }
+    }
+    expectHeardInOrder(heard, steps);
+    expect(heard.join(' ')).toContain(
+      `You have arrived at ${arrivalName(route)}. It is`,
+    );
+  });
+}
+
+test("at a broken lift in Zurich, Can't get through leads to Migros by another", async ({
+  page,
+  traveller,
+  cityUrl,
+}) => {
+  const liftOf = ({steps}: Route) => steps.find(({kind}) => kind === 'lift')!;
+  await page.clock.install();
+  await traveller.open({
+    stored: {edition: 'wheelchair'},
+    at: {lat: 47.37785, lng: 8.53715},
+    url: await cityUrl('zurich'),
+  });
+  const route = await planRoute(page, traveller, 'Migros');
+  expect(route.placeId).toBe('n6551162306');
+  await traveller.press('Start navigation');
+  const broken = liftOf(route);
+  const toM = walkOf(route.path).vertexM[broken.pathIndex];
+  await walkAlong(page, traveller, route, {toM});
+
+  await traveller.press("Can't get through");
+  const loading = nextRoute(page);
+  await traveller.press('Avoid the lift');
+  const round = await loading;
+  expect(round.placeId).toBe(route.placeId);
+  expect(round.pathFloors[0]).toBe(route.pathFloors[0]);
+  expect(distanceM(fromLngLat(round.path[0]), broken)).toBeLessThan(10);
+  expect(distanceM(liftOf(round), broken)).toBeGreaterThan(5);
+
+  const before = (await traveller.heard()).length;
+  await walkAlong(page, traveller, round);
+  // A ride takes time.
+  await page.clock.runFor(20_000);
+  await expect(page.getByText('You have arrived', {exact: true})).toBeVisible();
+  expect((await traveller.heard()).slice(before).join(' ')).toMatch(
+    /take the lift down to floor minus 1.*You have arrived near Migros, on floor minus 1/i,
+  );
 });

@@ -32,7 +32,8 @@ const api: Api = {
 // Undo, Resume and the preview's other route change the route with no request.
 deviceStorage.addOnValueChangedListener(key => {
   const trip =
-    key === 'unfinishedTrip' && readStored(deviceStorage, key, unfinishedTripSchema);
+    key === 'unfinishedTrip' &&
+    readStored(deviceStorage, key, unfinishedTripSchema);
   if (trip && trip.plan.route.id !== traveller.get(routeAtom)?.id) {
     traveller.set(routeAtom, trip.plan.route);
   }

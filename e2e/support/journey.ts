@@ -1,28 +1,35 @@
 import type {LatLng, Route} from '@navmap/core';
-import type {Page} from '@playwright/test';
+import type {Page, Response} from '@playwright/test';
 
 import {walkOf} from '../../core/testing/walk';
 import type {Traveller} from './fixtures';
 
+/** Not the other route that the preview offers beside the first. */
+const isMainRoute = (answer: Response) =>
+  answer.url().endsWith('/routes') && !answer.request().postDataJSON().lessOf;
+
 export const nextRoute = (page: Page): Promise<Route> =>
-  page.waitForResponse(/\/routes$/).then(answer => answer.json());
+  page.waitForResponse(isMainRoute).then(answer => answer.json());
 
 /** From either Home to Route preview, taking the preselected door. */
 export async function planRoute(
   page: Page,
   traveller: Traveller,
   placeName: string,
-) {
+): Promise<Route> {
   await traveller.press(/^Search/);
   await page.getByRole('textbox', {name: 'Search'}).fill(placeName);
   await page
     .getByRole('button', {name: new RegExp(`^${placeName},`)})
     .first()
     .click();
+  // The chooser may have asked for it already.
+  const answers: Response[] = [];
+  page.on('response', answer => isMainRoute(answer) && answers.push(answer));
   await traveller.press('Go');
-  const route = nextRoute(page);
   await traveller.press('Show route');
-  return route;
+  await page.getByRole('button', {name: 'Simulate'}).waitFor();
+  return answers[answers.length - 1].json();
 }
 
 /** Runs in the page. Resolves once the position has arrived, and all that it set off has been said. */

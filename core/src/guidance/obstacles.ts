@@ -2,7 +2,12 @@ import type {LatLng, Spot} from '../contract';
 import {moved} from '../geometry';
 import {obstacleName, type ObstacleKind} from '../phrases/guidance';
 import {originAt, sideBearingBefore} from './origins';
-import {bearingOnward, floorAlong, type PlacedStep, pointAlong} from './routeLine';
+import {
+  bearingOnward,
+  floorAlong,
+  type PlacedStep,
+  pointAlong,
+} from './routeLine';
 import {type Guidance, isByHand, type Obstacle} from './state';
 import {standingAtM} from './whereabouts';
 

@@ -141,7 +141,9 @@ export function dueHazards(state: Guidance): Prompt | null {
     const hazard = line.hazards[index];
     const leftM = hazard.endM - Math.max(hazard.alongM, progress.alongM);
     const isTrifle =
-      isBlind && hazard.kind === 'cobbles' && leftM < SHORTEST_COBBLES_ON_FOOT_M;
+      isBlind &&
+      hazard.kind === 'cobbles' &&
+      leftM < SHORTEST_COBBLES_ON_FOOT_M;
     if (leftM >= -AT_STEP_M && !isTrifle && !isEcho(state, hazard, index)) {
       sentences.add(
         `${hazardWords({...hazard, lengthM: Math.max(0, leftM)})}.`,

@@ -71,9 +71,8 @@ describe('arrival', () => {
 
   test('a guess is said first and gets no distance, then comes what helps, in short utterances', () => {
     const heard = arriving({
-      door: {approximate: true},
+      door: {approximate: true, houseNumber: '12'},
       destination: {
-        houseNumber: '12',
         street: 'Markt',
         side: 1,
         leftNeighbour: 'Corner Bakery',

@@ -1,6 +1,12 @@
 import type {NearbyAnswer, Route, RouteStep, WayAhead} from '../../contract';
 import {compassPoint} from '../measures';
-import {floorName, goalName, stepLabel, STRAIGHT_UNDER_DEG, wayName} from '../route';
+import {
+  floorName,
+  goalName,
+  stepLabel,
+  STRAIGHT_UNDER_DEG,
+  wayName,
+} from '../route';
 import {AHEAD_DEG, handWords, roughDistance} from './bearings';
 import {continued, metres} from './prompts';
 

@@ -92,16 +92,19 @@ test('one control takes the route to the other side of the street', async () => 
 test.each([
   [true, ['Accessible toilet on your right, 10 metres.'], ['turn']],
   [false, [], []],
-])('with its settings %s, layers on the way and vibration follow', async (on, told, felt) => {
-  const {phone, north} = await resume({
-    stored: {edition: 'wheelchair', tellsLayers: on, vibrates: on},
-    data: {facilities: [aFacility('toilet', {id: 'f1', ...spot(9, 65)})]},
-  });
-  await north(0, 195, 15);
-  await north(198, 198);
-  expect(phone.heard.filter(text => /toilet/.test(text))).toEqual(told);
-  expect(phone.felt).toEqual(felt);
-});
+])(
+  'with its settings %s, layers on the way and vibration follow',
+  async (on, told, felt) => {
+    const {phone, north} = await resume({
+      stored: {edition: 'wheelchair', tellsLayers: on, vibrates: on},
+      data: {facilities: [aFacility('toilet', {id: 'f1', ...spot(9, 65)})]},
+    });
+    await north(0, 195, 15);
+    await north(198, 198);
+    expect(phone.heard.filter(text => /toilet/.test(text))).toEqual(told);
+    expect(phone.felt).toEqual(felt);
+  },
+);
 
 describe("Can't get through", () => {
   async function blockPath() {
