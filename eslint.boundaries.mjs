@@ -8,7 +8,7 @@ const ORDERS = {
   'engine/src/routing': ['rules', 'search', 'ends', 'journey', 'directions'],
   'server/src': ['transit', 'import', 'store', 'accounts', 'updates', 'serving', 'http', 'cli'],
   'server/src/import': ['table', 'osm', 'network', 'gtfs', 'team'],
-  'server/src/import/osm': ['vocabulary', 'read', 'indexed', 'places', 'doors', 'facilities'],
+  'server/src/import/osm': ['vocabulary', 'read', 'indexed', 'places', 'doors', 'addresses', 'facilities'],
   'app/src': ['utils', 'constant', 'atoms', 'device', 'api', 'navigation', 'hooks', 'trip', 'components', 'screens'],
 };
 

@@ -38,7 +38,10 @@ export async function perform(
         device.speaker.cancel(topic),
       );
     case 'vibrate':
-      return store.get(vibratesAtom) ? device.vibrate(effect.cue) : undefined;
+      if (store.get(vibratesAtom)) {
+        device.vibrate(effect.cue);
+      }
+      return;
     case 'requestRoute': {
       const answer = await api
         .route(effect.request)

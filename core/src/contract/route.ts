@@ -108,9 +108,9 @@ const noticeSchema = z.object({
 export type Notice = z.infer<typeof noticeSchema>;
 
 const startSchema = z.object({
-  /** From a building or its yard, the path begins at its `door`; or outside the `building`, where the map has no door of it. */
+  /** From a building or its yard, the path begins outside its `door`; or outside the `building`, where the map has no door of it. */
   from: z.enum(['path', 'door', 'building']),
-  /** From the origin to the path's first vertex. */
+  /** From the origin to the path's first vertex, by way of that door. */
   gapM: z.number(),
   /** The side of the street that the route sets off on. */
   side: sideSchema.optional(),

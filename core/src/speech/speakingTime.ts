@@ -4,6 +4,6 @@ const CHARACTERS_PER_SECOND = 15;
 /** An estimate. `rate` is a multiple of normal speed. */
 export function speakingTimeMs(text: string, rate: number): number {
   // A digit is read as a whole word.
-  const characters = text.replace(/\d/g, 'four').length;
+  const characters = text.length + 3 * (text.match(/\d/g)?.length ?? 0);
   return (1000 * characters) / (CHARACTERS_PER_SECOND * rate);
 }

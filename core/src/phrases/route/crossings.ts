@@ -127,7 +127,7 @@ function crossingKerbWords({kerb, kerbCm}: RouteCrossing) {
 const listed = (words: (string | false | undefined)[]) =>
   capitalised(words.filter(Boolean).join(', '));
 
-/** The street and the kind, then what helps and what to listen for. Where that runs long, the aids that she can feel for go unsaid. */
+/** The street and the kind, then what helps and what to listen for. Where that runs long, the last aids are left over for the instruction. */
 function kerbCue(step: Action, crossing: RouteCrossing, profile: Profile) {
   const {road, rails, parts, trafficFrom, turnAfterDeg} = crossing;
   const isBlind = profile === 'walk_blind';
@@ -151,19 +151,29 @@ function kerbCue(step: Action, crossing: RouteCrossing, profile: Profile) {
   ];
   const opening = cueOpening(step, crossing);
   const cue = () => [opening, listed(aids), ...rest].filter(Boolean).join('. ');
-  while (aids.length > 0 && speakingTimeMs(cue(), 1) > LONGEST_CUE_MS) {
-    aids.pop();
+  const leftOver: typeof aids = [];
+  let brief = cue();
+  for (
+    ;
+    aids.length > 0 && speakingTimeMs(brief, 1) > LONGEST_CUE_MS;
+    brief = cue()
+  ) {
+    leftOver.unshift(aids.pop()!);
   }
-  return cue();
+  return {brief, leftOver: listed(leftOver)};
 }
 
 /** Says what is there, and never that it is safe. */
-export const crossingWording = (
+export function crossingWording(
   step: Action,
   crossing: RouteCrossing,
   before: RouteStep,
   profile: Profile,
-): Wording => ({
-  instruction: crossingInstruction(step, crossing, before),
-  brief: kerbCue(step, crossing, profile),
-});
+): Wording {
+  const {brief, leftOver} = kerbCue(step, crossing, profile);
+  const instruction = crossingInstruction(step, crossing, before);
+  return {
+    instruction: leftOver ? `${instruction}. ${leftOver}` : instruction,
+    brief,
+  };
+}

@@ -45,6 +45,9 @@ const sentences = (...parts: (string | false | null | undefined)[]) =>
 /** A named one is not gone "across", as many are streets and that would sound like a crossing. */
 const isOpenSquare = ({noun, name}: WayAhead) => noun === 'square' && !name;
 
+const isEnclosed = ({noun}: WayAhead) =>
+  noun === 'corridor' || noun === 'tunnel';
+
 export function departWording(
   bearing: number,
   onward: WayAhead,
@@ -55,7 +58,7 @@ export function departWording(
   const way = wayWords(onward);
   const door = LEAVING_WORDS[from];
   const traffic = side && keepTrafficWords(side);
-  const head = `Head ${compassPoint(bearing)} ${isSquare ? 'across' : 'on'} ${way}`;
+  const head = `Head ${compassPoint(bearing)} ${isSquare ? 'across' : isEnclosed(onward) ? 'along' : 'on'} ${way}`;
   return {
     instruction: sentences(door, head, traffic),
     brief: sentences(
@@ -67,11 +70,11 @@ export function departWording(
 }
 
 function ontoWords({onward, shiftM}: Action): string {
-  const {noun, name, staying, alongside} = onward;
+  const {name, staying, alongside} = onward;
   if (isOpenSquare(onward)) {
     return `across ${wayWords(onward)}`;
   }
-  if (noun === 'corridor' || noun === 'tunnel') {
+  if (isEnclosed(onward)) {
     return `${staying ? 'in' : 'into'} ${wayWords(onward)}`;
   }
   if (!staying) {

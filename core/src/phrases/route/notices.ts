@@ -60,7 +60,10 @@ const NOTICE_WORDS: Record<NoticeKind, Words> = {
   customers: 'Part of the route is for customers only',
   hours: 'Part of the route may be shut at times',
   indoors: stretch('indoors, which may be shut at times'),
-  private: stretch('of private path'),
+  private: notice =>
+    notice.metres === undefined
+      ? 'A private gate or door, which may be locked'
+      : stretch('of private path')(notice),
   start_door: "The route starts from the building's door",
   start_building: 'The route starts on the path outside the building',
   start_gap: notice =>

@@ -6,7 +6,7 @@ import {
   metresBetween,
   type XY,
 } from '../../geometry/plane';
-import {PLAIN_NODE, type Way} from '../../pack/facts';
+import {isFlight, PLAIN_NODE} from '../../pack/facts';
 import type {Arm, Journey, Waypoint} from '../journey/types';
 
 /** Where a path runs this far up to a road's middle with no vertex, one is put in, so that the crossing is told at the kerb. */
@@ -25,6 +25,8 @@ export interface Spot extends Omit<Waypoint, 'vertex' | 'acrossHeading'> {
   /** The streets and rails that are crossed here, in order. */
   across: readonly Waypoint[];
 }
+
+type OtherArm = Arm & {angleDeg: number};
 
 export interface Span {
   from: number;
@@ -54,13 +56,19 @@ const spotAt = ({x, y}: XY, atM: number, leg: Spot | Waypoint): Spot => ({
   across: NOTHING,
 });
 
-const changesFloor = (way: Way) => way.kind === 'lift' || way.hidesFloorChange;
+/** Whether the leg from a spot is there to be told, though it has no length. */
+const changesLevel = ({way, floor}: Spot, next: Waypoint) =>
+  way.kind === 'lift' ||
+  way.hidesFloorChange ||
+  isFlight(way) ||
+  (floor !== next.floor && floor !== null && next.floor !== null);
 
 /** A journey laid out by the vertices of its path. Waypoints on one spot are one vertex, unless the floor changes between them. */
 export class Trace {
   readonly spots: Spot[] = [];
   /** The last spot on the network. Any beyond it is the door, at the end of an unmapped link. */
   readonly lastMapped: number;
+  private readonly arms: (readonly OtherArm[] | undefined)[] = [];
 
   constructor(readonly journey: Journey) {
     const {waypoints, end} = journey;
@@ -86,7 +94,7 @@ export class Trace {
       return;
     }
     const isSameSpot =
-      before && gapM <= SAME_SPOT_M && !changesFloor(before.way);
+      before && gapM <= SAME_SPOT_M && !changesLevel(before, waypoint);
     const spot = isSameSpot ? before : spotAt(waypoint, atM, waypoint);
     if (!isSameSpot) {
       if (
@@ -172,7 +180,11 @@ export class Trace {
   }
 
   /** The ways that the route does not take at a spot between its ends, each with its angle from the one that it takes: left is negative. */
-  otherArms(index: number): readonly (Arm & {angleDeg: number})[] {
+  otherArms(index: number): readonly OtherArm[] {
+    return (this.arms[index] ??= this.findOtherArms(index));
+  }
+
+  private findOtherArms(index: number): readonly OtherArm[] {
     const {spots} = this;
     const spot = spots[index];
     const isBetweenEnds = index > 0 && index < this.lastMapped;

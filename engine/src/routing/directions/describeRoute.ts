@@ -105,6 +105,7 @@ export function describeRoute(
   const noticeFacts = findNotices(
     {profile, entrance, start, destination, steps, hazards},
     metresOn,
+    spots.some(({node}) => node.permission === 'private'),
   );
   const lifts = steps.filter(({kind}) => kind === 'lift').length;
   return {

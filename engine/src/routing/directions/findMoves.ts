@@ -10,7 +10,7 @@ import type {Trace} from './Trace';
 const SAME_TURN_M = 7;
 /** A step between a road's middle and its sidewalk is this long at most, and is no turn for someone on foot. */
 const ROAD_JOG_M = 14;
-const LONGEST_TURN_M = 16;
+const LONGEST_TURN_M = 10;
 /** A corner this soon after the start, or after a lift, is part of setting off. */
 const SETTING_OFF_M = 3;
 /** Gentler bends in a way with no fork need no word. */
@@ -54,7 +54,9 @@ function groupCorners(trace: Trace, events: PathEvent[]) {
     const last = moves.at(-1);
     return last &&
       trace.metres(last.turned, index) <= reachM &&
-      trace.metres(last.from, index) <= LONGEST_TURN_M
+      trace.metres(last.from, index) <= Math.max(LONGEST_TURN_M, reachM) &&
+      // What is told on setting off makes no turn.
+      (last.from > 0 || spots[index].atM <= SETTING_OFF_M)
       ? last
       : null;
   };

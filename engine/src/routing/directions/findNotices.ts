@@ -53,6 +53,7 @@ type Amounts = Omit<Notice, 'kind' | 'severity'>;
 export function findNotices(
   {profile, entrance, start, destination, steps, hazards}: Told,
   metresOn: Map<Way, number>,
+  passesPrivateGate: boolean,
 ): Notice[] {
   const notices: Notice[] = [];
   const add = (kind: NoticeKind, amounts?: Amounts) =>
@@ -163,7 +164,12 @@ export function findNotices(
     'barriers',
     barriers.filter(({name}) => name && name !== 'door'),
   );
-  stretch('private', way => way.permission === 'private');
+  if (
+    !stretch('private', way => way.permission === 'private') &&
+    passesPrivateGate
+  ) {
+    add('private');
+  }
   if (
     isWheelchair &&
     entrance.access === 'unknown' &&

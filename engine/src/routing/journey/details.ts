@@ -21,7 +21,7 @@ import {
 } from '../../pack/network';
 import {linesNear} from '../ends/lines';
 import {SAME_NODE_M, type Anchor} from '../search/anchors';
-import {arcsFrom, type IndexedNetwork} from '../search/IndexedNetwork';
+import {type IndexedNetwork} from '../search/IndexedNetwork';
 import type {Arm, Journey, LinkCrossings, Waypoint} from './types';
 
 /** The arcs that leave a vertex's spot along drawn lines: one for each, and for a street its left side's. */
@@ -35,7 +35,12 @@ function drawnArcs(network: IndexedNetwork, vertex: number): number[] {
     joint >= 0 && vertexJoint[corner] === joint;
     corner++
   ) {
-    for (const arc of arcsFrom(network, corner)) {
+    for (
+      let slot = network.firstArc[corner];
+      slot < network.firstArc[corner + 1];
+      slot++
+    ) {
+      const arc = network.arcs[slot];
       const line = edgeLine[arc >> 1];
       if (
         line !== NO_LINE &&

@@ -19,7 +19,7 @@ describe('a hazard', () => {
   test.each([
     [{surface: 'sett'}, 'Cobbles for 60 metres', '60 m of cobbles'],
     [
-      {surface: 'unpaved'},
+      {smoothness: 'bad'},
       'Rough or soft ground for 60 metres',
       '60 m of ground that may be rough or soft',
     ],

@@ -9,10 +9,14 @@ import {nearbyGroups} from '../indexed/groups';
 import type {IndexedMap} from '../indexed/IndexedMap';
 import type {MapElement} from '../indexed/MapElement';
 import {parseAccess} from '../vocabulary';
-import {type AddressBook, addressOf, streetOf} from './addresses';
-import {type Destination, guessedEntrance, plainPlace} from './Destination';
-import type {Site, Sites} from './findSites';
-import {interpolatedHouses} from './interpolation';
+import {type AddressBook, addressOf, streetOf} from '../places/addresses';
+import {
+  type Destination,
+  guessedEntrance,
+  plainPlace,
+} from '../places/Destination';
+import type {Site, Sites} from '../places/findSites';
+import {interpolatedHouses} from '../places/interpolation';
 
 /** Farther apart, one address is two houses, as in two villages with a Church Street each. */
 const SAME_HOUSE_M = 300;

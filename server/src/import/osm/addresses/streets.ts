@@ -14,8 +14,12 @@ import type {IndexedMap} from '../indexed/IndexedMap';
 import type {MapElement} from '../indexed/MapElement';
 import {packLines} from '../indexed/packLines';
 import {oneLine} from '../notes';
-import {type Destination, guessedEntrance, plainPlace} from './Destination';
-import {known, otherNamesOf} from './placeFacts';
+import {
+  type Destination,
+  guessedEntrance,
+  plainPlace,
+} from '../places/Destination';
+import {known, otherNamesOf} from '../places/placeFacts';
 
 /** Pieces of one name that lie farther apart are two streets. */
 const SAME_STREET_M = 250;
