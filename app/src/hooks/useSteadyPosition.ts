@@ -5,8 +5,8 @@ import {useState} from 'react';
 import {usePosition} from './usePosition';
 
 /**
- * The last position seen while this screen was in front, which outlasts a lost signal: check
- * `status`. A covered screen so keeps its list, and does no work while guidance runs above it.
+ * The position, held still while this screen is covered, which so keeps its list and does no work while
+ * guidance runs above it. `lastSeen` outlasts a lost signal: it may place a map, but is not where she is.
  */
 export function useSteadyPosition() {
   const {status, position} = usePosition('ambient');
@@ -18,5 +18,9 @@ export function useSteadyPosition() {
   ) {
     setSteady(position);
   }
-  return {status, position: steady};
+  return {
+    status,
+    position: status === 'found' ? steady : null,
+    lastSeen: steady,
+  };
 }

@@ -10,6 +10,7 @@ import {
   LIMITS,
   missingHouseWords,
   NO_MATCHING_PLACES,
+  NO_SAVED_MATCHES,
   type SearchAnswer,
   placeCountWords,
   SHOWING_SAVED_DATA,
@@ -54,8 +55,7 @@ export default function SearchScreen({
   const [text, setText] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [wantsMap, setWantsMap] = useState(false);
-  const steady = useSteadyPosition();
-  const position = steady.status === 'found' ? steady.position : null;
+  const {position} = useSteadyPosition();
   const {
     places,
     missingHouse,
@@ -79,9 +79,10 @@ export default function SearchScreen({
   const asks = typed || filterNames(filters) !== '';
   const hasPlaces = places !== undefined && places.length > 0;
   const isEmpty = places?.length === 0 && !error && !usesSaved;
-  const found =
-    hasPlaces && !outdated
-      ? placeCountWords(places.length, LIMITS.searchResults)
+  const found = hasPlaces
+    ? placeCountWords(places.length, LIMITS.searchResults)
+    : usesSaved
+      ? NO_SAVED_MATCHES
       : null;
   useBlindSpoken(
     asks && !outdated ? (isEmpty ? NO_MATCHING_PLACES : found) : null,
@@ -92,11 +93,8 @@ export default function SearchScreen({
     : position
       ? 'Nearby'
       : 'In the city centre';
-  const heading = typed
-    ? outdated
-      ? 'Searching'
-      : (found ?? 'Results')
-    : around;
+  const settled = typed ? (found ?? 'Results') : around;
+  const heading = outdated ? 'Searching' : settled;
   const showsMap = wantsMap && hasPlaces;
   const suggests = !asks && !showsMap;
   const shownRecent = suggests ? recent.places : [];

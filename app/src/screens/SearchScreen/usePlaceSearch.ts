@@ -4,7 +4,7 @@ import {
   type LatLng,
   type SearchAnswer,
 } from '@navmap/core';
-import {searchSavedPlaces} from '@navmap/engine/places';
+import {savedPlaceSearch} from '@navmap/engine/places';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 
@@ -31,7 +31,7 @@ export function usePlaceSearch(
 ) {
   const api = useApi();
   const edition = useEdition();
-  const cityName = useCity().data?.name;
+  const city = useCity().data;
   const q = useDebounced(text.trim(), TYPING_PAUSE_MS);
   const [asked, setAsked] = useState<{q: string; near?: LatLng}>({q});
   const {near} = asked;
@@ -71,13 +71,13 @@ export function usePlaceSearch(
   }
   // Once out of reach, what is saved answers each new question at once, while the server is tried again.
   const usesSaved = offline || (wasOffline && !error);
-  const saved = useMemo(
-    () => (usesSaved ? readSavedPlaces(edition) : null),
-    [usesSaved, edition],
+  const searchSaved = useMemo(
+    () => (usesSaved ? savedPlaceSearch(readSavedPlaces(edition), city) : null),
+    [usesSaved, edition, city],
   );
   const savedAnswer = useMemo(
-    () => saved && {places: searchSavedPlaces(saved, {...request, cityName})},
-    [saved, request, cityName],
+    () => searchSaved?.(request),
+    [searchSaved, request],
   );
   const answer: SearchAnswer | undefined =
     savedAnswer ?? (error ? NOTHING : query.data);

@@ -14,8 +14,8 @@ import {useAround} from './useAround';
 /** Where Home is looking, and what is there. The map shows `view`, and the list `around`. */
 export function useHomeMap() {
   const city = useCity();
-  const {status, position} = useSteadyPosition();
-  const centre = position ?? city.data?.centre;
+  const {status, position: traveller, lastSeen} = useSteadyPosition();
+  const centre = lastSeen ?? city.data?.centre;
   const {size, onLayout} = useMapSize();
   const {rest, ...steering} = useCamera(
     centre ? {centre, zoom: STREET_ZOOM} : null,
@@ -30,8 +30,6 @@ export function useHomeMap() {
     ? `${problem.title}. ${problem.reason}`
     : null;
   useSpoken(locationProblem, 'location');
-
-  const traveller = status === 'found' ? position : null;
 
   return {
     ...steering,

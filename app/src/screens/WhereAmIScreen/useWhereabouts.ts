@@ -1,7 +1,8 @@
 import {isAtBeacon, spokenWhereabouts, whereabouts} from '@navmap/core';
-import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 
+import {isOffline} from '@/api/ApiError';
+import {useAnswerAt} from '@/api/useAnswerAt';
 import {useApi} from '@/api/useApi';
 import {useDevice} from '@/device/useDevice';
 import {useHeading} from '@/hooks/useHeading';
@@ -10,6 +11,8 @@ import {usePosition} from '@/hooks/usePosition';
 const TOPIC = 'whereAmI';
 /** Only the answer's `here` is used, which does not depend on the radius. */
 const NEARBY_RADIUS_M = 50;
+/** One move of the position's watch, which reports every 10 m. */
+const ADDRESS_HOLDS_M = 15;
 /** A compass takes a moment to give its first reading. */
 const COMPASS_WAIT_MS = 700;
 
@@ -20,28 +23,31 @@ export function useWhereabouts() {
   const {status, position} = usePosition('ambient');
   const heading = useHeading();
   const atBeacon = position !== null && isAtBeacon(position);
-  const spot = position && !atBeacon && {lat: position.lat, lng: position.lng};
-  const {data, isFetched, isError, refetch} = useQuery({
-    queryKey: ['here', spot],
-    queryFn: spot
-      ? () => api.nearby(spot, NEARBY_RADIUS_M, 'blind')
-      : skipToken,
-    placeholderData: keepPreviousData,
+  const {data, error, retry} = useAnswerAt({
+    key: 'here',
+    at: atBeacon ? null : position,
+    holdsWithinM: ADDRESS_HOLDS_M,
+    fetch: at => api.nearby(at, NEARBY_RADIUS_M, 'blind'),
   });
-  const here = data?.here ?? null;
+  const failure = isOffline(error) ? 'offline' : 'failed';
+  const here = data?.here ?? (error ? failure : 'asking');
 
-  // Offline, each step asks again, and the facing should not vanish while it does.
-  const [asked, setAsked] = useState(false);
-  if (isFetched && !asked) {
-    setAsked(true);
+  // A change of this is news, which is said unasked. The next house number is not.
+  const known = atBeacon || data ? 'place' : error && failure;
+  const news = position && known && `${known} ${position.floor}`;
+
+  // Once there, the facing and Repeat stay while a new address is found.
+  const [wasKnown, setWasKnown] = useState(false);
+  if (news && !wasKnown) {
+    setWasKnown(true);
   }
   const found =
-    position && (atBeacon || asked)
-      ? whereabouts(position, here, heading)
-      : null;
+    position && wasKnown ? whereabouts(position, here, heading) : null;
 
+  const told = useRef<string | null>(null);
   function say() {
     if (found) {
+      told.current = news;
       speaker.cancel(TOPIC);
       speaker.say({
         text: spokenWhereabouts(found),
@@ -50,28 +56,31 @@ export function useWhereabouts() {
       });
     }
   }
-  const announce = useEffectEvent(say);
+  const announce = useEffectEvent(() => news !== told.current && say());
   const compassWaitMs = useEffectEvent(() =>
     heading === null ? COMPASS_WAIT_MS : 0,
   );
-  const knowledge = found && (atBeacon || here ? 'place' : 'facing only');
   useEffect(() => {
-    if (knowledge) {
+    if (news) {
       const timer = setTimeout(() => announce(), compassWaitMs());
-      return () => {
-        clearTimeout(timer);
-        speaker.cancel(TOPIC);
-      };
+      return () => clearTimeout(timer);
     }
-  }, [speaker, knowledge]);
+  }, [news]);
+  useEffect(
+    () => () => {
+      told.current = null;
+      speaker.cancel(TOPIC);
+    },
+    [speaker, status],
+  );
 
   return {
     status,
     found,
     repeat() {
       say();
-      if (isError) {
-        refetch();
+      if (error) {
+        retry();
       }
     },
   };

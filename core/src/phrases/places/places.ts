@@ -18,6 +18,7 @@ import {doorAccessWords} from './doors';
 import {hoursLines} from './hours';
 
 export const NO_MATCHING_PLACES = 'No matching places';
+export const NO_SAVED_MATCHES = 'No saved places match';
 
 export function missingHouseWords({
   street,

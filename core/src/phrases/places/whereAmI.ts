@@ -11,6 +11,13 @@ import {
 
 type Here = NearbyAnswer['here'];
 
+const NO_ANSWER_WORDS = {
+  asking: 'Finding the address',
+  offline: `${NEEDS_CONNECTION} to find the address`,
+  failed: 'The address could not be found',
+};
+type NoAnswer = keyof typeof NO_ANSWER_WORDS;
+
 const AT_BEACON_M = 6;
 const ROUGH_FROM_M = 25;
 const ROAD_WITHIN_M = 30;
@@ -26,19 +33,18 @@ export interface Whereabouts {
 
 /** Such a position needs no address, and so no connection. */
 export function isAtBeacon({source, beacon, accuracyM}: Position): boolean {
-  return source === 'beacon' && beacon !== null && accuracyM <= AT_BEACON_M;
+  return (
+    source === 'beacon' &&
+    Boolean(beacon?.announceText) &&
+    accuracyM <= AT_BEACON_M
+  );
 }
 
-function zoneWords({beacon, floor}: Position): string | null {
-  const zone = beacon?.announceText.replace(/\.$/, '');
-  return zone && floor !== null
-    ? `${floorWords(floor)}, ${zone}`
-    : (zone ?? null);
-}
+const zoneOf = ({beacon}: Position) => beacon?.announceText.replace(/\.$/, '');
 
-function addressWords(here: Here | null): string {
-  if (!here) {
-    return `${NEEDS_CONNECTION} to find the address`;
+function addressWords(here: Here | NoAnswer): string {
+  if (typeof here === 'string') {
+    return NO_ANSWER_WORDS[here];
   }
   const {address, street} = here;
   if (address && street && !address.includes(street)) {
@@ -49,8 +55,12 @@ function addressWords(here: Here | null): string {
 }
 
 /** Only where the road is farther off than the position could be wrong, or it might lie on any side. */
-function roadWords(position: Position, here: Here | null, heading: number) {
-  if (!here?.streetPoint || position.floor !== null) {
+function roadWords(position: Position, here: Here | NoAnswer, heading: number) {
+  if (
+    typeof here === 'string' ||
+    !here.streetPoint ||
+    position.floor !== null
+  ) {
     return null;
   }
   const awayM = distanceM(position, here.streetPoint);
@@ -67,22 +77,28 @@ function roadWords(position: Position, here: Here | null, heading: number) {
 }
 
 function noteWords(position: Position): string | null {
-  const zone = zoneWords(position);
+  const zone = zoneOf(position);
   if (zone) {
     return `Nearest beacon: ${zone}`;
+  }
+  if (position.floor !== null) {
+    return 'The floor is that of the last beacon heard';
   }
   return position.accuracyM > ROUGH_FROM_M
     ? `Your position may be off by ${spokenDistance(position.accuracyM)}`
     : null;
 }
 
-/** `here` is null where the backend could not be asked. */
 export function whereabouts(
   position: Position,
-  here: Here | null,
+  here: Here | NoAnswer,
   heading: number | null,
 ): Whereabouts {
-  const zone = isAtBeacon(position) && zoneWords(position);
+  const zone = isAtBeacon(position) && zoneOf(position);
+  const floor = position.floor !== null && floorWords(position.floor);
+  const place = zone
+    ? [floor, zone].filter(Boolean).join(', ')
+    : [floor, addressWords(here)].filter(Boolean).join('. ');
   const facing =
     heading === null
       ? null
@@ -92,9 +108,11 @@ export function whereabouts(
         ]
           .filter(Boolean)
           .join(', ');
-  return zone
-    ? {place: capitalised(zone), facing, note: null}
-    : {place: addressWords(here), facing, note: noteWords(position)};
+  return {
+    place: capitalised(place),
+    facing,
+    note: zone ? null : noteWords(position),
+  };
 }
 
 export function spokenWhereabouts({place, facing, note}: Whereabouts): string {

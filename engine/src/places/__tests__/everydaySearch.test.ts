@@ -1,4 +1,4 @@
-import {searchSavedPlaces} from '../search';
+import {savedPlaceSearch} from '../search';
 import {directoryOf, east, facility, HERE, ids, place} from './someRecords';
 
 const house = (address: string, metres = 0) =>
@@ -141,11 +141,12 @@ test('access keeps only the places that have it', () => {
 test('saved places are found as the whole city finds them', () => {
   const saved = records.places.map(({id}) => city.place(id));
   for (const q of ['wc', 'markt 5', 'ngi', 'grocer', '']) {
-    expect(ids(searchSavedPlaces(saved, {q, near: HERE}))).toEqual(
+    expect(ids(savedPlaceSearch(saved)({q, near: HERE}).places)).toEqual(
       ids(search(q).places),
     );
   }
-  expect(searchSavedPlaces([], {q: 'wc'})).toEqual([]);
+  expect(savedPlaceSearch(saved)({q: 'wc'}).facilityType).toBe('toilet');
+  expect(savedPlaceSearch([])({q: 'wc'}).places).toEqual([]);
 });
 
 test('the answer tells which facility is meant, by its type or its name', () => {

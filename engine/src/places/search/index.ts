@@ -1,2 +1,2 @@
 // All that the app takes from the engine.
-export * from './searchSavedPlaces';
+export * from './savedPlaceSearch';

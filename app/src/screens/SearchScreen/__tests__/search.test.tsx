@@ -294,3 +294,31 @@ test('a place that was found for its toilet leads to the toilet', async () => {
     /^Toilet, ground floor/,
   );
 });
+
+test('offline a word for a kind leads to the facility, and no match is said too', async () => {
+  const {backend, phone, restart} = await open();
+  await openPlace();
+  backend.network.offline = true;
+  await restart();
+  await press('Search');
+  await type('Search', 'museum');
+  await pass(5000);
+  expect(phone.heard).toContain('No saved places match');
+  await type('Search', 'restroom');
+  await press(/^City Library/);
+  await press('Go');
+  expect(screen.getByRole('radio', {checked: true})).toHaveAccessibleName(
+    /^Toilet/,
+  );
+});
+
+test('a list for where she was is not headed "Nearby" while the next one loads', async () => {
+  const {backend, phone} = await open();
+  await press('Search');
+  backend.network.delayMs = 2000;
+  phone.moveTo(spot(0, 900));
+  await settle();
+  expectGone('Nearby');
+  await pass(2000);
+  expectShown('Nearby');
+});

@@ -1,12 +1,36 @@
 import {screen} from '@testing-library/react-native';
+import {expectGone, expectShown} from '@testing/actions';
 import {CENTRE, spot} from '@testing/fixtures';
 import {openApp, pass, press, settle} from '@testing/openApp';
 
 const stored = {edition: 'blind'};
+const beacon = {
+  ...CENTRE,
+  id: 'uuid:1:5',
+  placeId: 'p1',
+  floor: 1,
+  announceText: 'Reading room',
+};
 
 async function ask() {
   await press('Where am I');
   await pass(1000);
+}
+
+async function askOnTwoStreets() {
+  const app = await openApp({stored});
+  app.backend.answers.nearby = async ({lat}) => ({
+    here: {
+      address: lat > spot(0, 50).lat ? 'Hof 1' : 'Markt 43',
+      street: null,
+      streetPoint: null,
+    },
+    places: [],
+    facilities: [],
+    truncated: false,
+  });
+  await ask();
+  return app;
 }
 
 describe('Where am I', () => {
@@ -48,13 +72,6 @@ describe('Where am I', () => {
   });
 
   test('Indoors it says the floor and the zone, with no connection too', async () => {
-    const beacon = {
-      ...CENTRE,
-      id: 'uuid:1:5',
-      placeId: 'p1',
-      floor: 1,
-      announceText: 'Reading room',
-    };
     const {backend, phone} = await openApp({
       stored,
       at: 'unavailable',
@@ -83,6 +100,58 @@ describe('Where am I', () => {
     expect(phone.heard.at(-1)).toBe(
       'Near 2 Market Street. Facing north, road ahead: Market Street.',
     );
+  });
+
+  test('An address is not given 150 m on, and the right one is said when the network is back', async () => {
+    const {backend, phone} = await askOnTwoStreets();
+    Object.assign(backend.network, {offline: true, delayMs: 3000});
+    phone.moveTo(spot(0, 150));
+    for (let second = 0; second < 40; second++) {
+      await pass(1000);
+      expectGone(/Markt/);
+    }
+    backend.network.offline = false;
+    await pass(20_000);
+    await pass(1000);
+    expect(phone.heard).toEqual([
+      'Near Markt 43. Facing north.',
+      'Needs connection to find the address. Facing north.',
+      'Near Hof 1. Facing north.',
+    ]);
+  });
+
+  test('Repeat on a slow network never gives the last address, and the new one follows', async () => {
+    const {backend, phone} = await askOnTwoStreets();
+    backend.network.delayMs = 5000;
+    phone.moveTo(spot(0, 150));
+    await settle();
+    await press('Repeat');
+    await pass(5000);
+    await pass(1000);
+    expect(phone.heard.slice(1)).toEqual([
+      'Finding the address. Facing north.',
+      'Near Hof 1. Facing north.',
+    ]);
+  });
+
+  test('10 m from a beacon it still says the floor', async () => {
+    const {phone} = await openApp({stored, data: {beacons: [beacon]}});
+    phone.sightBeacon(beacon.id);
+    await pass(8000);
+    phone.moveTo(spot(10, 0));
+    await ask();
+    expect(phone.heard.at(-1)).toMatch(/^Floor 1\. Near 2 Market Street\./);
+  });
+
+  test('Radar, opened again after a while, waits for a new position', async () => {
+    const {phone} = await openApp({stored});
+    await press('Radar');
+    await press(/^Toilet/);
+    await pass(60_000);
+    jest.spyOn(phone.device.position, 'watch').mockReturnValue(() => {});
+    await press('Back');
+    expectShown('Finding your position');
+    expectGone(/40 m/);
   });
 
   test('Denied location is shown and spoken, with a Settings button', async () => {

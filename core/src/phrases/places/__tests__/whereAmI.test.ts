@@ -81,8 +81,14 @@ test('At a beacon it gives the floor and the zone, and no road', () => {
   );
 });
 
-test('A beacon heard from farther off is not taken for where the traveller is', () => {
+test('A beacon heard from farther off gives the floor, but not the zone', () => {
   expect(said({beacon: BEACON, floor: 1}, roadAt(0, 12), 0)).toBe(
-    'Near 2 Markt. Facing north. Nearest beacon: floor 1, Library, reading room.',
+    'Floor 1. Near 2 Markt. Facing north. Nearest beacon: Library, reading room.',
+  );
+});
+
+test('A floor that is only remembered says so, offline too', () => {
+  expect(said({floor: -1}, 'offline', null)).toBe(
+    'Floor minus 1. Needs connection to find the address. The floor is that of the last beacon heard.',
   );
 });
