@@ -1,19 +1,26 @@
 import {z} from 'zod';
 
 import {editionSchema, idSchema, storableTextSchema} from './common';
+import {spotSchema} from './routeRequest';
+
+export const ENTER_A_CONTACT = 'Enter an e-mail address or a phone number';
+
+/** The code of the refusal to delete an account a second time. */
+export const ACCOUNT_DELETED = 'account_deleted';
 
 export const codeRequestSchema = z.object({
   contact: storableTextSchema
     .trim()
-    .min(1, 'Enter an e-mail address or a phone number')
-    .max(254),
+    .min(1, ENTER_A_CONTACT)
+    .max(254, 'That is too long for an e-mail address or a phone number'),
 });
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 export const verifyRequestSchema = codeRequestSchema.extend({
   code: z
     .string()
-    .trim()
+    // As it is dictated, pasted or typed on a Chinese keyboard.
+    .overwrite(code => code.normalize('NFKC').replace(/[^\da-z]/gi, ''))
     .regex(/^\d{6}$/, 'The code has six digits'),
 });
 export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
@@ -54,6 +61,11 @@ export type FavouritesAnswer = z.infer<typeof favouritesAnswerSchema>;
 
 export const feedbackCategories = ['bug', 'data_error', 'suggestion'] as const;
 
+/** Where a traveller could not get through. `name` is what was in the way, such as "the lift". */
+export const feedbackSpotSchema = spotSchema.extend({
+  name: storableTextSchema.max(400).optional(),
+});
+
 export const feedbackRequestSchema = z.object({
   /** Chosen by the sender and kept across retries, so that a retry is stored once. */
   id: z.uuid().optional(),
@@ -63,6 +75,7 @@ export const feedbackRequestSchema = z.object({
     .min(5, 'Write at least 5 characters')
     .max(1000, 'Use at most 1,000 characters'),
   placeId: idSchema.nullish(),
+  spot: feedbackSpotSchema.nullish(),
   appEdition: editionSchema,
 });
 export type FeedbackRequest = z.infer<typeof feedbackRequestSchema>;

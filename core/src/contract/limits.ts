@@ -13,6 +13,7 @@ export const LIMITS = {
   favouritesPerUser: 500,
   /** For one client of one server, unless `NAVMAP_RATE_LIMIT` says otherwise. */
   requestsPerMinute: 1200,
+  tokenUnusedDays: 180,
   codeLifetimeMinutes: 10,
   triesPerCode: 5,
   codesPerContactPerHour: 5,

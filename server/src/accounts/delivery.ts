@@ -11,31 +11,39 @@ export interface DeliverySettings {
   smsUrl?: string;
 }
 
-/** Short of the app's 10 s, so that the traveller hears the real cause. */
-const SEND_TIMEOUT_MS = 4000;
+/** For the whole send, and short of the app's 10 s, so that the traveller hears the real cause. */
+const MAIL_DEADLINE_MS = 8000;
+const SMS_DEADLINE_MS = 4000;
+
+const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 
 const wording = (code: string) =>
   `Your sign-in code is ${code}. It works once, within ${LIMITS.codeLifetimeMinutes} minutes.`;
+
+/** The password and the code leave this machine in clear only where the address says so. */
+export function mailOptions(url: string) {
+  const {hostname, searchParams} = new URL(url);
+  const mayBeInClear =
+    LOOPBACK_HOST.test(hostname) ||
+    searchParams.get('requireTLS') === 'false' ||
+    searchParams.get('ignoreTLS') === 'true';
+  // A socket that waited for a slow server's goodbye would hold up shut-down.
+  return {url, requireTLS: !mayBeInClear, socketCloseTimeout: 0};
+}
 
 function byMail(url: string, mailFrom?: string): SendCode {
   const {username, hostname} = new URL(url);
   const user = decodeURIComponent(username);
   const from = mailFrom ?? (user.includes('@') ? user : `navmap@${hostname}`);
-  const options = {
-    url,
-    dnsTimeout: SEND_TIMEOUT_MS,
-    connectionTimeout: SEND_TIMEOUT_MS,
-    greetingTimeout: SEND_TIMEOUT_MS,
-    socketTimeout: SEND_TIMEOUT_MS,
-  };
   return async (address, code) => {
     // Loaded at the first use, as it would slow every start.
     const {createTransport} = await import('nodemailer');
-    await createTransport(options).sendMail({
+    await createTransport(mailOptions(url)).sendMail({
       from,
       to: {name: '', address},
       subject: 'Your sign-in code',
       text: `${wording(code)}\n\nIf you did not ask for it, ignore this message.\n`,
+      signal: AbortSignal.timeout(MAIL_DEADLINE_MS),
     });
   };
 }
@@ -58,7 +66,7 @@ function bySms(gateway: string): SendCode {
       headers,
       body: JSON.stringify({to, text: wording(code)}),
       redirect: 'manual',
-      signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
+      signal: AbortSignal.timeout(SMS_DEADLINE_MS),
     });
     await answer.body?.cancel();
     if (!answer.ok) {

@@ -1,6 +1,8 @@
 import {randomUUID} from 'node:crypto';
+import {isDeepStrictEqual} from 'node:util';
 
 import type {FeedbackRequest} from '@navmap/core';
+import {v5} from 'uuid';
 
 import type {Database} from '../store/database';
 import {type Quota, spend} from './quota';
@@ -22,23 +24,35 @@ export function saveFeedback(
       await spend(db, quota, 'messages were sent');
     }
     const userId = token && (await holdUser(db, token));
+    const {spot} = feedback;
     const content = {
       category: feedback.category,
       text: feedback.text,
       place_id: feedback.placeId ?? null,
       app_edition: feedback.appEdition,
+      lat: spot?.lat ?? null,
+      lng: spot?.lng ?? null,
+      floor: spot?.floor ?? null,
+      spot_name: spot?.name ?? null,
     };
-    await db
-      .insertInto('feedback')
-      .values({
-        id: feedback.id?.toLowerCase() ?? randomUUID(),
-        user_id: userId ?? null,
-        created_at: new Date().toISOString(),
-        ...content,
-      })
-      // A retry is stored once, with whatever the sender changed in between.
-      .onConflict(clash => clash.column('id').doUpdateSet(content))
-      .execute();
+    /** Gives what is then stored under the id. An earlier message is left as it is. */
+    const insert = (id: string) =>
+      db
+        .insertInto('feedback')
+        .values({
+          id,
+          user_id: userId ?? null,
+          created_at: new Date().toISOString(),
+          ...content,
+        })
+        .onConflict(clash => clash.column('id').doUpdateSet({id}))
+        .returningAll()
+        .executeTakeFirstOrThrow();
+    const stored = await insert(feedback.id?.toLowerCase() ?? randomUUID());
+    // Other words are another message. Its id follows from them, so that its own retry is stored once too.
+    if (!isDeepStrictEqual({...stored}, {...stored, ...content})) {
+      await insert(v5(JSON.stringify(content), stored.id));
+    }
   });
 }
 

@@ -1,10 +1,4 @@
-import {
-  randomBytes,
-  randomInt,
-  randomUUID,
-  scrypt,
-  type ScryptOptions,
-} from 'node:crypto';
+import {randomBytes, randomInt, scrypt, type ScryptOptions} from 'node:crypto';
 import {promisify} from 'node:util';
 
 import {LIMITS} from '@navmap/core';
@@ -17,6 +11,7 @@ import type {Delivery} from './delivery';
 import {sha256} from './hash';
 import {HOUR_MS, type Quota, refund, spend} from './quota';
 import {startSession} from './sessions';
+import {userOf} from './users';
 
 /** The work of Node's default in a quarter of its memory, which each thread of the pool would go on holding. */
 const HASH_COST = {N: 2 ** 12, p: 4};
@@ -151,25 +146,20 @@ export async function verifyCode(
     if (!numDeletedRows) {
       throw deadCode();
     }
-    const user = await db
-      .insertInto('users')
-      .values({
-        id: randomUUID(),
-        contact_hash,
-        created_at: new Date().toISOString(),
-      })
-      .onConflict(clash =>
-        clash.column('contact_hash').doUpdateSet({contact_hash}),
-      )
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    return startSession(db, user.id);
+    return startSession(db, await userOf(db, contact));
   });
 }
 
-export async function forgetExpiredCodesAndQuotas(database: Database) {
+const EXPIRING = [
+  'sign_in_codes',
+  'quotas',
+  'sessions',
+  'deleted_sessions',
+] as const;
+
+export async function forgetExpired(database: Database) {
   const now = new Date().toISOString();
-  for (const table of ['sign_in_codes', 'quotas'] as const) {
+  for (const table of EXPIRING) {
     await database.write(db =>
       db.deleteFrom(table).where('expires_at', '<=', now).execute(),
     );

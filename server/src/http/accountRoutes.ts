@@ -15,7 +15,7 @@ import {hourlyQuotas, requiredToken, security, tokenIn} from './caller';
 import {deliveryChooser} from './deliveryChooser';
 
 export function addSignInRoutes(api: Api, services: Services) {
-  const {database, log} = services;
+  const {database, city, log} = services;
   const deliveryFor = deliveryChooser(services);
 
   api.post(
@@ -29,7 +29,7 @@ export function addSignInRoutes(api: Api, services: Services) {
     },
     async (request, reply) => {
       const order = {
-        contact: readContact(request.body.contact),
+        contact: await readContact(request.body.contact, city.country()),
         delivery: deliveryFor(request),
         clientQuotas: hourlyQuotas(
           services,
@@ -52,9 +52,10 @@ export function addSignInRoutes(api: Api, services: Services) {
         response: answers({200: tokenAnswerSchema}),
       },
     },
-    async ({body}) => ({
-      token: await verifyCode(database, readContact(body.contact), body.code),
-    }),
+    async ({body}) => {
+      const contact = await readContact(body.contact, city.country());
+      return {token: await verifyCode(database, contact, body.code)};
+    },
   );
 
   api.post(

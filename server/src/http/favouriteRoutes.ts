@@ -13,7 +13,7 @@ import {
   listFavourites,
   renameFavourite,
 } from '../accounts/favourites';
-import {findUser, signInNeeded, writeAsUser} from '../accounts/sessions';
+import {readAsUser, writeAsUser} from '../accounts/sessions';
 import {answers, type Api, NO_CONTENT, type Services} from './api';
 import {requiredToken, security} from './caller';
 import {found} from './errors';
@@ -37,16 +37,10 @@ export function addFavouriteRoutes(api: Api, {database, city}: Services) {
         response: answers({200: favouritesAnswerSchema}),
       },
     },
-    request => {
-      const token = requiredToken(request);
-      return database.read(async db => {
-        const userId = await findUser(db, token);
-        if (!userId) {
-          throw signInNeeded();
-        }
-        return {favourites: (await listFavourites(db, userId)).map(named)};
-      });
-    },
+    request =>
+      readAsUser(database, requiredToken(request), async (db, userId) => ({
+        favourites: (await listFavourites(db, userId)).map(named),
+      })),
   );
 
   api.post(

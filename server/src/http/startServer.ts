@@ -1,6 +1,6 @@
 import type {AddressInfo} from 'node:net';
 
-import {forgetExpiredCodesAndQuotas} from '../accounts/signIn';
+import {forgetExpired} from '../accounts/signIn';
 import {watchCity} from '../serving/watchCity';
 import {InputError} from '../InputError';
 import {errorKind, type Log} from '../log';
@@ -63,9 +63,7 @@ export async function startServer(options: ServerOptions) {
     started.push(city.stop);
     started.push(
       // The city's watcher reports a database that is down.
-      repeat(TIDY_EVERY_MS, () =>
-        forgetExpiredCodesAndQuotas(database).catch(() => {}),
-      ),
+      repeat(TIDY_EVERY_MS, () => forgetExpired(database).catch(() => {})),
     );
 
     const api = await buildApi({settings, database, city, log, print}, options);

@@ -14,6 +14,8 @@ const POLL_MS = 500;
 export interface LiveCity {
   /** Ask once for each request, so that its answer comes from one version. */
   current(): City;
+  /** Null where it is not known, as before the first import. */
+  country(): string | null;
   databaseIsUp(): boolean;
   stop(): Promise<void>;
 }
@@ -85,6 +87,7 @@ export async function watchCity(services: Services): Promise<LiveCity> {
       }
       return city;
     },
+    country: () => city?.info.country ?? null,
     databaseIsUp: () => databaseIsUp && !database.writeFault(),
     async stop() {
       await stopLooking();

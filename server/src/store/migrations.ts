@@ -1,3 +1,4 @@
+import {LIMITS} from '@navmap/core';
 import {
   type ColumnDefinitionBuilder,
   type Kysely,
@@ -122,12 +123,30 @@ async function addSpotToFeedback({schema}: Kysely<Tables>) {
   }
 }
 
+async function letSessionsLapse({schema}: Kysely<Tables>) {
+  // When a stored token was last used is not known, so its time starts now.
+  const expiry = new Date();
+  expiry.setUTCDate(expiry.getUTCDate() + LIMITS.tokenUnusedDays);
+  await schema
+    .alterTable('sessions')
+    .addColumn('expires_at', 'text', column =>
+      column.notNull().defaultTo(expiry.toISOString()),
+    )
+    .execute();
+  await schema
+    .createTable('deleted_sessions')
+    .addColumn('token_hash', 'text', key)
+    .addColumn('expires_at', 'text', required)
+    .execute();
+}
+
 /** A released migration is never edited: a change is a new entry. */
 const migrations = (bytesType: BytesType): Record<string, Migration> => ({
   '001-city': {up: db => createCityTables(db, bytesType)},
   '002-accounts': {up: createAccountTables},
   '003-sources': {up: keepSources},
   '004-feedback-spot': {up: addSpotToFeedback},
+  '005-lapsing-sessions': {up: letSessionsLapse},
 });
 
 export async function migrate(db: Kysely<Tables>, bytesType: BytesType) {

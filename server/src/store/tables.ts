@@ -21,7 +21,14 @@ export interface Tables {
     content: Uint8Array | ArrayBuffer;
   };
   users: {id: string; contact_hash: string; created_at: string};
-  sessions: {token_hash: string; user_id: string; created_at: string};
+  sessions: {
+    token_hash: string;
+    user_id: string;
+    created_at: string;
+    expires_at: string;
+  };
+  /** The tokens of deleted accounts, to tell a repeated deletion from one that a lapsed token could not make. */
+  deleted_sessions: {token_hash: string; expires_at: string};
   sign_in_codes: {
     contact_hash: string;
     salt: string;

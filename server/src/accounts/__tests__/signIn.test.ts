@@ -12,7 +12,7 @@ import {
 import {deliveryChooser} from '../../http/deliveryChooser';
 import {readSettings} from '../../settings';
 import {readContact} from '../contact';
-import {forgetExpiredCodesAndQuotas} from '../signIn';
+import {forgetExpired} from '../signIn';
 
 test.each([
   [' Ada@Example.ORG ', 'ada@example.org'],
@@ -21,15 +21,34 @@ test.each([
   ['+49 (0) 241 123-456', '+49241123456'],
   ['0049 241/123.456', '+49241123456'],
   ['\u202a+49\u00a0241\u2011123456\u202c', '+49241123456'],
-  ['138 0013 8000', '13800138000'],
-])('"%s" is the contact %s', (typed, address) => {
-  expect(readContact(typed).address).toBe(address);
+  ['0241 123456', '+49241123456'],
+  ['+49 0241 123456', '+49241123456'],
+  ['(0049) 241 123456', '+49241123456'],
+  ['(0049) 0151 23456789', '+4915123456789'],
+  ['49 151 23456789', '+4915123456789'],
+  ['+41 44 668 18 00', '+41446681800'],
+  ['+999 123456', '+999123456'],
+])('in Germany, "%s" is the contact %s', async (typed, address) => {
+  expect(await readContact(typed, 'DE')).toMatchObject({address});
+});
+
+test.each([
+  ['CN', '138 0013 8000', '+8613800138000'],
+  ['IT', '02 3661 8300', '+390236618300'],
+  ['IT', '393 123 4567', '+393931234567'],
+  ['IN', '91234 56789', '+919123456789'],
+  ['US', '(0049) 241 123456', '+49241123456'],
+  [null, '0241 123456', '0241123456'],
+])('in the country %s, "%s" is %s', async (country, typed, address) => {
+  expect(await readContact(typed, country)).toMatchObject({address});
 });
 
 test.each(['ada', '12', 'a@example.org,b@example.org', 'Ada <a@example.org>'])(
   '"%s" is no contact',
-  typed => {
-    expect(() => readContact(typed)).toThrow('Enter an e-mail address');
+  async typed => {
+    await expect(readContact(typed, 'DE')).rejects.toThrow(
+      'Enter an e-mail address',
+    );
   },
 );
 
@@ -230,6 +249,52 @@ describeOnEachDatabase('signing in', engine => {
     expect(await rows('users')).toHaveLength(before + 1);
   });
 
+  test('a code may be typed in two halves', async () => {
+    await ask('halves@example.org');
+    const code = api.lastCode().replace(/.../, '$& ');
+    expect((await verify('halves@example.org', code)).status).toBe(200);
+  });
+
+  test('a token lapses after 180 days unused, and a read or a write renews it', async () => {
+    const [idle, reader, writer] = [
+      await api.signIn(),
+      await api.signIn(),
+      await api.signIn(),
+    ];
+    const read = async token =>
+      (await api.call('GET /favourites', {token})).status;
+    minutesLater(179 * 24 * 60);
+    expect(await read(reader)).toBe(200);
+    await api.call('POST /feedback', {
+      token: writer,
+      body: {category: 'bug', text: 'It broke', appEdition: 'blind'},
+    });
+    minutesLater(24 * 60);
+    expect(await Promise.all([idle, reader, writer].map(read))).toEqual([
+      401, 200, 200,
+    ]);
+    expect((await api.call('DELETE /account', {token: idle})).body.code).toBe(
+      'sign_in_needed',
+    );
+    minutesLater(30 * 24 * 60);
+    await forgetExpired(store.database);
+    expect(await rows('sessions')).toHaveLength(2);
+  });
+
+  test('a repeated deletion is told that the account is gone, on any of its phones', async () => {
+    const token = await api.signIn('twice@example.org');
+    const other = await api.signIn('twice@example.org');
+    await api.call('DELETE /account', {token});
+    const anew = await api.signIn('twice@example.org');
+    for (const again of [token, other]) {
+      expect(await api.call('DELETE /account', {token: again})).toMatchObject({
+        status: 401,
+        body: {code: 'account_deleted'},
+      });
+    }
+    expect((await api.call('GET /favourites', {token: anew})).status).toBe(200);
+  });
+
   test('signing out revokes that token alone', async () => {
     const token = await api.signIn('two@example.org');
     const other = await api.signIn('two@example.org');
@@ -256,10 +321,10 @@ describeOnEachDatabase('signing in', engine => {
 
   test('codes and counts are forgotten once they expire, and not before', async () => {
     await ask('tidy@example.org');
-    await forgetExpiredCodesAndQuotas(store.database);
+    await forgetExpired(store.database);
     expect(await rows('sign_in_codes')).not.toEqual([]);
     minutesLater(48 * 60);
-    await forgetExpiredCodesAndQuotas(store.database);
+    await forgetExpired(store.database);
     expect([await rows('sign_in_codes'), await rows('quotas')]).toEqual([
       [],
       [],

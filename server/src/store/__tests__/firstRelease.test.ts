@@ -124,6 +124,44 @@ describeOnEachDatabase('a database of the first release', engine => {
   });
 });
 
+describeOnEachDatabase("the first release's accounts by phone", engine => {
+  const tokens = JSON.parse(String(fixture('phoneTokens.json')))[engine];
+  let location, call, signIn;
+  beforeAll(async () => {
+    location = await restore(engine, 'phones');
+    ({call, signIn} = await serve(location, {count: 1}));
+  });
+  const list = async token =>
+    (await call('GET /favourites', {token})).body.favourites;
+
+  test('four of one number become its oldest, with their places, feedback and tokens', async () => {
+    const [{userId}] = await list(tokens[0]);
+    expect(await list(tokens[1])).toMatchObject([{label: 'Books'}]);
+    const joined = await list(await signIn('+49 241 123456'));
+    expect(joined).toMatchObject(
+      ['Bread', 'Books', 'Shoes'].map(label => ({label, userId})),
+    );
+    for (const token of [...tokens.slice(0, 4), await signIn('0241/123456')]) {
+      expect(await list(token)).toEqual(joined);
+    }
+    const feedback = await listFeedback(await open(location));
+    expect(feedback.map(row => row.userId === userId)).toEqual([
+      true,
+      true,
+      true,
+      true,
+      false,
+    ]);
+  });
+
+  test("one made without a country code is reached with the city's, and not with another", async () => {
+    const before = await list(tokens[4]);
+    expect(before).toMatchObject([{label: 'Not hers'}]);
+    expect(await list(await signIn('+43 241 654321'))).toEqual([]);
+    expect(await list(await signIn('+49 241 654321'))).toEqual(before);
+  });
+});
+
 test("the first import after the update is checked against the old city, and keeps the team's records", async () => {
   const location = await restore('SQLite');
   const database = await open(location);
