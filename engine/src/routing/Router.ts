@@ -84,7 +84,7 @@ export class Router {
     const {origin, profile} = request;
     const [terms, demands] = this.termsOf(request);
     const footing = new Footing(network, priced[profile], demands);
-    const start = findStart(footing, origin);
+    const start = findStart(footing, origin, terms.spots);
     if (start && start !== 'barred') {
       return new Trip(footing, start, terms);
     }

@@ -1,6 +1,7 @@
 import type {LatLng, Spot} from '@navmap/core';
 
 import {metresBetween, type XY} from '../../geometry/plane';
+import {metresToLine} from '../../geometry/sightlines';
 import {isOnFloor} from '../../pack/floors';
 import {NO_LINE, wayOf} from '../../pack/network';
 import {anchorAt} from '../search/anchors';
@@ -27,6 +28,18 @@ export interface BlockedSpot extends XY {
 
 export const isOnSpotsFloor = (spot: BlockedSpot, floor: number | null) =>
   spot.floor === null || spot.floor === (floor ?? 0);
+
+/** The first of the spots that a straight line passes. */
+export const spotOn = (
+  spots: BlockedSpot[],
+  a: XY,
+  b: XY,
+  floor: number | null,
+) =>
+  spots.find(
+    spot =>
+      isOnSpotsFloor(spot, floor) && metresToLine(spot, a, b) <= SPOT_RADIUS_M,
+  );
 
 export const blockedSpot = (
   network: IndexedNetwork,

@@ -2,6 +2,7 @@ import type {RouteRequest} from '@navmap/core';
 
 import {metresBetween, type XY} from '../../geometry/plane';
 import {onPlane} from '../search/IndexedNetwork';
+import {spotOn, type BlockedSpot} from './blocks';
 import type {Footing} from './Footing';
 import {joinDoor} from './joinDoor';
 import {joinStart, onOwnSide, type Start} from './joinStart';
@@ -19,6 +20,7 @@ function leaveByDoor(
   footing: Footing,
   from: XY,
   buildings: number[],
+  spots: BlockedSpot[],
 ): Start | null {
   const {network, reach, tariff} = footing;
   const doors = network.doors
@@ -39,7 +41,7 @@ function leaveByDoor(
         kind: 'mapped',
         isKnownAccessible: at.node.wheelchair === 'yes',
       },
-      end => reach.leadsOut([end]),
+      end => reach.leadsOut([end]) && !spotOn(spots, at, end.anchor, at.floor),
     );
     if (typeof approach !== 'string') {
       return {
@@ -58,6 +60,7 @@ function leaveByDoor(
 export function findStart(
   footing: Footing,
   origin: RouteRequest['origin'],
+  spots: BlockedSpot[] = [],
 ): Start | 'barred' | null {
   const {network, reach} = footing;
   const {obstacles} = network;
@@ -72,10 +75,16 @@ export function findStart(
     (floor ?? 0) < 0 ? [] : around.filter(shape => obstacles.isBuilding(shape));
   const isIndoors = buildings.length > 0;
 
-  const beside = joinStart(footing, from, floor, {
-    from: around,
-    withinM: isIndoors ? POOR_FIX_M : Infinity,
-  });
+  const beside = joinStart(
+    footing,
+    from,
+    floor,
+    {
+      from: around,
+      withinM: isIndoors ? POOR_FIX_M : Infinity,
+    },
+    spots,
+  );
   if (beside === 'barred' && !isIndoors) {
     return beside;
   }
@@ -98,7 +107,7 @@ export function findStart(
         .map(shape => ({shape, metres: obstacles.metresToWall(shape, from)}))
         .sort((a, b) => a.metres - b.metres)
         .map(({shape}) => shape);
-  const byDoor = leaveByDoor(footing, from, own);
+  const byDoor = leaveByDoor(footing, from, own, spots);
   if (byDoor || own.length === 0) {
     return byDoor ?? start;
   }
@@ -106,10 +115,16 @@ export function findStart(
   for (const walls of isIndoors
     ? [own, obstacles.buildingsNear(from, YARD_M)]
     : [own]) {
-    const outside = joinStart(footing, from, floor, {
-      from: [...around, ...walls],
-      withinM: Infinity,
-    });
+    const outside = joinStart(
+      footing,
+      from,
+      floor,
+      {
+        from: [...around, ...walls],
+        withinM: Infinity,
+      },
+      spots,
+    );
     if (outside && outside !== 'barred' && reach.leadsOut(outside.ends)) {
       return {...outside, leaves: 'building'};
     }

@@ -1,10 +1,11 @@
 import type {WayOut} from '../../geometry/ObstacleMap';
-import {bearingBetween, type XY} from '../../geometry/plane';
+import {bearingBetween, metresBetween, type XY} from '../../geometry/plane';
 import {leftOf, skewDeg} from '../../geometry/sightlines';
 import {isFlight, isStreet, type Way} from '../../pack/facts';
 import {isOnFloor} from '../../pack/floors';
 import type {End} from '../search/anchors';
 import type {IndexedNetwork} from '../search/IndexedNetwork';
+import {spotOn, type BlockedSpot} from './blocks';
 import type {Footing} from './Footing';
 import {linesNear, offsetM, type NearbyLine} from './lines';
 import {findLink, HALF_WIDTH_M, type Link} from './links';
@@ -30,6 +31,9 @@ const HANDICAP_M = {
 const OTHER_LEVEL_REACH_M = 12;
 /** A way is plainly the one that she stands on where a link is twice as long as the way is far, and this much more. */
 const PLAINLY_ON_M = {path: 12, road: 30};
+
+/** Someone this near to a blocked spot stands at it, and may move off. From farther, she is not led up to it. */
+const AT_SPOT_M = 8;
 
 /** Where a traveller joins the network. */
 export interface Start {
@@ -130,9 +134,14 @@ export function joinStart(
   from: XY,
   floor: number | null,
   wayOut: WayOut,
+  spots: BlockedSpot[],
 ): Start | 'barred' | null {
   const {network} = footing;
   const handicapM = handicapsFor(footing, from, floor);
+
+  const spotsAhead = spots.filter(
+    spot => metresBetween(from, spot) > AT_SPOT_M,
+  );
 
   function isInTheWay(line: NearbyLine, target: NearbyLine): boolean {
     if (isFlight(line.way) || !footing.isUsable(line)) {
@@ -158,7 +167,9 @@ export function joinStart(
       sideKnownFromM: SIDE_KNOWN_FROM_M,
       handicapM,
       mayEndAt: (line, to) =>
-        line.metres < SIDE_KNOWN_FROM_M || footing.isEnteredAt(line, to, floor),
+        (line.metres < SIDE_KNOWN_FROM_M ||
+          footing.isEnteredAt(line, to, floor)) &&
+        !spotOn(spotsAhead, from, to, floor),
       isInTheWay,
     });
     if (link && link.score <= radiusM) {
