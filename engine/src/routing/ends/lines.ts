@@ -3,7 +3,13 @@ import {closestOn, metresBetween, type XY} from '../../geometry/plane';
 import {sideOf} from '../../geometry/sightlines';
 import {isStreet, wayAcross, type Way} from '../../pack/facts';
 import {wayOf} from '../../pack/network';
-import {anchorAt, shapePoint, type Anchor, type End} from '../search/anchors';
+import {
+  anchorAt,
+  SAME_NODE_M,
+  shapePoint,
+  type Anchor,
+  type End,
+} from '../search/anchors';
 import {arcsFrom, type IndexedNetwork} from '../search/IndexedNetwork';
 import type {Tariff} from '../search/Tariff';
 
@@ -82,8 +88,10 @@ export function endsAt(
   at: XY,
   isSideKnown: boolean,
 ): End[] {
-  const {edge, way, shape} = line;
-  const anchor = anchorAt(network.graph, edge, shape, at);
+  const {edge, way, shape, a, b} = line;
+  // So that the path, which leaves out a bend this near, stays on the way.
+  const bend = [a, b].find(end => metresBetween(end, at) <= SAME_NODE_M);
+  const anchor = anchorAt(network.graph, edge, shape, bend ?? at);
   const ends: End[] = tariff.isUsable(edge)
     ? [{anchor, across: null, cost: 0}]
     : [];

@@ -6,7 +6,7 @@ import {
   metresBetweenLines,
   towards,
 } from '../../geometry/sightlines';
-import {isStreet} from '../../pack/facts';
+import {isFlight, isStreet} from '../../pack/facts';
 import {isOnFloor, nearestFloor} from '../../pack/floors';
 import type {IndexedNetwork} from '../search/IndexedNetwork';
 import type {NearbyLine} from './lines';
@@ -83,7 +83,8 @@ function sightFrom({obstacles}: IndexedNetwork, search: LinkSearch) {
     const metres = metresBetween(from, to);
     return (
       line.metres < metres &&
-      line.edge !== target.edge &&
+      // A link to the foot of a flight must not run down it.
+      (line.edge !== target.edge || isFlight(line.way)) &&
       metresBetweenLines(from, towards(to, from, LANDING_M), line.a, line.b) <
         HALF_WIDTH_M &&
       isOnFloor(line.way, floorOf(target)) &&

@@ -106,12 +106,38 @@ class ShapeList {
   }
 }
 
+/** What is left of the multipolygons that the extract's edge has cut open, as it does most rivers. */
+function clippedRings({ways, areas, relations}: OsmExtract) {
+  const whole = new Set(
+    areas.filter(({id}) => id[0] === 'r').map(({id}) => id),
+  );
+  const tagsOfMember = new Map(
+    relations
+      .filter(
+        ({id, tags}) =>
+          tags.type === 'multipolygon' &&
+          !whole.has(`r${id}`) &&
+          (hasWalls(tags) || isImpassableLine(tags)),
+      )
+      .flatMap(({members, tags}) =>
+        members
+          .filter(({type}) => type === 'way')
+          .map(({id}) => [id, tags] as const),
+      ),
+  );
+  return ways
+    .filter(({id}) => tagsOfMember.has(id))
+    .map(({id, nodes}) => ({nodes, tags: tagsOfMember.get(id)!}));
+}
+
 export function buildObstacles(
-  {ways, areas}: OsmExtract,
+  extract: OsmExtract,
   draft: Draft,
   steps: SteppedArea[],
 ): Obstacles {
+  const {ways, areas} = extract;
   const shapes = new ShapeList(draft);
+  clippedRings(extract).forEach(({nodes, tags}) => shapes.addLine(nodes, tags));
   for (const {id, outer, inner, tags} of areas) {
     const rings = () => [...outer, ...inner].map(shapes.cornersOf);
     if (hasWalls(tags)) {

@@ -40,6 +40,8 @@ export function slimForNetwork(extract: OsmExtract): OsmExtract {
     }
     way.tags = own;
   }
-  extract.relations = [];
+  extract.relations = extract.relations.filter(
+    ({tags}) => tags.type === 'multipolygon',
+  );
   return extract;
 }
