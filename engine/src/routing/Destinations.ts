@@ -35,8 +35,8 @@ const doorOf = (place: Place, entrance: Entrance): Target => ({
 
 /** The city's doors and facilities, each with its place. */
 export class Destinations {
-  private readonly places: Map<string, Place>;
-  private readonly facilities: Map<string, Facility>;
+  private readonly places = new Map<string, Place>();
+  private readonly facilities = new Map<string, Facility>();
   private readonly ownerOf = new Map<string, string>();
   private readonly byPlace: Map<string, Entrance[]>;
   private readonly doors: PointIndex<Entrance>;
@@ -44,10 +44,8 @@ export class Destinations {
   private readonly facilityIndex: PointIndex<Facility>;
 
   constructor({places, entrances, facilities}: CityRecords) {
-    this.places = new Map(places.map(place => [place.id, place]));
-    this.facilities = new Map(
-      facilities.map(facility => [facility.id, facility]),
-    );
+    places.forEach(place => this.places.set(place.id, place));
+    facilities.forEach(facility => this.facilities.set(facility.id, facility));
     const doors = entrances.filter(({placeId}) => this.places.has(placeId));
     doors
       .toReversed()

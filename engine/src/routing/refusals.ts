@@ -12,12 +12,14 @@ import {onPlane} from './search/IndexedNetwork';
 import type {PricedNetwork} from './search/PricedNetwork';
 import type {Terms, Trip} from './Trip';
 
-export const refusal = <Code extends RouteRefusal['code']>(code: Code) => ({
+export const refusal = <Code extends RouteRefusal['code'], Details = object>(
+  code: Code,
+  details = {} as Details,
+) => ({
   code,
   message: REFUSAL_WORDS[code],
+  ...details,
 });
-
-const NO_OFFERS = {otherEntrances: [], alternative: null};
 
 function cutOffStart(
   footing: Footing,
@@ -36,15 +38,14 @@ function cutOffStart(
 
 /** For a traveller who can get onto no path. */
 export function refuseStart(footing: Footing, terms: Terms): RouteRefusal {
-  const cause = cutOffStart(footing, terms);
+  const offers = {
+    cause: cutOffStart(footing, terms),
+    otherEntrances: [],
+    alternative: null,
+  };
   return terms.profile === 'wheelchair'
-    ? {
-        ...refusal('no_step_free_route'),
-        cause,
-        ...NO_OFFERS,
-        canGoAnyway: false,
-      }
-    : {...refusal('no_mapped_path'), cause, ...NO_OFFERS};
+    ? refusal('no_step_free_route', {canGoAnyway: false, ...offers})
+    : refusal('no_mapped_path', offers);
 }
 
 function alternativeTo(
@@ -126,8 +127,8 @@ export function refuse(
     (isAboutSteps || target.facility) && !isCutOff
       ? alternativeTo(trip, destinations, onFoot, target)
       : null;
-  const offers = {...(cause && {cause}), otherEntrances, alternative};
+  const offers = {cause, otherEntrances, alternative};
   return isAboutSteps
-    ? {...refusal('no_step_free_route'), ...offers, canGoAnyway}
-    : {...refusal('no_mapped_path'), ...offers};
+    ? refusal('no_step_free_route', {canGoAnyway, ...offers})
+    : refusal('no_mapped_path', offers);
 }

@@ -26,7 +26,8 @@ export interface Rules {
 
 export function costBy<Facts>(rules: Rule<Facts>[], facts: Facts): number {
   let sum = 0;
-  for (const [, cost, when] of rules) {
+  for (let i = 0; i < rules.length; i++) {
+    const {1: cost, 2: when} = rules[i];
     sum += when(facts) ? cost : 0;
   }
   return sum;

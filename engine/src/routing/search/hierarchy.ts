@@ -95,11 +95,12 @@ export function* buildHierarchy(graph: Graph): Steps<Hierarchy> {
   );
   const linkTo = new Uint32Array(firstLink[order.length]);
   for (let rank = 0; rank < order.length; rank++) {
-    const links = neighbours[order[rank]].map(vertex => rankOf[vertex]);
-    linkTo.set(
-      links.sort((a, b) => a - b),
-      firstLink[rank],
-    );
+    const own = neighbours[order[rank]];
+    const links = linkTo.subarray(firstLink[rank], firstLink[rank + 1]);
+    for (let i = 0; i < own.length; i++) {
+      links[i] = rankOf[own[i]];
+    }
+    links.sort();
     if (rank % 10_000 === 0) {
       yield;
     }
