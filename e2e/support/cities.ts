@@ -12,7 +12,10 @@ const FILES = {
 type City = keyof typeof FILES;
 
 /** `cityUrl` imports and serves a real city the first time that a worker asks for it, and skips the test without its files. */
-export const test = base.extend<object, {cityUrl: (city: City) => Promise<string>}>({
+export const test = base.extend<
+  object,
+  {cityUrl: (city: City) => Promise<string>}
+>({
   cityUrl: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
