@@ -10,7 +10,7 @@ import type {CityRecords} from '@navmap/engine';
 import {dormantRecords} from '../import/team/dormantRecords';
 import {type CityParts, recordsOf} from '../store/parts';
 import {hasRunOut} from '../transit/calendar';
-import type {Timetable} from '../transit/timetable';
+import type {LeftOut, Timetable} from '../transit/timetable';
 
 const counted = (count: number, one: string, many = `${one}s`) =>
   `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
@@ -50,6 +50,12 @@ function describeRecords(records: CityRecords): string[] {
 const describeTimetable = ({stops, lines, trips, lastDay}: Timetable) =>
   `${counted(stops.length, 'bus stop')}, ${counted(lines.length, 'line')}, ${counted(trips.length, 'trip')}, until ${lastDay}`;
 
+const describeLeftOut = ({rows, first}: LeftOut) =>
+  [
+    `${counted(rows, 'row')} of the timetable left out, in whole or in part. The first faults:`,
+    ...first,
+  ].join('\n    ');
+
 /** The closing count: what travellers now get, the team's corrections included. */
 export function summarise(parts: CityParts): string {
   const {map, timetable, choices} = parts;
@@ -57,6 +63,7 @@ export function summarise(parts: CityParts): string {
     `${choices?.name ?? map?.info.name ?? 'The city'} now has:`,
     ...(map ? describeRecords(recordsOf(map, parts)) : []),
     ...(timetable ? [describeTimetable(timetable)] : []),
+    ...(timetable?.leftOut ? [describeLeftOut(timetable.leftOut)] : []),
   ].join('\n  ');
 }
 

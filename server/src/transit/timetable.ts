@@ -1,4 +1,4 @@
-import type {BusStop} from '@navmap/core';
+import type {Access, BusStop} from '@navmap/core';
 
 /** A date as GTFS writes it: 20250608. */
 export type DayNumber = number;
@@ -20,8 +20,17 @@ export interface Frequency {
   exact: boolean;
 }
 
+export interface Line {
+  id: string;
+  name: string;
+  agencyId?: string;
+  /** Its `route_type`. */
+  type?: number;
+}
+
 export interface Trip {
   id: string;
+  access?: Access;
   line: number;
   direction: number;
   service: number;
@@ -40,14 +49,30 @@ export interface Calls {
   arrivalS: Uint32Array;
   departureS: Uint32Array;
   headsign: Uint32Array;
+  /** Its `pickup_type`. */
+  pickup?: Uint8Array;
 }
 
-export interface TimetableStop extends Omit<BusStop, 'distanceM'> {
+export const NO_PICKUP = 1;
+
+export interface TimetableStop extends Omit<
+  BusStop,
+  'distanceM' | 'placeId' | 'access'
+> {
+  access?: Access;
+  stationId?: string;
   /** The calls at which a traveller can get on. */
   boardings: Uint32Array;
 }
 
-/** The buses of a GTFS feed. Records refer to each other by index. */
+/** What an import found faulty. */
+export interface LeftOut {
+  rows: number;
+  /** The first faults, each with its table, row and column. */
+  first: string[];
+}
+
+/** The buses of a GTFS feed. Records refer to each other by index. One that navmap 0.1.0 stored lacks the optional facts. */
 export interface Timetable {
   timeZone: string;
   /** The last day with any service, as an ISO date. */
@@ -55,11 +80,12 @@ export interface Timetable {
   /** How far into its service day the latest bus runs. */
   latestS: number;
   stops: TimetableStop[];
-  lines: {id: string; name: string}[];
+  lines: Line[];
   headsigns: string[];
   services: Service[];
   trips: Trip[];
   calls: Calls;
+  leftOut?: LeftOut;
 }
 
 /** Reads `8:05:00` or `25:10:00`. Spreadsheets drop the seconds, so they may be left out. */

@@ -1,20 +1,24 @@
+import {readFile, stat} from 'node:fs/promises';
 import path from 'node:path';
 import {crc32} from 'node:zlib';
-import {type Entry, openPromise, type ZipFile} from 'yauzl';
+import {type Entry, fromBufferPromise, type ZipFile} from 'yauzl';
 
 import {InputError} from '../../InputError';
 import {megabytes} from '../osm/read/limits';
 import {readTable} from '../table/readTable';
-import type {Row} from '../table/Row';
+import {quoted, type Row} from '../table/Row';
+import {Faults, Refusal} from './Faults';
 
 const MAX_ZIP_BYTES = 512 * 1024 * 1024;
 const MAX_UNPACKED_BYTES = 1024 * 1024 * 1024;
 const MAX_ENTRIES = 1000;
 /** A byte-order mark and a line end. */
 const BLANK_FILE_BYTES = 5;
+/** The record that closes a zip. Its last two bytes give the length of a comment that follows. */
+const END_RECORD = {mark: 'PK\x05\x06', bytes: 22};
 
 /** The tables that are read, each with a column that its header must have. */
-const KEY_COLUMNS = {
+export const KEY_COLUMNS = {
   agency: 'agency_timezone',
   routes: 'route_id',
   stops: 'stop_id',
@@ -24,7 +28,7 @@ const KEY_COLUMNS = {
   calendar_dates: 'service_id',
   frequencies: 'trip_id',
 };
-type TableName = keyof typeof KEY_COLUMNS;
+export type TableName = keyof typeof KEY_COLUMNS;
 
 /** In whatever folder of the zip. */
 function tableIn({fileName}: Entry): TableName | undefined {
@@ -34,8 +38,42 @@ function tableIn({fileName}: Entry): TableName | undefined {
     : undefined;
 }
 
+function limit(name: string, subject: string, bytes: number, maxBytes: number) {
+  if (bytes > maxBytes) {
+    throw new Refusal(
+      `${name}: ${subject} ${megabytes(bytes)}, and the limit is ${megabytes(maxBytes)}. Use a feed of this city alone.`,
+    );
+  }
+}
+
+/** Some web servers send a page after the zip, and yauzl refuses that. */
+function upToZipEnd(bytes: Buffer): Buffer {
+  const start = bytes.lastIndexOf(END_RECORD.mark);
+  const end = start + END_RECORD.bytes;
+  return start >= 0 && end <= bytes.length
+    ? bytes.subarray(0, end + bytes.readUInt16LE(end - 2))
+    : bytes;
+}
+
+async function openZip(file: string, name: string): Promise<ZipFile> {
+  function unreadable(error: Error): never {
+    throw new InputError(
+      `${name}: The file cannot be read (${error.message}).`,
+    );
+  }
+  const {size} = await stat(file).catch(unreadable);
+  limit(name, 'The file is', size, MAX_ZIP_BYTES);
+  const bytes = await readFile(file).catch(unreadable);
+  return fromBufferPromise(upToZipEnd(bytes)).catch(() => {
+    throw new InputError(
+      `${name}: The file is not a zip archive, or is cut off.`,
+    );
+  });
+}
+
 /** The tables in a GTFS zip. */
 export class FeedArchive {
+  readonly faults = new Faults();
   private readonly entries = new Map<TableName, Entry>();
 
   private constructor(
@@ -43,30 +81,19 @@ export class FeedArchive {
     private readonly zip: ZipFile,
   ) {}
 
-  static async use<T>(file: string, read: (feed: FeedArchive) => Promise<T>) {
+  static async open(file: string): Promise<FeedArchive> {
     const name = path.basename(file);
-    const zip = await openPromise(file, {autoClose: false}).catch(error => {
-      throw new InputError(
-        error.code
-          ? `${name}: The file cannot be read (${error.message}).`
-          : `${name}: The file is not a zip archive, or is cut off.`,
-      );
-    });
-    try {
-      const feed = new FeedArchive(name, zip);
-      await feed.list().catch(error => feed.damaged(error));
-      return await read(feed);
-    } finally {
-      zip.close();
-    }
+    const feed = new FeedArchive(name, await openZip(file, name));
+    await feed.list().catch(error => feed.damaged(error));
+    return feed;
   }
 
   private async list(): Promise<void> {
-    this.limit('The file is', this.zip.fileSize, MAX_ZIP_BYTES);
     if (this.zip.entryCount > MAX_ENTRIES) {
       this.fail(`It holds more than ${MAX_ENTRIES} files.`);
     }
     let unpackedBytes = 0;
+    let innerZip: string | undefined;
     for await (const entry of this.zip.eachEntry()) {
       const table = tableIn(entry);
       if (table) {
@@ -75,18 +102,17 @@ export class FeedArchive {
         }
         this.entries.set(table, entry);
         unpackedBytes += entry.uncompressedSize;
+      } else if (/\.zip$/i.test(entry.fileName)) {
+        innerZip ??= entry.fileName;
       }
     }
-    // yauzl stops at an entry that unpacks to more than it declares.
-    this.limit('Its tables unpack to', unpackedBytes, MAX_UNPACKED_BYTES);
-  }
-
-  private limit(subject: string, bytes: number, maxBytes: number): void {
-    if (bytes > maxBytes) {
+    if (innerZip && !this.entries.has('stop_times')) {
       this.fail(
-        `${subject} ${megabytes(bytes)}, and the limit is ${megabytes(maxBytes)}. Use a feed of this city alone.`,
+        `It holds another zip, ${quoted(innerZip)}. Unpack it, and import the one with the buses.`,
       );
     }
+    // yauzl stops at an entry that unpacks to more than it declares.
+    limit(this.name, 'Its tables unpack to', unpackedBytes, MAX_UNPACKED_BYTES);
   }
 
   private damaged(error: Error): never {
@@ -112,7 +138,19 @@ export class FeedArchive {
   }
 
   fail(cause: string): never {
-    throw new InputError(`${this.name}: ${cause}`);
+    throw new Refusal(`${this.name}: ${cause}`);
+  }
+
+  /** Fails for what the faulty rows add up to, and quotes the first of them. */
+  refuse(cause: string): never {
+    this.fail([cause, ...(this.faults.leftOut?.first ?? [])].join('\n  '));
+  }
+
+  refuseExcess(table: TableName, rows: number): void {
+    const excess = this.faults.excessIn(table, rows);
+    if (excess) {
+      this.refuse(excess);
+    }
   }
 
   /** Agencies ship tables that they do not use as files with nothing in them. */
@@ -120,15 +158,25 @@ export class FeedArchive {
     return (this.entries.get(table)?.uncompressedSize ?? 0) > BLANK_FILE_BYTES;
   }
 
-  async read(table: TableName, onRow: (row: Row) => void): Promise<void> {
+  /** Passes over each row in which `onRow` finds a fault. Gives the number of rows. */
+  async read(table: TableName, onRow: (row: Row) => void): Promise<number> {
     const entry =
       this.entries.get(table) ??
       this.fail(`It has no ${table}.txt, so it is not a whole GTFS feed.`);
+    let rows = 0;
     await readTable(
       `${this.name}, ${table}.txt`,
       this.unpack(entry),
       {keyColumn: KEY_COLUMNS[table]},
-      onRow,
+      row => {
+        rows++;
+        this.faults.attempt(table, () => onRow(row));
+      },
+      fault => {
+        rows++;
+        this.faults.add(table, fault);
+      },
     );
+    return rows;
   }
 }

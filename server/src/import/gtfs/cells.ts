@@ -1,8 +1,11 @@
+import type {Access} from '@navmap/core';
 import {DateTime} from 'luxon';
 
 import {DAY_S} from '../../transit/calendar';
 import {type DayNumber, parseClock} from '../../transit/timetable';
 import type {Row} from '../table/Row';
+import {KNOCK_ON} from './Faults';
+import {type FeedArchive, KEY_COLUMNS, type TableName} from './FeedArchive';
 
 const LONGEST_SERVICE_DAY_S = 7 * DAY_S;
 
@@ -25,20 +28,57 @@ export function dayIn(row: Row, column: string): DayNumber {
 export const optionIn = (row: Row, column: string, highest: number) =>
   row.cell(column) ? row.integer(column, 0, highest) : 0;
 
-/** The row's id, which no earlier row may have. */
-export function newId(row: Row, column: string, seen: Map<string, unknown>) {
-  const id = row.required(column);
-  return seen.has(id) ? row.reject(column, 'is in an earlier row too.') : id;
+/** A value that GTFS lacks says nothing, as 0 does. */
+export const accessIn = (row: Row, column: string): Access | undefined =>
+  ([undefined, 'yes', 'no'] as const)[
+    Number(row.cell(column).replace(',', '.'))
+  ];
+
+/** Undefined stands for a row that was left out. */
+export type ById<T> = Map<string, T | undefined>;
+
+export const wholeRow = (row: Row) =>
+  JSON.stringify(row.header.names.map(name => row.cell(name)));
+
+/** Reads a table whose rows each have an id. A row that stands twice is read once. */
+export async function readById<T>(
+  feed: FeedArchive,
+  table: TableName,
+  read: (row: Row, id: string) => T,
+): Promise<ById<T>> {
+  const column = KEY_COLUMNS[table];
+  const records: ById<T> = new Map();
+  const seen = new Map<string, string>();
+  const rows = await feed.read(table, row => {
+    const id = row.required(column);
+    if (!seen.has(id)) {
+      seen.set(id, wholeRow(row));
+      records.set(
+        id,
+        feed.faults.attempt(table, () => read(row, id)),
+      );
+    } else if (seen.get(id) !== wholeRow(row)) {
+      // There is no telling which of the two is right.
+      records.set(id, undefined);
+      row.reject(column, 'is in an earlier row too, with other values.');
+    }
+  });
+  feed.refuseExcess(table, rows);
+  return records;
 }
 
 /** What the row refers to in another table. */
 export function lookUp<T>(
   row: Row,
   column: string,
-  known: Map<string, T>,
+  known: ById<T>,
   table: string,
 ): T {
-  const found = known.get(row.required(column));
+  const id = row.required(column);
+  const found = known.get(id);
+  if (found === undefined && known.has(id)) {
+    throw KNOCK_ON;
+  }
   return found === undefined
     ? row.reject(column, `is not in ${table}.`)
     : found;

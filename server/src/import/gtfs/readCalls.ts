@@ -1,16 +1,15 @@
-import {distanceM} from '@navmap/core';
-
 import {Numbering} from '../Numbering';
 import type {Header, Row} from '../table/Row';
-import {clockIn, lookUp, optionIn} from './cells';
+import {type ById, clockIn, lookUp, optionIn} from './cells';
+import {BLANK, completeTimes} from './completeTimes';
+import {KNOCK_ON} from './Faults';
 import type {FeedArchive} from './FeedArchive';
 import type {FeedStop, FeedStops} from './readStops';
 import type {FeedTrip} from './readTrips';
 
+const TABLE = 'stop_times';
 const MAX_CALLS = 12_000_000;
 const MAX_SEQUENCE = 2 ** 32 - 1;
-const BLANK = 2 ** 32 - 1;
-const NO_PICKUP = 1;
 const PICKUP_TYPES_UP_TO = 3;
 
 // prettier-ignore
@@ -20,74 +19,6 @@ type Columns = Record<(typeof COLUMNS)[number], Uint32Array>;
 const eachColumn = (make: (name: keyof Columns) => Uint32Array) =>
   Object.fromEntries(COLUMNS.map(name => [name, make(name)])) as Columns;
 
-/** The bus rows of stop_times.txt, by trip and then in order, with every time filled in. */
-export async function readCalls(
-  feed: FeedArchive,
-  feedTrips: Map<string, FeedTrip | null>,
-  feedStops: FeedStops,
-) {
-  const trips = new Numbering<FeedTrip>();
-  const stopRows = new Numbering<Row>();
-  const headsigns = new Numbering<string>();
-  let read = eachColumn(() => new Uint32Array(1024));
-  let count = 0;
-  let header: Header | undefined;
-
-  await feed.read('stop_times', row => {
-    const trip = lookUp(row, 'trip_id', feedTrips, 'trips.txt');
-    // A ride on demand has a window of time in place of a timetable.
-    if (!trip || row.cell('start_pickup_drop_off_window')) {
-      return;
-    }
-    if (count === MAX_CALLS) {
-      feed.fail(`It has more than ${MAX_CALLS} bus stop times, the limit.`);
-    }
-    if (count === read.trip.length) {
-      read = eachColumn(name => {
-        const grown = new Uint32Array(2 * count);
-        grown.set(read[name]);
-        return grown;
-      });
-    }
-    const [arrivalS, departureS] = timesIn(row);
-    header = row.header;
-    read.trip[count] = trips.indexOf(trip);
-    read.stop[count] = stopRows.indexOf(feedStops.rowOf(row));
-    read.sequence[count] = row.integer('stop_sequence', 0, MAX_SEQUENCE);
-    read.arrivalS[count] = arrivalS;
-    read.departureS[count] = departureS;
-    read.headsign[count] = headsigns.indexOf(
-      row.text('stop_headsign') || trip.headsign,
-    );
-    read.pickup[count] = Number(
-      optionIn(row, 'pickup_type', PICKUP_TYPES_UP_TO) !== NO_PICKUP,
-    );
-    read.row[count++] = row.number;
-  });
-  if (!header) {
-    feed.fail('It has no bus trips. Trams, trains and ferries are not read.');
-  }
-
-  const order = new Uint32Array(count)
-    .map((_, i) => i)
-    .sort(
-      (a, b) =>
-        read.trip[a] - read.trip[b] || read.sequence[a] - read.sequence[b],
-    );
-  const calls = eachColumn(name => order.map(i => read[name][i]));
-  const stops = stopRows.values.map(feedStops.stopIn);
-  let endCall = 0;
-  const spans = trips.values.map((trip, index) => {
-    const firstCall = endCall;
-    while (calls.trip[endCall] === index) {
-      endCall++;
-    }
-    completeTimes(calls, firstCall, endCall, stops, header!);
-    return {...trip, firstCall, endCall};
-  });
-  return {calls, stops, trips: spans, headsigns};
-}
-
 /** Where one of the two is given, it stands for both. */
 function timesIn(row: Row): [arrivalS: number, departureS: number] {
   const [arrivalS, departureS] = ['arrival_time', 'departure_time'].map(
@@ -96,60 +27,144 @@ function timesIn(row: Row): [arrivalS: number, departureS: number] {
   return [arrivalS ?? departureS ?? BLANK, departureS ?? arrivalS ?? BLANK];
 }
 
-function completeTimes(
-  calls: Columns,
-  firstCall: number,
-  endCall: number,
-  stops: FeedStop[],
-  header: Header,
-): void {
-  const {arrivalS, departureS, sequence} = calls;
-  let timed = firstCall;
-  for (let call = firstCall; call < endCall; call++) {
-    const fail = (column: string, cause: string) => {
-      throw header.fault(column, cause, calls.row[call]);
-    };
-    if (call > firstCall && sequence[call] === sequence[call - 1]) {
-      fail('stop_sequence', `The trip has number ${sequence[call]} twice.`);
+/** The bus rows that can be read, as they stand in the file. */
+async function readRows(
+  feed: FeedArchive,
+  feedTrips: ById<FeedTrip | null>,
+  feedStops: FeedStops,
+) {
+  const trips = new Numbering<FeedTrip>();
+  const stops = new Numbering<FeedStop>();
+  const headsigns = new Numbering<string>();
+  const withGaps = new Set<FeedTrip>();
+  let read = eachColumn(() => new Uint32Array(1024));
+  let count = 0;
+  let otherRows = 0;
+  let header: Header | undefined;
+
+  function add(row: Row, trip: FeedTrip) {
+    if (count === read.trip.length) {
+      read = eachColumn(name => {
+        const grown = new Uint32Array(2 * count);
+        grown.set(read[name]);
+        return grown;
+      });
     }
-    if (arrivalS[call] === BLANK) {
-      if (call === firstCall || call === endCall - 1) {
-        fail('arrival_time', "A trip's first and last stops need a time.");
-      }
-      continue;
-    }
-    if (departureS[call] < arrivalS[call]) {
-      fail('departure_time', 'It is before arrival_time.');
-    }
-    if (call > firstCall && arrivalS[call] < departureS[timed]) {
-      fail(
-        'arrival_time',
-        'It is before the bus leaves an earlier stop. After midnight, count on from 24:00:00.',
-      );
-    }
-    if (call > timed + 1) {
-      interpolate(calls, timed, call, stops);
-    }
-    timed = call;
+    header = row.header;
+    [read.arrivalS[count], read.departureS[count]] = timesIn(row);
+    read.sequence[count] = row.integer('stop_sequence', 0, MAX_SEQUENCE);
+    read.pickup[count] = optionIn(row, 'pickup_type', PICKUP_TYPES_UP_TO);
+    read.stop[count] = stops.indexOf(feedStops.stopOf(row));
+    read.trip[count] = trips.indexOf(trip);
+    read.headsign[count] = headsigns.indexOf(
+      feed.faults.text(TABLE, row, 'stop_headsign') || trip.headsign,
+    );
+    return (read.row[count++] = row.number);
   }
+
+  const rows = await feed.read(TABLE, row => {
+    const trip = lookUp(row, 'trip_id', feedTrips, 'trips.txt');
+    // A ride on demand has a window of time in place of a timetable.
+    if (!trip || row.cell('start_pickup_drop_off_window')) {
+      otherRows++;
+    } else if (count === MAX_CALLS) {
+      feed.fail(`It has more than ${MAX_CALLS} bus stop times, the limit.`);
+    } else if (!feed.faults.attempt(TABLE, () => add(row, trip))) {
+      withGaps.add(trip);
+    }
+  });
+  const busRows = rows - otherRows;
+  return {read, count, busRows, header, trips, stops, headsigns, withGaps};
 }
 
-/** Shares the time between two timed calls among the stops in between, by distance. */
-function interpolate(
-  {stop, arrivalS, departureS}: Columns,
-  from: number,
-  to: number,
-  stops: FeedStop[],
-): void {
-  const travelledM = [0];
-  for (let call = from; call < to; call++) {
-    const legM = distanceM(stops[stop[call]], stops[stop[call + 1]]);
-    travelledM.push(travelledM.at(-1)! + legM);
+/** The usable bus rows of stop_times.txt, by trip and then in order, with every time filled in. */
+export async function readCalls(
+  feed: FeedArchive,
+  feedTrips: ById<FeedTrip | null>,
+  feedStops: FeedStops,
+) {
+  const {faults} = feed;
+  const {read, count, header, withGaps, ...found} = await readRows(
+    feed,
+    feedTrips,
+    feedStops,
+  );
+  const fault = (call: number, column: string, cause: string) =>
+    header!.fault(column, cause, read.row[call]);
+  const isRepeat = (call: number, at: number, own: number[]) =>
+    at > 0 &&
+    COLUMNS.every(
+      name => name === 'row' || read[name][call] === read[name][own[at - 1]],
+    );
+  const isTimed = (call: number) => read.arrivalS[call] !== BLANK;
+
+  /** None where its times cannot be trusted. */
+  function usableCalls(trip: FeedTrip, all: number[]): number[] {
+    const [first, last] = [all.findIndex(isTimed), all.findLastIndex(isTimed)];
+    const own = all.slice(first, last + 1);
+    if (own.length < all.length) {
+      const untimed = all[first === 0 ? last + 1 : 0];
+      const cause = "A trip's first and last stops need a time.";
+      faults.add(
+        TABLE,
+        fault(untimed, 'arrival_time', cause),
+        all.length - own.length,
+      );
+      withGaps.add(trip);
+    }
+    function checked() {
+      // Its runs are timed from its first stop, which may be the one that is lost.
+      if (trip.frequencies && withGaps.has(trip)) {
+        throw KNOCK_ON;
+      }
+      completeTimes(read, own, found.stops.values, fault);
+      return own;
+    }
+    return own.length > 1
+      ? (faults.attempt(TABLE, checked, own.length) ?? [])
+      : [];
   }
-  const secondsPerMetre =
-    (arrivalS[to] - departureS[from]) / (travelledM.at(-1) || 1);
-  for (let call = from + 1; call < to; call++) {
-    arrivalS[call] = departureS[call] =
-      departureS[from] + Math.round(travelledM[call - from] * secondsPerMetre);
+
+  const order = new Uint32Array(count)
+    .map((_, i) => i)
+    .sort(
+      (a, b) =>
+        read.trip[a] - read.trip[b] || read.sequence[a] - read.sequence[b],
+    );
+  let next = 0;
+  let endCall = 0;
+  const trips = found.trips.values.flatMap((trip, index) => {
+    const all = [];
+    while (next < count && read.trip[order[next]] === index) {
+      all.push(order[next++]);
+    }
+    const own = usableCalls(
+      trip,
+      all.filter((...each) => !isRepeat(...each)),
+    );
+    const firstCall = endCall;
+    // What is kept closes up over what is not.
+    order.set(own, firstCall);
+    endCall += own.length;
+    return own.length > 0
+      ? {...trip, firstCall, endCall, hasGaps: withGaps.has(trip)}
+      : [];
+  });
+  feed.refuseExcess('stops', feedStops.countCalledAt());
+  feed.refuseExcess(TABLE, found.busRows);
+  if (trips.length === 0) {
+    feed.refuse(
+      faults.leftOut
+        ? 'None of its bus trips can be used.'
+        : 'It has no bus trips. Trams, trains and ferries are not read.',
+    );
   }
+
+  const calls = eachColumn(name =>
+    order.subarray(0, endCall).map(i => read[name][i]),
+  );
+  trips.forEach((trip, index) =>
+    calls.trip.fill(index, trip.firstCall, trip.endCall),
+  );
+  return {calls, trips, stops: found.stops.values, headsigns: found.headsigns};
 }

@@ -1,38 +1,73 @@
-import type {LatLng} from '@navmap/core';
-
+import type {TimetableStop} from '../../transit/timetable';
 import type {Row} from '../table/Row';
-import {lookUp, newId} from './cells';
+import {accessIn, lookUp, readById} from './cells';
+import {KNOCK_ON} from './Faults';
 import type {FeedArchive} from './FeedArchive';
 
-export interface FeedStop extends LatLng {
-  id: string;
-  name: string;
-}
+export type FeedStop = Omit<
+  TimetableStop,
+  'lineNames' | 'headsigns' | 'boardings'
+>;
 
 /** A row is checked only when a bus calls at it: gates and stairs in a station have no name or position. */
 export async function readStops(feed: FeedArchive) {
-  const rows = new Map<string, Row>();
-  await feed.read('stops', row => rows.set(newId(row, 'stop_id', rows), row));
-  return {
-    rowOf: (call: Row) => lookUp(call, 'stop_id', rows, 'stops.txt'),
+  const {faults} = feed;
+  const rows = await readById(feed, 'stops', row => row);
+  const stops = new Map<Row, FeedStop | undefined>();
 
-    stopIn(row: Row): FeedStop {
-      // What a platform leaves blank, its station may say.
-      const station = rows.get(row.cell('parent_station')) ?? row;
-      const named = row.cell('stop_name') ? row : station;
-      const placed = row.cell('stop_lat') ? row : station;
-      const name = named.text('stop_name') || row.required('stop_name');
-      const platform = row.text('platform_code');
-      return {
-        id: row.cell('stop_id'),
-        name:
-          platform && !name.endsWith(` ${platform}`)
-            ? `${name}, platform ${platform}`
-            : name,
-        lat: placed.latitude('stop_lat'),
-        lng: placed.longitude('stop_lon'),
-      };
+  function stopIn(row: Row): FeedStop {
+    // What a platform leaves blank, its station may say.
+    const station = rows.get(row.cell('parent_station'));
+    const giving = (column: string) =>
+      row.cell(column) ? row : (station ?? row);
+    const lat = giving('stop_lat').latitude('stop_lat');
+    const lng = giving('stop_lat').longitude('stop_lon');
+    const id = row.cell('stop_id');
+    const named = giving('stop_name');
+    const platform = faults.text('stops', row, 'platform_code');
+    const withPlatform = (name: string) =>
+      platform && !name.endsWith(` ${platform}`)
+        ? `${name}, platform ${platform}`
+        : name;
+    const name = faults.attempt(
+      'stops',
+      () => named.text('stop_name') || row.required('stop_name'),
+    );
+    const spokenName = faults.text(
+      'stops',
+      row.cell('tts_stop_name') ? row : named,
+      'tts_stop_name',
+    );
+    const access =
+      accessIn(row, 'wheelchair_boarding') ??
+      (station && accessIn(station, 'wheelchair_boarding'));
+    return {
+      id,
+      name: withPlatform(name ?? `Stop ${id}`),
+      lat,
+      lng,
+      ...(spokenName && {spokenName: withPlatform(spokenName)}),
+      ...(access && {access}),
+      ...(station && {stationId: station.cell('stop_id')}),
+    };
+  }
+
+  return {
+    stopOf(call: Row): FeedStop {
+      const row = lookUp(call, 'stop_id', rows, 'stops.txt');
+      if (!stops.has(row)) {
+        stops.set(
+          row,
+          faults.attempt('stops', () => stopIn(row)),
+        );
+      }
+      const stop = stops.get(row);
+      if (!stop) {
+        throw KNOCK_ON;
+      }
+      return stop;
     },
+    countCalledAt: () => stops.size,
   };
 }
 export type FeedStops = Awaited<ReturnType<typeof readStops>>;

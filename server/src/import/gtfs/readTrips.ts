@@ -1,8 +1,17 @@
-import type {Frequency, Service, Timetable} from '../../transit/timetable';
-import {clockIn, lookUp, newId, optionIn} from './cells';
-import type {FeedArchive} from './FeedArchive';
+import type {Access} from '@navmap/core';
 
-type Line = Timetable['lines'][number];
+import type {Frequency, Line, Service} from '../../transit/timetable';
+import type {Row} from '../table/Row';
+import {
+  accessIn,
+  type ById,
+  clockIn,
+  lookUp,
+  optionIn,
+  readById,
+  wholeRow,
+} from './cells';
+import type {FeedArchive} from './FeedArchive';
 
 export interface FeedTrip {
   id: string;
@@ -10,6 +19,7 @@ export interface FeedTrip {
   direction: number;
   service: Service;
   headsign: string;
+  access?: Access;
   frequencies?: Frequency[];
 }
 
@@ -18,58 +28,74 @@ const isBus = (type: number) =>
   type === 3 || type === 11 || [2, 7, 8].includes(Math.floor(type / 100));
 
 /** Null stands for a line that is not a bus. */
-async function readLines(feed: FeedArchive) {
-  const lines = new Map<string, Line | null>();
-  await feed.read('routes', row => {
-    const id = newId(row, 'route_id', lines);
-    const name =
-      row.text('route_short_name') || row.text('route_long_name') || id;
-    lines.set(
-      id,
-      isBus(row.integer('route_type', 0, 9999)) ? {id, name} : null,
-    );
+const readLines = (feed: FeedArchive, onlyAgencyId: string) =>
+  readById(feed, 'routes', (row, id): Line | null => {
+    const type = row.integer('route_type', 0, 9999);
+    if (!isBus(type)) {
+      return null;
+    }
+    const text = (column: string) => feed.faults.text('routes', row, column);
+    const name = text('route_short_name') || text('route_long_name') || id;
+    const agencyId = row.cell('agency_id') || onlyAgencyId;
+    return {id, name, type, ...(agencyId && {agencyId})};
   });
-  return lines;
+
+function frequencyIn(row: Row): Frequency {
+  const startS = clockIn(row, 'start_time');
+  const endS = clockIn(row, 'end_time');
+  if (endS < startS) {
+    row.reject('end_time', 'is before start_time.');
+  }
+  return {
+    startS,
+    endS,
+    headwayS: row.integer('headway_secs', 1, 1_000_000),
+    exact: optionIn(row, 'exact_times', 1) === 1,
+  };
+}
+
+async function addFrequencies(feed: FeedArchive, trips: ById<FeedTrip | null>) {
+  const seen = new Set<string>();
+  const rows = await feed.read('frequencies', row => {
+    const trip = lookUp(row, 'trip_id', trips, 'trips.txt');
+    if (trip && !seen.has(wholeRow(row))) {
+      seen.add(wholeRow(row));
+      trip.frequencies ??= [];
+      trip.frequencies.push(frequencyIn(row));
+    }
+  });
+  feed.refuseExcess('frequencies', rows);
+  // Its stop times are only a pattern, and would be taken for a bus.
+  for (const [id, trip] of trips) {
+    if (trip?.frequencies?.length === 0) {
+      trips.set(id, undefined);
+    }
+  }
 }
 
 /** Null stands for a trip that is not by bus. */
 export async function readTrips(
   feed: FeedArchive,
-  services: Map<string, Service>,
+  services: ById<Service>,
+  onlyAgencyId: string,
 ) {
-  const lines = await readLines(feed);
-  const trips = new Map<string, FeedTrip | null>();
-  await feed.read('trips', row => {
-    const id = newId(row, 'trip_id', trips);
+  const lines = await readLines(feed, onlyAgencyId);
+  const trips = await readById(feed, 'trips', (row, id): FeedTrip | null => {
     const line = lookUp(row, 'route_id', lines, 'routes.txt');
-    trips.set(
-      id,
+    const access = accessIn(row, 'wheelchair_accessible');
+    return (
       line && {
         id,
         line,
         direction: optionIn(row, 'direction_id', 1),
         service: lookUp(row, 'service_id', services, 'either calendar'),
-        headsign: row.text('trip_headsign'),
-      },
+        headsign: feed.faults.text('trips', row, 'trip_headsign'),
+        ...(access && {access}),
+      }
     );
   });
   if (feed.has('frequencies')) {
-    await feed.read('frequencies', row => {
-      const trip = lookUp(row, 'trip_id', trips, 'trips.txt');
-      if (trip) {
-        const startS = clockIn(row, 'start_time');
-        const endS = clockIn(row, 'end_time');
-        if (endS < startS) {
-          row.reject('end_time', 'is before start_time.');
-        }
-        (trip.frequencies ??= []).push({
-          startS,
-          endS,
-          headwayS: row.integer('headway_secs', 1, 1_000_000),
-          exact: optionIn(row, 'exact_times', 1) === 1,
-        });
-      }
-    });
+    await addFrequencies(feed, trips);
   }
   return trips;
 }

@@ -26,12 +26,20 @@ export interface TableShape {
   aliases?: Record<string, string>;
 }
 
-/** Reads a CSV as a spreadsheet saves it, and hands over each row below the header that is not empty. */
+function refuse(fault: InputError): never {
+  throw fault;
+}
+
+/**
+ * Reads a CSV as a spreadsheet saves it, and hands over each row below the header that is not empty.
+ * A row whose cells cannot be told apart goes to `onBrokenRow`.
+ */
 export async function readTable(
   file: string,
   content: AsyncIterable<Buffer>,
   shape: TableShape,
   onRow: (row: Row) => void,
+  onBrokenRow: (fault: InputError) => void = refuse,
 ): Promise<void> {
   const chunks = content[Symbol.asyncIterator]();
   const opening = await take(chunks, HEADER_WITHIN_BYTES);
@@ -39,17 +47,24 @@ export async function readTable(
   checkNames(header);
 
   let number = header.rowNumber;
+  function readRow(raw: string[] | CsvError) {
+    number += 1;
+    if (raw instanceof CsvError) {
+      return onBrokenRow(quotingFault(header, raw, number));
+    }
+    const cells = raw.map(cell => cell.trim());
+    const stray = strayCell(header, cells, number);
+    if (stray) {
+      onBrokenRow(stray);
+    } else if (cells.some(Boolean)) {
+      onRow(new Row(header, number, cells));
+    }
+  }
   const sink = new Writable({
     objectMode: true,
-    write(raw: string[], _encoding, done) {
+    write(raw, _encoding, done) {
       try {
-        number += 1;
-        const cells = raw.map(cell => cell.trim());
-        if (cells.some(Boolean)) {
-          const row = new Row(header, number, cells);
-          checkCells(row, cells);
-          onRow(row);
-        }
+        readRow(raw);
         done();
       } catch (error) {
         done(error as Error);
@@ -60,9 +75,34 @@ export async function readTable(
     yield opening;
     yield* {[Symbol.asyncIterator]: () => chunks};
   }
-  const parser = parse({...CSV, delimiter, from: header.rowNumber + 1});
+  const skippedLines = new Set<unknown>();
+  const parser = parse({
+    ...CSV,
+    delimiter,
+    from: header.rowNumber + 1,
+    skip_records_with_error: true,
+    on_skip(error) {
+      // After any other fault, there is no telling where the row ends.
+      if (
+        error?.code !== 'INVALID_OPENING_QUOTE' ||
+        Number(error.records) < header.rowNumber
+      ) {
+        throw error;
+      }
+      if (!skippedLines.has(error.lines)) {
+        skippedLines.add(error.lines);
+        parser.push(error);
+      }
+    },
+  });
   await pipeline(whole, parser, sink).catch(error => {
-    throw error instanceof CsvError ? quotingFault(header, error) : error;
+    throw error instanceof CsvError
+      ? quotingFault(
+          header,
+          error,
+          Number(error.records) + skippedLines.size + 1,
+        )
+      : error;
   });
 }
 
@@ -111,23 +151,28 @@ function checkNames(header: Header): void {
   });
 }
 
-function checkCells(row: Row, cells: string[]): void {
-  const stray = cells.findIndex((cell, i) => cell && !row.header.names[i]);
-  if (stray >= 0) {
-    row.fail(
-      columnLetter(stray),
-      `${quoted(cells[stray])} is under no heading. If a value holds the separator, as a decimal comma may, put it in double quotes.`,
-    );
-  }
+function strayCell(header: Header, cells: string[], row: number) {
+  const stray = cells.findIndex((cell, i) => cell && !header.names[i]);
+  return stray < 0
+    ? undefined
+    : header.fault(
+        columnLetter(stray),
+        `${quoted(cells[stray])} is under no heading. If a value holds the separator, as a decimal comma may, put it in double quotes.`,
+        row,
+      );
 }
 
-function quotingFault(header: Header, error: CsvError): InputError {
+function quotingFault(
+  header: Header,
+  error: CsvError,
+  row: number,
+): InputError {
   const index = Number(error.index);
   return header.fault(
     header.names[index] || columnLetter(index),
     error.code === 'INVALID_OPENING_QUOTE'
       ? 'A value that holds a double quote must be put in double quotes, with its own doubled.'
       : 'A double quote is not closed where the value ends, or the file is cut off.',
-    Number(error.records) + 1,
+    row,
   );
 }

@@ -53,6 +53,10 @@ describe('GTFS as agencies publish it', () => {
       ],
     ],
     [
+      'with every row twice',
+      (name, text) => [name, text.replace(/\n.+/g, '$&$&')],
+    ],
+    [
       'with columns in another order',
       (name, text) => [
         name,
@@ -87,6 +91,13 @@ describe('GTFS as agencies publish it', () => {
     await expectRefusal(
       withOptions('2'),
       'trips.txt, row 2, column direction_id',
+    );
+  });
+
+  test('a page that a web server added after the zip is passed over', async () => {
+    const page = Buffer.from('<html>Thank you</html>'.repeat(5000));
+    expect(await readZip(Buffer.concat([await zipOf(TABLES), page]))).toEqual(
+      await tinyFeed(),
     );
   });
 
@@ -169,18 +180,6 @@ describe('a wrong feed', () => {
       'agency.txt, row 2, column agency_timezone: "Berlin" is not a time zone',
     ],
     [
-      {'stops.txt': stops('B,Bridge,121.4,31.2')},
-      'stops.txt, row 3, column stop_lat: "121.4" is not between -90 and 90. Are latitude and longitude swapped?',
-    ],
-    [
-      {'stops.txt': stops('A,Again,50,6')},
-      'stops.txt, row 3, column stop_id: "A" is in an earlier row',
-    ],
-    [
-      {'stops.txt': Buffer.from(stops('B,Brücke,50,6'), 'latin1')},
-      'stops.txt, row 3, column stop_name: "Br\uFFFDcke" is garbled',
-    ],
-    [
       {'stops.txt': stops('B,"Bridge,50,6')},
       'stops.txt, row 3, column stop_name: A double quote is not closed',
     ],
@@ -231,6 +230,11 @@ describe('a wrong feed', () => {
     ]) {
       await expectRefusal(readZip(bytes), 'not a zip archive, or is cut off');
     }
+  });
+
+  test('a zip inside a zip is named', async () => {
+    const outer = await zipOf({'bus/gtfs.zip': await zipOf(TABLES)}, false);
+    await expectRefusal(readZip(outer), 'It holds another zip, "bus/gtfs.zip"');
   });
 
   test('a changed byte is caught by the checksum', async () => {
