@@ -28,6 +28,12 @@ const environmentSchema = z.object({
   NAVMAP_MAIL_FROM: z.string().includes('@', 'must hold an address').optional(),
   NAVMAP_SMS_URL: url(/^https?$/, 'https://sms.example.org/send'),
   NAVMAP_GTFS_RT_URL: z.string().optional(),
+  NAVMAP_GTFS_RT_HEADER: z.string().optional(),
+  NAVMAP_GTFS_RT_INTERVAL: z
+    .string()
+    .regex(/^[1-9]\d{0,2}$/, 'must be a whole number of seconds from 1 to 999')
+    .transform(seconds => Number(seconds) * 1000)
+    .optional(),
   NAVMAP_RATE_LIMIT: z
     .string()
     .regex(/^\d+$/, 'must be a whole number of requests a minute, or 0')
@@ -60,6 +66,8 @@ export function readSettings(environment: NodeJS.ProcessEnv) {
     mailFrom: data.NAVMAP_MAIL_FROM,
     smsUrl: data.NAVMAP_SMS_URL,
     busFeedUrl: data.NAVMAP_GTFS_RT_URL,
+    busFeedHeader: data.NAVMAP_GTFS_RT_HEADER,
+    busFeedPollMs: data.NAVMAP_GTFS_RT_INTERVAL,
     rateLimit: data.NAVMAP_RATE_LIMIT,
     trustedProxies: data.NAVMAP_TRUST_PROXY,
   };

@@ -19,6 +19,8 @@ test.each([
   ['NAVMAP_SMTP_URL', 'smtp://team:secret%@mail.example.org'],
   ['NAVMAP_SMS_URL', 'ftp://secret.example.org'],
   ['NAVMAP_MAIL_FROM', 'secret'],
+  ['NAVMAP_GTFS_RT_INTERVAL', '0'],
+  ['NAVMAP_GTFS_RT_INTERVAL', '30000'],
   ['NAVMAP_RATE_LIMIT', '-1'],
   ['NAVMAP_TRUST_PROXY', 'true'],
   ['NAVMAP_TRUST_PROXY', '0.0.0.0/0'],

@@ -57,7 +57,10 @@ export async function startServer(options: ServerOptions) {
   try {
     const database = await openDatabase({...settings, dataDir});
     started.push(database.close);
-    const busFeed = watchBusFeed(settings.busFeedUrl, log);
+    const busFeed = watchBusFeed(settings.busFeedUrl, log, {
+      header: settings.busFeedHeader,
+      pollMs: settings.busFeedPollMs,
+    });
     started.push(busFeed.stop);
     const city = await watchCity({...options, database, busFeed});
     started.push(city.stop);

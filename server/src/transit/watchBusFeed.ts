@@ -4,10 +4,13 @@ import {InputError} from '../InputError';
 import {errorKind, type Log} from '../log';
 import {repeat} from '../repeat';
 import type {FeedReports} from './decodeFeed';
+import {downloadFeed, parseHeader} from './downloadFeed';
+import {FeedFault} from './FeedFault';
 
 const POLL_MS = 10_000;
 const TIME_OUT_MS = 8_000;
-const MAX_FEED_BYTES = 32 * 1024 * 1024;
+/** So that one wrong `Retry-After` cannot silence the feed for good. */
+const LONGEST_PAUSE_MS = 3600_000;
 
 export interface FeedState {
   status: ArrivalsAnswer['feed'];
@@ -25,11 +28,19 @@ interface Source {
   url: URL;
   /** Undefined until the first poll ends. */
   answering?: boolean;
+  /** The operator asked not to be called before then. */
+  pausedUntil?: number;
   bytes?: Buffer;
   reports?: FeedReports;
 }
 
-class FeedFault extends Error {}
+interface FeedOptions {
+  /** `Name: value`, sent to each address. */
+  header?: string;
+  pollMs?: number;
+  timeOutMs?: number;
+  now?: () => number;
+}
 
 function parseAddresses(setting = ''): URL[] {
   // A comma may also be part of an address, as in `?routes=1,2`.
@@ -45,27 +56,9 @@ function parseAddresses(setting = ''): URL[] {
   });
 }
 
-async function download(url: URL, signal: AbortSignal): Promise<Buffer> {
-  const response = await fetch(url, {signal});
-  if (!response.ok) {
-    await response.body?.cancel();
-    throw new FeedFault(`status ${response.status}`);
-  }
-  const chunks: Uint8Array[] = [];
-  let bytes = 0;
-  for await (const chunk of response.body ?? []) {
-    bytes += chunk.length;
-    if (bytes > MAX_FEED_BYTES) {
-      throw new FeedFault(`larger than ${MAX_FEED_BYTES / 2 ** 20} MB`);
-    }
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks);
-}
-
 function stateOf(sources: Source[]): FeedState {
   const reports = sources.flatMap(source => source.reports ?? []);
-  // Times come from trip updates, so the feed is of use while they arrive.
+  // It is of use while trip updates arrive, whatever the other addresses do.
   const isUp =
     sources.every(source => source.answering) ||
     sources.some(source => source.answering && source.reports?.trips.length);
@@ -77,8 +70,10 @@ function stateOf(sources: Source[]): FeedState {
 export function watchBusFeed(
   setting: string | undefined,
   log: Log,
-  {now = Date.now, pollMs = POLL_MS, timeOutMs = TIME_OUT_MS} = {},
+  options: FeedOptions = {},
 ): BusFeed {
+  const {now = Date.now, pollMs = POLL_MS, timeOutMs = TIME_OUT_MS} = options;
+  const headers = parseHeader(options.header);
   const sources: Source[] = parseAddresses(setting).map(url => ({url}));
   const downloads = new Set<AbortController>();
   let state = stateOf(sources);
@@ -91,7 +86,12 @@ export function watchBusFeed(
       timeOutMs,
     );
     downloads.add(request);
-    const bytes = await download(source.url, request.signal).finally(() => {
+    const bytes = await downloadFeed(
+      source.url,
+      headers,
+      request.signal,
+      now,
+    ).finally(() => {
       clearTimeout(timer);
       downloads.delete(request);
     });
@@ -101,8 +101,10 @@ export function watchBusFeed(
       const {decodeFeed} = await import('./decodeFeed');
       try {
         source.reports = decodeFeed(bytes, now() / 1000);
-      } catch {
-        throw new FeedFault('the answer is not GTFS-Realtime');
+      } catch (error) {
+        throw error instanceof FeedFault
+          ? error
+          : new FeedFault('the answer is not GTFS-Realtime');
       }
       source.bytes = bytes;
     }
@@ -124,6 +126,9 @@ export function watchBusFeed(
         log(`${name} is down: ${cause}. Travellers get the timetable.`);
       }
       source.answering = false;
+      if (error instanceof FeedFault && error.pauseMs > 0) {
+        source.pausedUntil = now() + Math.min(error.pauseMs, LONGEST_PAUSE_MS);
+      }
     }
     state = stateOf(sources);
   }
@@ -132,7 +137,7 @@ export function watchBusFeed(
     const first = poll(source, index);
     const stop = repeat(pollMs, async () => {
       await first;
-      if (!stopped) {
+      if (!stopped && now() >= (source.pausedUntil ?? 0)) {
         await poll(source, index);
       }
     });
