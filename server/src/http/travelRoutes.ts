@@ -38,7 +38,7 @@ export function addTravelRoutes(api: Api, city: LiveCity) {
         response: answers({200: busStopsAnswerSchema}),
       },
     },
-    ({query}) => ({stops: city.current().buses.stopsNear(query)}),
+    ({query}) => city.current().buses.stopsNear(query),
   );
 
   api.get(

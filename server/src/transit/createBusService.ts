@@ -1,11 +1,10 @@
-import {
-  type Arrival,
-  type ArrivalsAnswer,
-  type BusStop,
-  distanceM,
-  type LatLng,
+import type {
+  Arrival,
+  ArrivalsAnswer,
+  BusStopsAnswer,
+  LatLng,
 } from '@navmap/core';
-import {groupBy, PointIndex} from '@navmap/engine';
+import {groupBy} from '@navmap/engine';
 
 import {
   hasRunOut,
@@ -13,22 +12,26 @@ import {
   type ServiceDay,
   serviceDaysAround,
 } from './calendar';
+import type {NoServiceAlert} from './decodeFeed';
 import {createRunMatcher, type Run} from './liveRuns';
+import {hasNoService} from './noService';
+import {createStopFinder, type StopPlaces} from './stopsNear';
 import {timeAtStop} from './timeAtStop';
 import {formatClock, runStarts, type Timetable, type Trip} from './timetable';
 import type {BusFeed, FeedState} from './watchBusFeed';
 
-const STOPS_RADIUS_M = 1000;
-const MAX_STOPS = 20;
 /** Far enough for the first bus of the morning, and short of the same trip a day later. */
 const LOOK_AHEAD_S = 18 * 3600;
 /** For each line and destination. */
 const NEXT_BUSES = 3;
 const MINUTE_MS = 60_000;
 
+type Boardings = Record<number, Arrival['boarding']>;
+const BY_ROUTE_TYPE: Boardings = {712: 'school', 715: 'book'};
+const BY_PICKUP_TYPE: Boardings = {2: 'book', 3: 'hail'};
+
 export interface BusService {
-  /** Nearest first, and only those where a traveller can get on. */
-  stopsNear(from: LatLng): BusStop[];
+  stopsNear(from: LatLng): BusStopsAnswer;
   /** Soonest first. Undefined for an unknown stop. */
   arrivals(stopId: string): ArrivalsAnswer | undefined;
 }
@@ -40,20 +43,22 @@ interface Moment {
   days: ServiceDay[];
   runOut: boolean;
   liveRuns: Map<Trip, Run[]>;
+  alerts: NoServiceAlert[];
 }
 
 export function createBusService(
   timetable: Timetable | undefined,
   feed: Pick<BusFeed, 'current'>,
   now: () => number = Date.now,
+  places?: StopPlaces,
 ): BusService {
   if (!timetable) {
-    return {stopsNear: () => [], arrivals: () => undefined};
+    return {
+      stopsNear: () => ({stops: [], noTimetable: true}),
+      arrivals: () => undefined,
+    };
   }
   const stopsById = new Map(timetable.stops.map(stop => [stop.id, stop]));
-  const stopIndex = new PointIndex(
-    timetable.stops.filter(stop => stop.boardings.length > 0),
-  );
   const matchRuns = createRunMatcher(timetable);
   let moment: Moment | undefined;
 
@@ -64,20 +69,14 @@ export function createBusService(
       const days = serviceDaysAround(timetable, nowMs);
       const runOut = hasRunOut(timetable, nowMs);
       const liveRuns = matchRuns(state.reports, days);
-      moment = {minute, state, days, runOut, liveRuns};
+      const alerts = state.reports.flatMap(({noService}) => noService);
+      moment = {minute, state, days, runOut, liveRuns, alerts};
     }
     return moment;
   };
 
   return {
-    stopsNear: from =>
-      stopIndex
-        .within(from, STOPS_RADIUS_M)
-        .slice(0, MAX_STOPS)
-        .map(({boardings: _boardings, ...stop}) => ({
-          ...stop,
-          distanceM: Math.round(distanceM(from, stop)),
-        })),
+    stopsNear: createStopFinder(timetable, places),
 
     arrivals(stopId) {
       const stop = stopsById.get(stopId);
@@ -86,13 +85,22 @@ export function createBusService(
       }
       const nowMs = now();
       const current = momentAt(nowMs);
-      const arrivals = nextBuses(
-        [...stop.boardings].flatMap(call =>
-          arrivalsOfCall(timetable, call, current, nowMs / 1000),
-        ),
+      const due = [...stop.boardings].flatMap(call =>
+        arrivalsOfCall(timetable, call, current, nowMs / 1000),
       );
+      const arrivals = nextBuses(
+        due.filter(({runs}) => runs).map(({arrival}) => arrival),
+      );
+      // Only where one of the buses that she would have been shown is missing.
+      const withdrawn = new Set(
+        due.filter(({runs}) => !runs).map(({arrival}) => arrival),
+      );
+      const noService = nextBuses(due.map(({arrival}) => arrival))
+        .filter(arrival => withdrawn.has(arrival))
+        .map(({lineName}) => lineName);
       return {
         arrivals,
+        ...(noService.length > 0 && {noService: [...new Set(noService)]}),
         timetableEnded: current.runOut && arrivals.length === 0,
         feed: current.state.status,
       };
@@ -103,9 +111,9 @@ export function createBusService(
 function arrivalsOfCall(
   timetable: Timetable,
   call: number,
-  {days, liveRuns}: Moment,
+  {days, liveRuns, alerts, state}: Moment,
   nowS: number,
-): Arrival[] {
+): {arrival: Arrival; runs: boolean}[] {
   const {calls, trips, lines, services, headsigns} = timetable;
   const trip = trips[calls.trip[call]];
   const live = liveRuns.get(trip) ?? [];
@@ -117,21 +125,37 @@ function arrivalsOfCall(
       return runStarts(timetable, trip, fromS, fromS + LOOK_AHEAD_S)
         .map((startS): Run => ({trip, day, startS}))
         .filter(run => !live.some(other => takesPlaceOf(other, run)))
-        .slice(0, NEXT_BUSES);
+        .slice(0, alerts.length > 0 ? Infinity : NEXT_BUSES);
     });
   return [...live, ...timetabled].flatMap(run => {
     const timing = timeAtStop(timetable, run, call, nowS);
-    return timing && timing.etaS <= LOOK_AHEAD_S
-      ? {
-          lineId: lines[trip.line].id,
-          lineName: lines[trip.line].name,
-          headsign: headsigns[calls.headsign[call]],
-          tripId: trip.frequencies
-            ? `${trip.id}@${formatClock(run.startS)}`
-            : trip.id,
-          ...timing,
-        }
-      : [];
+    if (!timing || timing.etaS > LOOK_AHEAD_S) {
+      return [];
+    }
+    const {
+      pickup = calls.pickup?.[call],
+      headsign = headsigns[calls.headsign[call]],
+      atStop,
+      ...time
+    } = timing;
+    const line = lines[trip.line];
+    const boarding =
+      BY_ROUTE_TYPE[line.type ?? 0] ?? BY_PICKUP_TYPE[pickup ?? 0];
+    const arrival: Arrival = {
+      lineId: line.id,
+      lineName: line.name,
+      headsign,
+      tripId: trip.frequencies
+        ? `${trip.id}@${formatClock(run.startS)}`
+        : trip.id,
+      access:
+        run.vehicle?.access ?? run.report?.access ?? trip.access ?? 'unknown',
+      ...(boarding && {boarding}),
+      ...(atStop && state.status !== 'down' && {atStop}),
+      ...time,
+    };
+    const timeS = nowS + time.etaS;
+    return {arrival, runs: !hasNoService(timetable, alerts, run, call, timeS)};
   });
 }
 

@@ -1,9 +1,9 @@
 import type {Forecast, StopName, StopReport} from './decodeFeed';
 import type {Run} from './liveRuns';
-import type {Timetable} from './timetable';
+import {NO_PICKUP, type Timetable} from './timetable';
 
 /** What is expected at one call of a run. Times are Unix seconds. */
-export interface CallForecast {
+export interface CallForecast extends Pick<StopReport, 'pickup' | 'headsign'> {
   arrivalS: number;
   departureS: number;
   skipped: boolean;
@@ -14,13 +14,15 @@ export interface CallForecast {
 /** The positions in its trip that a name can mean: more than one where a loop passes a stop twice. */
 export function callsNamed(
   {calls, stops}: Timetable,
-  {trip}: Run,
+  {trip, report}: Run,
   {sequence, stopId}: StopName,
 ): number[] {
   const atStop: number[] = [];
   for (let call = trip.firstCall; call < trip.endCall; call++) {
     const isStop = stops[calls.stop[call]].id === stopId;
-    if (calls.sequence[call] === sequence && (isStop || !stopId)) {
+    // A replacement numbers its stops afresh.
+    const isNumber = !report?.replacement && calls.sequence[call] === sequence;
+    if (isNumber && (isStop || !stopId)) {
       return [call - trip.firstCall];
     }
     if (isStop) {
@@ -76,6 +78,7 @@ const delayOf = ({timeS, delayS}: Forecast, dueS: number) =>
 export function forecastRun(timetable: Timetable, run: Run): CallForecast[] {
   const {firstCall, endCall} = run.trip;
   const reports = reportsByPosition(timetable, run);
+  const newEnd = run.report?.replacement && run.report.stops.at(-1);
   let delayS = run.report?.delayS;
   return Array.from({length: endCall - firstCall}, (_, position) => {
     const call = firstCall + position;
@@ -95,7 +98,10 @@ export function forecastRun(timetable: Timetable, run: Run): CallForecast[] {
     return {
       arrivalS: due.arrivalS + (arriving ?? delayS ?? 0),
       departureS: due.departureS + (delayS ?? 0),
-      skipped,
+      // A replacement lists its whole journey, and the timetable no longer holds.
+      skipped: skipped || (!isOwn && run.report?.replacement === true),
+      pickup: report && report === newEnd ? NO_PICKUP : report?.pickup,
+      headsign: report?.headsign ?? run.report?.headsign,
       basis: isOwn ? 'own' : delayS === undefined ? 'timetable' : 'carried',
     };
   });

@@ -2,22 +2,32 @@ import {type Arrival, BUS_STALE_AFTER_S} from '@navmap/core';
 
 import {type CallForecast, dueAt, forecastRun} from './forecastRun';
 import type {Run} from './liveRuns';
-import type {Timetable} from './timetable';
-import {type BusPlace, whereIsBus} from './whereIsBus';
+import {NO_PICKUP, type Timetable} from './timetable';
+import {
+  type BusPlace,
+  lastSeen,
+  placeByTimes,
+  stopsAway,
+  timeByPlace,
+} from './whereIsBus';
 
 /** Older live times are worth less than the timetable. */
 const FORGET_AFTER_S = 15 * 60;
 /** A bus that was last heard of on its way stays listed this long past its time. */
 const OVERDUE_S = 60;
-/** A bus that waits longer than this to begin its trip is not yet "2 stops away". */
-const SETS_OFF_WITHIN_S = 120;
+/** A bus that stood at the stop longer ago than this may have left. */
+const AT_STOP_FOR_S = 30;
 
-type Timing = Pick<Arrival, 'etaS' | 'stopsAway' | 'source' | 'ageS' | 'stale'>;
+type Timing = Pick<
+  Arrival,
+  'etaS' | 'stopsAway' | 'atStop' | 'source' | 'ageS' | 'stale'
+> &
+  Pick<CallForecast, 'pickup' | 'headsign'>;
 
 const secondsUntil = (timeS: number, nowS: number) =>
   Math.max(0, Math.round(timeS - nowS));
 
-/** When a run will be at one of its calls. Undefined where it has left, or will not come. */
+/** When a run will be at one of its calls. Undefined where it has left, will not come, or will not pick up. */
 export function timeAtStop(
   timetable: Timetable,
   run: Run,
@@ -30,7 +40,7 @@ export function timeAtStop(
     position === 0 ? times.departureS : times.arrivalS;
   const due = dueAt(timetable, run, call);
   const scheduled: Timing | undefined =
-    due.departureS < nowS
+    due.departureS < nowS || run.report?.replacement
       ? undefined
       : {
           etaS: secondsUntil(boardingS(due), nowS),
@@ -44,51 +54,81 @@ export function timeAtStop(
     return scheduled;
   }
 
+  const isWithin = (seconds: number, heard?: {reportedS: number}) =>
+    heard !== undefined && nowS - heard.reportedS <= seconds;
   const forecasts = forecastRun(timetable, run);
   const here = forecasts[position];
-  const bus = whereIsBus(timetable, run, forecasts, nowS);
-  if (report?.cancelled || here.skipped || (bus && bus.position > position)) {
+  const seen = lastSeen(timetable, run, nowS);
+  const fresh = isWithin(BUS_STALE_AFTER_S, seen) ? seen : undefined;
+  const bus = fresh ?? placeByTimes(timetable, run, forecasts);
+  if (
+    report?.cancelled ||
+    here.skipped ||
+    here.pickup === NO_PICKUP ||
+    (vehicle?.takesNobody && isWithin(FORGET_AFTER_S, vehicle)) ||
+    Math.max(bus?.position ?? 0, seen?.position ?? 0) > position
+  ) {
     return undefined;
   }
-  if (!report || here.basis === 'timetable') {
-    // An early bus may be due at a later stop before the timetable has it here.
-    const isBeyond = forecasts
-      .slice(position + 1)
-      .some(({basis, arrivalS}) => basis === 'own' && arrivalS < due.arrivalS);
-    return isBeyond ? undefined : scheduled;
+
+  const away = bus ? stopsAway(run, bus, forecasts, position, nowS) : null;
+  function live(timeS: number, reportedS: number): Timing {
+    const ageS = secondsUntil(nowS, reportedS);
+    const atStop =
+      away !== null &&
+      fresh?.position === position &&
+      fresh.status !== 'onItsWay' &&
+      isWithin(AT_STOP_FOR_S, fresh);
+    return {
+      etaS: secondsUntil(timeS, nowS),
+      stopsAway: away,
+      ...(atStop && {atStop}),
+      source: 'live',
+      ageS,
+      stale: ageS > BUS_STALE_AFTER_S,
+    };
   }
-  if (nowS - report.reportedS > FORGET_AFTER_S) {
-    return scheduled;
+  const byPlace = (place: BusPlace) =>
+    live(
+      timeByPlace(timetable, run, place, call, boardingS(here)),
+      place.reportedS,
+    );
+
+  function timing(): Timing | undefined {
+    const timed =
+      here.basis !== 'timetable' && isWithin(FORGET_AFTER_S, report) && report;
+    const holds =
+      timed &&
+      isWithin(BUS_STALE_AFTER_S, timed) &&
+      here.departureS >= (fresh?.reportedS ?? 0);
+    if (fresh && !holds && away !== null) {
+      return byPlace(fresh);
+    }
+    if (!timed) {
+      return isBeyond(forecasts, position, due.arrivalS)
+        ? undefined
+        : (scheduled ?? (seen && byPlace(seen)));
+    }
+    const hasLeft = bus
+      ? !fresh && nowS > Math.max(here.departureS, bus.reportedS) + OVERDUE_S
+      : here.departureS <= timed.reportedS ||
+        nowS > here.departureS + OVERDUE_S;
+    if (hasLeft) {
+      // Unless it was seen before the stop when it should have been gone.
+      return seen &&
+        seen.reportedS >= Math.min(here.departureS, timed.reportedS)
+        ? byPlace(seen)
+        : undefined;
+    }
+    const oldestS = Math.min(timed.reportedS, bus?.reportedS ?? Infinity);
+    return live(boardingS(here), oldestS);
   }
-  const hasLeft = bus
-    ? nowS > Math.max(here.departureS, bus.reportedS) + OVERDUE_S
-    : here.departureS <= report.reportedS || nowS > here.departureS + OVERDUE_S;
-  if (hasLeft) {
-    return undefined;
-  }
-  const oldestS = Math.min(report.reportedS, bus?.reportedS ?? Infinity);
-  const ageS = secondsUntil(nowS, oldestS);
-  return {
-    etaS: secondsUntil(boardingS(here), nowS),
-    stopsAway: bus ? stopsAway(bus, forecasts, position, nowS) : null,
-    source: 'live',
-    ageS,
-    stale: ageS > BUS_STALE_AFTER_S,
-  };
+  const found = timing();
+  return found && {...found, pickup: here.pickup, headsign: here.headsign};
 }
 
-function stopsAway(
-  bus: BusPlace,
-  forecasts: CallForecast[],
-  position: number,
-  nowS: number,
-): number | null {
-  if (
-    bus.position === 0 &&
-    forecasts[0].departureS > nowS + SETS_OFF_WITHIN_S
-  ) {
-    return null;
-  }
-  const before = forecasts.slice(bus.position + Number(bus.stopped), position);
-  return before.filter(({skipped}) => !skipped).length + 1;
-}
+/** An early bus may be due at a later stop before the timetable has it here. */
+const isBeyond = (forecasts: CallForecast[], position: number, dueS: number) =>
+  forecasts
+    .slice(position + 1)
+    .some(({basis, arrivalS}) => basis === 'own' && arrivalS < dueS);

@@ -1,30 +1,41 @@
-import {BUS_STALE_AFTER_S} from '@navmap/core';
-
+import type {VehicleReport} from './decodeFeed';
 import {type CallForecast, callsNamed, dueAt} from './forecastRun';
 import type {Run} from './liveRuns';
 import type {Timetable} from './timetable';
 
-export interface BusPlace {
+/** An older position says little about whether a bus is still to come. */
+const SEEN_WITHIN_S = 5 * 60;
+/** A bus that waits longer than this to begin its trip is not yet "2 stops away". */
+const SETS_OFF_WITHIN_S = 120;
+
+export interface BusPlace extends Pick<VehicleReport, 'status' | 'reportedS'> {
   /** The position in its trip of the stop that it is at or is heading for. */
   position: number;
-  stopped: boolean;
-  reportedS: number;
 }
 
-function fromVehicle(timetable: Timetable, run: Run, nowS: number) {
+/** Where the vehicle itself last said that it was. */
+export function lastSeen(
+  timetable: Timetable,
+  run: Run,
+  nowS: number,
+): BusPlace | undefined {
   const {vehicle} = run;
-  if (!vehicle || nowS - vehicle.reportedS > BUS_STALE_AFTER_S) {
+  if (!vehicle || nowS - vehicle.reportedS > SEEN_WITHIN_S) {
     return undefined;
   }
   const positions = callsNamed(timetable, run, vehicle);
-  const {stopped, reportedS} = vehicle;
+  const {status, reportedS} = vehicle;
   return positions.length === 1
-    ? {position: positions[0], stopped, reportedS}
+    ? {position: positions[0], status, reportedS}
     : undefined;
 }
 
 /** Trip updates tell when they time the bus's next stop, and the stop before is behind it. */
-function fromTimes(timetable: Timetable, run: Run, forecasts: CallForecast[]) {
+export function placeByTimes(
+  timetable: Timetable,
+  run: Run,
+  forecasts: CallForecast[],
+): BusPlace | undefined {
   const reportedS = run.report?.reportedS ?? 0;
   const position = forecasts.findIndex(
     ({basis, departureS}) => basis === 'own' && departureS > reportedS,
@@ -47,18 +58,47 @@ function fromTimes(timetable: Timetable, run: Run, forecasts: CallForecast[]) {
   const listsTheRest =
     rest.length > 1 && rest.every(one => one.basis === 'own' || one.skipped);
   return hasLeft(previous) || (listsTheRest && hasLeft(0))
-    ? {position, stopped: false, reportedS}
+    ? {position, status: 'onItsWay', reportedS}
     : undefined;
 }
 
-/** Undefined where the feed does not tell. */
-export function whereIsBus(
+/** Null where the count is not known, or would mislead. */
+export function stopsAway(
+  {report}: Run,
+  bus: BusPlace,
+  forecasts: CallForecast[],
+  position: number,
+  nowS: number,
+): number | null {
+  if (
+    bus.position === 0 &&
+    forecasts[0].departureS > nowS + SETS_OFF_WITHIN_S
+  ) {
+    return null;
+  }
+  // A replacement may call at stops that the timetable does not have.
+  if (report?.replacement) {
+    return bus.position === position && bus.status !== 'onItsWay' ? 1 : null;
+  }
+  const next = bus.position + Number(bus.status === 'stopped');
+  return forecasts.slice(next, position).filter(one => !one.skipped).length + 1;
+}
+
+/** The expected time, moved to what the timetable's running times allow from where the bus is. */
+export function timeByPlace(
   timetable: Timetable,
   run: Run,
-  forecasts: CallForecast[],
-  nowS: number,
-): BusPlace | undefined {
-  return (
-    fromVehicle(timetable, run, nowS) ?? fromTimes(timetable, run, forecasts)
-  );
+  {position, status, reportedS}: BusPlace,
+  call: number,
+  expectedS: number,
+): number {
+  const leavingNow = (from: number) =>
+    reportedS +
+    dueAt(timetable, run, call).arrivalS -
+    dueAt(timetable, run, run.trip.firstCall + from).departureS;
+  const latestS =
+    position === 0
+      ? Infinity
+      : leavingNow(status === 'onItsWay' ? position - 1 : position);
+  return Math.min(latestS, Math.max(leavingNow(position), expectedS));
 }

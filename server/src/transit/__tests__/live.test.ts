@@ -2,43 +2,7 @@ import {arrivalsAnswerSchema} from '@navmap/core';
 import fc from 'fast-check';
 
 import {stopTimes, tinyFeed} from '../../import/gtfs/__tests__/tinyFeed';
-import {createBusService} from '../createBusService';
-import type {Timetable} from '../timetable';
-import {encodeFeed, feedOf} from './liveFeed';
-
-const at = (clock: string) => Date.parse(`2025-06-10T${clock}+02:00`) / 1000;
-const trip = {tripId: 't', startDate: '20250610'};
-const update = (stopTimeUpdate: object[], more = {}) => ({
-  tripUpdate: {trip, stopTimeUpdate, ...more},
-});
-const late = (stopId: string, delay: number) => ({stopId, arrival: {delay}});
-const due = (stopId: string, clock: string) => ({
-  stopId,
-  arrival: {time: at(clock)},
-});
-const vehicle = (currentStopSequence: number, more = {}) => ({
-  vehicle: {trip, currentStopSequence, ...more},
-});
-
-let line: Timetable;
-beforeAll(async () => {
-  line = await tinyFeed();
-});
-
-/** Today's buses at a stop, with the feed made at `clock` and read `laterS` after. */
-function busesAt(
-  stop: string,
-  clock: string,
-  entities: object[],
-  {timetable = line, laterS = 0} = {},
-) {
-  const feed = feedOf(at(clock), encodeFeed(at(clock), entities));
-  return createBusService(
-    timetable,
-    feed,
-    () => (at(clock) + laterS) * 1000,
-  ).arrivals(stop)!.arrivals;
-}
+import {at, busesAt, due, late, trip, update, vehicle} from './tinyLine';
 
 describe('delays', () => {
   test('a delay carries on to later stops, until the feed gives another', () => {
@@ -274,10 +238,65 @@ describe('stops away', () => {
     ]);
   });
 
-  test('a position alone makes no time live', () => {
-    expect(busesAt('D', '10:02', [vehicle(20)])).toMatchObject([
+  test('a position that names no stop makes no time live', () => {
+    expect(busesAt('D', '10:02', [{vehicle: {trip}}])).toMatchObject([
       {source: 'scheduled', stopsAway: null},
     ]);
+  });
+});
+
+describe('a late bus whose position is still before the stop', () => {
+  test.each<[string, object[]]>([
+    ['no trip update', []],
+    ['a forecast that has passed', [update([due('D', '10:16')])]],
+    ['a delay that is too small', [update([], {delay: 60})]],
+    ['an old trip update', [update([late('B', 0)], {timestamp: at('10:01')})]],
+  ])('stays listed with %s, timed from where it is', (_, updates) => {
+    expect(busesAt('D', '10:30', [...updates, vehicle(30)])).toMatchObject([
+      {source: 'live', stale: false, stopsAway: 2, etaS: 300},
+    ]);
+  });
+
+  test('turns stale when it stops reporting, and goes after five minutes', () => {
+    const after = (laterS: number) =>
+      busesAt('D', '10:30', [vehicle(30)], {laterS});
+    expect(after(120)).toMatchObject([{stale: true, stopsAway: null}]);
+    expect(after(301)).toEqual([]);
+  });
+});
+
+describe('at the stop', () => {
+  const soon = update([due('C', '10:10:10'), due('D', '10:15')]);
+  test.each([
+    ['STOPPED_AT', 30, 0, true],
+    ['INCOMING_AT', 30, 30, true],
+    ['INCOMING_AT', 30, 31, undefined],
+    ['IN_TRANSIT_TO', 30, 0, undefined],
+    ['STOPPED_AT', 20, 0, undefined],
+  ])(
+    '%s number %d, %d s ago, is at C: %s',
+    (currentStatus, sequence, laterS, atStop) => {
+      const position = vehicle(sequence, {currentStatus});
+      for (const feed of [[position], [soon, position]]) {
+        expect(busesAt('C', '10:10', feed, {laterS})[0].atStop).toBe(atStop);
+      }
+    },
+  );
+
+  test('a time alone never puts a bus there, nor does a feed that is down', () => {
+    const there = vehicle(30, {currentStatus: 'STOPPED_AT'});
+    expect(
+      busesAt('C', '10:10', [soon], {laterS: 10})[0].atStop,
+    ).toBeUndefined();
+    expect(
+      busesAt('C', '10:10', [there], {status: 'down'})[0].atStop,
+    ).toBeUndefined();
+  });
+
+  test('a bus that rests at its first stop is there only when about to leave', () => {
+    const feed = [vehicle(10, {currentStatus: 'STOPPED_AT'})];
+    expect(busesAt('A', '09:45', feed)[0].atStop).toBeUndefined();
+    expect(busesAt('A', '09:59', feed)[0].atStop).toBe(true);
   });
 });
 

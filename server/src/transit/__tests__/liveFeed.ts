@@ -8,9 +8,13 @@ export const NO_FEED = {
 };
 
 /** Real GTFS-Realtime bytes. Enums may be given by name. */
-export function encodeFeed(timestamp: number | undefined, entities: object[]) {
+export function encodeFeed(
+  timestamp: number | undefined,
+  entities: object[],
+  incrementality = 'FULL_DATASET',
+) {
   const message = realtime.FeedMessage.fromObject({
-    header: {gtfsRealtimeVersion: '2.0', timestamp},
+    header: {gtfsRealtimeVersion: '2.0', timestamp, incrementality},
     entity: entities.map((entity, i) => ({id: `${i}`, ...entity})),
   });
   return realtime.FeedMessage.encode(message).finish();

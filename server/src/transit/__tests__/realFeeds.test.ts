@@ -5,11 +5,13 @@ import {readGtfs} from '../../import/gtfs/readGtfs';
 import {createBusService} from '../createBusService';
 import {feedOf, NO_FEED} from './liveFeed';
 
+const readings: Record<string, ReturnType<typeof readGtfs>> = {};
+const timetableOf = (name: string) =>
+  (readings[name] ??= readGtfs(realFile(`${name}.gtfs.zip`)));
+
 function feedNamed(name: string) {
-  let reading: ReturnType<typeof readGtfs>;
   return async (stop: string, time: string, feed = NO_FEED) => {
-    reading ??= readGtfs(realFile(`${name}.gtfs.zip`));
-    return createBusService(await reading, feed, () =>
+    return createBusService(await timetableOf(name), feed, () =>
       Date.parse(time),
     ).arrivals(stop)!;
   };
@@ -32,6 +34,7 @@ describeWithRealData('Redding, with its recorded live feed', () => {
       lineName: '99X',
       headsign: 'Southbound',
       tripId,
+      access: 'unknown',
       etaS: 1531,
       stopsAway: 1,
       source: 'live',
@@ -82,6 +85,13 @@ describeWithRealData('Helsinki, whose timetable is for one day', () => {
       ['615', 30],
       ['61N', 150],
     ]);
+  });
+
+  test('stop 1020112 and 108 trips take no wheelchair, and no row is faulty', async () => {
+    const {stops, trips, leftOut} = await timetableOf('helsinki');
+    expect(stops.find(({id}) => id === '1020112')!.access).toBe('no');
+    expect(trips.filter(({access}) => access === 'no').length).toBe(108);
+    expect(leftOut).toBeUndefined();
   });
 
   test('later it says that it has run out', async () => {

@@ -26,6 +26,7 @@ test("a time is in the agency's zone, and marked as scheduled", async () => {
         lineName: '7',
         headsign: 'Zoo',
         tripId: 't',
+        access: 'unknown',
         etaS: 300,
         stopsAway: null,
         source: 'scheduled',
@@ -94,7 +95,9 @@ test('nobody gets on at a last stop, or where the timetable forbids it', async (
   });
   expect(service.arrivals('B')!.arrivals).toEqual([]);
   expect(service.arrivals('C')!.arrivals).toEqual([]);
-  expect(service.stopsNear({lat: 50, lng: 6}).map(({id}) => id)).toEqual(['A']);
+  expect(service.stopsNear({lat: 50, lng: 6}).stops.map(({id}) => id)).toEqual([
+    'A',
+  ]);
 });
 
 test('a loop is listed for its next visit to the stop', async () => {
@@ -121,23 +124,40 @@ test('a timetable has run out only once its last bus has gone', async () => {
 
 test('stops come nearest first, with their lines and destinations', async () => {
   const service = await serviceAt('2025-06-10T09:00+02:00');
-  const stops = service.stopsNear({lat: 50.0041, lng: 6});
+  const {stops} = service.stopsNear({lat: 50.0041, lng: 6});
   expect(stops.map(({id}) => id).join('')).toBe('CDBA');
   expect(stops[0]).toEqual({
     id: 'C',
     name: 'Castle',
     lat: 50.004,
     lng: 6,
+    access: 'unknown',
     distanceM: 11,
     lineNames: ['7'],
     headsigns: ['Zoo'],
   });
-  expect(service.stopsNear({lat: 50.1, lng: 6})).toEqual([]);
+  expect(service.stopsNear({lat: 50.1, lng: 6})).toEqual({stops: []});
   expect(service.arrivals('nowhere')).toBeUndefined();
 });
 
-test('a city with no timetable has no stops', () => {
+test('a city with no timetable says so', () => {
   const service = createBusService(undefined, NO_FEED);
-  expect(service.stopsNear({lat: 50, lng: 6})).toEqual([]);
+  expect(service.stopsNear({lat: 50, lng: 6})).toEqual({
+    stops: [],
+    noTimetable: true,
+  });
   expect(service.arrivals('A')).toBeUndefined();
+});
+
+test('a list that is cut short says how many more stops there are', async () => {
+  const ids = Array.from({length: 24}, (_, i) => `s${i}`);
+  const service = await serviceAt('2025-06-10T09:00+02:00', {
+    'stops.txt': [
+      'stop_id,stop_name,stop_lat,stop_lon',
+      ...ids.map(id => `${id},Bay,50,6`),
+    ].join('\n'),
+    'stop_times.txt': stopTimes(...ids.map(id => `${id} 10:00`)),
+  });
+  const {stops, more} = service.stopsNear({lat: 50, lng: 6});
+  expect([stops.length, more]).toEqual([20, 3]);
 });

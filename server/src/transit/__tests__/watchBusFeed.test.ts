@@ -1,5 +1,9 @@
 import {once} from 'node:events';
-import {createServer, type ServerResponse} from 'node:http';
+import {
+  createServer,
+  type RequestListener,
+  type ServerResponse,
+} from 'node:http';
 import {setTimeout as sleep} from 'node:timers/promises';
 
 import {tinyFeed} from '../../import/gtfs/__tests__/tinyFeed';
@@ -16,27 +20,36 @@ const NOW = Date.parse('2025-06-10T10:02+02:00');
 
 let answer: (response: ServerResponse) => void;
 let requests: string[];
+let keys: unknown[];
 let lines: string[];
 let feed: BusFeed;
 let origin: string;
-const operator = createServer((request, response) => {
+let otherOrigin: string;
+const serve: RequestListener = (request, response) => {
+  keys.push(request.headers['x-api-key']);
   requests.push(request.url!);
   return request.url!.startsWith('/positions')
     ? response.end(POSITIONS)
     : answer(response);
-});
+};
+const servers = [createServer(serve), createServer(serve)];
 
 beforeAll(async () => {
-  await once(operator.listen(0, '127.0.0.1'), 'listening');
-  origin = `http://127.0.0.1:${(operator.address() as any).port}`;
+  [origin, otherOrigin] = await Promise.all(
+    servers.map(async server => {
+      await once(server.listen(0, '127.0.0.1'), 'listening');
+      return `http://127.0.0.1:${(server.address() as any).port}`;
+    }),
+  );
 });
 beforeEach(() => {
   answer = response => response.end(UPDATES);
   requests = [];
+  keys = [];
   lines = [];
 });
 afterEach(() => feed?.stop());
-afterAll(() => operator.close().closeAllConnections());
+afterAll(() => servers.forEach(server => server.close().closeAllConnections()));
 
 function watch(setting: string | undefined, options = {}) {
   feed = watchBusFeed(setting, line => lines.push(line), {
@@ -87,11 +100,15 @@ test.each<[string, typeof answer]>([
   ['not GTFS-Realtime', response => response.end('<html>Sign in</html>')],
   ['not GTFS-Realtime', response => response.end()],
   ['larger than 32 MB', response => response.end(Buffer.alloc(33 * 2 ** 20))],
+  [
+    'differential',
+    response => response.end(encodeFeed(undefined, [], 'DIFFERENTIAL')),
+  ],
   ['UND_ERR_SOCKET', response => response.destroy()],
 ])(
   'a feed that fails (%s) is reported once, without its key, and recovers',
   async (cause, failing) => {
-    watch(`${origin}/updates?key=secret`);
+    watch(`${origin}/updates?key=secret`, {header: 'x-api-key: secret'});
     await untilStatus('live');
     const working = answer;
     answer = failing;
@@ -136,4 +153,40 @@ test('a frozen feed with no time of its own goes stale', async () => {
   expect(service.arrivals('C')!.arrivals).toMatchObject([
     {ageS: 100, stale: true},
   ]);
+});
+
+test('a key in a header follows a redirect within its origin, and no further', async () => {
+  const hops = ['/moved', `${otherOrigin}/positions`];
+  answer = response => response.writeHead(302, {location: hops.shift()}).end();
+  watch(origin, {header: 'X-Api-Key: se:cret', pollMs: 1e6});
+  await untilStatus('live');
+  expect(requests).toEqual(['/', '/moved', '/positions']);
+  expect(keys).toEqual(['se:cret', 'se:cret', undefined]);
+});
+
+test.each(['secret', 'x key: secret', 'a: secret\r\nb: c'])(
+  'the header %j is refused, and not quoted',
+  header => {
+    expect(() => watch(origin, {header})).toThrow(
+      /^NAVMAP_GTFS_RT_HEADER must be(?!.*secret)/,
+    );
+  },
+);
+
+test.each([
+  ['120', 120],
+  [new Date(NOW + 120_000).toUTCString(), 120],
+  ['999999999', 3600],
+])('Retry-After: %s leaves the feed alone for %d s', async (after, seconds) => {
+  let now = NOW;
+  const working = answer;
+  answer = response => response.writeHead(429, {'retry-after': after}).end();
+  watch(origin, {now: () => now});
+  await until(() => lines.length > 0);
+  answer = working;
+  now += seconds * 1000 - 1;
+  await sleep(60);
+  expect(feed.current().status).toBe('down');
+  now += 1;
+  await untilStatus('live');
 });
