@@ -16,8 +16,10 @@ const WINDOW_S = 15 * 60;
 const DELAYS_S = [0, 20, 60, 40];
 const DELAY_TURN_S = 300;
 const DWELL_S = 10;
+const PULLING_IN_S = 15;
 
-const {IN_TRANSIT_TO, STOPPED_AT} = realtime.VehiclePosition.VehicleStopStatus;
+const {IN_TRANSIT_TO, INCOMING_AT, STOPPED_AT} =
+  realtime.VehiclePosition.VehicleStopStatus;
 
 function entitiesOf(timetable: Timetable, run: Run, nowS: number) {
   const {calls, stops} = timetable;
@@ -42,11 +44,13 @@ function entitiesOf(timetable: Timetable, run: Run, nowS: number) {
     startTime: formatClock(startS),
   };
   const id = Object.values(descriptor).join(' ');
+  const inS = ahead[0].arrival.time - nowS;
   const vehicle = {
     trip: descriptor,
     currentStopSequence: ahead[0].stopSequence,
     stopId: ahead[0].stopId,
-    currentStatus: ahead[0].arrival.time <= nowS ? STOPPED_AT : IN_TRANSIT_TO,
+    currentStatus:
+      inS <= 0 ? STOPPED_AT : inS <= PULLING_IN_S ? INCOMING_AT : IN_TRANSIT_TO,
   };
   const hasSetOff = day.startS + startS + delayS <= nowS;
   return [

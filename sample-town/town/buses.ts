@@ -80,6 +80,7 @@ function tables(): Record<string, object[]> {
       stop_name: name,
       stop_lat: lat,
       stop_lon: lng,
+      wheelchair_boarding: name === STOPS.tanners.name ? 2 : 1,
     })),
     routes: LINES.map(({name}) => ({
       route_id: name,
@@ -91,6 +92,7 @@ function tables(): Record<string, object[]> {
       service_id: 'daily',
       trip_id: id,
       trip_headsign: STOPS[calls.at(-1)!].name,
+      wheelchair_accessible: line.name === '2' ? 1 : 0,
     })),
     stop_times: TRIPS.flatMap(({id, side, calls}) =>
       calls.map((call, i) => ({
