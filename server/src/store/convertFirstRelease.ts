@@ -19,7 +19,7 @@ export const FIRST_FORMAT = 1;
 export const NEEDS_FRESH_IMPORT = {
   map: 'The map was converted from navmap 0.1.0, which kept no map file. Import the map again for what that release did not store: houses, streets, stops and road crossings; the floors, hours, phone numbers and other names of places; kinds of door; indoor halls, kerb heights, the facts of each side of a street, timed gates and the rarer barriers.',
   timetable:
-    'The timetable was converted from navmap 0.1.0, which kept no GTFS file. Import it again for which stops and buses take a wheelchair.',
+    'The timetable was converted from navmap 0.1.0, which kept no GTFS file. Import it again for which stops and buses take a wheelchair, which must be booked or hailed, and spoken stop names.',
 };
 
 export async function readFirstFormat(chunks: AsyncIterable<Uint8Array>) {
