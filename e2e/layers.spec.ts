@@ -210,7 +210,7 @@ test('the switches work by keyboard alone, and a screen reader hears one stop fo
   const reader = await startScreenReader(page);
   expect(await reader.read(/^heading, Layers/, 18)).toEqual([
     'heading, Layers, level 2',
-    'Choose what Radar lists, and what is told on the way.',
+    'Choose what Radar lists, and what is told on the way. A place and its entrance count as one.',
     'button, All on',
     'button, All off',
     'heading, Facilities and crossings, level 3',

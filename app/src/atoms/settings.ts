@@ -45,7 +45,9 @@ export const layersOnAtom = atom(
   get => withUnseenOn(get(chosenLayersAtom), get(seenLayersAtom)),
   (get, set, change: (layersOn: string[]) => string[]) => {
     set(chosenLayersAtom, change(get(layersOnAtom)));
-    set(seenLayersAtom, ALL_LAYER_IDS);
+    if (get(seenLayersAtom) !== ALL_LAYER_IDS) {
+      set(seenLayersAtom, ALL_LAYER_IDS);
+    }
   },
 );
 

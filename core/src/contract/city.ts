@@ -64,7 +64,7 @@ export const facilitiesAnswerSchema = z.object({
 });
 export type FacilitiesAnswer = z.infer<typeof facilitiesAnswerSchema>;
 
-/** A place as Radar tells it. Its position is that of its best door. */
+/** A place as Radar tells it. It stands at its best door, or at its own spot if that door is the building's and far off. */
 const surroundingPlaceSchema = placeSchema
   .pick({
     id: true,

@@ -33,9 +33,15 @@ const withDistanceFrom = (from: LatLng) => (place: Place) => ({
   distanceM: Math.round(distanceM(from, place) * 10) / 10,
 });
 
+/** Beyond this, a building's door no longer tells where a tenant is: all of a station's shops would stand on one spot. */
+const SHARED_DOOR_REACH_M = 25;
+
 function atBestDoor(place: Place, doors: Entrance[]): SurroundingPlace {
   const {id, name, category, access, towards, floor = null} = place;
-  const [{id: entranceId, lat, lng, approximate}] = rankEntrances(doors, place);
+  const [door] = rankEntrances(doors, place);
+  const isDeepInside =
+    door.shared && distanceM(door, place) > SHARED_DOOR_REACH_M;
+  const {lat, lng} = isDeepInside ? place : door;
   return {
     id,
     name,
@@ -45,8 +51,8 @@ function atBestDoor(place: Place, doors: Entrance[]): SurroundingPlace {
     floor,
     lat,
     lng,
-    entranceId,
-    approximate,
+    entranceId: door.id,
+    approximate: door.approximate,
   };
 }
 

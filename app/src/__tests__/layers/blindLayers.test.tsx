@@ -5,7 +5,15 @@ import {openApp, pass, settle} from '@testing/openApp';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 
-import {aUsablePlace, BAKERY, checked, FACILITIES, names, press} from './views';
+import {
+  aUsablePlace,
+  BAKERY,
+  checked,
+  controls,
+  FACILITIES,
+  names,
+  press,
+} from './views';
 
 async function open(title, {stored = {}, data = {}, ...rest} = {}) {
   const app = await openApp({
@@ -67,6 +75,17 @@ describe('Settings', () => {
       row,
     );
     expect(backend.calls).toEqual([]);
+  });
+
+  it('draws only the switch that was pressed again', async () => {
+    await open('Settings');
+    const drawn = () =>
+      controls()
+        .filter(({name}) => / in Radar/.test(name))
+        .map(({node}) => node.props);
+    const before = drawn();
+    await press(/^Toilets/, 'switch');
+    expect(drawn().filter(props => !before.includes(props)).length).toBe(1);
   });
 
   it('speaks only the latest of quick toggles', async () => {
@@ -199,7 +218,7 @@ describe('Radar', () => {
         ],
       },
     });
-    expect(listed()).toEqual(["Bakery, 70 m, 6 o'clock, bakery"]);
+    expect(listed()).toEqual(["Bakery, 70 m, 6 o'clock"]);
     expectShown('1 within 200 metres');
     await press('Back');
     await press('Settings');
@@ -245,7 +264,7 @@ describe('Radar', () => {
           aPlace({
             id: 'k',
             name: 'Kiosk',
-            category: 'kiosk',
+            category: 'newsagent',
             floor: 0,
             ...spot(0, 60),
           }),
@@ -253,13 +272,13 @@ describe('Radar', () => {
       },
     });
     expect(phone.heard).toEqual([
-      "2 within 200 metres. Bakery, floor minus 2, 50 metres, 6 o'clock. Kiosk, 60 metres, 12 o'clock.",
+      "2 within 200 metres. Bakery, floor minus 2, 50 metres, 6 o'clock. Kiosk, newsagent, 60 metres, 12 o'clock.",
     ]);
     phone.sightBeacon(beacon.id);
     await settle();
     expect(listed()).toEqual([
-      "Bakery, 50 m, 6 o'clock, bakery",
-      "Kiosk, 60 m, 12 o'clock, ground floor, kiosk",
+      "Bakery, 50 m, 6 o'clock",
+      "Kiosk, 60 m, 12 o'clock, ground floor, newsagent",
     ]);
   });
 

@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 
 import {useDevice} from '@/device/useDevice';
 
@@ -10,12 +10,15 @@ export function useLatestSpoken(topic: string) {
   const {speaker} = useDevice();
   const waiting = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(waiting.current), []);
-  return (text: string) => {
-    clearTimeout(waiting.current);
-    speaker.cancel(topic);
-    waiting.current = setTimeout(
-      () => speaker.say({text, topic, priority: 'info'}),
-      QUICK_PRESS_MS,
-    );
-  };
+  return useCallback(
+    (text: string) => {
+      clearTimeout(waiting.current);
+      speaker.cancel(topic);
+      waiting.current = setTimeout(
+        () => speaker.say({text, topic, priority: 'info'}),
+        QUICK_PRESS_MS,
+      );
+    },
+    [speaker, topic],
+  );
 }

@@ -66,12 +66,23 @@ export function landmarkTitle(landmark: Landmark): string {
     : facilityTitle({...landmark, fromPlace: undefined});
 }
 
+/** ["bar"] for Barbarossa, and nothing for Corner Bar or for what is no place. */
+export function untoldKind(landmark: Landmark): string[] {
+  if (!isPlace(landmark)) {
+    return [];
+  }
+  const spaced = (text: string) =>
+    ` ${text.toLowerCase().replaceAll(',', '')} `;
+  const kind = categoryWords(landmark.category);
+  return spaced(landmark.name).includes(spaced(kind)) ? [] : [kind];
+}
+
 /** What kind of place it is, or a facility's access where that is known. */
 export function landmarkFacts(landmark: Landmark): string[] {
   if (isPlace(landmark)) {
-    const {category, towards} = landmark;
+    const {towards} = landmark;
     return [
-      categoryWords(category),
+      ...untoldKind(landmark),
       ...(towards ? [`towards ${towards}`] : []),
     ];
   }

@@ -6,7 +6,7 @@ import {
   spokenDistance,
   writtenDistance,
 } from '../measures';
-import {landmarkFacts, landmarkTitle} from './landmarks';
+import {landmarkFacts, landmarkTitle, untoldKind} from './landmarks';
 
 const otherFloorWords = ({otherFloor}: RadarEntry) =>
   otherFloor === null ? [] : [floorWords(otherFloor)];
@@ -21,7 +21,7 @@ export function radarFacts(entry: RadarEntry): string[] {
   return [...otherFloorWords(entry), ...landmarkFacts(entry.landmark)];
 }
 
-/** "Toilet on Markt, 40 metres, 3 o'clock. City Library, 60 metres, 12 o'clock." */
+/** "Toilet on Markt, 40 metres, 3 o'clock. Katrins, bar, 60 metres, 12 o'clock." */
 export function radarCallout(
   entries: readonly RadarEntry[],
   heading: number | null,
@@ -30,6 +30,7 @@ export function radarCallout(
     .map(entry =>
       [
         landmarkTitle(entry.landmark),
+        ...untoldKind(entry.landmark),
         ...otherFloorWords(entry),
         spokenDistance(entry.distanceM),
         `${directionWords(entry.bearingDeg, heading)}.`,

@@ -92,12 +92,21 @@ it('never holds on to what a layer has hidden', () => {
 it('calls out the nearest few, then only those that are new among them', () => {
   const first = untoldNearest(entries, new Set());
   expect(radarCallout(first, 0)).toBe(
-    "Bank, 20 metres, 6 o'clock. Toilet on Markt, 40 metres, 3 o'clock. Bakery, 60 metres, 12 o'clock.",
+    "Bank, building, 20 metres, 6 o'clock. Toilet on Markt, 40 metres, 3 o'clock. Bakery, building, 60 metres, 12 o'clock.",
   );
   const told = new Set(first.map(entry => entry.key));
   expect(untoldNearest(entries, told)).toEqual([]);
   const later = radarEntries(moved(here, 270, 120), null, [...places, toilet]);
   expect(untoldNearest(later, told).map(radarTitle)).toEqual(['Cinema']);
+});
+
+it.each([
+  ['Barbarossa', 'bar', 'Barbarossa, bar'],
+  ['Corner Bar', 'bar', 'Corner Bar'],
+  ['Cash machine, Town Bank', 'atm', 'Cash machine, Town Bank'],
+])('says once what kind of place "%s" is', (name, category, said) => {
+  const found = radarEntries(here, null, [{...place(name, 0, 20), category}]);
+  expect(radarCallout(found, 0)).toBe(`${said}, 20 metres, 12 o'clock.`);
 });
 
 it('never says that there is nothing when it does not know', () => {

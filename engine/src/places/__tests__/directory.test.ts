@@ -213,6 +213,20 @@ test('surroundings has each place once, at its best door, and no house is in any
   expect(ids(city.nearby({...HERE, radius: 50}).places)).toEqual(['shop']);
 });
 
+test.each([
+  ['its own, 60 m off', {...east(60)}, east(60)],
+  ["the building's, 20 m off", {...east(20), shared: true}, east(20)],
+  ["the building's, 60 m off", {...east(60), shared: true}, HERE],
+])('surroundings places a shop whose door is %s', (_, fields, at) => {
+  const city = directoryOf({
+    places: [place('shop', 'Shop')],
+    entrances: [door('main', 'shop', fields)],
+  });
+  expect(city.surroundings(BOX).places).toMatchObject([
+    {entranceId: 'main', ...at},
+  ]);
+});
+
 test('a place is open by the clock at the time of asking, and unknown where its hours cannot be read', () => {
   let clock = 0;
   const city = directoryOf(

@@ -5,7 +5,7 @@ import {
   layersSwitchedWords,
   SHOWING_SAVED_DATA,
 } from '@navmap/core';
-import {useEffect, useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {AccessibilityInfo, Platform, View} from 'react-native';
 
 import Button from '@/components/Button';
@@ -39,10 +39,13 @@ export default function LayersSection({takesFocus}: {takesFocus: boolean}) {
   }, [takesFocus]);
 
   const within = (count: number) => countWithin(count, coverage, radiusM);
-  const turnAloud = (some: readonly Layer[], on: boolean, count: number) => {
-    turn(some, on);
-    say(layersSwitchedWords(some, on, within(count)));
-  };
+  const turnAloud = useCallback(
+    (some: readonly Layer[], on: boolean, countWords: string) => {
+      turn(some, on);
+      say(layersSwitchedWords(some, on, countWords));
+    },
+    [turn, say],
+  );
   const switchFor = (layer: Layer) => (
     <LayerSwitch
       key={layer.id}
@@ -50,14 +53,15 @@ export default function LayersSection({takesFocus}: {takesFocus: boolean}) {
       layer={layer}
       on={isOn(layer)}
       countWords={within(counts[layer.id])}
-      onTurn={on => turnAloud([layer], on, counts[layer.id])}
+      onTurn={turnAloud}
     />
   );
 
   return (
     <Section title="Layers">
       <Words variant="small" tone="muted">
-        Choose what Radar lists, and what is told on the way.
+        Choose what Radar lists, and what is told on the way. A place and its
+        entrance count as one.
       </Words>
       <View className="flex-row flex-wrap gap-2 pt-3">
         {[true, false].map(on => (
@@ -66,7 +70,7 @@ export default function LayersSection({takesFocus}: {takesFocus: boolean}) {
             title={on ? 'All on' : 'All off'}
             look="secondary"
             className="grow"
-            onPress={() => turnAloud(layers, on, total + hidden)}
+            onPress={() => turnAloud(layers, on, within(total + hidden))}
           />
         ))}
       </View>
