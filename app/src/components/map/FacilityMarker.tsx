@@ -71,7 +71,8 @@ export default memo(
     before.small === after.small &&
     before.at.lat === after.at.lat &&
     before.at.lng === after.at.lng &&
-    before.caption?.offsetDp === after.caption?.offsetDp &&
+    before.caption?.rightDp === after.caption?.rightDp &&
+    before.caption?.downDp === after.caption?.downDp &&
     before.cluster.length === after.cluster.length &&
     before.cluster.every((one, index) => one === after.cluster[index]),
 );

@@ -7,17 +7,24 @@ import {colour} from '@/constant/theme';
 import FaceView from './faces/FaceView';
 import {
   type Caption,
+  captionAlign,
   CAPTION_FONT,
   type MapMarkerProps,
   MARKER_LEVELS,
 } from './surfaceTypes';
 
-/** The box around a face and its name, and how far down it the face's middle is. */
+/** The box around a face and its name, and where in it the face's middle is. */
 function frameOf(sideDp: number, caption?: Caption) {
-  const {offsetDp = 0, widthDp = 0, heightDp = 0} = caption ?? {};
-  const above = Math.max(sideDp / 2, heightDp / 2 - offsetDp);
-  const below = Math.max(sideDp / 2, heightDp / 2 + offsetDp);
-  return {width: Math.max(sideDp, widthDp), height: above + below, above};
+  const {rightDp = 0, downDp = 0, widthDp = 0, heightDp = 0} = caption ?? {};
+  const reach = (dp: number) => Math.max(sideDp / 2, dp);
+  const x = reach(widthDp / 2 - rightDp);
+  const y = reach(heightDp / 2 - downDp);
+  return {
+    x,
+    y,
+    width: x + reach(widthDp / 2 + rightDp),
+    height: y + reach(heightDp / 2 + downDp),
+  };
 }
 
 /** Google shows a snapshot of the face. It is taken once, after layout, and not on every frame. */
@@ -31,15 +38,15 @@ export default function MapMarker({
   onPress,
 }: MapMarkerProps) {
   const marker = useRef<NativeMarker>(null);
-  const {width, height, above} = frameOf(face.sideDp, caption);
+  const {x, y, width, height} = frameOf(face.sideDp, caption);
   return (
     <Marker
-      key={`${label} ${caption?.offsetDp}`}
+      key={`${label} ${caption?.rightDp} ${caption?.downDp}`}
       ref={marker}
       accessibilityRole={onPress ? 'button' : 'image'}
       accessibilityLabel={label}
       coordinate={{latitude: at.lat, longitude: at.lng}}
-      anchor={{x: 0.5, y: above / height}}
+      anchor={{x: x / width, y: y / height}}
       zIndex={MARKER_LEVELS[level]}
       rotation={rotationDeg}
       tracksViewChanges={false}
@@ -49,8 +56,8 @@ export default function MapMarker({
         style={{
           width,
           height,
-          alignItems: 'center',
-          paddingTop: above - face.sideDp / 2,
+          paddingLeft: x - face.sideDp / 2,
+          paddingTop: y - face.sideDp / 2,
         }}
         onLayout={() => marker.current?.redraw()}>
         <FaceView face={face} />
@@ -60,9 +67,10 @@ export default function MapMarker({
             numberOfLines={1}
             style={{
               position: 'absolute',
-              top: above + caption.offsetDp - caption.heightDp / 2,
-              width,
-              textAlign: 'center',
+              left: x + caption.rightDp - caption.widthDp / 2,
+              top: y + caption.downDp - caption.heightDp / 2,
+              width: caption.widthDp,
+              textAlign: captionAlign(caption),
               fontFamily: CAPTION_FONT,
               fontSize: caption.sizeDp,
               lineHeight: caption.heightDp,

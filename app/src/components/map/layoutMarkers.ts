@@ -19,8 +19,10 @@ interface Box {
 }
 
 export const NAMES_FROM_ZOOM = 18;
-/** An entrance this far from the middle of the marker over it can be seen and pressed. */
-const PEEK_DP = 28;
+/** An entrance this far from the middle of another marker is not under it. */
+const CLEAR_DP = 34;
+/** Straight away from that marker first, and then ever further round it. */
+const TURNS_ASIDE = [0, 1, -1, 2, -2, 3, -3, 4].map(n => (n * Math.PI) / 4);
 /** What a face covers of its 48 dp target. */
 const FACE_DP = {entrance: 32, other: 42};
 const LONGEST_NAME = 20;
@@ -34,6 +36,34 @@ const isEntrance = ({type}: NamedFacility) => type === 'entrance';
 const overlap = (a: Box, b: Box) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 &&
   Math.abs(a.y - b.y) < (a.height + b.height) / 2;
+
+/** The nearest spot that is clear of `others`, or null if it is clear where it stands. */
+function stepAside(box: Box, others: readonly Box[]) {
+  const over = ({x, y}: Pick<Box, 'x' | 'y'>) =>
+    others.find(other => Math.hypot(other.x - x, other.y - y) < CLEAR_DP - 1);
+  const cover = over(box);
+  if (!cover) {
+    return null;
+  }
+  const away = Math.atan2(box.y - cover.y, box.x - cover.x);
+  const spots = TURNS_ASIDE.map(turn => ({
+    x: cover.x + CLEAR_DP * Math.cos(away + turn),
+    y: cover.y + CLEAR_DP * Math.sin(away + turn),
+  }));
+  return spots.find(spot => !over(spot)) ?? spots[0];
+}
+
+/** Where a name may stand: below, above, right, left, or far enough down or up to pass a larger marker. */
+function nameOffsets(width: number, height: number) {
+  const across = (FACE_DP.entrance + width) / 2 + 1;
+  const near = (FACE_DP.entrance + height) / 2 + 1;
+  const far = (FACE_DP.other + height) / 2 + 1;
+  return [
+    ...[near, -near].map(downDp => ({rightDp: 0, downDp})),
+    ...[across, -across].map(rightDp => ({rightDp, downDp: 0})),
+    ...[far, -far].map(downDp => ({rightDp: 0, downDp})),
+  ];
+}
 
 function captionOf(name: string, textScale: number) {
   const all = [...name];
@@ -59,7 +89,7 @@ function captionOf(name: string, textScale: number) {
 /**
  * The markers for what the layers show. Entrances are grouped apart from the rest, so that hundreds of shops cannot
  * bury one toilet, and step aside from a marker that would hide them. With a `textScale`, at close zoom, each lone
- * entrance has its place's name below or above it, wherever that covers no marker and no other name.
+ * entrance has its place's name beside it, wherever that covers no marker and no other name.
  */
 export function layoutMarkers(
   shown: readonly NamedFacility[],
@@ -87,13 +117,9 @@ export function layoutMarkers(
   const entrances = place(shown.filter(isEntrance), FACE_DP.entrance);
 
   for (const box of entrances) {
-    const over = others.find(
-      ({x, y}) => Math.hypot(box.x - x, box.y - y) < PEEK_DP,
-    );
-    if (over) {
-      const away = Math.atan2(box.y - over.y, box.x - over.x);
-      box.x = over.x + PEEK_DP * Math.cos(away);
-      box.y = over.y + PEEK_DP * Math.sin(away);
+    const aside = stepAside(box, others);
+    if (aside) {
+      Object.assign(box, aside);
       box.marker.at = {
         lng: centre.lng + box.x / east,
         lat: centre.lat + box.y / south,
@@ -109,11 +135,14 @@ export function layoutMarkers(
       }
       const caption = captionOf(marker.cluster[0].placeName, textScale);
       const {widthDp: width, heightDp: height} = caption;
-      // Close by, or else far enough to pass a larger marker beside it.
-      const room = Object.values(FACE_DP)
-        .map(side => (side + height) / 2 + 1)
-        .flatMap(reach => [reach, -reach])
-        .map(offsetDp => ({offsetDp, x, y: y + offsetDp, width, height}))
+      const room = nameOffsets(width, height)
+        .map(offset => ({
+          offset,
+          x: x + offset.rightDp,
+          y: y + offset.downDp,
+          width,
+          height,
+        }))
         .find(
           box =>
             Math.abs(box.x) <= (size.width - width) / 2 &&
@@ -122,7 +151,7 @@ export function layoutMarkers(
         );
       if (room) {
         taken.push(room);
-        marker.caption = {...caption, offsetDp: room.offsetDp};
+        marker.caption = {...caption, ...room.offset};
       }
     }
   }

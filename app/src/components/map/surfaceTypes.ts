@@ -28,9 +28,14 @@ export interface Caption {
   sizeDp: number;
   widthDp: number;
   heightDp: number;
-  /** From the middle of the face down to the middle of the box. */
-  offsetDp: number;
+  /** From the middle of the face to the middle of the box. */
+  rightDp: number;
+  downDp: number;
 }
+
+/** The box is wider than its text, which keeps to the marker's side of it. */
+export const captionAlign = ({rightDp}: Caption) =>
+  rightDp === 0 ? 'center' : rightDp > 0 ? 'left' : 'right';
 
 export interface MapMarkerProps {
   at: LatLng;

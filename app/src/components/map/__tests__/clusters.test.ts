@@ -80,17 +80,20 @@ it('keeps entrances apart from the rest and in sight, and no name on a marker or
       }));
       const markers = layoutMarkers(mixed, camera, size, [], 1.4);
       const dp = dpPerDegree(camera.zoom);
-      const boxAt = ({lat, lng}, width, height, down = 0) => ({
-        x: lng * dp,
-        y: (-lat * dp) / Math.cos((CENTRE.lat * Math.PI) / 180) + down,
+      const boxAt = (
+        {lat, lng},
+        width,
+        height,
+        {rightDp = 0, downDp = 0} = {},
+      ) => ({
+        x: lng * dp + rightDp,
+        y: (-lat * dp) / Math.cos((CENTRE.lat * Math.PI) / 180) + downDp,
         width,
         height,
       });
       const faces = markers.map(({at}) => boxAt(at, 30, 30));
       const captions = markers.flatMap(({at, caption}) =>
-        caption
-          ? [boxAt(at, caption.widthDp, caption.heightDp, caption.offsetDp)]
-          : [],
+        caption ? [boxAt(at, caption.widthDp, caption.heightDp, caption)] : [],
       );
       const covered = (a, boxes) =>
         boxes.filter(
@@ -114,11 +117,33 @@ it('keeps entrances apart from the rest and in sight, and no name on a marker or
       const gaps = faces.flatMap(a =>
         toilets.filter(b => a !== b).map(b => Math.hypot(a.x - b.x, a.y - b.y)),
       );
-      expect(Math.min(...gaps)).toBeGreaterThan(20);
+      expect(Math.min(...gaps)).toBeGreaterThan(32);
     }),
     {seed: 3, numRuns: 60},
   );
   expect(named).toBeGreaterThan(50);
+});
+
+it('names a place at the edge of the view on its inner side', () => {
+  const camera = {centre: CENTRE, zoom: 19};
+  const shops = [-160, 160].map(eastDp =>
+    aFacility('entrance', {
+      id: `${eastDp}`,
+      placeName: 'Market Pharmacy',
+      lat: CENTRE.lat,
+      lng: CENTRE.lng + eastDp / dpPerDegree(camera.zoom),
+    }),
+  );
+  const markers = layoutMarkers(
+    shops,
+    camera,
+    {width: 360, height: 400},
+    [],
+    1,
+  );
+  expect(markers.map(({caption}) => Math.sign(caption?.rightDp))).toEqual([
+    1, -1,
+  ]);
 });
 
 it('fits a camera around bounds, and around a single point', () => {

@@ -1,7 +1,7 @@
 import {colour} from '@/constant/theme';
 
 import {COUNT_FONT, type Face} from '../faces/drawing';
-import {type Caption, CAPTION_FONT} from '../surfaceTypes';
+import {type Caption, CAPTION_FONT, captionAlign} from '../surfaceTypes';
 
 const HALO_DP = 3.5;
 /** From the middle of a line of text down to its baseline. */
@@ -57,17 +57,19 @@ export function paintFace(
 
 export function paintCaption(
   pen: CanvasRenderingContext2D,
-  {text, sizeDp, widthDp, offsetDp}: Caption,
+  caption: Caption,
   pixelRatio: number,
 ) {
-  const baseline = (offsetDp + sizeDp * BASELINE_EMS) * pixelRatio;
+  const {text, sizeDp, widthDp, rightDp, downDp} = caption;
+  const x = (rightDp - (Math.sign(rightDp) * widthDp) / 2) * pixelRatio;
+  const baseline = (downDp + sizeDp * BASELINE_EMS) * pixelRatio;
   const widest = (widthDp - HALO_DP) * pixelRatio;
   pen.font = `${sizeDp * pixelRatio}px ${CAPTION_FONT}`;
-  pen.textAlign = 'center';
+  pen.textAlign = captionAlign(caption);
   pen.lineJoin = 'round';
   pen.lineWidth = HALO_DP * pixelRatio;
   pen.strokeStyle = colour.white;
-  pen.strokeText(text, 0, baseline, widest);
+  pen.strokeText(text, x, baseline, widest);
   pen.fillStyle = colour.ink;
-  pen.fillText(text, 0, baseline, widest);
+  pen.fillText(text, x, baseline, widest);
 }

@@ -90,14 +90,18 @@ export function clusterFace(value: number, types: FacilityType[]): Face {
 
 /** Paler and smaller than a group of toilets or lifts, which must stand out among them. */
 export function entrancesFace(value: number): Face {
+  const radius = value < 100 ? 12.5 : 16;
   return {
-    look: 'entrances',
+    look: `entrances ${radius}`,
     sideDp: TARGET_DP,
     shapes: [
-      {path: circle(15), fill: 'white', rim: {tone: 'action', widthDp: 1.5}},
-      glyph(FACILITY_ICONS.entrance, 'action', 10, 0, 7.5),
+      {
+        path: circle(radius),
+        fill: 'tint',
+        rim: {tone: 'action', widthDp: 1.25},
+      },
     ],
-    count: {value, baseline: 0.5, sizeDp: 12, tone: 'deep'},
+    count: {value, baseline: 4.5, sizeDp: 13, tone: 'deep'},
   };
 }
 

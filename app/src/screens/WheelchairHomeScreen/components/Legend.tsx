@@ -39,7 +39,8 @@ const ENTRANCE = {
 const OTHER_FACES = [
   {
     title: WAY_IN_NOT_ACCESSIBLE,
-    meaning: 'A cross. It is inside a place that has steps or a barrier.',
+    meaning:
+      'A cross. Every known way into its place is marked not accessible.',
     face: facilityFace('toilet', 'no'),
   },
   {

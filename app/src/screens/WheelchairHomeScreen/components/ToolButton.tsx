@@ -18,9 +18,11 @@ export default function ToolButton({
       role="button"
       label={label}
       onPress={onPress}
-      className="grow items-center rounded-xl">
+      className="shrink grow items-center rounded-xl">
       <Icon path={icon} tone="action" />
-      <Words variant="caption">{title}</Words>
+      <Words variant="caption" className="text-center">
+        {title}
+      </Words>
     </Control>
   );
 }

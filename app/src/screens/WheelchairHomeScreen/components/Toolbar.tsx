@@ -5,6 +5,7 @@ import {View} from 'react-native';
 
 import MapButtons from '@/components/map/MapButtons';
 import {FACILITY_ICONS} from '@/constant/facilityIcons';
+import {useTextScale} from '@/hooks/useTextScale';
 
 import Legend from './Legend';
 import ToolButton from './ToolButton';
@@ -20,10 +21,11 @@ export default memo(function Toolbar({
   onRest: () => void;
 }) {
   const navigation = useNavigation();
+  const hasRoom = useTextScale() === 1;
   return (
     <View className="flex-row items-center gap-1 border-t border-hairline px-1.5 py-1">
       <ToolButton
-        title="Toilet"
+        title={hasRoom ? 'Nearest toilet' : 'Toilet'}
         label="Nearest toilet"
         icon={FACILITY_ICONS.toilet}
         onPress={() => navigation.navigate('RoutePreview', {nearest: 'toilet'})}
