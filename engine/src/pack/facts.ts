@@ -17,7 +17,6 @@ export type Kerb = (typeof kerbs)[number];
 
 /** Each is also its name in plain words. `unknown` is a kind that the importer does not know. */
 export type Barrier =
-  | 'bar'
   | 'block'
   | 'bollard'
   | 'boom barrier'
@@ -27,6 +26,7 @@ export type Barrier =
   | 'checkpoint'
   | 'chicane'
   | 'concrete barrier'
+  | 'crossbar'
   | 'debris'
   | 'ditch'
   | 'door'
@@ -43,6 +43,7 @@ export type Barrier =
   | 'spikes'
   | 'step'
   | 'stile'
+  | 'swing gate'
   | 'turnstile'
   | 'wall'
   | 'unknown';

@@ -20,11 +20,12 @@ export const TIRING_PERCENT = 6;
 /** Any barrier that is in neither list stops a wheelchair, unless the map marks it accessible. */
 const PASSABLE: Barrier[] = ['bollard', 'checkpoint', 'door', 'gate'];
 const AWKWARD: Barrier[] = [
-  'bar',
   'block',
   'boom barrier',
   'chicane',
+  'crossbar',
   'planter',
+  'swing gate',
 ];
 /** Whatever the map marks them as. */
 const IMPASSABLE: Barrier[] = ['step', 'stile', 'turnstile', 'revolving door'];

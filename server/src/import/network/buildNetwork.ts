@@ -73,11 +73,13 @@ function drawWays(draft: Draft, extract: OsmExtract): Surface[] {
       street: isStreet(way) ? readStreet(tags, way) : null,
     })),
   );
-  for (const {id, nodes, tags} of extract.ways) {
-    if (
-      mayBeWay(tags) &&
-      !(nodes[0] === nodes.at(-1) && areaIds.has(`w${id}`))
-    ) {
+  const squaresLast = extract.ways
+    .filter(({tags}) => mayBeWay(tags))
+    .sort(
+      (a, b) => Number(a.tags.area === 'yes') - Number(b.tags.area === 'yes'),
+    );
+  for (const {id, nodes, tags} of squaresLast) {
+    if (!(nodes[0] === nodes.at(-1) && areaIds.has(`w${id}`))) {
       for (const {way, street} of linesOf(tags)) {
         const name = nameOf(tags);
         draft.addLine(

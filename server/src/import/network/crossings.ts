@@ -141,8 +141,10 @@ function moveKerbToPaths(joint: Joint) {
 
 /** A crossing of a service road, of a cycle path, or of a road or rails that are not drawn. */
 function markMinorCrossing(joint: Joint) {
-  const {tags, segments} = joint;
+  const {segments} = joint;
   const paths = segments.filter(isPath);
+  const drawn = paths.find(({way}) => way.kind === 'crossing');
+  const tags = {...drawn?.source.tags, ...joint.tags};
   const road = segments.reduce((a, b) =>
     b.way.traffic > a.way.traffic ? b : a,
   ).way;

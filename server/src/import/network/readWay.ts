@@ -77,7 +77,7 @@ function kindOf(tags: Tags, isArea: boolean): Way['kind'] | null {
     return 'travelator';
   }
   const roles = [highway, tags.footway, tags.cycleway, tags.path];
-  if (roles.includes('crossing')) {
+  if (roles.includes('crossing') || (!isArea && isSet(tags.crossing))) {
     return 'crossing';
   }
   if (isArea) {

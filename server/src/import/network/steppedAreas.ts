@@ -112,6 +112,15 @@ export class SteppedGround {
   }
 }
 
+function spanOnEdge(ground: SteppedGround, {from, to, way}: Segment) {
+  const [a, b] = [from, to].map(end => leftOf(end, from, to, INSIDE_M));
+  const span = ground.spanOn(a, b, way, isLevelWith);
+  // A flight that ends on the edge at a slant reaches over it only by a corner of its guessed width.
+  return span && (span[1] - span[0]) * metresBetween(a, b) < USUAL_WIDTH_M / 2
+    ? ground.spanOn(a, b, way, area => area.isWide && isLevelWith(area))
+    : span;
+}
+
 /** Whatever part of a square's edge, or of a path, runs over steps is stairs itself. */
 export function markStairsUnderfoot(draft: Draft, ground: SteppedGround) {
   for (const segment of draft.segments.slice()) {
@@ -119,11 +128,10 @@ export function markStairsUnderfoot(draft: Draft, ground: SteppedGround) {
     if (isFlight(way) || way.kind === 'road' || way.kind === 'lift') {
       continue;
     }
-    const inside = (end: XY) => leftOf(end, from, to, INSIDE_M);
     // A ramp is often drawn through the outline of the steps that it climbs beside.
     const isRamp = way.slopes || way.wheelchair === 'yes';
     const span = source.isSurface
-      ? ground.spanOn(inside(from), inside(to), way, isLevelWith)
+      ? spanOnEdge(ground, segment)
       : ground.spanOn(from, to, way, area => area.isOutlined && !isRamp);
     const lengthM = metresBetween(from, to);
     if (span && (span[1] - span[0]) * lengthM >= SHORTEST_FLIGHT_M) {
