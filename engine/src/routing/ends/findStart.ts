@@ -1,11 +1,15 @@
 import type {RouteRequest} from '@navmap/core';
 
-import {metresBetween, type XY} from '../../geometry/plane';
-import {onPlane} from '../search/IndexedNetwork';
+import {between, metresBetween, type XY} from '../../geometry/plane';
+import {meetingFraction} from '../../geometry/sightlines';
+import {isStreet} from '../../pack/facts';
+import {isOnFloor} from '../../pack/floors';
+import {onPlane, type IndexedNetwork} from '../search/IndexedNetwork';
 import {spotOn, type BlockedSpot} from './blocks';
 import type {Footing} from './Footing';
 import {joinDoor} from './joinDoor';
 import {joinStart, onOwnSide, type Start} from './joinStart';
+import {linesNear} from './lines';
 
 /** A position this far inside a wall is as likely to be a poor fix outside it. */
 const POOR_FIX_M = 3;
@@ -14,6 +18,15 @@ const YARD_M = 40;
 const FARTHEST_DOOR_M = 150;
 const DOOR_IN_WALL_M = 2;
 const MOST_DOORS_TRIED = 8;
+
+/** The house opposite is near her yard, and is no way out of it. */
+const isAcrossStreet = (network: IndexedNetwork, from: XY, to: XY) =>
+  linesNear(network, between(from, to, 0.5), metresBetween(from, to) / 2).some(
+    ({way, a, b}) =>
+      isStreet(way) &&
+      isOnFloor(way, null) &&
+      meetingFraction(from, to, a, b) >= 0,
+  );
 
 /** The nearest door of these buildings, in their order, that she can pass and that leads anywhere. */
 function leaveByDoor(
@@ -33,6 +46,9 @@ function leaveByDoor(
     ),
   );
   for (const at of candidates.slice(0, MOST_DOORS_TRIED)) {
+    if (isAcrossStreet(network, from, at)) {
+      continue;
+    }
     const approach = joinDoor(
       footing,
       {

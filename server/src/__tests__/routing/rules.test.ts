@@ -407,7 +407,9 @@ describe.each(['wheelchair', 'walk_blind'] as const)('a %s route', profile => {
         ['lift', 1],
         ['arrive', 1],
       ]);
-      expect(steps[1].instruction).toMatch(/^Take the lift up to floor 1, then head /);
+      expect(steps[1].instruction).toMatch(
+        /^Take the lift up to floor 1, then head /,
+      );
     },
   );
 

@@ -71,7 +71,10 @@ function worstKerb(sides: (KerbFacts | undefined)[]): KerbFacts {
 /** Reads the joint, the crossing that is drawn through it, and that crossing's kerbs. Their tags are often spread over all three. */
 function readPlace(joint: Joint, described: Set<Joint>): CrossingPlace | null {
   const paths = joint.segments.filter(isPath);
-  const drawn = paths.filter(({way}) => way.kind === 'crossing');
+  // One that is only for cycles says nothing of how a walker gets over.
+  const drawn = paths.filter(
+    ({way, source}) => way.kind === 'crossing' && source.tags.foot !== 'no',
+  );
   const approaches = (drawn.length > 1 ? drawn : paths).map(path =>
     [...jointsAlong(joint, path, FARTHEST_KERB_M, onwardPath)].filter(near =>
       near.segments.every(segment => segment.way.kind !== 'road'),

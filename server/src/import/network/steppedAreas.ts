@@ -116,7 +116,8 @@ function spanOnEdge(ground: SteppedGround, {from, to, way}: Segment) {
   const [a, b] = [from, to].map(end => leftOf(end, from, to, INSIDE_M));
   const span = ground.spanOn(a, b, way, isLevelWith);
   // A flight that ends on the edge at a slant reaches over it only by a corner of its guessed width.
-  return span && (span[1] - span[0]) * metresBetween(a, b) < USUAL_WIDTH_M / 2
+  return span &&
+    (span[1] - span[0]) * metresBetween(a, b) < USUAL_WIDTH_M - INSIDE_M
     ? ground.spanOn(a, b, way, area => area.isWide && isLevelWith(area))
     : span;
 }

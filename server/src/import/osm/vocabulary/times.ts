@@ -2,7 +2,7 @@ import {seasons, type Period, type Season} from '@navmap/engine';
 
 import type {Tags} from '../extract';
 import {parsePermission} from './access';
-import {isSet} from './values';
+import {isSet, oneOf} from './values';
 
 export interface Times {
   periods: Period[];
@@ -28,6 +28,11 @@ function periodOf(when: string, shuts: boolean): Period {
   return {when: named.length > 0 ? named : when, shuts};
 }
 
+/** `delivery @ (06:00-11:00)` lets vans into a pedestrian street, and shuts nobody out. */
+const isForVehicles = oneOf(
+  'delivery agricultural forestry residents psv bus taxi',
+);
+
 /** The hours of a shop or a market are not those of the path that it is drawn on. */
 const hasOwnHours = (tags: Tags) => !tags.shop && !tags.amenity;
 
@@ -45,8 +50,11 @@ export function timesOf(tags: Tags, isOpenOtherwise: boolean): Times {
   if (openings.length > 0) {
     periods.push(periodOf(openings.map(({when}) => when).join(', '), false));
   }
-  // `delivery @ (06:00-11:00)` lets vans into a pedestrian street, and shuts nobody out.
-  const closings = clauses.filter(({value}) => /^(no|private)$/.test(value));
+  const closings = clauses.filter(
+    clause =>
+      !isOpen(clause) &&
+      !(isForVehicles(clause.value) && !tags['foot:conditional']),
+  );
   const lockings = clausesOf(tags['locked:conditional'] ?? '').filter(
     ({value}) => value === 'yes',
   );
