@@ -41,6 +41,8 @@ describe.each(profiles)('a %s route', profile => {
     [{'seasonal:winter': 'no'}],
     [{'foot:conditional': 'no @ (Mo-Fr 12:00-14:00; Sa 08:00-09:00)'}],
     [{access: 'no', 'foot:conditional': 'yes @ Mo-Su 05:30-12:00'}],
+    [{'access:conditional': 'permit @ (Mo-Fr)'}],
+    [{'foot:conditional': 'a_word_that_nobody_knows @ (Mo-Fr)'}],
     [{}, {barrier: 'gate', 'locked:conditional': 'yes @ (09:00-15:00)'}],
     [{}, {highway: 'elevator', opening_hours: 'Sa-Su'}],
   ])(

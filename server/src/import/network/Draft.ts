@@ -154,14 +154,7 @@ export class Draft {
       const from = nodes[i - 1];
       const to = nodes[i];
       if (from !== MISSING_NODE && to !== MISSING_NODE && from !== to) {
-        const [a, b] = [this.jointAt(from), this.jointAt(to)];
-        // The edge of a square that was clipped is no second way along the street that it is drawn on.
-        if (
-          way.kind !== 'square' ||
-          !a.segments.some(own => own.street && otherEnd(own, a) === b)
-        ) {
-          this.connect(a, b, way, source, street);
-        }
+        this.connect(this.jointAt(from), this.jointAt(to), way, source, street);
       }
     }
   }

@@ -22,7 +22,7 @@ import {mayBeWay, nameOf, readWay} from './readWay';
 import {remembered} from './remembered';
 import {describeSides} from './sidewalks';
 import {markSustainedSlopes} from './slopes';
-import {addOutlines, type Surface} from './squares';
+import {addOutlines, clippedEdges, type Surface} from './squares';
 import {
   findSteppedAreas,
   markStairsUnderfoot,
@@ -82,12 +82,13 @@ function drawWays(draft: Draft, extract: OsmExtract): Surface[] {
     if (!(nodes[0] === nodes.at(-1) && areaIds.has(`w${id}`))) {
       for (const {way, street} of linesOf(tags)) {
         const name = nameOf(tags);
-        draft.addLine(
-          nodes,
-          {...way, name},
-          {osmId: id, tags, isSurface: false},
-          street && named(street, name),
-        );
+        const own = {...way, name};
+        const source = {osmId: id, tags, isSurface: false};
+        for (const line of way.kind === 'square'
+          ? clippedEdges(draft, nodes)
+          : [nodes]) {
+          draft.addLine(line, own, source, street && named(street, name));
+        }
       }
     }
   }

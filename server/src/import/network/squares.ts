@@ -45,6 +45,18 @@ export function connectOnce(
   }
 }
 
+/** What is left of a clipped square's outline is no second way along the street that it is drawn on. */
+export const clippedEdges = (draft: Draft, nodes: number[]) =>
+  nodes
+    .slice(1)
+    .map((node, i) => [nodes[i], node])
+    .filter(ends => {
+      const [from, to] = ends.map(node => draft.find(node));
+      return !from?.segments.some(
+        own => own.street && otherEnd(own, from) === to,
+      );
+    });
+
 /** Makes each surface walkable round its edge. */
 export function addOutlines(draft: Draft, surfaces: Surface[]): Square[] {
   const raisedDoors = new Set(draft.joints.filter(isDoorOnLanding));

@@ -1,0 +1,117 @@
+// Ways of drawing that real extracts have, and tidy maps do not.
+import {at, box} from '../../import/osm/__tests__/tinyExtract';
+import {fork, node, path, stairs, street, way} from './tinyMap';
+import {blind, spotsOf, wheel} from './tinyRouter';
+
+const SQUARE = {highway: 'pedestrian', area: 'yes'};
+const highStreet = street('High Street', [-200, 0], [0, 0], [100, 0], [300, 0]);
+const crossingsOf = route => route.steps.flatMap(step => step.crossing ?? []);
+
+describe('at the edge of an extract', () => {
+  test('a river whose outline is cut open is still in the way', () => {
+    const ways = [way({}, null, [0, 5], [200, 5], null), highStreet];
+    const multipolygons = [{outer: [1], tags: {natural: 'water'}}];
+    expect(blind({ways}, {to: [100, 20]}).path).toBeDefined();
+    expect(blind({ways, multipolygons}, {to: [100, 20]}).path).toBeUndefined();
+  });
+
+  test("a clipped square's edge is no way round the end of a street", () => {
+    const route = blind({
+      ways: [
+        way(
+          {highway: 'residential', area: 'yes'},
+          null,
+          [50, 0],
+          [50, 10],
+          null,
+        ),
+        street('Mill Lane', [50, -300], [50, 0], [50, 10]),
+        path([0, 0], [50, 0], [100, 0]),
+      ],
+    });
+    expect(crossingsOf(route)).toMatchObject([{names: ['Mill Lane']}]);
+  });
+});
+
+describe('a crossing', () => {
+  test('of a service road has the tags of the path over it', () => {
+    const route = blind({
+      nodes: [node([50, 0], {highway: 'crossing'})],
+      ways: [
+        way({highway: 'service'}, [50, -50], [50, 0], [50, 50]),
+        path([0, 0], [45, 0]),
+        way(
+          {highway: 'footway', crossing: 'unmarked'},
+          [45, 0],
+          [50, 0],
+          [55, 0],
+        ),
+        path([55, 0], [100, 0]),
+      ],
+    });
+    expect(crossingsOf(route)).toMatchObject([{kind: 'unmarked'}]);
+  });
+
+  test('for cycles only is not told to a walker', () => {
+    const forCycles = {
+      highway: 'cycleway',
+      cycleway: 'crossing',
+      crossing: 'traffic_signals',
+      foot: 'no',
+    };
+    const route = blind({
+      ways: [
+        street('Mill Lane', [50, -300], [50, 0], [50, 300]),
+        path([0, 0], [50, 0], [100, 0]),
+        way(forCycles, [50, 0], [60, 10]),
+      ],
+    });
+    expect(crossingsOf(route)).toMatchObject([{kind: 'unmapped'}]);
+  });
+});
+
+test("a flight that ends at a slant on a square's edge does not make that edge stairs", () => {
+  const ways = [
+    path([-300, 0], [20, 0]),
+    way(SQUARE, ...box(20, 0, 80, 40, [50])),
+    stairs([50, 0], [46, 4]),
+    path([50, 0], [50, -50]),
+  ];
+  expect(wheel({ways}, {to: [50, -50]}).distanceM).toBeCloseTo(100, 0);
+});
+
+test('a swing gate is called so', () => {
+  const {nodes, ways} = fork({}, {barrier: 'swing_gate'});
+  expect(
+    blind({nodes, ways: ways!.slice(0, 3)}).steps.flatMap(
+      step => step.cautions ?? [],
+    ),
+  ).toMatchObject([{name: 'swing gate'}]);
+});
+
+describe('the way to the path', () => {
+  test('does not end at a spot that she avoids', () => {
+    const route = wheel(
+      {ways: [highStreet]},
+      {from: [20, 12], request: {avoid: [at(19, 0)]}},
+    );
+    expect(spotsOf(route)[0][0]).toBeGreaterThanOrEqual(21);
+  });
+
+  test('from a yard is not by the door of the house across the street', () => {
+    const route = blind(
+      {
+        nodes: [node([20, 5], {entrance: 'yes'})],
+        ways: [
+          way({}, ...box(0, -25, 40, -5)),
+          way({}, ...box(10, -20, 30, -10)),
+          way({building: 'yes'}, ...box(0, 5, 40, 25, [20])),
+          highStreet,
+        ],
+        multipolygons: [{outer: [1], inner: [2], tags: {building: 'yes'}}],
+      },
+      {from: [20, -15]},
+    );
+    expect(route.start).toMatchObject({from: 'building', side: 1});
+  });
+});
