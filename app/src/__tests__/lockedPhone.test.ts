@@ -113,7 +113,7 @@ describe.each(['android', 'ios'] as const)(
       expect(await waitWithNoFix(40)).toMatch(/signal|position/i);
     });
 
-    test('A watched bus is announced as it nears', async () => {
+    test('A watched bus is announced as it nears, with its page closed', async () => {
       const line = {lineId: 'L7', lineName: '7', headsign: 'Harbour'};
       const live = {tripId: 't1', source: 'live', ageS: 0, stale: false};
       const busAt = (stopsAway: number) => [
@@ -131,12 +131,14 @@ describe.each(['android', 'ios'] as const)(
         ],
         arrivals: busAt(5),
       });
-      await app.pressEach(/^Bus/, /^Market Square/, /^Watch/);
+      await app.pressEach(/^Bus/, /^Market Square/, /^Watch/, /^Back/);
       await app.stand(10);
       await app.lock();
       expect(await waitWithNoFix(15)).toBe('');
       backend.data.arrivals = busAt(2);
       expect(await waitWithNoFix(20)).toMatch(/2 stops/);
+      backend.network.offline = true;
+      expect(await waitWithNoFix(100)).toMatch(/Live data is lost/);
     });
   },
 );

@@ -19,6 +19,7 @@ import Scroller from './Scroller';
 /** The frame at the root of every screen: safe area, title bar, content, and a fixed bar for the main action. */
 export default function Page({
   title,
+  spokenTitle,
   header,
   showsTitle = true,
   action,
@@ -30,6 +31,8 @@ export default function Page({
   children,
 }: {
   title: string;
+  /** Where a screen reader would misread the title. */
+  spokenTitle?: string;
   /** Replaces the title bar. */
   header?: ReactNode;
   /** False where the content opens with the title. */
@@ -61,7 +64,7 @@ export default function Page({
         {...(onMagicTap && {onMagicTap, onAccessibilityMagicTap: onMagicTap})}
         onAccessibilityEscape={hasBack ? navigation.goBack : undefined}
         role="main"
-        aria-label={title}
+        aria-label={spokenTitle ?? title}
         tabIndex={-1}
         className="flex-1 bg-white"
         style={{
@@ -85,7 +88,11 @@ export default function Page({
                 />
               )}
               <View className="flex-1">
-                {showsTitle && <Heading level={1}>{title}</Heading>}
+                {showsTitle && (
+                  <Heading level={1} aria-label={spokenTitle}>
+                    {title}
+                  </Heading>
+                )}
               </View>
               {action}
             </View>

@@ -2,6 +2,8 @@ import {type Arrival, BUS_STALE_AFTER_S} from '../contract';
 
 /** A time that nothing has confirmed for this long past its moment is dropped. */
 const GONE_AFTER_S = 60;
+/** With no newer answer for this long, a bus may no longer be at the stop. */
+const AT_STOP_HOLDS_S = 15;
 
 /** One line towards one destination. */
 export type BusLine = Pick<Arrival, 'lineId' | 'lineName' | 'headsign'>;
@@ -18,10 +20,16 @@ export function agedArrivals(
 ): Arrival[] {
   const elapsedS = Math.max(0, Math.floor(elapsedMs / 1000));
   return arrivals
-    .map(arrival => {
+    .map(({atStop, ...arrival}) => {
       const ageS = arrival.ageS === null ? null : arrival.ageS + elapsedS;
       const stale = arrival.stale || (ageS ?? 0) > BUS_STALE_AFTER_S;
-      return {...arrival, etaS: arrival.etaS - elapsedS, ageS, stale};
+      return {
+        ...arrival,
+        etaS: arrival.etaS - elapsedS,
+        ageS,
+        stale,
+        ...(atStop && !stale && elapsedS <= AT_STOP_HOLDS_S && {atStop}),
+      };
     })
     .filter(arrival => isLive(arrival) || arrival.etaS > -GONE_AFTER_S)
     .sort((a, b) => a.etaS - b.etaS);

@@ -1,25 +1,28 @@
-import type {Arrival} from '../contract';
-import {BUS_PHRASES} from '../phrases';
+import type {Arrival, BusStop, Edition} from '../contract';
+import {WATCH_PHRASES} from '../phrases';
 import {type BusLine, isLive, isSameLine} from './lines';
 
 const NEAR_STOPS = 2;
-const ARRIVING_UNDER_S = 45;
+const EXPECTED_UNDER_S = 45;
+/** A bus that was at the stop and is now further off than this is on its next round. */
+const NEXT_ROUND_S = 120;
 /** A forgotten watch must not run the battery flat. */
 const LONGEST_WATCH_MS = 2 * 60 * 60_000;
 
-const STAGES = ['watching', 'near', 'arriving'] as const;
-type Stage = (typeof STAGES)[number];
+/** `expected` rests on a forecast, and `arriving` on where the feed puts the bus. */
+const STAGE = {far: 0, near: 1, expected: 2, arriving: 3};
+const STATE_AT_STAGE = ['watching', 'near', 'near', 'arriving'] as const;
 
 export interface BusWatch extends BusLine {
   stopId: string;
-  state: Stage | 'ended';
+  state: 'watching' | 'near' | 'arriving' | 'ended';
+  /** Null while her bus has no live time. */
   lastEtaS: number | null;
   startedAt: number;
-  /** The bus that `state` is about. */
-  tripId: string | null;
-  hasLiveData: boolean;
+  /** The bus that she is waiting for, as it was last listed. */
+  bus: Arrival | undefined;
   /** The furthest stage said for each trip, since a count of stops can go back up. */
-  told: ReadonlyMap<string, Stage>;
+  told: ReadonlyMap<string, number>;
 }
 
 export interface BusWatchChange {
@@ -27,91 +30,144 @@ export interface BusWatchChange {
   say: string | null;
 }
 
-function stageOf({stopsAway, etaS}: Arrival): Stage {
-  if (stopsAway === null) {
-    // The feed gives a time but no place, so "arriving" would be a guess.
-    return etaS < ARRIVING_UNDER_S ? 'near' : 'watching';
-  }
-  if (stopsAway <= 1 && etaS < ARRIVING_UNDER_S) {
-    return 'arriving';
-  }
-  return stopsAway <= NEAR_STOPS ? 'near' : 'watching';
+export interface AtBusStop {
+  /** Aged to `now`. */
+  arrivals: readonly Arrival[];
+  now: number;
+  edition: Edition;
 }
 
-/** `arrivals` are aged to `now`, here and below. */
+function stageOf(bus: Arrival): number {
+  if (!isLive(bus)) {
+    return STAGE.far;
+  }
+  if (bus.atStop) {
+    return STAGE.arriving;
+  }
+  if (bus.etaS < EXPECTED_UNDER_S && (bus.stopsAway ?? 1) <= 1) {
+    return STAGE.expected;
+  }
+  return (bus.stopsAway ?? Infinity) <= NEAR_STOPS ? STAGE.near : STAGE.far;
+}
+
+const toldOf = (told: BusWatch['told'], bus: Arrival | undefined) =>
+  (bus && told.get(bus.tripId)) ?? STAGE.far;
+
+const liveEtaS = (bus?: Arrival) => (bus && isLive(bus) ? bus.etaS : null);
+
 export function startBusWatch(
-  stopId: string,
+  stop: Pick<BusStop, 'id' | 'access'>,
   line: BusLine,
-  arrivals: readonly Arrival[],
-  now: number,
+  {arrivals, now, edition}: AtBusStop,
 ): BusWatchChange {
-  const onLine = arrivals.filter(arrival => isSameLine(arrival, line));
+  const bus = arrivals.find(arrival => isSameLine(arrival, line));
   return {
     watch: {
       ...line,
-      stopId,
+      stopId: stop.id,
       state: 'watching',
-      lastEtaS: null,
+      lastEtaS: liveEtaS(bus),
       startedAt: now,
-      tripId: null,
-      hasLiveData: onLine.some(isLive),
+      bus,
       told: new Map(),
     },
-    say: BUS_PHRASES.watching(line, onLine[0], onLine.some(isLive)),
+    say: WATCH_PHRASES.started(line, stop, bus, edition),
   };
 }
 
-export function endBusWatch(watch: BusWatch): BusWatchChange {
-  return {watch: {...watch, state: 'ended'}, say: BUS_PHRASES.ended(watch)};
+export function endBusWatch(
+  watch: BusWatch,
+  say = WATCH_PHRASES.ended(watch),
+): BusWatchChange {
+  return {watch: {...watch, state: 'ended'}, say};
 }
 
-/** Follows the line's next live bus, and ends once a bus has come and gone. */
+/** The awaited bus as it is listed now, unless it has gone. */
+function findAgain(watch: BusWatch, onLine: Arrival[]) {
+  const same = onLine.find(({tripId}) => tripId === watch.bus?.tripId);
+  const hasMovedOn =
+    watch.state === 'arriving' &&
+    same &&
+    !same.atStop &&
+    same.stopsAway !== 1 &&
+    same.etaS > NEXT_ROUND_S;
+  return hasMovedOn ? undefined : same;
+}
+
+/** A listed bus gives way only to a live one that will be here before it. */
+function firstToCome(
+  told: BusWatch['told'],
+  awaited: Arrival,
+  onLine: Arrival[],
+) {
+  const reached = (bus: Arrival) =>
+    isLive(bus) ? Math.max(stageOf(bus), toldOf(told, bus)) : STAGE.far;
+  const overtakes = (bus: Arrival, other: Arrival) =>
+    reached(bus) > reached(other) ||
+    (reached(other) === STAGE.far && bus.etaS < other.etaS);
+  return onLine
+    .filter(isLive)
+    .reduce((first, bus) => (overtakes(bus, first) ? bus : first), awaited);
+}
+
+/** Follows the line's next bus, says whatever becomes of it, and ends once it has come and gone. */
 export function advanceBusWatch(
   watch: BusWatch,
-  arrivals: readonly Arrival[],
-  now: number,
+  {arrivals, now, edition}: AtBusStop,
 ): BusWatchChange {
   if (watch.state === 'ended') {
     return {watch, say: null};
   }
-  const onLine = arrivals.filter(arrival => isSameLine(arrival, watch));
-  const gone = !onLine.some(({tripId}) => tripId === watch.tripId);
-  if (
-    (gone && watch.state === 'arriving') ||
-    now - watch.startedAt > LONGEST_WATCH_MS
-  ) {
+  if (now - watch.startedAt > LONGEST_WATCH_MS) {
     return endBusWatch(watch);
   }
-
-  const bus = onLine.find(isLive);
-  if (!bus) {
-    return {
-      watch: {...watch, hasLiveData: false, lastEtaS: null},
-      say: watch.hasLiveData ? BUS_PHRASES.liveDataLost : null,
-    };
+  const onLine = arrivals.filter(arrival => isSameLine(arrival, watch));
+  const before = watch.bus;
+  const again = findAgain(watch, onLine);
+  const gone = again ? undefined : before;
+  const couldNotBoard = edition === 'wheelchair' && gone?.access === 'no';
+  if (gone && !couldNotBoard && gone.boarding !== 'school') {
+    if (watch.state === 'arriving') {
+      return endBusWatch(watch);
+    }
+    if (stageOf(gone) === STAGE.expected) {
+      return endBusWatch(watch, WATCH_PHRASES.endedUnseen(watch));
+    }
   }
 
-  const told = watch.told.get(bus.tripId) ?? 'watching';
-  const isNews = STAGES.indexOf(stageOf(bus)) > STAGES.indexOf(told);
-  const state = isNews ? stageOf(bus) : told;
-  let say: string | null = null;
-  if (isNews) {
-    say =
-      state === 'arriving' ? BUS_PHRASES.arriving(bus) : BUS_PHRASES.near(bus);
-  } else if (gone && watch.state === 'near') {
-    say = BUS_PHRASES.gone(bus);
-  } else if (!watch.hasLiveData) {
-    say = BUS_PHRASES.liveDataFound(bus);
+  const told = new Map(watch.told);
+  if (gone) {
+    // If it comes back, she needs to hear of it afresh.
+    told.delete(gone.tripId);
   }
+  const awaited = again ?? onLine.at(0);
+  const bus = awaited && firstToCome(told, awaited, onLine);
+  const stage = Math.max(bus ? stageOf(bus) : STAGE.far, toldOf(told, bus));
+  const isNearer = bus && stage > toldOf(told, bus);
+
+  function news(): string | false {
+    if (!bus) {
+      return gone !== undefined && WATCH_PHRASES.noOther;
+    }
+    if (isNearer) {
+      return stage === STAGE.expected
+        ? WATCH_PHRASES.expected(bus)
+        : WATCH_PHRASES.arriving(bus);
+    }
+    if (!before || gone || (isLive(bus) && !isLive(before))) {
+      return WATCH_PHRASES[gone ? 'next' : 'found'](bus, edition);
+    }
+    return isLive(before) && !isLive(bus) && WATCH_PHRASES.lost(bus);
+  }
+  const sentences = [gone && WATCH_PHRASES.gone(gone), news()];
   return {
     watch: {
       ...watch,
-      state,
-      lastEtaS: bus.etaS,
-      tripId: bus.tripId,
-      hasLiveData: true,
-      told: isNews ? new Map(watch.told).set(bus.tripId, state) : watch.told,
+      state: STATE_AT_STAGE[stage],
+      lastEtaS: liveEtaS(bus),
+      bus,
+      told: isNearer ? told.set(bus.tripId, stage) : told,
     },
-    say,
+    say: sentences.filter(Boolean).join(' ') || null,
   };
 }

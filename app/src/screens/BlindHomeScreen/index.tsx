@@ -13,6 +13,7 @@ import Control from '@/components/Control';
 import ResumeTrip from '@/components/guidance/ResumeTrip';
 import Icon from '@/components/Icon';
 import Page from '@/components/Page';
+import WatchedBuses from '@/components/WatchedBuses';
 import Words from '@/components/Words';
 import {FACILITY_ICONS} from '@/constant/facilityIcons';
 import {useCity} from '@/hooks/useCity';
@@ -36,6 +37,7 @@ export default function BlindHomeScreen({navigation}: ScreenProps<'Home'>) {
   return (
     <Page title={city?.name ?? 'Home'}>
       <ResumeTrip className="pb-2 pl-5 pr-2" />
+      <WatchedBuses className="pb-2 pl-5 pr-2" />
       <View className="grow gap-2 px-5">
         {FUNCTIONS.map(({name, icon, open}) => (
           <Control

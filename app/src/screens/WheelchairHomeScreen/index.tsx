@@ -7,6 +7,7 @@ import ResumeTrip from '@/components/guidance/ResumeTrip';
 import Loading from '@/components/Loading';
 import {mapProblem} from '@/components/map/mapProblem';
 import Page from '@/components/Page';
+import WatchedBuses from '@/components/WatchedBuses';
 import type {ScreenProps} from '@/navigation/screens';
 
 import FacilityList from './components/FacilityList';
@@ -48,6 +49,7 @@ export default function WheelchairHomeScreen({
         </View>
       }>
       <ResumeTrip className="py-2 pl-3 pr-1" />
+      <WatchedBuses className="py-2 pl-3 pr-1" />
       <View className="flex-1" onLayout={home.onLayout}>
         {camera ? (
           <Facilities home={home} camera={camera} onOpen={open} />

@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 
-import type {Arrival} from '../../contract';
-import {busStopWords, sourceWords, waitWords} from '../../phrases';
+import type {Arrival, Edition} from '../../contract';
+import {busStopLabel, sourceWords, waitWords} from '../../phrases';
 import {advanceBusWatch, agedArrivals, distinctLines, startBusWatch} from '..';
 
 const LINE = {lineId: 'L7', lineName: '7', headsign: 'Harbour'};
 const live = (stopsAway: number | null, etaS: number, rest = {}): Arrival => ({
   ...LINE,
   tripId: 'first',
+  access: 'unknown',
   stopsAway,
   etaS,
   source: 'live',
@@ -21,55 +22,63 @@ const SECOND_BUS = live(6, 600, {tripId: 'second'});
 
 const TWO_STOPS = 'Bus arriving in 2 stops. Line 7 to Harbour.';
 const ARRIVING = 'Bus arriving now. Line 7 to Harbour.';
+const EXPECTED = 'Bus expected in under a minute. Line 7 to Harbour.';
 const LOST =
-  'Live bus data is lost. No arrival can be announced until it is back.';
+  'Live data is lost for line 7 to Harbour. The bus may still come, but cannot be announced.';
+const GONE = 'Your bus on line 7 to Harbour is no longer listed.';
+const ENDED = 'Stopped watching line 7 to Harbour.';
+const HERE = live(1, 0, {atStop: true});
+const STOP = {id: 'stop', access: 'no'} as const;
+
+const at = (arrivals: Arrival[], now = 0, edition: Edition = 'blind') => ({
+  arrivals,
+  now,
+  edition,
+});
 
 /** Starts on the first answer, then follows each in turn. */
-function follow(...answers: Arrival[][]) {
-  const started = startBusWatch('stop', LINE, answers[0], 0);
+function followAs(edition: Edition, ...answers: Arrival[][]) {
+  const started = startBusWatch(STOP, LINE, at(answers[0], 0, edition));
   let {watch} = started;
   const heard: string[] = [];
   const states = answers.map(arrivals => {
-    const change = advanceBusWatch(watch, arrivals, 0);
+    const change = advanceBusWatch(watch, at(arrivals, 0, edition));
     watch = change.watch;
     heard.push(...(change.say ? [change.say] : []));
     return watch.state;
   });
   return {opening: started.say, heard, states, watch};
 }
+const follow = (...answers: Arrival[][]) => followAs('blind', ...answers);
 
 describe('A bus watch', () => {
-  test('It says 2 stops, then arriving, once each, and ends when the bus has gone', () => {
+  test('It says 2 stops, then an estimate, then now, once each, and ends when the bus has gone', () => {
     const {opening, heard, states} = follow(
       [live(4, 250), SECOND_BUS],
       [live(2, 120)],
       [live(2, 100)],
       [live(1, 45)],
       [live(1, 44)],
-      [live(1, 10)],
+      [HERE],
       [SECOND_BUS],
       [live(2, 100, {tripId: 'second'})],
     );
     expect(opening).toBe('Watching line 7 to Harbour. Next bus in 4 minutes.');
-    expect(heard).toEqual([
-      TWO_STOPS,
-      ARRIVING,
-      'Stopped watching line 7 to Harbour.',
-    ]);
+    expect(heard).toEqual([TWO_STOPS, EXPECTED, ARRIVING, ENDED]);
     expect(states.join(' ')).toBe(
-      'watching near near near arriving arriving ended ended',
+      'watching near near near near arriving ended ended',
     );
   });
 
   test('A jump from 3 stops to 1 gets the true count', () => {
-    expect(follow([live(3, 200)], [live(1, 70)], [live(1, 30)]).heard).toEqual([
+    expect(follow([live(3, 200)], [live(1, 70)], [HERE]).heard).toEqual([
       'Bus arriving in 1 stop. Line 7 to Harbour.',
       ARRIVING,
     ]);
   });
 
   test('A jump straight to the stop says only that it is arriving', () => {
-    expect(follow([live(3, 200)], [live(1, 20)], [live(2, 60)]).heard).toEqual([
+    expect(follow([live(3, 200)], [HERE], [live(2, 60)]).heard).toEqual([
       ARRIVING,
     ]);
   });
@@ -78,10 +87,10 @@ describe('A bus watch', () => {
     expect(follow([live(2, 30)]).heard).toEqual([TWO_STOPS]);
   });
 
-  test('A live time with no count of stops is called due, never arriving', () => {
+  test('A live time with no count of stops is an estimate, never arriving', () => {
     expect(
       follow([live(null, 90)], [live(null, 40)], [live(null, 5)]).heard,
-    ).toEqual(['Bus due in under a minute. Line 7 to Harbour.']);
+    ).toEqual([EXPECTED]);
   });
 
   test('Other lines, and the same line going elsewhere, are ignored', () => {
@@ -99,7 +108,7 @@ describe('A bus watch', () => {
     );
     expect(heard).toEqual([
       TWO_STOPS,
-      'That bus is no longer listed. Next bus in 10 minutes.',
+      `${GONE} Next bus in 10 minutes.`,
       TWO_STOPS,
     ]);
   });
@@ -115,7 +124,7 @@ describe('A bus watch', () => {
     );
     expect(heard).toEqual([
       LOST,
-      'Live bus data has come in. Next bus in 2 minutes.',
+      'Live data has come in for line 7 to Harbour. Next bus in 2 minutes.',
     ]);
   });
 
@@ -127,13 +136,85 @@ describe('A bus watch', () => {
     expect(heard).toEqual([]);
   });
 
-  test('A forgotten watch ends after two hours', () => {
-    const {watch} = follow([scheduled(300)]);
-    expect(advanceBusWatch(watch, [], 7_200_000).watch.state).toBe('watching');
-    expect(advanceBusWatch(watch, [], 7_200_001).watch.state).toBe('ended');
+  test('A bus that stops reporting is not swapped for a later one in silence', () => {
+    const first = [live(4, 250), SECOND_BUS];
+    expect(
+      follow(first, [scheduled(200), SECOND_BUS], [SECOND_BUS]).heard,
+    ).toEqual([LOST, `${GONE} It may only be late. Next bus in 10 minutes.`]);
+    expect(
+      follow(first, [live(4, 200, {stale: true}), SECOND_BUS]).heard,
+    ).toEqual([LOST]);
+    expect(follow(first, [SECOND_BUS]).heard).toEqual([
+      `${GONE} Next bus in 10 minutes.`,
+    ]);
+    expect(follow(first, [], []).heard).toEqual([
+      `${GONE} No other bus is listed.`,
+    ]);
   });
 
-  test('Whatever the feed does, only fresh live data announces a bus, and no stage twice for a trip', () => {
+  test('A later live bus does not hide that the next one cannot be announced', () => {
+    expect(follow([scheduled(100), SECOND_BUS]).opening).toContain(
+      'cannot be announced',
+    );
+  });
+
+  test('A bus that overtakes is announced, and one close behind is not', () => {
+    const second = {tripId: 'second'};
+    expect(
+      follow(
+        [live(2, 100), live(2, 110, second)],
+        [live(2, 90, second), live(2, 95)],
+        [{...HERE, ...second}, live(2, 90)],
+      ).heard,
+    ).toEqual([TWO_STOPS, ARRIVING]);
+  });
+
+  test('A bus that vanishes when expected is not said to have come or gone', () => {
+    expect(follow([live(1, 20)], [SECOND_BUS]).heard).toEqual([
+      EXPECTED,
+      `Your bus is no longer listed, and may be at the stop or gone. ${ENDED}`,
+    ]);
+  });
+
+  test('It ends when a bus on a loop has left for its next round', () => {
+    expect(follow([HERE], [live(5, 600)]).heard).toEqual([ARRIVING, ENDED]);
+  });
+
+  test('A wheelchair user hears the access of the stop and the bus, and waits on past one that she cannot board', () => {
+    const steps = {access: 'no'} as const;
+    const {opening, heard, watch} = followAs(
+      'wheelchair',
+      [live(4, 250, steps)],
+      [{...HERE, ...steps}],
+      [SECOND_BUS],
+    );
+    expect([opening, ...heard]).toEqual([
+      'Watching line 7 to Harbour. No wheelchair boarding at this stop. Next bus in 4 minutes. Not wheelchair accessible.',
+      `${ARRIVING} Not wheelchair accessible.`,
+      `${GONE} Next bus in 10 minutes. Wheelchair access unknown.`,
+    ]);
+    expect(watch.state).toBe('watching');
+  });
+
+  test.each([
+    ['book', 'Must be booked with the operator.'],
+    ['hail', 'Stops only on request to the driver.'],
+    ['school', 'School bus.'],
+  ])('A bus marked %s is told as such', (boarding, words) => {
+    const {opening, heard} = follow([live(2, 100, {boarding})]);
+    expect(opening).toContain(words);
+    expect(heard).toEqual([`${TWO_STOPS} ${words}`]);
+  });
+
+  test('A forgotten watch ends after two hours', () => {
+    const {watch} = follow([scheduled(300)]);
+    expect(advanceBusWatch(watch, at([], 7_200_000)).watch.state).toBe(
+      'watching',
+    );
+    expect(advanceBusWatch(watch, at([], 7_200_001)).watch.state).toBe('ended');
+  });
+
+  test('Whatever the feed does, only fresh live data announces a bus, and nothing twice while it stays listed', () => {
     const arrival = fc
       .record({
         tripId: fc.constantFrom('a', 'b'),
@@ -141,25 +222,30 @@ describe('A bus watch', () => {
         etaS: fc.integer({min: 0, max: 120}),
         source: fc.constantFrom('live', 'scheduled'),
         stale: fc.boolean(),
+        atStop: fc.constantFrom(undefined, undefined, true),
       })
       .map(fields => live(0, 0, fields));
     const answer = fc.uniqueArray(arrival, {selector: ({tripId}) => tripId});
     fc.assert(
       fc.property(fc.array(answer, {maxLength: 30}), answers => {
-        let {watch} = startBusWatch('stop', LINE, [], 0);
-        const announced: string[] = [];
+        let {watch} = startBusWatch(STOP, LINE, at([]));
+        let announced: string[] = [];
         for (const arrivals of answers) {
-          const change = advanceBusWatch(watch, arrivals, 0);
+          const change = advanceBusWatch(watch, at(arrivals));
           watch = change.watch;
           if (change.say?.startsWith('Bus ')) {
-            const {tripId} = watch;
+            const {tripId} = watch.bus!;
             expect(arrivals).toContainEqual(
               expect.objectContaining({tripId, source: 'live', stale: false}),
             );
-            announced.push(`${tripId} ${watch.state}`);
+            expect(change.say.includes('now')).toBe(watch.bus!.atStop === true);
+            expect(announced).not.toContain(`${tripId} ${change.say}`);
+            announced.push(`${tripId} ${change.say}`);
           }
+          announced = announced.filter(said =>
+            arrivals.some(({tripId}) => said.startsWith(tripId)),
+          );
         }
-        expect(announced).toEqual([...new Set(announced)]);
       }),
       {seed: 8},
     );
@@ -175,6 +261,11 @@ describe('Arrivals on the phone', () => {
     expect(agedArrivals(answer, 31_000)).toMatchObject([
       {ageS: 91, stale: true},
     ]);
+  });
+
+  test('A bus is at the stop only while the answer is new', () => {
+    expect(agedArrivals([HERE], 15_000)[0].atStop).toBe(true);
+    expect(agedArrivals([HERE], 16_000)[0].atStop).toBeUndefined();
   });
 
   test('A clock set back makes nothing younger', () => {
@@ -212,10 +303,17 @@ describe('Arrivals on the phone', () => {
     ).toEqual(['live, 2 stops away', 'live', 'stale', 'scheduled']);
   });
 
-  test('A stop with no lines says only its distance', () => {
-    const stop = {id: 's', name: 'S', lat: 0, lng: 0, distanceM: 40};
-    expect(busStopWords({...stop, lineNames: [], headsigns: []})).toEqual([
-      '40 m',
-    ]);
+  test("A busy stop's row is short, and gives its direction first", () => {
+    const lineNames = Array.from({length: 60}, (_, i) => `${i + 1}`);
+    const stop = {
+      name: 'Hbf',
+      spokenName: 'Hauptbahnhof',
+      access: 'no',
+      lineNames,
+      headsigns: lineNames.map(name => `Town ${name}`),
+    };
+    expect(busStopLabel(stop, '40 m, east', 'blind')).toBe(
+      'Hauptbahnhof, towards Town 1, Town 2 and others, 40 m, east, no wheelchair boarding, lines 1, 2, 3, 4, 5 and 55 more',
+    );
   });
 });

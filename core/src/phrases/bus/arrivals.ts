@@ -1,11 +1,21 @@
-import type {Arrival, BusStop} from '../../contract';
-import {capitalised, counted, writtenDistance} from '../measures';
+import type {Access, Arrival, Edition} from '../../contract';
+import {counted} from '../measures';
 
-type Line = Pick<Arrival, 'lineName' | 'headsign'>;
+const MOST_LINES = 5;
 
 /** "line 2 to Orchard Hill" */
-export function lineWords({lineName, headsign}: Line): string {
+export function lineWords({
+  lineName,
+  headsign,
+}: Pick<Arrival, 'lineName' | 'headsign'>): string {
   return headsign ? `line ${lineName} to ${headsign}` : `line ${lineName}`;
+}
+
+/** "line 7", "lines 1, 2, 3, 4, 5 and 9 more" */
+export function linesWords(names: string[]): string {
+  const more = names.length - MOST_LINES;
+  const listed = `${names.length === 1 ? 'line' : 'lines'} ${names.slice(0, MOST_LINES).join(', ')}`;
+  return more > 0 ? `${listed} and ${more} more` : listed;
 }
 
 /** Rounded down, since a bus that comes before its time is missed. */
@@ -24,55 +34,54 @@ export function waitWords(etaS: number): string {
 }
 
 /** How far a time can be trusted: "live, 3 stops away", "stale" or "scheduled". */
-export function sourceWords({source, stale, stopsAway}: Arrival): string {
+export function sourceWords({
+  source,
+  stale,
+  stopsAway,
+  atStop,
+}: Arrival): string {
   if (source === 'scheduled') {
     return 'scheduled';
   }
   if (stale) {
     return 'stale';
   }
+  if (atStop) {
+    return 'live, at the stop';
+  }
   return stopsAway ? `live, ${counted(stopsAway, 'stop')} away` : 'live';
 }
 
-export function busStopWords({distanceM, lineNames, headsigns}: BusStop) {
-  const lines = `${lineNames.length === 1 ? 'line' : 'lines'} ${lineNames.join(', ')}`;
-  return [
-    writtenDistance(distanceM),
-    lineNames.length > 0 && lines,
-    headsigns.length > 0 && `to ${headsigns.join(', ')}`,
-  ].filter(part => part !== false);
-}
+const BUS_ACCESS: Record<Access, string> = {
+  yes: 'Wheelchair accessible',
+  limited: 'Partly wheelchair accessible',
+  no: 'Not wheelchair accessible',
+  unknown: 'Wheelchair access unknown',
+};
 
-function nextBus(bus: Arrival): string {
-  const doubt =
-    bus.source === 'scheduled' ? ', scheduled' : bus.stale ? ', stale' : '';
-  return `Next bus in ${waitWords(bus.etaS)}${doubt}.`;
-}
+/** That nothing is known of wheelchairs is news only to someone in one. */
+export const isAccessTold = (access: Access, edition: Edition) =>
+  access !== 'unknown' || edition === 'wheelchair';
 
-const whichBus = (bus: Line) => `${capitalised(lineWords(bus))}.`;
+export const busAccessWords = ({access}: Arrival) => BUS_ACCESS[access];
+
+const BOARDING = {
+  book: 'Must be booked with the operator',
+  hail: 'Stops only on request to the driver',
+  school: 'School bus',
+};
+
+export const boardingWords = ({boarding}: Arrival) =>
+  boarding && BOARDING[boarding];
 
 export const BUS_PHRASES = {
-  watching: (line: Line, next: Arrival | undefined, hasLiveData: boolean) =>
-    [
-      `Watching ${lineWords(line)}.`,
-      next && nextBus(next),
-      !hasLiveData && 'With no live data, its arrival cannot be announced.',
-    ]
-      .filter(Boolean)
-      .join(' '),
-  near: (bus: Arrival) =>
-    bus.stopsAway
-      ? `Bus arriving in ${counted(bus.stopsAway, 'stop')}. ${whichBus(bus)}`
-      : `Bus due in ${waitWords(bus.etaS)}. ${whichBus(bus)}`,
-  arriving: (bus: Arrival) => `Bus arriving now. ${whichBus(bus)}`,
-  gone: (next: Arrival) => `That bus is no longer listed. ${nextBus(next)}`,
-  liveDataLost:
-    'Live bus data is lost. No arrival can be announced until it is back.',
-  liveDataFound: (next: Arrival) =>
-    `Live bus data has come in. ${nextBus(next)}`,
-  ended: (line: Line) => `Stopped watching ${lineWords(line)}.`,
   noStops: 'No bus stops nearby',
+  noTimetable: 'This city has no bus timetable in the app',
+  moreStops: (listed: number, more: number) =>
+    `These are the nearest ${listed}. ${counted(more, 'more stop is', 'more stops are')} further away, and will be listed as you come nearer.`,
   noBuses: 'No buses are due',
+  noService: (lineNames: string[]) =>
+    `The operator reports no service for buses of ${linesWords(lineNames)}. Those are not listed.`,
   timetableEnded: 'The timetable has run out',
   simulatedFeed: 'Simulated feed, not real buses',
   feedDown: 'The live feed is not answering.',

@@ -1,1 +1,3 @@
 export * from './arrivals';
+export * from './stops';
+export * from './watch';

@@ -1,11 +1,13 @@
 import type {Arrival, Edition} from '@navmap/core';
 import {act, screen} from '@testing-library/react-native';
-import {CENTRE} from '@testing/fixtures';
+import {expectShown} from '@testing/actions';
+import {spot} from '@testing/fixtures';
 import {openApp, pass, press, settle} from '@testing/openApp';
 import {AppState} from 'react-native';
 
 const STOP = {
-  ...CENTRE,
+  ...spot(40, 0),
+  access: 'unknown',
   id: 's1',
   name: 'Market Square',
   distanceM: 42,
@@ -17,6 +19,7 @@ const bus = (stopsAway: number | null, etaS: number, rest = {}): Arrival => ({
   lineName: '7',
   headsign: 'Harbour',
   tripId: 't1',
+  access: 'unknown',
   stopsAway,
   etaS,
   source: 'live',
@@ -24,6 +27,7 @@ const bus = (stopsAway: number | null, etaS: number, rest = {}): Arrival => ({
   stale: false,
   ...rest,
 });
+const HERE = bus(1, 0, {atStop: true});
 const WATCH = 'Watch line 7 to Harbour';
 const TWO_STOPS = 'Bus arriving in 2 stops. Line 7 to Harbour.';
 const POLL_MS = 6000;
@@ -33,7 +37,7 @@ const openHome = (arrivals: Arrival[], edition: Edition = 'blind') =>
 
 async function openStop() {
   await press(/^Bus/);
-  await press('Market Square, 40 m, line 7, to Harbour');
+  await press(/^Market Square/);
 }
 
 function setAppState(state: 'active' | 'background') {
@@ -77,7 +81,11 @@ describe('Bus aid', () => {
     await press(WATCH);
     await setAppState('background');
     expect(phone.held).toEqual(['background bus']);
-    for (const arrivals of [[bus(2, 120)], [bus(1, 30)], []]) {
+    for (const arrivals of [
+      [bus(2, 120)],
+      [HERE],
+      [bus(9, 900, {tripId: 't2'})],
+    ]) {
       backend.data.arrivals = arrivals;
       await pass(POLL_MS);
       await pass(1000);
@@ -109,19 +117,107 @@ describe('Bus aid', () => {
     expect(phone.heard.join()).not.toMatch(/arriving now/);
   });
 
-  test.each(['Stop watching line 7 to Harbour', 'Back'])(
-    '%s ends a watch, and says so',
-    async control => {
-      const {backend, phone} = await openHome([bus(4, 250)]);
+  test.each(['blind', 'wheelchair'] as const)(
+    'A watch outlives its page, and the %s Home leads back to it and stops it',
+    async edition => {
+      const {backend, phone} = await openHome([bus(4, 250)], edition);
       await openStop();
       await press(WATCH);
-      await press(control);
+      await press('Back');
+      await press('Back');
       backend.data.arrivals = [bus(2, 120)];
+      await pass(POLL_MS);
+      expect(phone.heard.at(-1)).toBe(TWO_STOPS);
+      await press('Watching line 7 to Harbour at Market Square');
+      expect(screen.getByText(`Last said: ${TWO_STOPS}`)).toBeVisible();
+      await press('Back');
+      await press('Stop watching line 7 to Harbour at Market Square');
+      backend.data.arrivals = [HERE];
       await pass(POLL_MS);
       expect(phone.heard.at(-1)).toBe('Stopped watching line 7 to Harbour.');
       expect(phone.held).not.toContain('background bus');
     },
   );
+
+  test('A second watch leaves the first running, and a double tap undoes neither', async () => {
+    const eight = {lineId: 'L8', lineName: '8', tripId: 't8'};
+    const {backend, phone} = await openHome([bus(4, 250), bus(4, 250, eight)]);
+    await openStop();
+    await press(WATCH);
+    await press(/^Stop watching/);
+    await pass(1000);
+    await press('Watch line 8 to Harbour');
+    backend.data.arrivals = [bus(2, 120), bus(2, 120, eight)];
+    await pass(POLL_MS);
+    await press('Stop watching line 8 to Harbour');
+    backend.data.arrivals = [HERE, {...HERE, ...eight}];
+    await pass(POLL_MS);
+    expect(phone.heard.slice(-4)).toEqual([
+      TWO_STOPS,
+      'Bus arriving in 2 stops. Line 8 to Harbour.',
+      'Stopped watching line 8 to Harbour.',
+      'Bus arriving now. Line 7 to Harbour.',
+    ]);
+  });
+
+  test('Access, booking and a line with no service are shown, and the name is given for speech', async () => {
+    const {backend} = await openHome([], 'wheelchair');
+    backend.data.stops = [
+      {...STOP, name: 'Mkt Sq', spokenName: 'Market Square', access: 'no'},
+    ];
+    backend.answers.arrivals = async () => ({
+      arrivals: [
+        bus(4, 250, {access: 'no', boarding: 'book'}),
+        bus(9, 900, {tripId: 't2'}),
+      ],
+      noService: ['9'],
+      feed: 'live',
+      timetableEnded: false,
+    });
+    await press(/^Bus/);
+    await press(/^Market Square, .*no wheelchair boarding/);
+    expect(
+      screen.getByRole('heading', {name: 'Market Square'}),
+    ).toHaveTextContent('Mkt Sq');
+    expectShown(
+      'No wheelchair boarding',
+      'Not wheelchair accessible',
+      'Wheelchair access unknown',
+      'Must be booked with the operator',
+      /no service for buses of line 9/,
+    );
+  });
+
+  test('The list says where each stop is and that it is cut short, and Go leads to a stop on the map', async () => {
+    const {backend} = await openHome([]);
+    const offMap = {...STOP, id: 's2', name: 'Far Lane'};
+    backend.answers.busStops = async () => ({
+      stops: [{...STOP, placeId: 'p1'}, offMap],
+      more: 3,
+    });
+    await press(/^Bus/);
+    expectShown(/^These are the nearest 2. 3 more stops/);
+    expect(
+      screen.getByRole('button', {
+        name: "Market Square, towards Harbour, 40 m, 3 o'clock, line 7",
+      }),
+    ).toBeVisible();
+    expect(screen.queryByRole('button', {name: /^Go to Far Lane/})).toBeNull();
+    await press('Go to Market Square, towards Harbour');
+    await pass(1000);
+    expect(
+      screen.getByRole('button', {name: /^Start navigation/}),
+    ).toBeVisible();
+  });
+
+  test('A city with no timetable does not claim to have no stops', async () => {
+    const {backend, phone} = await openHome([]);
+    backend.answers.busStops = async () => ({stops: [], noTimetable: true});
+    await press(/^Bus/);
+    expect(phone.heard.at(-1)).toBe(
+      'This city has no bus timetable in the app',
+    );
+  });
 
   test('Timetable times are marked scheduled, and a simulated or failing feed is labelled', async () => {
     const {backend} = await openHome([]);

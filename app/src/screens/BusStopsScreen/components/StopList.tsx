@@ -1,54 +1,69 @@
 import {mdiBusStop} from '@mdi/js';
-import {BUS_PHRASES, busStopWords, type LatLng} from '@navmap/core';
-import {useNavigation} from '@react-navigation/native';
-import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {BUS_PHRASES, type LatLng, stopBearingWords} from '@navmap/core';
 import {View} from 'react-native';
 
+import {useAnswerAt} from '@/api/useAnswerAt';
 import {useApi} from '@/api/useApi';
 import EmptyState from '@/components/EmptyState';
 import Failure from '@/components/Failure';
 import Loading from '@/components/Loading';
-import Row from '@/components/Row';
+import Notice from '@/components/Notice';
+import {useHeading} from '@/hooks/useHeading';
 import {useBlindSpoken} from '@/hooks/useSpoken';
 
-export default function StopList({near: {lat, lng}}: {near: LatLng}) {
+import StopRow from './StopRow';
+
+const LIST_HOLDS_WITHIN_M = 50;
+
+export default function StopList({near}: {near: LatLng}) {
   const api = useApi();
-  const navigation = useNavigation();
-  const {data, error, refetch} = useQuery({
-    queryKey: ['busStops', lat, lng],
-    queryFn: () => api.busStops({lat, lng}),
-    placeholderData: keepPreviousData,
+  const heading = useHeading();
+  const {data, error, retry} = useAnswerAt({
+    key: 'busStops',
+    at: near,
+    holdsWithinM: LIST_HOLDS_WITHIN_M,
+    fetch: at => api.busStops(at),
   });
-  const noStops = data?.stops.length === 0;
-  useBlindSpoken(noStops ? BUS_PHRASES.noStops : null, 'busStops');
+  const whyEmpty =
+    data?.stops.length === 0 &&
+    (data.noTimetable ? BUS_PHRASES.noTimetable : BUS_PHRASES.noStops);
+  useBlindSpoken(whyEmpty || null, 'busStops');
 
   if (!data) {
     return error ? (
-      <Failure error={error} onRetry={refetch} />
+      <Failure error={error} onRetry={retry} />
     ) : (
       <Loading label="Finding bus stops" />
     );
   }
-  if (noStops) {
+  if (whyEmpty) {
     return (
       <EmptyState
         icon={mdiBusStop}
-        title={BUS_PHRASES.noStops}
-        text="The list fills in as you come near one."
+        title={whyEmpty}
+        text={
+          data.noTimetable
+            ? 'Buses may still run. Search for “bus stop” to go to one, and ask the operator for times.'
+            : 'The list fills in as you come near one.'
+        }
       />
     );
   }
   return (
     <View className="px-5">
       {data.stops.map(stop => (
-        <Row
+        <StopRow
           key={stop.id}
-          title={stop.name}
-          detail={busStopWords(stop).join(' · ')}
-          label={[stop.name, ...busStopWords(stop)].join(', ')}
-          onPress={() => navigation.navigate('BusArrivals', {stop})}
+          stop={stop}
+          where={stopBearingWords(stop, near, heading)}
         />
       ))}
+      {data.more !== undefined && (
+        <Notice
+          className="mt-4"
+          text={BUS_PHRASES.moreStops(data.stops.length, data.more)}
+        />
+      )}
     </View>
   );
 }
