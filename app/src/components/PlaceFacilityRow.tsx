@@ -16,11 +16,13 @@ import RowIcon from './RowIcon';
 export default function PlaceFacilityRow({
   facility,
   place,
+  detail,
   className,
   onGo,
 }: {
   facility: Facility;
   place: PlaceDetail;
+  detail?: string;
   className?: string;
   onGo?: () => void;
 }) {
@@ -31,6 +33,7 @@ export default function PlaceFacilityRow({
   return (
     <Row
       title={door ? doorTitle(door, place) : facilityWords(facility)}
+      detail={detail}
       label={`Route to ${facilityRowLabel(facility, edition)}`}
       leading={<RowIcon path={FACILITY_ICONS[type]} />}
       className={className}

@@ -54,12 +54,12 @@ export default function PlaceMap({
   const markers = [
     ...(hasDoors(place) ? place.entrances : []).map(door => ({
       at: door,
-      label: doorLabel(door, place, edition),
+      name: doorLabel(door, place, edition),
       face: doorFace(door),
     })),
     ...(facility ? [facility] : []).map(at => ({
       at,
-      label: facilityWords(at),
+      name: facilityWords(at),
       face: facilityFace(at.type, usableAccess(at)),
     })),
   ];
@@ -81,12 +81,12 @@ export default function PlaceMap({
           level="entrance"
           face={signFace(placeIcon(place.category), 'ink', 12)}
         />
-        {markers.map(({at, label, face}) =>
+        {markers.map(({at, name, face}) =>
           at.id === chosenId ? (
             <MapMarker
               key={at.id}
               at={at}
-              label={`Chosen: ${label}`}
+              label={`Chosen: ${name}`}
               level="door"
               face={face}
             />
@@ -94,7 +94,7 @@ export default function PlaceMap({
             <MapMarker
               key={at.id}
               at={at}
-              label={label}
+              label={name}
               level="facility"
               face={shrunk(face)}
             />

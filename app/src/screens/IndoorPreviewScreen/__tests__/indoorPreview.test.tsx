@@ -65,12 +65,14 @@ const data = {
     aFacility('toilet', {
       id: 'tenant',
       placeId: 'p2',
+      placeName: 'Café Müller',
       floor: 1,
       ...spot(35, 15),
     }),
     aFacility('toilet', {
       id: 'next-door',
       placeId: 'p3',
+      placeName: 'Museum',
       floor: 1,
       ...spot(60, 15),
     }),
@@ -100,7 +102,7 @@ describe.each(['blind', 'wheelchair'])('in the %s edition', edition => {
     );
     expectShown('Not on any floor plan', 'Ramp');
     expect(markers()).toEqual(drawn('own', 'lift'));
-    expect(screen.queryAllByLabelText('Map around City Library')).toHaveLength(
+    expect(screen.queryAllByLabelText(/^Map around City Library/)).toHaveLength(
       drawn('map').length,
     );
 
@@ -114,6 +116,52 @@ describe.each(['blind', 'wheelchair'])('in the %s edition', edition => {
     await press('Cellar', 'radio');
     expectShown('None to show', 'No rooms are mapped');
     expectGone('Lift');
+  });
+
+  test('a row says whose a toilet is, and where it is from the lift or the stairs', async () => {
+    const stairs = [
+      box('stairs', '', [34, 4, 36, 6]),
+      box('stairs', '', [0, 18, 2, 20]),
+    ];
+    const ofCafe = {placeId: 'p2', placeName: 'Café Müller', floor: 0};
+    await openApp({
+      stored: {edition},
+      data: {
+        indoorMaps: [
+          {
+            buildingId: 'b1',
+            floors: [
+              floor(
+                0,
+                'Ground floor',
+                SHAFT,
+                ...stairs,
+                box('room', 'Foyer', [26, 0, 32, 9]),
+              ),
+            ],
+          },
+        ],
+        facilities: [
+          data.facilities[0],
+          aFacility('toilet', {id: 'tenant', ...ofCafe, ...spot(4, 2)}),
+          aFacility('toilet', {
+            id: 'somewhere',
+            ...ofCafe,
+            approximate: true,
+            ...spot(9, 9),
+          }),
+        ],
+      },
+    });
+    await openPlace();
+    await press('Indoor preview');
+    expectShown(
+      edition === 'blind'
+        ? 'Part of City Library. About 10 metres north of the stairs by Foyer'
+        : 'Part of City Library. About 35 metres east of the lift',
+      'Part of Café Müller. Beside the lift',
+      'Part of Café Müller',
+    );
   });
 
   test('a layer that is off hides its facilities, and says so', async () => {

@@ -43,6 +43,7 @@ export default function Building({
       <FacilityList
         title="Facilities on this floor"
         place={place}
+        floor={floor}
         facilities={here}
         coverage={coverage}
       />
