@@ -1,11 +1,4 @@
-import type {
-  BusStop,
-  FacilityType,
-  Place,
-  Route,
-  Spot,
-  TripPlan,
-} from '@navmap/core';
+import type {BusStop, Place, Route, Spot, TripPlan} from '@navmap/core';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 /** With a place alone, the router picks its best door that can be reached. */
@@ -25,7 +18,6 @@ export type ScreenParameters = {
   PlaceDetail: {
     placeId: string;
     facilityId?: string;
-    facilityType?: FacilityType;
   };
   IndoorPreview: {placeId: string; buildingId: string};
   /** Without `from`, the route starts where the traveller is. */

@@ -5,7 +5,6 @@ import {
   beaconSchema,
   entranceSchema,
   facilitySchema,
-  facilityTypeSchema,
   opennessSchema,
   placeSchema,
   roadCrossingSchema,
@@ -27,15 +26,14 @@ const foundPlaceSchema = placeSchema.extend({
   distanceM: z.number().optional(),
 });
 
+const searchResultSchema = foundPlaceSchema.extend({
+  /** The place is listed for this facility, and `distanceM` is to it. */
+  facility: facilitySchema.optional(),
+});
+export type FoundPlace = z.infer<typeof searchResultSchema>;
+
 export const searchAnswerSchema = z.object({
-  places: z.array(
-    foundPlaceSchema.extend({
-      /** The text is the name of this facility of the place. */
-      facilityId: idSchema.optional(),
-    }),
-  ),
-  /** The text is a word for this type of facility, and the places are listed for having one. */
-  facilityType: facilityTypeSchema.optional(),
+  places: z.array(searchResultSchema),
   /** The text names a house that the map lacks. Its street is then the first of `places`. */
   missingHouse: z.object({street: z.string(), number: z.string()}).optional(),
 });

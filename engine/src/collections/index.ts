@@ -1,2 +1,3 @@
 export * from './DisjointSets';
 export * from './groupBy';
+export * from './steps';

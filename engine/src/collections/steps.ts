@@ -1,7 +1,7 @@
 /** Work that pauses every few milliseconds, so that a server can answer requests meanwhile. */
 export type Steps<T> = Generator<void, T>;
 
-const ITEMS_PER_STEP = 500;
+const ITEMS_PER_STEP = 250;
 
 export function atOnce<T>(steps: Steps<T>): T {
   for (;;) {
@@ -22,6 +22,24 @@ export function* forEachInSteps<T>(
     }
     visit(items[at], at);
   }
+}
+
+export function* mapInSteps<T, U>(
+  items: readonly T[],
+  change: (item: T) => U,
+): Steps<U[]> {
+  const changed: U[] = [];
+  yield* forEachInSteps(items, item => changed.push(change(item)));
+  return changed;
+}
+
+export function* filterInSteps<T>(
+  items: readonly T[],
+  keeps: (item: T) => boolean,
+): Steps<T[]> {
+  const kept: T[] = [];
+  yield* forEachInSteps(items, item => keeps(item) && kept.push(item));
+  return kept;
 }
 
 export function addTo<K, V>(groups: Map<K, V[]>, key: K, value: V): void {

@@ -4,6 +4,7 @@ import {
   type Edition,
   type Entrance,
   type Facility,
+  type FoundPlace,
   isHouseOrStreet,
   type LatLng,
   LIMITS,
@@ -23,14 +24,20 @@ import type {HoursReader} from '../pack/hours';
 import type {CityRecords} from '../pack/records';
 import {facilitiesOfPlaces} from './facilitiesOfPlaces';
 import {buildPlaceSearch} from './search/buildPlaceSearch';
-import {addTo, atOnce, forEachInSteps} from '../collections/steps';
+import {
+  addTo,
+  atOnce,
+  filterInSteps,
+  forEachInSteps,
+  mapInSteps,
+} from '../collections/steps';
 
 const inEdition = (edition?: Edition) => (facility: Facility) =>
   !edition || facility.editions.includes(edition);
 
-const withDistanceFrom = (from: LatLng) => (place: Place) => ({
+const withDistanceFrom = (from: LatLng) => (place: FoundPlace) => ({
   ...place,
-  distanceM: Math.round(distanceM(from, place) * 10) / 10,
+  distanceM: Math.round(distanceM(from, place.facility ?? place) * 10) / 10,
 });
 
 /** Beyond this, a building's door no longer tells where a tenant is: all of a station's shops would stand on one spot. */
@@ -75,35 +82,34 @@ export function* buildDirectory(
   yield* forEachInSteps(records.entrances, door =>
     addTo(entrancesOf, door.placeId, door),
   );
-  const {listed, drawn} = yield* facilitiesOfPlaces(
-    records,
-    places,
-    entrancesOf,
+  const told = yield* filterInSteps(
+    records.places,
+    place => !place.standalone && !isHouseOrStreet(place),
   );
+  const {listed, drawn} = yield* facilitiesOfPlaces(records, told, entrancesOf);
   yield;
   const facilitiesOf = groupBy(listed, ({placeId}) => placeId);
   yield;
   const facilityIndex = new PointIndex(
-    drawn.map((facility): NamedFacility => {
+    yield* mapInSteps(drawn, (facility): NamedFacility => {
       const place = places.get(facility.placeId);
       return {
-        ...facility,
         placeName: place?.name ?? '',
         placeCategory: place?.category ?? '',
         standalone: place?.standalone ?? false,
+        ...facility,
       };
     }),
   );
   yield;
-  const told = records.places.filter(
-    place => !place.standalone && !isHouseOrStreet(place),
-  );
+
   const placeIndex = new PointIndex(told);
   yield;
   const doorIndex = new PointIndex(
-    told
-      .filter(({id}) => entrancesOf.has(id))
-      .map(place => atBestDoor(place, entrancesOf.get(place.id)!)),
+    yield* mapInSteps(
+      told.filter(({id}) => entrancesOf.has(id)),
+      place => atBestDoor(place, entrancesOf.get(place.id)!),
+    ),
   );
   yield;
   const crossingIndex = new PointIndex(records.crossings);

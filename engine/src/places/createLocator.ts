@@ -1,4 +1,5 @@
 import {
+  type Bounds,
   boundsAround,
   closestFraction,
   type LatLng,
@@ -12,7 +13,7 @@ import {lowest, ringsContain, type XY} from '../geometry/plane';
 import type {Addresses, Streets} from '../pack/addresses';
 import {type Basemap, BASEMAP_KINDS} from '../pack/basemap';
 import {boundsOfLines, type PackedLines} from '../pack/lines';
-import {atOnce} from '../collections/steps';
+import {atOnce, filterInSteps, mapInSteps} from '../collections/steps';
 
 /** Farther than these, an address or a street is no longer "here". */
 const ADDRESS_REACH_M = 50;
@@ -58,8 +59,14 @@ function offsetTo(lines: XY[][], to: XY): XY {
 const metresToWalls = (rings: XY[][], from: XY) =>
   ringsContain(rings, from) ? 0 : lengthTo(offsetTo(rings, from));
 
-function streetFinder(streets: Streets) {
-  const index = BoxIndex.ofNumbers(streets.names.length, line =>
+function* indexOf(items: number[], boundsOf: (item: number) => Bounds) {
+  const boxes = yield* mapInSteps(items, boundsOf);
+  yield;
+  return new BoxIndex(items, (_, at) => boxes[at]);
+}
+
+function* streetFinder(streets: Streets) {
+  const index = yield* indexOf([...streets.names.keys()], line =>
     boundsOfLines(streets, line),
   );
   return (from: LatLng, plane: LocalPlane) => {
@@ -81,16 +88,19 @@ function* addressFinder(
   {labels, points, ofBuilding}: Addresses,
   basemap: Basemap,
 ) {
-  const addressIndex = BoxIndex.ofNumbers(labels.length, at => {
+  const addressIndex = yield* indexOf([...labels.keys()], at => {
     const [lng, lat] = [points[2 * at], points[2 * at + 1]];
     return [lng, lat, lng, lat];
   });
   yield;
   const {firstLines, kinds} = basemap;
   const buildingKind = BASEMAP_KINDS.indexOf('buildings');
-  const buildings = [...kinds.keys()].filter(at => kinds[at] === buildingKind);
+  const buildings = yield* filterInSteps(
+    [...kinds.keys()],
+    at => kinds[at] === buildingKind,
+  );
   const boundsOf = (shape: number) => boundsOfLines(basemap, firstLines[shape]);
-  const buildingIndex = new BoxIndex(buildings, boundsOf);
+  const buildingIndex = yield* indexOf(buildings, boundsOf);
 
   return (from: LatLng, plane: LocalPlane) => {
     const pointOf = (at: number) => ({
@@ -135,7 +145,7 @@ export function* buildLocator(
   streets: Streets,
   basemap: Basemap,
 ) {
-  const streetAt = streetFinder(streets);
+  const streetAt = yield* streetFinder(streets);
   yield;
   const addressAt = yield* addressFinder(addresses, basemap);
   return (position: LatLng): NearbyAnswer['here'] => {

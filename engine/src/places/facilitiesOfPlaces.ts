@@ -2,14 +2,13 @@ import {
   editions,
   type Entrance,
   type Facility,
-  isHouseOrStreet,
   isStop,
   type Place,
 } from '@navmap/core';
 
 import {groupBy} from '../collections/groupBy';
 import type {CityRecords} from '../pack/records';
-import type {Steps} from '../collections/steps';
+import {filterInSteps, mapInSteps, type Steps} from '../collections/steps';
 
 /** A ramp or a parking bay is of use outside a place that cannot be entered. */
 const INDOOR_TYPES: Facility['type'][] = ['toilet', 'lift', 'service_desk'];
@@ -62,26 +61,23 @@ function placeAsFacility(place: Place, only?: Entrance): Facility {
 
 /**
  * The stored facilities, and the entrances that follow from doors and places. A door that places share
- * is `listed` for each of them, and `drawn` once. Houses and streets have none.
+ * is `listed` for each of them, and `drawn` once. Only `premises` have such entrances.
  */
 export function* facilitiesOfPlaces(
   records: CityRecords,
-  places: Map<string, Place>,
+  premises: Place[],
   doorsOf: Map<string, Entrance[]>,
 ): Steps<{listed: Facility[]; drawn: Facility[]}> {
-  const hasDoors = (place?: Place) =>
-    place !== undefined && !place.standalone && !isHouseOrStreet(place);
+  const places = new Map(premises.map(place => [place.id, place]));
   const takenIds = new Set(records.facilities.map(({id}) => id));
-  const doors = records.entrances
-    .filter(door => !door.approximate)
-    .filter(({placeId}) => {
-      const place = places.get(placeId);
-      return hasDoors(place) && !isStop(place!);
-    })
-    // A lift can be a station's door too.
-    .map(door =>
-      asFacility(door, takenIds.has(door.id) ? `${door.id}-entrance` : door.id),
-    );
+  const mapped = yield* filterInSteps(records.entrances, door => {
+    const place = door.approximate ? undefined : places.get(door.placeId);
+    return place !== undefined && !isStop(place);
+  });
+  // A lift can be a station's door too.
+  const doors = yield* mapInSteps(mapped, door =>
+    asFacility(door, takenIds.has(door.id) ? `${door.id}-entrance` : door.id),
+  );
   yield;
   // The owner's record comes first. What a tenant is marked as says nothing of the building's door.
   const drawnDoors = [...groupBy(doors, ({id}) => id).values()].map(
@@ -93,10 +89,8 @@ export function* facilitiesOfPlaces(
     drawnDoors.filter(canBeEntered).map(door => door.placeId),
   );
   const drawnIds = new Set(drawnDoors.map(({id}) => id));
-  const ofPlaces = records.places
-    .filter(
-      place => canBeEntered(place) && hasDoors(place) && !shown.has(place.id),
-    )
+  const ofPlaces = premises
+    .filter(place => canBeEntered(place) && !shown.has(place.id))
     .map(place => {
       const only = doorsOf.get(place.id)?.find(door => door.fromPlace);
       return placeAsFacility(
@@ -107,9 +101,9 @@ export function* facilitiesOfPlaces(
 
   const withWayIn = (facility: Facility): Facility =>
     (facility.fromPlace || INDOOR_TYPES.includes(facility.type)) &&
-    hasDoors(places.get(facility.placeId)) &&
+    places.has(facility.placeId) &&
     doorsOf.get(facility.placeId)?.every(({access}) => access === 'no')
-      ? {...facility, wayInNotAccessible: true}
+      ? {wayInNotAccessible: true, ...facility}
       : facility;
   const others = [...ofPlaces, ...records.facilities].map(withWayIn);
   return {listed: [...doors, ...others], drawn: [...drawnDoors, ...others]};

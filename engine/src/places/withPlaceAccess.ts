@@ -1,6 +1,12 @@
 import type {Access, Entrance} from '@navmap/core';
 
 import {groupBy} from '../collections/groupBy';
+import {
+  atOnce,
+  filterInSteps,
+  mapInSteps,
+  type Steps,
+} from '../collections/steps';
 import type {CityRecords} from '../pack/records';
 
 function takesAccess(door: Entrance, ofPlace: Access, doorCount: number) {
@@ -20,28 +26,32 @@ function takesAccess(door: Entrance, ofPlace: Access, doorCount: number) {
  * `limited` holds for its only door, unless that is the building's or is marked worse.
  * Apply it last, so that it follows the team's corrections of both places and doors.
  */
-export function withPlaceAccess(records: CityRecords): CityRecords {
-  const marked = new Map(
-    records.places
-      .filter(({access, standalone}) => access !== 'unknown' && !standalone)
-      .map(({id, access}) => [id, access]),
+export function* spreadPlaceAccess(records: CityRecords): Steps<CityRecords> {
+  const places = yield* filterInSteps(
+    records.places,
+    ({access, standalone}) => access !== 'unknown' && !standalone,
   );
+  const marked = new Map(places.map(({id, access}) => [id, access]));
   const doorsOf = groupBy(
-    records.entrances.filter(({placeId}) => marked.has(placeId)),
+    yield* filterInSteps(records.entrances, ({placeId}) => marked.has(placeId)),
     ({placeId}) => placeId,
   );
-  const entrances = records.entrances.map((door): Entrance => {
+  const entrances = yield* mapInSteps(records.entrances, (door): Entrance => {
     const access = marked.get(door.placeId);
     return access &&
       takesAccess(door, access, doorsOf.get(door.placeId)!.length)
       ? {
+          // A new key after a spread would give each door a hidden class of its own, which slows every route.
+          fromPlace: true,
           ...door,
           access,
           accessible: access === 'yes',
           stepFree: access === 'yes' && !door.approximate,
-          fromPlace: true,
         }
       : door;
   });
   return {...records, entrances};
 }
+
+export const withPlaceAccess = (records: CityRecords) =>
+  atOnce(spreadPlaceAccess(records));

@@ -2,12 +2,13 @@ import {
   buildDirectory,
   buildLocator,
   openRouter,
-  withPlaceAccess,
+  spreadPlaceAccess,
   withStops,
 } from '@navmap/engine';
 
+import {layTeamRecords} from '../import/team/applyTeamRecords';
 import type {StoredCity} from '../store/cityVersions';
-import {type CityMap, infoOf, recordsOf} from '../store/parts';
+import {type CityMap, infoOf} from '../store/parts';
 import {createBusService} from '../transit/createBusService';
 import type {BusFeed} from '../transit/watchBusFeed';
 import {inSlices} from './inSlices';
@@ -28,12 +29,15 @@ function* buildIndexes(
   const info = infoOf(map, parts.choices);
   const readHours = hoursReaderFor(info);
   const now = () => Date.now();
-  const corrected = recordsOf(map, parts);
+  const corrected = yield* layTeamRecords(
+    map.records,
+    parts.team,
+    info.timeZone,
+  );
   yield;
   const stops = withStops(corrected, parts.timetable?.stops ?? [], info.bounds);
   yield;
-  const records = withPlaceAccess(stops.records);
-  yield;
+  const records = yield* spreadPlaceAccess(stops.records);
   const directory = yield* buildDirectory(records, info.centre, {
     cityName: info.name,
     readHours,

@@ -1,10 +1,5 @@
 import {mdiMessageAlertOutline, mdiNavigationVariant} from '@mdi/js';
-import {
-  bestFacility,
-  hasDoors,
-  isHouseOrStreet,
-  SHOWING_SAVED_DATA,
-} from '@navmap/core';
+import {hasDoors, isHouseOrStreet, SHOWING_SAVED_DATA} from '@navmap/core';
 import {useState} from 'react';
 
 import Button from '@/components/Button';
@@ -29,7 +24,7 @@ export default function PlaceDetailScreen({
   navigation,
   route,
 }: ScreenProps<'PlaceDetail'>) {
-  const {placeId, facilityId, facilityType} = route.params;
+  const {placeId, facilityId} = route.params;
   const {data: place, error, showingSaved, refetch} = usePlace(placeId);
   const edition = useEdition();
   const {position} = usePosition('ambient');
@@ -48,8 +43,7 @@ export default function PlaceDetailScreen({
   }
   const opened = place.standalone
     ? place.facilities.at(0)
-    : (place.facilities.find(({id}) => id === facilityId) ??
-      (facilityType && bestFacility(place.facilities, facilityType)));
+    : place.facilities.find(({id}) => id === facilityId);
   const isPremises = hasDoors(place) && !isHouseOrStreet(place);
   const go = (
     <Button

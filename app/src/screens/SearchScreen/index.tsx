@@ -6,12 +6,11 @@ import {
   mdiMapOutline,
 } from '@mdi/js';
 import {
-  FACILITY_NOUNS,
+  type FoundPlace,
   LIMITS,
   missingHouseWords,
   NO_MATCHING_PLACES,
   NO_SAVED_MATCHES,
-  type SearchAnswer,
   placeCountWords,
   SHOWING_SAVED_DATA,
 } from '@navmap/core';
@@ -27,7 +26,6 @@ import Page from '@/components/Page';
 import Row from '@/components/Row';
 import RowIcon from '@/components/RowIcon';
 import SpokenNotice from '@/components/SpokenNotice';
-import Words from '@/components/Words';
 import {useEdition} from '@/hooks/useEdition';
 import {useOnLeave} from '@/hooks/useOnLeave';
 import {useBlindSpoken} from '@/hooks/useSpoken';
@@ -56,15 +54,8 @@ export default function SearchScreen({
   const [filters, setFilters] = useState(NO_FILTERS);
   const [wantsMap, setWantsMap] = useState(false);
   const {position} = useSteadyPosition();
-  const {
-    places,
-    missingHouse,
-    facilityType,
-    usesSaved,
-    error,
-    retry,
-    outdated,
-  } = usePlaceSearch(text, filters, position);
+  const {places, missingHouse, usesSaved, error, retry, outdated} =
+    usePlaceSearch(text, filters, position);
   const recent = useRecentPlaces();
   // The field takes the focus on arrival, but not on the way back from a place.
   const [wasLeft, setWasLeft] = useState(false);
@@ -73,8 +64,6 @@ export default function SearchScreen({
   useEffect(() => page.current?.scrollTo({y: 0, animated: false}), [text]);
 
   const {category, accessibleOnly} = filters;
-  const foundFor =
-    facilityType ?? (category.id === 'place' ? undefined : category.id);
   const typed = text.trim() !== '';
   const asks = typed || filterNames(filters) !== '';
   const hasPlaces = places !== undefined && places.length > 0;
@@ -103,17 +92,16 @@ export default function SearchScreen({
     navigation.dispatch(
       StackActions.popTo('RoutePreview', {from}, {merge: true}),
     );
-  function open(place: SearchAnswer['places'][number]) {
+  function open(place: FoundPlace) {
     Keyboard.dismiss();
     recent.remember(place);
-    const {id, name, lat, lng, floor, facilityId} = place;
+    const {id, name, lat, lng, floor, facility} = place;
     if (picksStart) {
       startFrom({name, lat, lng, floor});
     } else {
       navigation.navigate('PlaceDetail', {
         placeId: id,
-        facilityId,
-        facilityType,
+        facilityId: facility?.id,
       });
     }
   }
@@ -189,11 +177,6 @@ export default function SearchScreen({
         {usesSaved && hasPlaces && <SpokenNotice text={SHOWING_SAVED_DATA} />}
         {missingHouse && !outdated && (
           <SpokenNotice kind="caution" text={missingHouseWords(missingHouse)} />
-        )}
-        {hasPlaces && foundFor && (
-          <Words variant="small" tone="muted">
-            {`The access given is the place's. Open it for its ${FACILITY_NOUNS[foundFor]}.`}
-          </Words>
         )}
       </View>
       {(!places || (!hasPlaces && usesSaved && !error)) && (

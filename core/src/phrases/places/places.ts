@@ -1,4 +1,5 @@
 import {
+  type Access,
   type Edition,
   type Facility,
   type FacilityType,
@@ -6,11 +7,12 @@ import {
   FAVOURITE_LABEL_MAX,
   isHouseOrStreet,
   type LatLng,
-  type Place,
+  type FoundPlace,
   type PlaceDetail,
 } from '../../contract';
 import {bestFacility, rankEntrances} from '../../entrances';
 import {distanceM} from '../../geometry';
+import {usableAccess} from '../../layers';
 import {capitalised, counted, floorWords, writtenDistance} from '../measures';
 import {accessWords, FACILITY_NOUNS} from './access';
 import {categoryWords} from './categories';
@@ -30,11 +32,13 @@ export function missingHouseWords({
   return `Number ${number} is not mapped on ${street}. Here is the street.`;
 }
 
-/** ["290 m", "Fast food", "Floor minus 1", "Markt 1"] */
-export function placeFacts(place: Place, from: LatLng | null): string[] {
-  const {standalone, category, towards, floor, address, name} = place;
+/** ["290 m", "Fast food", "Floor minus 1", "Markt 1"]. One that is listed for a facility gives that facility's distance and floor. */
+export function placeFacts(place: FoundPlace, from: LatLng | null): string[] {
+  const {standalone, category, towards, address, name, facility} = place;
+  const floor = facility?.floor ?? place.floor;
+
   return [
-    from ? writtenDistance(distanceM(from, place)) : '',
+    from ? writtenDistance(distanceM(from, facility ?? place)) : '',
     standalone ? '' : capitalised(categoryWords(category)),
     towards && !name.includes(towards) ? `Towards ${towards}` : '',
     floor ? capitalised(floorWords(floor)) : '',
@@ -45,6 +49,27 @@ export function placeFacts(place: Place, from: LatLng | null): string[] {
 /** Takes a facility's type or a place's category. Wheelchair access says nothing about tactile paving, a house or a street. */
 export const hasAccessToTell = (kind: string) =>
   kind !== 'tactile_path' && !isHouseOrStreet({category: kind});
+
+/** The access of what a search result is listed for. Null where there is none to tell: by ear, "unknown" is only noise. */
+export function resultAccess(
+  {facility, category, standalone, access: ofPlace}: FoundPlace,
+  edition: Edition,
+): {access: Access; words: string} | null {
+  const access = facility ? usableAccess(facility) : ofPlace;
+  if (
+    !hasAccessToTell(facility?.type ?? category) ||
+    (edition === 'blind' && access === 'unknown')
+  ) {
+    return null;
+  }
+  const words = accessWords(access, edition);
+  return facility && !standalone && !facility.fromPlace
+    ? {
+        access,
+        words: `${capitalised(categoryWords(facility.type))}:  ${words.toLowerCase()}`,
+      }
+    : {access, words};
+}
 
 /** "3 places". A list that the limit has cut is never given as the whole. */
 export function placeCountWords(count: number, limit = Infinity): string {

@@ -145,14 +145,63 @@ test('saved places are found as the whole city finds them', () => {
       ids(search(q).places),
     );
   }
-  expect(savedPlaceSearch(saved)({q: 'wc'}).facilityType).toBe('toilet');
+  expect(savedPlaceSearch(saved)({q: 'wc'}).places[0].facility.type).toBe(
+    'toilet',
+  );
   expect(savedPlaceSearch([])({q: 'wc'}).places).toEqual([]);
 });
 
-test('the answer tells which facility is meant, by its type or its name', () => {
-  expect(search('wc').facilityType).toBe('toilet');
-  expect(search('pharmacy').facilityType).toBeUndefined();
+test('the answer tells which facility is meant, by its type, the filter or its name', () => {
+  expect(search('wc').places[0].facility.id).toBe('other');
+  expect(search('pharmacy').places[0].facility).toBeUndefined();
+  expect(search('somewhere', {category: 'lift'}).places[0].facility.id).toBe(
+    'lift',
+  );
   expect(search('mcclean').places).toMatchObject([
-    {id: 'museum 80', facilityId: 'level'},
+    {id: 'museum 80', facility: {id: 'level'}},
   ]);
 });
+
+test.each([{q: 'where is the toilet'}, {category: 'toilet'}])(
+  'a large place is listed once, and is as near as its usable toilet: %j',
+  query => {
+    const town = directoryOf({
+      places: [ofKind('station', 150), ofKind('cafe', 70)],
+      facilities: [
+        facility('far', 'station 150', 'toilet', {...east(200), access: 'yes'}),
+        facility('near', 'station 150', 'toilet', {...east(25), access: 'yes'}),
+        facility('urinals', 'station 150', 'toilet', east(10)),
+        facility('cafe', 'cafe 70', 'toilet', east(70)),
+      ],
+    });
+    const {places} = town.search({...query, ...HERE});
+    expect(
+      places.map(one => [one.facility.id, Math.round(one.distanceM)]),
+    ).toEqual([
+      ['near', 25],
+      ['cafe', 70],
+    ]);
+  },
+);
+
+test.each([
+  ['Dom', 'dom'],
+  ['Hauptbahnhof', 'station'],
+  ['Forum', 'forum'],
+])(
+  '"%s" needs no town before it, and a place with just that name still comes first',
+  (q, id) => {
+    const places = [
+      place('shop', 'Dom Shop'),
+      place('dom', 'Aachener Dom', east(200)),
+      place('car park', 'Hauptbahnhof', {...east(950), category: 'parking'}),
+      place('station', 'Aachen Hauptbahnhof', east(1000)),
+      place('other forum', 'Forum Aachen'),
+      place('forum', 'Forum', east(3000)),
+    ];
+    expect(
+      directoryOf({places}, {cityName: 'Aachen'}).search({q, ...HERE}).places[0]
+        .id,
+    ).toBe(id);
+  },
+);

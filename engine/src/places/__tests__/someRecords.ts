@@ -27,12 +27,21 @@ export const place = (id: string, name: string, fields = {}) =>
 export const door = (id: string, placeId: string, fields = {}) =>
   record({id, placeId, floor: 0, approximate: false, note: '', ...fields});
 
+/** With no position, it stands where its place does. */
 export const facility = (
   id: string,
   placeId: string,
   type: string,
   fields = {},
-) => record({id, placeId, type, editions: ['blind', 'wheelchair'], ...fields});
+) =>
+  record({
+    id,
+    placeId,
+    type,
+    lat: undefined,
+    editions: ['blind', 'wheelchair'],
+    ...fields,
+  });
 
 export const directoryOf = (records: any, options = {}) =>
   createDirectory(
@@ -45,6 +54,12 @@ export const directoryOf = (records: any, options = {}) =>
       closures: [],
       indoorMaps: [],
       ...records,
+      facilities: (records.facilities ?? []).map(one => {
+        const {lat, lng} = one.lat
+          ? one
+          : records.places.find(({id}) => id === one.placeId);
+        return {...one, lat, lng};
+      }),
     }),
     HERE,
     options,

@@ -1,5 +1,6 @@
 import {type LatLng, METRES_PER_DEGREE, metresPerDegreeLng} from '@navmap/core';
 
+import {forEachInSteps, type Steps} from '../../collections/steps';
 import type {Ranking} from './Ranking';
 
 /** Positions in plain arrays. A short text matches thousands of places, and this touches far less memory than they do. */
@@ -7,13 +8,18 @@ export class Spots<T extends LatLng> {
   private readonly lats: Float64Array;
   private readonly lngs: Float64Array;
 
-  constructor(private readonly items: readonly T[]) {
+  private constructor(private readonly items: readonly T[]) {
     this.lats = new Float64Array(items.length);
     this.lngs = new Float64Array(items.length);
-    items.forEach(({lat, lng}, at) => {
-      this.lats[at] = lat;
-      this.lngs[at] = lng;
+  }
+
+  static *of<T extends LatLng>(items: readonly T[]): Steps<Spots<T>> {
+    const spots = new Spots(items);
+    yield* forEachInSteps(items, ({lat, lng}, at) => {
+      spots.lats[at] = lat;
+      spots.lngs[at] = lng;
     });
+    return spots;
   }
 
   /** Gives a function from an item's number to its distance. */

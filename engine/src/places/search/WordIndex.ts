@@ -1,5 +1,4 @@
-import {groupBy} from '../../collections/groupBy';
-import {forEachInSteps, type Steps} from '../../collections/steps';
+import {addTo, forEachInSteps, type Steps} from '../../collections/steps';
 import {formsOf, withStreetsJoined} from './abbreviations';
 import {letterBits, LetterSieve} from './LetterSieve';
 import {isOneTypoApart, wordsOf} from './words';
@@ -47,8 +46,9 @@ export class WordIndex {
   ): Steps<WordIndex> {
     const holders = new Map<string, number[]>();
     // Many places share a category or a name, which is then taken apart once.
-    const texts = [...groupBy(items.keys(), at => textOf(items[at]))];
-    yield* forEachInSteps(texts, ([text, sharers]) => {
+    const texts = new Map<string, number[]>();
+    yield* forEachInSteps(items, (item, at) => addTo(texts, textOf(item), at));
+    yield* forEachInSteps([...texts], ([text, sharers]) => {
       const words = withStreetsJoined(wordsOf(expand(text)));
       for (const form of new Set(words.flatMap(formsOf))) {
         const documents = holders.get(form) ?? [];
@@ -56,6 +56,7 @@ export class WordIndex {
         holders.set(form, documents);
       }
     });
+    yield;
     return new WordIndex(holders);
   }
 

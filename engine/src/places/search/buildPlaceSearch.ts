@@ -1,6 +1,7 @@
 import {
+  bestFacility,
+  distanceM,
   type Facility,
-  facilityTypes,
   isHouseOrStreet,
   type LatLng,
   LIMITS,
@@ -20,29 +21,39 @@ import {readingsOf} from './readings';
 import {Spots} from './Spots';
 import {wordsOf} from './words';
 
-type Answer<T> = Omit<SearchAnswer, 'places'> & {places: T[]};
+type Answer<T> = Omit<SearchAnswer, 'places'> & {
+  places: (T & {facility?: Facility})[];
+};
 type FacilitiesOf<T> = (place: T) => readonly Facility[];
 
 /** Stands for every kind but houses and streets. */
 const ANY = '';
 
-/** The places of each category, and those that have each type of facility. */
+/** The places of each category, and the facilities of each type. */
 function* spotsByKind<T extends Place>(
   places: readonly T[],
   facilitiesOf: FacilitiesOf<T>,
 ) {
-  const lists = new Map<string, T[]>();
+  const lists = new Map<string, (T | Facility)[]>();
+  const holders = new Map<T | Facility, T>();
   yield* forEachInSteps(places, place => {
-    const kinds = isHouseOrStreet(place)
-      ? [place.category]
-      : new Set([
-          ANY,
-          place.category,
-          ...facilitiesOf(place).map(({type}) => type),
-        ]);
-    kinds.forEach((kind: string) => addTo(lists, kind, place));
+    addTo(lists, place.category, place);
+    if (!isHouseOrStreet(place)) {
+      addTo(lists, ANY, place);
+      for (const facility of facilitiesOf(place)) {
+        addTo(lists, facility.type, facility);
+        holders.set(facility, place);
+      }
+    }
   });
-  return new Map([...lists].map(([kind, list]) => [kind, new Spots(list)]));
+  const byKind = new Map<string, Spots<T | Facility>>();
+  for (const [kind, list] of lists) {
+    byKind.set(kind, yield* Spots.of(list));
+  }
+  return {
+    byKind,
+    placeOf: (spot: T | Facility) => holders.get(spot) ?? (spot as T),
+  };
 }
 
 /** Gives the one search, for a whole city or for a few saved places. */
@@ -51,12 +62,16 @@ export function* buildPlaceSearch<T extends Place>(
   facilitiesOf: FacilitiesOf<T>,
   cityName?: string,
 ) {
-  const byKind = yield* spotsByKind(places, facilitiesOf);
+  const {byKind, placeOf} = yield* spotsByKind(places, facilitiesOf);
   const {searchAddresses, notHouses} = yield* buildAddressSearch(places);
-  const searchText = yield* buildTextSearch(notHouses, place => [
-    ...(place.otherNames ?? []),
-    ...facilitiesOf(place).flatMap(({name}) => name ?? []),
-  ]);
+  const searchText = yield* buildTextSearch(
+    notHouses,
+    place => [
+      ...(place.otherNames ?? []),
+      ...facilitiesOf(place).flatMap(({name}) => name ?? []),
+    ],
+    cityName,
+  );
   const kindOf = kindReader(
     [...byKind.keys()].filter(category => !isHouseOrStreet({category})),
   );
@@ -72,43 +87,66 @@ export function* buildPlaceSearch<T extends Place>(
     );
     return meant &&
       !nameKeys(wordsOf(place.name)).some(key => key.includes(keys[0]))
-      ? {...place, facilityId: meant.id}
+      ? {...place, facility: meant}
       : place;
   };
 
   return (query: PlaceQuery, from: LatLng): Answer<T> => {
     const {q = '', category = ANY} = query;
-    const {accepts, isOfKind} = placeFilter(query, facilitiesOf);
+    const {accepts, isOfKind, facilitiesOfKind} = placeFilter(
+      query,
+      facilitiesOf,
+    );
+    const filtered: Kind = {
+      categories: [category === 'place' ? ANY : category],
+    };
 
-    function nearest(kinds: string[], test = accepts): T[] {
-      const ranking = new Ranking(test);
-      kinds.forEach(kind => byKind.get(kind)?.offerNearest(from, ranking));
-      return ranking.items;
+    /** The nearest of a place's most usable. */
+    function facilityFor(place: T, kind: Kind): Facility | undefined {
+      const nearestFirst = facilitiesOfKind(place, kind).sort(
+        (a, b) => distanceM(from, a) - distanceM(from, b),
+      );
+      return (
+        nearestFirst[0] && bestFacility(nearestFirst, nearestFirst[0].type)
+      );
+    }
+
+    const withFacilityOf = (kind: Kind) => (place: T) => {
+      const facility = facilityFor(place, kind);
+      return facility ? {...place, facility} : place;
+    };
+
+    /** A station is as near as the toilet that it is listed for. */
+    function nearest(kind: Kind, test = accepts): T[] {
+      const ranking = new Ranking<T | Facility>(spot => {
+        const place = placeOf(spot);
+        return test(place) && spot === (facilityFor(place, kind) ?? place);
+      });
+      kind.categories.forEach(one =>
+        byKind.get(one)?.offerNearest(from, ranking),
+      );
+      return ranking.items.map(placeOf);
     }
 
     /** What merely has the word for its name comes after the kind itself. */
     function listKind(kind: Kind, named: T[]): Answer<T> | undefined {
-      const {categories} = kind;
       const found = nearest(
-        categories,
+        kind,
         place => accepts(place) && isOfKind(place, kind),
       );
       const namesakes = named
         .filter(
           place =>
-            !categories.includes(place.category) && !found.includes(place),
+            !kind.categories.includes(place.category) && !found.includes(place),
         )
         .slice(0, LIMITS.searchResults / 2);
-      const facilityType = facilityTypes.find(type => type === categories[0]);
+      const listed = found
+        .slice(0, LIMITS.searchResults - namesakes.length)
+        .map(withFacilityOf(filtered))
+        .map(withFacilityOf(kind));
       return found.length === 0
         ? undefined
-        : {
-            places: [
-              ...found.slice(0, LIMITS.searchResults - namesakes.length),
-              ...namesakes,
-            ],
-            ...(facilityType && {facilityType}),
-          };
+        : {places: [...listed, ...namesakes]};
     }
 
     /** `isSure`: the text is a whole name, an address or a word for a kind. */
@@ -148,14 +186,16 @@ export function* buildPlaceSearch<T extends Place>(
         return {...ofMistypedKind, isSure};
       }
       return {
-        places: ranking.items.map(withFacilityNamed(nameKeys(words))),
+        places: ranking.items
+          .map(withFacilityOf(filtered))
+          .map(withFacilityNamed(nameKeys(words))),
         isSure,
       };
     }
 
     const typed = q.normalize('NFKC').replace(/\s+/g, ' ').trim();
     if (typed === '') {
-      return {places: nearest([category === 'place' ? ANY : category])};
+      return {places: nearest(filtered).map(withFacilityOf(filtered))};
     }
     let best: Answer<T> = {places: []};
     for (const text of readingsOf(typed, cityName)) {

@@ -12,6 +12,8 @@ import {isUnspaced, wordsOf} from './words';
 /** What a text scores as a whole name. Word by word, it scores its fit, from 0 to 1. */
 export const WHOLE = {
   name: 10,
+  /** After a place with just that name, however far, but before a stop or a car park beside it. */
+  withoutTown: 9.7,
   otherName: 8,
   mistyped: 1.25,
   shortMistyped: 0.85,
@@ -21,11 +23,13 @@ export const BONUS = {
   /** For a name that the text covers fully: "Theater Aachen" over "Theater Aachen Box Office". */
   coverage: 0.15,
   wordsInARow: 0.1,
-  /** What is named after a street comes after it, and a stop after what it is named for. */
+  /** What is named after a street comes after it, and a stop or a car park after what it is named for. */
   namesake: 0.35,
 };
 const FIELD_WEIGHT = {name: 1, otherNames: 0.85, category: 0.8, address: 0.55};
 const MOST_WORDS = 16;
+/** Of a town's name, as in "Aachener". */
+const LONGEST_ENDING = 2;
 /** In a name this long, one wrong character is a typo. */
 const SHORTEST_FORGIVEN = {unspaced: 3, name: 3, surely: 5};
 
@@ -37,15 +41,30 @@ export type Findable = Pick<
 function* indexNames<T extends Findable>(
   items: readonly T[],
   otherNamesOf: (item: T) => string[],
+  town: string,
 ) {
-  const [names, otherNames] = [new NameIndex(), new NameIndex()];
+  const [names, localNames, otherNames] = [
+    new NameIndex(),
+    new NameIndex(),
+    new NameIndex(),
+  ];
+  const isOfTown = (word: string) =>
+    town !== '' &&
+    word.startsWith(town) &&
+    word.length <= town.length + LONGEST_ENDING;
   const firstKeys: string[] = [];
   yield* forEachInSteps(items, (item, at) => {
-    const keys = nameKeys(wordsOf(item.name));
+    const words = wordsOf(item.name);
+    const keys = nameKeys(words);
     firstKeys.push(keys[0] ?? '');
     // A stand-alone facility's name is ours, so a bare "Toilet" is no better a match than a nearer one.
     if (!item.standalone) {
       keys.forEach(key => names.add(key, at));
+    }
+    // In Aachen, "Dom" is the Aachener Dom.
+    const local = words.filter(word => !isOfTown(word));
+    if (local.length > 0 && local.length < words.length && !item.standalone) {
+      nameKeys(local).forEach(key => localNames.add(key, at));
     }
     for (const other of otherNamesOf(item)) {
       // "Rewe" names the nearer "Rewe City" as much as a shop that is called just that.
@@ -57,16 +76,21 @@ function* indexNames<T extends Findable>(
       nameKeys(wordsOf(other)).forEach(key => index.add(key, at));
     }
   });
-  return {names, otherNames, firstKeys};
+  return {names, localNames, otherNames, firstKeys};
 }
 
 /** Finds items by their names, categories and addresses. */
 export function* buildTextSearch<T extends Findable>(
   items: readonly T[],
   otherNamesOf = (item: T) => item.otherNames ?? [],
+  town = '',
 ) {
-  const spots = new Spots(items);
-  const {names, otherNames, firstKeys} = yield* indexNames(items, otherNamesOf);
+  const spots = yield* Spots.of(items);
+  const {names, localNames, otherNames, firstKeys} = yield* indexNames(
+    items,
+    otherNamesOf,
+    town.toLowerCase(),
+  );
   const fields = [
     [yield* WordIndex.of(items, item => item.name), FIELD_WEIGHT.name],
     [
@@ -113,8 +137,11 @@ export function* buildTextSearch<T extends Findable>(
 
     function offerNamed(found: number[], score: number): boolean {
       for (const at of found) {
-        const isExactStop = score > WHOLE.mistyped && isStop(items[at]);
-        const rank = items[at].category === 'street' ? 1 : isExactStop ? -1 : 0;
+        const {category} = items[at];
+        const isNamesake =
+          score > WHOLE.mistyped &&
+          (isStop({category}) || category === 'parking');
+        const rank = category === 'street' ? 1 : isNamesake ? -1 : 0;
         ranking.offer(
           items[at],
           score + BONUS.namesake * rank + forNearness(at),
@@ -137,6 +164,7 @@ export function* buildTextSearch<T extends Findable>(
       byWholeName: () =>
         [
           offerNamed(names.named(keys), WHOLE.name),
+          offerNamed(localNames.named(keys), WHOLE.withoutTown),
           offerNamed(otherNames.named(keys), WHOLE.otherName),
         ].includes(true),
 

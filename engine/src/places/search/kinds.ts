@@ -49,7 +49,7 @@ const EVERYDAY_WORDS: [words: string, categories: string][] = [
   ['post office, post', 'post_office'],
   ['police, police station', 'police'],
   ['town hall, city hall', 'townhall'],
-  ['church, chapel, cathedral', 'place_of_worship church chapel cathedral'],
+  ['church', 'place_of_worship church chapel cathedral'],
   ['hotel, hostel, guest house', 'hotel hostel guest_house motel'],
   ['cinema, movie, movie theater', 'cinema'],
   ['theatre, theater', 'theatre'],
@@ -59,14 +59,14 @@ const EVERYDAY_WORDS: [words: string, categories: string][] = [
 ];
 
 const FOR_WHEELCHAIRS = /^(accessible|disabled|wheelchair|handicap(ped)?)$/;
-const FILLER = /^(a|an|the|nearest|closest|nearby|near|me)$/;
+const FILLER = /^(a|an|the|nearest|closest|nearby|near|me|where|is)$/;
 /** Shorter words are too like a name to be taken for a mistyped kind. */
 const SHORTEST_FORGIVEN = 6;
 
 export interface Kind {
   categories: (string | FacilityType)[];
-  accessibleOnly: boolean;
-  isMistyped: boolean;
+  accessibleOnly?: boolean;
+  isMistyped?: boolean;
 }
 
 const keyOf = (words: string[]) =>

@@ -4,6 +4,7 @@ import {
   facilityTypes,
   type Place,
   type SearchQuery,
+  usableAccess,
 } from '@navmap/core';
 
 import type {Kind} from './kinds';
@@ -24,32 +25,33 @@ export function placeFilter<T extends Place>(
     !edition || editions.includes(edition);
 
   /** `no` is about wheelchairs: to a blind traveller, such a toilet is still a toilet. */
-  const offers = (place: T, type: string, states = access) =>
-    facilitiesOf(place).some(facility => {
-      const state = facility.wayInNotAccessible ? 'no' : facility.access;
-      return (
-        facility.type === type &&
+  const offered = (place: T, types: string[], states = access) =>
+    facilitiesOf(place).filter(
+      facility =>
+        types.includes(facility.type) &&
         inEdition(facility) &&
         (states
-          ? states.includes(state)
-          : state !== 'no' || edition === 'blind')
-      );
-    });
+          ? states.includes(usableAccess(facility))
+          : usableAccess(facility) !== 'no' || edition === 'blind'),
+    );
 
   function accepts(place: T): boolean {
     if (access && !access.includes(place.access)) {
       return false;
     }
     if (isFacilityType(category)) {
-      return offers(place, category);
+      return offered(place, [category]).length > 0;
     }
     return place.standalone
       ? category === '' && facilitiesOf(place).some(inEdition)
       : ['', 'place', place.category].includes(category);
   }
 
-  function isOfKind(place: T, {categories, accessibleOnly}: Kind): boolean {
-    const states = accessibleOnly ? ENTERABLE : access;
+  const facilitiesOfKind = (place: T, {categories, accessibleOnly}: Kind) =>
+    offered(place, categories, accessibleOnly ? ENTERABLE : access);
+
+  function isOfKind(place: T, kind: Kind): boolean {
+    const {categories, accessibleOnly} = kind;
     // A car park's own access says nothing of its spaces.
     const isByCategory =
       !place.standalone &&
@@ -58,8 +60,8 @@ export function placeFilter<T extends Place>(
         accessibleOnly &&
         (isFacilityType(place.category) || !ENTERABLE.includes(place.access))
       );
-    return isByCategory || categories.some(type => offers(place, type, states));
+    return isByCategory || facilitiesOfKind(place, kind).length > 0;
   }
 
-  return {accepts, isOfKind};
+  return {accepts, isOfKind, facilitiesOfKind};
 }

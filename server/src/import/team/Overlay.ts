@@ -1,5 +1,17 @@
-import {capitalised, type Entrance, FACILITY_NOUNS, isStop} from '@navmap/core';
-import {type CityRecords, groupBy} from '@navmap/engine';
+import {
+  capitalised,
+  type Entrance,
+  FACILITY_NOUNS,
+  isStop,
+  type Place,
+} from '@navmap/core';
+import {
+  addTo,
+  atOnce,
+  type CityRecords,
+  forEachInSteps,
+  groupBy,
+} from '@navmap/engine';
 
 import {editionsOf} from '../osm/recordRules';
 import {
@@ -48,6 +60,21 @@ const withoutOutdated = (original: Correction, correction: Correction) =>
     ),
   );
 
+export function* indexRecords(map: CityRecords) {
+  const places = new Map<string, Place>();
+  const doors = new Map<string, Entrance[]>();
+  const ownersDoors = new Map<string, Entrance>();
+  yield* forEachInSteps(map.places, place => places.set(place.id, place));
+  yield* forEachInSteps(map.entrances, door => {
+    const place = places.get(door.placeId);
+    if (!door.approximate && !(place && (place.standalone || isStop(place)))) {
+      addTo(doors, door.id, door);
+      ownersDoors.set(door.id, doors.get(door.id)![0]);
+    }
+  });
+  return {places, doors, ownersDoors};
+}
+
 /** The team's records laid over the map's, one record at a time. */
 export class Overlay {
   /** Mapped doors alone: a guessed spot, or that of a stop or a stand-alone facility, follows its place. */
@@ -59,18 +86,13 @@ export class Overlay {
   constructor(
     readonly map: CityRecords,
     readonly team: TeamRecords,
+    index = atOnce(indexRecords(map)),
   ) {
-    this.mapPlaces = byId(map.places);
-    this.mapDoors = groupBy(
-      map.entrances.filter(({approximate, placeId}) => {
-        const place = this.mapPlaces.get(placeId);
-        return !approximate && !(place && (place.standalone || isStop(place)));
-      }),
-      door => door.id,
-    );
+    this.mapPlaces = index.places;
+    this.mapDoors = index.doors;
     this.mapped = {
       place: this.mapPlaces,
-      entrance: byId([...this.mapDoors.values()].map(([first]) => first)),
+      entrance: index.ownersDoors,
       facility: byId(map.facilities),
       beacon: byId(map.beacons),
       closure: new Map(),
@@ -83,13 +105,9 @@ export class Overlay {
       kind === 'place'
         ? [...corrections.facility.keys()].filter(id => this.standsAlone(id))
         : [];
-    return [
-      ...new Set([
-        ...this.mapped[kind].keys(),
-        ...corrections[kind].keys(),
-        ...standingAlone,
-      ]),
-    ];
+    const mapped = this.mapped[kind];
+    const teams = new Set([...corrections[kind].keys(), ...standingAlone]);
+    return [...mapped.keys(), ...[...teams].filter(id => !mapped.has(id))];
   }
 
   /** Whether the id is that of a facility which is its own place. */

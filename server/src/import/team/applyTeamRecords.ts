@@ -5,26 +5,34 @@ import {
   isHouseOrStreet,
   type Place,
 } from '@navmap/core';
-import type {CityRecords, Closure} from '@navmap/engine';
+import {
+  atOnce,
+  type CityRecords,
+  type Closure,
+  filterInSteps,
+  forEachInSteps,
+  mapInSteps,
+  type Steps,
+} from '@navmap/engine';
 import {DateTime} from 'luxon';
 
 import {accessFields} from '../osm/notes';
 import {asSharedDoor} from '../osm/recordRules';
-import {Overlay} from './Overlay';
+import {indexRecords, Overlay} from './Overlay';
 import type {Fields, Kind, TeamRecords} from './teamRecords';
 
 type Places = Map<string, Place>;
 
 /** The map's records with the team's laid over them. A closure ends at midnight in `timeZone`. */
-export function applyTeamRecords(
+export function* layTeamRecords(
   map: CityRecords,
   team: TeamRecords | undefined,
   timeZone: string,
-): CityRecords {
+): Steps<CityRecords> {
   if (!team) {
     return map;
   }
-  const overlay = new Overlay(map, team);
+  const overlay = new Overlay(map, team, yield* indexRecords(map));
   const closures = standing(overlay, 'closure').map(
     ({id, lat, lng, floor, until, note}): Closure => ({
       id,
@@ -37,27 +45,38 @@ export function applyTeamRecords(
       note,
     }),
   );
-  return {...correctedRecords(overlay), closures};
+  return {...(yield* correctRecords(overlay)), closures};
 }
 
+export const applyTeamRecords = (...given: Parameters<typeof layTeamRecords>) =>
+  atOnce(layTeamRecords(...given));
+
+export const correctedRecords = (overlay: Overlay) =>
+  atOnce(correctRecords(overlay));
+
 /** What belongs to a place that has gone is left out. */
-export function correctedRecords(overlay: Overlay): CityRecords {
+function* correctRecords(overlay: Overlay): Steps<CityRecords> {
   const places: Places = new Map();
-  for (const id of overlay.ids('place')) {
+  yield* forEachInSteps(overlay.ids('place'), id => {
     const place = placeOf(overlay, id);
     if (place) {
       places.set(id, place);
     }
-  }
+  });
   const inAPlace = (kind: Kind) =>
     standing(overlay, kind).filter(({placeId}) => places.has(placeId));
-  const doors = standing(overlay, 'entrance').flatMap(({id, ...door}) =>
-    entrancesAt(overlay, id, door, places),
-  );
+  const doors: Entrance[] = [];
+  yield* forEachInSteps(overlay.ids('entrance'), id => {
+    for (const door of standing(overlay, 'entrance', [id])) {
+      doors.push(...entrancesAt(overlay, id, door, places));
+    }
+  });
+  const spots = yield* spotsFor(overlay, places, doors);
+  yield;
   return {
     ...overlay.map,
     places: [...places.values()],
-    entrances: [...doors, ...spotsFor(overlay, places, doors)],
+    entrances: doors.concat(spots),
     facilities: inAPlace('facility').map((one): Facility => ({
       ...one,
       ...accessFields(one.access),
@@ -70,8 +89,8 @@ export function correctedRecords(overlay: Overlay): CityRecords {
   };
 }
 
-function standing(overlay: Overlay, kind: Kind) {
-  return overlay.ids(kind).flatMap(id => {
+function standing(overlay: Overlay, kind: Kind, ids = overlay.ids(kind)) {
+  return ids.flatMap(id => {
     const record = overlay.current(kind, id);
     if (!record || record.removed) {
       return [];
@@ -160,16 +179,18 @@ function entrancesAt(
 }
 
 /** The map's spots by place, for the places that have not been moved. */
-function keptMapSpots(overlay: Overlay): Map<string, Entrance> {
+function* keptMapSpots(overlay: Overlay): Steps<Map<string, Entrance>> {
   const {map, team} = overlay;
   const isMoved = (id: string) =>
     team.corrections[overlay.standsAlone(id) ? 'facility' : 'place'].get(id)
       ?.lat !== undefined;
-  return new Map(
-    map.entrances
-      .filter(({id, placeId}) => !overlay.mapDoors.has(id) && !isMoved(placeId))
-      .map(spot => [spot.placeId, spot]),
-  );
+  const spots = new Map<string, Entrance>();
+  yield* forEachInSteps(map.entrances, spot => {
+    if (!overlay.mapDoors.has(spot.id) && !isMoved(spot.placeId)) {
+      spots.set(spot.placeId, spot);
+    }
+  });
+  return spots;
 }
 
 /** The places with no door that the team has added or moved, or taken the last door from. */
@@ -179,7 +200,7 @@ export function placesToGuessDoorsFor(
 ): Place[] {
   const overlay = new Overlay(map, team);
   const {places, entrances} = correctedRecords(overlay);
-  const mapSpots = keptMapSpots(overlay);
+  const mapSpots = atOnce(keptMapSpots(overlay));
   const doorless = new Set(
     entrances.filter(door => door.approximate).map(door => door.placeId),
   );
@@ -187,31 +208,33 @@ export function placesToGuessDoorsFor(
 }
 
 /** Where to lead a traveller to each place that has no door. */
-function spotsFor(overlay: Overlay, places: Places, doors: Entrance[]) {
+function* spotsFor(overlay: Overlay, places: Places, doors: Entrance[]) {
   const served = new Set(doors.map(({placeId}) => placeId));
-  const mapSpots = keptMapSpots(overlay);
-  return [...places.values()]
-    .filter(({id}) => !served.has(id))
-    .map((place): Entrance => {
-      const {id, standalone} = place;
-      const mapped = mapSpots.get(id);
-      if (mapped && !standalone) {
-        return mapped;
-      }
-      const access = standalone ? place.access : 'unknown';
-      const {lat, lng} = mapped ?? overlay.team.guessedDoors.get(id) ?? place;
-      return {
-        id: standalone ? id : `${id}-door`,
-        placeId: id,
-        name: standalone ? place.name : 'Entrance',
-        lat,
-        lng,
-        floor: standalone ? overlay.current('facility', id)!.floor : null,
-        ...accessFields(access),
-        stepFree: access === 'yes',
-        approximate: !standalone,
-        shared: false,
-        note: '',
-      };
-    });
+  const mapSpots = yield* keptMapSpots(overlay);
+  const doorless = yield* filterInSteps(
+    [...places.values()],
+    ({id}) => !served.has(id),
+  );
+  return yield* mapInSteps(doorless, (place): Entrance => {
+    const {id, standalone} = place;
+    const mapped = mapSpots.get(id);
+    if (mapped && !standalone) {
+      return mapped;
+    }
+    const access = standalone ? place.access : 'unknown';
+    const {lat, lng} = mapped ?? overlay.team.guessedDoors.get(id) ?? place;
+    return {
+      id: standalone ? id : `${id}-door`,
+      placeId: id,
+      name: standalone ? place.name : 'Entrance',
+      lat,
+      lng,
+      floor: standalone ? overlay.current('facility', id)!.floor : null,
+      ...accessFields(access),
+      stepFree: access === 'yes',
+      approximate: !standalone,
+      shared: false,
+      note: '',
+    };
+  });
 }

@@ -41,7 +41,7 @@ describe.each(['blind', 'wheelchair'])('in the %s edition', edition => {
     await press('Search');
     await press(/^Filter/);
     await press('Toilets', 'radio');
-    expectShown('City Library', /The access given is the place's/);
+    expectShown('City Library');
     await type('Search', 'café');
     expectShown('No matching places');
     await press('Clear filter');
@@ -285,10 +285,10 @@ test('offline it finds, as online, a place saved in the other edition, and speak
 test('a place that was found for its toilet leads to the toilet', async () => {
   const {backend} = await open();
   backend.answers.search = async () => ({
-    places: [LIBRARY],
-    facilityType: 'toilet',
+    places: [{...LIBRARY, facility: backend.data.facilities[0]}],
   });
-  await openPlace();
+  await press('Search');
+  await press('City Library, 40 m, Library, 1 Book Lane, Toilet: step-free');
   await press('Go');
   expect(screen.getByRole('radio', {checked: true})).toHaveAccessibleName(
     /^Toilet, ground floor/,

@@ -1,9 +1,8 @@
 import {
-  accessWords,
-  hasAccessToTell,
+  type FoundPlace,
   type LatLng,
-  type Place,
   placeFacts,
+  resultAccess,
 } from '@navmap/core';
 
 import AccessBadge from '@/components/AccessBadge';
@@ -16,25 +15,21 @@ export default function ResultRow({
   tellsAccess = true,
   onOpen,
 }: {
-  place: Place;
+  place: FoundPlace;
   from: LatLng | null;
   tellsAccess?: boolean;
-  onOpen: (place: Place) => void;
+  onOpen: (place: FoundPlace) => void;
 }) {
   const edition = useEdition();
   const facts = placeFacts(place, from);
-  const isNoise = edition === 'blind' && place.access === 'unknown';
-  const access =
-    tellsAccess && hasAccessToTell(place.category) && !isNoise
-      ? [accessWords(place.access, edition)]
-      : [];
+  const told = tellsAccess ? resultAccess(place, edition) : null;
   return (
     <Row
       title={place.name}
       detail={facts.join(' · ')}
-      label={[place.name, ...facts, ...access].join(', ')}
+      label={[place.name, ...facts, told?.words].filter(Boolean).join(', ')}
       onPress={() => onOpen(place)}>
-      {access.length > 0 && <AccessBadge access={place.access} />}
+      {told && <AccessBadge access={told.access} text={told.words} />}
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import {
   boundsContain,
   boundsOf,
+  type FoundPlace,
   type LatLng,
   type NamedFacility,
   type Place,
@@ -29,7 +30,7 @@ const MARGIN_DP = {x: 88, y: 48};
 const FIRST_IN_VIEW = 8;
 
 /** As Home draws a place: by its kind, with its own access. */
-const asMarker = ({
+const asPlaceMarker = ({
   id,
   name,
   category,
@@ -51,19 +52,32 @@ const asMarker = ({
   editions: ['wheelchair'],
 });
 
+/** One that is listed for a facility is drawn as that facility. */
+function asMarker({facility, ...place}: FoundPlace): NamedFacility {
+  const {name: placeName, category: placeCategory, standalone} = place;
+  return facility
+    ? {placeName, placeCategory, standalone, ...facility}
+    : asPlaceMarker(place);
+}
+
 /** Fills its parent. `places` must not be empty. */
 export default function ResultsMap({
   places,
   traveller,
   onOpen,
 }: {
-  places: Place[];
+  places: FoundPlace[];
   traveller: LatLng | null;
-  onOpen: (place: Place) => void;
+  onOpen: (place: FoundPlace) => void;
 }) {
   const {size, onLayout} = useMapSize();
   const best = cameraFitting(
-    boundsOf(places.slice(0, FIRST_IN_VIEW).map(({lng, lat}) => [lng, lat])),
+    boundsOf(
+      places
+        .slice(0, FIRST_IN_VIEW)
+        .map(asMarker)
+        .map(({lng, lat}) => [lng, lat]),
+    ),
     size,
     MARGIN_DP,
   );
@@ -73,7 +87,7 @@ export default function ResultsMap({
   });
   const markers = useMemo(() => {
     const view = visibleBounds(camera, size);
-    return places.filter(place => boundsContain(view, place)).map(asMarker);
+    return places.map(asMarker).filter(marker => boundsContain(view, marker));
   }, [places, camera, size]);
   const problem = mapProblem();
   if (problem) {
@@ -97,7 +111,9 @@ export default function ResultsMap({
         size={size}
         facilities={markers}
         onMove={moveTo}
-        onOpen={marker => onOpen(places.find(({id}) => id === marker.id)!)}>
+        onOpen={marker =>
+          onOpen(places.find(({id}) => id === marker.placeId)!)
+        }>
         {traveller && <TravellerMarker at={traveller} />}
       </LayeredMap>
       <MapCredit />
