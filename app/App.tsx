@@ -12,7 +12,7 @@ import type {Api} from '@/api/Api';
 import {createQueryClient} from '@/api/createQueryClient';
 import {ApiContext} from '@/api/useApi';
 import AppServices from '@/AppServices';
-import {tokenAtom} from '@/atoms/session';
+import {loseSessionAtom} from '@/atoms/session';
 import {paperTheme} from '@/constant/theme';
 import type {Device} from '@/device/types';
 import {DeviceContext} from '@/device/useDevice';
@@ -23,7 +23,7 @@ export default function App({api, device}: {api: Api; device: Device}) {
   const [store] = useState(createStore);
   const [queryClient] = useState(() =>
     createQueryClient(() => {
-      store.set(tokenAtom, null);
+      store.set(loseSessionAtom);
       askToSignIn();
     }),
   );

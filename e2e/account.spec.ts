@@ -48,6 +48,14 @@ for (const textScale of [1, 2]) {
     await enter(page, 'Name', 'Books');
     await expectShown(page, 'Renamed to Books');
     await expectAccessible(page);
+    const remove = page.getByRole('button', {name: 'Delete Books'});
+    const box = await remove.boundingBox();
+    await remove.dblclick({delay: 100});
+    await expectShown(page, /^Deleted Books/);
+    expect(await remove.boundingBox()).toEqual(box);
+    await expectAccessible(page);
+    await pressByKeyboard(page, /^Undo deleting Books$/);
+    await expectShown(page, 'Books is back in Favourites');
     await pressByKeyboard(page, /^Delete Books$/);
     await expectShown(page, 'No favourites yet');
 

@@ -1,4 +1,6 @@
+import {expectAccessible} from './support/accessibility';
 import {expect, SMALL_PHONE, test} from './support/fixtures';
+import {expectShown} from './support/places';
 
 test("at text size 2.0 a field's error is in view, a hovered button keeps its colour, and Back returns to her place", async ({
   page,
@@ -23,4 +25,48 @@ test("at text size 2.0 a field's error is in view, a hovered button keeps its co
 
   await traveller.press('Back');
   await expect(opener).toBeFocused();
+});
+
+test('the second tap of a double tap neither closes a sheet nor chooses in it', async ({
+  page,
+  traveller,
+}) => {
+  await traveller.open({stored: {edition: 'blind', token: 'any'}});
+  await traveller.press('Settings');
+  await page
+    .getByRole('button', {name: 'Delete account'})
+    .dblclick({delay: 50});
+  await traveller.press('Cancel');
+  await expectShown(page, 'You are signed in.');
+});
+
+test('screens that are loading, or have failed, are accessible at text size 2.0', async ({
+  page,
+  traveller,
+}) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await traveller.open({stored: {edition: 'blind', textScale: 2}});
+  for (const names of [
+    [/^Bus/],
+    ['Back', 'Search'],
+    [/^City Library,/],
+    ['Go', 'Show route'],
+  ]) {
+    let fail!: () => void;
+    const failing = new Promise<void>(resolve => (fail = resolve));
+    await page.route(/\/(bus|places|routes)\b/, route =>
+      failing.then(() => route.abort()),
+    );
+    for (const name of names) {
+      await traveller.press(name);
+    }
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await expectAccessible(page);
+    fail();
+    await expectShown(page, 'Needs connection');
+    await expectAccessible(page);
+    await traveller.goOnline();
+    await traveller.press('Try again');
+    await expect(page.getByRole('progressbar')).toBeHidden();
+  }
 });

@@ -89,18 +89,36 @@ test('a browser that is outside the city starts at its centre', async ({
   );
 });
 
-test('Text size + stays under the finger from the smallest size to the largest', async ({
+test('Text size + stays under the finger, and at each size both editions are on the first screen', async ({
   page,
   traveller,
 }) => {
-  await page.setViewportSize(SMALL_PHONE);
-  await traveller.open({stored: {edition: 'blind'}});
-  await traveller.press('Settings');
-  const {x, y} = (await page
-    .getByRole('button', {name: 'Increase text size'})
-    .boundingBox())!;
-  for (const size of ['125%', '150%', '175%', '200%']) {
-    await page.mouse.click(x + 24, y + 24);
-    await expect(page.getByText(size, {exact: true})).toBeVisible();
+  async function pressInPlace(
+    name: string,
+    sizes: number[],
+    check = async () => {},
+  ) {
+    const {x, y} = (await page.getByRole('button', {name}).boundingBox())!;
+    for (const size of sizes) {
+      await page.mouse.click(x + 24, y + 24);
+      await expect(page.getByText(`${size}%`, {exact: true})).toBeVisible();
+      await check();
+    }
   }
+  async function expectBothEditions() {
+    for (const name of ['Blind edition', 'Wheelchair edition']) {
+      await expect(page.getByRole('button', {name})).toBeInViewport({ratio: 1});
+    }
+  }
+  await page.setViewportSize(SMALL_PHONE);
+  await traveller.open();
+  await expectBothEditions();
+  await pressInPlace(
+    'Increase text size',
+    [125, 150, 175, 200],
+    expectBothEditions,
+  );
+  await traveller.press('Blind edition');
+  await traveller.press('Settings');
+  await pressInPlace('Decrease text size', [175, 150, 125]);
 });

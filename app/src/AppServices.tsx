@@ -6,6 +6,7 @@ import {speechRateAtom} from '@/atoms/settings';
 import {useDevice} from '@/device/useDevice';
 import {useBeaconAnnouncements} from '@/hooks/useBeaconAnnouncements';
 import {useForgetFavouritesOnSignOut} from '@/hooks/useFavourites';
+import {useTokenRevocation} from '@/hooks/useTokenRevocation';
 import {useRunningTrip} from '@/trip/useRunningTrip';
 
 /** What runs for as long as the app is open, whichever screen is in front. */
@@ -21,6 +22,7 @@ export default function AppServices() {
   useEffect(dropExpiredAnswers, []);
   useBeaconAnnouncements();
   useForgetFavouritesOnSignOut();
+  useTokenRevocation();
   useRunningTrip();
   return null;
 }

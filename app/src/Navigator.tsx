@@ -81,10 +81,10 @@ export default function Navigator() {
             <Stack.Group navigationKey={edition}>
               <Stack.Screen name="WhereAmI" component={WhereAmIScreen} />
               <Stack.Screen name="Radar" component={RadarScreen} />
+              <Stack.Screen name="Favourites" component={FavouritesScreen} />
             </Stack.Group>
             <Stack.Screen name="BusStops" component={BusStopsScreen} />
             <Stack.Screen name="BusArrivals" component={BusArrivalsScreen} />
-            <Stack.Screen name="Favourites" component={FavouritesScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Help" component={HelpScreen} />

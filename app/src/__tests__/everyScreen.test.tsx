@@ -3,12 +3,15 @@ import {
   fireEvent,
   renderHook,
   screen,
+  within,
 } from '@testing-library/react-native';
 import {openPlace} from '@testing/actions';
 import {spot} from '@testing/fixtures';
 import {openApp, pass, press, settle} from '@testing/openApp';
 import {AccessibilityInfo, AppState, ScrollView, View} from 'react-native';
+import {TextInput, TouchableRipple} from 'react-native-paper';
 
+import Group from '@/components/Group';
 import {DOUBLE_TAP_MS, useTapGuard} from '@/hooks/useTapGuard';
 
 let mockThrows = false;
@@ -91,6 +94,37 @@ test('After a change of edition, Home has no Back button', async () => {
   await press('Back');
   expect(screen.getByRole('button', {name: 'Radar'})).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Back'})).toBeNull();
+});
+
+test('Radar closes and falls silent when the edition is changed above it', async () => {
+  const {phone} = await openApp({stored: {edition: 'blind', layersOn: []}});
+  await press('Radar');
+  await press(/Change layers/, 'link');
+  await press(/^Wheelchair/, 'radio');
+  phone.heard.length = 0;
+  await press('Back');
+  phone.moveTo(spot(30, 0));
+  await pass(10_000);
+  expect(screen.getByRole('button', {name: 'Menu'})).toBeOnTheScreen();
+  expect(phone.heard).toEqual([]);
+});
+
+test("Controls and fields are Paper's, and each set of choices is a named group that Fabric keeps", async () => {
+  await openBlind();
+  for (const name of ['Settings', 'Feedback']) {
+    await press(name);
+    const grouped = screen
+      .UNSAFE_getAllByType(Group)
+      .filter(({props}) => props.role === 'radiogroup' && props.label)
+      .flatMap(group => within(group).queryAllByRole('radio'));
+    expect(grouped).toHaveLength(screen.getAllByRole('radio').length);
+  }
+  expect(screen.UNSAFE_getByType(TextInput).props['aria-label']).toBe(
+    'Your message',
+  );
+  expect(
+    screen.UNSAFE_getAllByType(TouchableRipple).at(-1).props,
+  ).toMatchObject({role: 'button', 'aria-label': 'Send'});
 });
 
 test('A screen that throws says so aloud and can be tried again, and guidance goes on', async () => {

@@ -49,8 +49,8 @@ export interface Api {
   arrivals(stopId: string): Promise<ArrivalsAnswer>;
   sendCode(request: CodeRequest): Promise<void>;
   verifyCode(request: VerifyRequest): Promise<TokenAnswer>;
-  /** Revokes the token, which the phone may already have forgotten. Without one, the current session's. */
-  signOut(token?: string): Promise<void>;
+  /** Revokes the token, which the phone no longer uses. */
+  signOut(token: string): Promise<void>;
   deleteAccount(): Promise<void>;
   favourites(): Promise<FavouritesAnswer>;
   addFavourite(favourite: NewFavourite): Promise<Favourite>;

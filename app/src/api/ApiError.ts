@@ -1,5 +1,9 @@
 import {type ErrorBody, NEEDS_CONNECTION} from '@navmap/core';
 
+/** The server's own words for this name a field and a rule, for a programmer. */
+const INVALID_REQUEST =
+  'The map service could not use that. Check what you entered, or update the app.';
+
 export class ApiError extends Error {
   readonly code: string;
 
@@ -8,7 +12,7 @@ export class ApiError extends Error {
     readonly status: number | null,
     {code, message}: ErrorBody,
   ) {
-    super(message);
+    super(code === 'invalid_request' ? INVALID_REQUEST : message);
     this.code = code;
   }
 }

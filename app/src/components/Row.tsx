@@ -7,12 +7,15 @@ import Control from './Control';
 import Icon from './Icon';
 import Words from './Words';
 
+const STRUCK = {textDecorationLine: 'line-through'} as const;
+
 /** One line of a list, and one stop for a screen reader. With `onPress` it opens something. */
 export default function Row({
   title,
   detail,
   label,
   leading,
+  struck,
   className,
   onPress,
   children,
@@ -22,6 +25,8 @@ export default function Row({
   /** Needed where `children` or `leading` say more than the title and the detail. */
   label?: string;
   leading?: ReactNode;
+  /** The title is crossed out. */
+  struck?: boolean;
   className?: string;
   onPress?: () => void;
   children?: ReactNode;
@@ -34,7 +39,9 @@ export default function Row({
     <>
       {leading}
       <View className="flex-1 gap-1">
-        <Words variant="label">{title}</Words>
+        <Words variant="label" style={struck && STRUCK}>
+          {title}
+        </Words>
         {detail ? (
           <Words variant="small" tone="muted">
             {detail}

@@ -1,8 +1,13 @@
-import {type Favourite, favouritesAnswerSchema} from '@navmap/core';
+import {
+  type Favourite,
+  favouritesAnswerSchema,
+  type NewFavourite,
+} from '@navmap/core';
 import {useQueryClient} from '@tanstack/react-query';
 import {useAtomValue, useStore} from 'jotai';
 import {useEffect} from 'react';
 
+import {unlessStatus} from '@/api/ApiError';
 import {forgetAnswer, saveAnswer} from '@/api/savedAnswers';
 import {useApi} from '@/api/useApi';
 import {savedQuery, useSavedQuery} from '@/api/useSavedQuery';
@@ -10,6 +15,11 @@ import {tokenAtom} from '@/atoms/session';
 
 /** One list for each session, so that not even a late answer can reach the next account. */
 const keyFor = (token: string | null) => `favourites/${token}`;
+
+/** The last favourite of each place, in the position of the first. */
+export const onePerPlace = (favourites: Favourite[]) => [
+  ...new Map(favourites.map(one => [one.placeId, one])).values(),
+];
 
 export function useFavourites() {
   const api = useApi();
@@ -41,21 +51,22 @@ export function useFavourites() {
     }
   }
 
+  const put = (favourite: Favourite) =>
+    amend(list => onePerPlace([...list, favourite]));
+
   return {
     ...state,
     favourites: data?.favourites,
     signedIn: read.enabled,
-    reload,
-    /** Adds a favourite, or replaces the one of its place. */
-    put: (favourite: Favourite) =>
-      amend(list =>
-        list.some(({placeId}) => placeId === favourite.placeId)
-          ? list.map(one =>
-              one.placeId === favourite.placeId ? favourite : one,
-            )
-          : [...list, favourite],
-      ),
-    drop: (id: string) => amend(list => list.filter(one => one.id !== id)),
+    put,
+    async add(favourite: NewFavourite) {
+      const added = await api.addFavourite(favourite).catch(unlessStatus(409));
+      await (added ? put(added) : reload());
+    },
+    async remove(id: string) {
+      await api.removeFavourite(id).catch(unlessStatus(404));
+      await amend(list => list.filter(one => one.id !== id));
+    },
   };
 }
 

@@ -1,5 +1,7 @@
-import type {BusStop, Place, Route, Spot, TripPlan} from '@navmap/core';
+import type {BusStop, Place, Route, TripPlan} from '@navmap/core';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {FeedbackSubject} from '@/atoms/feedbackDrafts';
 
 /** With a place alone, the router picks its best door that can be reached. */
 export type Goal =
@@ -34,9 +36,7 @@ export type ScreenParameters = {
   Settings: {section: 'layers' | 'needs'} | undefined;
   Help: undefined;
   HelpTopic: {title: string; paragraphs: string[]};
-  Feedback:
-    | {place?: {id: string; name: string}; spot?: Spot & {name: string}}
-    | undefined;
+  Feedback: FeedbackSubject | undefined;
 };
 
 export type ScreenProps<Name extends keyof ScreenParameters> =

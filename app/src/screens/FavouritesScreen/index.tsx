@@ -7,21 +7,31 @@ import Failure from '@/components/Failure';
 import Loading from '@/components/Loading';
 import Page from '@/components/Page';
 import SpokenNotice from '@/components/SpokenNotice';
-import {useFavourites} from '@/hooks/useFavourites';
 import type {ScreenProps} from '@/navigation/screens';
 
 import FavouriteList from './components/FavouriteList';
+import {useFavouriteRows} from './useFavouriteRows';
 
 export default function FavouritesScreen({
   navigation,
 }: ScreenProps<'Favourites'>) {
-  const {favourites, signedIn, error, showingSaved, refetch, reload} =
-    useFavourites();
-  return (
-    <Page title="Favourites">
-      {showingSaved && (
-        <SpokenNotice text={SHOWING_SAVED_DATA} className="mx-5 mb-2" />
+  const {rows, outcome, signedIn, error, showingSaved, refetch, actions} =
+    useFavouriteRows();
+  // Under the list, where their coming moves no row.
+  const notices = (showingSaved || outcome) && (
+    <>
+      {showingSaved && <SpokenNotice text={SHOWING_SAVED_DATA} />}
+      {outcome && (
+        <SpokenNotice
+          key={outcome.count}
+          kind={outcome.kind}
+          text={outcome.text}
+        />
       )}
+    </>
+  );
+  return (
+    <Page title="Favourites" footer={notices}>
       {!signedIn ? (
         <EmptyState
           icon={mdiStarOutline}
@@ -32,8 +42,8 @@ export default function FavouritesScreen({
             onPress={() => navigation.navigate('SignIn')}
           />
         </EmptyState>
-      ) : favourites ? (
-        <FavouriteList favourites={favourites} reload={reload} />
+      ) : rows ? (
+        <FavouriteList rows={rows} actions={actions} />
       ) : error ? (
         <Failure error={error} onRetry={refetch} />
       ) : (

@@ -13,6 +13,7 @@ import Words from '@/components/Words';
 import type {ScreenProps} from '@/navigation/screens';
 
 import ChoiceField from './components/ChoiceField';
+import UnsentMessages from './components/UnsentMessages';
 import {useFeedbackForm} from './useFeedbackForm';
 
 const CATEGORY_NAMES = {
@@ -26,9 +27,9 @@ export default function FeedbackScreen({
   navigation,
   route,
 }: ScreenProps<'Feedback'>) {
-  const {control, places, send, submit} = useFeedbackForm(
-    route.params?.place ?? null,
-  );
+  const {place, spot} = route.params ?? {};
+  const {control, send, submit, otherDrafts} = useFeedbackForm({place, spot});
+  const subjectName = spot ? 'This spot, with its position' : place?.name;
   if (send.isSuccess) {
     return (
       <Page
@@ -68,7 +69,7 @@ export default function FeedbackScreen({
             className="min-h-32 py-3"
           />
           <Words variant="small" tone="muted">
-            What you write stays on this phone until it is sent.
+            What you write stays on this phone until you send it or sign out.
           </Words>
         </View>
         <Controller
@@ -81,29 +82,32 @@ export default function FeedbackScreen({
                 title: CATEGORY_NAMES[value],
                 value,
               }))}
-              isChosen={value => value === field.value}
+              chosen={field.value}
               onChange={field.onChange}
             />
           )}
         />
-        {places.length > 0 && (
+        {subjectName && (
           <Controller
             control={control}
-            name="place"
+            name="leavesPlaceOut"
             render={({field}) => (
               <ChoiceField
                 label="Place"
-                options={[...places, null].map(value => ({
-                  title: value?.name ?? 'No particular place',
-                  value,
-                }))}
-                isChosen={value => value?.id === field.value?.id}
+                options={[
+                  {title: subjectName, value: false},
+                  {title: 'No particular place', value: true},
+                ]}
+                chosen={field.value ?? false}
                 onChange={field.onChange}
               />
             )}
           />
         )}
       </View>
+      {!subjectName && otherDrafts.length > 0 && (
+        <UnsentMessages drafts={otherDrafts} />
+      )}
     </Page>
   );
 }

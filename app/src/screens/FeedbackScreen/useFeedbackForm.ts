@@ -1,33 +1,56 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useMutation} from '@tanstack/react-query';
-import {useStore} from 'jotai';
-import {useEffect, useState} from 'react';
+import {useAtom} from 'jotai';
+import {useCallback, useEffect, useState} from 'react';
 import {useForm} from 'react-hook-form';
 
 import {useApi} from '@/api/useApi';
+import {
+  type Draft,
+  draftsAtom,
+  draftSchema,
+  type FeedbackSubject,
+} from '@/atoms/feedbackDrafts';
 import {useEdition} from '@/hooks/useEdition';
 
-import {type Draft, draftAtom, formSchema, newDraft} from './draft';
+import {keyOf, newDraft} from './subject';
 
-/** Takes up the saved draft if there is one, and saves each change until it is sent. */
-export function useFeedbackForm(currentPlace: Draft['place']) {
+/** Takes up the subject's draft if there is one, and saves each change until it is sent. */
+export function useFeedbackForm(subject: FeedbackSubject) {
   const api = useApi();
-  const store = useStore();
   const appEdition = useEdition();
+  const [drafts, setDrafts] = useAtom(draftsAtom);
   const [first] = useState(
-    () => store.get(draftAtom) ?? newDraft(currentPlace),
+    () =>
+      drafts.find(draft => keyOf(draft) === keyOf(subject)) ??
+      newDraft(subject),
   );
   const {control, handleSubmit, subscribe} = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(draftSchema),
     defaultValues: first,
   });
+  const keep = useCallback(
+    (draft: Draft) =>
+      setDrafts(all =>
+        all
+          .filter(({id}) => id !== draft.id)
+          .concat(draft.text.trim() ? {...draft} : []),
+      ),
+    [setDrafts],
+  );
   const send = useMutation({
-    mutationFn: ({place, ...rest}: Draft) =>
-      api.sendFeedback({...rest, placeId: place?.id, appEdition}),
+    mutationFn: ({place, spot, leavesPlaceOut, ...message}: Draft) =>
+      api.sendFeedback({
+        ...message,
+        ...(!leavesPlaceOut && {placeId: place?.id, spot}),
+        appEdition,
+      }),
+    // A spot's message may be sent as it was offered, with nothing typed.
+    onMutate: keep,
     // The traveller may have left, come back and written on while it was on its way.
-    onSuccess: (_, {text}) =>
-      store.set(draftAtom, draft =>
-        draft?.text.trim() === text ? null : draft,
+    onSuccess: (_, sent) =>
+      setDrafts(all =>
+        all.filter(({id, text}) => id !== sent.id || text.trim() !== sent.text),
       ),
   });
   const isSent = send.isSuccess;
@@ -35,21 +58,15 @@ export function useFeedbackForm(currentPlace: Draft['place']) {
     if (!isSent) {
       return subscribe({
         formState: {values: true},
-        callback: ({values}) =>
-          store.set(draftAtom, values.text.trim() ? {...values} : null),
+        callback: ({values}) => keep(values),
       });
     }
-  }, [subscribe, store, isSent]);
+  }, [subscribe, keep, isSent]);
 
-  // A draft about one place stays about it, even when reopened from another.
-  const places = [
-    first.place,
-    currentPlace?.id === first.place?.id ? null : currentPlace,
-  ].filter(place => place !== null);
   return {
     control,
-    places,
     send,
     submit: handleSubmit(draft => send.mutate(draft)),
+    otherDrafts: drafts.filter(({id}) => id !== first.id),
   };
 }

@@ -4,7 +4,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useStore} from 'jotai';
 import {useCallback, useRef} from 'react';
 
-import {hasStatus, unlessStatus} from '@/api/ApiError';
+import {hasStatus} from '@/api/ApiError';
 import {useApi} from '@/api/useApi';
 import {tokenAtom} from '@/atoms/session';
 import {useFavourites} from '@/hooks/useFavourites';
@@ -13,7 +13,7 @@ export function useFavouriteStar(place: Place) {
   const api = useApi();
   const store = useStore();
   const navigation = useNavigation();
-  const {favourites, signedIn, reload, put, drop} = useFavourites();
+  const {favourites, signedIn, add, remove} = useFavourites();
   const isThisPlace = ({placeId}: Favourite) => placeId === place.id;
   const saved = favourites?.find(isThisPlace);
   const savesAfterSignIn = useRef(false);
@@ -21,19 +21,14 @@ export function useFavouriteStar(place: Place) {
   const change = useMutation({
     async mutationFn(saves: boolean) {
       if (saves) {
-        const label = favouriteLabel(place.name);
-        const added = await api
-          .addFavourite({placeId: place.id, label})
-          .catch(unlessStatus(409));
-        await (added ? put(added) : reload());
+        await add({placeId: place.id, label: favouriteLabel(place.name)});
         return 'Saved to Favourites';
       }
       // The list may never have loaded.
       const removed =
         saved ?? (await api.favourites()).favourites.find(isThisPlace);
       if (removed) {
-        await api.removeFavourite(removed.id).catch(unlessStatus(404));
-        await drop(removed.id);
+        await remove(removed.id);
       }
       return 'Removed from Favourites';
     },

@@ -2,6 +2,7 @@ import {useRef} from 'react';
 import {type LayoutChangeEvent, type ScrollView, View} from 'react-native';
 
 import Page from '@/components/Page';
+import TextSize from '@/components/TextSize';
 import {useEdition} from '@/hooks/useEdition';
 import type {ScreenProps} from '@/navigation/screens';
 
@@ -10,7 +11,7 @@ import EditionSection from './sections/EditionSection';
 import GuidanceSection from './sections/GuidanceSection';
 import LayersSection from './sections/LayersSection';
 import NeedsSection from './sections/NeedsSection';
-import PreferencesSection, {TextSize} from './sections/PreferencesSection';
+import PreferencesSection from './sections/PreferencesSection';
 import SupportSection from './sections/SupportSection';
 
 export default function SettingsScreen({route}: ScreenProps<'Settings'>) {
@@ -27,7 +28,6 @@ export default function SettingsScreen({route}: ScreenProps<'Settings'>) {
   }
   return (
     <Page title="Settings" scrollRef={page} takesFocus={section !== 'layers'}>
-      {/* First, so that nothing above its buttons grows and moves them from under the finger. */}
       <View className="px-5">
         <TextSize />
       </View>

@@ -1,40 +1,18 @@
-import {useQueryClient} from '@tanstack/react-query';
-import {useSetAtom} from 'jotai';
-import {useState} from 'react';
-
-import {tokenAtom} from '@/atoms/session';
-import type {ScreenProps} from '@/navigation/screens';
-
 import CodeForm from './components/CodeForm';
 import ContactForm from './components/ContactForm';
+import {useSignIn} from './useSignIn';
 
-export default function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
-  const queryClient = useQueryClient();
-  const setToken = useSetAtom(tokenAtom);
-  const [{contact, codeSent}, setProgress] = useState({
-    contact: '',
-    codeSent: false,
-  });
-
-  function finish(token: string) {
-    setToken(token);
-    // Whatever was refused for want of a session is asked again.
-    void queryClient.invalidateQueries({
-      predicate: ({state}) => state.error !== null,
-    });
-    navigation.goBack();
-  }
-
-  return codeSent ? (
+export default function SignInScreen() {
+  const {sent, lastContact, askForCode, sendNewCode, changeContact, finish} =
+    useSignIn();
+  return sent ? (
     <CodeForm
-      contact={contact}
-      onSignedIn={finish}
-      onChangeContact={() => setProgress({contact, codeSent: false})}
+      {...sent}
+      onResend={() => sendNewCode(sent.contact)}
+      onSignedIn={token => finish(token, sent.contact)}
+      onChangeContact={changeContact}
     />
   ) : (
-    <ContactForm
-      contact={contact}
-      onSent={sentTo => setProgress({contact: sentTo, codeSent: true})}
-    />
+    <ContactForm contact={lastContact} onSubmit={askForCode} />
   );
 }

@@ -1,60 +1,41 @@
 import {mdiStarOutline} from '@mdi/js';
 import type {Favourite} from '@navmap/core';
 import {useNavigation} from '@react-navigation/native';
-import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {View} from 'react-native';
 
-import {unlessStatus} from '@/api/ApiError';
-import {useApi} from '@/api/useApi';
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
-import SpokenNotice from '@/components/SpokenNotice';
-import {useOnLeave} from '@/hooks/useOnLeave';
 
+import type {FavouriteRows} from '../useFavouriteRows';
 import FavouriteRow from './FavouriteRow';
 import RenameSheet from './RenameSheet';
 
 export default function FavouriteList({
-  favourites,
-  reload,
+  rows,
+  actions,
 }: {
-  favourites: Favourite[];
-  reload: () => Promise<void>;
+  rows: NonNullable<FavouriteRows['rows']>;
+  actions: FavouriteRows['actions'];
 }) {
-  const api = useApi();
   const navigation = useNavigation();
   const [renaming, setRenaming] = useState<Favourite | null>(null);
-  const [outcome, setOutcome] = useState<{
-    kind: 'done' | 'error';
-    text: string;
-  } | null>(null);
-  useOnLeave(() => setOutcome(null));
-  const remove = useMutation({
-    mutationFn: ({id}: Favourite) =>
-      api.removeFavourite(id).catch(unlessStatus(404)),
-    onMutate: () => setOutcome(null),
-    async onSuccess(_, {label}) {
-      await reload();
-      setOutcome({kind: 'done', text: `Deleted ${label}`});
-    },
-    onError: ({message}) => setOutcome({kind: 'error', text: message}),
-  });
 
   return (
     <>
-      {outcome && <SpokenNotice {...outcome} className="mx-5 mb-2" />}
       <View className="px-5">
-        {favourites.map(favourite => (
+        {rows.map(({favourite, isDeleted}) => (
           <FavouriteRow
-            key={favourite.id}
+            key={favourite.placeId}
             favourite={favourite}
+            isDeleted={isDeleted}
+            onUndo={() => actions.restore(favourite)}
             onRename={() => setRenaming(favourite)}
-            onDelete={() => remove.mutate(favourite)}
+            onDelete={() => actions.remove(favourite)}
           />
         ))}
       </View>
-      {favourites.length === 0 && (
+      {rows.every(({isDeleted}) => isDeleted) && (
         <EmptyState
           icon={mdiStarOutline}
           title="No favourites yet"
@@ -70,10 +51,9 @@ export default function FavouriteList({
         <RenameSheet
           favourite={renaming}
           onClose={() => setRenaming(null)}
-          onRenamed={async ({label}) => {
-            await reload();
+          onRenamed={async renamed => {
+            await actions.noteRenamed(renamed);
             setRenaming(null);
-            setOutcome({kind: 'done', text: `Renamed to ${label}`});
           }}
         />
       )}

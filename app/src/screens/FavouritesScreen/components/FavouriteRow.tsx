@@ -1,10 +1,12 @@
-import {mdiPencilOutline, mdiTrashCanOutline} from '@mdi/js';
+import {mdiPencilOutline, mdiTrashCanOutline, mdiUndo} from '@mdi/js';
 import type {Favourite} from '@navmap/core';
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 
+import {classes} from '@/components/classes';
 import IconButton from '@/components/IconButton';
 import Row from '@/components/Row';
+import {useTapGuard} from '@/hooks/useTapGuard';
 import {useTextScale} from '@/hooks/useTextScale';
 
 /** What the name keeps at text size 1.0 before the buttons move under it. */
@@ -12,15 +14,21 @@ const NAME_WIDTH_DP = 170;
 
 export default function FavouriteRow({
   favourite: {label, placeId, placeName},
+  isDeleted,
+  onUndo,
   onRename,
   onDelete,
 }: {
   favourite: Favourite;
+  isDeleted: boolean;
+  onUndo: () => void;
   onRename: () => void;
   onDelete: () => void;
 }) {
   const navigation = useNavigation();
+  const guard = useTapGuard();
   const flexBasis = NAME_WIDTH_DP * useTextScale();
+  const isOnMap = placeName !== null;
   const detail = placeName ?? 'This place is no longer on the map';
   return (
     <View className="flex-row flex-wrap items-center justify-end border-b border-hairline">
@@ -28,24 +36,33 @@ export default function FavouriteRow({
         <Row
           title={label}
           detail={detail === label ? undefined : detail}
-          className="min-h-16 border-b-0"
+          struck={isDeleted}
+          // In the place of the arrow, so that the name wraps as it did.
+          className={classes(
+            'min-h-16 border-b-0',
+            isOnMap && isDeleted && 'pr-9',
+          )}
           onPress={
-            placeName === null
+            !isOnMap || isDeleted
               ? undefined
               : () => navigation.navigate('PlaceDetail', {placeId})
           }
         />
       </View>
       <View className="flex-row">
+        {/* Undo is not where Delete was, so a second tap does nothing. */}
         <IconButton
-          label={`Rename ${label}`}
-          icon={mdiPencilOutline}
-          onPress={onRename}
+          label={`${isDeleted ? 'Undo deleting' : 'Rename'} ${label}`}
+          icon={isDeleted ? mdiUndo : mdiPencilOutline}
+          className={classes(isDeleted && 'bg-tint')}
+          disabled={isDeleted && !isOnMap}
+          onPress={guard(isDeleted ? onUndo : onRename)}
         />
         <IconButton
           label={`Delete ${label}`}
           icon={mdiTrashCanOutline}
           tone="bad"
+          disabled={isDeleted}
           onPress={onDelete}
         />
       </View>

@@ -4,6 +4,8 @@ import {expectGone, expectShown, openPlace, type} from '@testing/actions';
 import {aPlace, LIBRARY} from '@testing/fixtures';
 import {openApp, pass, press} from '@testing/openApp';
 
+import {resume} from '../../LiveNavigationScreen/__tests__/setOff';
+
 const TEXT = 'The side door is locked on Sundays';
 
 describe.each(['blind', 'wheelchair'])('in the %s edition', edition => {
@@ -110,13 +112,57 @@ test.each([
   },
 );
 
-test('a draft about one place stays about it when reopened from another', async () => {
+test('a leftover draft stays with its own place, and files no report under it', async () => {
   const places = [LIBRARY, aPlace({id: 'p2', name: 'Post Office'})];
-  const {restart} = await openApp({stored: {edition: 'blind'}, data: {places}});
+  const {backend, restart} = await openApp({
+    stored: {edition: 'blind'},
+    data: {places},
+  });
   await openFeedback();
   await type('Your message', TEXT);
   await restart();
   await openFeedback('Post Office');
-  expect(screen.getByRole('radio', {name: 'City Library'})).toBeChecked();
-  expect(screen.getByRole('radio', {name: 'Post Office'})).not.toBeChecked();
+  expect(screen.queryByDisplayValue(TEXT)).toBeNull();
+  await type('Your message', 'The ramp is gone');
+  await press('Send');
+  await restart();
+  await openFeedback();
+  await press('Send');
+  expect(backend.data.feedback).toMatchObject([
+    {placeId: 'p2', text: 'The ramp is gone'},
+    {placeId: 'p1', text: TEXT},
+  ]);
+});
+
+test("the first release's draft is found from Settings, and sent as it was", async () => {
+  const message = {id: crypto.randomUUID(), category: 'bug', text: TEXT};
+  const feedbackDraft = {...message, place: {id: 'p1', name: 'City Library'}};
+  const {backend} = await openApp({stored: {edition: 'blind', feedbackDraft}});
+  await press('Settings');
+  await press('Feedback');
+  await press('Your message about City Library');
+  await press('Send');
+  await press('Done');
+  expectGone('Not sent yet');
+  expect(backend.data.feedback).toMatchObject([{...message, placeId: 'p1'}]);
+});
+
+test('a spot that she cannot get through is sent with no typing, and with its position unless she leaves that out', async () => {
+  const {backend, lastRequest} = await resume();
+  await press("Can't get through");
+  await press('Avoid the path ahead');
+  for (const choice of [/^This spot/, 'No particular place']) {
+    await press('Tell the team');
+    expect(screen.getByRole('radio', {name: /^This spot/})).toBeChecked();
+    await press(choice, 'radio');
+    await press('Send');
+    await press('Done');
+  }
+  const [withSpot, without] = backend.data.feedback;
+  expect(feedbackRequestSchema.parse(withSpot)).toMatchObject({
+    category: 'data_error',
+    text: 'I could not use a path.',
+    spot: {...lastRequest().avoid[0], name: 'a path'},
+  });
+  expect(without.spot).toBeUndefined();
 });

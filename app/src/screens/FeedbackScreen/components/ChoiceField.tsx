@@ -1,30 +1,29 @@
-import {View} from 'react-native';
-
 import Choice from '@/components/Choice';
+import Group from '@/components/Group';
 import Words from '@/components/Words';
 
 export default function ChoiceField<Value>({
   label,
   options,
-  isChosen,
+  chosen,
   onChange,
 }: {
   label: string;
   options: {title: string; value: Value}[];
-  isChosen: (value: Value) => boolean;
+  chosen: Value;
   onChange: (value: Value) => void;
 }) {
   return (
-    <View role="radiogroup" aria-label={label} className="gap-2">
+    <Group role="radiogroup" label={label} className="gap-2">
       <Words variant="label">{label}</Words>
       {options.map(({title, value}, index) => (
         <Choice
           key={index}
           title={title}
-          checked={isChosen(value)}
+          checked={value === chosen}
           onPress={() => onChange(value)}
         />
       ))}
-    </View>
+    </Group>
   );
 }

@@ -1,8 +1,8 @@
 import {mdiCheck} from '@mdi/js';
-import {View} from 'react-native';
 
 import {classes} from '@/components/classes';
 import Control from '@/components/Control';
+import Group from '@/components/Group';
 import Icon from '@/components/Icon';
 import Words from '@/components/Words';
 
@@ -18,9 +18,9 @@ export default function FloorPicker({
   onChoose: (level: number) => void;
 }) {
   return (
-    <View
+    <Group
       role="radiogroup"
-      aria-label="Floor"
+      label="Floor"
       className="flex-row flex-wrap gap-2 px-5 pt-3">
       {floors.map(({level, name}) => {
         const checked = level === chosen.level;
@@ -45,6 +45,6 @@ export default function FloorPicker({
           </Control>
         );
       })}
-    </View>
+    </Group>
   );
 }

@@ -1,5 +1,7 @@
+import {ACCOUNT_DELETED} from '@navmap/core';
 import {useMutation} from '@tanstack/react-query';
 
+import type {ApiError} from '@/api/ApiError';
 import {useApi} from '@/api/useApi';
 import Button from '@/components/Button';
 import Sheet from '@/components/Sheet';
@@ -15,7 +17,13 @@ export default function DeleteAccountSheet({
 }) {
   const api = useApi();
   const {mutate, isPending, error} = useMutation({
-    mutationFn: () => api.deleteAccount(),
+    mutationFn: () =>
+      api.deleteAccount().catch((refusal: ApiError) => {
+        // The answer to an earlier try was lost, or she deleted it on another phone.
+        if (refusal.code !== ACCOUNT_DELETED) {
+          throw refusal;
+        }
+      }),
     onSuccess: onDeleted,
   });
   return (
@@ -35,8 +43,8 @@ export default function DeleteAccountSheet({
         </>
       }>
       <Words>
-        Your favourites are deleted with it. Feedback that you sent stays, with
-        no link to you. This cannot be undone.
+        Your favourites and unsent messages are deleted with it. Feedback that
+        you sent stays, with no link to you. This cannot be undone.
       </Words>
     </Sheet>
   );

@@ -1,71 +1,83 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMutation} from '@tanstack/react-query';
-import {useAtom} from 'jotai';
+import {useAtomValue, useSetAtom} from 'jotai';
 import {useState} from 'react';
 import {View} from 'react-native';
 
-import {unlessStatus} from '@/api/ApiError';
-import {useApi} from '@/api/useApi';
-import {tokenAtom} from '@/atoms/session';
+import {
+  contactAtom,
+  forgetAccountAtom,
+  signOutAtom,
+  tokenAtom,
+} from '@/atoms/session';
 import Button from '@/components/Button';
 import Section from '@/components/Section';
 import SpokenNotice from '@/components/SpokenNotice';
 import Words from '@/components/Words';
 import {useOnLeave} from '@/hooks/useOnLeave';
+import {useTapGuard} from '@/hooks/useTapGuard';
 
 import DeleteAccountSheet from '../components/DeleteAccountSheet';
 
 export default function AccountSection() {
-  const api = useApi();
   const navigation = useNavigation();
-  const [token, setToken] = useAtom(tokenAtom);
+  const guard = useTapGuard();
+  const signedIn = useAtomValue(tokenAtom) !== null;
+  const contact = useAtomValue(contactAtom);
+  const signOut = useSetAtom(signOutAtom);
+  const forgetAccount = useSetAtom(forgetAccountAtom);
   const [confirming, setConfirming] = useState(false);
   const [outcome, setOutcome] = useState<string | null>(null);
+  // Were the end of the page to shrink, all of it would slide under her finger.
+  const [height, setHeight] = useState(0);
   // Whoever signs in next has confirmed nothing.
   useOnLeave(() => {
     setOutcome(null);
     setConfirming(false);
   });
 
-  function endSession(words: string) {
-    setToken(null);
-    setConfirming(false);
-    setOutcome(words);
+  function signInOrOut() {
+    if (signedIn) {
+      signOut();
+      setOutcome('Signed out');
+    } else {
+      navigation.navigate('SignIn');
+    }
   }
-  // The token goes even with no connection: the phone may be about to change hands.
-  const signOut = useMutation({
-    mutationFn: () => api.signOut().catch(unlessStatus(401)),
-    onSuccess: () => endSession('Signed out'),
-    onError: () =>
-      endSession('Signed out on this phone. The server could not be told.'),
-  });
+  const who = contact ? `Signed in as ${contact}` : 'You are signed in.';
 
   return (
     <Section title="Account">
-      <View className="gap-2">
+      <View
+        className="gap-2"
+        style={{minHeight: outcome ? height : 0}}
+        onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}>
+        <Button
+          title={signedIn ? 'Sign out' : 'Sign in'}
+          look="secondary"
+          onPress={guard(signInOrOut)}
+        />
         {outcome && <SpokenNotice kind="done" text={outcome} />}
         <Words tone="muted">
-          {token
-            ? 'You are signed in.'
+          {signedIn
+            ? who
             : 'An account keeps your favourites in the blind edition.'}
         </Words>
-        <Button
-          title={token ? 'Sign out' : 'Sign in'}
-          look="secondary"
-          busy={signOut.isPending}
-          onPress={token ? signOut.mutate : () => navigation.navigate('SignIn')}
-        />
-        {token && (
+        {signedIn && (
           <Button
             title="Delete account"
             look="danger"
+            className="mt-4"
             onPress={() => setConfirming(true)}
           />
         )}
       </View>
       {confirming && (
         <DeleteAccountSheet
-          onDeleted={() => endSession('Your account is deleted')}
+          onDeleted={() => {
+            forgetAccount();
+            setConfirming(false);
+            setOutcome('Your account is deleted');
+          }}
           onClose={() => setConfirming(false)}
         />
       )}

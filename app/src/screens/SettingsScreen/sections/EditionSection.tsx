@@ -1,9 +1,9 @@
 import {editions} from '@navmap/core';
 import {useAtom} from 'jotai';
-import {View} from 'react-native';
 
 import {editionAtom} from '@/atoms/settings';
 import Choice from '@/components/Choice';
+import Group from '@/components/Group';
 import Section from '@/components/Section';
 import {EDITIONS} from '@/constant/editions';
 
@@ -11,7 +11,7 @@ export default function EditionSection() {
   const [chosen, choose] = useAtom(editionAtom);
   return (
     <Section title="Edition">
-      <View role="radiogroup" aria-label="Edition" className="gap-2">
+      <Group role="radiogroup" label="Edition" className="gap-2">
         {editions.map(edition => (
           <Choice
             key={edition}
@@ -20,7 +20,7 @@ export default function EditionSection() {
             onPress={() => choose(edition)}
           />
         ))}
-      </View>
+      </Group>
     </Section>
   );
 }

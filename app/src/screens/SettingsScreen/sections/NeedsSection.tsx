@@ -12,10 +12,10 @@ import {avoidStairsAtom, wheelchairLimitsAtom} from '@/atoms/needs';
 import Choice from '@/components/Choice';
 import Group from '@/components/Group';
 import Section from '@/components/Section';
+import Stepper from '@/components/Stepper';
 import Words from '@/components/Words';
 import {useEdition} from '@/hooks/useEdition';
 
-import Stepper from '../components/Stepper';
 import SwitchRow from '../components/SwitchRow';
 
 const LIMITS = [

@@ -6,31 +6,15 @@ import {
   radarRadiusAtom,
   RANGES,
   speechRateAtom,
-  textScaleAtom,
 } from '@/atoms/settings';
 import Notice from '@/components/Notice';
 import Section from '@/components/Section';
+import Stepper, {percent} from '@/components/Stepper';
 import {useEdition} from '@/hooks/useEdition';
-import {useSystemTextScale} from '@/hooks/useTextScale';
 
-import Stepper from '../components/Stepper';
 import {useBluetoothState} from '../useBluetoothState';
 
 const metres = (value: number) => `${value} metres`;
-const percent = (value: number) => `${Math.round(value * 100)}%`;
-
-export function TextSize() {
-  const [scale, setScale] = useAtom(textScaleAtom);
-  return (
-    <Stepper
-      name="Text size"
-      value={scale}
-      range={{...RANGES.textScale, min: useSystemTextScale()}}
-      words={percent}
-      onChange={setScale}
-    />
-  );
-}
 
 export default function PreferencesSection() {
   const edition = useEdition();

@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {LIMITS, verifyRequestSchema} from '@navmap/core';
+import {verifyRequestSchema} from '@navmap/core';
 import {useMutation} from '@tanstack/react-query';
 import {useForm} from 'react-hook-form';
 import {View} from 'react-native';
@@ -11,12 +11,16 @@ import FormField from '@/components/FormField';
 import Page from '@/components/Page';
 import SpokenNotice from '@/components/SpokenNotice';
 
+import type {SentCode} from '../useSignIn';
+
 export default function CodeForm({
   contact,
+  minutesLeft,
+  onResend,
   onSignedIn,
   onChangeContact,
-}: {
-  contact: string;
+}: SentCode & {
+  onResend: () => Promise<void>;
   onSignedIn: (token: string) => void;
   onChangeContact: () => void;
 }) {
@@ -27,7 +31,7 @@ export default function CodeForm({
   });
   const verify = useMutation({mutationFn: api.verifyCode, meta: HANDLES_401});
   const resend = useMutation({
-    mutationFn: () => api.sendCode({contact}),
+    mutationFn: onResend,
     meta: HANDLES_401,
     onSuccess: () => reset(),
   });
@@ -42,6 +46,7 @@ export default function CodeForm({
     }
   });
   const sent = resend.isSuccess ? 'A new code' : 'A code';
+  const lifetime = minutesLeft === 1 ? 'a minute' : `${minutesLeft} minutes`;
   return (
     <Page
       title="Sign in"
@@ -55,7 +60,7 @@ export default function CodeForm({
             kind={resend.error ? 'error' : 'info'}
             text={
               resend.error?.message ??
-              `${sent} was sent to ${contact}. It works for ${LIMITS.codeLifetimeMinutes} minutes.`
+              `${sent} was sent to ${contact}. It works for ${lifetime}.`
             }
           />
         )}

@@ -2,10 +2,13 @@ import {mdiMinus, mdiPlus} from '@mdi/js';
 import {View} from 'react-native';
 
 import type {SettingRange} from '@/atoms/settings';
-import IconButton from '@/components/IconButton';
-import Words from '@/components/Words';
 import {useDevice} from '@/device/useDevice';
 import {useEdition} from '@/hooks/useEdition';
+
+import IconButton from './IconButton';
+import Words from './Words';
+
+export const percent = (value: number) => `${Math.round(value * 100)}%`;
 
 /** Two buttons rather than a slider, which is hard to drag with a tremor or without sight. */
 export default function Stepper({
