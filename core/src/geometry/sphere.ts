@@ -29,7 +29,8 @@ export function bearingDeg(from: LatLng, to: LatLng): number {
 
 /** The change from one bearing to another, from -180 up to 180, right positive. */
 export function turnDeg(fromBearing: number, toBearing: number): number {
-  return ((((toBearing - fromBearing) % 360) + 540) % 360) - 180;
+  const degrees = toBearing - fromBearing + 540;
+  return degrees - 360 * Math.floor(degrees / 360) - 180;
 }
 
 export function moved(from: LatLng, bearing: number, metres: number): LatLng {

@@ -1,5 +1,4 @@
 import type {Route} from '@navmap/core';
-import {v4 as uuid} from 'uuid';
 
 import {metresBetween} from '../geometry/plane';
 import type {Destinations} from './Destinations';
@@ -32,6 +31,8 @@ function journeyOf(
   const byWayOf = start.leaves === 'door' ? start.from : position;
   return {
     profile: terms.profile,
+    origin,
+    plane: network.plane,
     waypoints,
     armsAt: index => armsAt(network, waypoints[index].vertex),
     junctionNear: index => junctionNear(network, waypoints[index].vertex),
@@ -47,20 +48,15 @@ function journeyOf(
       link: crossedByLink(network, walk.from.anchor, start.from),
     },
     end: {
-      ...target,
+      place: target.place,
+      entrance: target.entrance,
+      facility: target.facility,
+      reachesFacility: target.reachesFacility,
       at,
       isInStreet: approach.isInStreet,
       link: crossedByLink(network, walk.to.anchor, at),
     },
-    doorsNear: radiusM =>
-      destinations
-        .doorsNear(target.entrance, radiusM)
-        .filter(({place}) => place !== target.place)
-        .map(({place, entrance}) => ({
-          place,
-          entrance,
-          at: onPlane(network, entrance),
-        })),
+    doorsNear: radiusM => destinations.doorsNear(target.entrance, radiusM),
   };
 }
 
@@ -69,20 +65,5 @@ export function toRoute(
   destinations: Destinations,
   found: Found,
 ): Route {
-  const {origin, profile} = trip.terms.request;
-  const {entrance, place} = found.target;
-  return {
-    id: uuid(),
-    originLat: origin.lat,
-    originLng: origin.lng,
-    entranceId: entrance.id,
-    entrance,
-    placeId: place.id,
-    placeName: place.name,
-    profile,
-    ...describeRoute(
-      journeyOf(trip, destinations, found),
-      trip.footing.network.plane,
-    ),
-  };
+  return describeRoute(journeyOf(trip, destinations, found));
 }

@@ -17,5 +17,4 @@ export const moveAt = (
   angleDeg = 0,
 ): Move => ({from: index, turned: index, event, angleDeg, shiftM: 0});
 
-export const isLift = (event?: PathEvent | null) =>
-  event?.type === 'climb' && event.climb.by === 'lift';
+export const isLift = (event?: PathEvent | null) => event?.climb?.by === 'lift';

@@ -68,7 +68,7 @@ export class Trace {
   readonly spots: Spot[] = [];
   /** The last spot on the network. Any beyond it is the door, at the end of an unmapped link. */
   readonly lastMapped: number;
-  private readonly arms: (readonly OtherArm[] | undefined)[] = [];
+  private readonly arms: (readonly OtherArm[] | undefined)[];
 
   constructor(readonly journey: Journey) {
     const {waypoints, end} = journey;
@@ -83,6 +83,7 @@ export class Trace {
     if (this.lastMapped === 0 || linkM > SAME_SPOT_M) {
       spots.push(spotAt(end.at, last.atM + linkM, last));
     }
+    this.arms = new Array(spots.length);
   }
 
   private add(waypoint: Waypoint, index: number) {
@@ -117,7 +118,8 @@ export class Trace {
       spot.node = node;
     }
     if (way.kind === 'across' && index < this.journey.waypoints.length - 1) {
-      spot.across = [...spot.across, waypoint];
+      spot.across =
+        spot.across.length > 0 ? [...spot.across, waypoint] : [waypoint];
     }
   }
 

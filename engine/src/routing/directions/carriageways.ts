@@ -3,10 +3,10 @@ import {turnDeg} from '@navmap/core';
 import {
   isStreet,
   PLAIN_CROSSING,
+  PLAIN_NODE,
   Traffic,
   type Crossing,
-  type NodeFacts,
-  type Way,
+  type Passage,
 } from '../../pack/facts';
 import {sideAt, type Trace} from './Trace';
 
@@ -20,7 +20,7 @@ export interface Carriageway {
   index: number;
   facts: Crossing;
   /** What holds its kerb and its tactile paving. */
-  holder: Way | NodeFacts | null;
+  holder: Passage;
   heading: number;
   /** The hand from which one-way traffic comes, or 0. */
   trafficFrom: number;
@@ -38,7 +38,8 @@ function headingOver(trace: Trace, index: number, square: number): number {
   if (index === 0 || index === lastMapped) {
     return square;
   }
-  const [before, spot] = [spots[index - 1], spots[index]];
+  const before = spots[index - 1];
+  const spot = spots[index];
   const holdsLine = isStreet(before.way)
     ? isStreet(spot.way) &&
       spot.across.length === 1 &&
@@ -79,7 +80,7 @@ function minorRoadAt(trace: Trace, index: number, isBlind: boolean) {
 export function findCarriageways(trace: Trace, isBlind: boolean) {
   const {spots, lastMapped, journey} = trace;
   const all: Carriageway[] = [];
-  const addAhead = (index: number, facts: Crossing, holder: NodeFacts | null) =>
+  const addAhead = (index: number, facts: Crossing, holder: Passage) =>
     all.push({
       index,
       facts,
@@ -90,7 +91,8 @@ export function findCarriageways(trace: Trace, isBlind: boolean) {
 
   for (let index = 0; index <= lastMapped; index++) {
     const {across, node, waypoint} = spots[index];
-    for (const {way, acrossHeading, direction} of across) {
+    for (let leg = 0; leg < across.length; leg++) {
+      const {way, acrossHeading, direction} = across[leg];
       all.push({
         index,
         facts: way.crossing!,
@@ -108,10 +110,10 @@ export function findCarriageways(trace: Trace, isBlind: boolean) {
   }
   const {streets, tramTracks} = journey.end.link;
   for (const {traffic, name} of streets) {
-    addAhead(lastMapped, unmapped(traffic, name), null);
+    addAhead(lastMapped, unmapped(traffic, name), PLAIN_NODE);
   }
   if (tramTracks) {
-    addAhead(lastMapped, {...PLAIN_CROSSING, rails: 'tram'}, null);
+    addAhead(lastMapped, {...PLAIN_CROSSING, rails: 'tram'}, PLAIN_NODE);
   }
   return all;
 }

@@ -42,11 +42,12 @@ export function findCorners({spots, lastMapped}: Trace): Corner[] {
   const kept = [0];
   collect(spots, 0, lastMapped, kept);
   kept.push(lastMapped);
-  return kept.slice(1, -1).map((index, i) => ({
-    index,
-    angleDeg: turnDeg(
-      bearingBetween(spots[kept[i]], spots[index]),
-      bearingBetween(spots[index], spots[kept[i + 2]]),
-    ),
-  }));
+  const corners: Corner[] = [];
+  let before = bearingBetween(spots[0], spots[kept[1]]);
+  for (let i = 1; i < kept.length - 1; i++) {
+    const after = bearingBetween(spots[kept[i]], spots[kept[i + 1]]);
+    corners.push({index: kept[i], angleDeg: turnDeg(before, after)});
+    before = after;
+  }
+  return corners;
 }

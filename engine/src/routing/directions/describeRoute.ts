@@ -1,15 +1,10 @@
-import {
-  noticeWords,
-  type LngLat,
-  type LocalPlane,
-  type Route,
-} from '@navmap/core';
+import {noticeWords, type LngLat, type Route} from '@navmap/core';
+import {v4 as uuid} from 'uuid';
 
-import type {Way} from '../../pack/facts';
 import type {Journey} from '../journey/types';
 import {LIFT_S, RULES} from '../rules/profiles';
 import {describeDestination} from './destination';
-import type {CrossingEvent, PathEvent} from './events';
+import {eventOver, type PathCrossing, type PathEvent} from './events';
 import {findCautions, findStartCautions} from './findCautions';
 import {findClimbs} from './findClimbs';
 import {findCrossings} from './findCrossings';
@@ -18,67 +13,54 @@ import {findNotices} from './findNotices';
 import {findSideStreets} from './junctions';
 import {withNameChanges} from './legs';
 import {findMoves} from './findMoves';
+import {measureStretches} from './stretches';
 import {toDecimetre, Trace} from './Trace';
 import {startsFrom, wholeFloor, writeSteps} from './writeSteps';
-
-type Description = Omit<
-  Route,
-  | 'id'
-  | 'originLat'
-  | 'originLng'
-  | 'entranceId'
-  | 'entrance'
-  | 'placeId'
-  | 'placeName'
-  | 'profile'
->;
 
 /** As OpenStreetMap stores positions, so that a vertex reads exactly as its node does. */
 const toSevenDecimals = (degrees: number) => Math.round(degrees * 1e7) / 1e7;
 
+/** Of the events that begin at one spot, each is done before the next. */
+function rankAtSpot({type, from, crossing}: PathEvent): number {
+  if (type === 'startCaution') {
+    return 0;
+  }
+  return crossing?.middle === from ? 1 : 2;
+}
+
 function findEvents(
   trace: Trace,
-  crossings: CrossingEvent[],
+  crossings: PathCrossing[],
   isBlind: boolean,
 ): PathEvent[] {
-  const {lastMapped} = trace;
+  const events = findStartCautions(trace, isBlind);
   const climbs = findClimbs(trace);
-  // A lift's key, or a flight's gate, is told with it.
-  const cautions = findCautions(trace, isBlind).filter(event => {
+  for (const event of findCautions(trace, isBlind)) {
+    // A lift's key, or a flight's gate, is told with it.
     const climb = climbs.find(({from}) => from === event.from);
     if (climb) {
       climb.cautions = event.cautions;
+    } else {
+      events.push(event);
     }
-    return !climb;
-  });
-  const link: PathEvent = {type: 'unmapped', from: lastMapped, to: lastMapped};
-  // Of those that begin at one spot, each is done before the next.
-  return [
-    ...findStartCautions(trace, isBlind),
-    ...crossings.filter(({from, middle}) => from === middle),
-    ...cautions,
-    ...crossings.filter(({from, middle}) => from < middle),
-    ...climbs,
-    ...(isBlind ? findSideStreets(trace) : []),
-    ...(trace.unmappedM > 0 ? [link] : []),
-  ].sort((a, b) => a.from - b.from);
-}
-
-function metresByWay(trace: Trace): Map<Way, number> {
-  const metresOn = new Map<Way, number>();
-  for (let i = 0; i < trace.lastMapped; i++) {
-    const {way} = trace.spots[i];
-    metresOn.set(way, (metresOn.get(way) ?? 0) + trace.metres(i, i + 1));
   }
-  return metresOn;
+  crossings.forEach(crossing => {
+    const event = eventOver('crossing', crossing.from, crossing.to);
+    event.crossing = crossing;
+    event.junction = crossing.junction;
+    events.push(event);
+  });
+  return events
+    .concat(
+      climbs,
+      isBlind ? findSideStreets(trace) : [],
+      trace.unmappedM > 0 ? [eventOver('unmapped', trace.lastMapped)] : [],
+    )
+    .sort((a, b) => a.from - b.from || rankAtSpot(a) - rankAtSpot(b));
 }
 
-/** All that a route says of its path. */
-export function describeRoute(
-  journey: Journey,
-  plane: LocalPlane,
-): Description {
-  const {profile} = journey;
+export function describeRoute(journey: Journey): Route {
+  const {profile, origin, plane} = journey;
   const {entrance, place} = journey.end;
   const isBlind = profile === 'walk_blind';
   const trace = new Trace(journey);
@@ -100,15 +82,26 @@ export function describeRoute(
     side: steps[0].side,
   } as const;
 
-  const metresOn = metresByWay(trace);
-  const hazards = findHazards(trace, [...metresOn.keys()], crossings, isBlind);
-  const noticeFacts = findNotices(
-    {profile, entrance, start, destination, steps, hazards},
-    metresOn,
-    spots.some(({node}) => node.permission === 'private'),
-  );
+  const lengths = measureStretches(trace);
+  const hazards = findHazards(trace, lengths, crossings, isBlind);
+  const noticeFacts = findNotices(trace, lengths, {
+    profile,
+    entrance,
+    start,
+    destination,
+    steps,
+    hazards,
+  });
   const lifts = steps.filter(({kind}) => kind === 'lift').length;
   return {
+    id: uuid(),
+    originLat: origin.lat,
+    originLng: origin.lng,
+    entranceId: entrance.id,
+    entrance,
+    placeId: place.id,
+    placeName: place.name,
+    profile,
     distanceM: toDecimetre(end.atM),
     durationS: Math.round(end.atM / RULES[profile].speedMps + lifts * LIFT_S),
     start,

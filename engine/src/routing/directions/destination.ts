@@ -58,7 +58,8 @@ function neighboursOf(trace: Trace): (string | undefined)[] {
   const north = Math.cos((facing * Math.PI) / 180);
   const names: (string | undefined)[] = [];
   for (const other of journey.doorsNear(NEIGHBOUR_REACH_M)) {
-    const [dx, dy] = [other.at.x - end.x, other.at.y - end.y];
+    const dx = journey.plane.x(other.entrance.lng) - end.x;
+    const dy = journey.plane.y(other.entrance.lat) - end.y;
     const rightM = dx * north - dy * east;
     if (
       Math.abs(rightM) >= NEAREST_NEIGHBOUR_M &&
@@ -97,7 +98,7 @@ export function describeDestination(trace: Trace): RouteDestination {
     : isStreet(last.way)
       ? hand
       : sideAt(last);
-  const [leftNeighbour, rightNeighbour] = isBlind ? neighboursOf(trace) : [];
+  const neighbours = isBlind ? neighboursOf(trace) : [];
   const {access} = entrance;
   return {
     facility: facility ?? undefined,
@@ -116,7 +117,7 @@ export function describeDestination(trace: Trace): RouteDestination {
     street: (side && last.way.name) || undefined,
     side,
     sideUnknown: isInStreet || undefined,
-    leftNeighbour,
-    rightNeighbour,
+    leftNeighbour: neighbours[0],
+    rightNeighbour: neighbours[1],
   };
 }

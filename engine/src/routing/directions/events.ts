@@ -2,9 +2,9 @@ import type {Caution, Climb, Junction, RouteCrossing} from '@navmap/core';
 
 import type {Span} from './Trace';
 
-export interface CrossingEvent extends Span {
-  type: 'crossing';
-  crossing: RouteCrossing;
+/** Roads and tracks that are crossed in one go, from kerb to kerb. */
+export interface PathCrossing extends Span {
+  told: RouteCrossing;
   junction: Junction | undefined;
   /** The spot in the middle of its first carriageway. `from` is at the kerb, where the path has a vertex there. */
   middle: number;
@@ -14,12 +14,31 @@ export interface CrossingEvent extends Span {
 }
 
 /** Something on the path that gets a step of its own. */
-export type PathEvent =
-  | CrossingEvent
-  | (Span &
-      (
-        | {type: 'climb'; climb: Climb; cautions?: Caution[]}
-        | {type: 'caution' | 'startCaution'; cautions: Caution[]}
-        | {type: 'sideStreet'; junction: Junction}
-        | {type: 'unmapped'}
-      ));
+export interface PathEvent extends Span {
+  type:
+    | 'crossing'
+    | 'climb'
+    | 'caution'
+    | 'startCaution'
+    | 'sideStreet'
+    | 'unmapped';
+  crossing: PathCrossing | undefined;
+  junction: Junction | undefined;
+  climb: Climb | undefined;
+  cautions: Caution[] | undefined;
+}
+
+/** Events of every type have the same fields, which keeps the code that reads them fast. */
+export const eventOver = (
+  type: PathEvent['type'],
+  from: number,
+  to = from,
+): PathEvent => ({
+  type,
+  from,
+  to,
+  crossing: undefined,
+  junction: undefined,
+  climb: undefined,
+  cautions: undefined,
+});

@@ -1,8 +1,9 @@
 import type {Caution} from '@navmap/core';
 
-import {PLAIN_NODE, type Barrier, type Way} from '../../pack/facts';
-import type {PathEvent} from './events';
-import type {Trace} from './Trace';
+import {PLAIN_NODE, type Barrier, type Passage} from '../../pack/facts';
+import {eventOver, type PathEvent} from './events';
+import {STRETCHES} from './stretches';
+import type {Spot, Trace} from './Trace';
 
 /** The same caution this soon again is not repeated. */
 export const SAME_STRETCH_M = 20;
@@ -10,71 +11,61 @@ export const SAME_STRETCH_M = 20;
 /** Someone who sees them needs no word of these. */
 const PLAIN_TO_SEE: Barrier[] = ['door', 'bollard'];
 
-export const lacksSidewalk = ({kind, sidewalk}: Way) =>
-  kind === 'road' && (sidewalk === 'no' || sidewalk === 'median');
-
-type CautionEvent = PathEvent & {cautions: Caution[]};
-
 /** What may lie between the traveller and the path. Her position is too rough to be sure. */
 export function findStartCautions({journey}: Trace, isBlind: boolean) {
   const {link, doubtfulStreets} = journey.start;
-  const streets = [...link.streets, ...(isBlind ? doubtfulStreets : [])];
-  const names = new Set(streets.map(({name}) => name || undefined));
-  const cautions = [...names].map((name): Caution => ({kind: 'street', name}));
-  if (link.tramTracks) {
-    cautions.push({kind: 'tracks'});
+  const cautions: Caution[] = [];
+  for (const street of link.streets.concat(isBlind ? doubtfulStreets : [])) {
+    const name = street.name || undefined;
+    if (!cautions.some(caution => caution.name === name)) {
+      cautions.push({kind: 'street', name});
+    }
   }
-  return cautions.map((caution): CautionEvent => ({
-    type: 'startCaution',
-    from: 0,
-    to: 0,
-    cautions: [caution],
-  }));
+  if (link.tramTracks) {
+    cautions.push({kind: 'tracks', name: undefined});
+  }
+  return cautions.map(caution => {
+    const event = eventOver('startCaution', 0);
+    event.cautions = [caution];
+    return event;
+  });
 }
 
-/** Barriers, dangers and conditions, each where it begins. */
-export function findCautions(trace: Trace, isBlind: boolean): CautionEvent[] {
-  const {spots, lastMapped} = trace;
-  const events: CautionEvent[] = [];
-  const lastedToM = new Map<string, number>();
+/** Gathers cautions in the order in which they are met. Those of one spot are one event. */
+class CautionList {
+  readonly events: PathEvent[] = [];
+  private readonly lastedToM = new Map<string, number>();
 
-  function meet(
-    from: number,
-    to: number,
-    kind: Caution['kind'],
-    name?: string,
-  ) {
+  constructor(private readonly spots: Spot[]) {}
+
+  meet(from: number, to: number, kind: Caution['kind'], name?: string) {
+    const {spots, events, lastedToM} = this;
     const key = name ?? kind;
     const sinceM = spots[from].atM - (lastedToM.get(key) ?? -Infinity);
     lastedToM.set(key, spots[to].atM);
     // A second gate is a second thing to open.
     if (sinceM > (kind === 'barrier' ? 0 : SAME_STRETCH_M)) {
-      const last = events.at(-1);
-      if (last?.from === from) {
-        last.cautions.push({kind, name});
-      } else {
-        events.push({
-          type: 'caution',
-          from,
-          to: from,
-          cautions: [{kind, name}],
-        });
+      if (events.at(-1)?.from !== from) {
+        events.push(eventOver('caution', from));
       }
-    }
-  }
-  function meetPassage(
-    from: number,
-    to: number,
-    {danger, conditions}: Pick<Way, 'danger' | 'conditions'>,
-  ) {
-    if (danger) {
-      meet(from, to, danger);
-    }
-    for (const condition of conditions) {
-      meet(from, to, condition);
+      (events[events.length - 1].cautions ??= []).push({kind, name});
     }
   }
 
+  pass(from: number, to: number, {danger, conditions}: Passage) {
+    if (danger) {
+      this.meet(from, to, danger);
+    }
+    for (let i = 0; i < conditions.length; i++) {
+      this.meet(from, to, conditions[i]);
+    }
+  }
+}
+
+/** Barriers, dangers and conditions, each where it begins. */
+export function findCautions(trace: Trace, isBlind: boolean): PathEvent[] {
+  const {spots, lastMapped} = trace;
+  const list = new CautionList(spots);
   for (let i = 0; i <= lastMapped; i++) {
     const {node, way, across} = spots[i];
     if (node !== PLAIN_NODE) {
@@ -84,22 +75,22 @@ export function findCautions(trace: Trace, isBlind: boolean): CautionEvent[] {
         barrier !== 'step' &&
         (isBlind || !PLAIN_TO_SEE.includes(barrier))
       ) {
-        meet(i, i, 'barrier', barrier === 'unknown' ? undefined : barrier);
+        list.meet(i, i, 'barrier', barrier === 'unknown' ? undefined : barrier);
       }
-      meetPassage(i, i, node);
+      list.pass(i, i, node);
     }
-    for (const leg of across) {
-      meetPassage(i, i, leg.way);
+    for (let leg = 0; leg < across.length; leg++) {
+      list.pass(i, i, across[leg].way);
     }
     if (i < lastMapped) {
-      meetPassage(i, i + 1, way);
-      if (isBlind && lacksSidewalk(way)) {
-        meet(i, i + 1, 'no_sidewalk');
+      list.pass(i, i + 1, way);
+      if (isBlind && STRETCHES.no_sidewalk(way)) {
+        list.meet(i, i + 1, 'no_sidewalk');
       }
       if (way.kind === 'platform' || way.kind === 'pier') {
-        meet(i, i + 1, way.kind);
+        list.meet(i, i + 1, way.kind);
       }
     }
   }
-  return events;
+  return list.events;
 }

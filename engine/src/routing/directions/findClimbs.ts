@@ -1,19 +1,19 @@
 import {turnDeg, type Climb} from '@navmap/core';
 
 import {isSlope, type Way} from '../../pack/facts';
-import type {PathEvent} from './events';
+import {eventOver, type PathEvent} from './events';
 import {signOf, type Span, type Spot, type Trace} from './Trace';
 
 /** Flights with a straight landing this short between them are told as one. */
 const LANDING_M = 4;
 const STRAIGHT_LANDING_DEG = 35;
 
-const MEANS: Partial<Record<Way['kind'], Climb['by']>> = {
-  stairs: 'stairs',
-  escalator: 'escalator',
-  travelator: 'moving walkway',
-  lift: 'lift',
-};
+const MEANS = new Map<Way['kind'], Climb['by']>([
+  ['stairs', 'stairs'],
+  ['escalator', 'escalator'],
+  ['travelator', 'moving walkway'],
+  ['lift', 'lift'],
+]);
 const TIER_HEIGHT = {tunnel: -1, ground: 0, bridge: 1};
 
 interface Stage extends Span {
@@ -36,7 +36,7 @@ function findStages(trace: Trace): Stage[] {
   const stages: Stage[] = [];
   for (let i = 0; i < lastMapped; i++) {
     const {way, node, waypoint} = spots[i];
-    const by = way.hidesFloorChange ? 'unknown' : MEANS[way.kind];
+    const by = way.hidesFloorChange ? 'unknown' : MEANS.get(way.kind);
     const last = stages.at(-1);
     const rise = riseAt(spots[i]);
     if (!by) {
@@ -122,28 +122,27 @@ function riseOf(trace: Trace, {from, to, rise, by}: Stage): number {
   return byFloors || TIER_HEIGHT[spots[to].way.tier] - TIER_HEIGHT[tierBefore];
 }
 
+function climbOf(trace: Trace, stage: Stage): PathEvent {
+  const {from, to, by, stepCount} = stage;
+  const {floor, floorIsTagged} = trace.spots[to];
+  const isNewFloor =
+    floor !== null && (floor !== trace.spots[from].floor || by === 'lift');
+  const event = eventOver('climb', from, to);
+  event.climb = {
+    by,
+    rise: signOf(riseOf(trace, stage)),
+    stepCount: stepCount ?? undefined,
+    toFloor: isNewFloor && floorIsTagged ? floor : undefined,
+    toStreet: (isNewFloor && !floorIsTagged && floor === 0) || undefined,
+    endIndex: to,
+  };
+  return event;
+}
+
 /** Every change of level, with the floor that it leads to. */
-export function findClimbs(trace: Trace) {
+export function findClimbs(trace: Trace): PathEvent[] {
   const stages = findStages(trace);
-  return [...stages, ...findRamps(trace, stages)].map(
-    (stage): Extract<PathEvent, {type: 'climb'}> => {
-      const {from, to, by, stepCount} = stage;
-      const {floor, floorIsTagged} = trace.spots[to];
-      const isNewFloor =
-        floor !== null && (floor !== trace.spots[from].floor || by === 'lift');
-      return {
-        type: 'climb',
-        from,
-        to,
-        climb: {
-          by,
-          rise: signOf(riseOf(trace, stage)),
-          stepCount: stepCount ?? undefined,
-          toFloor: isNewFloor && floorIsTagged ? floor : undefined,
-          toStreet: (isNewFloor && !floorIsTagged && floor === 0) || undefined,
-          endIndex: to,
-        },
-      };
-    },
-  );
+  return stages
+    .concat(findRamps(trace, stages))
+    .map(stage => climbOf(trace, stage));
 }

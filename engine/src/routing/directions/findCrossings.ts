@@ -1,8 +1,15 @@
 import {crossingKinds, turnDeg, type RouteCrossing} from '@navmap/core';
 
-import {isFlight, kerbs, Traffic, type Way} from '../../pack/facts';
+import {
+  isFlight,
+  kerbs,
+  PLAIN_NODE,
+  Traffic,
+  type Kerb,
+  type NodeFacts,
+} from '../../pack/facts';
 import {findCarriageways, type Carriageway} from './carriageways';
-import type {CrossingEvent} from './events';
+import type {PathCrossing} from './events';
 import {junctionAt} from './junctions';
 import {signOf, type Spot, type Trace} from './Trace';
 
@@ -27,6 +34,9 @@ const isRoad = ({facts}: Carriageway) => facts.traffic > Traffic.cycles;
 /** Two streets of different names are crossed, and told, one by one. */
 function isWalkedAsOne(trace: Trace, parts: Carriageway[], next: Carriageway) {
   const last = parts[parts.length - 1];
+  if (trace.metres(last.index, next.index) > WIDEST_GAP_M) {
+    return false;
+  }
   const road = parts.find(isRoad)?.facts;
   const isOtherRoad =
     road &&
@@ -35,7 +45,6 @@ function isWalkedAsOne(trace: Trace, parts: Carriageway[], next: Carriageway) {
       ROAD_NOUNS[road.traffic] !== ROAD_NOUNS[next.facts.traffic]);
   return (
     !isOtherRoad &&
-    trace.metres(last.index, next.index) <= WIDEST_GAP_M &&
     Math.abs(turnDeg(parts[0].heading, next.heading)) <= SAME_LINE_DEG &&
     !trace.spots.slice(last.index, next.index).some(leavesTheLevel) &&
     (last.index === next.index ||
@@ -68,30 +77,36 @@ function kerbSpot(trace: Trace, middle: number, step: 1 | -1, limit: number) {
   return at;
 }
 
-/** The worse kerb. One that is mapped where it stands says more than the crossing's own tag, unless that says it is raised. */
-function kerbOf(parts: Carriageway[], ends: Spot[]) {
-  const held = parts.flatMap(
-    ({holder, facts}): Pick<Way, 'kerb' | 'kerbCm'>[] =>
-      holder?.kerb
-        ? [holder]
-        : facts.traffic >= Traffic.street
-          ? [{kerb: 'unknown', kerbCm: null}]
-          : [],
-  );
-  const drawn = ends.map(({node}) => node).filter(({kerb}) => kerb !== null);
-  const all = [
-    ...drawn,
-    ...held.filter(({kerb}) => drawn.length < 2 || kerb !== 'unknown'),
-  ];
-  const kerb = kerbs.findLast(kind => all.some(each => each.kerb === kind));
-  const heights = all.filter(each => each.kerb === kerb);
-  return {
-    kerb,
-    kerbCm:
-      kerb && heights.every(({kerbCm}) => kerbCm !== null)
-        ? Math.max(...heights.map(({kerbCm}) => kerbCm!))
-        : undefined,
-  };
+/** The worse kerb is told, and its height only where each of that kind has one. */
+function addKerb(told: RouteCrossing, kerb: Kerb, cm: number | null) {
+  if (!told.kerb || kerbs.indexOf(kerb) > kerbs.indexOf(told.kerb)) {
+    told.kerb = kerb;
+    told.kerbCm = cm ?? undefined;
+  } else if (kerb === told.kerb && told.kerbCm !== undefined) {
+    told.kerbCm = cm === null ? undefined : Math.max(cm, told.kerbCm);
+  }
+}
+
+/** A kerb that is mapped where it stands says more than the crossing's own tag, unless that says it is raised. */
+function addKerbs(
+  told: RouteCrossing,
+  main: Carriageway[],
+  near: NodeFacts,
+  far: NodeFacts,
+) {
+  if (near.kerb) {
+    addKerb(told, near.kerb, near.kerbCm);
+  }
+  if (far.kerb) {
+    addKerb(told, far.kerb, far.kerbCm);
+  }
+  for (const {holder, facts} of main) {
+    const kerb =
+      holder.kerb ?? (facts.traffic >= Traffic.street ? 'unknown' : null);
+    if (kerb && !(kerb === 'unknown' && near.kerb && far.kerb)) {
+      addKerb(told, kerb, holder.kerbCm);
+    }
+  }
 }
 
 /** The traveller is promised no more help than the worst part gives. */
@@ -103,49 +118,58 @@ function describe(
 ): RouteCrossing {
   const roads = parts.filter(isRoad);
   const main = roads.length > 0 ? roads : parts;
-  const [first] = main;
-  const traffic = Math.max(...main.map(({facts}) => facts.traffic));
-  const all = (test: (part: Carriageway) => boolean | undefined) =>
-    main.every(test) || undefined;
-  const any = (test: (part: Carriageway) => boolean) =>
-    parts.some(test) || undefined;
-  const rails = parts.map(({facts}) => facts.rails);
-  const ends = [from, to]
-    .filter(end => parts.every(({index}) => index !== end))
-    .map(end => spots[end]);
-  const {kerb, kerbCm} = kerbOf(main, ends);
-  return {
+  const first = main[0];
+  const told: RouteCrossing = {
     names: first.facts.name ? [first.facts.name] : [],
-    road: ROAD_NOUNS[traffic],
-    kind: crossingKinds.findLast(kind =>
-      main.some(({facts}) => facts.kind === kind),
-    )!,
-    button: all(({facts}) => facts.button),
-    vibration: all(({facts}) => facts.vibration),
-    tactile:
-      all(({holder}) => holder?.tactile) ??
-      ((from < first.index && spots[from].node.tactile) || undefined),
-    island: any(({facts}) => facts.island),
+    road: undefined,
+    kind: first.facts.kind,
+    button: true,
+    vibration: true,
+    tactile: true,
+    island: undefined,
     parts: roads.length > 1 ? roads.length : undefined,
-    rails: rails.includes('train')
-      ? 'train'
-      : (rails.find(Boolean) ?? undefined),
-    cycleLane:
-      traffic > Traffic.cycles
-        ? any(({facts}) => facts.cycleLane || facts.traffic === Traffic.cycles)
-        : undefined,
+    rails: undefined,
+    cycleLane: undefined,
     trafficFrom: signOf(first.trafficFrom),
-    kerb,
-    kerbCm,
+    kerb: undefined,
+    kerbCm: undefined,
     toSide: undefined,
     beforeTurn: undefined,
     turnAfterDeg: undefined,
     endIndex: to,
   };
+  let traffic = 0;
+  let leastAided = 0;
+  for (const {facts, holder} of main) {
+    traffic = Math.max(traffic, facts.traffic);
+    leastAided = Math.max(leastAided, crossingKinds.indexOf(facts.kind));
+    told.button &&= facts.button || undefined;
+    told.vibration &&= facts.vibration || undefined;
+    told.tactile &&= holder.tactile || undefined;
+  }
+  told.road = ROAD_NOUNS[traffic];
+  told.kind = crossingKinds[leastAided];
+  told.tactile ??=
+    (from < first.index && spots[from].node.tactile) || undefined;
+  for (const {facts} of parts) {
+    const hasCycles = facts.cycleLane || facts.traffic === Traffic.cycles;
+    told.cycleLane ??= (hasCycles && traffic > Traffic.cycles) || undefined;
+    told.island ??= facts.island || undefined;
+    if (told.rails !== 'train') {
+      told.rails = facts.rails ?? told.rails;
+    }
+  }
+  addKerbs(
+    told,
+    main,
+    from < parts[0].index ? spots[from].node : PLAIN_NODE,
+    to > parts[parts.length - 1].index ? spots[to].node : PLAIN_NODE,
+  );
+  return told;
 }
 
 /** Every road and track that the route crosses, from kerb to kerb. */
-export function findCrossings(trace: Trace, isBlind: boolean): CrossingEvent[] {
+export function findCrossings(trace: Trace, isBlind: boolean): PathCrossing[] {
   const groups: Carriageway[][] = [];
   for (const carriageway of findCarriageways(trace, isBlind)) {
     const parts = groups.at(-1);
@@ -159,7 +183,7 @@ export function findCrossings(trace: Trace, isBlind: boolean): CrossingEvent[] {
   return groups.map((parts, g) => {
     const {index: middle, heading} = parts[0];
     const lastMiddle = parts[parts.length - 1].index;
-    const nextMiddle = groups[g + 1]?.[0].index ?? trace.lastMapped + 1;
+    const nextMiddle = groups.at(g + 1)?.[0].index ?? trace.lastMapped + 1;
     const from = kerbSpot(trace, middle, -1, earliest);
     const to = kerbSpot(trace, lastMiddle, 1, nextMiddle - 1);
     earliest = Math.max(to, lastMiddle + 1);
@@ -176,7 +200,7 @@ export function findCrossings(trace: Trace, isBlind: boolean): CrossingEvent[] {
         isLast ||
         Math.abs(turnDeg(heading, trace.headingFrom(middle, 3))) <
           SAME_LINE_DEG,
-      crossing: describe(trace, parts, from, to),
+      told: describe(trace, parts, from, to),
       junction: road && junctionAt(trace, road.index, heading),
     };
   });

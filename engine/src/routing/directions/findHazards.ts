@@ -1,33 +1,12 @@
 import type {Hazard, HazardKind} from '@navmap/core';
 
-import {isFlight, type Way} from '../../pack/facts';
-import {TIRING_PERCENT} from '../rules/wheelchair';
-import type {CrossingEvent} from './events';
-import {lacksSidewalk, SAME_STRETCH_M} from './findCautions';
+import {PLAIN_NODE, type Kerb, type Way} from '../../pack/facts';
+import type {PathCrossing} from './events';
+import {SAME_STRETCH_M} from './findCautions';
+import {STRETCHES, type StretchLengths} from './stretches';
 import {signOf, toDecimetre, type Span, type Trace} from './Trace';
 
-/** Too tight for a wheelchair and someone on foot to pass. */
-const NARROW_M = 1.2;
 const SHORTEST_M = 0.5;
-
-export const isTiring = (way: Way) =>
-  (way.slopePercent ?? 0) > TIRING_PERCENT && !isFlight(way);
-
-export const isOfUnknownSlope = (way: Way) =>
-  way.rise !== 0 &&
-  way.slopePercent === null &&
-  !isFlight(way) &&
-  way.kind !== 'lift';
-
-/** Which legs hold each hazard that lasts for a stretch, slopes aside. */
-export const STRETCHES = {
-  cobbles: way => way.surface === 'cobbles',
-  rough: way => way.surface === 'rough' || way.surface === 'soft',
-  no_sidewalk: lacksSidewalk,
-  platform: way => way.kind === 'platform',
-  narrow: way => (way.widthM ?? Infinity) < NARROW_M,
-  limited: way => way.wheelchair === 'limited',
-} satisfies Partial<Record<HazardKind, (way: Way) => boolean>>;
 
 const FOR_BLIND = ['cobbles', 'rough', 'no_sidewalk', 'platform'] as const;
 const FOR_WHEELS = [
@@ -48,6 +27,11 @@ const hazardOver = (
   toIndex: to,
   atM: toDecimetre(trace.spots[from].atM),
   lengthM: toDecimetre(trace.metres(from, to)),
+  rise: undefined,
+  percent: undefined,
+  cm: undefined,
+  raised: undefined,
+  inStep: undefined,
 });
 
 const waysOf = ({spots}: Trace, {from, to}: Span) =>
@@ -71,48 +55,57 @@ function findSlopes(trace: Trace, holds: (way: Way) => boolean): Hazard[] {
   );
 }
 
+function kerbAt(
+  trace: Trace,
+  index: number,
+  kerb: Kerb,
+  cm: number | undefined,
+) {
+  const hazard = hazardOver(trace, 'kerb', {from: index, to: index});
+  hazard.cm = cm;
+  hazard.raised = kerb === 'raised' || undefined;
+  return hazard;
+}
+
+const isOnCrossing = (crossings: PathCrossing[], index: number) =>
+  crossings.some(({from, to}) => from <= index && index <= to);
+
 /** What stands at one spot in a wheelchair's way: kerbs that are not flush, and gaps marked as limited. */
-function findSpotHazards(trace: Trace, crossings: CrossingEvent[]): Hazard[] {
+function findSpotHazards(trace: Trace, crossings: PathCrossing[]): Hazard[] {
   const hazards: Hazard[] = [];
-  function addKerb(
-    index: number,
-    {kerb, kerbCm}: {kerb?: Way['kerb']; kerbCm?: number | null},
-    inStep?: true,
-  ) {
-    if (kerb && (kerb !== 'low' || kerbCm)) {
-      const hazard = hazardOver(trace, 'kerb', {from: index, to: index});
-      hazard.cm = kerbCm ?? undefined;
-      hazard.raised = kerb === 'raised' || undefined;
-      hazard.inStep = inStep;
+  for (const {from, told} of crossings) {
+    if (told.kerb && (told.kerb !== 'low' || told.kerbCm)) {
+      const hazard = kerbAt(trace, from, told.kerb, told.kerbCm);
+      hazard.inStep = true;
       hazards.push(hazard);
     }
   }
-  for (const {from, crossing} of crossings) {
-    addKerb(from, crossing, true);
-  }
   for (let i = 0; i <= trace.lastMapped; i++) {
     const {node, way} = trace.spots[i];
-    if (node.kerb && !crossings.some(({from, to}) => from <= i && i <= to)) {
-      addKerb(i, node);
+    if (node === PLAIN_NODE) {
+      continue;
     }
-    if (node.wheelchair === 'limited' && way.wheelchair !== 'limited') {
+    const {kerb, kerbCm, wheelchair} = node;
+    if (kerb && (kerb !== 'low' || kerbCm) && !isOnCrossing(crossings, i)) {
+      hazards.push(kerbAt(trace, i, kerb, kerbCm ?? undefined));
+    }
+    if (wheelchair === 'limited' && way.wheelchair !== 'limited') {
       hazards.push(hazardOver(trace, 'limited', {from: i, to: i}));
     }
   }
   return hazards;
 }
 
-/** `ways` are those that the route uses, so that what none of them holds is not looked for. */
 export function findHazards(
   trace: Trace,
-  ways: Way[],
-  crossings: CrossingEvent[],
+  lengths: StretchLengths,
+  crossings: PathCrossing[],
   isBlind: boolean,
 ): Hazard[] {
   const hazards: Hazard[] = [];
   for (const kind of isBlind ? FOR_BLIND : FOR_WHEELS) {
     const holds = STRETCHES[kind];
-    const runs = ways.some(holds)
+    const runs = lengths.has(kind)
       ? trace.runs(({way}) => holds(way), SAME_STRETCH_M)
       : [];
     for (const run of runs) {
@@ -127,10 +120,11 @@ export function findHazards(
       hazards.push(hazard);
     }
   }
-  for (const holds of isBlind ? [isTiring] : [isTiring, isOfUnknownSlope]) {
-    if (ways.some(holds)) {
-      hazards.push(...findSlopes(trace, holds));
-    }
+  if (lengths.has('slope')) {
+    hazards.push(...findSlopes(trace, STRETCHES.slope));
+  }
+  if (!isBlind && lengths.has('unknown_slope')) {
+    hazards.push(...findSlopes(trace, STRETCHES.unknown_slope));
   }
   return hazards
     .filter(({lengthM}) => lengthM >= SHORTEST_M)

@@ -23,24 +23,22 @@ const isWeak = ({type}: PathEvent) => type === 'sideStreet';
 
 /** Whether a corner at this spot is still the turn into the event, and not one after it. */
 function leadsInto(event: PathEvent, index: number): boolean {
-  switch (event.type) {
-    case 'crossing':
-      return index <= Math.max(event.from, event.middle - 1);
-    case 'sideStreet':
-      return true;
-    case 'caution':
-      return (
-        index <= event.from ||
-        event.cautions.every(({kind}) => kind !== 'barrier')
-      );
-    default:
-      return index <= event.from;
+  if (event.type === 'caution') {
+    return (
+      index <= event.from ||
+      event.cautions!.every(({kind}) => kind !== 'barrier')
+    );
   }
+  return (
+    isWeak(event) ||
+    index <= event.from ||
+    index < (event.crossing?.middle ?? 0)
+  );
 }
 
 /** How far before an event a corner may be told with it. */
 function reachOf(event: PathEvent): number {
-  if (isLift(event) || (event.type === 'crossing' && !event.isStraightOver)) {
+  if (isLift(event) || event.crossing?.isStraightOver === false) {
     return -1;
   }
   return event.type === 'unmapped' ? SHORTEST_SPAN_M : SAME_TURN_M;
@@ -124,10 +122,12 @@ export function findMoves(
 ): Move[] {
   const {spots} = trace;
   const moves = groupCorners(trace, events);
-  moves.forEach((move, i) => measure(trace, move, moves[i - 1], moves[i + 1]));
+  moves.forEach((move, i) =>
+    measure(trace, move, i > 0 ? moves[i - 1] : undefined, moves.at(i + 1)),
+  );
   return moves.filter((move, i) => {
     const size = Math.abs(move.angleDeg);
-    const next = moves[i + 1];
+    const next = moves.at(i + 1);
     // A side street that is part of the same junction as the next step is not told apart from it.
     const isAtNextStep =
       next &&

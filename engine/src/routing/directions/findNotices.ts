@@ -5,12 +5,12 @@ import {
   type Notice,
   type NoticeKind,
   type Route,
-  type RouteCrossing,
+  type CrossingKind,
+  type Hazard,
 } from '@navmap/core';
 
-import {isFlight, isStreet, type Way} from '../../pack/facts';
-import {isOfUnknownSlope, isTiring, STRETCHES} from './findHazards';
-import {toDecimetre} from './Trace';
+import type {StretchKind, StretchLengths} from './stretches';
+import {toDecimetre, type Trace} from './Trace';
 
 /** Shorter than this, a start is at the path and a stretch is not worth a notice. */
 const FAR_START_M = 15;
@@ -47,126 +47,139 @@ type Told = Pick<
   Route,
   'profile' | 'entrance' | 'start' | 'destination' | 'steps' | 'hazards'
 >;
-type Amounts = Omit<Notice, 'kind' | 'severity'>;
 
-/** What to expect, with the weightiest first. `metresOn` is how far each way is walked. */
+const CLIMB_NOTICES: Record<Climb['by'], NoticeKind | null> = {
+  stairs: 'stairs',
+  step: 'stairs',
+  escalator: 'escalators',
+  'moving walkway': 'escalators',
+  lift: 'lifts',
+  ramp: null,
+  unknown: 'floor_change',
+};
+const UNAIDED: CrossingKind[] = ['unknown', 'unmarked', 'unmapped'];
+
+function cautionNotice({kind, name}: Caution): NoticeKind | null {
+  switch (kind) {
+    case 'street':
+      return 'possible_crossings';
+    case 'tracks':
+      return 'rail_crossings';
+    case 'barrier':
+      return name === 'door' ? null : name ? 'barriers' : 'unknown_barriers';
+    case 'pier':
+      return null;
+    default:
+      return kind;
+  }
+}
+
+function kerbNotice({raised, cm, inStep}: Hazard): NoticeKind | null {
+  if (raised) {
+    return 'raised_kerbs';
+  }
+  return cm ? null : inStep ? 'unknown_kerb_crossings' : 'unknown_kerbs';
+}
+
+type Counted = NoticeKind | 'with_sound';
+
+/** How often the route meets each thing that is told by its number. */
+function countsOf({steps, hazards}: Told) {
+  const counts = new Map<Counted, number>();
+  const meet = (kind: Counted | null | false) =>
+    kind && counts.set(kind, (counts.get(kind) ?? 0) + 1);
+  steps.forEach(({climb, crossing, cautions}) => {
+    if (climb) {
+      meet(CLIMB_NOTICES[climb.by]);
+    }
+    if (crossing?.road === 'road' || crossing?.road === 'service road') {
+      meet('crossings');
+      meet(crossing.kind === 'sound' && 'with_sound');
+      meet(UNAIDED.includes(crossing.kind) && 'unaided_crossings');
+    }
+    if (crossing?.rails) {
+      meet('rail_crossings');
+    }
+    cautions?.forEach(caution => meet(cautionNotice(caution)));
+  });
+  hazards.forEach(hazard => meet(hazard.kind === 'kerb' && kerbNotice(hazard)));
+  return counts;
+}
+
+/** What to expect, with the weightiest first. */
 export function findNotices(
-  {profile, entrance, start, destination, steps, hazards}: Told,
-  metresOn: Map<Way, number>,
-  passesPrivateGate: boolean,
+  trace: Trace,
+  lengths: StretchLengths,
+  told: Told,
 ): Notice[] {
-  const notices: Notice[] = [];
-  const add = (kind: NoticeKind, amounts?: Amounts) =>
-    notices.push({kind, severity: SEVERITIES[kind] ?? 'warning', ...amounts});
-  const count = (kind: NoticeKind, {length}: unknown[], more?: Amounts) =>
-    length > 0 && add(kind, {count: length, ...more});
-  function metresWhere(holds: (way: Way) => boolean) {
-    let metres = 0;
-    metresOn.forEach((wayM, way) => (metres += holds(way) ? wayM : 0));
-    return toDecimetre(metres);
-  }
-  function stretch(
-    kind: NoticeKind,
-    holds: (way: Way) => boolean,
-    more?: Amounts,
-  ) {
-    const metres = metresWhere(holds);
-    return metres >= NOTABLE_M && add(kind, {metres, ...more});
-  }
-
-  const climbs: Climb['by'][] = [];
-  const crossings: RouteCrossing[] = [];
-  const cautions: Caution[] = [];
-  for (const step of steps) {
-    if (step.climb) {
-      climbs.push(step.climb.by);
-    }
-    if (step.crossing) {
-      crossings.push(step.crossing);
-    }
-    cautions.push(...(step.cautions ?? []));
-  }
-  const climbsBy = (...means: Climb['by'][]) =>
-    climbs.filter(by => means.includes(by));
-  const cautionsOf = (kind: Caution['kind']) =>
-    cautions.filter(caution => caution.kind === kind);
-  const roads = crossings.filter(
-    ({road}) => road === 'road' || road === 'service road',
-  );
+  const {profile, entrance, start, destination, hazards} = told;
   const isWheelchair = profile === 'wheelchair';
+  const counts = countsOf(told);
+  const notices: Notice[] = [];
+  function add(kind: NoticeKind, metres?: number, times?: number) {
+    const notice: Notice = {
+      kind,
+      severity: SEVERITIES[kind] ?? 'warning',
+      count: times,
+      metres,
+    };
+    notices.push(notice);
+    return notice;
+  }
+  const count = (kind: NoticeKind) =>
+    counts.has(kind) && add(kind, undefined, counts.get(kind));
+  function stretch(kind: StretchKind) {
+    const metres = toDecimetre(lengths.get(kind) ?? 0);
+    return metres >= NOTABLE_M && add(kind, metres);
+  }
 
-  if (!count('stairs', climbsBy('stairs', 'step'))) {
+  if (!count('stairs')) {
     add('no_stairs');
   }
-  count('floor_change', climbsBy('unknown'));
-  count('escalators', climbsBy('escalator', 'moving walkway'));
-  count('lifts', climbsBy('lift'));
+  count('floor_change');
+  count('escalators');
+  count('lifts');
   if (destination.doorAccess) {
     add(`door_${destination.doorAccess}`);
   }
   if (destination.remainder) {
     add('remainder');
   }
-  for (const kind of DANGERS_AND_CONDITIONS) {
-    count(kind, cautionsOf(kind));
-  }
+  DANGERS_AND_CONDITIONS.forEach(count);
   if (isWheelchair) {
-    const kerbs = hazards.filter(({kind}) => kind === 'kerb');
-    const unknown = kerbs.filter(({cm, raised}) => !cm && !raised);
-    count(
-      'raised_kerbs',
-      kerbs.filter(({raised}) => raised),
-    );
-    count(
-      'unknown_kerb_crossings',
-      unknown.filter(({inStep}) => inStep),
-    );
-    count(
-      'unknown_kerbs',
-      unknown.filter(({inStep}) => !inStep),
-    );
-    stretch('narrow', STRETCHES.narrow, {
-      cm: Math.min(
+    count('raised_kerbs');
+    count('unknown_kerb_crossings');
+    count('unknown_kerbs');
+    const narrow = stretch('narrow');
+    if (narrow) {
+      narrow.cm = Math.min(
         ...hazards.map(({kind, cm}) => (kind === 'narrow' ? cm! : Infinity)),
-      ),
-    });
-    stretch('limited', STRETCHES.limited);
-    stretch('unknown_slope', isOfUnknownSlope);
+      );
+    }
+    stretch('limited');
+    stretch('unknown_slope');
   } else {
-    count('crossings', roads, {
-      withSound: roads.filter(({kind}) => kind === 'sound').length,
-    });
-    count(
-      'unaided_crossings',
-      roads.filter(({kind}) =>
-        ['unknown', 'unmarked', 'unmapped'].includes(kind),
-      ),
-    );
-    stretch('platform', STRETCHES.platform);
+    const crossings = count('crossings');
+    if (crossings) {
+      crossings.withSound = counts.get('with_sound') ?? 0;
+    }
+    count('unaided_crossings');
+    stretch('platform');
   }
-  count('possible_crossings', cautionsOf('street'));
-  count('rail_crossings', [
-    ...crossings.filter(({rails}) => rails),
-    ...cautionsOf('tracks'),
-  ]);
-  stretch('slope', isTiring, {
-    percent: Math.max(0, ...hazards.map(({percent = 0}) => percent)),
-  });
-  stretch('cobbles', STRETCHES.cobbles);
-  stretch('rough', STRETCHES.rough);
-  stretch('no_sidewalk', STRETCHES.no_sidewalk);
-  const barriers = cautionsOf('barrier');
-  count(
-    'unknown_barriers',
-    barriers.filter(({name}) => !name),
-  );
-  count(
-    'barriers',
-    barriers.filter(({name}) => name && name !== 'door'),
-  );
+  count('possible_crossings');
+  count('rail_crossings');
+  const slope = stretch('slope');
+  if (slope) {
+    slope.percent = Math.max(0, ...hazards.map(({percent = 0}) => percent));
+  }
+  stretch('cobbles');
+  stretch('rough');
+  stretch('no_sidewalk');
+  count('unknown_barriers');
+  count('barriers');
   if (
-    !stretch('private', way => way.permission === 'private') &&
-    passesPrivateGate
+    !stretch('private') &&
+    trace.spots.some(({node}) => node.permission === 'private')
   ) {
     add('private');
   }
@@ -183,21 +196,19 @@ export function findNotices(
   if (start.from !== 'path') {
     add(`start_${start.from}`);
   } else if (start.gapM >= FAR_START_M) {
-    add('start_gap', {metres: start.gapM});
+    add('start_gap', start.gapM);
   }
-  const hasSlopeTag = (way: Way) =>
-    way.slopePercent !== null || way.slopes || isFlight(way);
-  if (metresWhere(way => !hasSlopeTag(way)) > metresWhere(hasSlopeTag)) {
+  if (
+    (lengths.get('slopes_not_mapped') ?? 0) >
+    trace.metres(0, trace.lastMapped) / 2
+  ) {
     add('slopes_not_mapped');
   }
-  stretch(
-    'unknown_sidewalk',
-    way => isStreet(way) && way.sidewalk === 'unknown',
-  );
-  stretch('indoors', way => way.indoor);
+  stretch('unknown_sidewalk');
+  stretch('indoors');
   const {unmappedM = 0} = destination;
   if (unmappedM > (entrance.approximate ? GUESS_M : 0)) {
-    add('unmapped_end', {metres: unmappedM});
+    add('unmapped_end', unmappedM);
   }
   return notices;
 }

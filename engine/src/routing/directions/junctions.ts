@@ -3,7 +3,7 @@ import {turnDeg, type Junction} from '@navmap/core';
 import {skewDeg} from '../../geometry/sightlines';
 import {isStreet} from '../../pack/facts';
 import type {Arm} from '../journey/types';
-import type {PathEvent} from './events';
+import {eventOver, type PathEvent} from './events';
 import {sideAt, signOf, type Trace} from './Trace';
 
 /** Two arms this near to one line are a street that runs through. */
@@ -14,14 +14,20 @@ const AT_START_M = 15;
 
 /** Of three arms, for someone who walks on this heading. A Y has no shape that would help her. */
 function threeArmShape(arms: Arm[], heading: number) {
-  const bends = arms.map((arm, i) =>
-    Math.abs(turnDeg(arm.heading + 180, arms[(i + 1) % 3].heading)),
-  );
-  const least = Math.min(...bends);
-  if (least > THROUGH_DEG) {
+  let through = arms[0];
+  let leastDeg = Infinity;
+  for (let i = 0; i < 3; i++) {
+    const bendDeg = Math.abs(
+      turnDeg(arms[i].heading + 180, arms[(i + 1) % 3].heading),
+    );
+    if (bendDeg < leastDeg) {
+      through = arms[i];
+      leastDeg = bendDeg;
+    }
+  }
+  if (leastDeg > THROUGH_DEG) {
     return undefined;
   }
-  const through = arms[bends.indexOf(least)];
   return skewDeg(through.heading, heading) < THROUGH_DEG ? 'side_street' : 't';
 }
 
@@ -49,7 +55,7 @@ export function junctionAt(
 /** Streets that open across the road. They are not crossed, but can be heard and counted. */
 export function findSideStreets(trace: Trace): PathEvent[] {
   const {spots, lastMapped} = trace;
-  const passed: Extract<PathEvent, {type: 'sideStreet'}>[] = [];
+  const passed: PathEvent[] = [];
   for (let i = 1; i < lastMapped; i++) {
     const spot = spots[i];
     if (
@@ -69,16 +75,13 @@ export function findSideStreets(trace: Trace): PathEvent[] {
     const last = passed.at(-1);
     if (
       !last ||
-      last.junction.name !== name ||
+      last.junction?.name !== name ||
       trace.metres(last.from, i) > SAME_SIDE_STREET_M
     ) {
       const signals = spot.node.signals || undefined;
-      passed.push({
-        type: 'sideStreet',
-        from: i,
-        to: i,
-        junction: {shape: 'side_street', signals, side, name},
-      });
+      const event = eventOver('sideStreet', i);
+      event.junction = {shape: 'side_street', signals, side, name};
+      passed.push(event);
     }
   }
   return passed;

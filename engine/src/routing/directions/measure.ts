@@ -1,7 +1,7 @@
 import {turnDeg} from '@navmap/core';
 
 import {bearingBetween, metresBetween} from '../../geometry/plane';
-import type {CrossingEvent} from './events';
+import type {PathCrossing} from './events';
 import {isLift, type Move} from './Move';
 import {signOf, type Trace} from './Trace';
 
@@ -16,15 +16,13 @@ const span = (metres: number) =>
 
 /** The move's crossing, if it has no length in the path and lies on this spot. */
 const crossingOn = (index: number, move?: Move) =>
-  move?.event?.type === 'crossing' &&
-  move.event.from === index &&
-  move.event.middle === index
-    ? move.event
+  move?.event?.from === index && move.event.crossing?.middle === index
+    ? move.event.crossing
     : null;
 
 /** The path shows one turn where a street's middle is followed, but she may turn before the crossing, beyond it, or both. */
 function placeTurn(
-  {crossing, heading}: CrossingEvent,
+  {told, heading}: PathCrossing,
   before: number,
   after: number,
 ) {
@@ -32,14 +30,14 @@ function placeTurn(
   const fromKerb = turnDeg(heading, after);
   const least = Math.min(Math.abs(toKerb), Math.abs(fromKerb));
   if (least >= TURNING_DEG) {
-    crossing.toSide = signOf(toKerb);
-    crossing.turnAfterDeg = Math.round(fromKerb);
+    told.toSide = signOf(toKerb);
+    told.turnAfterDeg = Math.round(fromKerb);
   } else if (
     Math.abs(fromKerb) > Math.abs(toKerb) &&
     Math.abs(turnDeg(before, after)) >= TURNING_DEG
   ) {
-    crossing.beforeTurn = true;
-    crossing.turnAfterDeg = Math.round(turnDeg(before, after));
+    told.beforeTurn = true;
+    told.turnAfterDeg = Math.round(turnDeg(before, after));
   }
 }
 

@@ -38,6 +38,7 @@ const CLIMB_KINDS: Record<Climb['by'], StepKind> = {
 };
 const EVENT_KINDS = {
   crossing: 'crossing',
+  climb: 'caution',
   caution: 'caution',
   startCaution: 'start_caution',
   sideStreet: 'caution',
@@ -48,9 +49,7 @@ function kindOf(event: PathEvent | null): StepKind {
   if (!event) {
     return 'turn';
   }
-  return event.type === 'climb'
-    ? CLIMB_KINDS[event.climb.by]
-    : EVENT_KINDS[event.type];
+  return event.climb ? CLIMB_KINDS[event.climb.by] : EVENT_KINDS[event.type];
 }
 
 export const wholeFloor = (floor: number | null) =>
@@ -100,6 +99,15 @@ function junctionOfTurn(trace: Trace, {from}: Move) {
     : undefined;
 }
 
+function worded(
+  step: RouteStep,
+  {instruction, brief}: Pick<RouteStep, 'instruction' | 'brief'>,
+) {
+  step.instruction = instruction;
+  step.brief = brief;
+  return step;
+}
+
 export function writeSteps(
   trace: Trace,
   moves: Move[],
@@ -109,9 +117,9 @@ export function writeSteps(
   const {spots, lastMapped, journey} = trace;
   const {profile} = journey;
   const last = spots.length - 1;
-  const legEnd = (m: number) => moves[m]?.from ?? lastMapped;
+  const legEnd = (m: number) => moves.at(m)?.from ?? lastMapped;
   const toNextM = (index: number, m: number) =>
-    toDecimetre(trace.metres(index, moves[m]?.from ?? last));
+    toDecimetre(trace.metres(index, moves.at(m)?.from ?? last));
 
   /** The way that the traveller was last told that she is on. */
   let told: WayAhead | undefined;
@@ -151,17 +159,15 @@ export function writeSteps(
 
   const depart = blankStep('depart', 0);
   const first = mainSpot(trace, 0, legEnd(0));
-  const crossed = moves.find(
-    ({from, event}) => from === 0 && event?.type === 'crossing',
-  )?.event;
+  const crossed = moves.find(({from, event}) => from === 0 && event?.crossing)
+    ?.event?.crossing;
   depart.distanceM = toNextM(0, 0);
   depart.floor = taggedFloor(spots[0]);
   depart.onward = told = wayAhead(first);
   // Before a change of side, she is still on the other one.
-  depart.side =
-    crossed?.type === 'crossing'
-      ? signOf(-(crossed.crossing.toSide ?? 0))
-      : sideAt(spots[first]);
+  depart.side = crossed
+    ? signOf(-(crossed.told.toSide ?? 0))
+    : sideAt(spots[first]);
   const firstLegM = moves
     .map(({from, turned}) => spots[from].atM || spots[turned].atM)
     .find(metres => metres > 0);
@@ -170,7 +176,7 @@ export function writeSteps(
     Math.min(SETTING_OFF_SPAN_M, firstLegM ?? Infinity),
   );
   const steps = [
-    Object.assign(
+    worded(
       depart,
       departWording(bearing, told, depart.side, startsFrom(journey)),
     ),
@@ -182,9 +188,9 @@ export function writeSteps(
     const before = steps[steps.length - 1];
     const done = Math.max(move.turned, event?.to ?? 0);
     const isAtCorner =
-      event?.type === 'crossing' &&
+      event?.crossing !== undefined &&
       m + 1 < moves.length &&
-      event.crossing.turnAfterDeg === undefined &&
+      event.crossing.told.turnAfterDeg === undefined &&
       trace.metres(done, legEnd(m + 1)) <= CORNER_M;
     const ahead = mainSpot(trace, done, legEnd(m + 1));
     const step = blankStep(kindOf(event), from) as RouteStep & Action;
@@ -199,10 +205,10 @@ export function writeSteps(
       step.side = sideAt(spots[ahead]);
     }
     if (event) {
-      step.crossing = 'crossing' in event ? event.crossing : undefined;
-      step.junction = 'junction' in event ? event.junction : undefined;
-      step.climb = 'climb' in event ? event.climb : undefined;
-      step.cautions = 'cautions' in event ? event.cautions : undefined;
+      step.crossing = event.crossing?.told;
+      step.junction = event.junction;
+      step.climb = event.climb;
+      step.cautions = event.cautions;
     } else if (profile === 'walk_blind') {
       step.junction = junctionOfTurn(trace, move);
     }
@@ -218,7 +224,7 @@ export function writeSteps(
       toldSide = step.side;
     }
     steps.push(
-      Object.assign(
+      worded(
         step,
         actionWording(step, {
           profile,
@@ -241,6 +247,6 @@ export function writeSteps(
   arrive.floor =
     taggedFloor(spots[lastMapped]) ??
     (endFloor(trace) === ending.entrance.floor ? ending.entrance.floor : null);
-  steps.push(Object.assign(arrive, arriveWording(ending)));
+  steps.push(worded(arrive, arriveWording(ending)));
   return steps;
 }

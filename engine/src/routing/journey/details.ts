@@ -59,8 +59,13 @@ const armOf = (graph: Graph, arc: number): Arm => ({
   heading: graph.arcHeading[arc],
 });
 
-export const armsAt = (network: IndexedNetwork, vertex: number) =>
-  drawnArcs(network, vertex).map(arc => armOf(network.graph, arc));
+export function armsAt(network: IndexedNetwork, vertex: number): Arm[] {
+  const arms: Arm[] = [];
+  for (const arc of drawnArcs(network, vertex)) {
+    arms.push(armOf(network.graph, arc));
+  }
+  return arms;
+}
 
 export function junctionNear(
   network: IndexedNetwork,
@@ -101,6 +106,9 @@ export function crossedByLink(
   const way = wayOf(network.graph, anchor.edge);
   const floor = nearestFloor(way, 0);
   const metres = metresBetween(anchor, at);
+  if (metres <= SAME_NODE_M) {
+    return {streets: [], tramTracks: false};
+  }
   // Tracks in the street that the link joins are crossed only with that street.
   const kerbM = isStreet(way) ? CARRIAGEWAY_HALF_M : 0;
   return {
@@ -126,7 +134,7 @@ export function markUncertainHours(
 ) {
   const marked = new Map<Passage, Passage>();
   function checked<Facts extends Passage>(facts: Facts, atM: number): Facts {
-    if (facts.periods.length === 0 || facts.conditions.includes('hours')) {
+    if (facts.conditions.includes('hours')) {
       return facts;
     }
     if (!marked.has(facts)) {
@@ -139,8 +147,12 @@ export function markUncertainHours(
     return marked.get(facts) as Facts;
   }
   for (const waypoint of waypoints) {
-    waypoint.way = checked(waypoint.way, waypoint.atM);
-    waypoint.node = checked(waypoint.node, waypoint.atM);
+    if (waypoint.way.periods.length > 0) {
+      waypoint.way = checked(waypoint.way, waypoint.atM);
+    }
+    if (waypoint.node.periods.length > 0) {
+      waypoint.node = checked(waypoint.node, waypoint.atM);
+    }
   }
 }
 

@@ -1,4 +1,11 @@
-import type {Entrance, Facility, Place, Profile} from '@navmap/core';
+import type {
+  Entrance,
+  Facility,
+  LatLng,
+  LocalPlane,
+  Place,
+  Profile,
+} from '@navmap/core';
 
 import type {XY} from '../../geometry/plane';
 import type {NodeFacts, Way} from '../../pack/facts';
@@ -42,6 +49,8 @@ export interface LinkCrossings {
 /** A path that the search has found, with its two ends. */
 export interface Journey {
   profile: Profile;
+  origin: LatLng;
+  plane: LocalPlane;
   /** From where the traveller joins the network to where she leaves it. There is at least one. */
   waypoints: Waypoint[];
   /** Empty at a mere bend. */
@@ -74,6 +83,6 @@ export interface Journey {
     facility: Facility | null;
     reachesFacility: boolean;
   };
-  /** Doors of other places around the end, nearest first. */
-  doorsNear(radiusM: number): {place: Place; entrance: Entrance; at: XY}[];
+  /** The doors around the end, nearest first. */
+  doorsNear(radiusM: number): {place: Place; entrance: Entrance}[];
 }

@@ -1,4 +1,5 @@
-import {bearingBetween, metresBetween, type XY} from '../../geometry/plane';
+import {bearingBetween} from '../../geometry/plane';
+import {hypot} from '../../geometry/sightlines';
 import {PLAIN_NODE, PLAIN_WAY, wayAcross, type Way} from '../../pack/facts';
 import {NO_LINE, nodeOf, wayOf, type Graph} from '../../pack/network';
 import {
@@ -7,10 +8,15 @@ import {
   type Anchor,
   type Walk,
 } from '../search/anchors';
-import {vertexAt} from '../search/IndexedNetwork';
 import type {Waypoint} from './types';
 
 const directionOf = (arc: number) => (arc & 1 ? -1 : 1);
+
+/** A stored city has its own copy of the plain node, and the directions know it by identity. */
+const nodeAt = (graph: Graph, vertex: number) =>
+  vertex < 0 || graph.vertexNode[vertex] === 0
+    ? PLAIN_NODE
+    : nodeOf(graph, vertex);
 
 /** Lays a walk out leg by leg. The last waypoint is where she stands, and takes each leg as it is added. */
 class Layout {
@@ -23,23 +29,28 @@ class Layout {
   }
 
   /** `floorFrom` is the vertex whose floor the position has, or -1. */
-  add({x, y}: XY, vertex: number, floorFrom: number) {
+  add(x: number, y: number, vertex: number, floorFrom: number) {
     const {graph} = this;
     const last = this.waypoints.at(-1);
     const floor = floorFrom < 0 ? NaN : graph.vertexFloor[floorFrom];
     this.waypoints.push({
       x,
       y,
-      atM: last ? last.atM + metresBetween(last, {x, y}) : 0,
+      atM: last ? last.atM + hypot(x - last.x, y - last.y) : 0,
       floor: Number.isNaN(floor) ? null : floor,
       floorIsTagged:
         floorFrom >= 0 && graph.vertexFloorIsTagged[floorFrom] === 1,
-      node: vertex < 0 ? PLAIN_NODE : nodeOf(graph, vertex),
+      node: nodeAt(graph, vertex),
       vertex,
       way: last?.way ?? PLAIN_WAY,
       direction: last?.direction ?? 1,
       acrossHeading: -1,
     });
+  }
+
+  addVertex(vertex: number) {
+    const {vertexX, vertexY} = this.graph;
+    this.add(vertexX[vertex], vertexY[vertex], vertex, vertex);
   }
 
   setOff(way: Way, direction: number, acrossHeading = -1) {
@@ -56,13 +67,18 @@ class Layout {
       shapePoint(this.graph, shape + 1),
     );
     this.setOff(way, toSide, (along + 90 * toSide + 360) % 360);
-    this.waypoints.push({...this.here, node: PLAIN_NODE, acrossHeading: -1});
+    const {x, y, vertex, floor, floorIsTagged} = this.here;
+    this.add(x, y, vertex, -1);
+    this.here.floor = floor;
+    this.here.floorIsTagged = floorIsTagged;
+    this.here.node = PLAIN_NODE;
   }
 
   /** Within an edge, the floor is known only where both its ends have the same. */
   floorWithin(edge: number): number {
     const {arcTail, vertexFloor, vertexFloorIsTagged} = this.graph;
-    const [a, b] = [arcTail[edge * 2], arcTail[edge * 2 + 1]];
+    const a = arcTail[edge * 2];
+    const b = arcTail[edge * 2 + 1];
     if (vertexFloor[a] !== vertexFloor[b]) {
       return -1;
     }
@@ -72,47 +88,51 @@ class Layout {
   addAnchor(anchor: Anchor) {
     const {arcTail, edgeLengthM} = this.graph;
     const {edge, alongM} = anchor;
-    const isAtEnd = alongM === 0 || alongM === edgeLengthM[edge];
-    const vertex = isAtEnd ? arcTail[edge * 2 + Number(alongM > 0)] : -1;
-    this.add(
-      isAtEnd ? vertexAt(this.graph, vertex) : anchor,
-      vertex,
-      isAtEnd ? vertex : this.floorWithin(edge),
-    );
-    // She stands at that node, and does not pass it.
-    this.here.node = PLAIN_NODE;
+    if (alongM === 0 || alongM === edgeLengthM[edge]) {
+      this.addVertex(arcTail[edge * 2 + Number(alongM > 0)]);
+      // She stands at that node, and does not pass it.
+      this.here.node = PLAIN_NODE;
+    } else {
+      this.add(anchor.x, anchor.y, -1, this.floorWithin(edge));
+    }
+  }
+
+  private addBends(arc: number, from: Anchor | null, to: Anchor | null) {
+    const {edgeLine, firstShape, shapeX, shapeY} = this.graph;
+    const edge = arc >> 1;
+    const step = directionOf(arc);
+    const first = firstShape[edgeLine[edge]];
+    const last = firstShape[edgeLine[edge] + 1] - 1;
+    const begin = from ? from.shape + (arc & 1) : arc & 1 ? last : first;
+    const end = to ? to.shape + 1 - (arc & 1) : arc & 1 ? first : last;
+    for (let shape = begin + step; (end - shape) * step > 0; shape += step) {
+      const x = shapeX[shape];
+      const y = shapeY[shape];
+      if (
+        hypot(x - this.here.x, y - this.here.y) > SAME_NODE_M &&
+        !(to && hypot(x - to.x, y - to.y) <= SAME_NODE_M)
+      ) {
+        this.add(x, y, -1, this.floorWithin(edge));
+      }
+    }
   }
 
   follow(arc: number, from: Anchor | null, to: Anchor | null) {
     const {graph} = this;
     const edge = arc >> 1;
-    const line = graph.edgeLine[edge];
     const way = wayOf(graph, edge);
-    const step = directionOf(arc);
-    const head = graph.arcTail[arc ^ 1];
-    this.setOff(way, step, way.kind === 'across' ? graph.arcHeading[arc] : -1);
-    if (line !== NO_LINE) {
-      const [first, last] = [
-        graph.firstShape[line],
-        graph.firstShape[line + 1] - 1,
-      ];
-      const begin = from ? from.shape + (arc & 1) : arc & 1 ? last : first;
-      const end = to ? to.shape + 1 - (arc & 1) : arc & 1 ? first : last;
-      const floorFrom = this.floorWithin(edge);
-      for (let shape = begin + step; (end - shape) * step > 0; shape += step) {
-        const bend = shapePoint(graph, shape);
-        if (
-          metresBetween(bend, this.here) > SAME_NODE_M &&
-          !(to && metresBetween(bend, to) <= SAME_NODE_M)
-        ) {
-          this.add(bend, -1, floorFrom);
-        }
-      }
+    this.setOff(
+      way,
+      directionOf(arc),
+      way.kind === 'across' ? graph.arcHeading[arc] : -1,
+    );
+    if (graph.edgeLine[edge] !== NO_LINE) {
+      this.addBends(arc, from, to);
     }
     if (to) {
       this.addAnchor(to);
     } else {
-      this.add(vertexAt(graph, head), head, head);
+      this.addVertex(graph.arcTail[arc ^ 1]);
     }
   }
 }
@@ -132,20 +152,21 @@ export function waypointsOf(graph: Graph, {from, to, arcs}: Walk): Waypoint[] {
   if (from.across) {
     layout.cross(from.across, sideOf(from.anchor), from.anchor.shape);
   }
-  arcs.forEach((arc, i) => {
+  for (let i = 0; i < arcs.length; i++) {
+    const arc = arcs[i];
     const edge = arc >> 1;
     const start = i === 0 ? from.anchor : null;
     const stop = i === arcs.length - 1 ? to.anchor : null;
-    const [tailM, headM] =
-      arc & 1 ? [graph.edgeLengthM[edge], 0] : [0, graph.edgeLengthM[edge]];
+    const tailM = arc & 1 ? graph.edgeLengthM[edge] : 0;
+    const headM = graph.edgeLengthM[edge] - tailM;
     if (
       (start || stop) &&
       Math.abs((start?.alongM ?? tailM) - (stop?.alongM ?? headM)) < SAME_NODE_M
     ) {
       if (!stop) {
-        layout.here.node = nodeOf(graph, graph.arcTail[arc ^ 1]);
+        layout.here.node = nodeAt(graph, graph.arcTail[arc ^ 1]);
       }
-      return;
+      continue;
     }
     const way = wayOf(graph, edge);
     if (i > 0 && way.crossing && roundsStreetEnd(graph, arcs[i - 1], arc)) {
@@ -157,7 +178,7 @@ export function waypointsOf(graph: Graph, {from, to, arcs}: Walk): Waypoint[] {
       layout.cross(wayAcross(way.crossing, way.tier), way.side, shape);
     }
     layout.follow(arc, start, stop);
-  });
+  }
   if (to.across) {
     layout.cross(to.across, -sideOf(to.anchor), to.anchor.shape);
   }
