@@ -23,7 +23,7 @@ function journeyOf(
 ): Journey {
   const {origin} = terms.request;
   const at = onPlane(network, target.entrance);
-  const waypoints = waypointsOf(network.graph, walk);
+  const waypoints = waypointsOf(network, walk);
   markUncertainHours(waypoints, terms.opennessAfter);
   beginOnFloor(waypoints, origin.floor);
   endAtDoor(waypoints, at);

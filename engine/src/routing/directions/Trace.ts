@@ -15,8 +15,6 @@ const KERB_TO_MIDDLE_M = 5;
 const SAME_SPOT_M = 0.05;
 /** A shorter link is no more than the door's own step back from the path. */
 const SHORTEST_LINK_M = 0.5;
-/** An arm this near to the route's own heading is the route. */
-const OWN_ARM_DEG = 2;
 
 /** One vertex of a route's path, and the leg that leads on from it. */
 export interface Spot extends Omit<Waypoint, 'vertex' | 'acrossHeading'> {
@@ -26,7 +24,7 @@ export interface Spot extends Omit<Waypoint, 'vertex' | 'acrossHeading'> {
   across: readonly Waypoint[];
 }
 
-type OtherArm = Arm & {angleDeg: number};
+type OtherArm = Pick<Arm, 'way'> & {angleDeg: number};
 
 export interface Span {
   from: number;
@@ -51,8 +49,10 @@ const spotAt = ({x, y}: XY, atM: number, leg: Spot | Waypoint): Spot => ({
   floorIsTagged: leg.floorIsTagged,
   node: PLAIN_NODE,
   way: leg.way,
+  line: leg.line,
   direction: leg.direction,
   waypoint: -1,
+  roadArms: 0,
   across: NOTHING,
 });
 
@@ -110,9 +110,11 @@ export class Trace {
       this.spots.push(spot);
     }
     spot.way = way;
+    spot.line = waypoint.line;
     spot.direction = waypoint.direction;
     if (waypoint.vertex >= 0) {
       spot.waypoint = index;
+      spot.roadArms = waypoint.roadArms;
     }
     if (spot.node === PLAIN_NODE) {
       spot.node = node;
@@ -200,11 +202,9 @@ export class Trace {
     const ahead = bearingBetween(spots[index - 1], spot);
     const taken = turnDeg(ahead, bearingBetween(spot, spots[index + 1]));
     const others = [];
-    for (const {way, heading} of arms) {
-      const offDeg = turnDeg(ahead, heading);
-      const angleDeg = offDeg - taken;
-      if (Math.min(Math.abs(angleDeg), 180 - Math.abs(offDeg)) > OWN_ARM_DEG) {
-        others.push({way, heading, angleDeg});
+    for (const {way, line, heading} of arms) {
+      if (line !== spot.line && line !== spots[index - 1].line) {
+        others.push({way, angleDeg: turnDeg(ahead, heading) - taken});
       }
     }
     return others;

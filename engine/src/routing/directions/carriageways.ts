@@ -58,7 +58,10 @@ function headingOver(trace: Trace, index: number, square: number): number {
 /** A road with no sides of its own: a mapped crossing of it, or, for a blind traveller, a service road that runs over her path. */
 function minorRoadAt(trace: Trace, index: number, isBlind: boolean) {
   const {spots} = trace;
-  const {node, way} = spots[index];
+  const {node, way, roadArms} = spots[index];
+  if (!node.crossing && roadArms < 2) {
+    return null;
+  }
   const ownTraffic = Math.min(way.traffic, spots[index - 1].way.traffic);
   if (node.crossing) {
     const isFollowed = ownTraffic > 0 && ownTraffic >= node.crossing.traffic;

@@ -59,6 +59,7 @@ export function findSideStreets(trace: Trace): PathEvent[] {
   for (let i = 1; i < lastMapped; i++) {
     const spot = spots[i];
     if (
+      spot.roadArms < 3 ||
       spot.across.length > 0 ||
       spot.atM < AT_START_M ||
       !isStreet(spot.way) ||

@@ -19,7 +19,7 @@ import {
   wayOf,
   type Graph,
 } from '../../pack/network';
-import {linesNear} from '../ends/lines';
+import {linesNear, type NearbyLine} from '../ends/lines';
 import {SAME_NODE_M, type Anchor} from '../search/anchors';
 import {type IndexedNetwork} from '../search/IndexedNetwork';
 import type {Arm, Journey, LinkCrossings, Waypoint} from './types';
@@ -56,6 +56,7 @@ function drawnArcs(network: IndexedNetwork, vertex: number): number[] {
 
 const armOf = (graph: Graph, arc: number): Arm => ({
   way: wayOf(graph, arc >> 1),
+  line: graph.edgeLine[arc >> 1],
   heading: graph.arcHeading[arc],
 });
 
@@ -109,15 +110,17 @@ export function crossedByLink(
   if (metres <= SAME_NODE_M) {
     return {streets: [], tramTracks: false};
   }
+  function liesBetween({a, b}: NearbyLine) {
+    const meetsAtM = meetingFraction(at, anchor, a, b) * metres;
+    return meetsAtM > TOUCH_M && meetsAtM < metres - SAME_NODE_M;
+  }
   // Tracks in the street that the link joins are crossed only with that street.
   const kerbM = isStreet(way) ? CARRIAGEWAY_HALF_M : 0;
   return {
     streets: linesNear(network, at, Math.max(0, metres - TOUCH_M))
       .filter(
         line =>
-          isStreet(line.way) &&
-          isOnFloor(line.way, floor) &&
-          meetingFraction(at, anchor, line.a, line.b) * metres > TOUCH_M,
+          isStreet(line.way) && isOnFloor(line.way, floor) && liesBetween(line),
       )
       .map(line => line.way),
     tramTracks:

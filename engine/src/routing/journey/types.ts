@@ -24,8 +24,12 @@ export interface Waypoint extends XY {
   node: NodeFacts;
   /** Of the graph, or -1. */
   vertex: number;
+  /** How many arms of street or service road meet here. */
+  roadArms: number;
   /** The last waypoint repeats the leg before it. */
   way: Way;
+  /** The drawn line that the leg follows, or `NO_LINE`. */
+  line: number;
   /** 1 where the leg is walked in its way's direction, else -1. Multiply `side`, `rise` and `trafficFrom` by it. */
   direction: number;
   /** For a leg of kind `across`, the heading on which it is crossed. Else -1. */
@@ -35,6 +39,7 @@ export interface Waypoint extends XY {
 /** A drawn way that leaves a waypoint's spot on its floor, the route's own included. A street is one arm, with its left side's facts. */
 export interface Arm {
   way: Way;
+  line: number;
   heading: number;
 }
 

@@ -8,6 +8,7 @@ import {
   type Anchor,
   type Walk,
 } from '../search/anchors';
+import type {IndexedNetwork} from '../search/IndexedNetwork';
 import type {Waypoint} from './types';
 
 const directionOf = (arc: number) => (arc & 1 ? -1 : 1);
@@ -22,7 +23,10 @@ const nodeAt = (graph: Graph, vertex: number) =>
 class Layout {
   readonly waypoints: Waypoint[] = [];
 
-  constructor(private readonly graph: Graph) {}
+  constructor(
+    private readonly graph: Graph,
+    private readonly roadArms: Uint8Array,
+  ) {}
 
   get here(): Waypoint {
     return this.waypoints[this.waypoints.length - 1];
@@ -42,7 +46,9 @@ class Layout {
         floorFrom >= 0 && graph.vertexFloorIsTagged[floorFrom] === 1,
       node: nodeAt(graph, vertex),
       vertex,
+      roadArms: vertex < 0 ? 0 : this.roadArms[graph.vertexJoint[vertex]],
       way: last?.way ?? PLAIN_WAY,
+      line: last?.line ?? NO_LINE,
       direction: last?.direction ?? 1,
       acrossHeading: -1,
     });
@@ -126,7 +132,8 @@ class Layout {
       directionOf(arc),
       way.kind === 'across' ? graph.arcHeading[arc] : -1,
     );
-    if (graph.edgeLine[edge] !== NO_LINE) {
+    this.here.line = graph.edgeLine[edge];
+    if (this.here.line !== NO_LINE) {
       this.addBends(arc, from, to);
     }
     if (to) {
@@ -144,8 +151,11 @@ const roundsStreetEnd = ({edgeLine}: Graph, before: number, arc: number) =>
   arc >> 1 !== before >> 1 &&
   (arc & 1) !== (before & 1);
 
-export function waypointsOf(graph: Graph, {from, to, arcs}: Walk): Waypoint[] {
-  const layout = new Layout(graph);
+export function waypointsOf(
+  {graph, roadArms}: IndexedNetwork,
+  {from, to, arcs}: Walk,
+): Waypoint[] {
+  const layout = new Layout(graph, roadArms);
   const sideOf = ({edge}: Anchor) => wayOf(graph, edge).side;
   layout.addAnchor(from.anchor);
   layout.setOff(wayOf(graph, arcs[0] >> 1), directionOf(arcs[0]));

@@ -4,8 +4,8 @@ import {DisjointSets} from '../../collections/DisjointSets';
 import {BoxIndex} from '../../geometry/BoxIndex';
 import {ObstacleMap} from '../../geometry/ObstacleMap';
 import type {XY} from '../../geometry/plane';
-import type {NodeFacts} from '../../pack/facts';
-import {NO_LINE, type Graph, type Network} from '../../pack/network';
+import {Traffic, type NodeFacts} from '../../pack/facts';
+import {NO_LINE, wayOf, type Graph, type Network} from '../../pack/network';
 import type {Steps} from '../../collections/steps';
 
 export interface MappedDoor extends XY {
@@ -20,6 +20,8 @@ export interface IndexedNetwork {
   /** The arcs that leave vertex v are `arcs[firstArc[v]]` up to `arcs[firstArc[v + 1]]`. */
   firstArc: Uint32Array;
   arcs: Uint32Array;
+  /** How many arms of street or service road meet at each `vertexJoint`. */
+  roadArms: Uint8Array;
   /** The line that goes on from each shape point, or `NO_LINE` from its last. */
   shapeLine: Int32Array;
   shapes: BoxIndex<number>;
@@ -71,6 +73,18 @@ function adjacency({arcTail, vertexNode}: Graph) {
   return {firstArc, arcs};
 }
 
+function countRoadArms(graph: Graph) {
+  const {arcTail, lineEdge, vertexJoint} = graph;
+  const counts = new Uint8Array(vertexJoint.length);
+  lineEdge.forEach(edge => {
+    if (wayOf(graph, edge).traffic >= Traffic.service) {
+      counts[vertexJoint[arcTail[edge * 2]]]++;
+      counts[vertexJoint[arcTail[edge * 2 + 1]]]++;
+    }
+  });
+  return counts;
+}
+
 const mappedDoors = ({doors: {doorFacts, facts, x, y, floor}}: Network) =>
   Array.from(doorFacts, (own, door): MappedDoor => ({
     x: x[door],
@@ -102,6 +116,7 @@ export function* indexNetwork(graph: Network): Steps<IndexedNetwork> {
     graph,
     plane: localPlane(graph.origin),
     ...adjacency(graph),
+    roadArms: countRoadArms(graph),
     shapeLine,
     shapes,
     pieceOf: joinedBy(graph, () => true),

@@ -89,6 +89,15 @@ describe('turns', () => {
   });
 });
 
+test('a street that bends where a path joins it is no side street', () => {
+  const ways = [
+    street('Markt', [0, 0], [50, 0], [52, 0], [100, 5]),
+    path([50, 0], [50, 30]),
+  ];
+  const {steps} = blind({ways}, {from: [0, -4], to: [100, 0]});
+  expect(steps.filter(step => step.junction)).toEqual([]);
+});
+
 describe('names', () => {
   test('an unnamed sidewalk takes the name of each street that it runs beside', () => {
     const ways = [
