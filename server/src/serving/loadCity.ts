@@ -50,7 +50,7 @@ function* buildIndexes(
     now,
   });
   yield;
-  const buses = createBusService(parts.timetable, busFeed);
+  const buses = createBusService(parts.timetable, busFeed, now, stops);
   const {tile, close} = tileCutter(map.basemap, tileThread);
   return {version, info, directory, locate, router, buses, tile, close};
 }
