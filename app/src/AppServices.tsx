@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 
 import {dropExpiredAnswers} from '@/api/savedAnswers';
 import {speechRateAtom} from '@/atoms/settings';
+import {useRunningBusWatches} from '@/bus/useBusWatches';
 import {useDevice} from '@/device/useDevice';
 import {useBeaconAnnouncements} from '@/hooks/useBeaconAnnouncements';
 import {useForgetFavouritesOnSignOut} from '@/hooks/useFavourites';
@@ -24,5 +25,6 @@ export default function AppServices() {
   useForgetFavouritesOnSignOut();
   useTokenRevocation();
   useRunningTrip();
+  useRunningBusWatches();
   return null;
 }
