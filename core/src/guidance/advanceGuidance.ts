@@ -34,6 +34,13 @@ import {noticeWrongTurn} from './wrongTurn';
 /** A first fix this near to where the traveller was last believed to be is taken to be on that floor. */
 const SAME_FLOOR_M = 60;
 
+const ASKS_FOR_WORDS = new Set<GuidanceEvent['type']>([
+  'repeat',
+  'whereAmI',
+  'next',
+  'previous',
+]);
+
 /** Guidance starts from where the traveller is, whatever start the route was planned from. */
 function startFromFirstFix(state: Guidance, fix: Position): GuidanceChange {
   const {line, progress, phase} = state;
@@ -122,10 +129,9 @@ export function advanceGuidance(
   if (before.phase.state === 'cancelled') {
     return quietly(before);
   }
-  // A compass reports too often to pace the tries by.
-  const muted = before.muted && event.type === 'heading';
+  const mutedUntil = ASKS_FOR_WORDS.has(event.type) ? 0 : before.mutedUntil;
   return inTurn(
-    {...before, now: event.at, muted},
+    {...before, now: event.at, mutedUntil},
     state => take(state, event),
     noticeOutage,
     requestRoute,

@@ -4,15 +4,16 @@ import {causing, type GuidanceChange, quietly} from './events';
 import {isStillToTell} from './prompts';
 import {bearingUpTo, pointAlong, type RouteLine} from './routeLine';
 import {type Guidance, isInLift} from './state';
-import {AT_STEP_M} from './whereabouts';
+import {AT_STEP_M, wanderM} from './whereabouts';
 
 const NEAR_DOOR_M = 15;
 const NEAR_END_M = 20;
-const AWAY_AGAIN_M = 30;
+const AWAY_AGAIN_M = 2;
 const END_OF_ROUTE_M = 1;
 /** Drift can hold someone who stands at the door short of the end, so in time the end comes to meet them. */
-const END_WAITS_MS = 17_000;
-const END_GROWS_MPS = 2.5;
+const END_WAITS_MS = 9000;
+const END_WAITS_MS_PER_M = 500;
+const END_GROWS_MPS = 3;
 const LONGEST_END_M = 15;
 
 /** From the last kerb or lift, where people wait, to the end. */
@@ -23,12 +24,23 @@ function clearRunM({steps, lengthM}: RouteLine): number {
   return lengthM - (waits[waits.length - 1]?.alongM ?? -Infinity);
 }
 
-/** How much of the route counts as its end. */
-function endOfRouteM(line: RouteLine, nearForMs: number): number {
-  const grownM = (END_GROWS_MPS * (nearForMs - END_WAITS_MS)) / 1000;
+/** The last stretch. It begins clear of where people wait, so that waiting is not taken for walking it. */
+const homeStretchM = (state: Guidance) =>
+  Math.max(
+    END_OF_ROUTE_M,
+    Math.min(
+      NEAR_END_M,
+      clearRunM(state.line) - AT_STEP_M - wanderM(state) / 2,
+    ),
+  );
+
+/** How much of the route counts as its end, after this long on the last stretch. */
+function endOfRouteM(stretchM: number, nearForMs: number): number {
+  const overdueS =
+    (nearForMs - END_WAITS_MS - END_WAITS_MS_PER_M * stretchM) / 1000;
   return Math.max(
     END_OF_ROUTE_M,
-    Math.min(grownM, LONGEST_END_M, clearRunM(line) - AT_STEP_M),
+    Math.min(END_GROWS_MPS * overdueS, LONGEST_END_M),
   );
 }
 
@@ -46,7 +58,8 @@ export function noticeArrival(state: Guidance): GuidanceChange {
     position.floor !== null &&
     doorFloor !== null &&
     position.floor !== doorFloor;
-  const nearM = state.nearDoorSince === null ? NEAR_END_M : AWAY_AGAIN_M;
+  const stretchM = homeStretchM(state);
+  const nearM = stretchM + (state.nearDoorSince === null ? 0 : AWAY_AGAIN_M);
   if (leftM > nearM || onAnotherFloor) {
     return quietly(
       state.nearDoorSince === null ? state : {...state, nearDoorSince: null},
@@ -58,7 +71,7 @@ export function noticeArrival(state: Guidance): GuidanceChange {
     ({kind}, index) => kind === 'arrive' || !isStillToTell(state, index),
   );
   if (
-    leftM > endOfRouteM(line, now - nearDoorSince) ||
+    leftM > endOfRouteM(stretchM, now - nearDoorSince) ||
     distanceM(position, door) > NEAR_DOOR_M ||
     isInLift(state) ||
     !allTold ||

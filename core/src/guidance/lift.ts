@@ -1,7 +1,7 @@
 import {distanceM} from '../geometry';
 import type {Position} from '../positioning';
 import type {Guidance} from './state';
-import {AT_STEP_M} from './whereabouts';
+import {AT_STEP_M, wanderM} from './whereabouts';
 
 /** Drift seldom carries someone who waits at a lift this far. */
 const OUT_OF_LIFT_M = 12;
@@ -22,7 +22,7 @@ function isOut(state: Guidance, fix: Position): boolean {
   const step = line.steps[lift!.stepIndex];
   const awayM = Math.min(progress.alongM - step.alongM, distanceM(step, fix));
   const isAtDoor =
-    awayM > AT_STEP_M &&
+    awayM > AT_STEP_M + 2 * wanderM(state) &&
     line.lengthM - progress.alongM <= END_OF_ROUTE_M &&
     now - lift!.since >= SHORTEST_RIDE_MS;
   return (
@@ -37,8 +37,10 @@ export function followLift(state: Guidance, fix: Position): Guidance {
   const {line, lift, progress, stepIndex, now} = state;
   if (lift?.ride === 'on') {
     if (isOut(state, fix)) {
-      const walksOn = line.lengthM - progress.alongM > END_OF_ROUTE_M;
-      return {...leaveLift(state, 'over'), owed: walksOn ? 'setOff' : null};
+      const needsTheWay =
+        line.lengthM - progress.alongM > END_OF_ROUTE_M &&
+        progress.alongM - line.steps[lift.stepIndex].alongM < OUT_OF_LIFT_M;
+      return {...leaveLift(state, 'over'), owed: needsTheWay ? 'setOff' : null};
     }
     // The way on was given with the lift's own instruction.
     return now - lift.since >= LONGEST_RIDE_MS
@@ -50,7 +52,10 @@ export function followLift(state: Guidance, fix: Position): Guidance {
       step.kind === 'lift' &&
       index >= stepIndex &&
       index !== lift?.stepIndex &&
-      Math.abs(step.alongM - progress.alongM) <= AT_STEP_M,
+      step.alongM - progress.alongM <= AT_STEP_M &&
+      // Where one floor's path runs under another's, the match can leap the lift.
+      (progress.alongM - step.alongM <= AT_STEP_M ||
+        distanceM(step, fix) < OUT_OF_LIFT_M),
   );
   if (reached >= 0) {
     return {

@@ -4,23 +4,26 @@ import {FACING_RIGHT_WAY, reminderWords} from '../phrases/guidance';
 import {afterCrossingWords, hazardWords} from '../phrases/route';
 import {speakingTimeMs} from '../speech';
 import {
+  ACROSS_M,
   announceAheadM,
   CHAIN_GAP_M,
   cueAheadM,
+  isAtStep,
+  isShortLeg,
+  isStillToTell,
   metresTo,
   needsCue,
   type Prompt,
-  setOffFromM,
 } from './prompts';
+import {setOffFromM} from './repeat';
 import {bearingOnward, type PlacedHazard} from './routeLine';
 import type {Guidance} from './state';
 import {AT_STEP_M, currentLeg} from './whereabouts';
 
 const BRISK_SPEED_MPS = 1.4;
+const ANNOUNCEMENT_LASTS_M = 12;
 const FACING_WITHIN_DEG = 15;
 const TURNING_ON_THE_SPOT_M = 10;
-/** Drift can put someone who waits at the kerb on its far side, so they must be this far beyond. */
-const ACROSS_M = 3;
 const LATEST_CONFIRMATION_M = 25;
 const HAZARD_AHEAD_M = 12;
 /** A hazard that reads like the last of its kind is not said again within this. */
@@ -30,25 +33,45 @@ const REMINDER_EVERY_M = 150;
 /** No reminder comes this soon before an announcement. */
 const REMINDER_CLEARANCE_M = 50;
 
-/** The words would be over before the next announcement or cue is due. */
-export function hasTimeFor(state: Guidance, text: string): boolean {
-  const {line, told, stepIndex, settings} = state;
+const walkedDuringM = ({settings}: Guidance, text: string) =>
+  (BRISK_SPEED_MPS * speakingTimeMs(text, settings.speechRate)) / 1000;
+
+/** The words would be over before the next cue is due, and the next announcement. */
+export function hasTimeFor(
+  state: Guidance,
+  text: string,
+  announcesAheadM = announceAheadM,
+): boolean {
+  const {line, told, stepIndex} = state;
   const index = told.findIndex(
     (status, at) =>
-      at >= stepIndex &&
-      (status === 'untold' ||
-        (status === 'announced' && needsCue(line.steps[at]))),
+      isStillToTell(state, at) ||
+      (status === 'announced' &&
+        needsCue(line.steps[at]) &&
+        (at >= stepIndex || isAtStep(state, at))),
   );
   const freeM =
     index < 0
       ? line.lengthM - state.progress.alongM
       : metresTo(state, index) -
         (told[index] === 'untold'
-          ? announceAheadM(state, index)
+          ? announcesAheadM(state, index)
           : cueAheadM(line.steps[index]));
-  const seconds = speakingTimeMs(text, settings.speechRate) / 1000;
-  return freeM >= BRISK_SPEED_MPS * seconds;
+  return freeM >= walkedDuringM(state, text);
 }
+
+/** A short leg has no set distance to keep, so its announcement can wait for as long as it still ends in time. */
+function latestAnnouncementM(state: Guidance, index: number): number {
+  const [before, step] = state.line.steps.slice(index - 1, index + 1);
+  const dueM = announceAheadM(state, index);
+  return isShortLeg(state, step.alongM - before.alongM)
+    ? Math.min(dueM, cueAheadM(step) + ANNOUNCEMENT_LASTS_M)
+    : dueM;
+}
+
+/** What is underfoot is told before what lies ahead, where that makes no step late. */
+export const canGoFirst = (state: Guidance, text: string) =>
+  hasTimeFor(state, text, latestAnnouncementM);
 
 /** The compass points along the way on. */
 export function isFacingOnward(state: Guidance): boolean {
@@ -81,15 +104,16 @@ function reminder(state: Guidance, way: WayAhead | undefined) {
   };
 }
 
-/** After a road, for someone who cannot see where they came out. */
+/** After a road, for someone who cannot see where they came out. Once the next step is cued, it would be heard as that one's end. */
 export function dueConfirmation(state: Guidance): Prompt | null {
-  const {line, stepIndex, confirmed, progress} = state;
+  const {line, stepIndex, confirmed, progress, told} = state;
   const step = line.steps[stepIndex - 1];
   const beyondM = progress.alongM - step.endM;
   const words =
     line.route.profile === 'walk_blind' &&
     step.crossing?.road === 'road' &&
     confirmed < stepIndex - 1 &&
+    told[stepIndex] !== 'cued' &&
     beyondM >= ACROSS_M &&
     beyondM <= LATEST_CONFIRMATION_M &&
     afterCrossingWords(step);

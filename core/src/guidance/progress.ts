@@ -20,6 +20,8 @@ const BACKWARD_COST_PER_M = 2;
  */
 export interface Progress {
   alongM: number;
+  /** How far the match has fallen back from the farthest that it got. */
+  lostM: number;
   /** From the last fix to the closest point of the window. */
   offsetM: number;
   /** How far the last fix was behind the start of the route. */
@@ -34,6 +36,7 @@ export interface Progress {
 export function progressAt(alongM: number, fix: Fix | null = null): Progress {
   return {
     alongM,
+    lostM: 0,
     offsetM: 0,
     beforeStartM: 0,
     corrected: false,
@@ -87,9 +90,10 @@ export function matchFix(
     0,
     Math.floor(before.alongM - WINDOW_BEHIND_M - movedM),
   );
+  // What looks like going back may be going on, where the route doubles back.
   const toM = Math.min(
     xs.length - 1,
-    before.alongM + WINDOW_AHEAD_M + WINDING_FACTOR * freeM,
+    before.alongM + 2 * before.lostM + WINDOW_AHEAD_M + WINDING_FACTOR * freeM,
   );
 
   const costs = new Float64Array(toM - fromM + 1);
@@ -116,6 +120,10 @@ export function matchFix(
   const alongM = fromM + best;
   return {
     alongM,
+    lostM: Math.min(
+      WINDOW_BEHIND_M,
+      Math.max(0, before.lostM + before.alongM - alongM),
+    ),
     offsetM: Math.sqrt(closest),
     beforeStartM: alongM === 0 ? metresBeforeStart(line, fix) : 0,
     corrected: Math.abs(alongM - before.alongM) > freeM + TYPICAL_ERROR_M,

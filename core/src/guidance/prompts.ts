@@ -1,25 +1,14 @@
 import {
   aheadWords,
-  farSideWords,
+  beyondWords,
   leavingLiftWords,
-  setOffWords,
   thenWords,
 } from '../phrases/guidance';
-import {
-  arrivalHelp,
-  hazardWords,
-  stepLabel,
-  STRAIGHT_UNDER_DEG,
-} from '../phrases/route';
+import {stepLabel, STRAIGHT_UNDER_DEG} from '../phrases/route';
 import {bearingOnward, kerbBeforeM, type PlacedStep} from './routeLine';
-import {type Guidance, type Heard, isByHand, isInLift} from './state';
+import {type Guidance, type Heard, isInLift} from './state';
 import {fitsOneUtterance} from './utterances';
-import {
-  AT_STEP_M,
-  courseOverGround,
-  currentLeg,
-  standingAtM,
-} from './whereabouts';
+import {AT_STEP_M, wanderM} from './whereabouts';
 
 /** Half the walk between two fixes, so that the set distance is met on average. */
 const LEAD_M = 1;
@@ -29,7 +18,7 @@ export const CHAIN_GAP_M = 15;
 const SHORT_LEG_EXTRA_M = 9;
 /** A step this close behind another cannot wait for that one's cue. */
 const TIGHT_GAP_M = 9;
-/** An announcement that holds two steps starts this much sooner, where the set distance leaves little time. */
+/** Where the set distance leaves little time, two steps or wandering fixes bring an announcement up to this much sooner. */
 const PAIR_LEAD_M = 3;
 /** Two turns this close share one cue. */
 const ONE_CUE_M = 5;
@@ -38,6 +27,8 @@ const LATEST_CUE_M = 4;
 const LATEST_TURN_M = 12;
 /** Stairs and crossings have a length, so the traveller may still be on them. */
 const LATEST_WARNING_M = 20;
+/** Drift can put someone who waits at the kerb on its far side, so they must be this far beyond. */
+export const ACROSS_M = 3;
 
 export interface Prompt {
   text: string;
@@ -84,8 +75,41 @@ const hasTightFollower = (state: Guidance, index: number) =>
   state.told[index + 1] === 'untold' &&
   state.line.steps[index + 1].kind !== 'arrive';
 
-const isShortLeg = ({settings}: Guidance, legM: number) =>
+const isNext = (state: Guidance, index: number) =>
+  index <= state.stepIndex ||
+  (state.told[index - 1] === 'cued' && metresTo(state, index) < CHAIN_GAP_M);
+
+/** The last chance to tell what comes straight after this step. */
+const isFollowerPressing = (state: Guidance, index: number) =>
+  isNext(state, index) &&
+  metresTo(state, index) > 0 &&
+  metresTo(state, index) < CHAIN_GAP_M &&
+  hasTightFollower(state, index);
+
+/** A step that was chained is followed on from, where it would otherwise have to be named again at once. */
+const chained = (state: Guidance, told: Heard['told'], index: number) => ({
+  told,
+  justTold: isFollowerPressing({...state, told}, index) ? index : null,
+});
+
+export const isShortLeg = ({settings}: Guidance, legM: number) =>
   legM <= settings.announceDistanceM + SHORT_LEG_EXTRA_M;
+
+/** The step lies at the far end of a crossing, or of stairs. */
+function liesJustBeyond({line: {steps}}: Guidance, index: number): boolean {
+  const [before, step] = steps.slice(index - 1, index + 1);
+  return (
+    step !== undefined &&
+    ['crossing', 'stairs', 'escalator'].includes(before.kind) &&
+    step.alongM - before.endM <= cueAheadM(step)
+  );
+}
+
+/** Words for now. No fix can tell that she is out of the road, so a bare "Turn left" is never said there. */
+export const cueWords = (state: Guidance, index: number, command: string) =>
+  liesJustBeyond(state, index)
+    ? `${beyondWords(state.line.steps[index - 1], command)}.`
+    : `${command}.`;
 
 /** The next action, where it follows too closely to be told by itself. */
 function follower(state: Guidance, head: number, isCue: boolean) {
@@ -94,10 +118,9 @@ function follower(state: Guidance, head: number, isCue: boolean) {
   // The last, unmapped stretch says itself where it ends.
   const endsThere = step.kind === 'unmapped' && next?.kind === 'arrive';
   // Better heard at the kerb than in the middle of the road.
-  const isOnFarKerb =
-    Boolean(step.crossing) && next?.alongM - step.endM <= AT_STEP_M;
+  const isBeyond = liesJustBeyond(state, head + 1);
   const isClose =
-    gapM < CHAIN_GAP_M || (isCue && isOnFarKerb && isShortLeg(state, gapM));
+    gapM < CHAIN_GAP_M || (isCue && isBeyond && isShortLeg(state, gapM));
   if (!isClose || endsThere) {
     return null;
   }
@@ -108,15 +131,14 @@ function follower(state: Guidance, head: number, isCue: boolean) {
     next.kind !== 'lift' &&
     !next.crossing;
   const status = sharesCue ? ('cued' as const) : ('announced' as const);
+  const then = (words: string) =>
+    isBeyond ? thenWords(0, beyondWords(step, words)) : thenWords(gapM, words);
   if (state.told[head + 1] === 'untold') {
     // The arrival itself names the door.
     const words = next.kind === 'arrive' ? next.brief : next.instruction;
-    const text = isOnFarKerb ? farSideWords(words) : thenWords(gapM, words);
-    return {text, status};
+    return {text: then(words), status};
   }
-  return sharesCue && needsCue(next)
-    ? {text: thenWords(gapM, next.brief), status}
-    : null;
+  return sharesCue && needsCue(next) ? {text: then(next.brief), status} : null;
 }
 
 /** A step in full the first time and briefly after that, with the next action if that is close. */
@@ -132,7 +154,9 @@ function tell(state: Guidance, head: number): Prompt {
   const briefly = isCue ? step.brief : stepLabel(step);
   const words = isNew && step.kind !== 'arrive' ? step.instruction : briefly;
   const sentences = [
-    aheadWords(isCue || aheadM <= AT_STEP_M ? null : aheadM, words),
+    isCue || aheadM <= AT_STEP_M
+      ? cueWords(state, head, words)
+      : aheadWords(aheadM, words),
   ];
   if (step.kind === 'lift' && isCue) {
     sentences.push(leavingLiftWords(bearingOnward(line, step.alongM)));
@@ -143,13 +167,16 @@ function tell(state: Guidance, head: number): Prompt {
   const then = follower(state, head, isCue);
   if (then && fitsOneUtterance(`${text} ${then.text}`)) {
     told[head + 1] = then.status;
-    return {text: `${text} ${then.text}`, heard: {told}};
+    return {
+      text: `${text} ${then.text}`,
+      heard: chained(state, told, head + 1),
+    };
   }
   return {text, heard: {told, justTold: head}};
 }
 
 /** The next action, where it did not fit into the utterance before. It must not hold up the cue, unless it cannot wait. */
-function dueFollower(state: Guidance): Prompt | null {
+export function dueFollower(state: Guidance): Prompt | null {
   const {justTold: head} = state;
   if (head === null || state.told[head + 1] !== 'untold') {
     return null;
@@ -165,30 +192,32 @@ function dueFollower(state: Guidance): Prompt | null {
   }
   const told = [...state.told];
   told[head + 1] = 'announced';
-  return {text: then.text, heard: {told}};
+  return {text: then.text, heard: chained(state, told, head + 1)};
 }
 
 /** How far ahead a step is announced. On a short leg after a crossing, that waits until the road is behind the traveller. */
 export function announceAheadM(state: Guidance, index: number): number {
   const {steps} = state.line;
   const {announceDistanceM} = state.settings;
-  const isHurried =
-    announceDistanceM < CHAIN_GAP_M && gapAfterM(state, index) < CHAIN_GAP_M;
-  const setM = announceDistanceM + LEAD_M + (isHurried ? PAIR_LEAD_M : 0);
+  const soonerM =
+    gapAfterM(state, index) < CHAIN_GAP_M
+      ? PAIR_LEAD_M
+      : Math.floor(wanderM(state));
+  const setM =
+    announceDistanceM +
+    LEAD_M +
+    (announceDistanceM < CHAIN_GAP_M ? soonerM : 0);
   const before = steps[index - 1];
   const legM = steps[index].alongM - before.alongM;
+  const acrossM = steps[index].alongM - before.endM - ACROSS_M;
   return before.crossing && isShortLeg(state, legM)
-    ? Math.min(setM, Math.max(CHAIN_GAP_M, steps[index].alongM - before.endM))
+    ? Math.min(setM, Math.max(CHAIN_GAP_M, acrossM))
     : setM;
 }
 
 /** The cue or the announcement that is due now. */
 export function duePrompt(state: Guidance): Prompt | null {
   const {line, told, stepIndex, settings} = state;
-  const chained = dueFollower(state);
-  if (chained) {
-    return chained;
-  }
   const last = isInLift(state) ? stepIndex : line.steps.length - 1;
   for (let index = 1; index <= last; index++) {
     const step = line.steps[index];
@@ -196,87 +225,18 @@ export function duePrompt(state: Guidance): Prompt | null {
     if (aheadM > settings.announceDistanceM + LEAD_M + PAIR_LEAD_M) {
       break;
     }
-    const isNext =
-      index <= stepIndex ||
-      (told[index - 1] === 'cued' && aheadM < CHAIN_GAP_M);
     const due =
       told[index] === 'untold'
-        ? isNext &&
+        ? isNext(state, index) &&
           aheadM <= announceAheadM(state, index) &&
           isStillToTell(state, index) &&
           (step.kind !== 'arrive' || aheadM >= CHAIN_GAP_M)
         : told[index] === 'announced' &&
           ((needsCue(step) && isAtStep(state, index)) ||
-            (isNext &&
-              aheadM > 0 &&
-              aheadM < CHAIN_GAP_M &&
-              hasTightFollower(state, index)));
+            isFollowerPressing(state, index));
     if (due) {
       return tell(state, index);
     }
   }
   return null;
-}
-
-/** Where the way on starts: past a turn that was cued, although the match may be just short of it. */
-export function setOffFromM(state: Guidance): number {
-  const {line, told, stepIndex} = state;
-  const atM = standingAtM(state);
-  const {kind, alongM} = line.steps[stepIndex];
-  return kind === 'turn' && told[stepIndex] === 'cued'
-    ? Math.max(atM, alongM)
-    : atM;
-}
-
-export function setOffPrompt(state: Guidance): string {
-  const {line, heading = null} = state;
-  const fromM = setOffFromM(state);
-  const leg = currentLeg(state);
-  const firstMove = line.steps.find(
-    ({kind}, index) => index >= state.stepIndex && kind !== 'start_caution',
-  )!;
-  // A step that is close must not wait for the name of the street, but the side is always settled.
-  const hasTime = firstMove.alongM - fromM >= CHAIN_GAP_M;
-  return setOffWords(
-    {
-      bearing: bearingOnward(line, fromM),
-      heading,
-      course: isByHand(state) ? null : courseOverGround(state),
-    },
-    leg.kind === 'depart' && (hasTime || leg.side) ? leg : null,
-  );
-}
-
-/** For Repeat, Next and Previous. With no position, it holds all that would be said on the way to the step. */
-export function currentPrompt(state: Guidance): Prompt {
-  const {line, stepIndex, heardByHand} = state;
-  const step = line.steps[stepIndex];
-  const before = line.steps[stepIndex - 1];
-  const atM = standingAtM(state);
-  const aheadM = step.alongM - atM;
-  const byHand = isByHand(state);
-  const settingOff =
-    ['depart', 'start_caution', 'lift'].includes(before.kind) &&
-    atM - before.alongM < CHAIN_GAP_M;
-  const hazards = line.hazards.filter(
-    ({alongM}) => byHand && alongM >= atM && alongM < step.alongM,
-  );
-  const isAtKerb = step.crossing && isAtStep(state, stepIndex);
-  const sentences = [
-    settingOff && setOffPrompt(state),
-    ...hazards.map(hazard => `${hazardWords(hazard)}.`),
-    !isAtKerb &&
-      aheadWords(aheadM <= AT_STEP_M ? null : aheadM, step.instruction),
-    step.crossing && (byHand || isAtKerb) && `${step.brief}.`,
-    step.kind === 'lift' &&
-      isInLift(state) &&
-      leavingLiftWords(bearingOnward(line, step.alongM)),
-    ...(step.kind === 'arrive' && byHand
-      ? arrivalHelp(line.route).map(help => `${help}.`)
-      : []),
-  ];
-  return {
-    text: sentences.filter(Boolean).join(' '),
-    heard: byHand ? {heardByHand: Math.max(heardByHand, stepIndex)} : {},
-  };
 }

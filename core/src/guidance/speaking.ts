@@ -1,27 +1,22 @@
 import {type SpeechOutcome, speakingTimeMs} from '../speech';
 import {causing, GUIDANCE_TOPICS, type GuidanceChange, quietly} from './events';
 import {
+  canGoFirst,
   dueConfirmation,
   dueFacing,
   dueHazards,
   dueReminder,
-  hasTimeFor,
   isFacingOnward,
 } from './onTheWay';
-import {
-  currentPrompt,
-  duePrompt,
-  metresTo,
-  type Prompt,
-  setOffPrompt,
-} from './prompts';
+import {dueFollower, duePrompt, metresTo, type Prompt} from './prompts';
+import {currentPrompt, setOffPrompt} from './repeat';
 import {dueSight} from './sights';
 import {type Guidance, isInLift, isOnRoute, type Owed} from './state';
 import {spokenInstead} from './trouble';
 import {intoUtterances} from './utterances';
 import {courseOverGround} from './whereabouts';
 import {placeOnRoute} from './whereAmI';
-import {isEdgingAway} from './wrongTurn';
+import {isEdgingAway, isSteppingAway} from './wrongTurn';
 
 /** A distance goes out of date as the traveller walks. A dropped prompt is worded afresh. */
 const PROMPT_FRESH_MS = 2000;
@@ -29,6 +24,9 @@ const PROMPT_FRESH_MS = 2000;
 const SENSOR_WAIT_MS = 2000;
 const WELL_AHEAD_M = 12;
 const ARRIVAL_OWED_MS = 120_000;
+/** One loss is most often a wait behind another voice. More in a row are a call, which she should be able to hear. */
+const FIRST_RETRY_MS = 500;
+const LATER_RETRY_MS = 8000;
 
 type Speaking = Omit<NonNullable<Guidance['speaking']>, 'id' | 'rest'>;
 
@@ -106,13 +104,13 @@ function setOff(state: Guidance): GuidanceChange {
 }
 
 function dueInstruction(state: Guidance): Prompt | null {
-  const ifTime = (prompt: Prompt | null) =>
-    prompt && hasTimeFor(state, prompt.text) ? prompt : null;
+  const underfoot = isInLift(state)
+    ? []
+    : [dueHazards(state), dueConfirmation(state)];
   return (
-    duePrompt(state) ??
-    (isInLift(state)
-      ? null
-      : (ifTime(dueHazards(state)) ?? ifTime(dueConfirmation(state))))
+    dueFollower(state) ??
+    underfoot.find(prompt => prompt && canGoFirst(state, prompt.text)) ??
+    duePrompt(state)
   );
 }
 
@@ -137,7 +135,7 @@ function mentionAside(state: Guidance): GuidanceChange {
  */
 export function speakNext(state: Guidance): GuidanceChange {
   const {speaking, signal, owed} = state;
-  if (state.muted || (speaking && !speaking.isAside)) {
+  if (state.now < state.mutedUntil || (speaking && !speaking.isAside)) {
     return quietly(state);
   }
   if (owed === 'repeat' || owed === 'whereAmI') {
@@ -152,8 +150,9 @@ export function speakNext(state: Guidance): GuidanceChange {
   if (signal.status !== 'good') {
     return quietly(state);
   }
-  // The next step can wait a moment while it is still well ahead.
-  if (metresTo(state, state.stepIndex) >= WELL_AHEAD_M && isEdgingAway(state)) {
+  // No instruction is ever cut short, so none starts while a wrong turn may have to be told.
+  const isWellAhead = metresTo(state, state.stepIndex) >= WELL_AHEAD_M;
+  if (isSteppingAway(state) || (isWellAhead && isEdgingAway(state))) {
     return quietly(state);
   }
   const prompt = dueInstruction(state);
@@ -173,6 +172,14 @@ function stillOwed(state: Guidance): Owed | null {
   return speaking?.owed === 'setOff' && isStanding ? 'setOff' : null;
 }
 
+const afterLoss = (state: Guidance): Guidance => ({
+  ...state,
+  speaking: null,
+  unheard: state.unheard + 1,
+  mutedUntil: state.now + (state.unheard ? LATER_RETRY_MS : FIRST_RETRY_MS),
+  owed: state.owed ?? stillOwed(state),
+});
+
 /** Only what was heard to its end counts as told. */
 export function noteSpoken(
   state: Guidance,
@@ -183,14 +190,12 @@ export function noteSpoken(
   if (speaking?.id !== id) {
     return quietly(state);
   }
-  const silent = {...state, speaking: null};
   if (outcome === 'dropped') {
     return quietly(
-      speaking.isAside
-        ? silent
-        : {...silent, muted: true, owed: state.owed ?? stillOwed(state)},
+      speaking.isAside ? {...state, speaking: null} : afterLoss(state),
     );
   }
+  const silent = {...state, speaking: null, unheard: 0};
   return speaking.rest.length > 0
     ? utter(silent, speaking.rest, speaking)
     : quietly({...silent, ...speaking.heard});

@@ -152,8 +152,10 @@ export interface Guidance extends RouteState {
     /** An aside gives way to any instruction. */
     isAside: boolean;
   } | null;
-  /** Something went unheard, and the next try waits for a fix, a tick or a press. */
-  muted: boolean;
+  /** Something went unheard, and the next try waits until then, or for a press. */
+  mutedUntil: number;
+  /** How many utterances in a row went unheard. */
+  unheard: number;
   spokenMs: number;
   startedAt: number;
   now: number;

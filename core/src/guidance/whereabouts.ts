@@ -7,6 +7,7 @@ export const AT_STEP_M = 4;
 export const PAST_STEP_M = 2;
 /** Over less than this, the course over the ground is mostly drift. */
 const SHORTEST_COURSE_M = 11;
+const MOST_WANDER_M = 3;
 
 /** Where the traveller is taken to be. On a leg reached by hand, that is its start. */
 export function standingAtM(state: Guidance): number {
@@ -50,3 +51,7 @@ export function courseOverGround({trail}: Guidance): number | null {
   }
   return null;
 }
+
+/** How far the fixes have been lying from the route, before the last few seconds. */
+export const wanderM = ({trail}: Guidance) =>
+  Math.min(MOST_WANDER_M, trail[0]?.usualM ?? 0);

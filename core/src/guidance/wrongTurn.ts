@@ -10,7 +10,7 @@ import {alerting, type GuidanceChange, quietly} from './events';
 import {setOffAgain} from './following';
 import {closestOnLine, pointAlong} from './routeLine';
 import {type Guidance, isInLift} from './state';
-import {courseOverGround} from './whereabouts';
+import {courseOverGround, wanderM} from './whereabouts';
 
 const WRONG_WAY_M = 20;
 const RIGHT_WAY_AGAIN_M = 6;
@@ -18,10 +18,9 @@ const RIGHT_WAY_AGAIN_M = 6;
 /** A wrong turn takes the traveller this far from the route, nearly all of it within the trail, with little progress along it. */
 const ASIDE_M = 10.5;
 const EDGING_AWAY_M = 5;
+const LEAST_STRIDE_M = 0.5;
 const ASIDE_BEFORE_M = 1;
 const MOST_PROGRESS_PER_M = 0.42;
-/** Fixes that have been wandering have to go that much farther, up to this. */
-const MOST_WANDER_M = 3;
 /** A poorer fix needs more distance before it is believed. */
 const ASIDE_PER_ACCURACY = 1.5;
 const BESIDE_ROUTE_M = 7;
@@ -59,12 +58,20 @@ function hasMovedAside({progress, trail}: Guidance, asideM: number): boolean {
 export const isEdgingAway = (state: Guidance) =>
   hasMovedAside(state, EDGING_AWAY_M);
 
+/** She is still moving off the route, by more than the fixes have been wandering. */
+export function isSteppingAway(state: Guidance): boolean {
+  const [before, last] = state.trail.slice(-2);
+  return (
+    last !== undefined &&
+    last.offsetM - before.offsetM >= LEAST_STRIDE_M &&
+    hasMovedAside(state, ASIDE_BEFORE_M + 2 * wanderM(state))
+  );
+}
+
 function isHeadingAway(state: Guidance, {accuracyM}: Position): boolean {
-  // As it was before this excursion.
-  const wanderM = Math.min(MOST_WANDER_M, state.trail[0].usualM);
   return hasMovedAside(
     state,
-    Math.max(ASIDE_M + wanderM, ASIDE_PER_ACCURACY * accuracyM),
+    Math.max(ASIDE_M + wanderM(state), ASIDE_PER_ACCURACY * accuracyM),
   );
 }
 
@@ -105,13 +112,13 @@ export function noticeWrongTurn(
   }
   const atM = progress.alongM - progress.beforeStartM;
   const lostM = way === 'on' ? farthestM - atM : atM - farthestM;
+  if (way === 'back' && lostM >= RIGHT_WAY_AGAIN_M) {
+    return quietly(setOffAgain(state));
+  }
   if (lostM <= 0 || progress.corrected) {
     return quietly({...state, walking: {way, farthestM: atM}});
   }
-  if (way === 'back') {
-    return quietly(lostM >= RIGHT_WAY_AGAIN_M ? setOffAgain(state) : state);
-  }
-  return lostM < WRONG_WAY_M || isInLift(state)
+  return way === 'back' || lostM < WRONG_WAY_M || isInLift(state)
     ? quietly(state)
     : alerting(
         {...state, walking: {way: 'back', farthestM: atM}},

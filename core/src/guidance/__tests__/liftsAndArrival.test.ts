@@ -30,9 +30,20 @@ describe('a lift', () => {
   test('with no beacon, is over once the traveller has moved on', () => {
     const trip = new Walker(route).walkTo(60).stay(20);
     expect(trip.during(() => trip.walkTo(75))).toEqual([
-      'Head east, straight ahead.',
-      'In 12 metres, turn left about 90 degrees onto the bridge.',
+      'In 13 metres, turn left about 90 degrees onto the bridge.',
     ]);
+  });
+
+  test('is not skipped where the way on runs back under the way to it', () => {
+    const under = routeThrough([
+      [0, 0],
+      [0, 60, lift],
+      [3, 60],
+      [3, 44],
+    ]);
+    const trip = new Walker(under).walkTo(55).stay(40, spot(9, 53));
+    expect(trip.state.lift?.ride).toBe('on');
+    expect(trip.texts.join()).not.toMatch(/arrived/);
   });
 
   test('a door 11 m on is arrived at without waiting the ride out', () => {
@@ -86,6 +97,12 @@ describe('arrival', () => {
     expect(heard.join()).not.toMatch(/metre/);
   });
 
+  test('a street has no door to be missing', () => {
+    expect(
+      arriving({door: {approximate: true}, destination: {noDoor: true}}),
+    ).toEqual(['You have arrived near Theatre.']);
+  });
+
   test('repeats the warning for a door that was gone to anyway', () => {
     expect(arriving({destination: {doorAccess: 'no'}}).join()).toContain(
       'not wheelchair accessible',
@@ -116,7 +133,7 @@ describe('arrival', () => {
     );
   });
 
-  test('is not said to someone who waits at a crossing just before the door', () => {
+  test('is not said to someone who waits at a crossing just before the door, nor halfway over it', () => {
     const crossing = {
       kind: 'crossing',
       instruction: 'Cross Markt',
@@ -127,9 +144,8 @@ describe('arrival', () => {
       [0, 60, crossing],
       [0, 69],
     ]);
-    expect(new Walker(route).walkTo(60).stay(90).state.phase.state).toBe(
-      'active',
-    );
+    const trip = new Walker(route).walkTo(60).stay(90);
+    expect(trip.walkTo(66).stay(1).state.phase.state).toBe('active');
   });
 
   test('waits for a last turn that the match leapt past', () => {

@@ -177,6 +177,18 @@ describe('walking the wrong way', () => {
     ]);
   });
 
+  test('is over when the match leaps ahead, even if she then stands at the door', () => {
+    const hairpin = routeThrough([
+      [0, 0],
+      [0, 60],
+      [14, 60],
+      [14, 28],
+    ]);
+    const trip = new Walker(hairpin).walkTo(58).walkTo(28);
+    expect(trip.texts.at(-1)).toMatch(/wrong way/);
+    expect(trip.stay(60, trip.stray(90, 14)).texts.at(-1)).toMatch(/arrived/);
+  });
+
   test('is said to someone who sets off backwards, before they are off the route', () => {
     const trip = new Walker(CORNER);
     for (let southM = 0; southM < 23; southM++) {

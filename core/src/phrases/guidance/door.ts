@@ -1,6 +1,11 @@
 import type {Route} from '../../contract';
 import {spokenDistance} from '../measures';
-import {arrivalHelp, arrivalName, GUESSED_DOOR_WORDS} from '../route';
+import {
+  arrivalHelp,
+  arrivalName,
+  GUESSED_DOOR_WORDS,
+  isGuessedDoor,
+} from '../route';
 import {handWords, roughDistance} from './bearings';
 
 export const ARRIVED = 'You have arrived';
@@ -15,15 +20,18 @@ export interface DoorSighting {
 }
 
 /** Nearer than the fix can be wrong, only the map can say on which hand the door lies. */
-function doorWords({destination}: Route, door: DoorSighting): string {
+function doorWords({destination, steps}: Route, door: DoorSighting): string {
   const {distanceM, accuracyM, angleDeg} = door;
   if (distanceM > accuracyM) {
     return `It is about ${roughDistance(distanceM)} away, ${handWords(angleDeg)}`;
   }
   const {hand, side} = destination;
   const within = spokenDistance(Math.ceil(accuracyM / GRAIN_M) * GRAIN_M);
+  const hasTurnedToIt = steps[steps.length - 2].kind === 'unmapped';
   const where =
-    hand && !side ? `, to the ${hand < 0 ? 'left' : 'right'} of the path` : '';
+    hand && !side && !hasTurnedToIt
+      ? `, to the ${hand < 0 ? 'left' : 'right'} of the path`
+      : '';
   return `It is within about ${within}${where}`;
 }
 
@@ -31,8 +39,9 @@ function doorWords({destination}: Route, door: DoorSighting): string {
 export function arrivalSentences(route: Route, door: DoorSighting): string[] {
   const name = arrivalName(route);
   return [
+    ...(isGuessedDoor(route) ? [GUESSED_DOOR_WORDS] : []),
     ...(route.entrance.approximate
-      ? [GUESSED_DOOR_WORDS, `${ARRIVED} near ${name}`]
+      ? [`${ARRIVED} near ${name}`]
       : [`${ARRIVED} at ${name}`, doorWords(route, door)]),
     ...arrivalHelp(route),
   ];

@@ -14,12 +14,9 @@ export const continued = (command: string) =>
 export const metres = (distance: number) =>
   spokenDistance(Math.max(1, distance));
 
-/** "In 50 metres, bear left about 30 degrees onto Markt." With no distance, it is for now. */
-export function aheadWords(distance: number | null, command: string): string {
-  return distance === null
-    ? `${command}.`
-    : `In ${metres(distance)}, ${continued(command)}.`;
-}
+/** "In 50 metres, bear left about 30 degrees onto Markt." */
+export const aheadWords = (distance: number, command: string) =>
+  `In ${metres(distance)}, ${continued(command)}.`;
 
 export function thenWords(gap: number, command: string): string {
   return gap < SHORTEST_SPOKEN_GAP_M
@@ -27,8 +24,9 @@ export function thenWords(gap: number, command: string): string {
     : `Then after ${metres(gap)}, ${continued(command)}.`;
 }
 
-export const farSideWords = (command: string) =>
-  `Then on the far side, ${continued(command)}.`;
+/** "Once across, turn left", "After the stairs, turn left" */
+export const beyondWords = ({climb}: RouteStep, command: string) =>
+  `${climb ? `After the ${climb.by}` : 'Once across'}, ${continued(command)}`;
 
 /** "Head towards 2 o'clock. Follow Markt.", or "Head north-east." with no compass. */
 export function setOffWords(way: Direction, depart: RouteStep | null): string {

@@ -1,6 +1,6 @@
 import {type Needs, WHEELCHAIR_NEEDS} from '../../contract';
 
-/** The sources of these limits are in docs/using.md. */
+/** The sources of these limits are in docs/guidance.md. */
 export const MOBILITY_AIDS: readonly {name: string; needs: Needs}[] = [
   {name: 'Manual wheelchair', needs: WHEELCHAIR_NEEDS},
   {

@@ -41,5 +41,10 @@ export function climbWording(
   }
   const action = `take the ${by}${upOrDown}`;
   const count = stepCount ? `, ${counted(stepCount, 'step')},` : '';
-  return turnAnd(step, `${action}${count} ${goal}`, action);
+  const isInDoubt = !rise && (by === 'stairs' || by === 'step');
+  return turnAnd(
+    step,
+    `${action}${count} ${goal}`,
+    isInDoubt ? `${action}, which may go up or down` : action,
+  );
 }

@@ -110,7 +110,9 @@ function crossingInstruction(
 function cueOpening(step: Action, crossing: RouteCrossing): string {
   const {names, road, rails, toSide, beforeTurn} = crossing;
   const what = [
-    names.join(' and ') || road || (rails && RAIL_WORDS[rails]),
+    names.join(' and ') ||
+      (road && `a ${road}`) ||
+      (rails && RAIL_WORDS[rails]),
     kindWords(crossing)?.cue,
   ].filter(Boolean);
   const turn =
@@ -147,7 +149,7 @@ function kerbCue(step: Action, crossing: RouteCrossing, profile: Profile) {
       `${parts ? 'Cars first' : 'One-way, cars'} from the ${sideWord(trafficFrom)}`,
     !isBlind && crossingKerbWords(crossing),
     turnAfterDeg &&
-      `Beyond it, ${briefTurn({turnAngleDeg: turnAfterDeg}).toLowerCase()}`,
+      `Once across, ${briefTurn({turnAngleDeg: turnAfterDeg}).toLowerCase()}`,
   ];
   const opening = cueOpening(step, crossing);
   const cue = () => [opening, listed(aids), ...rest].filter(Boolean).join('. ');

@@ -58,7 +58,7 @@ describe('a start on one side of a street with no sidewalks drawn', () => {
     expect(step).toMatchObject({
       instruction:
         'Cross to the left side of Markt at signals, then turn right along it. Keep the traffic on your right',
-      brief: 'Crossing on your left: Markt, signals. Beyond it, turn right',
+      brief: 'Crossing on your left: Markt, signals. Once across, turn right',
       turnAngleDeg: 0,
       side: -1,
     });
