@@ -49,7 +49,7 @@ test('screens that are loading, or have failed, are accessible at text size 2.0'
   for (const names of [
     [/^Bus/],
     ['Back', 'Search'],
-    [/^City Library,/],
+    [/^Town Hall,/],
     ['Go', 'Show route'],
   ]) {
     let fail!: () => void;
