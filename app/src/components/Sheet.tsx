@@ -1,27 +1,12 @@
 import {mdiClose} from '@mdi/js';
-import {type ReactNode, useEffect, useState} from 'react';
+import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-
-import {DOUBLE_TAP_MS} from '@/hooks/useTapGuard';
 
 import Heading from './Heading';
 import IconButton from './IconButton';
 import Scroller from './Scroller';
-
-/** Catches the second tap of the double tap that opened the sheet, which would close it or make her choice. */
-function SecondTapShield() {
-  const [isUp, setUp] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return (
-    isUp && (
-      <View aria-hidden collapsable={false} className="absolute inset-0" />
-    )
-  );
-}
+import SecondTapShield from './SecondTapShield';
 
 /** A choice or a confirmation over the dimmed screen. It is open for as long as it is rendered. */
 export default function Sheet({

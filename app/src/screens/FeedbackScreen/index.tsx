@@ -8,6 +8,7 @@ import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
 import FormField from '@/components/FormField';
 import Page from '@/components/Page';
+import SecondTapShield from '@/components/SecondTapShield';
 import SpokenNotice from '@/components/SpokenNotice';
 import Words from '@/components/Words';
 import type {ScreenProps} from '@/navigation/screens';
@@ -35,7 +36,12 @@ export default function FeedbackScreen({
       <Page
         key="sent"
         title="Feedback"
-        footer={<Button title="Done" onPress={navigation.goBack} />}>
+        footer={
+          <>
+            <Button title="Done" onPress={navigation.goBack} />
+            <SecondTapShield />
+          </>
+        }>
         <Announced text={SENT}>
           <EmptyState
             icon={mdiCheck}
@@ -57,7 +63,28 @@ export default function FeedbackScreen({
           <Button title="Send" busy={send.isPending} onPress={submit} />
         </>
       }>
+      {!subjectName && otherDrafts.length > 0 && (
+        <UnsentMessages drafts={otherDrafts} />
+      )}
       <View className="gap-6 px-5 pt-2">
+        {/* First, so that she sends no position without having met it. */}
+        {subjectName && (
+          <Controller
+            control={control}
+            name="leavesPlaceOut"
+            render={({field}) => (
+              <ChoiceField
+                label="Place"
+                options={[
+                  {title: subjectName, value: false},
+                  {title: 'No particular place', value: true},
+                ]}
+                chosen={field.value ?? false}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        )}
         <View className="gap-2">
           <FormField
             control={control}
@@ -87,27 +114,7 @@ export default function FeedbackScreen({
             />
           )}
         />
-        {subjectName && (
-          <Controller
-            control={control}
-            name="leavesPlaceOut"
-            render={({field}) => (
-              <ChoiceField
-                label="Place"
-                options={[
-                  {title: subjectName, value: false},
-                  {title: 'No particular place', value: true},
-                ]}
-                chosen={field.value ?? false}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        )}
       </View>
-      {!subjectName && otherDrafts.length > 0 && (
-        <UnsentMessages drafts={otherDrafts} />
-      )}
     </Page>
   );
 }

@@ -140,7 +140,7 @@ test("the first release's draft is found from Settings, and sent as it was", asy
   const {backend} = await openApp({stored: {edition: 'blind', feedbackDraft}});
   await press('Settings');
   await press('Feedback');
-  await press('Your message about City Library');
+  await press('Your message about City Library, Not sent yet');
   await press('Send');
   await press('Done');
   expectGone('Not sent yet');
