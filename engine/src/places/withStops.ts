@@ -38,11 +38,21 @@ export function towardsOf(destinations: string[]): string | undefined {
 const plainWords = ({name}: {name: string}) =>
   wordsOf(name).map(word => spellingsOf(word)[0]);
 
+/** "52", "b" or "h3", where the name ends in one. */
+const platformIn = (words: string[]) =>
+  words.at(-1)?.match(/^(\d+[a-z]?|[a-z]\d*)$/)?.[0];
+
 function isSameStop(stop: TimetabledStop, place: Place): boolean {
-  const words = plainWords(place);
+  const [own, mapped] = [stop, place].map(plainWords);
+  const [platform, mappedPlatform] = [own, mapped].map(platformIn);
+  if (platform && mappedPlatform && platform !== mappedPlatform) {
+    return false;
+  }
   return (
     distanceM(stop, place) <= SAME_STOP_M.any ||
-    plainWords(stop).some(word => !/^\d/.test(word) && words.includes(word))
+    // The tram stop of that name may be an island, with the bus at the kerb.
+    (place.category === 'bus_stop' &&
+      own.some(word => !/^\d/.test(word) && mapped.includes(word)))
   );
 }
 

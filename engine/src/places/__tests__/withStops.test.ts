@@ -50,3 +50,21 @@ test('a stop that the map lacks is a place with a way in, unless it is outside t
     ...east(20),
   });
 });
+
+test('a stop is not taken for another platform, or for the tram stop beside it', () => {
+  const {placeIdOfStop} = merged(
+    [
+      mapped('55', 2, {name: 'Kamppi, laituri 55'}),
+      mapped('52', 25, {name: 'Kamppi, laituri 52'}),
+      mapped('island', 212, {category: 'tram_stop'}),
+    ],
+    [
+      timetabled('bay', 0, {name: 'Kamppi, platform 52'}),
+      timetabled('kerb', 200),
+    ],
+  );
+  expect(Object.fromEntries(placeIdOfStop)).toEqual({
+    bay: '52',
+    kerb: 'stop-kerb',
+  });
+});
