@@ -54,7 +54,7 @@ export function runBusWatch(
     };
   }
 
-  function apply({watch: next, say}: BusWatchChange) {
+  function apply({watch: next, say}: BusWatchChange, topic = key) {
     watch = next;
     if (!say) {
       return;
@@ -65,7 +65,7 @@ export function runBusWatch(
       ['near', 'arriving'].includes(watch.state) && watch.lastEtaS !== null;
     device.speaker.say({
       text: isOnlyStop ? say : WATCH_PHRASES.atStop(say, stop),
-      topic: key,
+      topic,
       priority: 'alert',
       // "2 stops" is soon untrue. That a bus is lost, or the watch is over, she must hear however late.
       freshForMs: isCountdown ? COUNTDOWN_FRESH_FOR_MS : undefined,
@@ -87,7 +87,8 @@ export function runBusWatch(
   }
 
   store.get(busWatchesAtom)[key]?.release();
-  apply(startBusWatch(stop, line, atStop()));
+  // It tells the stop's access, so news of a near bus must not replace it.
+  apply(startBusWatch(stop, line, atStop()), `${key} start`);
   const advance = () => apply(advanceBusWatch(watch, atStop()));
   const holds = [
     device.power.runInBackground('bus'),

@@ -7,7 +7,7 @@ const EXPECTED_UNDER_S = 45;
 /** A bus that was at the stop and is now further off than this is on its next round. */
 const NEXT_ROUND_S = 120;
 /** A forgotten watch must not run the battery flat. */
-const LONGEST_WATCH_MS = 2 * 60 * 60_000;
+const LONGEST_WATCH_S = 2 * 3600;
 
 /** `expected` rests on a forecast, and `arriving` on where the feed puts the bus. */
 const STAGE = {far: 0, near: 1, expected: 2, arriving: 3};
@@ -61,6 +61,7 @@ export function startBusWatch(
   {arrivals, now, edition}: AtBusStop,
 ): BusWatchChange {
   const bus = arrivals.find(arrival => isSameLine(arrival, line));
+  const started = WATCH_PHRASES.started(line, stop, bus, edition);
   return {
     watch: {
       ...line,
@@ -71,7 +72,10 @@ export function startBusWatch(
       bus,
       told: new Map(),
     },
-    say: WATCH_PHRASES.started(line, stop, bus, edition),
+    say:
+      bus && bus.etaS > LONGEST_WATCH_S
+        ? `${started} ${WATCH_PHRASES.endsSooner(LONGEST_WATCH_S)}`
+        : started,
   };
 }
 
@@ -118,7 +122,7 @@ export function advanceBusWatch(
   if (watch.state === 'ended') {
     return {watch, say: null};
   }
-  if (now - watch.startedAt > LONGEST_WATCH_MS) {
+  if (now - watch.startedAt > LONGEST_WATCH_S * 1000) {
     return endBusWatch(watch);
   }
   const onLine = arrivals.filter(arrival => isSameLine(arrival, watch));

@@ -13,7 +13,9 @@ import {spokenStopName, stopAccessWords} from './stops';
 type Line = Parameters<typeof lineWords>[0];
 
 const sentences = (...parts: (string | false | undefined)[]) =>
-  parts.flatMap(part => (part ? `${capitalised(part)}.` : [])).join(' ');
+  parts
+    .flatMap(part => (part ? capitalised(part).replace(/\.?$/, '.') : []))
+    .join(' ');
 
 /** Empty for a fresh live time. */
 const doubtOf = ({source, stale}: Arrival) =>
@@ -37,7 +39,7 @@ const announcement = (when: string, bus: Arrival) =>
     boardingWords(bus),
   );
 
-const ended = (line: Line) => `Stopped watching ${lineWords(line)}.`;
+const ended = (line: Line) => sentences(`Stopped watching ${lineWords(line)}`);
 
 export const WATCH_PHRASES = {
   started: (
@@ -75,6 +77,8 @@ export const WATCH_PHRASES = {
       doubtOf(bus) && 'It may only be late',
     ),
   next: (bus: Arrival, edition: Edition) => sentences(...nextBus(bus, edition)),
+  endsSooner: (lastsS: number) =>
+    `The watch will end before that, in ${waitWords(lastsS)}.`,
   noOther: 'No other bus is listed.',
   ended,
   endedUnseen: (line: Line) =>

@@ -25,11 +25,12 @@ export default function BusTime({
   return (
     <View accessible className="gap-1">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Words variant={isNext ? 'title' : 'body'}>
+        <Words variant={isNext ? 'title' : 'body'} className="shrink">
           {bus.atStop ? 'Now' : capitalised(waitWords(bus.etaS))}
         </Words>
         <Words
           variant="tag"
+          className="shrink"
           tone={isLive(bus) ? 'good' : bus.stale ? 'caution' : 'muted'}>
           {sourceWords(bus)}
         </Words>
