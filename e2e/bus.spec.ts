@@ -11,8 +11,6 @@ import {startServer, townFiles} from './support/server';
 /** Line 1's outward calls, as far as Market Square. */
 const CALLS = ['west-out', 'ferry-out', 'park-out', 'market-out'];
 const MARKET_SQUARE = /^Market Square, .*East Gate/;
-/** The server asks the feed every 10 seconds, and the app asks the server every 5. */
-const THROUGH_THE_PROXY = {timeout: 25_000};
 
 /** A GTFS-Realtime feed with one bus, which is wherever the test puts it. */
 async function serveOneBus() {
@@ -52,6 +50,7 @@ test('Acceptance check 8: a watched bus that falls to 2 stops is announced', asy
   const feed = await serveOneBus();
   const town = await startServer(await townFiles(), {
     NAVMAP_GTFS_RT_URL: feed.url,
+    NAVMAP_GTFS_RT_INTERVAL: '1',
   });
   try {
     await traveller.open({
@@ -72,9 +71,7 @@ test('Acceptance check 8: a watched bus that falls to 2 stops is announced', asy
     feed.bus.stopsAway = 2;
     await expectAccessible(page);
     const announcement = 'Bus arriving in 2 stops. Line 1 to East Gate.';
-    await expect(page.getByText(`Last said: ${announcement}`)).toBeVisible(
-      THROUGH_THE_PROXY,
-    );
+    await expect(page.getByText(`Last said: ${announcement}`)).toBeVisible();
     expect(
       (await traveller.heard()).filter(text => text.startsWith('Bus ')),
     ).toEqual([announcement]);
