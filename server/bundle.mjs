@@ -1,48 +1,59 @@
 // node server/bundle.mjs DIR: bundles the navmap command, with core and the engine, as DIR/navmap.mjs.
 import esbuild from 'esbuild';
-import {readFileSync, rmSync, writeFileSync} from 'node:fs';
+import {readdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
-const outdir = path.resolve(process.argv[2]);
-const {dependencies} = JSON.parse(readFileSync(`${root}/package.json`, 'utf8'));
+const outdir = path.resolve(process.argv[2] ?? `${root}/dist`);
+const read = file => readFileSync(path.join(root, file), 'utf8');
+const {dependencies} = JSON.parse(read('package.json'));
 
-// Finding and compiling the hundreds of files of these would be an eighth of the time to start.
-const BUNDLED = [
-  'kysely',
-  'zod',
-  'fastify-type-provider-zod',
-  '@fastify/error',
-];
+// Finding and compiling the hundreds of files of these would be a quarter of the time to start.
+const BUNDLED = /^(@fastify\/|fastify-type|kysely|libphonenumber-js|uuid|zod)/;
+
+const bundle = entryPoints =>
+  esbuild.build({
+    absWorkingDir: root,
+    entryPoints,
+    outdir,
+    outExtension: {'.js': '.mjs'},
+    bundle: true,
+    // So that a command loads only its own libraries.
+    splitting: true,
+    chunkNames: 'commands/[name]-[hash]',
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(dependencies).filter(name => !BUNDLED.test(name)),
+    metafile: true,
+    // For the CommonJS among them.
+    banner: {
+      js: "import {createRequire as requireFrom} from 'node:module'; const require = requireFrom(import.meta.url);",
+    },
+  });
+
+function licenceOf(folder) {
+  const {name, license} = JSON.parse(read(`${folder}/package.json`));
+  const file = readdirSync(path.join(root, folder)).find(one =>
+    /^licen[cs]e/i.test(one),
+  );
+  return `${name}\n\n${file ? read(`${folder}/${file}`) : license}\n`;
+}
 
 rmSync(path.join(outdir, 'commands'), {recursive: true, force: true});
-await esbuild.build({
-  absWorkingDir: root,
-  entryPoints: {
-    navmap: 'server/src/cli/main.ts',
-    'commands/jobThread': 'server/src/updates/jobThread.ts',
-    'commands/tileThread': 'server/src/serving/tileThread.ts',
-  },
-  outdir,
-  outExtension: {'.js': '.mjs'},
-  bundle: true,
-  // So that a command loads only its own libraries.
-  splitting: true,
-  chunkNames: 'commands/[name]-[hash]',
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  external: Object.keys(dependencies).filter(name => !BUNDLED.includes(name)),
-  // For the CommonJS among them.
-  banner: {
-    js: "import {createRequire as requireFrom} from 'node:module'; const require = requireFrom(import.meta.url);",
-  },
-});
+// Each by itself, so that a thread loads only the part of the engine that it uses.
+const builds = await Promise.all([
+  bundle({navmap: 'server/src/cli/main.ts'}),
+  bundle({'commands/jobThread': 'server/src/updates/jobThread.ts'}),
+  bundle({'commands/tileThread': 'server/src/serving/tileThread.ts'}),
+]);
+const libraries = new Set(
+  builds
+    .flatMap(({metafile}) => Object.keys(metafile.inputs))
+    .flatMap(file => file.match(/^.*node_modules\/(?:@[^/]+\/)?[^/]+/) ?? []),
+);
 writeFileSync(
   path.join(outdir, 'commands/LICENSES.txt'),
-  BUNDLED.map(
-    name =>
-      `${name}\n\n${readFileSync(`${root}/node_modules/${name}/LICENSE`, 'utf8')}`,
-  ).join('\n'),
+  [...libraries].sort().map(licenceOf).join('\n'),
 );

@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+import {LIMITS} from './limits';
+
 export type {Bounds, LatLng, LngLat} from '../geometry/positions';
 
 export const editions = ['blind', 'wheelchair'] as const;
@@ -24,7 +26,11 @@ export const latSchema = z.number().min(-90).max(90);
 export const lngSchema = z.number().min(-180).max(180);
 
 /** Floor 0 is the ground floor; null means that the data does not say. */
-export const floorSchema = z.int().min(-20).max(200).nullable();
+export const floorSchema = z
+  .int()
+  .min(LIMITS.lowestFloor)
+  .max(LIMITS.highestFloor)
+  .nullable();
 
 export const latLngSchema = z.object({lat: latSchema, lng: lngSchema});
 

@@ -10,6 +10,8 @@ export const LIMITS = {
   beaconRadiusM: 1000,
   /** From the start to the door, in a straight line. */
   routeLengthM: 20_000,
+  lowestFloor: -20,
+  highestFloor: 200,
   favouritesPerUser: 500,
   /** For one client of one server, unless `NAVMAP_RATE_LIMIT` says otherwise. */
   requestsPerMinute: 1200,

@@ -24,8 +24,12 @@ export const bearingBetween = (from: XY, to: XY) =>
   ((Math.atan2(to.x - from.x, to.y - from.y) * 180) / Math.PI + 360) % 360;
 
 export function boxOf(points: readonly XY[]): Box {
-  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const {x, y} of points) {
+  let west = Infinity;
+  let south = Infinity;
+  let east = -Infinity;
+  let north = -Infinity;
+  for (let at = 0; at < points.length; at++) {
+    const {x, y} = points[at];
     west = Math.min(west, x);
     south = Math.min(south, y);
     east = Math.max(east, x);
@@ -41,12 +45,11 @@ export const widened = ([west, south, east, north]: Box, byM: number): Box => [
   north + byM,
 ];
 
-export const boxArea = ([west, south, east, north]: Box) =>
-  (east - west) * (north - south);
+export const boxArea = (box: Box) => (box[2] - box[0]) * (box[3] - box[1]);
 
-export const boxCentre = ([west, south, east, north]: Box): XY => ({
-  x: (west + east) / 2,
-  y: (south + north) / 2,
+export const boxCentre = (box: Box): XY => ({
+  x: (box[0] + box[2]) / 2,
+  y: (box[1] + box[3]) / 2,
 });
 
 export function lengthOf(line: readonly XY[]): number {
@@ -118,7 +121,8 @@ export function lowest<T>(
   for (const item of items) {
     const itemCost = cost(item);
     if (itemCost < bestCost) {
-      [best, bestCost] = [item, itemCost];
+      best = item;
+      bestCost = itemCost;
     }
   }
   return best;

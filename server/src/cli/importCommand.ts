@@ -1,8 +1,7 @@
 import {InputError} from '../InputError';
 import type {Choices} from '../store/parts';
-import {importFiles} from '../updates/importFiles';
+import {readFiles} from '../updates/readFiles';
 import {progressPrinter} from './progress';
-import {summarise, warningsFor} from './summary';
 import {runJob} from './threads';
 import {withDatabase} from './withDatabase';
 
@@ -14,14 +13,20 @@ export async function importCommand(
     throw new InputError('Name the files to import.');
   }
   const progress = progressPrinter(process.stderr);
-  const {parts, teamChanges, notes} = await withDatabase(data, database =>
-    importFiles(database, files, {
-      choices,
-      replace,
-      runJob,
-      onProgress: progress.show,
-    }),
-  ).finally(progress.end);
+  const options = {choices, replace, runJob, onProgress: progress.show};
+  // A map is built on other threads, so this one loads the rest and opens the database meanwhile.
+  const reading = readFiles(files, options);
+  async function store() {
+    const {withDatabase} = await import('./withDatabase');
+    const {storeFiles} = await import('../updates/importFiles');
+    return withDatabase(data, async database =>
+      storeFiles(database, await reading, options),
+    );
+  }
+  // A fault in a file is thrown by `store`, once that has closed the database.
+  reading.catch(() => {});
+  const {parts, teamChanges, notes} = await store().finally(progress.end);
+  const {summarise, warningsFor} = await import('./summary');
   if (teamChanges) {
     console.log(`Your records: ${teamChanges}.`);
   }

@@ -5,7 +5,7 @@ import {Command, InvalidArgumentError} from 'commander';
 
 import {version} from '../../../package.json';
 import {InputError} from '../InputError';
-import {DatabaseDownError} from '../store/database';
+import {DatabaseDownError} from '../store/DatabaseDownError';
 
 const HIGHEST_PORT = 65_535;
 
@@ -113,5 +113,6 @@ program.parseAsync().catch(error => {
     // The system's own, such as a folder that is missing or a disk that is full.
     error.syscall;
   console.error(isExplained ? `navmap: ${error.message}` : error);
-  process.exitCode = 1;
+  // Once the message is out, as a thread may still be building a map that is no longer wanted.
+  process.stderr.write('', () => process.exit(1));
 });

@@ -11,7 +11,7 @@ import type {
 
 import {errorKind, type Log} from '../log';
 import {Refusal} from '../Refusal';
-import {DatabaseDownError} from '../store/database';
+import {DatabaseDownError} from '../store/DatabaseDownError';
 
 /** Fastify's own refusals, in our words. */
 const FRAMEWORK_REFUSALS: Partial<Record<string, ErrorBody>> = {

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {Readable} from 'node:stream';
 import {setTimeout as sleep} from 'node:timers/promises';
 
 import {
@@ -9,7 +10,8 @@ import {
 } from '@navmap/engine';
 
 import {InputError} from '../InputError';
-import {type Database, DatabaseDownError} from './database';
+import type {Database} from './database';
+import {DatabaseDownError} from './DatabaseDownError';
 import {PART_KINDS} from './parts';
 
 /** SQLite has one write lock, so a transaction is short, and a server that wants the lock gets a gap after it. */
@@ -39,7 +41,11 @@ export async function writePart(
     chunks = [];
   }
   let position = 0;
-  for await (const block of encodePack(value)) {
+  // The next blocks are made while the disk takes the last ones.
+  const blocks: AsyncIterable<Uint8Array> = Readable.from(encodePack(value), {
+    highWaterMark: CHUNKS_PER_WRITE,
+  });
+  for await (const block of blocks) {
     if (chunks.length === CHUNKS_PER_WRITE) {
       await flush();
       await sleep(GAP_BETWEEN_WRITES_MS);

@@ -1,49 +1,29 @@
 import path from 'node:path';
 
-import {readGtfs} from '../import/gtfs/readGtfs';
-import {sortFiles} from '../import/sortFiles';
-import {keepFile} from '../import/sourceFile';
 import {withGuessedDoors} from '../import/team/guessDoors';
 import {mergeTeamRecords} from '../import/team/mergeTeamRecords';
-import {readTeamFiles} from '../import/team/readTeamFiles';
 import {InputError} from '../InputError';
 import {changeCity, type StoredCity} from '../store/cityVersions';
 import {describeDamage} from '../store/damage';
 import type {Database} from '../store/database';
-import type {Choices, CityParts, Sources} from '../store/parts';
-import {type Builder, buildMap} from './buildMap';
+import type {Choices, CityParts} from '../store/parts';
+import type {Builder} from './buildMap';
 import {runHere} from './jobs';
 import {isElsewhere, lossByMap, lossByTimetable} from './losses';
+import {readFiles, type ReadFiles} from './readFiles';
 import {rebuildParts} from './rebuildCity';
 
-interface ImportOptions extends Partial<Builder> {
+interface ImportOptions extends Builder {
   choices?: Choices;
   /** Stores the files whatever is lost by it. */
   replace?: boolean;
 }
 
-type Files = ReturnType<typeof sortFiles>;
-
-async function readFiles(
-  {mapFile, timetableFile, teamFiles}: Files,
-  builder: Builder,
+function refuseLosses(
+  stored: CityParts,
+  read: CityParts,
+  files: ReadFiles['files'],
 ) {
-  // The quickest first, so that a slip in a spreadsheet is not found after a long wait.
-  const rows = teamFiles.length > 0 && (await readTeamFiles(teamFiles));
-  const read: CityParts & Sources = {};
-  if (timetableFile) {
-    builder.onProgress(`Reading ${path.basename(timetableFile)}`);
-    read.timetable = await readGtfs(timetableFile);
-    read.timetable_source = await keepFile(timetableFile);
-  }
-  if (mapFile) {
-    read.map = await buildMap(mapFile, builder);
-    read.map_source = await keepFile(mapFile);
-  }
-  return {rows, read};
-}
-
-function refuseLosses(stored: CityParts, read: CityParts, files: Files) {
   function refuse(file: string | undefined, loss: string | undefined) {
     if (loss) {
       throw new InputError(
@@ -67,12 +47,17 @@ function refuseLosses(stored: CityParts, read: CityParts, files: Files) {
 export async function importFiles(
   database: Database,
   fileNames: string[],
-  options: ImportOptions = {},
+  options: Partial<ImportOptions> = {},
 ) {
-  const {choices = {}, replace, runJob = runHere} = options;
-  const builder = {runJob, onProgress: options.onProgress ?? (() => {})};
-  const files = sortFiles(fileNames);
-  const {rows, read} = await readFiles(files, builder);
+  const all = {runJob: runHere, onProgress() {}, ...options};
+  return storeFiles(database, await readFiles(fileNames, all), all);
+}
+
+export async function storeFiles(
+  database: Database,
+  {files, rows, read}: ReadFiles,
+  {choices = {}, replace, ...builder}: ImportOptions,
+) {
   let teamChanges: string | undefined;
   let notes: string[] = [];
 

@@ -1,37 +1,28 @@
-// The thread that `runInThreads` starts for one job.
-import {type MessagePort, parentPort, workerData} from 'node:worker_threads';
+// The thread that `runInThreads` starts for one task.
+import {parentPort, workerData} from 'node:worker_threads';
+
+import {encodePack} from '@navmap/engine';
 
 import {InputError} from '../InputError';
-import {type Job, runHere} from './jobs';
+import {type OnProgress, type Task, TASKS} from './jobs';
 
-export type Outcome = {output: unknown} | {refusal: string};
+export type Report =
+  {progress: Parameters<OnProgress>} | {block: Uint8Array} | {refusal: string};
 
-/** The large arrays, which are handed over and not copied. */
-function buffersIn(value: unknown): ArrayBuffer[] {
-  if (ArrayBuffer.isView(value)) {
-    return value.byteLength === value.buffer.byteLength
-      ? buffersIn(value.buffer)
-      : [];
+const {task, input} = workerData as {task: Task; input: string};
+const tell = (report: Report, handedOver?: ArrayBuffer[]) =>
+  parentPort!.postMessage(report, handedOver);
+
+try {
+  const output = await TASKS[task](input, (...progress) => tell({progress}));
+  // A pack is half the size of a message with the same records, and a server can read it between requests.
+  for await (const block of encodePack(output)) {
+    tell({block}, [block.buffer as ArrayBuffer]);
   }
-  if (value instanceof ArrayBuffer) {
-    return [value];
+} catch (error) {
+  // An error that crosses to another thread loses its class.
+  if (!(error instanceof InputError)) {
+    throw error;
   }
-  return value?.constructor === Object
-    ? Object.values(value).flatMap(buffersIn)
-    : [];
+  tell({refusal: error.message});
 }
-
-const {job, outbox} = workerData as {job: Job; outbox: MessagePort};
-const report = (outcome: Outcome) =>
-  outbox.postMessage(outcome, [...new Set(buffersIn(outcome))]);
-
-runHere(job, (...progress) => parentPort!.postMessage(progress)).then(
-  output => report({output}),
-  error => {
-    // An error that crosses to another thread loses its class.
-    if (!(error instanceof InputError)) {
-      throw error;
-    }
-    report({refusal: error.message});
-  },
-);

@@ -1,33 +1,40 @@
-// The slow work of building a map. Each job loads its own code, as it usually has a thread to itself.
+// The slow work of building a map. Each task loads its own code, as it usually has a thread to itself.
 import path from 'node:path';
 
-import {slimForNetwork} from '../import/osm/read/slimForNetwork';
+import {networkTags, type TagMaker} from '../import/osm/read/tagMakers';
 import {readOsm} from '../import/osm/readOsm';
+import type {CityMap} from '../store/parts';
 
 /** `share` runs from 0 to 1, for the steps that can tell. */
 export type OnProgress = (step: string, share?: number) => void;
 
-const read = (file: string, onProgress: OnProgress) =>
-  readOsm(file, share => onProgress(`Reading ${path.basename(file)}`, share));
+const read = (file: string, onProgress: OnProgress, makeTags?: TagMaker) =>
+  readOsm(
+    file,
+    share => onProgress(`Reading ${path.basename(file)}`, share),
+    makeTags,
+  );
 
-export const JOBS = {
+/** Each gives some of a map's fields. */
+export const TASKS = {
   async places(file: string, onProgress: OnProgress) {
-    const [extract, {buildOsmCity}] = await Promise.all([
-      read(file, onProgress),
-      import('../import/osm/buildOsmCity'),
-    ]);
+    const {describeCity, indexCity} =
+      await import('../import/osm/buildOsmCity');
+    // Nothing holds the extract after this, so its memory is free for the records.
+    const city = await read(file, onProgress).then(indexCity);
     onProgress('Finding places, entrances and facilities');
-    return buildOsmCity(extract, {name: path.basename(file).split('.')[0]});
+    return describeCity(city, path.basename(file).split('.')[0]);
   },
 
   /** Reads the file for itself, as that is quicker than to be sent the extract. */
   async network(file: string, onProgress: OnProgress) {
-    const [extract, {buildNetwork}] = await Promise.all([
-      read(file, onProgress),
-      import('../import/network/buildNetwork'),
-    ]);
+    const {buildNetwork} = await import('../import/network/buildNetwork');
+    const extract = await read(file, onProgress, networkTags());
+    extract.relations = extract.relations.filter(
+      ({tags}) => tags.type === 'multipolygon',
+    );
     onProgress('Building the walking network');
-    return buildNetwork(slimForNetwork(extract));
+    return {network: buildNetwork(extract)};
   },
 
   async conversion(stored: unknown) {
@@ -36,20 +43,22 @@ export const JOBS = {
   },
 };
 
-export type JobName = keyof typeof JOBS;
-type Output<Name extends JobName> = Awaited<ReturnType<(typeof JOBS)[Name]>>;
+export type Task = keyof typeof TASKS;
 
-export interface Job<Name extends JobName = JobName> {
-  name: Name;
-  input: Parameters<(typeof JOBS)[Name]>[0];
+export interface Job {
+  /** Between them they give a whole map. */
+  tasks: Task[];
+  input: unknown;
   /** About how many map elements it works on, which is what its memory goes by. */
   elements: number;
 }
 
-export type RunJob = <Name extends JobName>(
-  job: Job<Name>,
-  onProgress: OnProgress,
-) => Promise<Output<Name>>;
+export type RunJob = (job: Job, onProgress: OnProgress) => Promise<CityMap>;
 
-export const runHere: RunJob = ({name, input}, onProgress) =>
-  JOBS[name](input as never, onProgress) as never;
+export const runHere: RunJob = async ({tasks, input}, onProgress) =>
+  Object.assign(
+    {},
+    ...(await Promise.all(
+      tasks.map(task => TASKS[task](input as string, onProgress)),
+    )),
+  );

@@ -30,7 +30,7 @@ const REBUILDERS: {
   map: ({isFirst, value}, builder) =>
     isFirst
       ? builder.runJob(
-          {name: 'conversion', input: value, elements: elementsOf(value)},
+          {tasks: ['conversion'], input: value, elements: elementsOf(value)},
           builder.onProgress,
         )
       : withKeptFile(value as SourceFile, file => buildMap(file, builder)),

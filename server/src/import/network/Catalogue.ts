@@ -7,10 +7,19 @@ export class Catalogue<T extends object> {
   numberOf(item: T): number {
     let number = this.byIdentity.get(item);
     if (number === undefined) {
-      const content = JSON.stringify(Object.values(item));
-      number = this.byContent.get(content) ?? this.items.push(item) - 1;
-      this.byContent.set(content, number);
+      number = this.numberOfNew(item);
       this.byIdentity.set(item, number);
+    }
+    return number;
+  }
+
+  /** For one that will not be asked about again, and so need not be held. */
+  numberOfNew(item: T): number {
+    const content = JSON.stringify(Object.values(item));
+    let number = this.byContent.get(content);
+    if (number === undefined) {
+      number = this.items.push(item) - 1;
+      this.byContent.set(content, number);
     }
     return number;
   }

@@ -56,6 +56,11 @@ export function amend(joint: Joint, facts: Partial<NodeFacts>) {
   joint.node = {...joint.node, ...facts};
 }
 
+/** `push` would leave room for 16 more at every joint, which is a fifth of the draft's memory. */
+function attach(segment: Segment, joint: Joint) {
+  joint.segments = joint.segments.toSpliced(joint.segments.length, 0, segment);
+}
+
 /** The network while it is being built: a joint for every node, easy to change. Streets are still one line. */
 export class Draft {
   readonly segments: Segment[] = [];
@@ -126,8 +131,9 @@ export class Draft {
 
   /** Moves the segments to a new joint of the same node. */
   splitOff(joint: Joint, segments: Segment[]): Joint {
-    const copy = {...joint, index: this.joints.length, segments: []};
-    this.joints.push(copy);
+    // A spread would give the copy a hidden class of its own, and slow all code that reads joints.
+    const own = {index: this.joints.length, segments: []};
+    const copy: Joint = Object.assign(this.addJoint(joint), joint, own);
     this.copies.set(joint, [...(this.copies.get(joint) ?? []), copy]);
     [...segments].forEach(segment => this.reattach(segment, joint, copy));
     return copy;
@@ -143,8 +149,8 @@ export class Draft {
     const isJump = from.x === to.x && from.y === to.y;
     const segment = {from, to, way, street, source, isJump};
     this.segments.push(segment);
-    from.segments.push(segment);
-    to.segments.push(segment);
+    attach(segment, from);
+    attach(segment, to);
     return segment;
   }
 
@@ -162,7 +168,7 @@ export class Draft {
   private reattach(segment: Segment, old: Joint, joint: Joint) {
     old.segments.splice(old.segments.indexOf(segment), 1);
     segment[segment.to === old ? 'to' : 'from'] = joint;
-    joint.segments.push(segment);
+    attach(segment, joint);
   }
 
   /** Ends the segment at a new joint, and returns the rest of it. */

@@ -21,6 +21,8 @@ import {cornersAt} from './sides';
 /** An arc's heading is taken over this much of it, as its first node may be a hand's width away. */
 const HEADING_SPAN_M = 5;
 const NO_HEADING = -1;
+const ONE_SIDE = [-1];
+const BOTH_SIDES = [-1, 1];
 
 function leavingHeading(line: Joint[]): number {
   const ahead =
@@ -59,7 +61,7 @@ export function packGraph(
       sidesOf.get(street) ??
       street.sides.map((side, i) => {
         const {sidewalk} = street.sides[1 - i];
-        return ways.numberOf({
+        return ways.numberOfNew({
           ...side,
           crossing,
           sidewalkOpposite: sidewalk === 'yes' || sidewalk === 'separate',
@@ -95,18 +97,18 @@ export function packGraph(
   const junctionOf = new Int32Array(draft.joints.length).fill(-1);
   const firstVertex: number[] = [];
   const vertices: Joint[] = [];
-  const corners = junctions.map((joint, junction) => {
-    const own = cornersAt(joint, raysAt(joint), places);
-    junctionOf[joint.index] = junction;
-    firstVertex.push(vertices.length);
-    for (let corner = 0; corner < own.count; corner++) {
-      vertices.push(joint);
-    }
-    return own;
+  // Each side of each segment has a slot at its junction, which gets its vertex when that junction's turn comes.
+  let slotCount = 0;
+  const firstSlot = junctions.map(({index, segments}, junction) => {
+    junctionOf[index] = junction;
+    slotCount += 2 * segments.length;
+    return slotCount - 2 * segments.length;
   });
-  const vertexAt = ({index}: Joint, segment: Segment, side: number) =>
-    firstVertex[junctionOf[index]] +
-    corners[junctionOf[index]].of(segment, side);
+  const vertexInSlot = new Uint32Array(slotCount);
+  const slotOf = ({index, segments}: Joint, segment: Segment, side: number) =>
+    firstSlot[junctionOf[index]] +
+    2 * segments.indexOf(segment) +
+    Number(side > 0);
 
   const shape: Joint[] = [];
   const firstShape = [0];
@@ -116,6 +118,7 @@ export function packGraph(
   const edgeLine: number[] = [];
   const edgeLengthM: number[] = [];
   const edgeTurns: number[] = [];
+  /** A vertex, or the complement of a slot. */
   const arcTail: number[] = [];
   const arcHeading: number[] = [];
 
@@ -152,8 +155,8 @@ export function packGraph(
       const side = i * 2 - 1;
       addEdge(way, first.source.osmId, number, lengthM, turns);
       arcTail.push(
-        vertexAt(first.from, first, side),
-        vertexAt(last.to, last, side),
+        ~slotOf(first.from, first, side),
+        ~slotOf(last.to, last, side),
       );
       arcHeading.push(there, back);
     });
@@ -163,11 +166,23 @@ export function packGraph(
     }
   }
 
-  junctions.forEach((joint, junction) => {
+  junctions.forEach(joint => {
+    const corners = cornersAt(joint, raysAt(joint), places);
+    const first = vertices.length;
+    firstVertex.push(first);
+    for (let corner = 0; corner < corners.count; corner++) {
+      vertices.push(joint);
+    }
+    for (const segment of joint.segments) {
+      for (const side of segment.street ? BOTH_SIDES : ONE_SIDE) {
+        vertexInSlot[slotOf(joint, segment, side)] =
+          first + corners.of(segment, side);
+      }
+    }
     joint.segments.filter(({from}) => from === joint).forEach(addRun);
-    for (const {from, to, way, heading} of corners[junction].crossings) {
-      addEdge(ways.numberOf(way), 0);
-      arcTail.push(firstVertex[junction] + from, firstVertex[junction] + to);
+    for (const {from, to, way, heading} of corners.crossings) {
+      addEdge(ways.numberOfNew(way), 0);
+      arcTail.push(first + from, first + to);
       arcHeading.push(
         Math.round(heading) % 360,
         Math.round(heading + 180) % 360,
@@ -189,7 +204,9 @@ export function packGraph(
     vertexJoint: new Uint32Array(
       vertices.map(({index}) => firstVertex[junctionOf[index]]),
     ),
-    arcTail: new Uint32Array(arcTail),
+    arcTail: new Uint32Array(
+      arcTail.map(tail => (tail < 0 ? vertexInSlot[~tail] : tail)),
+    ),
     arcHeading: new Int16Array(arcHeading),
     edgeWay: new Uint32Array(edgeWay),
     edgeOsmId: new Float64Array(edgeOsmId),

@@ -15,8 +15,11 @@ export function remembered<Facts>(read: (tags: Tags) => Facts) {
         content += `${key}\0${tags[key]}\0`;
       }
     }
-    return (known.has(content) ? known : known.set(content, read(tags))).get(
-      content,
-    )!;
+    let facts = known.get(content);
+    if (facts === undefined) {
+      facts = read(tags);
+      known.set(content, facts);
+    }
+    return facts;
   };
 }

@@ -34,14 +34,27 @@ export interface OsmCity {
   lacksRelations: boolean;
 }
 
-/** `name` is used only where the data does not name the city. */
-export function buildOsmCity(
+/** All that `describeCity` needs of an extract. */
+export const indexCity = (extract: OsmExtract) => ({
+  map: new IndexedMap(extract),
+  bounds: extract.bounds,
+  relations: extract.relations,
+  copyright: extract.copyright,
+  lacksRelations: lacksRelations(extract),
+});
+
+export const buildOsmCity = (
   extract: OsmExtract,
   {name = 'City'}: {name?: string} = {},
+) => describeCity(indexCity(extract), name);
+
+/** `name` is used only where the data does not name the city. */
+export function describeCity(
+  city: ReturnType<typeof indexCity>,
+  name: string,
 ): OsmCity {
-  const {bounds, relations} = extract;
+  const {map, bounds, relations} = city;
   const updatedAt = new Date().toISOString();
-  const map = new IndexedMap(extract);
   const addresses = new AddressBook(map, relations);
   const sites = findSites(map, bounds);
   const stations = stationsOf(sites);
@@ -77,7 +90,7 @@ export function buildOsmCity(
     new Set([...places, ...entrances].map(({id}) => id)),
     updatedAt,
   );
-  const info = cityInfo(map, sites, extract, name);
+  const info = cityInfo(map, sites, city, name);
   const others = [
     ...findStops(map, relations)
       .map(stop => stopPlace(map, stop, info.name))
@@ -108,6 +121,6 @@ export function buildOsmCity(
     streets: streetLines(map),
     basemap: buildBasemap(map),
     paths: storePaths(map),
-    lacksRelations: lacksRelations(extract),
+    lacksRelations: city.lacksRelations,
   };
 }

@@ -58,7 +58,7 @@ function startNear(map: IndexedMap, middle: XY): XY | undefined {
 export function cityInfo(
   map: IndexedMap,
   sites: Sites,
-  {bounds, copyright}: OsmExtract,
+  {bounds, copyright}: Pick<OsmExtract, 'bounds' | 'copyright'>,
   givenName: string,
 ): CityInfo {
   const settlements = map

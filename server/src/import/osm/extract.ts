@@ -2,6 +2,13 @@ import type {Bounds} from '@navmap/core';
 
 export type Tags = Readonly<Partial<Record<string, string>>>;
 
+export function hasAny(tags: Tags): boolean {
+  for (const _key in tags) {
+    return true;
+  }
+  return false;
+}
+
 /** Every node of the file, by its index in these arrays. */
 export interface OsmNodes {
   id: Float64Array;

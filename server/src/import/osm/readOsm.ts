@@ -13,6 +13,7 @@ import {
 } from './read/limits';
 import {readPbf} from './read/readPbf';
 import {readXml} from './read/readXml';
+import type {TagMaker} from './read/tagMakers';
 
 const OPENING_BYTES = 512;
 
@@ -74,6 +75,7 @@ const isDrawnPath = ({tags, nodes}: OsmWay) =>
 export async function readOsm(
   file: string,
   onProgress?: (share: number) => void,
+  makeTags?: TagMaker,
 ): Promise<OsmExtract> {
   try {
     const {size, opening} = await openingOf(file);
@@ -83,7 +85,7 @@ export async function readOsm(
         `The file is ${megabytes(size)}, and the limit is ${megabytes(maxBytes)}. ${CUT_SMALLER}`,
       );
     }
-    const elements = new Elements();
+    const elements = new Elements(makeTags);
     await read(file, elements, bytes => onProgress?.(bytes / size));
     const extract = elements.toExtract();
     if (!extract.ways.some(isDrawnPath)) {

@@ -36,7 +36,8 @@ function spotsAround(outline: MapElement, place: XY) {
   const spots: Spot[] = [];
   for (const ring of outline.parts.slice(0, outline.outerRings || undefined)) {
     for (let at = 1; at < ring.length; at++) {
-      const [a, b] = [ring[at - 1], ring[at]];
+      const a = ring[at - 1];
+      const b = ring[at];
       const metres = metresBetween(a, b);
       if (metres > 0) {
         const margin = Math.min(0.5, CORNER_MARGIN_M / metres);
@@ -58,7 +59,8 @@ function spotsAround(outline: MapElement, place: XY) {
 
 function stepOutside(outline: MapElement, {onWall, a, b}: Spot) {
   const scale = STAND_OFF_M / metresBetween(a, b);
-  const [dx, dy] = [(b.y - a.y) * scale, (a.x - b.x) * scale];
+  const dx = (b.y - a.y) * scale;
+  const dy = (a.x - b.x) * scale;
   const right = {x: onWall.x + dx, y: onWall.y + dy};
   return ringsContain(outline.parts, right)
     ? {x: onWall.x - dx, y: onWall.y - dy}

@@ -47,6 +47,29 @@ const isObstacle = ({shape, tags}: MapElement) =>
 /** OpenStreetMap's own precision, about 1 cm. */
 const rounded = (degrees: number) => Math.round(degrees * 1e7) / 1e7;
 
+/** For each key, the numbers of the elements that have it. */
+function indexByKey(elements: MapElement[]) {
+  const lists = new Map<string, number[]>();
+  elements.forEach(({tags}, at) => {
+    for (const key in tags) {
+      if (!lists.get(key)?.push(at)) {
+        lists.set(key, [at]);
+      }
+    }
+  });
+  return new Map([...lists].map(([key, list]) => [key, new Uint32Array(list)]));
+}
+
+function merged(lists: Uint32Array[]) {
+  const all = new Uint32Array(lists.reduce((sum, {length}) => sum + length, 0));
+  let end = 0;
+  for (const list of lists) {
+    all.set(list, end);
+    end += list.length;
+  }
+  return lists.length > 1 ? all.sort() : all;
+}
+
 /** The extract on a flat plane, indexed for the questions that every kind of record asks. */
 export class IndexedMap {
   readonly elements: MapElement[];
@@ -58,8 +81,7 @@ export class IndexedMap {
   readonly barriers: MapElement[];
   readonly pathIndex: LineIndex;
   private readonly plane: LocalPlane;
-  /** For each key, the numbers of the elements that have it. */
-  private readonly byKey = new Map<string, number[]>();
+  private readonly byKey: Map<string, Uint32Array>;
   readonly streetIndex: LineIndex;
   private readonly buildings: ElementIndex;
   private readonly obstacles: ElementIndex;
@@ -69,13 +91,7 @@ export class IndexedMap {
     this.plane = localPlane({lng: (west + east) / 2, lat: (south + north) / 2});
     this.nodes = extract.nodes;
     this.elements = elementsOf(extract, this.plane);
-    this.elements.forEach(({tags}, at) => {
-      for (const key in tags) {
-        if (!this.byKey.get(key)?.push(at)) {
-          this.byKey.set(key, [at]);
-        }
-      }
-    });
+    this.byKey = indexByKey(this.elements);
     const ways = this.tagged('highway');
     this.streets = ways.filter(isStreet);
     this.openPaths = ways.filter(isOpenPath);
@@ -90,8 +106,9 @@ export class IndexedMap {
 
   /** The elements that have one of `keys`, which spaces set apart, and that pass the test. */
   tagged(keys: string, test?: (tags: Tags) => unknown): MapElement[] {
-    const lists = keys.split(' ').map(key => this.byKey.get(key) ?? []);
-    const numbers = Uint32Array.from(lists[0].concat(...lists.slice(1))).sort();
+    const numbers = merged(
+      keys.split(' ').flatMap(key => this.byKey.get(key) ?? []),
+    );
     const found: MapElement[] = [];
     numbers.forEach((number, at) => {
       const element = this.elements[number];

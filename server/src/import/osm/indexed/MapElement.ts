@@ -1,3 +1,4 @@
+import type {LocalPlane} from '@navmap/core';
 import {
   type Box,
   boxOf,
@@ -8,47 +9,56 @@ import {
   type XY,
 } from '@navmap/engine';
 
-import type {Tags} from '../extract';
+import type {OsmNodes, Tags} from '../extract';
 
-/** Where each node of the extract lies, in metres, and the element of each that has tags. */
-export interface NodeTable {
-  x: Float64Array;
-  y: Float64Array;
+/** The extract's nodes on the city's plane, and the element of each that has tags. */
+export interface NodeTable extends Pick<OsmNodes, 'lat' | 'lng'> {
+  plane: LocalPlane;
   elements: (MapElement | undefined)[];
 }
+
+/** Up to this many, a box is worked out each time, as one for every house would take much memory. */
+const FEW_NODES = 24;
 
 /**
  * A tagged node, way or multipolygon, whichever way the mapper drew the thing. It holds only the
  * numbers of its nodes, since points for all of a city would take several times the memory.
  */
 export class MapElement {
-  readonly box: Box = [Infinity, Infinity, -Infinity, -Infinity];
+  private knownBox: Box | undefined;
   private knownPoint: XY | undefined;
 
   constructor(
     private readonly table: NodeTable,
-    private readonly type: string,
+    /** An area's is whole, with its letter. */
     private readonly osmId: number | string,
     readonly tags: Tags,
     readonly shape: 'node' | 'line' | 'area',
-    /** An area's rings, outer ones first, or the unclipped stretches of a line. */
-    readonly nodeLists: number[][],
+    private readonly drawn: number | number[][],
     readonly outerRings = 0,
-  ) {
-    const {box} = this;
-    for (const list of nodeLists) {
-      for (const node of list) {
-        box[0] = Math.min(box[0], table.x[node]);
-        box[1] = Math.min(box[1], table.y[node]);
-        box[2] = Math.max(box[2], table.x[node]);
-        box[3] = Math.max(box[3], table.y[node]);
-      }
+  ) {}
+
+  /** An area's rings, outer ones first, or the unclipped stretches of a line. */
+  get nodeLists(): number[][] {
+    return typeof this.drawn === 'number' ? [[this.drawn]] : this.drawn;
+  }
+
+  get box(): Box {
+    if (this.knownBox) {
+      return this.knownBox;
     }
+    const {nodes} = this;
+    const box = boxOf(nodes.map(node => this.pointAt(node)));
+    this.knownBox = nodes.length > FEW_NODES ? box : undefined;
+    return box;
   }
 
   /** `n1`, `w1` or `r1`. */
   get id(): string {
-    return this.type + this.osmId;
+    const {osmId, shape} = this;
+    return typeof osmId === 'string'
+      ? osmId
+      : (shape === 'node' ? 'n' : 'w') + osmId;
   }
 
   get nodes(): number[] {
@@ -65,6 +75,9 @@ export class MapElement {
 
   /** On the node or line, or inside the area. */
   get point(): XY {
+    if (typeof this.drawn === 'number') {
+      return this.pointAt(this.drawn);
+    }
     return (this.knownPoint ??=
       this.shape === 'area'
         ? pointInside(this.parts, this.box)
@@ -88,7 +101,8 @@ export class MapElement {
   }
 
   pointAt(node: number): XY {
-    return {x: this.table.x[node], y: this.table.y[node]};
+    const {plane, lng, lat} = this.table;
+    return {x: plane.x(lng[node]), y: plane.y(lat[node])};
   }
 }
 

@@ -1,6 +1,6 @@
 import type {LocalPlane} from '@navmap/core';
 
-import {MISSING_NODE, type OsmExtract, type Tags} from '../extract';
+import {hasAny, MISSING_NODE, type OsmExtract, type Tags} from '../extract';
 import {isLift} from '../vocabulary';
 import {MapElement, type NodeTable} from './MapElement';
 
@@ -33,15 +33,14 @@ export function elementsOf(
   plane: LocalPlane,
 ): MapElement[] {
   const table: NodeTable = {
-    x: nodes.lng.map(lng => plane.x(lng)),
-    y: nodes.lat.map(lat => plane.y(lat)),
+    lat: nodes.lat,
+    lng: nodes.lng,
+    plane,
     elements: new Array(nodes.id.length),
   };
   const all: MapElement[] = [];
   nodes.tags.forEach((tags, node) => {
-    const element = new MapElement(table, 'n', nodes.id[node], tags, 'node', [
-      [node],
-    ]);
+    const element = new MapElement(table, nodes.id[node], tags, 'node', node);
     table.elements[node] = element;
     all.push(element);
   });
@@ -49,17 +48,15 @@ export function elementsOf(
   for (const {id, tags, outer, inner} of areas) {
     if (!isLoop(tags)) {
       const rings = inner.length === 0 ? outer : [...outer, ...inner];
-      all.push(
-        new MapElement(table, '', id, tags, 'area', rings, outer.length),
-      );
+      all.push(new MapElement(table, id, tags, 'area', rings, outer.length));
       surfaces.add(tags);
     }
   }
   for (const {id, tags, nodes: line} of ways) {
-    const isLine = !surfaces.has(tags) && Object.keys(tags).length > 0;
+    const isLine = !surfaces.has(tags) && hasAny(tags);
     const stretches = isLine ? stretchesOf(line) : [];
     if (stretches.length > 0) {
-      all.push(new MapElement(table, 'w', id, tags, 'line', stretches));
+      all.push(new MapElement(table, id, tags, 'line', stretches));
     }
   }
   return all;

@@ -36,28 +36,31 @@ export interface NearestLine {
 }
 
 export class LineIndex {
-  private readonly lines: MapElement[] = [];
-  /** For each segment: x and y of its start, then of its end. */
-  private readonly ends: number[] = [];
+  /** For each segment: the number of its line, of its first node, and of its second. */
+  private readonly numbers: Uint32Array;
   private readonly segments: BoxIndex<number>;
 
-  constructor(lines: readonly MapElement[]) {
-    const {ends} = this;
-    for (const line of lines) {
-      for (const part of line.parts) {
-        for (let at = 1; at < part.length; at++) {
-          this.lines.push(line);
-          ends.push(part[at - 1].x, part[at - 1].y, part[at].x, part[at].y);
+  constructor(private readonly lines: readonly MapElement[]) {
+    const numbers: number[] = [];
+    lines.forEach(({nodeLists}, line) => {
+      for (const nodes of nodeLists) {
+        for (let at = 1; at < nodes.length; at++) {
+          numbers.push(line, nodes[at - 1], nodes[at]);
         }
       }
-    }
-    this.segments = BoxIndex.ofNumbers(this.lines.length, segment =>
-      boxOf([this.end(2 * segment), this.end(2 * segment + 1)]),
+    });
+    this.numbers = new Uint32Array(numbers);
+    this.segments = BoxIndex.ofNumbers(numbers.length / 3, segment =>
+      boxOf([this.end(segment, 1), this.end(segment, 2)]),
     );
   }
 
-  private end(at: number): XY {
-    return {x: this.ends[2 * at], y: this.ends[2 * at + 1]};
+  private lineOf(segment: number) {
+    return this.lines[this.numbers[3 * segment]];
+  }
+
+  private end(segment: number, which: 1 | 2): XY {
+    return this.lineOf(segment).pointAt(this.numbers[3 * segment + which]);
   }
 
   nearest(
@@ -69,13 +72,13 @@ export class LineIndex {
       const radiusM = Math.min(reach, withinM);
       let best: NearestLine | undefined;
       for (const at of this.segments.around(to, radiusM)) {
-        if (accepts && !accepts(this.lines[at])) {
+        if (accepts && !accepts(this.lineOf(at))) {
           continue;
         }
-        const point = closestOn(this.end(2 * at), this.end(2 * at + 1), to);
+        const point = closestOn(this.end(at, 1), this.end(at, 2), to);
         const distanceM = metresBetween(point, to);
         if (distanceM < (best?.distanceM ?? radiusM)) {
-          best = {line: this.lines[at], point, distanceM};
+          best = {line: this.lineOf(at), point, distanceM};
         }
       }
       if (best || radiusM === withinM) {
@@ -107,8 +110,8 @@ export const distanceTo = (element: MapElement, from: XY) =>
 export function crosses(element: MapElement, from: XY, to: XY): boolean {
   for (const nodes of element.nodeLists) {
     for (let at = 1; at < nodes.length; at++) {
-      const [a, b] = [nodes[at - 1], nodes[at]];
-      if (segmentsCross(element.pointAt(a), element.pointAt(b), from, to)) {
+      const start = element.pointAt(nodes[at - 1]);
+      if (segmentsCross(start, element.pointAt(nodes[at]), from, to)) {
         return true;
       }
     }

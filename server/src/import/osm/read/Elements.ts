@@ -10,6 +10,7 @@ import {
 import {assembleAreas} from './assembleAreas';
 import {cityBounds} from './cityBounds';
 import {CUT_SMALLER, MAX_ELEMENTS} from './limits';
+import {allTags} from './tagMakers';
 
 /** A growing list of numbers, kept off the heap, where each would be copied as the heap is tidied. */
 class Numbers {
@@ -46,6 +47,8 @@ export class Elements {
   /** The node ids of every way, one way after another. */
   private readonly wayNodeIds = new Numbers();
   private readonly relations: OsmRelation[] = [];
+
+  constructor(readonly makeTags = allTags) {}
 
   addNode(id: number, lat: number, lng: number, tags?: Tags): void {
     this.countOne();
@@ -86,13 +89,7 @@ export class Elements {
 
   toExtract(): OsmExtract {
     const nodes = this.sortedNodes();
-    const nodeIds = this.wayNodeIds.values;
-    let next = 0;
-    for (const way of this.ways) {
-      for (let at = 0; at < way.nodes.length; at++) {
-        way.nodes[at] = indexOfId(nodes.id, nodeIds[next++]);
-      }
-    }
+    this.findWayNodes(nodes.id);
     const ways = sortedOnce(this.ways);
     const relations = sortedOnce(this.relations);
     const wayIds = Float64Array.from(ways.map(({id}) => id));
@@ -104,6 +101,20 @@ export class Elements {
       bounds: cityBounds(nodes, ways),
       copyright: this.copyright,
     };
+  }
+
+  private findWayNodes(sortedIds: Float64Array): void {
+    const ids = this.wayNodeIds.values;
+    let next = 0;
+    let node = MISSING_NODE;
+    this.ways.forEach(({nodes}) => {
+      for (let at = 0; at < nodes.length; at++) {
+        const id = ids[next++];
+        // A way's nodes were often made one after another.
+        node = sortedIds[node + 1] === id ? node + 1 : indexOfId(sortedIds, id);
+        nodes[at] = node;
+      }
+    });
   }
 
   private countOne(): void {

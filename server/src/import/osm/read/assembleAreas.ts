@@ -1,4 +1,5 @@
 import {
+  hasAny,
   MISSING_NODE,
   type OsmArea,
   type OsmRelation,
@@ -51,8 +52,7 @@ export function assembleAreas(
   wayById: (id: number) => OsmWay | undefined,
 ): OsmArea[] {
   const areas: OsmArea[] = ways
-    .filter(way => isRing(way.nodes) && isWhole(way))
-    .filter(way => Object.keys(way.tags).length > 0)
+    .filter(way => isRing(way.nodes) && hasAny(way.tags) && isWhole(way))
     .map(({id, nodes, tags}) => ({
       id: `w${id}`,
       outer: [nodes],

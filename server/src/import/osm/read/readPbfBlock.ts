@@ -1,7 +1,7 @@
 // Field numbers are those of osmformat.proto: https://wiki.openstreetmap.org/wiki/PBF_Format
 import {PbfReader} from 'pbf';
 
-import type {OsmRelation, Tags} from '../extract';
+import type {OsmRelation} from '../extract';
 import type {Elements} from './Elements';
 
 const MEMBER_TYPES = ['node', 'way', 'relation'] as const;
@@ -91,11 +91,11 @@ class Block {
         readOwn(field);
       }
     }
-    const tags: Record<string, string> = {};
+    const texts: string[] = [];
     for (let at = 0; at < keys.length; at++) {
-      tags[this.strings[keys[at]]] = this.strings[values[at]];
+      texts.push(this.strings[keys[at]], this.strings[values[at]]);
     }
-    return {id, tags: tags as Tags, hasTags: keys.length > 0};
+    return {id, tags: this.into.makeTags(texts), hasTags: keys.length > 0};
   }
 
   private readNode(pbf: PbfReader) {
@@ -126,17 +126,27 @@ class Block {
           return pbf.readPackedVarint(keysAndValues);
       }
     }, null);
-    [ids, lats, lngs].forEach(summed);
-    const {strings} = this;
+    this.addDenseNodes(summed(ids), summed(lats), summed(lngs), keysAndValues);
+  }
+
+  private addDenseNodes(
+    ids: number[],
+    lats: number[],
+    lngs: number[],
+    keysAndValues: number[],
+  ) {
+    const {strings, into} = this;
     for (let at = 0, cursor = 0; at < ids.length; at++, cursor++) {
-      let tags: Record<string, string> | undefined;
+      let texts: string[] | undefined;
       // A zero ends each node's keys and values.
       for (; keysAndValues[cursor]; cursor += 2) {
-        tags ??= {};
-        tags[strings[keysAndValues[cursor]]] =
-          strings[keysAndValues[cursor + 1]];
+        (texts ??= []).push(
+          strings[keysAndValues[cursor]],
+          strings[keysAndValues[cursor + 1]],
+        );
       }
-      this.into.addNode(ids[at], this.lat(lats[at]), this.lng(lngs[at]), tags);
+      const tags = texts && into.makeTags(texts);
+      into.addNode(ids[at], this.lat(lats[at]), this.lng(lngs[at]), tags);
     }
   }
 

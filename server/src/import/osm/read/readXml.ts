@@ -2,14 +2,14 @@ import {createReadStream} from 'node:fs';
 import {SaxesParser} from 'saxes';
 
 import {InputError} from '../../../InputError';
-import type {OsmRelation} from '../extract';
+import type {OsmRelation, Tags} from '../extract';
 import type {Elements} from './Elements';
 
 type Attributes = Partial<Record<string, string>>;
 
 interface OpenElement {
   attributes: Attributes;
-  tags: Record<string, string>;
+  keysAndValues: string[];
   nodes: number[];
   members: OsmRelation['members'];
 }
@@ -42,12 +42,12 @@ function createParser(into: Elements): SaxesParser {
     }
     return Number(text);
   };
-  const addNode = (id: number, {lat, lon}: Attributes, tags?: Attributes) =>
+  const addNode = (id: number, {lat, lon}: Attributes, tags?: Tags) =>
     into.addNode(id, Number(lat || NaN), Number(lon || NaN), tags);
 
   const addChild = (parent: OpenElement, name: string, child: Attributes) => {
     if (name === 'tag' && child.k && child.v) {
-      parent.tags[child.k] = child.v;
+      parent.keysAndValues.push(child.k, child.v);
     } else if (name === 'nd' && child.ref) {
       const id = idFrom(child.ref);
       parent.nodes.push(id);
@@ -65,13 +65,14 @@ function createParser(into: Elements): SaxesParser {
   };
 
   const addElement = (type: string, element: OpenElement) => {
-    const {attributes, tags, nodes, members} = element;
+    const {attributes, keysAndValues, nodes, members} = element;
     if (attributes.action === 'delete' || attributes.visible === 'false') {
       return;
     }
     const id = idFrom(attributes.id);
+    const tags = into.makeTags(keysAndValues);
     if (type === 'node') {
-      addNode(id, attributes, Object.keys(tags).length > 0 ? tags : undefined);
+      addNode(id, attributes, keysAndValues.length > 0 ? tags : undefined);
     } else if (type === 'way') {
       into.addWay(id, nodes, tags);
     } else {
@@ -85,7 +86,7 @@ function createParser(into: Elements): SaxesParser {
       rootSeen = true;
       into.copyright = attributes.copyright;
     } else if (isElementType(name)) {
-      open = {attributes, tags: {}, nodes: [], members: []};
+      open = {attributes, keysAndValues: [], nodes: [], members: []};
     } else if (open) {
       addChild(open, name, attributes);
     }

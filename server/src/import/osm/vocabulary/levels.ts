@@ -1,4 +1,4 @@
-import {floorSchema} from '@navmap/core';
+import {LIMITS} from '@navmap/core';
 import type {Way} from '@navmap/engine';
 
 import type {Tags} from '../extract';
@@ -8,7 +8,8 @@ const LEVEL = String.raw`[-+]?\d+(?:\.\d+)?`;
 const LEVEL_OR_RANGE = new RegExp(`^(${LEVEL})(?:\\s*-\\s*(${LEVEL}))?$`);
 
 const isLevel = (level: number) =>
-  floorSchema.safeParse(Math.trunc(level)).success;
+  Math.trunc(level) >= LIMITS.lowestFloor &&
+  Math.trunc(level) <= LIMITS.highestFloor;
 
 /** Reads `1`, `0;-1`, `-1-3` and `-0.5` into ascending levels. What is no level is skipped. */
 export function parseLevels(value: string | undefined): number[] {
