@@ -76,6 +76,19 @@ export async function* encodePack(value: unknown): AsyncGenerator<Uint8Array> {
   yield blockOf([PACK_VERSION, index, true], pieces);
 }
 
+/** Of packs that each hold an object, one that holds all their fields. It is quick, as no piece is unpacked. */
+export async function* joinPacks(packs: Uint8Array[][]) {
+  const count = packs.flat().length;
+  let index = 0;
+  for (const blocks of packs) {
+    for (const [at, block] of blocks.entries()) {
+      const headingBytes = codec.pack([PACK_VERSION, at, false]).length;
+      const pieces = block.subarray(CHECKSUM_BYTES + headingBytes);
+      yield blockOf([PACK_VERSION, index, ++index === count], [pieces]);
+    }
+  }
+}
+
 export async function decodePack(
   blocks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
   allocate: Allocate = (_path, byteLength) => new ArrayBuffer(byteLength),

@@ -126,7 +126,8 @@ export class Assembly {
 
   private put(path: Path, value: unknown) {
     if (path.length === 0) {
-      this.value = value;
+      // Packs that were joined each begin the same object.
+      this.value ??= value;
     } else {
       this.at<Record<string, unknown>>(path.slice(0, -1))[path.at(-1)!] = value;
     }

@@ -2,7 +2,7 @@ import {InputError} from '../InputError';
 import type {Choices} from '../store/parts';
 import {readFiles} from '../updates/readFiles';
 import {progressPrinter} from './progress';
-import {runJob} from './threads';
+import {runJob} from './workers';
 import {withDatabase} from './withDatabase';
 
 export async function importCommand(
@@ -14,7 +14,7 @@ export async function importCommand(
   }
   const progress = progressPrinter(process.stderr);
   const options = {choices, replace, runJob, onProgress: progress.show};
-  // A map is built on other threads, so this one loads the rest and opens the database meanwhile.
+  // A map is built in other processes, so this one loads the rest and opens the database meanwhile.
   const reading = readFiles(files, options);
   async function store() {
     const {withDatabase} = await import('./withDatabase');

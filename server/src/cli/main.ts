@@ -113,6 +113,6 @@ program.parseAsync().catch(error => {
     // The system's own, such as a folder that is missing or a disk that is full.
     error.syscall;
   console.error(isExplained ? `navmap: ${error.message}` : error);
-  // Once the message is out, as a thread may still be building a map that is no longer wanted.
+  // Once the message is out, as a task may still be building a map that is no longer wanted.
   process.stderr.write('', () => process.exit(1));
 });

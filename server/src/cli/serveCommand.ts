@@ -1,6 +1,6 @@
 import {startServer} from '../http/startServer';
 import {readSettings} from '../settings';
-import {runJob, tileThread} from './threads';
+import {runJob, tileThread} from './workers';
 
 interface ServeOptions {
   data: string;

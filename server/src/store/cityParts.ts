@@ -2,17 +2,13 @@ import {randomUUID} from 'node:crypto';
 import {Readable} from 'node:stream';
 import {setTimeout as sleep} from 'node:timers/promises';
 
-import {
-  DamagedPackError,
-  decodePack,
-  encodePack,
-  PACK_VERSION,
-} from '@navmap/engine';
+import {DamagedPackError, decodePack, PACK_VERSION} from '@navmap/engine';
 
 import {InputError} from '../InputError';
 import type {Database} from './database';
 import {DatabaseDownError} from './DatabaseDownError';
 import {PART_KINDS} from './parts';
+import {blocksOf} from './readyPacks';
 
 /** SQLite has one write lock, so a transaction is short, and a server that wants the lock gets a gap after it. */
 const CHUNKS_PER_WRITE = 8;
@@ -42,7 +38,7 @@ export async function writePart(
   }
   let position = 0;
   // The next blocks are made while the disk takes the last ones.
-  const blocks: AsyncIterable<Uint8Array> = Readable.from(encodePack(value), {
+  const blocks: AsyncIterable<Uint8Array> = Readable.from(blocksOf(value), {
     highWaterMark: CHUNKS_PER_WRITE,
   });
   for await (const block of blocks) {

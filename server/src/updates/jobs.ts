@@ -1,4 +1,4 @@
-// The slow work of building a map. Each task loads its own code, as it usually has a thread to itself.
+// The slow work of building a map. Each task loads its own code, as it usually has a process to itself.
 import path from 'node:path';
 
 import {networkTags, type TagMaker} from '../import/osm/read/tagMakers';

@@ -5,6 +5,7 @@ import {
   DamagedPackError,
   decodePack,
   encodePack,
+  joinPacks,
   NewerPackError,
   PACK_VERSION,
 } from '../encoding';
@@ -36,6 +37,21 @@ test('every kind of value that a city holds comes back as it was', async () => {
     },
   };
   expect(await decodePack(await blocksOf(value))).toEqual(value);
+});
+
+test('joined packs read as one, which is damaged without its last block', async () => {
+  const other = {network: {lengths: Float32Array.from(many(100_000))}};
+  const joined = [];
+  for await (const block of joinPacks([
+    await blocksOf(LARGE),
+    await blocksOf(other),
+  ])) {
+    joined.push(block);
+  }
+  expect(await decodePack(joined)).toEqual({...LARGE, ...other});
+  await expect(decodePack(joined.slice(0, -1))).rejects.toThrow(
+    DamagedPackError,
+  );
 });
 
 test('a large array is spread over small blocks, and read into the memory that is given', async () => {

@@ -34,7 +34,7 @@ import {listFeedback} from '../../accounts/feedback';
 import {readCity} from '../../store/cityVersions';
 import {openDatabase, sqliteFile} from '../../store/database';
 import {importFiles} from '../../updates/importFiles';
-import {runInThreads} from '../../updates/runInThreads';
+import {runInProcesses} from '../../updates/runInProcesses';
 
 const ROOT = path.resolve(__dirname, '../../../..');
 const PAGE_BYTES = 4096;
@@ -339,11 +339,11 @@ describe("the team's commands", () => {
 });
 
 test('too little memory is a message, and the process lives on', async () => {
-  const threadFile = path.join(path.dirname(bundle), 'commands/jobThread.mjs');
+  const taskFile = path.join(path.dirname(bundle), 'commands/taskProcess.mjs');
   const {database} = await newStore('SQLite', []);
   await expect(
     importFiles(database, [townFile('town.osm')], {
-      runJob: runInThreads(threadFile, () => 8),
+      runJob: runInProcesses(taskFile, () => 8),
     }),
   ).rejects.toThrow('too little memory for this map: 8 MB is free');
 });

@@ -124,15 +124,19 @@ export function findLinesMet(
   };
 
   const lineOf = remembered(readLine);
+  const roads = new Map<Way, Line>();
   const pieces: Piece[] = [];
   for (const {from, to, way, street} of draft.segments) {
     if (street) {
       const {floors, tier} = way;
-      pieces.push({
-        from,
-        to,
-        line: {floors, tier, crossing: street.crossing, barrier: null},
-      });
+      const line = roads.get(way) ?? {
+        floors,
+        tier,
+        crossing: street.crossing,
+        barrier: null,
+      };
+      roads.set(way, line);
+      pieces.push({from, to, line});
     }
   }
   for (const {nodes, tags} of ways) {

@@ -8,7 +8,7 @@ const ASIDE =
 export function remembered<Facts>(read: (tags: Tags) => Facts) {
   const known = new Map<string, Facts>();
   const isAside = new Map<string, boolean>();
-  return (tags: Tags): Facts => {
+  function byContent(tags: Tags): Facts {
     let content = '';
     for (const key in tags) {
       if (!(isAside.get(key) ?? isAside.set(key, ASIDE.test(key)).get(key))) {
@@ -21,5 +21,9 @@ export function remembered<Facts>(read: (tags: Tags) => Facts) {
       known.set(content, facts);
     }
     return facts;
-  };
+  }
+  // Elements with equal tags mostly share one object.
+  const seen = new Map<Tags, Facts>();
+  return (tags: Tags) =>
+    seen.get(tags) ?? seen.set(tags, byContent(tags)).get(tags)!;
 }

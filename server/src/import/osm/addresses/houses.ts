@@ -136,7 +136,12 @@ export function findHouses(
       );
     });
     for (const same of nearbyGroups(unnamed, SAME_HOUSE_M)) {
-      houses.push(finder.houseAt(lowest(same, rankOf)!, address));
+      houses.push(
+        finder.houseAt(
+          same.length > 1 ? lowest(same, rankOf)! : same[0],
+          address,
+        ),
+      );
     }
   }
   for (const {line, street, number, point} of interpolatedHouses(map)) {

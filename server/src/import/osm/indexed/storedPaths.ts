@@ -10,6 +10,7 @@ import {
 
 import {Numbering} from '../../Numbering';
 import type {OsmExtract, Tags} from '../extract';
+import {known} from '../places/placeFacts';
 import {packLines} from './packLines';
 import {IndexedMap} from './IndexedMap';
 
@@ -26,18 +27,21 @@ export interface StoredPaths extends PackedLines {
 export function storePaths(map: IndexedMap): StoredPaths {
   const elements = [...new Set([...map.openPaths, ...map.barriers])];
   const tagSets = new Numbering<string>();
-  const tagIndices = elements.flatMap(({nodeLists, tags}) => {
-    const {highway, barrier, name} = tags;
-    const index = tagSets.indexOf(JSON.stringify({highway, barrier, name}));
-    return nodeLists.map(() => index);
-  });
+  const tags: Tags[] = [];
+  const tagIndices: number[] = [];
+  for (const element of elements) {
+    const {highway, barrier, name} = element.tags;
+    const index = tagSets.indexOf(`${highway}\0${barrier}\0${name}`);
+    tags[index] ??= known({highway, barrier, name});
+    element.nodeLists.forEach(() => tagIndices.push(index));
+  }
   return {
     ...packLines(
       map,
       elements.flatMap(({nodeLists}) => nodeLists),
     ),
     tagIndices: Uint32Array.from(tagIndices),
-    tags: tagSets.values.map(json => JSON.parse(json)),
+    tags,
   };
 }
 
