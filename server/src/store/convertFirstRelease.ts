@@ -3,8 +3,14 @@
 import {buffer} from 'node:stream/consumers';
 import {deserialize} from 'node:v8';
 
-import {type LatLng, localPlane} from '@navmap/core';
-import {type CityRecords, DamagedPackError} from '@navmap/engine';
+import {type LatLng, localPlane, type LocalPlane} from '@navmap/core';
+import {
+  between,
+  type CityRecords,
+  DamagedPackError,
+  towards,
+  type XY,
+} from '@navmap/engine';
 
 import {buildNetwork} from '../import/network/buildNetwork';
 import type {OsmCity} from '../import/osm/buildOsmCity';
@@ -17,7 +23,7 @@ import type {CityMap} from './parts';
 export const FIRST_FORMAT = 1;
 
 export const NEEDS_FRESH_IMPORT = {
-  map: 'The map was converted from navmap 0.1.0, which kept no map file. Import the map again for what that release did not store: houses, streets, stops and road crossings; the floors, hours, phone numbers and other names of places; kinds of door; indoor halls, kerb heights, the facts of each side of a street, timed gates and the rarer barriers.',
+  map: 'The map was converted from navmap 0.1.0, which kept no map file. Import the map again for what that release did not store: houses, streets, stops and road crossings; the floors, hours, phone numbers and other names of places; kinds of door; indoor halls, kerb heights, the facts of each side of a street, timed gates and the rarer barriers. If you chose its name, give --name once more.',
   timetable:
     'The timetable was converted from navmap 0.1.0, which kept no GTFS file. Import it again for which stops and buses take a wheelchair, which must be booked or hailed, and spoken stop names.',
 };
@@ -71,8 +77,17 @@ type OldShapes = Columns<
 >;
 
 /** Edge e is arc 2e forwards and arc 2e + 1 backwards. Positions are metres from `origin`. */
-// prettier-ignore
-interface OldNetwork extends Columns<'vertexPoint' | 'firstArc' | 'arcs' | 'arcTail' | 'edgeWay' | 'edgeLengthM' | 'firstShape' | 'shapeX' | 'shapeY'> {
+interface OldNetwork extends Columns<
+  | 'vertexPoint'
+  | 'firstArc'
+  | 'arcs'
+  | 'arcTail'
+  | 'edgeWay'
+  | 'edgeLengthM'
+  | 'firstShape'
+  | 'shapeX'
+  | 'shapeY'
+> {
   origin: LatLng;
   ways: OldWay[];
   points: OldPoint[];
@@ -80,31 +95,51 @@ interface OldNetwork extends Columns<'vertexPoint' | 'firstArc' | 'arcs' | 'arcT
   tramTracks: OldShapes;
 }
 
-// prettier-ignore
 const WAY_KINDS = {
-  path: {}, road: {}, square: {highway: 'pedestrian'}, platform: {highway: 'platform'}, lift: {highway: 'elevator'},
-  sidewalk: {footway: 'sidewalk'}, crossing: {footway: 'crossing'}, travelator: {conveying: 'yes'},
-  stairs: {highway: 'steps'}, escalator: {highway: 'steps', conveying: 'yes'},
+  path: {},
+  road: {},
+  square: {highway: 'pedestrian'},
+  platform: {highway: 'platform'},
+  lift: {highway: 'elevator'},
+  sidewalk: {footway: 'sidewalk'},
+  crossing: {footway: 'crossing'},
+  travelator: {conveying: 'yes'},
+  stairs: {highway: 'steps'},
+  escalator: {highway: 'steps', conveying: 'yes'},
 };
-// prettier-ignore
 const BY_TRAFFIC = [
-  {highway: 'footway'}, {highway: 'cycleway', foot: 'yes'}, {highway: 'service', service: 'driveway'},
-  {highway: 'service'}, {highway: 'residential'}, {highway: 'secondary'},
+  {highway: 'footway'},
+  {highway: 'cycleway', foot: 'yes'},
+  {highway: 'service', service: 'driveway'},
+  {highway: 'service'},
+  {highway: 'residential'},
+  {highway: 'secondary'},
 ];
 const STREET_TRAFFIC = 4;
-// prettier-ignore
-const SURFACES = {firm: {}, cobbles: {surface: 'sett'}, rough: {smoothness: 'bad'}, soft: {surface: 'unpaved'}};
-const KERBS = {low: 'lowered', unknown: 'yes', raised: 'raised'};
-// prettier-ignore
-const CROSSINGS = {
-  sound: {crossing: 'traffic_signals', 'traffic_signals:sound': 'yes'}, signals: {crossing: 'traffic_signals'},
-  zebra: {crossing: 'zebra'}, marked: {crossing: 'marked'}, unmarked: {crossing: 'unmarked'}, unknown: {crossing: 'yes'},
+const SURFACES = {
+  firm: {},
+  cobbles: {surface: 'sett'},
+  rough: {smoothness: 'bad'},
+  soft: {surface: 'unpaved'},
 };
-// prettier-ignore
+const KERBS = {low: 'lowered', unknown: 'yes', raised: 'raised'};
+const CROSSINGS = {
+  sound: {crossing: 'traffic_signals', 'traffic_signals:sound': 'yes'},
+  signals: {crossing: 'traffic_signals'},
+  zebra: {crossing: 'zebra'},
+  marked: {crossing: 'marked'},
+  unmarked: {crossing: 'unmarked'},
+  unknown: {crossing: 'yes'},
+};
 const BARRIERS = {
-  step: {barrier: 'step'}, stile: {barrier: 'stile'}, turnstile: {barrier: 'turnstile'}, gate: {barrier: 'gate'},
-  'kissing gate': {barrier: 'kissing_gate'}, chicane: {barrier: 'cycle_barrier'},
-  'revolving door': {entrance: 'yes', door: 'revolving'}, door: {entrance: 'yes'},
+  step: {barrier: 'step'},
+  stile: {barrier: 'stile'},
+  turnstile: {barrier: 'turnstile'},
+  gate: {barrier: 'gate'},
+  'kissing gate': {barrier: 'kissing_gate'},
+  chicane: {barrier: 'cycle_barrier'},
+  'revolving door': {entrance: 'yes', door: 'revolving'},
+  door: {entrance: 'yes'},
 };
 
 const passageTags = (old: OldPassage): Tags => ({
@@ -160,13 +195,13 @@ class Drawing {
   private readonly tags = new Map<number, Tags>();
   private lastId = 0;
 
-  constructor(private readonly plane: ReturnType<typeof localPlane>) {}
+  constructor(private readonly plane: LocalPlane) {}
 
   private idOf(type: string, record?: OldPassage['record']) {
     return record?.id[0] === type ? Number(record.id.slice(1)) : --this.lastId;
   }
 
-  node(x: number, y: number, point?: OldPoint): number {
+  node({x, y}: XY, point?: OldPoint): number {
     const tags = point ? pointTags(point) : {};
     if (Object.keys(tags).length > 0) {
       this.tags.set(this.ids.length, tags);
@@ -196,133 +231,171 @@ class Drawing {
 const LONGEST_LANDING_M = 40;
 const APART_M = 1;
 
-function drawPaths(drawing: Drawing, old: OldNetwork) {
-  const {arcTail, firstShape, shapeX, shapeY} = old;
-  const wayOf = (arc: number) => old.ways[old.edgeWay[arc >> 1]];
-  const pointOf = (vertex: number) => old.points[old.vertexPoint[vertex]];
-  const arcsOf = (vertex: number) => [
-    ...old.arcs.subarray(old.firstArc[vertex], old.firstArc[vertex + 1]),
-  ];
+/** One direction of an old edge. */
+class Arc {
+  readonly edge: number;
+  readonly isForwards: boolean;
+  readonly from: number;
+  readonly to: number;
+  readonly way: OldWay;
 
-  /** Whether the door's own short outdoor path leads to stairs and to nothing else. */
-  function isOnLanding(door: number) {
-    const edges = new Set<number>();
-    const vertices = new Set([door]);
-    let [lengthM, meetsStairs] = [0, false];
-    for (const vertex of vertices) {
-      for (const arc of arcsOf(vertex)) {
-        const {kind, indoor} = wayOf(arc);
-        const isOther = vertex === door && (indoor || kind === 'square');
-        if (kind === 'stairs' || kind === 'escalator') {
-          meetsStairs ||= !isOther;
-        } else if (!isOther && !edges.has(arc >> 1)) {
-          edges.add(arc >> 1);
-          vertices.add(arcTail[arc ^ 1]);
-          lengthM += old.edgeLengthM[arc >> 1];
-        }
-      }
-      if (lengthM > LONGEST_LANDING_M) {
-        return false;
-      }
-    }
-    return meetsStairs;
+  constructor(
+    private readonly old: OldNetwork,
+    number: number,
+  ) {
+    this.edge = Math.floor(number / 2);
+    this.isForwards = number % 2 === 0;
+    this.from = old.arcTail[number];
+    this.to = old.arcTail[this.isForwards ? number + 1 : number - 1];
+    this.way = old.ways[old.edgeWay[this.edge]];
   }
 
-  /** That release joined a square to every node of its outline, whatever height the node was at. */
-  function isApart({kind, floors}: OldWay, vertex: number) {
-    const point = pointOf(vertex);
-    const isOnOtherFloor =
-      floors.length === 1 &&
-      point.floors.length > 0 &&
-      !point.floors.includes(floors[0]);
-    return (
-      kind === 'square' &&
-      !point.lift &&
-      (isOnOtherFloor || (point.barrier === 'door' && isOnLanding(vertex)))
+  get shape(): XY[] {
+    const {firstShape, shapeX, shapeY} = this.old;
+    const points: XY[] = [];
+    for (let at = firstShape[this.edge]; at < firstShape[this.edge + 1]; at++) {
+      points.push({x: shapeX[at], y: shapeY[at]});
+    }
+    return this.isForwards ? points : points.reverse();
+  }
+}
+
+const pointAt = (old: OldNetwork, vertex: number) =>
+  old.points[old.vertexPoint[vertex]];
+
+const arcsFrom = (old: OldNetwork, vertex: number) =>
+  Array.from(
+    old.arcs.subarray(old.firstArc[vertex], old.firstArc[vertex + 1]),
+    number => new Arc(old, number),
+  );
+
+/** Whether the door's own short outdoor path leads to stairs and to nothing else. */
+function isOnLanding(old: OldNetwork, door: number) {
+  const edges = new Set<number>();
+  const vertices = new Set([door]);
+  let lengthM = 0;
+  let meetsStairs = false;
+  for (const vertex of vertices) {
+    const arcs = arcsFrom(old, vertex).filter(
+      ({way}) => vertex !== door || !(way.indoor || way.kind === 'square'),
+    );
+    for (const {way, edge, to} of arcs) {
+      if (way.kind === 'stairs' || way.kind === 'escalator') {
+        meetsStairs = true;
+      } else if (!edges.has(edge)) {
+        edges.add(edge);
+        vertices.add(to);
+        lengthM += old.edgeLengthM[edge];
+      }
+    }
+    if (lengthM > LONGEST_LANDING_M) {
+      return false;
+    }
+  }
+  return meetsStairs;
+}
+
+/** That release joined a square to every node of its outline, whatever height the node was at. */
+function startsAtOtherHeight(old: OldNetwork, {way, from}: Arc) {
+  const {floors, lift, barrier} = pointAt(old, from);
+  if (way.kind !== 'square' || lift) {
+    return false;
+  }
+  const isOnOtherFloor =
+    way.floors.length === 1 &&
+    floors.length > 0 &&
+    !floors.includes(way.floors[0]);
+  return isOnOtherFloor || (barrier === 'door' && isOnLanding(old, from));
+}
+
+/** Marks where a path crosses a street that it shares no node with. The builder finds these again by itself. */
+const isOverStreet = (old: OldNetwork, vertex: number) =>
+  pointAt(old, vertex).traffic >= STREET_TRAFFIC &&
+  arcsFrom(old, vertex).every(({way}) => way.traffic < STREET_TRAFFIC);
+
+function drawPaths(drawing: Drawing, old: OldNetwork) {
+  const nodes = new Map<number, number>();
+  const squareCorners = new Map<number, number>();
+
+  function nodeAtStartOf(arc: Arc) {
+    const isApart = startsAtOtherHeight(old, arc);
+    const drawn = isApart ? squareCorners : nodes;
+    if (!drawn.has(arc.from)) {
+      const [start, next] = arc.shape;
+      // A door is found by its position, so the square's corner is moved off it.
+      const node = isApart
+        ? drawing.node(towards(start, between(start, next, 0.5), APART_M))
+        : drawing.node(start, pointAt(old, arc.from));
+      drawn.set(arc.from, node);
+    }
+    return drawn.get(arc.from)!;
+  }
+
+  /** Up to the next real vertex. */
+  function nodesAfterStartOf(arc: Arc): number[] {
+    const bends = arc.shape.slice(1, -1).map(bend => drawing.node(bend));
+    const onward =
+      isOverStreet(old, arc.to) &&
+      arcsFrom(old, arc.to).find(({isForwards}) => isForwards);
+    return bends.concat(
+      onward
+        ? nodesAfterStartOf(onward)
+        : nodeAtStartOf(new Arc(old, 2 * arc.edge + 1)),
     );
   }
 
-  const nodes = new Map<number, number>();
-  function endOf(arc: number) {
-    const vertex = arcTail[arc];
-    const isJoined = !isApart(wayOf(arc), vertex);
-    const key = isJoined ? vertex : ~vertex;
-    if (!nodes.has(key)) {
-      const at =
-        arc & 1 ? firstShape[(arc >> 1) + 1] - 1 : firstShape[arc >> 1];
-      const next = arc & 1 ? at - 1 : at + 1;
-      const [east, north] = [
-        shapeX[next] - shapeX[at],
-        shapeY[next] - shapeY[at],
-      ];
-      // A door is found by its position, so the square's corner is moved off it.
-      const share = isJoined
-        ? 0
-        : Math.min(0.5, APART_M / Math.hypot(east, north));
-      const [x, y] = [shapeX[at] + share * east, shapeY[at] + share * north];
-      nodes.set(
-        key,
-        drawing.node(x, y, isJoined ? pointOf(vertex) : undefined),
-      );
+  const tags = new Map(old.ways.map(way => [way, wayTags(way)]));
+  for (const edge of old.edgeWay.keys()) {
+    const arc = new Arc(old, 2 * edge);
+    if (!isOverStreet(old, arc.from)) {
+      const line = [nodeAtStartOf(arc), ...nodesAfterStartOf(arc)];
+      drawing.way(line, tags.get(arc.way)!, arc.way.record);
     }
-    return nodes.get(key)!;
   }
+}
 
-  /** Marks where a path crosses a street that it shares no node with. The builder finds these again by itself. */
-  const isOverStreet = (vertex: number) =>
-    pointOf(vertex).traffic >= STREET_TRAFFIC &&
-    arcsOf(vertex).every(arc => wayOf(arc).traffic < STREET_TRAFFIC);
+const isSame = (a: XY, b: XY) => a.x === b.x && a.y === b.y;
+const isRing = (line: XY[]) => isSame(line[0], line.at(-1)!);
 
-  const tags = old.ways.map(wayTags);
-  old.edgeWay.forEach((way, first) => {
-    if (isOverStreet(arcTail[2 * first])) {
-      return;
+/** A shape was stored as loose sides, each the x and y of both its ends. */
+function linesOf({firstSide, sides}: OldShapes, shape: number) {
+  const lines: XY[][] = [];
+  for (let side = firstSide[shape]; side < firstSide[shape + 1]; side++) {
+    const start = {x: sides[4 * side], y: sides[4 * side + 1]};
+    const end = {x: sides[4 * side + 2], y: sides[4 * side + 3]};
+    const line = lines.at(-1);
+    if (line && !isRing(line) && isSame(line.at(-1)!, start)) {
+      line.push(end);
+    } else {
+      lines.push([start, end]);
     }
-    const line = [endOf(2 * first)];
-    for (let edge = first; ;) {
-      for (let at = firstShape[edge] + 1; at < firstShape[edge + 1] - 1; at++) {
-        line.push(drawing.node(shapeX[at], shapeY[at]));
-      }
-      const head = arcTail[2 * edge + 1];
-      if (!isOverStreet(head)) {
-        line.push(endOf(2 * edge + 1));
-        break;
-      }
-      edge = arcsOf(head).find(arc => arc % 2 === 0)! / 2;
-    }
-    drawing.way(line, tags[way], old.ways[way].record);
-  });
+  }
+  return lines;
+}
+
+/** A tunnel's floors ran down without end, and a bridge's up. */
+function heightTags(lowest: number, highest: number): Tags {
+  if (!Number.isFinite(lowest + highest)) {
+    return lowest < 0 ? {tunnel: 'yes'} : {bridge: 'yes'};
+  }
+  return lowest || highest ? {level: `${lowest};${highest}`} : {};
 }
 
 function drawShapes(drawing: Drawing, shapes: OldShapes, tags: Tags) {
-  const {firstSide, sides, lowestFloor, highestFloor} = shapes;
   shapes.isBuilding.forEach((isBuilding, shape) => {
-    const lines: number[][] = [];
-    let start = -1;
-    const isSame = (a: number, b: number) =>
-      sides[a] === sides[b] && sides[a + 1] === sides[b + 1];
-    for (
-      let at = 4 * firstSide[shape];
-      at < 4 * firstSide[shape + 1];
-      at += 4
-    ) {
-      if (start < 0 || !isSame(at, at - 2)) {
-        start = at;
-        lines.push([drawing.node(sides[at], sides[at + 1])]);
-      }
-      const line = lines.at(-1)!;
-      const closes = isSame(at + 2, start);
-      line.push(closes ? line[0] : drawing.node(sides[at + 2], sides[at + 3]));
-      start = closes ? -1 : start;
-    }
-    const [low, high] = [lowestFloor[shape], highestFloor[shape]];
+    const lines = linesOf(shapes, shape).map(line => {
+      const nodes = line.slice(0, -1).map(corner => drawing.node(corner));
+      return [...nodes, isRing(line) ? nodes[0] : drawing.node(line.at(-1)!)];
+    });
     if (isBuilding) {
-      return drawing.building(lines);
+      drawing.building(lines);
+    } else {
+      const height = heightTags(
+        shapes.lowestFloor[shape],
+        shapes.highestFloor[shape],
+      );
+      lines.forEach(line => drawing.way(line, {...tags, ...height}));
     }
-    const height: Tags = Number.isFinite(low + high)
-      ? {...((low || high) && {level: `${low};${high}`})}
-      : {[low < 0 ? 'tunnel' : 'bridge']: 'yes'};
-    lines.forEach(line => drawing.way(line, {...tags, ...height}));
   });
 }
 
@@ -331,17 +404,16 @@ type OldMap = Omit<OsmCity, 'paths'> & {
   network: OldNetwork;
 };
 
-/** What notes said in words is now in fields. */
+const FLOOR_SENTENCE = /(?<=^|\. )(Ground floor|Floor (minus )?\d+)\./;
+
+/** What a note said in words is now in fields. */
+const reworded = (note: string, floor: number | null) =>
+  (floor === null ? note : note.replace(FLOOR_SENTENCE, ''))
+    .replace('The place itself is marked not accessible.', '')
+    .replace(/ +/g, ' ')
+    .trim();
+
 function convertRecords(old: CityRecords): CityRecords {
-  const reworded = (note: string, floor: number | null) =>
-    note
-      .replace(
-        floor === null ? '' : /(?<=^|\. )(Ground floor|Floor (minus )?\d+)\./,
-        '',
-      )
-      .replace('The place itself is marked not accessible.', '')
-      .replace(/ +/g, ' ')
-      .trim();
   const floors = new Map([
     ...old.entrances
       .filter(({approximate}) => approximate)

@@ -1,4 +1,4 @@
-import {existsSync, writeFileSync} from 'node:fs';
+import {chmodSync, existsSync, statSync, writeFileSync} from 'node:fs';
 import {setTimeout as sleep} from 'node:timers/promises';
 
 import {
@@ -23,6 +23,14 @@ const LOCK_RETRY_MS = 2;
 /** A file that only its owner can read. SQLite gives the files beside it the same mode. */
 export const createPrivateFile = (file: string) =>
   writeFileSync(file, '', {flag: 'a', mode: 0o600});
+
+/** Release 0.1.0 left its files open to every user. What their owner has granted to a group stays. */
+function closeToOthers(file: string) {
+  const stats = statSync(file, {throwIfNoEntry: false});
+  if (stats && stats.uid === process.getuid?.() && stats.mode & 0o007) {
+    chmodSync(file, stats.mode & 0o770);
+  }
+}
 
 /** One connection, which callers take in turn. libsql waits for locks and for the disk on another thread. */
 class LibsqlDriver implements Driver, DatabaseConnection {
@@ -130,6 +138,7 @@ export function sqliteDialect(file: string): Dialect {
   if (!existsSync(file)) {
     createPrivateFile(file);
   }
+  [file, `${file}-wal`].forEach(closeToOthers);
   return {
     createDriver: () => new LibsqlDriver(file),
     createAdapter: () => new TransactionalAdapter(),

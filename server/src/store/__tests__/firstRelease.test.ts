@@ -1,5 +1,5 @@
 // firstRelease/write.mjs says how these databases were made.
-import {readFileSync, writeFileSync} from 'node:fs';
+import {chmodSync, readFileSync, statSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {gunzipSync} from 'node:zlib';
 
@@ -184,6 +184,14 @@ test('what the first release left of a deleted account is wiped', async () => {
   expect(isReadable()).toBe(true);
   await open(location);
   expect(isReadable()).toBe(false);
+});
+
+test("the first release's file is closed to other users", async () => {
+  const location = await restore('SQLite');
+  const file = sqliteFile(location.dataDir);
+  chmodSync(file, 0o644);
+  await open(location);
+  expect(statSync(file).mode & 0o777).toBe(0o640);
 });
 
 test('a converted map takes no wheelchair to a door that only stairs reach', async () => {
