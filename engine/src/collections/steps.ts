@@ -13,7 +13,7 @@ export function atOnce<T>(steps: Steps<T>): T {
 }
 
 export function* forEachInSteps<T>(
-  items: readonly T[],
+  items: ArrayLike<T>,
   visit: (item: T, at: number) => void,
 ): Steps<void> {
   for (let at = 0; at < items.length; at++) {

@@ -8,7 +8,7 @@ import {
   type Place,
 } from '@navmap/core';
 
-import {groupBy} from '../collections/groupBy';
+import {addTo, forEachInSteps, type Steps} from '../collections/steps';
 import {PointIndex} from '../geometry/PointIndex';
 import type {CityRecords} from '../pack/records';
 
@@ -33,34 +33,57 @@ const doorOf = (place: Place, entrance: Entrance): Target => ({
   reachesFacility: false,
 });
 
+const isAccessibleWayIn = ({access}: Entrance, place: Place) =>
+  (access === 'yes' || (access === 'unknown' && place.access === 'yes')) &&
+  !place.standalone &&
+  place.access !== 'no';
+
 /** The city's doors and facilities, each with its place. */
 export class Destinations {
-  private readonly places = new Map<string, Place>();
-  private readonly facilities = new Map<string, Facility>();
-  private readonly ownerOf = new Map<string, string>();
-  private readonly byPlace: Map<string, Entrance[]>;
-  private readonly doors: PointIndex<Entrance>;
-  private readonly accessibleDoors: PointIndex<Entrance>;
+  private readonly facilities: Map<string, Facility>;
   private readonly facilityIndex: PointIndex<Facility>;
 
-  constructor({places, entrances, facilities}: CityRecords) {
-    places.forEach(place => this.places.set(place.id, place));
-    facilities.forEach(facility => this.facilities.set(facility.id, facility));
-    const doors = entrances.filter(({placeId}) => this.places.has(placeId));
-    doors
-      .toReversed()
-      .forEach(({id, placeId}) => this.ownerOf.set(id, placeId));
-    this.byPlace = groupBy(doors, ({placeId}) => placeId);
-    this.doors = new PointIndex(doors);
-    this.accessibleDoors = new PointIndex(
-      doors.filter(({access, placeId}) => {
-        const place = this.places.get(placeId)!;
-        const isAccessible =
-          access === 'yes' || (access === 'unknown' && place.access === 'yes');
-        return isAccessible && !place.standalone && place.access !== 'no';
-      }),
-    );
+  private constructor(
+    private readonly places: Map<string, Place>,
+    private readonly ownerOf: Map<string, string>,
+    private readonly byPlace: Map<string, Entrance[]>,
+    private readonly doors: PointIndex<Entrance>,
+    private readonly accessibleDoors: PointIndex<Entrance>,
+    facilities: Facility[],
+  ) {
+    this.facilities = new Map(facilities.map(one => [one.id, one]));
     this.facilityIndex = new PointIndex(facilities);
+  }
+
+  static *of(records: CityRecords): Steps<Destinations> {
+    const places = new Map<string, Place>();
+    yield* forEachInSteps(records.places, place => places.set(place.id, place));
+    const ownerOf = new Map<string, string>();
+    const byPlace = new Map<string, Entrance[]>();
+    const doors: Entrance[] = [];
+    const accessibleDoors: Entrance[] = [];
+    yield* forEachInSteps(records.entrances, door => {
+      const place = places.get(door.placeId);
+      if (place) {
+        doors.push(door);
+        addTo(byPlace, place.id, door);
+        if (!ownerOf.has(door.id)) {
+          ownerOf.set(door.id, place.id);
+        }
+        if (isAccessibleWayIn(door, place)) {
+          accessibleDoors.push(door);
+        }
+      }
+    });
+    yield;
+    return new Destinations(
+      places,
+      ownerOf,
+      byPlace,
+      new PointIndex(doors),
+      new PointIndex(accessibleDoors),
+      records.facilities,
+    );
   }
 
   /** The most usable first. */

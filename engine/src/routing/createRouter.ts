@@ -33,9 +33,9 @@ export function* openRouter(
     now = Date.now,
   }: RouterOptions = {},
 ): Steps<Router> {
-  const destinations = new Destinations(records);
+  const destinations = yield* Destinations.of(records);
   yield;
-  const graph = corrected(imported, mapped, records);
+  const graph = yield* corrected(imported, mapped, records);
   yield;
   const network = yield* indexNetwork(graph);
   yield;

@@ -35,9 +35,10 @@ function byMail(url: string, mailFrom?: string): SendCode {
   const {username, hostname} = new URL(url);
   const user = decodeURIComponent(username);
   const from = mailFrom ?? (user.includes('@') ? user : `navmap@${hostname}`);
+  // Loaded only where mail is set up, and now, as at the first sign-in it would hold up routes.
+  const loading = import('nodemailer');
   return async (address, code) => {
-    // Loaded at the first use, as it would slow every start.
-    const {createTransport} = await import('nodemailer');
+    const {createTransport} = await loading;
     await createTransport(mailOptions(url)).sendMail({
       from,
       to: {name: '', address},

@@ -1,5 +1,6 @@
 import {localPlane, type Access, type Facility} from '@navmap/core';
 
+import {forEachInSteps, type Steps} from '../../collections/steps';
 import {metresBetween} from '../../geometry/plane';
 import type {Passage} from '../../pack/facts';
 import {wayOf, type Network} from '../../pack/network';
@@ -8,14 +9,19 @@ import type {CityRecords} from '../../pack/records';
 /** One lift may be drawn as several elements, with one record between them. */
 const SAME_LIFT_M = 4;
 
+/** Most doors are guessed, and are no part of the network. */
+const IS_MAPPED = /^[nw]-?\d+$/;
+
 const isPassage = ({type}: Facility) => type === 'lift' || type === 'ramp';
 
 /** The access of each door, lift and ramp. A shared door's is its owner's, and a place's own tag says nothing of a node. */
-function accessById({entrances, facilities}: CityRecords) {
+function* accessById({entrances, facilities}: CityRecords) {
   const access = new Map<string, Access>();
-  for (const door of entrances.toReversed()) {
-    access.set(door.id, door.fromPlace ? 'unknown' : door.access);
-  }
+  yield* forEachInSteps(entrances, door => {
+    if (IS_MAPPED.test(door.id) && !access.has(door.id)) {
+      access.set(door.id, door.fromPlace ? 'unknown' : door.access);
+    }
+  });
   for (const passage of facilities.filter(isPassage)) {
     access.set(passage.id, passage.access);
   }
@@ -23,12 +29,13 @@ function accessById({entrances, facilities}: CityRecords) {
 }
 
 /** The network as the team's `records` have it, where they differ from those that were `mapped`. */
-export function corrected(
+export function* corrected(
   network: Network,
   mapped: CityRecords,
   records: CityRecords,
-): Network {
-  const [before, now] = [accessById(mapped), accessById(records)];
+): Steps<Network> {
+  const before = yield* accessById(mapped);
+  const now = yield* accessById(records);
   const changeOf = (id: string): Partial<Passage> | null => {
     const access = now.get(id);
     return access !== undefined &&
@@ -44,6 +51,7 @@ export function corrected(
         .map(id => [Number(id.slice(1)), changeOf(id)]),
     );
   const [ofNodes, ofWays] = [byOsmId('n'), byOsmId('w')];
+  yield;
   const plane = localPlane(network.origin);
   const lifts = mapped.facilities
     .filter(({type}) => type === 'lift')
@@ -72,6 +80,11 @@ export function corrected(
   const nodes = [...network.nodes];
   const {doors} = network;
   const facts = [...doors.facts];
+  const edgeWay = network.edgeWay.slice();
+  yield* forEachInSteps(edgeWay, (way, edge) => {
+    const change = changeOfEdge(edge);
+    edgeWay[edge] = change ? ways.push({...ways[way], ...change}) - 1 : way;
+  });
   return {
     ...network,
     ways,
@@ -84,10 +97,7 @@ export function corrected(
         return change ? facts.push({...facts[own], ...change}) - 1 : own;
       }),
     },
-    edgeWay: network.edgeWay.map((way, edge) => {
-      const change = changeOfEdge(edge);
-      return change ? ways.push({...ways[way], ...change}) - 1 : way;
-    }),
+    edgeWay,
     vertexNode: network.vertexNode.map((node, vertex) => {
       const change =
         nodes[node].barrier && ofNodes.get(network.vertexOsmId[vertex]);

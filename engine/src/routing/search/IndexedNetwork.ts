@@ -112,14 +112,18 @@ export function* indexNetwork(graph: Network): Steps<IndexedNetwork> {
   yield;
   const obstacles = new ObstacleMap(graph.obstacles);
   yield;
+  const {firstArc, arcs} = adjacency(graph);
+  const pieceOf = joinedBy(graph, () => true);
+  yield;
   return {
     graph,
     plane: localPlane(graph.origin),
-    ...adjacency(graph),
+    firstArc,
+    arcs,
     roadArms: countRoadArms(graph),
     shapeLine,
     shapes,
-    pieceOf: joinedBy(graph, () => true),
+    pieceOf,
     doors: new BoxIndex(mappedDoors(graph), ({x, y}) => [x, y, x, y]),
     obstacles,
     tramTracks: new ObstacleMap(graph.tramTracks),

@@ -1,11 +1,11 @@
 // The shape of a customisable contraction hierarchy. It depends on no rule, so both profiles share it.
 
 import type {Graph} from '../../pack/network';
-import type {Steps} from '../../collections/steps';
+import {forEachInSteps, type Steps} from '../../collections/steps';
 
 /** The work of removing a vertex grows with the square of its neighbours. What has more than this stays, as the core. */
 const MOST_NEIGHBOURS = 64;
-const LINKS_PER_STEP = 200_000;
+const LINKS_PER_STEP = 50_000;
 
 /**
  * Vertices are removed one by one, and the neighbours of each are linked to one another. A vertex's rank is its turn.
@@ -20,9 +20,10 @@ export interface Hierarchy {
   linkTo: Uint32Array;
 }
 
-function neighboursOf({vertexNode, arcTail}: Graph): number[][] {
-  const neighbours = Array.from(vertexNode, (): number[] => []);
-  arcTail.forEach((tail, arc) => {
+function* neighboursOf({vertexNode, arcTail}: Graph): Steps<number[][]> {
+  const neighbours: number[][] = [];
+  yield* forEachInSteps(vertexNode, () => neighbours.push([]));
+  yield* forEachInSteps(arcTail, (tail, arc) => {
     const head = arcTail[arc ^ 1];
     if (head !== tail && !neighbours[tail].includes(head)) {
       neighbours[tail].push(head);
@@ -79,7 +80,7 @@ function* removeInTurn(neighbours: number[][]): Steps<number[]> {
 }
 
 export function* buildHierarchy(graph: Graph): Steps<Hierarchy> {
-  const neighbours = neighboursOf(graph);
+  const neighbours = yield* neighboursOf(graph);
   yield;
   const order = yield* removeInTurn(neighbours);
   const core = order.length;

@@ -99,9 +99,11 @@ export function* findRegions(
       ofArc[edge * 2] + ofArc[edge * 2 + 1] < Infinity &&
       !(concerns[edge] & mayClose),
   );
+  yield;
   const isInNetwork = inLongSets(graph, cellOf).map(
     (isLong, vertex) => isLong & isPublic[vertex],
   );
+  yield;
   return {
     pocketOf,
     cellOf,
