@@ -3,7 +3,6 @@ import type {Choices} from '../store/parts';
 import {readFiles} from '../updates/readFiles';
 import {progressPrinter} from './progress';
 import {runJob} from './workers';
-import {withDatabase} from './withDatabase';
 
 export async function importCommand(
   files: string[],

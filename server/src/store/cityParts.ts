@@ -13,6 +13,7 @@ import {blocksOf} from './readyPacks';
 /** SQLite has one write lock, so a transaction is short, and a server that wants the lock gets a gap after it. */
 const CHUNKS_PER_WRITE = 8;
 const GAP_BETWEEN_WRITES_MS = 3;
+const CHUNKS_PER_READ = 4;
 /** By then, a part that no city uses was left by an import that was killed. */
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
 
@@ -73,10 +74,10 @@ export async function formatOf(database: Database, id: string) {
   return part.format;
 }
 
-/** One at a time, so that requests are answered between them. */
+/** A few at a time, so that requests are answered between them. */
 export async function* chunksOf(database: Database, id: string) {
   for (let last = -1; ;) {
-    const chunk = await database
+    const chunks = await database
       .read(db =>
         db
           .selectFrom('city_chunks')
@@ -84,22 +85,22 @@ export async function* chunksOf(database: Database, id: string) {
           .where('part_id', '=', id)
           .where('position', '>', last)
           .orderBy('position')
-          .limit(1)
-          .executeTakeFirst(),
+          .limit(CHUNKS_PER_READ)
+          .execute(),
       )
       .catch(error => {
         throw error instanceof DatabaseDownError && error.isDamaged
           ? new DamagedPackError('the database cannot read it')
           : error;
       });
-    if (!chunk) {
+    if (chunks.length === 0) {
       return;
     }
-    last = chunk.position;
-    // libsql gives an ArrayBuffer, and pg a Buffer.
-    yield ArrayBuffer.isView(chunk.content)
-      ? chunk.content
-      : new Uint8Array(chunk.content);
+    for (const {position, content} of chunks) {
+      last = position;
+      // libsql gives an ArrayBuffer, and pg a Buffer.
+      yield ArrayBuffer.isView(content) ? content : new Uint8Array(content);
+    }
   }
 }
 

@@ -10,7 +10,9 @@ import {type OnProgress, type Task, TASKS} from './jobs';
 export type Report =
   {progress: Parameters<OnProgress>} | {block: Uint8Array} | {refusal: string};
 
-const tell = promisify<Report>(process.send!.bind(process));
+const tell = promisify<Report, void>((report, done) =>
+  process.send!(report, done),
+);
 const [{task, input}] = await once(process, 'message');
 
 try {

@@ -10,7 +10,6 @@ import {
 
 import {Numbering} from '../../Numbering';
 import type {OsmExtract, Tags} from '../extract';
-import {known} from '../places/placeFacts';
 import {packLines} from './packLines';
 import {IndexedMap} from './IndexedMap';
 
@@ -32,7 +31,11 @@ export function storePaths(map: IndexedMap): StoredPaths {
   for (const element of elements) {
     const {highway, barrier, name} = element.tags;
     const index = tagSets.indexOf(`${highway}\0${barrier}\0${name}`);
-    tags[index] ??= known({highway, barrier, name});
+    tags[index] ??= {
+      ...(highway && {highway}),
+      ...(barrier && {barrier}),
+      ...(name && {name}),
+    };
     element.nodeLists.forEach(() => tagIndices.push(index));
   }
   return {
