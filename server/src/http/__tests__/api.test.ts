@@ -199,7 +199,7 @@ describeOnEachDatabase('the API', engine => {
     expect(Object.values(paths).flatMap(Object.keys)).toHaveLength(22);
     expect(
       paths['/places'].get.parameters.map(({name}) => name).sort(),
-    ).toEqual(['category', 'edition', 'lat', 'lng', 'q']);
+    ).toEqual(['access', 'category', 'edition', 'lat', 'lng', 'q']);
     expect(Object.keys(paths['/routes'].post.responses)).toEqual([
       '200',
       '422',
