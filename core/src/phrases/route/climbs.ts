@@ -27,7 +27,11 @@ export function climbWording(
   const level = levelWords(climb);
   const goal = level ?? leadingTo(step.onward);
   if (by === 'lift') {
-    const brief = `Take the lift${upOrDown}${level ? ` ${level}` : ''}`;
+    const {brief} = turnAnd(
+      step,
+      '',
+      `take the lift${upOrDown}${level ? ` ${level}` : ''}`,
+    );
     return {
       instruction: `${brief}, then head ${compassPoint(bearing)} ${leadingTo(step.onward)}`,
       brief,

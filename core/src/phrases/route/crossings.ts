@@ -12,6 +12,7 @@ import {
   briefTurn,
   fullTurn,
   isStraight,
+  joined,
   sideWord,
   type Action,
   type Wording,
@@ -40,7 +41,7 @@ const SHAPE_WORDS: Record<Junction['shape'], string> = {
 };
 
 const roadWords = ({names, road}: RouteCrossing) =>
-  names.join(' and ') || (road ? `the ${road}` : '');
+  joined(' and ', names) || (road ? `the ${road}` : '');
 
 /** Nobody expects a mapped crossing at a driveway or at tracks, so its lack goes unsaid. */
 const kindWords = ({kind, road}: RouteCrossing) =>
@@ -79,13 +80,11 @@ function crossingInstruction(
   const isSideStreet = junction?.shape === 'side_street';
   const road = `${goesOn ? 'the next part of ' : ''}${roadWords(crossing)}`;
   const tracks = rails && RAIL_WORDS[rails];
-  const aside =
-    isSideStreet && names.length > 0 && !toSide ? `, a ${shape},` : '';
+  const manner = `${parts ? ` in ${parts} parts` : ''}${kindWords(crossing)?.at ?? ''}`;
   const how =
-    `${aside}${parts ? ` in ${parts} parts` : ''}${kindWords(crossing)?.at ?? ''}`.replace(
-      ',,',
-      ',',
-    );
+    isSideStreet && names.length > 0 && !toSide
+      ? `, a ${shape}${manner.startsWith(',') ? '' : ','}${manner}`
+      : manner;
   const what = road
     ? `${road}${tracks ? ` and ${tracks}` : ''}`
     : `the ${tracks}`;
@@ -109,15 +108,15 @@ function crossingInstruction(
 /** At the kerb, "Cross" would sound like a signal to go. */
 function cueOpening(step: Action, crossing: RouteCrossing): string {
   const {names, road, rails, toSide, beforeTurn} = crossing;
-  const what = [
-    names.join(' and ') ||
+  const what = joined(', ', [
+    joined(' and ', names) ||
       (road && `a ${road}`) ||
       (rails && RAIL_WORDS[rails]),
     kindWords(crossing)?.cue,
-  ].filter(Boolean);
+  ]);
   const turn =
     toSide || beforeTurn || isStraight(step) ? '' : `${briefTurn(step)}. `;
-  return `${turn}Crossing ${toSide ? `on your ${sideWord(toSide)}` : 'ahead'}: ${what.join(', ')}`;
+  return `${turn}Crossing ${toSide ? `on your ${sideWord(toSide)}` : 'ahead'}: ${what}`;
 }
 
 function crossingKerbWords({kerb, kerbCm}: RouteCrossing) {
@@ -127,7 +126,7 @@ function crossingKerbWords({kerb, kerbCm}: RouteCrossing) {
 }
 
 const listed = (words: (string | false | undefined)[]) =>
-  capitalised(words.filter(Boolean).join(', '));
+  capitalised(joined(', ', words));
 
 /** The street and the kind, then what helps and what to listen for. Where that runs long, the last aids are left over for the instruction. */
 function kerbCue(step: Action, crossing: RouteCrossing, profile: Profile) {
@@ -138,7 +137,7 @@ function kerbCue(step: Action, crossing: RouteCrossing, profile: Profile) {
     isBlind && crossing.vibration && 'vibration',
     isBlind && crossing.tactile && 'tactile paving',
   ].filter(Boolean);
-  const rest = [
+  const rest = joined('. ', [
     listed([
       parts ? `${parts} parts` : crossing.island && 'island',
       parts !== undefined && crossing.island && 'with an island',
@@ -150,17 +149,14 @@ function kerbCue(step: Action, crossing: RouteCrossing, profile: Profile) {
     !isBlind && crossingKerbWords(crossing),
     turnAfterDeg &&
       `Once across, ${briefTurn({turnAngleDeg: turnAfterDeg}).toLowerCase()}`,
-  ];
+  ]);
   const opening = cueOpening(step, crossing);
-  const cue = () => [opening, listed(aids), ...rest].filter(Boolean).join('. ');
+  const cue = () => joined('. ', [opening, listed(aids), rest]);
   const leftOver: typeof aids = [];
   let brief = cue();
-  for (
-    ;
-    aids.length > 0 && speakingTimeMs(brief, 1) > LONGEST_CUE_MS;
-    brief = cue()
-  ) {
+  while (aids.length > 0 && speakingTimeMs(brief, 1) > LONGEST_CUE_MS) {
     leftOver.unshift(aids.pop()!);
+    brief = cue();
   }
   return {brief, leftOver: listed(leftOver)};
 }

@@ -22,6 +22,7 @@ import {
   briefTurn,
   fullTurn,
   isStraight,
+  joined,
   sideWord,
   turnAnd,
   withinBreath,
@@ -40,7 +41,7 @@ const LEAVING_WORDS = {
 };
 
 const sentences = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join('. ');
+  joined('. ', parts);
 
 /** A named one is not gone "across", as many are streets and that would sound like a crossing. */
 const isOpenSquare = ({noun, name}: WayAhead) => noun === 'square' && !name;

@@ -20,6 +20,20 @@ export type Action = Omit<RouteStep, keyof Wording> & {onward: WayAhead};
 export const sideWord = (rightward: number) =>
   rightward < 0 ? 'left' : 'right';
 
+/** Leaves out the parts that are absent. */
+export function joined(
+  separator: string,
+  parts: (string | false | 0 | null | undefined)[],
+): string {
+  let text = '';
+  for (const part of parts) {
+    if (part) {
+      text = text ? text + separator + part : part;
+    }
+  }
+  return text;
+}
+
 export const isStraight = ({turnAngleDeg, shiftM}: Turn) =>
   Math.abs(turnAngleDeg) < STRAIGHT_UNDER_DEG && !shiftM;
 

@@ -18,3 +18,6 @@ export const moveAt = (
 ): Move => ({from: index, turned: index, event, angleDeg, shiftM: 0});
 
 export const isLift = (event?: PathEvent | null) => event?.climb?.by === 'lift';
+
+/** It is dropped where there is something else to say at the same spot. */
+export const isWeak = ({type}: PathEvent) => type === 'sideStreet';

@@ -2,10 +2,12 @@ import {closestFraction, turnDeg} from '@navmap/core';
 
 import {bearingBetween} from '../../geometry/plane';
 import {hypot} from '../../geometry/sightlines';
-import type {Spot, Trace} from './Trace';
+import type {Span, Spot, Trace} from './Trace';
 
 /** A path that keeps this close to a straight line is straight. */
 const WOBBLE_M = 1.5;
+/** A corner this soon after the start, or after a lift, is part of setting off. */
+export const SETTING_OFF_M = 3;
 
 export interface Corner {
   index: number;
@@ -38,16 +40,36 @@ function collect(spots: Spot[], first: number, last: number, kept: number[]) {
   }
 }
 
-export function findCorners({spots, lastMapped}: Trace): Corner[] {
-  const kept = [0];
-  collect(spots, 0, lastMapped, kept);
-  kept.push(lastMapped);
-  const corners: Corner[] = [];
-  let before = bearingBetween(spots[0], spots[kept[1]]);
+function addCorners(
+  spots: Spot[],
+  first: number,
+  last: number,
+  corners: Corner[],
+) {
+  const kept = [first];
+  collect(spots, first, last, kept);
+  kept.push(last);
+  let before = bearingBetween(spots[first], spots[kept[1]]);
   for (let i = 1; i < kept.length - 1; i++) {
     const after = bearingBetween(spots[kept[i]], spots[kept[i + 1]]);
-    corners.push({index: kept[i], angleDeg: turnDeg(before, after)});
+    if (spots[kept[i]].atM - spots[first].atM > SETTING_OFF_M) {
+      corners.push({index: kept[i], angleDeg: turnDeg(before, after)});
+    }
     before = after;
   }
+}
+
+/** A lift ends one walk and begins another, since its doors may face any way. */
+export function findCorners(
+  {spots, lastMapped}: Trace,
+  lifts: Span[],
+): Corner[] {
+  const corners: Corner[] = [];
+  let first = 0;
+  for (const {from, to} of lifts) {
+    addCorners(spots, first, from, corners);
+    first = to;
+  }
+  addCorners(spots, first, lastMapped, corners);
   return corners;
 }

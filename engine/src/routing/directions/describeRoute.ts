@@ -33,7 +33,7 @@ function findEvents(
   crossings: PathCrossing[],
   isBlind: boolean,
 ): PathEvent[] {
-  const events = findStartCautions(trace, isBlind);
+  const events = findStartCautions(trace, crossings, isBlind);
   const climbs = findClimbs(trace);
   for (const event of findCautions(trace, isBlind)) {
     // A lift's key, or a flight's gate, is told with it.
@@ -72,7 +72,7 @@ export function describeRoute(journey: Journey): Route {
 
   const crossings = findCrossings(trace, isBlind);
   const events = findEvents(trace, crossings, isBlind);
-  const moves = withNameChanges(trace, findMoves(trace, events, isBlind));
+  const moves = withNameChanges(trace, findMoves(trace, events));
   const destination = describeDestination(trace);
   const ending = {entrance, placeName: place.name, destination};
   const steps = writeSteps(trace, moves, path, ending);

@@ -42,6 +42,9 @@ function remainderOf(trace: Trace): RouteDestination['remainder'] {
   };
 }
 
+/** A place is often mapped twice, once by a longer name. */
+const isNamesake = (a: string, b: string) => a.includes(b) || b.includes(a);
+
 /** Only where the last stretch shows which way someone at the door faces. */
 function neighboursOf(trace: Trace): (string | undefined)[] {
   const {journey, spots, lastMapped, end} = trace;
@@ -66,7 +69,7 @@ function neighboursOf(trace: Trace): (string | undefined)[] {
       Math.abs(dx * east + dy * north) <= SAME_WALL_M &&
       (other.place.floor ?? other.entrance.floor ?? 0) ===
         (entrance.floor ?? 0) &&
-      other.place.name !== place.name &&
+      !isNamesake(other.place.name, place.name) &&
       !names.includes(other.place.name) &&
       !other.entrance.shared &&
       !other.place.standalone &&

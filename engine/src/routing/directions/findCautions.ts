@@ -1,7 +1,7 @@
 import type {Caution} from '@navmap/core';
 
 import {PLAIN_NODE, type Barrier, type Passage} from '../../pack/facts';
-import {eventOver, type PathEvent} from './events';
+import {eventOver, type PathCrossing, type PathEvent} from './events';
 import {STRETCHES} from './stretches';
 import type {Spot, Trace} from './Trace';
 
@@ -11,11 +11,25 @@ export const SAME_STRETCH_M = 20;
 /** Someone who sees them needs no word of these. */
 const PLAIN_TO_SEE: Barrier[] = ['door', 'bollard'];
 
-/** What may lie between the traveller and the path. Her position is too rough to be sure. */
-export function findStartCautions({journey}: Trace, isBlind: boolean) {
+/** What may lie between the traveller and the path. Her position is too rough to be sure, unless the route begins by crossing it. */
+export function findStartCautions(
+  {journey, spots}: Trace,
+  crossings: PathCrossing[],
+  isBlind: boolean,
+) {
   const {link, doubtfulStreets} = journey.start;
+  const untold = doubtfulStreets.filter(
+    ({name}) =>
+      isBlind &&
+      !crossings.some(
+        ({from, told}) =>
+          spots[from].atM <= SAME_STRETCH_M &&
+          told.road === 'road' &&
+          (told.names[0] ?? '') === name,
+      ),
+  );
   const cautions: Caution[] = [];
-  for (const street of link.streets.concat(isBlind ? doubtfulStreets : [])) {
+  for (const street of link.streets.concat(untold)) {
     const name = street.name || undefined;
     if (!cautions.some(caution => caution.name === name)) {
       cautions.push({kind: 'street', name});

@@ -188,6 +188,10 @@ export function findCrossings(trace: Trace, isBlind: boolean): PathCrossing[] {
     const to = kerbSpot(trace, lastMiddle, 1, nextMiddle - 1);
     earliest = Math.max(to, lastMiddle + 1);
     const road = parts.find(({facts}) => facts.traffic >= Traffic.street);
+    const junction = road && junctionAt(trace, road.index, heading);
+    // To call a main road a side street would make light of it.
+    const isBelittled =
+      junction?.shape === 'side_street' && road?.facts.traffic === Traffic.big;
     const isLast = middle === trace.spots.length - 1;
     return {
       type: 'crossing',
@@ -201,7 +205,7 @@ export function findCrossings(trace: Trace, isBlind: boolean): PathCrossing[] {
         Math.abs(turnDeg(heading, trace.headingFrom(middle, 3))) <
           SAME_LINE_DEG,
       told: describe(trace, parts, from, to),
-      junction: road && junctionAt(trace, road.index, heading),
+      junction: isBelittled ? undefined : junction,
     };
   });
 }

@@ -1,3 +1,7 @@
+import {turnDeg} from '@navmap/core';
+
+import {bearingBetween} from '../../geometry/plane';
+import {SETTING_OFF_M} from './corners';
 import {measure} from './measure';
 import {moveAt, type Move} from './Move';
 import type {Trace} from './Trace';
@@ -6,6 +10,7 @@ import type {Trace} from './Trace';
 const NEW_NAME_M = 40;
 const SOONEST_NEW_NAME_M = 16;
 const FIRST_STRETCH_M = 30;
+const OTHER_WAY_DEG = 45;
 
 /** Adds a move wherever the way takes a new name for a good stretch, with no move to tell of it. */
 export function withNameChanges(trace: Trace, moves: Move[]): Move[] {
@@ -28,7 +33,7 @@ export function withNameChanges(trace: Trace, moves: Move[]): Move[] {
         spots[from].atM - spots[legStart].atM >= SOONEST_NEW_NAME_M
       ) {
         const move = moveAt(from);
-        measure(trace, move);
+        measure(trace, [move], 0);
         all.push(move);
         told = name;
       }
@@ -63,4 +68,22 @@ export function mainSpot({spots}: Trace, from: number, to: number): number {
     }
   }
   return best;
+}
+
+/** Skips a first few paces that lead another way than she is told to head: their name and side would mislead her. */
+export function firstSpotHeaded(
+  {spots}: Trace,
+  bearing: number,
+  to: number,
+): number {
+  let at = 0;
+  while (
+    at + 1 < to &&
+    spots[at + 1].atM <= SETTING_OFF_M &&
+    Math.abs(turnDeg(bearing, bearingBetween(spots[at], spots[at + 1]))) >
+      OTHER_WAY_DEG
+  ) {
+    at++;
+  }
+  return at;
 }

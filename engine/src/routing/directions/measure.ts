@@ -7,7 +7,7 @@ import {signOf, type Trace} from './Trace';
 
 /** Headings are taken over this much of the path on each side of a turn. */
 const HEADING_SPAN_M = 10;
-export const SHORTEST_SPAN_M = 2;
+const SHORTEST_SPAN_M = 0.5;
 /** A gentler turn leads on along a street, and not over it or off it. */
 const TURNING_DEG = 45;
 
@@ -41,17 +41,41 @@ function placeTurn(
   }
 }
 
-/** Sets the move's angle and shift from the path on each side of it, as far as its neighbours allow. */
-export function measure(
-  trace: Trace,
-  move: Move,
-  previous?: Move,
-  following?: Move,
-) {
+/** A lift's door is often in the wall beside the path, too near it to make a corner. */
+function turnToLift(trace: Trace, index: number, sinceM: number): number {
+  const entering =
+    trace.metres(index, index + 1) > SHORTEST_SPAN_M
+      ? trace.headingFrom(index, SHORTEST_SPAN_M)
+      : trace.headingInto(index, SHORTEST_SPAN_M);
+  const angleDeg = turnDeg(trace.headingInto(index, span(sinceM)), entering);
+  return Math.abs(angleDeg) < TURNING_DEG ? 0 : Math.round(angleDeg);
+}
+
+/** The first spot beyond a move at which there is another, or else the end. */
+function nextSpot({spots}: Trace, moves: Move[], index: number): number {
+  const {atM} = spots[moves[index].turned];
+  for (let next = index + 1; next < moves.length; next++) {
+    const {from, turned} = moves[next];
+    if (spots[turned].atM > atM) {
+      return spots[from].atM > atM ? from : turned;
+    }
+  }
+  return spots.length - 1;
+}
+
+/** Sets a move's angle and shift from the path on each side of it, as far as its neighbours allow. */
+export function measure(trace: Trace, moves: Move[], index: number) {
+  const move = moves[index];
+  const previous = index > 0 ? moves[index - 1] : undefined;
+  const following = moves.at(index + 1);
   const {spots} = trace;
   const {from, turned, event} = move;
+  const sinceM = trace.metres(
+    isLift(previous?.event) ? previous!.event!.to : (previous?.turned ?? 0),
+    from,
+  );
   if (isLift(event)) {
-    move.angleDeg = 0;
+    move.angleDeg = sinceM > 0 ? turnToLift(trace, from, sinceM) : 0;
     return;
   }
   const crossing = crossingOn(turned, move);
@@ -61,20 +85,11 @@ export function measure(
       ? (crossing?.heading ?? trace.headingInto(last, SHORTEST_SPAN_M))
       : trace.headingFrom(
           turned,
-          span(
-            trace.metres(
-              turned,
-              following && following.from > turned ? following.from : last,
-            ),
-          ),
+          span(trace.metres(turned, nextSpot(trace, moves, index))),
         );
   const after =
     crossing && crossingOn(turned, following) ? crossing.heading : onward;
 
-  const sinceM = trace.metres(
-    isLift(previous?.event) ? previous!.event!.to : (previous?.turned ?? 0),
-    from,
-  );
   // Of two moves at one spot, the first makes the turn. Setting off and leaving a lift are told by the compass.
   const isTurned = from === 0 || (previous !== undefined && sinceM === 0);
   const before =

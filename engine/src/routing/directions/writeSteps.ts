@@ -17,7 +17,7 @@ import type {Journey} from '../journey/types';
 import {endFloor} from './destination';
 import type {PathEvent} from './events';
 import {junctionAt} from './junctions';
-import {mainSpot} from './legs';
+import {firstSpotHeaded, mainSpot} from './legs';
 import type {Move} from './Move';
 import {sideAt, signOf, toDecimetre, type Spot, type Trace} from './Trace';
 
@@ -158,7 +158,19 @@ export function writeSteps(
   });
 
   const depart = blankStep('depart', 0);
-  const first = mainSpot(trace, 0, legEnd(0));
+  const firstMove = moves.find(({from}) => spots[from].atM > 0);
+  // Nothing beyond a lift says which way it is entered.
+  const firstLegM =
+    spots[spots[0].way.kind === 'lift' ? 1 : (firstMove?.from ?? last)].atM;
+  const bearing = trace.headingFrom(
+    0,
+    Math.min(SETTING_OFF_SPAN_M, firstLegM || Infinity),
+  );
+  const first = mainSpot(
+    trace,
+    firstSpotHeaded(trace, bearing, legEnd(0)),
+    legEnd(0),
+  );
   const crossed = moves.find(({from, event}) => from === 0 && event?.crossing)
     ?.event?.crossing;
   depart.distanceM = toNextM(0, 0);
@@ -168,13 +180,6 @@ export function writeSteps(
   depart.side = crossed
     ? signOf(-(crossed.told.toSide ?? 0))
     : sideAt(spots[first]);
-  const firstLegM = moves
-    .map(({from, turned}) => spots[from].atM || spots[turned].atM)
-    .find(metres => metres > 0);
-  const bearing = trace.headingFrom(
-    0,
-    Math.min(SETTING_OFF_SPAN_M, firstLegM ?? Infinity),
-  );
   const steps = [
     worded(
       depart,
