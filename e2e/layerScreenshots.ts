@@ -50,8 +50,6 @@ const PICTURES: {
       await page
         .getByRole('heading', {name: 'Facilities and crossings'})
         .evaluate(heading => heading.scrollIntoView());
-      await page.mouse.move(200, 400);
-      await page.mouse.wheel(0, 80);
     },
   },
   {
