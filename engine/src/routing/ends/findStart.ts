@@ -82,10 +82,11 @@ export function findStart(
   const {obstacles} = network;
   const floor = origin.floor ?? null;
   const position = onPlane(network, origin);
-  const from: XY =
+  const standing =
     origin.sideBearingDeg === undefined
-      ? position
-      : onOwnSide(network, position, origin.sideBearingDeg);
+      ? {from: position, floor, isOnBridge: false}
+      : onOwnSide(footing, position, floor, origin.sideBearingDeg);
+  const {from} = standing;
   const around = obstacles.enclosuresAround(from, floor ?? 0);
   const buildings =
     (floor ?? 0) < 0 ? [] : around.filter(shape => obstacles.isBuilding(shape));
@@ -93,8 +94,7 @@ export function findStart(
 
   const beside = joinStart(
     footing,
-    from,
-    floor,
+    standing,
     {
       from: around,
       withinM: isIndoors ? POOR_FIX_M : Infinity,
@@ -133,8 +133,7 @@ export function findStart(
     : [own]) {
     const outside = joinStart(
       footing,
-      from,
-      floor,
+      standing,
       {
         from: [...around, ...walls],
         withinM: Infinity,

@@ -3,8 +3,8 @@ import {bearingBetween, metresBetween, type XY} from '../../geometry/plane';
 import {leftOf, skewDeg} from '../../geometry/sightlines';
 import {isFlight, isStreet, type Way} from '../../pack/facts';
 import {isOnFloor} from '../../pack/floors';
+import {wayOf} from '../../pack/network';
 import type {End} from '../search/anchors';
-import type {IndexedNetwork} from '../search/IndexedNetwork';
 import {spotOn, type BlockedSpot} from './blocks';
 import type {Footing} from './Footing';
 import {linesNear, offsetM, type NearbyLine} from './lines';
@@ -46,34 +46,56 @@ export interface Start {
   doubtfulStreets: Way[];
 }
 
+interface Standing {
+  from: XY;
+  floor: number | null;
+  /** Else that is not known. */
+  isOnBridge: boolean;
+}
+
 /** Her own word puts her on one side of the street, wherever her position is. */
 export function onOwnSide(
-  network: IndexedNetwork,
+  footing: Footing,
   from: XY,
+  floor: number | null,
   bearingDeg: number,
-): XY {
+): Standing {
+  const {network} = footing;
+  const standing = {from, floor, isOnBridge: false};
+  // The other side of a street on a bridge is on that bridge, whatever lies under it.
+  const start = joinStart(footing, standing, {from: [], withinM: 0}, []);
+  const tier =
+    start && start !== 'barred'
+      ? wayOf(network.graph, start.ends[0].anchor.edge).tier
+      : 'ground';
   const street = linesNear(network, from, RADII_M[0]).find(
     ({way, a, b}) =>
-      isStreet(way) && skewDeg(bearingBetween(a, b), bearingDeg) > 45,
+      isStreet(way) &&
+      way.tier === tier &&
+      skewDeg(bearingBetween(a, b), bearingDeg) > 45,
   );
   if (!street) {
-    return from;
+    return standing;
   }
   const {a, b, closest} = street;
   const isLeft =
     Math.sin(((bearingDeg - bearingBetween(a, b)) * Math.PI) / 180) < 0;
   const isThere =
     street.metres >= SIDE_KNOWN_FROM_M && isLeft === street.way.side < 0;
-  return isThere
-    ? from
-    : leftOf(closest, a, b, (SIDE_KNOWN_FROM_M + 0.5) * (isLeft ? 1 : -1));
+  return {
+    from: isThere
+      ? from
+      : leftOf(closest, a, b, (SIDE_KNOWN_FROM_M + 0.5) * (isLeft ? 1 : -1)),
+    floor,
+    isOnBridge: tier === 'bridge',
+  };
 }
 
-function handicapsFor(footing: Footing, from: XY, floor: number | null) {
+function handicapsFor(footing: Footing, {from, floor, isOnBridge}: Standing) {
   let isOwnFloorNear: boolean | undefined;
 
   function levelHandicapM({way, metres}: NearbyLine): number {
-    if (isOnFloor(way, floor)) {
+    if (isOnBridge ? way.tier === 'bridge' : isOnFloor(way, floor)) {
       return 0;
     }
     if (isOnFloor(way, null)) {
@@ -131,13 +153,13 @@ function handicapsFor(footing: Footing, from: XY, floor: number | null) {
  */
 export function joinStart(
   footing: Footing,
-  from: XY,
-  floor: number | null,
+  standing: Standing,
   wayOut: WayOut,
   spots: BlockedSpot[],
 ): Start | 'barred' | null {
   const {network} = footing;
-  const handicapM = handicapsFor(footing, from, floor);
+  const {from, floor} = standing;
+  const handicapM = handicapsFor(footing, standing);
 
   const spotsAhead = spots.filter(
     spot => metresBetween(from, spot) > AT_SPOT_M,

@@ -16,9 +16,9 @@ const isSilent = (c: Crossing) => c.kind === 'signals' && !c.vibration;
 const CROSSINGS: Rule<Crossing>[] = [
   ['any crossing, with sound included',     5,   () => true],
   ['signals that only vibrate',             15,  c => isRoad(c) && c.kind === 'signals' && c.vibration],
-  ['silent signals',                        65,  c => isRoad(c) && isSilent(c)],
-  ['markings',                              120, c => isRoad(c) && (c.kind === 'zebra' || c.kind === 'marked')],
-  ['neither',                               170, c => isRoad(c) && isUnaided(c.kind)],
+  ['silent signals',                        40,  c => isRoad(c) && isSilent(c)],
+  ['markings',                              45,  c => isRoad(c) && (c.kind === 'zebra' || c.kind === 'marked')],
+  ['neither',                               450, c => isRoad(c) && isUnaided(c.kind)],
   ['the same, of a big road',               380, c => c.traffic === Traffic.big && isUnaided(c.kind)],
   ['the same, between junctions',           40,  isMidBlock],
   ['tram tracks',                           50,  c => c.rails === 'tram'],

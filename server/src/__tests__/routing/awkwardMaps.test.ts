@@ -98,6 +98,18 @@ describe('the way to the path', () => {
     expect(spotsOf(route)[0][0]).toBeGreaterThanOrEqual(21);
   });
 
+  test('from the other side of a bridge is not down to the platform under it', () => {
+    const ways = [
+      way({highway: 'residential', bridge: 'yes'}, [-200, 0], [60, 0]),
+      street('High Street', [60, 0], [100, 0], [300, 0]),
+      way({railway: 'rail'}, ...box(-100, -50, 50, 1)),
+      way({railway: 'platform'}, [0, 10], [100, 10], [100, 0]),
+    ];
+    expect(
+      spotsOf(blind({ways}, {from: [20, -3], sideBearingDeg: 0}))[0],
+    ).toEqual([20, 0]);
+  });
+
   test('from a yard is not by the door of the house across the street', () => {
     const route = blind(
       {

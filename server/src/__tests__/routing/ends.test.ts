@@ -57,6 +57,7 @@ describe('the start', () => {
     way({barrier: 'wall'}, [-50, 3], [90, 3]),
     way({barrier: 'fence'}, [-50, 3], [90, 3]),
     way({waterway: 'canal'}, [-50, 3], [90, 3]),
+    way({waterway: 'stream', intermittent: 'yes'}, [-50, 3], [90, 3]),
     way({railway: 'rail'}, [-50, 3], [90, 3]),
     way({building: 'yes'}, ...box(-50, 2, 90, 4)),
   ])('never passes through $tags', obstacle => {

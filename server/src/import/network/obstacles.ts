@@ -35,7 +35,7 @@ const isRoom = (tags: Tags) =>
 const isWalledOff = (tags: Tags) =>
   !isPermeable(lineBarrierOf(tags) ?? 'bollard') ||
   (tags.barrier !== undefined && (kerbOf(tags).kerb ?? 'low') !== 'low') ||
-  (isWatercourse(tags.waterway) && tags.intermittent !== 'yes') ||
+  isWatercourse(tags.waterway) ||
   isNoGround(tags.natural) ||
   isRailway(tags.railway) ||
   tags.amenity === 'fountain';
