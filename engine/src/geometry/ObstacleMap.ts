@@ -19,6 +19,8 @@ export interface WayOut {
   staysIn?: number[];
   /** A line no longer than this may pass the edge of a building site or the like. */
   overEdgesM?: number;
+  /** Nobody stands in a river, so a line from a poor fix may pass one bank within this. */
+  ashoreM?: number;
 }
 const OUTDOORS: WayOut = {from: [], withinM: 0};
 
@@ -125,6 +127,7 @@ export class ObstacleMap {
     const {kind} = this.obstacles;
     const lengthM = metresBetween(from, to);
     const middle = between(from, to, 0.5);
+    let ashoreM = wayOut.ashoreM ?? 0;
     for (const shape of this.boxes.along(from, to)) {
       if (
         !this.isOnFloor(shape, floor) ||
@@ -137,6 +140,10 @@ export class ObstacleMap {
         isHome && !wayOut.staysIn?.includes(shape) ? wayOut.withinM : TOUCH_M;
       const side = this.findSide(shape, (a, b) => {
         const atM = meetingFraction(from, to, a, b) * lengthM;
+        if (kind[shape] === Shape.bank && atM >= 0 && atM < ashoreM) {
+          ashoreM = 0;
+          return false;
+        }
         return atM > freeM && atM < lengthM - TOUCH_M;
       });
       if (side) {

@@ -8,8 +8,8 @@ export const CARRIAGEWAY_HALF_M = 4.5;
 /** A crossing this near to a junction is how that arm of it is crossed. */
 export const JUNCTION_M = 20;
 
-/** Buildings and rooms have an inside. `edge` is that of a building site, of sand or the like, with nothing known to stand on it. */
-export const Shape = {line: 0, edge: 1, building: 2, room: 3} as const;
+/** Buildings and rooms have an inside. `edge` is that of a building site, of sand or the like, with nothing known to stand on it; `bank` that of open water. */
+export const Shape = {line: 0, edge: 1, bank: 2, building: 3, room: 4} as const;
 
 /** Walls, fences, water, railways and wide stairs, which an unmapped link may not cross. */
 export interface Obstacles {

@@ -13,6 +13,7 @@ import {linesNear} from './lines';
 
 /** A position this far inside a wall is as likely to be a poor fix outside it. */
 const POOR_FIX_M = 3;
+const OFFSHORE_M = 10;
 /** A yard belongs to the buildings this near. */
 const YARD_M = 40;
 const FARTHEST_DOOR_M = 150;
@@ -98,6 +99,7 @@ export function findStart(
     {
       from: around,
       withinM: isIndoors ? POOR_FIX_M : Infinity,
+      ashoreM: OFFSHORE_M,
     },
     spots,
   );

@@ -110,6 +110,21 @@ describe('the way to the path', () => {
     ).toEqual([20, 0]);
   });
 
+  test('leads ashore from a fix in the river, but over no pond', () => {
+    const from = (north: number) =>
+      wheel(
+        {
+          ways: [
+            highStreet,
+            way({natural: 'water'}, ...box(-400, 4, 400, north)),
+          ],
+        },
+        {from: [20, 9]},
+      );
+    expect(spotsOf(from(50))[0]).toEqual([20, 0]);
+    expect(from(7).path).toBeUndefined();
+  });
+
   test('from a yard is not by the door of the house across the street', () => {
     const route = blind(
       {

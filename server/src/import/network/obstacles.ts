@@ -43,6 +43,16 @@ const isWalledOff = (tags: Tags) =>
 const isImpassableLine = (tags: Tags) =>
   isWalledOff(tags) || isPoorGround(tags.natural ?? tags.landuse);
 
+function shapeOf(tags: Tags): number {
+  if (
+    !tags.barrier &&
+    (tags.natural === 'water' || tags.waterway === 'riverbank')
+  ) {
+    return Shape.bank;
+  }
+  return isWalledOff(tags) || isSet(tags.building) ? Shape.line : Shape.edge;
+}
+
 export function floorsBlockedBy(tags: Tags): number[] {
   // Open water is tagged with a layer below its bridges, and is in the way all the same.
   const isOpenWater =
@@ -87,8 +97,7 @@ class ShapeList {
 
   addLine(nodes: number[], tags: Tags) {
     const floors = floorsBlockedBy(tags);
-    const kind =
-      isWalledOff(tags) || isSet(tags.building) ? Shape.line : Shape.edge;
+    const kind = shapeOf(tags);
     for (let i = 0; i < nodes.length - 1; i += SIDES_PER_PIECE) {
       const piece = nodes.slice(i, i + SIDES_PER_PIECE + 1);
       this.add([this.cornersOf(piece)], floors, kind);
