@@ -108,20 +108,40 @@ function accessIn(row: Row, column: string) {
   return oneOf(row, column, accessStates);
 }
 
-/** Only with the year first: 03/04/2027 is March in one country and April in the next. */
+/** As spreadsheets save a date. No country writes the month first with dots. */
+const DAY_FORMATS = [
+  'yyyy-M-d',
+  'yyyy/M/d',
+  'yyyy.M.d',
+  'd.M.yyyy',
+  'd/M/yyyy',
+  'M/d/yyyy',
+  'd-M-yyyy',
+  'M-d-yyyy',
+  'd MMM yyyy',
+  'd MMMM yyyy',
+];
+
 function dayIn(row: Row, column: string): string {
-  const [, year, month, day] =
-    /^'?(\d{4})[-/.](\d\d?)[-/.](\d\d?)([ T]00:00(:00)?)?$/.exec(
-      keywordIn(row, column).toUpperCase(),
-    ) ?? [];
-  return (
-    (year &&
-      DateTime.utc(Number(year), Number(month), Number(day)).toISODate()) ||
-    row.reject(
-      column,
-      'is not a date like 2027-01-31. In a spreadsheet, put an apostrophe before it.',
-    )
+  const cell = keywordIn(row, column).replace(/^'|[ t]00:00(:00)?$/g, '');
+  const [day, other] = new Set(
+    DAY_FORMATS.flatMap(
+      format =>
+        DateTime.fromFormat(cell, format, {
+          zone: 'utc',
+          locale: 'en',
+        }).toISODate() ?? [],
+    ),
   );
+  const fault = other
+    ? `could be ${day} or ${other}, so write the year first`
+    : 'is not a date like 2027-01-31';
+  return day && !other
+    ? day
+    : row.reject(
+        column,
+        `${fault}. In a spreadsheet, put an apostrophe before it.`,
+      );
 }
 
 const degrees = (value: number) => Number(value.toFixed(DEGREE_DECIMALS));

@@ -7,7 +7,16 @@ deskForEachTest(fresh => (desk = fresh));
 const closure = (until: string) =>
   `id,lat,lng,floor,until,note\nlift,${SPOT},-1,${until},Lift broken`;
 
-it.each(['2027-01-31', "'2027-01-31", '2027/1/31', '2027-01-31 00:00:00'])(
+it.each([
+  '2027-01-31',
+  "'2027-01-31",
+  '2027/1/31',
+  '2027-01-31 00:00:00',
+  '31.01.2027',
+  '31/01/2027',
+  '1/31/2027',
+  '31 Jan 2027',
+])(
   'a spot closed until %s opens at the next midnight in the city',
   async until => {
     await desk.import(closure(until));
@@ -24,7 +33,7 @@ it.each(['2027-01-31', "'2027-01-31", '2027/1/31', '2027-01-31 00:00:00'])(
   },
 );
 
-it.each(['03/04/2027', '2027-02-30', '46418', 'soon'])(
+it.each(['31/01/27', '2027-02-30', '46418', 'soon'])(
   '%s is refused as a date',
   async until => {
     await expect(desk.import(closure(until))).rejects.toThrow(
@@ -32,6 +41,12 @@ it.each(['03/04/2027', '2027-02-30', '46418', 'soon'])(
     );
   },
 );
+
+it('a date that reads two ways is refused with both', async () => {
+  await expect(desk.import(closure('03/04/2027'))).rejects.toThrow(
+    'could be 2027-04-03 or 2027-03-04',
+  );
+});
 
 it('a closure needs its last day', async () => {
   await expect(desk.import(closure(''))).rejects.toThrow(/needs: until/);
