@@ -229,6 +229,21 @@ describe("doors' names", () => {
 });
 
 describe('a place with no mapped door', () => {
+  it('is reached by the concourse under a station, and by the street door in any other cellar', () => {
+    const wayIn = (kind: string) =>
+      recordsOf({
+        nodes: [shop(25, {level: '-1'}), door(10)],
+        ways: [
+          building({building: kind}),
+          line({highway: 'footway', level: '-1'}, [5, 8], [35, 8]),
+        ],
+      }).entrances;
+    const [spot] = wayIn('train_station');
+    expect(spot).toMatchObject({approximate: true, floor: -1});
+    expect(spotOf(spot).map(Math.round)).toEqual([25, 8]);
+    expect(wayIn('retail')).toMatchObject([{approximate: false, shared: true}]);
+  });
+
   it('gets an approximate one of unknown access, outside the wall in front of it', () => {
     const [entrance] = inBuilding(shop(25, {wheelchair: 'yes'}));
     expect(entrance).toMatchObject({

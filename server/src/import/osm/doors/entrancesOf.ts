@@ -1,6 +1,8 @@
 import type {Entrance} from '@navmap/core';
 
+import type {Tags} from '../extract';
 import type {IndexedMap} from '../indexed/IndexedMap';
+import {LineIndex} from '../indexed/indexes';
 import type {MapElement} from '../indexed/MapElement';
 import {accessFields, oneLine} from '../notes';
 import {streetOf} from '../places/addresses';
@@ -66,11 +68,29 @@ function likelySpot(
       );
 }
 
-function approximateEntrance(map: IndexedMap, site: Site): Entrance {
+/** A kiosk under an escalator is reached from the hall this close beside it. */
+const BESIDE_HALL_M = 5;
+
+const isWalkway = ({highway}: Tags) =>
+  /^(pedestrian|footway|corridor)$/.test(highway ?? '');
+
+function approximateEntrance(
+  map: IndexedMap,
+  walkways: LineIndex,
+  site: Site,
+): Entrance {
   const {element, building, tags} = site;
   // Outside any building, a place on a floor of its own is in a station or an arcade.
   const floor = building ? null : floorOf(tags);
-  const point = floor ? element.point : likelySpot(map, site);
+  const point = floor
+    ? (
+        walkways.nearest(
+          element.point,
+          BESIDE_HALL_M,
+          way => floorOf(way.tags) === floor,
+        ) ?? element
+      ).point
+    : likelySpot(map, site);
   const name = oneLine(`Entrance ${floor ? '' : whereWords(map, site, point)}`);
   return {...guessedEntrance(map, element.id, name, point), floor};
 }
@@ -80,10 +100,11 @@ export function entrancesOf(
   map: IndexedMap,
   doorsBySite: Map<Site, Door[]>,
 ): Entrance[] {
+  const walkways = new LineIndex(map.tagged('level', isWalkway));
   return [...doorsBySite]
     .flatMap(([site, doors]) => {
       if (doors.length === 0) {
-        return {entrance: approximateEntrance(map, site), rank: 0};
+        return {entrance: approximateEntrance(map, walkways, site), rank: 0};
       }
       const names = doorNames(map, site, doors);
       return doors.map(({node, shared}, at) =>

@@ -5,7 +5,7 @@ import type {Tags} from '../extract';
 import {holds, type MapElement} from '../indexed/MapElement';
 import type {IndexedMap} from '../indexed/IndexedMap';
 import {ElementIndex} from '../indexed/indexes';
-import {isUnderground} from '../vocabulary';
+import {floorOf, isUnderground} from '../vocabulary';
 import {identityOf, isStation, useOf} from './categories';
 
 const STATION_BUILDING_REACH_M = 100;
@@ -104,8 +104,14 @@ function buildingFinder(map: IndexedMap) {
   return (element: MapElement): MapElement | undefined => {
     const {tags, point} = element;
     const building = map.buildingOf(element);
-    if (building === element || !isStation(tags)) {
+    if (building === element) {
       return building;
+    }
+    if (!isStation(tags)) {
+      // A shop under a station is reached by the concourse, and not by the street doors of the hall above.
+      const isOnConcourse =
+        building?.tags.building === 'train_station' && (floorOf(tags) ?? 0) < 0;
+      return isOnConcourse ? undefined : building;
     }
     // It does not share the doors of whatever stands above it.
     if (tags.station === 'subway' || isUnderground(tags)) {
