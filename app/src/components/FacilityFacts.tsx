@@ -38,7 +38,7 @@ export default function FacilityFacts({facility}: {facility: Facility}) {
       )}
       {notes.length > 0 && (
         <Words variant="small" tone="muted">
-          {notes.join(' · ')}
+          {notes.join('\n')}
         </Words>
       )}
     </>

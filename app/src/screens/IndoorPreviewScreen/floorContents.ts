@@ -15,6 +15,17 @@ export type Shape = Floor['geojson']['features'][number];
 
 const SAME_SPOT_M = 1;
 
+/** A station's few toilets must not come after its many lifts and doors. */
+const LISTED: FacilityType[] = [
+  'toilet',
+  'service_desk',
+  'lift',
+  'ramp',
+  'parking',
+  'entrance',
+  'tactile_path',
+];
+
 /** How a plan draws these facilities. */
 const DRAWN_AS: Partial<Record<FacilityType, IndoorKind>> = {
   entrance: 'door',
@@ -58,7 +69,9 @@ export function facilitiesIndoors(
       !own.some(({id}) => id === facility.id) &&
       shapes.some(shape => covers(shape, facility)),
   );
-  return [...own, ...others];
+  return [...own, ...others].sort(
+    (a, b) => LISTED.indexOf(a.type) - LISTED.indexOf(b.type),
+  );
 }
 
 /** A lift, or a facility with no floor of its own, is on each floor whose plan draws it. */

@@ -5,6 +5,7 @@ import {
   type Facility,
   fromLandingWords,
   holderWords,
+  type IndoorKind,
   type Landing,
   type LatLng,
   type NamedFacility,
@@ -31,7 +32,7 @@ function landingNear(
   {geojson: {features}}: Floor,
   edition: Edition,
 ): Landing | undefined {
-  const ofKind = (kind: Landing['kind']) =>
+  const ofKind = (kind: IndoorKind) =>
     features.filter(({properties}) => properties.kind === kind);
   const lifts = ofKind('lift');
   const comesByLift = edition === 'wheelchair' && lifts.length > 0;
@@ -44,7 +45,7 @@ function landingNear(
   }
   const spot = middleOf(nearest.shape);
   const kind = lifts.includes(nearest.shape) ? 'lift' : 'stairs';
-  const room = nearestFirst(features.filter(roomName), spot).find(
+  const room = nearestFirst(ofKind('room').filter(roomName), spot).find(
     ({awayM}) => awayM <= ROOM_BESIDE_M,
   );
   return {

@@ -42,7 +42,7 @@ export function doorAccessWords(
 /** What else is known of a door. The ground floor goes without saying. */
 export function doorFacts(door: Entrance, place: Place | undefined): string[] {
   const spot =
-    place && isStop(place)
+    door.floor || (place && isStop(place))
       ? 'Approximate spot'
       : 'Approximate spot on the street side';
   return [

@@ -14,7 +14,7 @@ import {bestFacility, rankEntrances} from '../../entrances';
 import {distanceM} from '../../geometry';
 import {usableAccess} from '../../layers';
 import {capitalised, counted, floorWords, writtenDistance} from '../measures';
-import {accessWords, FACILITY_NOUNS} from './access';
+import {accessWords, FACILITY_NOUNS, placeAccessWords} from './access';
 import {categoryWords} from './categories';
 import {doorAccessWords} from './doors';
 import {hoursLines} from './hours';
@@ -63,12 +63,16 @@ export function resultAccess(
     return null;
   }
   const words = accessWords(access, edition);
-  return facility && !standalone && !facility.fromPlace
+  if (!facility || standalone || facility.fromPlace) {
+    return {access, words};
+  }
+  const own = `${capitalised(categoryWords(facility.type))}: ${words.toLowerCase()}`;
+  return access === 'yes' && (ofPlace === 'limited' || ofPlace === 'no')
     ? {
-        access,
-        words: `${capitalised(categoryWords(facility.type))}:  ${words.toLowerCase()}`,
+        access: 'limited',
+        words: `${own}. ${placeAccessWords(ofPlace, edition)}`,
       }
-    : {access, words};
+    : {access, words: own};
 }
 
 /** "3 places". A list that the limit has cut is never given as the whole. */

@@ -111,7 +111,7 @@ describe.each(['blind', 'wheelchair'])('in the %s edition', edition => {
       screen.getAllByText(/^Room \d/).map(room => room.props.children),
     ).toEqual(['Room 9', 'Room 10']);
     expectShown('Toilet, floor 1', 'Lift');
-    expect(markers()).toEqual(drawn('lift', 'tenant'));
+    expect(markers()).toEqual(drawn('tenant', 'lift'));
 
     await press('Cellar', 'radio');
     expectShown('None to show', 'No rooms are mapped');
@@ -143,6 +143,13 @@ describe.each(['blind', 'wheelchair'])('in the %s edition', edition => {
         ],
         facilities: [
           data.facilities[0],
+          aFacility('entrance', {
+            id: 'guess',
+            ...ofCafe,
+            fromPlace: true,
+            approximate: true,
+            ...spot(9, 9),
+          }),
           aFacility('toilet', {id: 'tenant', ...ofCafe, ...spot(4, 2)}),
           aFacility('toilet', {
             id: 'somewhere',
@@ -162,6 +169,7 @@ describe.each(['blind', 'wheelchair'])('in the %s edition', edition => {
       'Part of Café Müller. Beside the lift',
       'Part of Café Müller',
     );
+    expect(markers()).toEqual(drawn('own', 'tenant', 'somewhere'));
   });
 
   test('a layer that is off hides its facilities, and says so', async () => {

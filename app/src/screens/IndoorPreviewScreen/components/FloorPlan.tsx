@@ -26,6 +26,10 @@ export default function FloorPlan({
 }) {
   const [width, setWidth] = useState(USUAL_WIDTH_DP);
   const layout = useMemo(() => layOutPlan(floors, width), [floors, width]);
+  // A guessed door has no spot on a plan, and a station's would bury it.
+  const drawn = facilities.filter(
+    ({type, approximate}) => !(approximate && type === 'entrance'),
+  );
   return (
     <View className="gap-2 px-5 pt-4">
       <View
@@ -40,7 +44,7 @@ export default function FloorPlan({
         <Svg width={width} height={layout.heightDp}>
           <PlanShapes floor={floor} layout={layout} />
         </Svg>
-        {facilities.map(({id, type, access, lng, lat}) => {
+        {drawn.map(({id, type, access, lng, lat}) => {
           const [x, y] = layout.spotOf([lng, lat]);
           return (
             <View

@@ -1,10 +1,12 @@
 import {mdiFloorPlan} from '@mdi/js';
 import {
+  distanceM,
   type Facility,
   hasAccessToTell,
   type LatLng,
   type PlaceDetail,
   placeFacts,
+  writtenDistance,
 } from '@navmap/core';
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
@@ -45,6 +47,7 @@ export default function IntroSection({
         <Group label="Selected facility" className="pt-3">
           <PlaceFacilityRow
             facility={opened}
+            detail={from ? writtenDistance(distanceM(from, opened)) : undefined}
             place={place}
             className="rounded-xl border border-brand px-4"
           />

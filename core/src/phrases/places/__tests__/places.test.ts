@@ -11,6 +11,7 @@ import {
   placeFacts,
   whichDoorWords,
   placeCountWords,
+  resultAccess,
 } from '..';
 
 test.each([
@@ -136,5 +137,23 @@ test.each([
         ({subject, finding}) => `${subject}: ${finding}`,
       ),
     ).toEqual(lines);
+  },
+);
+
+test.each([
+  ['yes', {access: 'yes', words: 'Toilet: accessible'}],
+  [
+    'limited',
+    {access: 'limited', words: 'Toilet: accessible. Place has limited access'},
+  ],
+])(
+  'an accessible toilet in a place marked %s is listed with what stands before it',
+  (access, told) => {
+    const found: any = {
+      category: 'cafe',
+      access,
+      facility: {type: 'toilet', access: 'yes'},
+    };
+    expect(resultAccess(found, 'wheelchair')).toEqual(told);
   },
 );
