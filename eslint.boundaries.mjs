@@ -12,10 +12,20 @@ const ORDERS = {
   'app/src': ['utils', 'constant', 'atoms', 'device', 'api', 'navigation', 'hooks', 'trip', 'components', 'screens'],
 };
 
-export const zones = Object.entries(ORDERS).flatMap(([root, folders]) =>
+const oneWay = Object.entries(ORDERS).flatMap(([root, folders]) =>
   folders.slice(0, -1).map((folder, at) => ({
     target: `${root}/${folder}`,
     from: folders.slice(at + 1).map(later => `${root}/${later}`),
     message: `In ${root}, imports run one way: ${folders.toReversed().join(' → ')}.`,
   })),
 );
+
+export const zones = [
+  ...oneWay,
+  {
+    target: ['bench/routes/audit', 'bench/routes/map'],
+    from: ['engine', 'server'],
+    message:
+      'The audit reads the map for itself, so that it shares no mistake with the product.',
+  },
+];

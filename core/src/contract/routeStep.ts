@@ -117,6 +117,7 @@ const cautionSchema = z.object({
     'ford',
     'stepping_stones',
     'tide',
+    'hazard',
     'ladder',
     'climbing',
     'key',

@@ -48,8 +48,9 @@ export type Barrier =
   | 'wall'
   | 'unknown';
 
+/** `hazard` is any other that the map marks on a path. */
 export type Danger =
-  'ford' | 'stepping_stones' | 'tide' | 'ladder' | 'climbing';
+  'ford' | 'stepping_stones' | 'tide' | 'ladder' | 'climbing' | 'hazard';
 
 /** What she must have or be to pass. `hours`: it is shut at times that cannot be told exactly. */
 export type Condition = 'key' | 'fee' | 'customers' | 'hours';

@@ -8,6 +8,7 @@ const CAUTION_WORDS: Record<
   ford: 'A ford, where water crosses the path',
   stepping_stones: 'Stepping stones over water',
   tide: 'The tide can cover this path',
+  hazard: 'The map marks a hazard on this path',
   ladder: 'A ladder',
   climbing: 'A steep mountain path',
   key: 'A key is needed',

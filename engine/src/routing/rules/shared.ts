@@ -24,6 +24,7 @@ export const PASSAGE_RULES: Rule<Passage>[] = [
   ['closed, locked, being built or barred to walkers', NEVER, p => p.permission === 'closed'],
   ['ladder, or a path that needs climbing',            NEVER, p => p.danger === 'ladder' || p.danger === 'climbing'],
   ['covered by the tide',                              3000,  p => p.danger === 'tide'],
+  ['marked with some other hazard',                    300,   p => p.danger === 'hazard'],
   ['needs a key or a fee',                             500,   p => p.conditions.includes('key') || p.conditions.includes('fee')],
   ['shut at times that are not known',                 300,   p => p.conditions.includes('hours')],
   ['for customers',                                    40,    p => p.conditions.includes('customers')],

@@ -73,6 +73,7 @@ describe.each(profiles)('a %s route', profile => {
     ['tide', {tidal: 'yes'}, undefined],
     ['fee', {fee: 'yes'}, undefined],
     ['key', {}, {barrier: 'gate', centralkey: 'eurokey'}],
+    ['hazard', {hazard: 'slippery'}, undefined],
     ['customers', {access: 'customers'}, undefined],
     ['hours', {opening_hours: 'when the porter is in'}, undefined],
     ['hours', {'foot:conditional': 'no @ wet'}, undefined],

@@ -82,6 +82,9 @@ export function lineBarrierOf(tags: Tags): Barrier | null {
   return barrierOf({barrier: tags.barrier});
 }
 
+/** On a road, `hazard` is a sign for drivers. */
+const isForWalkers = oneOf('footway path steps corridor');
+
 export function dangerOf(tags: Tags): Danger | null {
   if (tags.highway === 'ladder' || isSet(tags.ladder) || isSet(tags.rungs)) {
     return 'ladder';
@@ -101,5 +104,8 @@ export function dangerOf(tags: Tags): Danger | null {
   if (isSet(tags.ford) || tags.highway === 'ford') {
     return 'ford';
   }
-  return isSet(tags.tidal) ? 'tide' : null;
+  if (isSet(tags.tidal)) {
+    return 'tide';
+  }
+  return isSet(tags.hazard) && isForWalkers(tags.highway) ? 'hazard' : null;
 }
