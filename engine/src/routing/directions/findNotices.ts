@@ -68,6 +68,7 @@ function cautionNotice({kind, name}: Caution): NoticeKind | null {
     case 'barrier':
       return name === 'door' ? null : name ? 'barriers' : 'unknown_barriers';
     case 'pier':
+    case 'hazard':
       return null;
     default:
       return kind;
