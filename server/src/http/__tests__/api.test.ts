@@ -25,7 +25,7 @@ describeOnEachDatabase('the API', engine => {
   beforeAll(async () => {
     store = await newStore(engine);
     ({call} = await serve(store));
-    const [{id}] = (await call('GET /places?q=city+libary')).body.places;
+    const [{id}] = (await call('GET /places?q=city+library')).body.places;
     library = (await call(`GET /places/${id}`)).body;
   });
 
