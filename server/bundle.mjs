@@ -44,7 +44,10 @@ function licenceOf(folder) {
 rmSync(path.join(outdir, 'commands'), {recursive: true, force: true});
 // Each by itself, so that a worker loads only the part of the engine that it uses.
 const builds = await Promise.all([
-  bundle({navmap: 'server/src/cli/main.ts'}),
+  bundle({
+    navmap: 'server/src/cli/main.ts',
+    'commands/serverThread': 'server/src/cli/serverThread.ts',
+  }),
   bundle({'commands/taskProcess': 'server/src/updates/taskProcess.ts'}),
   bundle({'commands/tileThread': 'server/src/serving/tileThread.ts'}),
 ]);

@@ -4,8 +4,7 @@ import {fileURLToPath} from 'node:url';
 import {Command, InvalidArgumentError} from 'commander';
 
 import {version} from '../../../package.json';
-import {InputError} from '../InputError';
-import {DatabaseDownError} from '../store/DatabaseDownError';
+import {isExplained} from './isExplained';
 
 const HIGHEST_PORT = 65_535;
 
@@ -107,12 +106,7 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
 });
 
 program.parseAsync().catch(error => {
-  const isExplained =
-    error instanceof InputError ||
-    error instanceof DatabaseDownError ||
-    // The system's own, such as a folder that is missing or a disk that is full.
-    error.syscall;
-  console.error(isExplained ? `navmap: ${error.message}` : error);
+  console.error(isExplained(error) ? `navmap: ${error.message}` : error);
   // Once the message is out, as a task may still be building a map that is no longer wanted.
   process.stderr.write('', () => process.exit(1));
 });

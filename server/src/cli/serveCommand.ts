@@ -1,31 +1,36 @@
-import {startServer} from '../http/startServer';
-import {readSettings} from '../settings';
-import {runJob, tileThread} from './workers';
+import {on} from 'node:events';
+import {totalmem} from 'node:os';
+import {Worker} from 'node:worker_threads';
 
-interface ServeOptions {
+import {InputError} from '../InputError';
+
+export interface ServeOptions {
   data: string;
   host: string;
   port: number;
   preview: string;
 }
 
-export async function serveCommand({data, host, port, preview}: ServeOptions) {
-  const server = await startServer({
-    settings: readSettings(process.env),
-    dataDir: data,
-    host,
-    port,
-    previewDir: preview,
-    runJob,
-    tileThread,
-    log: line => console.error(`${new Date().toISOString()} ${line}`),
-    print: console.log,
-  });
-  // Not `once`: Ctrl-C reaches both this process and a launcher, which passes it on.
-  const askedToStop = new Promise(resolve =>
-    process.on('SIGINT', resolve).on('SIGTERM', resolve),
+/**
+ * The server has a thread of its own, as Node gives the first thread a heap of 2 or 4 GB whatever the machine has.
+ * A capital outgrows that when a new import is opened beside the last.
+ */
+export async function serveCommand(options: ServeOptions) {
+  const memoryBytes = Math.min(
+    totalmem(),
+    process.constrainedMemory() || Infinity,
   );
-  console.log(`Ready at ${server.url}`);
-  await askedToStop;
-  await server.stop();
+  const thread = new Worker(new URL('serverThread.mjs', import.meta.url), {
+    workerData: options,
+    resourceLimits: {maxOldGenerationSizeMb: memoryBytes / 2 ** 20},
+  });
+  const stop = () => thread.postMessage('stop');
+  for await (const [{url, fault}] of on(thread, 'message', {close: ['exit']})) {
+    if (fault) {
+      throw new InputError(fault);
+    }
+    // Not `once`: Ctrl-C reaches both this process and a launcher, which passes it on.
+    process.on('SIGINT', stop).on('SIGTERM', stop);
+    console.log(`Ready at ${url}`);
+  }
 }

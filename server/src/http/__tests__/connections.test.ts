@@ -5,15 +5,15 @@ import {text} from 'node:stream/consumers';
 
 import {atOnce, newStore, serve, statuses} from '../../__tests__/testServer';
 
-let store, call, url;
+let store, call;
 beforeAll(async () => {
   store = await newStore('SQLite');
-  const running = await serve(store, {slowRequestMs: 300});
-  call = running.call;
-  url = new URL(running.servers[0].url);
+  ({call} = await serve(store));
 });
 
 test('a request whose body stalls is ended at the limit, and not a minute later', async () => {
+  const {servers} = await serve(store, {slowRequestMs: 300});
+  const url = new URL(servers[0].url);
   const socket = connect(url.port, url.hostname);
   socket.write(
     'POST /routes HTTP/1.1\r\nhost: a\r\ncontent-type: application/json\r\ncontent-length: 99\r\n\r\n{',
