@@ -99,7 +99,11 @@ test('With no live feed the wheelchair edition shows the timetable, and a line c
   ).toBeVisible();
   await expect
     .poll(traveller.heard)
-    .toContainEqual(expect.stringMatching(/scheduled\. With no live data/));
+    .toContainEqual(
+      expect.stringMatching(
+        /scheduled\. Wheelchair access unknown\. With no live data/,
+      ),
+    );
   await expectAccessible(page);
 
   await traveller.press('Back');
@@ -123,7 +127,7 @@ test('Where am I speaks the address and the facing, and Repeat follows a turn', 
   await expect
     .poll(traveller.heard)
     .toContainEqual(
-      expect.stringMatching(/^Near .*Market Square\. Facing north/),
+      expect.stringMatching(/^Near Market Square 1\. Facing north/),
     );
   await traveller.face(45);
   await expect(page.getByText(/^Facing north-east/)).toBeVisible();

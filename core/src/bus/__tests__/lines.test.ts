@@ -65,7 +65,7 @@ describe('Arrivals on the phone', () => {
       headsigns: lineNames.map(name => `Town ${name}`),
     };
     expect(busStopLabel(stop, '40 m, east', 'blind')).toBe(
-      'Hauptbahnhof, towards Town 1, Town 2 and others, 40 m, east, no wheelchair boarding, lines 1, 2, 3, 4, 5 and 55 more',
+      'Hauptbahnhof, towards Town 1, Town 2 and others, lines 1, 2, 3, 4, 5 and 55 more, 40 m, east, no wheelchair boarding',
     );
   });
 });

@@ -43,9 +43,9 @@ export const stopBearingWords = (
 export const busStopLabel = (stop: BusStop, where: string, edition: Edition) =>
   [
     whichStop(stop),
+    linesWords(stop.lineNames),
     where,
     isAccessTold(stop.access, edition) && stopAccessWords(stop).toLowerCase(),
-    linesWords(stop.lineNames),
   ]
     .filter(Boolean)
     .join(', ');

@@ -199,7 +199,7 @@ describe('Bus aid', () => {
     expectShown(/^These are the nearest 2. 3 more stops/);
     expect(
       screen.getByRole('button', {
-        name: "Market Square, towards Harbour, 40 m, 3 o'clock, line 7",
+        name: "Market Square, towards Harbour, line 7, 40 m, 3 o'clock",
       }),
     ).toBeVisible();
     expect(screen.queryByRole('button', {name: /^Go to Far Lane/})).toBeNull();
