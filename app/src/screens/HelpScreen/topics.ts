@@ -27,7 +27,7 @@ const TOPICS: Topic[] = [
     paragraphs: [
       'It says the nearest address and the way you face. Where a building has beacons, it says your floor, and close to one, the zone.',
       'Point the top of the phone ahead of you. With no compass, it says only where you are. “Repeat” says it again.',
-      'The address needs a connection.',
+      'With no connection it cannot find the address. It says it once it can.',
     ],
   },
   {
@@ -67,7 +67,7 @@ const TOPICS: Topic[] = [
         blind:
           '“Nearest toilet”, on Home, gives a route to the toilet that is the shortest walk away.',
         wheelchair:
-          'The toilet button on Home gives a route to the nearest toilet that is marked usable and that you can reach.',
+          'The toilet button on Home gives a route to the nearest toilet that is marked accessible and that you can reach.',
       },
       'It leaves out those that are known to be shut now.',
     ],
@@ -91,6 +91,7 @@ const TOPICS: Topic[] = [
         blind:
           'Choose a floor to get a list of its rooms, with the facilities of the layers that are on.',
       },
+      'A distance from the lift or the stairs is in a straight line.',
       'A route goes indoors only where paths are mapped there. Otherwise it ends at the door, and says what is left.',
     ],
   },
@@ -169,7 +170,7 @@ const TOPICS: Topic[] = [
       'Bus lists the nearest stops, where their buses go, and what is known of boarding with a wheelchair. “Go” gives a route to the stop.',
       'Open a stop for its next buses. Scheduled means that the time is from the timetable. Stale means that live data is over 90 seconds old. With either, no arrival is announced.',
       'Press “Watch” on one line or several. You hear when the bus is 2 stops away, when it is expected in under a minute, and if its live data is lost.',
-      'It says “arriving now” only when the operator reports the bus at the stop, or pulling in.',
+      'It says “arriving now” only when live data puts the bus at the stop, or pulling in.',
       'A watch goes on after you leave the page or lock the phone. Home shows it, with a button to stop it. It ends when the bus has gone, after two hours, or when the app is closed.',
     ],
   },
