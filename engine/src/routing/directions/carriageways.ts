@@ -24,6 +24,8 @@ export interface Carriageway {
   heading: number;
   /** The hand from which one-way traffic comes, or 0. */
   trafficFrom: number;
+  /** It lies somewhere on the unmapped link that begins at `index`. */
+  isOnLink: boolean;
 }
 
 const unmapped = (traffic: number, name: string): Crossing => ({
@@ -90,6 +92,7 @@ export function findCarriageways(trace: Trace, isBlind: boolean) {
       holder,
       heading: trace.headingFrom(index, HEADING_SPAN_M),
       trafficFrom: 0,
+      isOnLink: index === lastMapped,
     });
 
   for (let index = 0; index <= lastMapped; index++) {
@@ -102,6 +105,7 @@ export function findCarriageways(trace: Trace, isBlind: boolean) {
         holder: way,
         heading: headingOver(trace, index, acrossHeading),
         trafficFrom: way.crossing!.trafficFrom * direction,
+        isOnLink: false,
       });
     }
     if (across.length === 0 && waypoint >= 0 && index > 0) {

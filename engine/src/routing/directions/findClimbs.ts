@@ -62,6 +62,16 @@ function findStages(trace: Trace): Stage[] {
       stages.push({from: i, to: i + 1, by, rise, stepCount});
     }
   }
+  // A route to a lift ends in it, with no ride.
+  const last = stages.at(-1);
+  if (
+    last?.by === 'lift' &&
+    last.to === lastMapped &&
+    spots[last.to].floor === null &&
+    trace.journey.end.facility?.type === 'lift'
+  ) {
+    stages.pop();
+  }
   return stages;
 }
 

@@ -136,7 +136,7 @@ function describe(
     toSide: undefined,
     beforeTurn: undefined,
     turnAfterDeg: undefined,
-    endIndex: to,
+    endIndex: parts[parts.length - 1].isOnLink ? spots.length - 1 : to,
   };
   let traffic = 0;
   let leastAided = 0;
@@ -181,10 +181,10 @@ export function findCrossings(trace: Trace, isBlind: boolean): PathCrossing[] {
   }
   let earliest = 0;
   return groups.map((parts, g) => {
-    const {index: middle, heading} = parts[0];
+    const {index: middle, heading, isOnLink} = parts[0];
     const lastMiddle = parts[parts.length - 1].index;
     const nextMiddle = groups.at(g + 1)?.[0].index ?? trace.lastMapped + 1;
-    const from = kerbSpot(trace, middle, -1, earliest);
+    const from = isOnLink ? middle : kerbSpot(trace, middle, -1, earliest);
     const to = kerbSpot(trace, lastMiddle, 1, nextMiddle - 1);
     earliest = Math.max(to, lastMiddle + 1);
     const road = parts.find(({facts}) => facts.traffic >= Traffic.street);

@@ -62,7 +62,9 @@ export function findMoves(trace: Trace, events: PathEvent[]): Move[] {
       size < STRAIGHT_UNDER_DEG &&
       Math.abs(move.shiftM) >=
         (isAtClimb ? SHIFT_TO_CLIMB_M : NOTABLE_SHIFT_M) &&
-      isStreet(before) === isStreet(after);
+      // A street's middle may jog where its sidewalk does not, and a sidestep there would be into the traffic.
+      !isStreet(before) &&
+      !isStreet(after);
     move.shiftM = isShift ? move.shiftM : 0;
     return (
       move.event !== null ||

@@ -1,0 +1,156 @@
+import {door, node, path, recordsOf, street, way} from './tinyMap';
+import {blind, instructionsOf, middleOf, wheel} from './tinyRouter';
+
+const anglesOf = ({steps}) => steps.slice(1, -1).map(step => step.turnAngleDeg);
+
+describe('corners that lie close together', () => {
+  test('are two turns round a wide U', () => {
+    const ways = [path([0, 0], [50, 0], [50, -6], [0, -6])];
+    expect(anglesOf(blind({ways}, {to: [0, -6]}))).toEqual([90, 90]);
+  });
+
+  test('are two turns in a wide zigzag that changes the heading', () => {
+    const ways = [path([0, 0], [50, 0], [50, 6], [100, 35])];
+    expect(anglesOf(blind({ways}, {to: [100, 35]}))).toEqual([-90, 60]);
+  });
+
+  test('are a sidestep onto a service road, which has no side to keep to', () => {
+    const ways = [
+      path([0, 0], [50, 0], [50, 6]),
+      way({highway: 'service'}, [50, 6], [100, 6]),
+    ];
+    expect(wheel({ways}, {to: [100, 6]}).steps[1].shiftM).toBe(-6);
+  });
+
+  test('leave the turn into stairs with the stairs', () => {
+    const ways = [
+      path([0, 0], [50, 0], [50, -6]),
+      way({highway: 'steps'}, [50, -6], [40, -6]),
+      path([40, -6], [0, -6]),
+    ];
+    expect(blind({ways}, {to: [0, -6]}).steps.slice(1, -1)).toMatchObject([
+      {kind: 'turn', turnAngleDeg: 90, pathIndex: 1},
+      {kind: 'stairs', turnAngleDeg: 90, pathIndex: 2},
+    ]);
+  });
+});
+
+describe('the way to a lift', () => {
+  const toLift = (...line) =>
+    middleOf(
+      wheel(
+        {
+          nodes: [node(line.at(-1), {highway: 'elevator', level: '0;1'})],
+          ways: [
+            path([0, 0], ...line),
+            way({highway: 'footway', level: '1'}, line.at(-1), [100, 0]),
+          ],
+        },
+        {to: recordsOf([door([100, 0], {floor: 1})])},
+      ),
+    );
+
+  test('has the turn to a door in the wall beside the path', () => {
+    expect(toLift([50, 0], [50, 1])).toEqual([
+      'Turn left and take the lift up to floor 1, then head east towards Library',
+    ]);
+  });
+
+  test('has a sidestep that would elsewhere be too small to tell', () => {
+    expect(toLift([50, 0], [50, 3], [53, 3])[0]).toMatch(
+      /^Move about 3 metres to the left/,
+    );
+  });
+});
+
+test('setting off is named by the way that she is told to head along', () => {
+  const ways = [
+    way({highway: 'footway', name: 'Kiln Row'}, [0, 2], [0, 0]),
+    way({highway: 'footway', footway: 'crossing'}, [0, 0], [100, 0]),
+  ];
+  expect(instructionsOf(blind({ways}, {from: [0, 2]}))[0]).toBe(
+    'Head east on the path towards Library',
+  );
+});
+
+test.each([
+  ['residential', 'side_street'],
+  ['primary', undefined],
+])('a %s road that ends on hers is crossed as %s', (highway, shape) => {
+  const ways = [
+    street('Markt', [0, 0], [50, 0], [100, 0]),
+    path([0, 5], [50, 5], [100, 5]),
+    way({highway, name: 'Quay'}, [50, 0], [50, 5], [50, 100]),
+  ];
+  const {steps} = blind(
+    {
+      ways,
+      nodes: [
+        node([50, 5], {highway: 'crossing', crossing: 'traffic_signals'}),
+      ],
+    },
+    {from: [0, 5], to: [100, 5]},
+  );
+  const step = steps.find(({crossing}) => crossing?.names[0] === 'Quay');
+  expect(step.junction?.shape).toBe(shape);
+});
+
+test('a street that the route begins by crossing is not also one that she may have to cross', () => {
+  const ways = [
+    street('Markt', [1, -50], [1, 0], [1, 50]),
+    path([-20, 0], [0, 0], [1, 0], [100, 0]),
+  ];
+  const kindsFrom = from => blind({ways}, {from}).steps.map(step => step.kind);
+  expect(kindsFrom([0, 0])).toEqual(['depart', 'crossing', 'arrive']);
+  expect(kindsFrom([2, 0])).toEqual(['depart', 'start_caution', 'arrive']);
+});
+
+test('tracks on the way to the door are crossed after the turn towards it', () => {
+  const ways = [
+    path([0, 0], [96, 0], [100, 0]),
+    way({railway: 'tram'}, [0, 8], [150, 8]),
+  ];
+  const route = blind({ways}, {to: [100, 16]});
+  expect(route.steps[1]).toMatchObject({
+    pathIndex: route.path.length - 2,
+    turnAngleDeg: -90,
+    crossing: {rails: 'tram', endIndex: route.path.length - 1},
+  });
+});
+
+test('a route to a lift does not ride it', () => {
+  const {lat, lng} = door([50, 0]);
+  const lift = {
+    id: 'lift',
+    placeId: 'Library',
+    type: 'lift',
+    lat,
+    lng,
+    floor: null,
+    access: 'yes',
+  };
+  const {steps} = wheel(
+    {
+      nodes: [node([50, 0], {highway: 'elevator', level: '0;1'})],
+      ways: [
+        path([0, 0], [48, 0]),
+        way(
+          {highway: 'elevator', level: '0;1'},
+          [48, 0],
+          [48, 2],
+          [52, 2],
+          [52, 0],
+          [52, -2],
+          [48, -2],
+          [48, 0],
+        ),
+        way({highway: 'footway', level: '1'}, [52, 0], [100, 0]),
+      ],
+    },
+    {
+      to: recordsOf([door([100, 0], {floor: 1})], [lift]),
+      request: {entranceId: undefined, facilityId: 'lift'},
+    },
+  );
+  expect(steps.map(step => step.kind)).toEqual(['depart', 'arrive']);
+});
