@@ -36,7 +36,8 @@ async function readRows(
   const trips = new Numbering<FeedTrip>();
   const stops = new Numbering<FeedStop>();
   const headsigns = new Numbering<string>();
-  const withGaps = new Set<FeedTrip>();
+  /** For each trip with rows left out, the lowest `stop_sequence` among them. */
+  const firstLost = new Map<FeedTrip, number>();
   let read = eachColumn(() => new Uint32Array(1024));
   let count = 0;
   let otherRows = 0;
@@ -70,11 +71,12 @@ async function readRows(
     } else if (count === MAX_CALLS) {
       feed.fail(`It has more than ${MAX_CALLS} bus stop times, the limit.`);
     } else if (!feed.faults.attempt(TABLE, () => add(row, trip))) {
-      withGaps.add(trip);
+      const sequence = Number(row.cell('stop_sequence')) || 0;
+      firstLost.set(trip, Math.min(sequence, firstLost.get(trip) ?? Infinity));
     }
   });
   const busRows = rows - otherRows;
-  return {read, count, busRows, header, trips, stops, headsigns, withGaps};
+  return {read, count, busRows, header, trips, stops, headsigns, firstLost};
 }
 
 /** The usable bus rows of stop_times.txt, by trip and then in order, with every time filled in. */
@@ -84,7 +86,7 @@ export async function readCalls(
   feedStops: FeedStops,
 ) {
   const {faults} = feed;
-  const {read, count, header, withGaps, ...found} = await readRows(
+  const {read, count, header, firstLost, ...found} = await readRows(
     feed,
     feedTrips,
     feedStops,
@@ -110,11 +112,17 @@ export async function readCalls(
         fault(untimed, 'arrival_time', cause),
         all.length - own.length,
       );
-      withGaps.add(trip);
+      firstLost.set(
+        trip,
+        Math.min(read.sequence[untimed], firstLost.get(trip) ?? Infinity),
+      );
     }
     function checked() {
-      // Its runs are timed from its first stop, which may be the one that is lost.
-      if (trip.frequencies && withGaps.has(trip)) {
+      // Its runs are timed from its first stop.
+      if (
+        trip.frequencies &&
+        (firstLost.get(trip) ?? Infinity) <= read.sequence[own[0]]
+      ) {
         throw KNOCK_ON;
       }
       completeTimes(read, own, found.stops.values, fault);
@@ -147,7 +155,7 @@ export async function readCalls(
     order.set(own, firstCall);
     endCall += own.length;
     return own.length > 0
-      ? {...trip, firstCall, endCall, hasGaps: withGaps.has(trip)}
+      ? {...trip, firstCall, endCall, hasGaps: firstLost.has(trip)}
       : [];
   });
   feed.refuseExcess('stops', feedStops.countCalledAt());

@@ -119,6 +119,15 @@ test.each([
   },
 );
 
+test('a repeating trip that loses a later stop still runs', async () => {
+  const timetable = await tinyFeed({
+    ...withTrips(['A 00:00', 'X 00:05', 'C 00:10']),
+    'frequencies.txt':
+      'trip_id,start_time,end_time,headway_secs\nu0,06:00,07:00,600',
+  });
+  expect(journeys(timetable)).toEqual(['ABCDE', 'AC']);
+});
+
 describe('of 105 stop times', () => {
   const withFaultyTrips = (count: number) =>
     tinyFeed(
