@@ -38,8 +38,12 @@ export default function GrowingList<Item>({
   if (furthest.restartOn !== restartOn) {
     setFurthest({rows: 0, restartOn});
   }
+  const hasScrolled = useRef(false);
   useEffect(() => {
-    scroller.current?.scrollTo({y: 0, animated: false});
+    // Even a scroll that goes nowhere makes a browser lay out the page.
+    if (hasScrolled.current) {
+      scroller.current?.scrollTo({y: 0, animated: false});
+    }
   }, [restartOn]);
   const drawn = furthest.rows + rowsAhead;
 
@@ -51,6 +55,7 @@ export default function GrowingList<Item>({
       scrollEventThrottle={SCROLL_REPORT_MS}
       onScroll={({nativeEvent}) => {
         const rows = Math.ceil(nativeEvent.contentOffset.y / rowDp);
+        hasScrolled.current = true;
         setFurthest(was => (rows > was.rows ? {...was, rows} : was));
         onScroll?.();
       }}>

@@ -41,11 +41,15 @@ function gather(
 ): Cluster[] | null {
   const clusters: Cluster[] = [];
   for (const facility of facilities) {
-    const near = clusters.find(([first]) =>
-      isWithin(facility, first, reachDeg, stretch),
-    );
-    if (near) {
-      near.push(facility);
+    let near = 0;
+    while (
+      near < clusters.length &&
+      !isWithin(facility, clusters[near][0], reachDeg, stretch)
+    ) {
+      near++;
+    }
+    if (near < clusters.length) {
+      clusters[near].push(facility);
     } else if (clusters.push([facility]) > most) {
       return null;
     }
@@ -63,10 +67,9 @@ export function clusterFacilities(
   before: readonly Cluster[],
 ): Cluster[] {
   const anchors = new Set(before.map(([first]) => first));
-  const anchorsFirst = [
-    ...facilities.filter(one => anchors.has(one)),
-    ...facilities.filter(one => !anchors.has(one)),
-  ];
+  const [kept, rest]: NamedFacility[][] = [[], []];
+  facilities.forEach(one => (anchors.has(one) ? kept : rest).push(one));
+  const anchorsFirst = kept.concat(rest);
   const most =
     facilities.length > CROWD.facilities ? CROWD.maxMarkers : MAX_MARKERS / 2;
   for (let gapDp = MARKER_SPACING_DP; ; gapDp *= WIDER_BY) {

@@ -28,7 +28,11 @@ export default function NearestFirst({
   const filter = useMemo(
     () =>
       layerFilter(
-        nearestFirst(facilities, from).map(row => ({...row.facility, ...row})),
+        nearestFirst(facilities, from).map(({facility, awayM}) => ({
+          facility,
+          awayM,
+          ...facility,
+        })),
         'wheelchair',
       ),
     [facilities, from],
