@@ -52,18 +52,26 @@ export function mainSpot({spots}: Trace, from: number, to: number): number {
   let bestM = 0;
   for (let i = from, end = i; i < to && spots[i].atM < limitM; i = end) {
     const {name, kind} = spots[i].way;
+    // Ways of one name may differ in their side, so the longest leg speaks for them.
+    let longest = i;
+    let longestM = 0;
     while (
       end < to &&
       spots[end].way.name === name &&
       (name !== '' || spots[end].way.kind === kind)
     ) {
+      const legM = Math.min(limitM, spots[end + 1].atM) - spots[end].atM;
+      if (legM > longestM) {
+        longest = end;
+        longestM = legM;
+      }
       end++;
     }
     const metres = Math.min(limitM, spots[end].atM) - spots[i].atM;
     const weight =
       name !== '' ? 2 : kind === 'crossing' || kind === 'stairs' ? 0.1 : 1;
     if (metres * weight > bestM) {
-      best = i;
+      best = longest;
       bestM = metres * weight;
     }
   }

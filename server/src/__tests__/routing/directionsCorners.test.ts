@@ -73,6 +73,18 @@ test('setting off is named by the way that she is told to head along', () => {
   );
 });
 
+test('the side that she is told is not that of a first few metres', () => {
+  const ways = [
+    way({highway: 'footway', name: 'Markt'}, [0, 0], [4, 0]),
+    way(
+      {highway: 'residential', name: 'Markt', sidewalk: 'left'},
+      [4, 0],
+      [100, 0],
+    ),
+  ];
+  expect(blind({ways}, {to: [100, 5]}).steps[0].side).toBe(-1);
+});
+
 test.each([
   ['residential', 'side_street'],
   ['primary', undefined],
