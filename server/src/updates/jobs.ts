@@ -15,12 +15,11 @@ const read = (file: string, onProgress: OnProgress, makeTags?: TagMaker) =>
     makeTags,
   );
 
-/** Each gives some of a map's fields. */
+/** Each gives some of a map's fields. None keeps the extract in a variable, so its memory is free for the second half. */
 export const TASKS = {
   async places(file: string, onProgress: OnProgress) {
     const {describeCity, indexCity} =
       await import('../import/osm/buildOsmCity');
-    // Nothing holds the extract after this, so its memory is free for the records.
     const city = await read(file, onProgress).then(indexCity);
     onProgress('Finding places, entrances and facilities');
     return describeCity(city, path.basename(file).split('.')[0]);
@@ -28,13 +27,18 @@ export const TASKS = {
 
   /** Reads the file for itself, as that is quicker than to be sent the extract. */
   async network(file: string, onProgress: OnProgress) {
-    const {buildNetwork} = await import('../import/network/buildNetwork');
-    const extract = await read(file, onProgress, networkTags());
-    extract.relations = extract.relations.filter(
-      ({tags}) => tags.type === 'multipolygon',
+    const {draftNetwork, packNetwork} =
+      await import('../import/network/buildNetwork');
+    const drafted = await read(file, onProgress, networkTags()).then(
+      extract => {
+        onProgress('Building the walking network');
+        extract.relations = extract.relations.filter(
+          ({tags}) => tags.type === 'multipolygon',
+        );
+        return draftNetwork(extract);
+      },
     );
-    onProgress('Building the walking network');
-    return {network: buildNetwork(extract)};
+    return {network: packNetwork(drafted)};
   },
 
   async conversion(stored: unknown) {

@@ -11,10 +11,10 @@ import {readyPacks} from '../store/readyPacks';
 import type {Job, OnProgress, RunJob, Task} from './jobs';
 import type {Report} from './taskProcess';
 
-/** What an import takes in all, for each million elements. */
+/** What a large import takes in all, for each million elements. */
 const NEEDED_MB = 300;
 /** The heap's part of that. V8 fills whatever it is given before it clears up. */
-const HEAP_MB = 210;
+const HEAP_MB = 200;
 const SMALLEST_HEAP_MB = 300;
 /** Side by side, the tasks take half the time and much more memory. From this heap size on, V8 clears up seldom. */
 const SIDE_BY_SIDE = {mostElements: 1e6, leastFreeMb: 2048, heapMb: 2048};
@@ -139,7 +139,7 @@ export function runInProcesses(
       }
     }
     throw new InputError(
-      `There is too little memory for this map: ${Math.floor(free)} MB is free, and an import needs about ${NEEDED_MB} MB for each million elements, and 500 MB at least. Free some, or use a smaller map. ${CUT_SMALLER}`,
+      `There is too little memory for this map: ${Math.floor(free)} MB is free, and an import needs about ${NEEDED_MB} MB for each million elements, and 200 MB besides. Free some, or use a smaller map. ${CUT_SMALLER}`,
     );
   };
 }

@@ -121,8 +121,7 @@ function crossedLines(draft: Draft, linesMet: Map<Joint, Ray[]>) {
   return (joint: Joint) => crossed.get(joint) ?? NO_RAYS;
 }
 
-/** Turns an extract into the walking network. It records facts, and judges none of them. */
-export function buildNetwork(extract: OsmExtract): Network {
+export function draftNetwork(extract: OsmExtract) {
   const [west, south, east, north] = extract.bounds;
   const origin = {lat: (south + north) / 2, lng: (west + east) / 2};
   const draft = new Draft(extract.nodes, localPlane(origin));
@@ -145,7 +144,16 @@ export function buildNetwork(extract: OsmExtract): Network {
   separateFloors(draft, extract);
   partAtWalls(draft, linesMet);
   partAtDoors(draft, obstacleMap);
+  return {draft, linesMet, origin, obstacles, tramTracks};
+}
+
+export function packNetwork(drafted: ReturnType<typeof draftNetwork>): Network {
+  const {draft, linesMet, origin, obstacles, tramTracks} = drafted;
   const raysAt = crossedLines(draft, linesMet);
   const graph = packGraph(draft, raysAt, new CrossingPlaces(draft, raysAt));
   return {...graph, origin, doors: packDoors(draft), obstacles, tramTracks};
 }
+
+/** Turns an extract into the walking network. It records facts, and judges none of them. */
+export const buildNetwork = (extract: OsmExtract) =>
+  packNetwork(draftNetwork(extract));

@@ -5,7 +5,7 @@ import {buildBasemap} from './buildBasemap';
 import {cityInfo} from './cityInfo';
 import {entrancesOf} from './doors/entrancesOf';
 import {doorFinder} from './doors/findDoors';
-import type {OsmExtract} from './extract';
+import type {OsmExtract, OsmRelation} from './extract';
 import {facilityRecords} from './facilities/facilityRecords';
 import {findFacilities} from './facilities/findFacilities';
 import {IndexedMap} from './indexed/IndexedMap';
@@ -34,11 +34,24 @@ export interface OsmCity {
   lacksRelations: boolean;
 }
 
+const LINE_ROLE = /^(|outer|inner)$/;
+
+/** The ways that a route follows or an outline is made of are most of all members, and say nothing of a place. */
+const withoutLines = (relation: OsmRelation): OsmRelation =>
+  /^(route|multipolygon|boundary)$/.test(relation.tags.type ?? '')
+    ? {
+        ...relation,
+        members: relation.members.filter(
+          ({type, role}) => type !== 'way' || !LINE_ROLE.test(role),
+        ),
+      }
+    : relation;
+
 /** All that `describeCity` needs of an extract. */
 export const indexCity = (extract: OsmExtract) => ({
   map: new IndexedMap(extract),
   bounds: extract.bounds,
-  relations: extract.relations,
+  relations: extract.relations.map(withoutLines),
   copyright: extract.copyright,
   lacksRelations: lacksRelations(extract),
 });

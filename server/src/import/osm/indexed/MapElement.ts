@@ -14,7 +14,7 @@ import type {OsmNodes, Tags} from '../extract';
 /** The extract's nodes on the city's plane, and the element of each that has tags. */
 export interface NodeTable extends Pick<OsmNodes, 'lat' | 'lng'> {
   plane: LocalPlane;
-  elements: (MapElement | undefined)[];
+  elements: Map<number, MapElement>;
 }
 
 /** Up to this many, a box is worked out each time, as one for every house would take much memory. */
@@ -92,7 +92,7 @@ export class MapElement {
   get taggedNodes(): MapElement[] {
     const found: MapElement[] = [];
     for (const node of this.nodes) {
-      const element = this.table.elements[node];
+      const element = this.table.elements.get(node);
       if (element && !found.includes(element)) {
         found.push(element);
       }

@@ -36,12 +36,12 @@ export function elementsOf(
     lat: nodes.lat,
     lng: nodes.lng,
     plane,
-    elements: new Array(nodes.id.length),
+    elements: new Map(),
   };
   const all: MapElement[] = [];
   nodes.tags.forEach((tags, node) => {
     const element = new MapElement(table, nodes.id[node], tags, 'node', node);
-    table.elements[node] = element;
+    table.elements.set(node, element);
     all.push(element);
   });
   const surfaces = new Set<Tags>();
