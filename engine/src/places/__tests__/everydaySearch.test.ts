@@ -205,3 +205,13 @@ test.each([
     ).toBe(id);
   },
 );
+
+test('with a typo too, a place comes before the stop that is named after it', () => {
+  const places = [
+    place('stop', 'City Library', {...east(200), category: 'bus_stop'}),
+    place('library', 'City Library', east(280)),
+  ];
+  expect(
+    ids(directoryOf({places}).search({q: 'city libary', ...HERE}).places),
+  ).toEqual(['library', 'stop']);
+});

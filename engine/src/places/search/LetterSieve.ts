@@ -10,10 +10,10 @@ export function letterBits(word: string): number {
   return bits;
 }
 
-function setBits(bits: number): number[] {
-  const positions = [];
+/** Adds the position of each set bit to `positions`, counting from `first`. */
+function setBits(bits: number, positions: number[] = [], first = 0): number[] {
   for (let left = bits; left !== 0; left &= left - 1) {
-    positions.push(31 - Math.clz32(left & -left));
+    positions.push(first + 31 - Math.clz32(left & -left));
   }
   return positions;
 }
@@ -47,12 +47,7 @@ export class LetterSieve {
         allButOne = (allButOne & have) | all;
         all &= have;
       }
-      const passed = mayLackOne ? allButOne : all;
-      if (passed !== 0) {
-        for (const offset of setBits(passed)) {
-          words.push(block * WORDS_PER_BLOCK + offset);
-        }
-      }
+      setBits(mayLackOne ? allButOne : all, words, block * WORDS_PER_BLOCK);
     }
     // The last block has places for words that do not exist.
     while (words.at(-1)! >= letters.length) {

@@ -30,12 +30,14 @@ export class WordIndex {
   private readonly letters: number[];
   private readonly documents: number[][];
   private readonly sieve: LetterSieve;
+  private readonly byInitial = new Map<string, number[]>();
 
   private constructor(holders: Map<string, number[]>) {
     this.words = [...holders.keys()];
     this.documents = [...holders.values()];
     this.letters = this.words.map(letterBits);
     this.sieve = new LetterSieve(this.letters);
+    this.words.forEach((word, at) => addTo(this.byInitial, word[0], at));
   }
 
   /** A document's number is its place in `items`. `expand` may add words to each text. */
@@ -68,7 +70,12 @@ export class WordIndex {
       // House number 113 is no typo for 118.
       const forgivesTypos =
         typed.length >= SHORTEST_FORGIVEN_WORD && !/^\d+$/.test(typed);
-      for (const at of this.sieve.sift(typedLetters, forgivesTypos)) {
+      const mustBeginWord =
+        !forgivesTypos && typed.length < SHORTEST_COMPOUND_PART;
+      const candidates = mustBeginWord
+        ? (this.byInitial.get(typed[0]) ?? [])
+        : this.sieve.sift(typedLetters, forgivesTypos);
+      for (const at of candidates) {
         const hasEveryLetter = (typedLetters & ~letters[at]) === 0;
         let fit = hasEveryLetter ? fitInside(typed, words[at]) : 0;
         if (

@@ -136,12 +136,12 @@ export function* buildTextSearch<T extends Findable>(
       BONUS.atTheSpot * nearness(metresTo(at));
 
     function offerNamed(found: number[], score: number): boolean {
+      // A mistyped stop must still come before what merely has its words.
+      const setback = score > WHOLE.mistyped ? 1 : 1 / 4;
       for (const at of found) {
         const {category} = items[at];
-        const isNamesake =
-          score > WHOLE.mistyped &&
-          (isStop({category}) || category === 'parking');
-        const rank = category === 'street' ? 1 : isNamesake ? -1 : 0;
+        const isNamesake = isStop({category}) || category === 'parking';
+        const rank = category === 'street' ? 1 : isNamesake ? -setback : 0;
         ranking.offer(
           items[at],
           score + BONUS.namesake * rank + forNearness(at),

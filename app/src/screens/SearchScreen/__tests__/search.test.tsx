@@ -75,6 +75,16 @@ describe.each(['blind', 'wheelchair'])('in the %s edition', edition => {
     expectShown('Offline, showing saved data', 'Accessibility');
   });
 
+  test('the nearest toilet needs no search: guidance starts in two presses from Home', async () => {
+    const {backend} = await open();
+    await press(/^Nearest toilet/);
+    await press('Start navigation');
+    expect(
+      backend.calls.find(({name}) => name === 'route').args[0],
+    ).toMatchObject({nearest: 'toilet'});
+    expect(screen.getByRole('button', {name: 'Repeat'})).toBeOnTheScreen();
+  });
+
   test('with location denied it works, and gives no distance', async () => {
     await open({at: 'denied'});
     await press('Search');
@@ -289,6 +299,7 @@ test('a place that was found for its toilet leads to the toilet', async () => {
   });
   await press('Search');
   await press('City Library, 40 m, Library, 1 Book Lane, Toilet: step-free');
+  expectShown('40 m');
   await press('Go');
   expect(screen.getByRole('radio', {checked: true})).toHaveAccessibleName(
     /^Toilet, ground floor/,
