@@ -1,5 +1,6 @@
 // Ways of drawing that real extracts have, and tidy maps do not.
-import {at, box} from '../../import/osm/__tests__/tinyExtract';
+import {recordsOf} from '../../import/osm/__tests__/tinyCity';
+import {at, box, spotOf} from '../../import/osm/__tests__/tinyExtract';
 import {fork, node, path, stairs, street, way} from './tinyMap';
 import {blind, spotsOf, wheel} from './tinyRouter';
 
@@ -52,6 +53,18 @@ describe('a crossing', () => {
     expect(crossingsOf(route)).toMatchObject([{kind: 'unmarked'}]);
   });
 
+  test('up the street is not promised on a path that goes straight over the junction', () => {
+    const route = wheel({
+      nodes: [node([50, 18], {highway: 'crossing', crossing: 'zebra'})],
+      ways: [
+        street('Mill Lane', [50, -300], [50, 0], [50, 18], [50, 300]),
+        street('Back Lane', [50, 0], [300, -300]),
+        path([0, 0], [50, 0], [100, 0]),
+      ],
+    });
+    expect(crossingsOf(route)).toMatchObject([{kind: 'unmapped'}]);
+  });
+
   test('for cycles only is not told to a walker', () => {
     const forCycles = {
       highway: 'cycleway',
@@ -78,6 +91,35 @@ test("a flight that ends at a slant on a square's edge does not make that edge s
     path([50, 0], [50, -50]),
   ];
   expect(wheel({ways}, {to: [50, -50]}).distanceM).toBeCloseTo(100, 0);
+});
+
+test('two halls with a wall between them are not joined round its ends', () => {
+  const ways = [
+    path([-300, 0], [20, 0]),
+    way(SQUARE, ...box(20, 0, 50, 10)),
+    way(SQUARE, ...box(50, 0, 80, 10)),
+    path([80, 0], [400, 0]),
+  ];
+  const wall = way({barrier: 'wall'}, [50, 0], [50, 10]);
+  expect(blind({ways}).path).toBeDefined();
+  expect(blind({ways: [...ways, wall]}).path).toBeUndefined();
+});
+
+describe('a guessed door', () => {
+  const doorOf = map => spotOf(recordsOf(map).entrances[0]);
+
+  test('of a shop in a subway is not moved under the street', () => {
+    const shop = node([20, 30], {shop: 'kiosk', name: 'Kiosk', level: '-1'});
+    expect(doorOf({nodes: [shop]})[1]).toBeCloseTo(30, 0);
+  });
+
+  test('of a house behind another is not inside that one', () => {
+    const ways = [
+      way({building: 'yes', name: 'Back House'}, ...box(10, 25, 20, 35)),
+      way({building: 'yes'}, ...box(0, 0, 40, 25)),
+    ];
+    expect(doorOf({ways})[1]).toBeLessThan(0);
+  });
 });
 
 test('a swing gate is called so', () => {

@@ -76,9 +76,15 @@ function wayOver(
   joint: Joint,
   divider: Divider,
   places: CrossingPlaces,
+  joinsPaths = false,
 ): Way | null {
   const {arm, crossing, direction} = divider;
-  const place = places.at(joint, arm);
+  const upTheArm = places.at(joint, arm);
+  // Whoever follows a path straight over has no help from a crossing farther up the street.
+  const place =
+    joinsPaths && upTheArm?.passage.permission !== 'closed'
+      ? places.at(joint)
+      : upTheArm;
   const isDrawn =
     joint.segments.some(({way}) => way.kind !== 'road') &&
     joint.segments.length > 3;
@@ -138,6 +144,14 @@ export function cornersAt(
     count === 2 && isSameRoad(dividers[0].crossing, dividers[1].crossing)
       ? [dividers[0]]
       : dividers;
+  const hasPath = (corner: number) =>
+    joint.segments.some(
+      segment =>
+        !segment.street &&
+        !segment.isJump &&
+        segment.way.permission !== 'closed' &&
+        sectorOf(groundHeading(joint, segment), dividers) === corner,
+    );
   return {
     count,
     of(segment, side) {
@@ -151,7 +165,12 @@ export function cornersAt(
       return side * dividers[own].direction > 0 ? own : before(own);
     },
     crossings: crossed.flatMap((divider, to) => {
-      const way = wayOver(joint, divider, places);
+      const way = wayOver(
+        joint,
+        divider,
+        places,
+        count > 2 && hasPath(before(to)) && hasPath(to),
+      );
       return way
         ? {from: before(to), to, way, heading: divider.heading + 90}
         : [];

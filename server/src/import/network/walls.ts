@@ -57,6 +57,27 @@ function raysAcross(joint: Joint, rays: Ray[]): Ray[] {
   return isAlong ? rays : [ray, opposite];
 }
 
+/** The edges of a hall that touches the next one only along a wall, which ends at the joint. That end is no gap. */
+function hallBehind(joint: Joint, [ray, other]: Ray[]): Segment[] {
+  const arms = drawnArms(joint);
+  if (
+    other ||
+    ray?.line.barrier!.permission !== 'closed' ||
+    arms.some(({source}) => !source.isSurface) ||
+    isGapInWall(joint)
+  ) {
+    return [];
+  }
+  const along = (heading: number) =>
+    arms.filter(
+      arm => degreesApart(headingFrom(joint, arm), heading) < ALONG_DEG,
+    );
+  const shared = arms.filter(arm => along(headingFrom(joint, arm)).length > 1);
+  return shared.length === 2 && along(ray.heading).length === 2
+    ? arms.filter(({source}) => source === shared[0].source)
+    : [];
+}
+
 function withKerb(node: NodeFacts, line: NodeFacts): Partial<NodeFacts> {
   return node.kerb === null || (node.kerb === kerbs[1] && line.kerb !== null)
     ? {kerb: line.kerb, kerbCm: line.kerbCm}
@@ -72,6 +93,11 @@ export function partAtWalls(draft: Draft, linesMet: Map<Joint, Ray[]>) {
         ({line}) =>
           line.barrier && arms.some(({way}) => shareAFloor(way, line)),
       );
+      const hall = hallBehind(joint, met);
+      if (hall.length > 0) {
+        draft.splitOff(joint, hall);
+        continue;
+      }
       const rays = raysAcross(joint, met).sort(clockwise);
       // A path that is drawn along a wall is on no known side of it.
       const runsAlong = arms.some(

@@ -84,6 +84,7 @@ export function streetSide(
   place: MapElement,
   outline: MapElement,
   street: string | undefined,
+  passed: MapElement[] = [],
 ): XY {
   const spots = spotsAround(outline, place.point)
     .map(spot => ({
@@ -123,7 +124,15 @@ export function streetSide(
   const nearest = lowest(spots, ({spot}) =>
     metresBetween(spot.onWall, facing),
   )!;
-  return stepOutside(outline, nearest.spot);
+  const point = stepOutside(outline, nearest.spot);
+  // What lies within or behind another building is entered by that one's front.
+  const outer = map.buildingAt(point);
+  if (!outer || outer === outline) {
+    return point;
+  }
+  return passed.includes(outer)
+    ? facing
+    : streetSide(map, place, outer, street, [...passed, outline]);
 }
 
 /**

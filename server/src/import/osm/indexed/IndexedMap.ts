@@ -1,5 +1,5 @@
 import {type LatLng, localPlane, type LocalPlane} from '@navmap/core';
-import {boxArea, type XY} from '@navmap/engine';
+import {boxArea, ringsContain, type XY} from '@navmap/engine';
 
 import type {OsmExtract, OsmNodes, Tags} from '../extract';
 import {isPrivate, isUnderground} from '../vocabulary';
@@ -131,6 +131,12 @@ export class IndexedMap {
     return this.buildings
       .holding(element)
       .find(building => boxArea(building.box) >= boxArea(element.box));
+  }
+
+  buildingAt(point: XY): MapElement | undefined {
+    return this.buildings
+      .around(point, 0)
+      .find(({parts}) => ringsContain(parts, point));
   }
 
   streetAt(point: XY, withinM = FARTHEST_NAMING_STREET_M) {
