@@ -65,6 +65,20 @@ describe('a crossing', () => {
     expect(crossingsOf(route)).toMatchObject([{kind: 'unmapped'}]);
   });
 
+  test('of a pedestrian street is not one of the road that it ends on', () => {
+    const route = wheel({
+      nodes: [node([43, 0], {highway: 'crossing', crossing: 'zebra'})],
+      ways: [
+        street('Mill Lane', [50, -300], [50, 0], [50, 300]),
+        street('Back Lane', [50, 0], [100, 0], [300, 0]),
+        way({highway: 'pedestrian'}, [0, 0], [43, 0], [50, 0]),
+      ],
+    });
+    expect(crossingsOf(route)).toMatchObject([
+      {names: ['Mill Lane'], kind: 'unmapped'},
+    ]);
+  });
+
   test('for cycles only is not told to a walker', () => {
     const forCycles = {
       highway: 'cycleway',

@@ -89,7 +89,13 @@ function readPlace(joint: Joint, described: Set<Joint>): CrossingPlace | null {
         segments.every(({way}) => way.traffic === Traffic.none),
     );
   tagged.forEach(near => described.add(near));
-  const sources = [...tagged, ...drawn.map(({source}) => source)];
+  // On a way that only ends here, they are crossings of that way.
+  const leadsOver =
+    drawn.length > 0 || paths.length > 1 || crossingOf(joint.tags);
+  const sources = [
+    ...(leadsOver ? tagged : []),
+    ...drawn.map(({source}) => source),
+  ];
   const tags = Object.assign(
     drawn.length > 0 || railsOf(joint.tags) ? {highway: 'crossing'} : {},
     ...sources.map(source => ({...source.tags, highway: 'crossing'})),

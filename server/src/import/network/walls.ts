@@ -72,7 +72,9 @@ function hallBehind(joint: Joint, [ray, other]: Ray[]): Segment[] {
     arms.filter(
       arm => degreesApart(headingFrom(joint, arm), heading) < ALONG_DEG,
     );
-  const shared = arms.filter(arm => along(headingFrom(joint, arm)).length > 1);
+  const shared = arms.filter(arm =>
+    along(headingFrom(joint, arm)).some(({source}) => source !== arm.source),
+  );
   return shared.length === 2 && along(ray.heading).length === 2
     ? arms.filter(({source}) => source === shared[0].source)
     : [];

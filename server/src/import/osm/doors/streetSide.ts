@@ -106,7 +106,7 @@ export function streetSide(
       point,
       Math.min(LONGEST_LINK_M, toBeat - costSoFar),
     );
-    if (link && map.isClear(point, link.point)) {
+    if (link && map.isClear(point, link.point) && !map.buildingAt(point)) {
       const isBackWay = /^(service|track)$/.test(link.line.tags.highway ?? '');
       const cost =
         costSoFar +
