@@ -25,6 +25,7 @@ const ONE_CUE_M = 5;
 /** Past a step by more than this, its words are outdated. */
 const LATEST_CUE_M = 4;
 const LATEST_TURN_M = 12;
+const LEAP_MS = 8000;
 /** Stairs and crossings have a length, so the traveller may still be on them. */
 const LATEST_WARNING_M = 20;
 /** Drift can put someone who waits at the kerb on its far side, so they must be this far beyond. */
@@ -58,12 +59,23 @@ export function isAtStep(state: Guidance, index: number): boolean {
   );
 }
 
+/** Nobody walks that far past a turn so soon: the fixes have run ahead of her. */
+function wasLeapt({line, trail, now, startedAt}: Guidance, index: number) {
+  return [{at: startedAt, alongM: 0}, ...trail].some(
+    ({at, alongM}) => now - at <= LEAP_MS && alongM <= line.steps[index].alongM,
+  );
+}
+
 /** Not told yet, and not so far behind that its words would mislead. */
 export function isStillToTell(state: Guidance, index: number): boolean {
+  if (state.told[index] !== 'untold') {
+    return false;
+  }
+  const behindM = -metresTo(state, index);
   const isTurn = state.line.steps[index].kind === 'turn';
   return (
-    state.told[index] === 'untold' &&
-    metresTo(state, index) >= -(isTurn ? LATEST_TURN_M : LATEST_WARNING_M)
+    behindM <= LATEST_TURN_M ||
+    (behindM <= LATEST_WARNING_M && (!isTurn || wasLeapt(state, index)))
   );
 }
 
@@ -138,7 +150,10 @@ function follower(state: Guidance, head: number, isCue: boolean) {
     const words = next.kind === 'arrive' ? next.brief : next.instruction;
     return {text: then(words), status};
   }
-  return sharesCue && needsCue(next) ? {text: then(next.brief), status} : null;
+  const isBehind = metresTo(state, head + 1) < -LATEST_CUE_M;
+  return sharesCue && needsCue(next) && !isBehind
+    ? {text: then(next.brief), status}
+    : null;
 }
 
 /** A step in full the first time and briefly after that, with the next action if that is close. */
@@ -178,7 +193,7 @@ function tell(state: Guidance, head: number): Prompt {
 /** The next action, where it did not fit into the utterance before. It must not hold up the cue, unless it cannot wait. */
 export function dueFollower(state: Guidance): Prompt | null {
   const {justTold: head} = state;
-  if (head === null || state.told[head + 1] !== 'untold') {
+  if (head === null || !isStillToTell(state, head + 1)) {
     return null;
   }
   const isCued = state.told[head] === 'cued';

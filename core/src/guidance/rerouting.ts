@@ -7,6 +7,7 @@ import {
   noWayRoundWords,
   REROUTING_WORDS,
   type RouteFailure,
+  wayRoundWords,
 } from '../phrases/guidance';
 import type {Position} from '../positioning';
 import {alerting, causing, type GuidanceChange, quietly} from './events';
@@ -210,7 +211,11 @@ export function takeAnswer(
   if ('code' in answer) {
     return takeFailure(state, phase, answer);
   }
-  return phase.reason === 'otherSide' && startsOpposite(answer, phase.origin)
-    ? takeFailure(state, phase, {code: 'failed'})
-    : quietly(takeRoute(state, answer));
+  if (phase.reason === 'otherSide' && startsOpposite(answer, phase.origin)) {
+    return takeFailure(state, phase, {code: 'failed'});
+  }
+  const next = takeRoute(state, answer);
+  return phase.reason === 'blocked'
+    ? alerting(next, 'route', wayRoundWords(answer, next.line.lengthM))
+    : quietly(next);
 }

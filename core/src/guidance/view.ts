@@ -7,7 +7,7 @@ import {type Guidance, type Obstacle, type Phase} from './state';
 import {type Trouble, troubleOf} from './trouble';
 import {AT_STEP_M, believedFloor, currentLeg, standingAtM} from './whereabouts';
 
-/** Going round can be undone until the traveller is this far from where they were stopped. */
+/** Going round can be undone until the traveller is this far from where they were stopped, or on another floor. */
 const UNDO_WITHIN_M = 50;
 
 /** What the screen shows of live guidance. */
@@ -69,8 +69,10 @@ export function guidanceView(state: Guidance): GuidanceView {
   const canUndo =
     detour &&
     (closed ||
-      distanceM(detour.obstacle.origin, pointAlong(line, atM)) <=
-        UNDO_WITHIN_M);
+      (phase.state !== 'arrived' &&
+        (believedFloor(state) ?? 0) === (detour.obstacle.origin.floor ?? 0) &&
+        distanceM(detour.obstacle.origin, pointAlong(line, atM)) <=
+          UNDO_WITHIN_M));
   return {
     state: phase.state,
     route: line.route,

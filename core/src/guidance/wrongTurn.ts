@@ -118,7 +118,9 @@ export function noticeWrongTurn(
   if (lostM <= 0 || progress.corrected) {
     return quietly({...state, walking: {way, farthestM: atM}});
   }
-  return way === 'back' || lostM < WRONG_WAY_M || isInLift(state)
+  return way === 'back' ||
+    lostM < WRONG_WAY_M + wanderM(state) ||
+    isInLift(state)
     ? quietly(state)
     : alerting(
         {...state, walking: {way: 'back', farthestM: atM}},

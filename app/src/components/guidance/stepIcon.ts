@@ -30,8 +30,8 @@ const KIND_ICONS: Record<Exclude<StepKind, 'turn'>, string> = {
 };
 
 const TURN_ICONS = [
-  {fromDeg: 150, left: mdiArrowUDownLeft, right: mdiArrowUDownRight},
-  {fromDeg: 60, left: mdiArrowLeftTop, right: mdiArrowRightTop},
+  {fromDeg: 135, left: mdiArrowUDownLeft, right: mdiArrowUDownRight},
+  {fromDeg: 45, left: mdiArrowLeftTop, right: mdiArrowRightTop},
   {fromDeg: 15, left: mdiArrowTopLeft, right: mdiArrowTopRight},
 ];
 

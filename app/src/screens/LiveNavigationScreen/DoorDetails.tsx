@@ -1,14 +1,14 @@
 import type {Route} from '@navmap/core';
 import {View} from 'react-native';
 
-import AccessBadge from '@/components/AccessBadge';
-import Words from '@/components/Words';
+import DoorFacts from '@/components/DoorFacts';
+import {usePlace} from '@/hooks/usePlace';
 
-export default function DoorDetails({route: {entrance}}: {route: Route}) {
+export default function DoorDetails({route}: {route: Route}) {
+  const {data: place} = usePlace(route.placeId);
   return (
-    <View accessible className="items-start gap-2">
-      <AccessBadge access={entrance.access} />
-      {entrance.note ? <Words>{entrance.note}</Words> : null}
+    <View accessible className="gap-1">
+      <DoorFacts door={route.entrance} place={place} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import {guidanceView} from '@navmap/core';
 import {useAtomValue} from 'jotai';
-import {useEffect} from 'react';
-import {View} from 'react-native';
+import {useEffect, useRef} from 'react';
+import {type ScrollView, View} from 'react-native';
 
 import SpokenText from '@/components/guidance/SpokenText';
 import TripFacts from '@/components/guidance/TripFacts';
@@ -39,12 +39,18 @@ export default function LiveTrip({
   const {asking, stay, leave} = useLeaving(!arrival);
   // With no map to look at, the phone may lock in a pocket.
   useEffect(() => (hasMap ? power.keepScreenOn() : undefined), [power, hasMap]);
+  // With large text the controls lie below the instruction, which must not change out of sight.
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({y: 0, animated: false});
+  }, [view.step, view.state, trouble?.title]);
   const showsStep = !trouble && !arrival;
   // What the screen already says is not shown twice.
   const caption = showsStep && lastSpoken !== byHand?.note && lastSpoken;
   return (
     <Page
       title={route.placeName}
+      scrollRef={scroller}
       onMagicTap={() => trip.send({type: 'repeat'})}
       footer={
         <GuidanceControls

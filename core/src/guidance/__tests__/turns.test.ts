@@ -130,6 +130,17 @@ describe('turns', () => {
     },
   );
 
+  test('a turn at the very start is told although drift puts the first fixes well past it', () => {
+    const route = routeThrough([
+      [0, 0],
+      [0, 3, turn('right', 'Book Lane')],
+      [90, 3],
+    ]);
+    expect(new Walker(route).stay(9, spot(14, 3)).texts.join()).toContain(
+      'Book Lane',
+    );
+  });
+
   test('stairs at the very start are told even if the first fix is past them', () => {
     const stairs = {
       kind: 'stairs',

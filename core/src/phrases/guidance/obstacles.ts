@@ -1,7 +1,7 @@
 import type {Place, Route, RouteRequest, RouteStep} from '../../contract';
 import {NEEDS_CONNECTION} from '../connection';
-import {capitalised} from '../measures';
-import {goalName} from '../route';
+import {capitalised, spokenDistance} from '../measures';
+import {accessWarning, flightWords, goalName} from '../route';
 import {crossingName} from './onTheWay';
 import type {RouteFailure} from './trouble';
 
@@ -40,6 +40,14 @@ export const goRoundLabel = ({kind, name}: NamedObstacle) =>
 
 export const goingRoundWords = ({kind, name}: NamedObstacle) =>
   kind === 'door' ? 'Finding another door' : `Finding a way round ${name}`;
+
+/** She has seen no preview of it, and it may be far longer than what was left. */
+export function wayRoundWords(route: Route, lengthM: number): string {
+  const {doorAccess} = route.destination;
+  const facts = [spokenDistance(lengthM), flightWords(route)].filter(Boolean);
+  const door = doorAccess ? ` ${accessWarning(doorAccess, route)}.` : '';
+  return `The new route is ${facts.join(', ')}.${door}`;
+}
 
 export const avoidingWords = (obstacle: NamedObstacle) =>
   `Avoiding ${keptObstacleName(obstacle)} for 24 hours`;

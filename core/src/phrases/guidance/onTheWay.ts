@@ -27,10 +27,13 @@ export function crossingName({crossing}: RouteStep): string {
 }
 
 function nextWords(next: RouteStep): string {
-  const {kind, crossing, turnAngleDeg, shiftM, onward} = next;
+  const {kind, crossing, turnAngleDeg, shiftM, onward, junction} = next;
   const goesOn = Math.abs(turnAngleDeg) < STRAIGHT_UNDER_DEG && !shiftM;
   if (crossing?.road) {
     return `to ${crossingName(next)}`;
+  }
+  if (goesOn && junction?.side) {
+    return 'to a side street';
   }
   return kind === 'turn' && goesOn && onward?.name && !onward.staying
     ? `to ${onward.name}`

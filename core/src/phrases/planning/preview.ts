@@ -1,6 +1,7 @@
-import type {LesserHazard, Route, StepKind} from '../../contract';
+import type {LesserHazard, Route} from '../../contract';
 import {hazardAmount, noticesOf} from '../../planning';
 import {counted, spokenDistance, writtenDistance} from '../measures';
+import {flightWords} from '../route';
 
 /** "8 minutes", "1 hour 5 minutes". Rounded up, so that nobody plans on too little. */
 export function durationWords(seconds: number): string {
@@ -15,16 +16,8 @@ export function durationWords(seconds: number): string {
 }
 
 /** "8 instructions, no stairs on the map". Never "steps", which would be heard as stairs. */
-export function instructionCountWords({steps}: Route): string {
-  const has = (kind: StepKind) => steps.some(step => step.kind === kind);
-  const climbs = [
-    has('stairs') && 'stairs',
-    has('escalator') && 'an escalator',
-  ].filter(Boolean);
-  const stairs =
-    climbs.length > 0 ? `with ${climbs.join(' and ')}` : 'no stairs on the map';
-  return `${counted(steps.length, 'instruction')}, ${stairs}`;
-}
+export const instructionCountWords = (route: Route) =>
+  `${counted(route.steps.length, 'instruction')}, ${flightWords(route) ?? 'no stairs on the map'}`;
 
 /** A guessed door first, then the figures, then what may stop her or is left at either end. */
 export function routeSummaryWords(route: Route): string {

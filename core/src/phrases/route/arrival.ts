@@ -15,7 +15,7 @@ const FACILITY_NOUNS: Record<FacilityType, string> = {
   service_desk: 'service desk',
 };
 
-export function accessWords(access: Exclude<Access, 'yes'>, ending: Ending) {
+export function accessWarning(access: Exclude<Access, 'yes'>, ending: Ending) {
   const {noDoor} = ending.destination;
   return access === 'no'
     ? `${noDoor ? capitalised(goalName(ending)) : 'The door'} is not wheelchair accessible`
@@ -124,7 +124,7 @@ function doorWords({entrance: {doorKind, opens, stepCount}}: Ending) {
 export function arrivalHelp(ending: Ending): string[] {
   const {doorAccess} = ending.destination;
   return [
-    doorAccess && accessWords(doorAccess, ending),
+    doorAccess && accessWarning(doorAccess, ending),
     remainderWords(ending),
     whereWords(ending),
     doorWords(ending),

@@ -1,4 +1,4 @@
-import type {Climb} from '../../contract';
+import type {Climb, Route, StepKind} from '../../contract';
 import {compassPoint, counted, floorWords} from '../measures';
 import {fullTurn, turnAnd, type Action, type Wording} from './turns';
 import {leadingTo} from './ways';
@@ -7,6 +7,16 @@ export const FLOOR_CHANGE_WORDS = 'The map does not show how the floor changes';
 
 export const floorName = (floor: number) =>
   `${floor === 0 ? 'the ' : ''}${floorWords(floor)}`;
+
+/** "with stairs and an escalator". Null where the route has neither. */
+export function flightWords({steps}: Route): string | null {
+  const has = (kind: StepKind) => steps.some(step => step.kind === kind);
+  const flights = [
+    has('stairs') && 'stairs',
+    has('escalator') && 'an escalator',
+  ].filter(Boolean);
+  return flights.length > 0 ? `with ${flights.join(' and ')}` : null;
+}
 
 function levelWords({toFloor, toStreet}: Climb): string | null {
   if (toFloor === undefined) {

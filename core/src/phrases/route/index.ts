@@ -1,4 +1,5 @@
 export {
+  accessWarning,
   arrivalHelp,
   arrivalName,
   goalName,
@@ -7,7 +8,7 @@ export {
   remainderWords,
   type Ending,
 } from './arrival';
-export {floorName} from './climbs';
+export {flightWords, floorName} from './climbs';
 export * from './cues';
 export {hazardWords} from './hazards';
 export * from './instructions';

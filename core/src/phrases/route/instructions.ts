@@ -96,7 +96,9 @@ function turnWording(step: Action): Wording {
         : `a side street ${hand}, ${onward.name ? `on ${onward.name}` : leadingTo(onward)}`;
     return {
       instruction: `${fullTurn(step)} past ${street}`,
-      brief: `Side street ${hand}`,
+      brief: isStraight(step)
+        ? `Side street ${hand}`
+        : `${briefTurn(step)}, past a side street ${hand}`,
     };
   }
   const where =

@@ -5,7 +5,12 @@ import {
   type RouteRefusal,
 } from '../../contract';
 import {counted, writtenDistance} from '../measures';
-import {accessWords, remainderWords, roughMetres, type Ending} from './arrival';
+import {
+  accessWarning,
+  remainderWords,
+  roughMetres,
+  type Ending,
+} from './arrival';
 import {FLOOR_CHANGE_WORDS} from './climbs';
 
 type Words = string | ((notice: Notice, ending: Ending) => string);
@@ -46,7 +51,7 @@ const NOTICE_WORDS: Record<NoticeKind, Words> = {
   narrow: notice => `${length(notice)} of narrow path, down to ${notice.cm} cm`,
   limited: stretch('marked as limited for wheelchairs'),
   no_sidewalk: stretch('of road with no sidewalk'),
-  unknown_sidewalk: stretch('of road with no sidewalk on the map'),
+  unknown_sidewalk: stretch('of road that may have no sidewalk'),
   platform: stretch('along a platform'),
   barriers: count('gate or barrier', '', 'gates or barriers'),
   unknown_barriers: count('barrier', ' of unknown kind'),
@@ -71,9 +76,9 @@ const NOTICE_WORDS: Record<NoticeKind, Words> = {
   unmapped_end: ({metres = 0}, {entrance, destination}) =>
     `The last ${writtenDistance(entrance.approximate ? roughMetres(metres) : Math.max(1, metres))}${destination.noDoor ? '' : ' to the door'} is unmapped`,
   guessed_door: 'The door is not mapped, so its position is approximate',
-  door_limited: (_, ending) => accessWords('limited', ending),
-  door_no: (_, ending) => accessWords('no', ending),
-  door_unknown: (_, ending) => accessWords('unknown', ending),
+  door_limited: (_, ending) => accessWarning('limited', ending),
+  door_no: (_, ending) => accessWarning('no', ending),
+  door_unknown: (_, ending) => accessWarning('unknown', ending),
   remainder: (_, ending) => remainderWords(ending) ?? '',
 };
 
