@@ -79,6 +79,19 @@ describe('a crossing', () => {
     ]);
   });
 
+  test.each(['service', 'residential'])(
+    'is told where a %s road runs over a street with no node',
+    highway => {
+      const route = blind({
+        ways: [
+          street('Mill Lane', [50, -300], [50, 300]),
+          way({highway}, [-300, 0], [300, 0]),
+        ],
+      });
+      expect(crossingsOf(route)).toMatchObject([{names: ['Mill Lane']}]);
+    },
+  );
+
   test('for cycles only is not told to a walker', () => {
     const forCycles = {
       highway: 'cycleway',

@@ -97,7 +97,7 @@ function meets({way}: Segment, line: Line): boolean {
     return false;
   }
   if (line.crossing?.traffic) {
-    return way.kind !== 'road' && !way.indoor;
+    return !way.indoor;
   }
   // Stairs are how a wall is got over, and nobody who follows a road crosses its kerb.
   return line.barrier
