@@ -20,7 +20,6 @@ interface Stage extends Span {
   by: Climb['by'];
   /** As tagged. */
   rise: number;
-  stepCount: number | null;
 }
 
 const riseAt = ({way, direction}: Spot) => way.rise * direction || 0;
@@ -35,31 +34,22 @@ function findStages(trace: Trace): Stage[] {
   const {spots, lastMapped} = trace;
   const stages: Stage[] = [];
   for (let i = 0; i < lastMapped; i++) {
-    const {way, node, waypoint} = spots[i];
+    const {way, node} = spots[i];
     const by = way.hidesFloorChange ? 'unknown' : MEANS.get(way.kind);
     const last = stages.at(-1);
     const rise = riseAt(spots[i]);
     if (!by) {
       if (node.barrier === 'step' && last?.to !== i) {
-        stages.push({from: i, to: i, by: 'step', rise: 0, stepCount: null});
+        stages.push({from: i, to: i, by: 'step', rise: 0});
       }
     } else if (
       last?.by === by &&
       (by === 'lift' || last.rise === rise) &&
       (last.to === i || (by === 'stairs' && isLanding(trace, last.to, i)))
     ) {
-      // Equal ways share one description, so a second flight that meets the first cannot be told from more of it.
-      const isNewFlight = last.to < i || way !== spots[i - 1].way;
-      if (isNewFlight && last.stepCount !== null && way.stepCount !== null) {
-        last.stepCount += way.stepCount;
-      } else if (waypoint >= 0) {
-        last.stepCount = null;
-      }
       last.to = i + 1;
     } else {
-      const isWhole = by === 'stairs' && waypoint >= 0;
-      const stepCount = isWhole ? way.stepCount : null;
-      stages.push({from: i, to: i + 1, by, rise, stepCount});
+      stages.push({from: i, to: i + 1, by, rise});
     }
   }
   // A route to a lift ends in it, with no ride.
@@ -97,7 +87,7 @@ function findRamps({spots, lastMapped}: Trace, stages: Stage[]): Stage[] {
     );
     if (from >= 0) {
       const rise = riseAt(spots[from]);
-      ramps.push({from, to, by: 'ramp', rise, stepCount: null});
+      ramps.push({from, to, by: 'ramp', rise});
     }
   }
   return ramps;
@@ -132,8 +122,33 @@ function riseOf(trace: Trace, {from, to, rise, by}: Stage): number {
   return byFloors || TIER_HEIGHT[spots[to].way.tier] - TIER_HEIGHT[tierBefore];
 }
 
+/** Null unless every flight has a count, and is walked from end to end. */
+function stepsOf({spots, journey}: Trace, {from, to}: Span): number | null {
+  const endsAt = ({waypoint}: Spot, flight: Spot['way']) =>
+    waypoint >= 0 &&
+    journey.armsAt(waypoint).filter(({way}) => way === flight).length < 2;
+  let count = 0;
+  for (let i = from; i < to; i++) {
+    const {way} = spots[i];
+    const isFirst = i === from || way !== spots[i - 1].way;
+    const isLast = i + 1 === to || way !== spots[i + 1].way;
+    if (way.kind === 'stairs') {
+      if (
+        way.stepCount === null ||
+        (isFirst && !endsAt(spots[i], way)) ||
+        (isLast && !endsAt(spots[i + 1], way))
+      ) {
+        return null;
+      }
+      count += isFirst ? way.stepCount : 0;
+    }
+  }
+  return count;
+}
+
 function climbOf(trace: Trace, stage: Stage): PathEvent {
-  const {from, to, by, stepCount} = stage;
+  const {from, to, by} = stage;
+  const stepCount = by === 'stairs' ? stepsOf(trace, stage) : null;
   const {floor, floorIsTagged} = trace.spots[to];
   const isNewFloor =
     floor !== null && (floor !== trace.spots[from].floor || by === 'lift');

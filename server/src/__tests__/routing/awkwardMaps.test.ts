@@ -149,6 +149,24 @@ describe('a guessed door', () => {
   });
 });
 
+test('steps are counted over equal flights and past a bollard, but not on half a flight', () => {
+  const flight = {highway: 'steps', step_count: '8'};
+  const map = {
+    nodes: [node([45, 0], {barrier: 'bollard'})],
+    ways: [
+      path([-300, 0], [40, 0]),
+      way(flight, [40, 0], [45, 0], [50, 0]),
+      way(flight, [50, 0], [55, 0], [60, 0]),
+      path([60, 0], [100, 0]),
+      path([55, 0], [55, 50]),
+    ],
+  };
+  const countTo = to =>
+    blind(map, {to}).steps.find(step => step.climb).climb.stepCount;
+  expect(countTo([100, 0])).toBe(16);
+  expect(countTo([55, 50])).toBeUndefined();
+});
+
 test('a swing gate is called so', () => {
   const {nodes, ways} = fork({}, {barrier: 'swing_gate'});
   expect(

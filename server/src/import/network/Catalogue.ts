@@ -4,10 +4,15 @@ export class Catalogue<T extends object> {
   private readonly byContent = new Map<string, number>();
   private readonly byIdentity = new Map<T, number>();
 
+  /** What `standsAlone` gets a number of its own, whatever it equals. */
+  constructor(private readonly standsAlone?: (item: T) => boolean) {}
+
   numberOf(item: T): number {
     let number = this.byIdentity.get(item);
     if (number === undefined) {
-      number = this.numberOfNew(item);
+      number = this.standsAlone?.(item)
+        ? this.items.push(item) - 1
+        : this.numberOfNew(item);
       this.byIdentity.set(item, number);
     }
     return number;

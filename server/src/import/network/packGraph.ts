@@ -47,7 +47,8 @@ export function packGraph(
   raysAt: (joint: Joint) => Ray[],
   places: CrossingPlaces,
 ): Graph {
-  const ways = new Catalogue<Way>();
+  // Two equal flights in a row must be counted as two.
+  const ways = new Catalogue<Way>(({stepCount}) => stepCount !== null);
   const nodes = new Catalogue<NodeFacts>();
   const plain = nodes.numberOf(PLAIN_NODE);
   const sidesOf = new Map<Street, number[]>();
