@@ -99,10 +99,9 @@ export default function SearchScreen({
     if (picksStart) {
       startFrom({name, lat, lng, floor});
     } else {
-      navigation.navigate('PlaceDetail', {
-        placeId: id,
-        facilityId: facility?.id,
-      });
+      // With text typed, a filter only narrows the list: she is going to the place.
+      const facilityId = typed && category.id ? undefined : facility?.id;
+      navigation.navigate('PlaceDetail', {placeId: id, facilityId});
     }
   }
 
