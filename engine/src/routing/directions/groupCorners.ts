@@ -46,6 +46,9 @@ const isInReach = (
   trace.metres(turned, index) <= reachM &&
   trace.metres(from, index) <= Math.max(LONGEST_TURN_M, reachM);
 
+const sidewaysShare = (angleDeg: number) =>
+  Math.abs(Math.sin((angleDeg * Math.PI) / 180));
+
 /** Whether one turn can stand for a move and the corner after it. */
 function takesCorner(trace: Trace, move: Move, {index, angleDeg}: Corner) {
   const {spots} = trace;
@@ -75,12 +78,11 @@ function takesCorner(trace: Trace, move: Move, {index, angleDeg}: Corner) {
   }
   // A wide zigzag can be told in one only as a step to the side.
   const asideM =
-    trace.metres(move.turned, index) * Math.sin((angleDeg * Math.PI) / 180);
+    trace.metres(move.turned, index) *
+    Math.max(sidewaysShare(move.angleDeg), sidewaysShare(angleDeg));
   return (
     isInReach(trace, move, index, SAME_TURN_M) &&
-    (leavesStreet ||
-      Math.abs(asideM) < NOTABLE_SHIFT_M ||
-      netDeg < STRAIGHT_UNDER_DEG)
+    (leavesStreet || asideM < NOTABLE_SHIFT_M || netDeg < STRAIGHT_UNDER_DEG)
   );
 }
 
