@@ -224,7 +224,7 @@ test("at a broken lift in Zurich, Can't get through leads to Migros by another",
   await page.clock.install();
   await traveller.open({
     stored: {edition: 'wheelchair'},
-    at: {lat: 47.37785, lng: 8.53715},
+    at: {lat: 47.3778, lng: 8.536},
     url: await cityUrl('zurich'),
   });
   const route = await planRoute(page, traveller, 'Migros');

@@ -11,7 +11,7 @@ describeWithRealData('what is heard around Zurich main station', () => {
   }, 60_000);
 
   const toMigros = {
-    origin: {lat: 47.37785, lng: 8.53715},
+    origin: {lat: 47.3778, lng: 8.536},
     placeId: 'n6551162306',
     profile: 'wheelchair',
   };
@@ -29,7 +29,7 @@ describeWithRealData('what is heard around Zurich main station', () => {
     );
   });
 
-  test('Migros, 11 m from the lift, is arrived at on reaching it', () => {
+  test('Migros, a few metres from the lift, is arrived at on reaching it', () => {
     const route = city.route(toMigros);
     const trip = new Walker(route);
     trip.walkTo(liftOf(trip.state.line).alongM).stay(25);
