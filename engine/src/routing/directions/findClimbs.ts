@@ -122,26 +122,35 @@ function riseOf(trace: Trace, {from, to, rise, by}: Stage): number {
   return byFloors || TIER_HEIGHT[spots[to].way.tier] - TIER_HEIGHT[tierBefore];
 }
 
+/** Whether a leg's mapped way goes on past a spot at the leg's end; and if so, whether along the other leg. */
+function goesOn({journey}: Trace, {waypoint}: Spot, leg: Spot, other?: Spot) {
+  if (waypoint < 0) {
+    return other?.line === leg.line ? 'walked' : 'unwalked';
+  }
+  const arms = journey.armsAt(waypoint);
+  const own = arms.find(({line}) => line === leg.line);
+  const rest = arms.find(arm => arm !== own && arm.osmId === own?.osmId);
+  return rest && (rest.line === other?.line ? 'walked' : 'unwalked');
+}
+
 /** Null unless every flight has a count, and is walked from end to end. */
-function stepsOf({spots, journey}: Trace, {from, to}: Span): number | null {
-  const endsAt = ({waypoint}: Spot, flight: Spot['way']) =>
-    waypoint >= 0 &&
-    journey.armsAt(waypoint).filter(({way}) => way === flight).length < 2;
+function stepsOf(trace: Trace, {from, to}: Span): number | null {
+  const legs = trace.spots.slice(from, to);
   let count = 0;
-  for (let i = from; i < to; i++) {
-    const {way} = spots[i];
-    const isFirst = i === from || way !== spots[i - 1].way;
-    const isLast = i + 1 === to || way !== spots[i + 1].way;
-    if (way.kind === 'stairs') {
-      if (
-        way.stepCount === null ||
-        (isFirst && !endsAt(spots[i], way)) ||
-        (isLast && !endsAt(spots[i + 1], way))
-      ) {
-        return null;
-      }
-      count += isFirst ? way.stepCount : 0;
+  for (const [i, leg] of legs.entries()) {
+    if (leg.way.kind !== 'stairs') {
+      continue;
     }
+    const behind = goesOn(trace, leg, leg, legs[i - 1]);
+    const ahead = goesOn(trace, trace.spots[from + i + 1], leg, legs[i + 1]);
+    if (
+      leg.way.stepCount === null ||
+      behind === 'unwalked' ||
+      ahead === 'unwalked'
+    ) {
+      return null;
+    }
+    count += behind ? 0 : leg.way.stepCount;
   }
   return count;
 }

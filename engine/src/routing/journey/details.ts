@@ -57,6 +57,7 @@ function drawnArcs(network: IndexedNetwork, vertex: number): number[] {
 const armOf = (graph: Graph, arc: number): Arm => ({
   way: wayOf(graph, arc >> 1),
   line: graph.edgeLine[arc >> 1],
+  osmId: graph.edgeOsmId[arc >> 1],
   heading: graph.arcHeading[arc],
 });
 

@@ -40,6 +40,7 @@ export interface Waypoint extends XY {
 export interface Arm {
   way: Way;
   line: number;
+  osmId: number;
   heading: number;
 }
 

@@ -49,6 +49,19 @@ describe('stairs', () => {
     ]);
   });
 
+  test('are counted once for each mapped flight, where equal ones meet', () => {
+    const flight = (...line) =>
+      way({highway: 'steps', step_count: '12'}, ...line);
+    const countOf = (...flights) => {
+      const ways = [...between(path([45, 0], [45, 60])).ways, ...flights];
+      return blind({ways}).steps[1].climb.stepCount;
+    };
+    expect(countOf(flight([40, 0], [45, 0], [50, 0]))).toBe(12);
+    expect(countOf(flight([40, 0], [45, 0]), flight([45, 0], [50, 0]))).toBe(
+      24,
+    );
+  });
+
   test('are the first notice, also where there are none', () => {
     expect(blind(between(stairs([40, 0], [50, 0]))).notices[0]).toBe(
       '1 flight of stairs',
