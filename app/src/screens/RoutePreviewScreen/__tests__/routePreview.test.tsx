@@ -265,6 +265,8 @@ test('From takes any place, whose route can be simulated, but guidance starts on
     entranceId: 'e2',
   });
   expectShown('From Markt 21', '300 m', 'Simulate');
+  await pass(10_000);
+  expect(app.phone.heard.join(' ')).toMatch(/starts from Markt 21.*300 metres/);
   expectGone('Start navigation');
   await press('Use my position');
   expectShown('From my position', '400 m', 'Start navigation');
