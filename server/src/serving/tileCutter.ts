@@ -12,6 +12,10 @@ const MOST_WAITING = 256;
 /** Phones ask for no tiles, so a server that has no visitor to its preview gets the thread's memory back. */
 const IDLE_MS = 30_000;
 
+/** Room for one tile of the whole map. With no limit, V8 lets several times as much garbage gather. */
+const heapMbFor = ({points}: Basemap) =>
+  64 + (32 * points.byteLength) / 2 ** 20;
+
 /** Cuts tiles one at a time on another thread, as a tile of a large city takes as long as a thousand routes. */
 export function tileCutter(basemap: Basemap, threadFile: string) {
   let pool: Promise<Piscina> | undefined;
@@ -25,7 +29,10 @@ export function tileCutter(basemap: Basemap, threadFile: string) {
       maxThreads: 1,
       idleTimeout: IDLE_MS,
       recordTiming: false,
-      resourceLimits: {maxYoungGenerationSizeMb: 6},
+      resourceLimits: {
+        maxYoungGenerationSizeMb: 6,
+        maxOldGenerationSizeMb: heapMbFor(basemap),
+      },
     });
 
   const cache = new LRUCache<string, {tile: Uint8Array | null}>({
