@@ -91,6 +91,9 @@ export function onOwnSide(
   };
 }
 
+const isBridgeInReach = ({way, metres}: NearbyLine) =>
+  way.tier === 'bridge' && metres <= OTHER_LEVEL_REACH_M;
+
 function handicapsFor(footing: Footing, {from, floor, isOnBridge}: Standing) {
   let isOwnFloorNear: boolean | undefined;
 
@@ -185,7 +188,8 @@ export function joinStart(
       floor,
       radiusM,
       lines,
-      wayOut,
+      // Someone who is over water by a bridge is on the bridge.
+      wayOut: lines.some(isBridgeInReach) ? {...wayOut, ashoreM: 0} : wayOut,
       sideKnownFromM: SIDE_KNOWN_FROM_M,
       handicapM,
       mayEndAt: (line, to) =>

@@ -47,7 +47,7 @@ describe('the start', () => {
 
   test('joins the bridge of a traveller who is over water', () => {
     const {ways} = beside({bridge: 'yes'});
-    const river = way({natural: 'water'}, ...box(-50, 5, 90, 60));
+    const river = way({natural: 'water'}, ...box(-50, 15, 90, 60));
     expect(startOf(wheel({ways: [...ways, river]}, {from: [20, 21]}))).toEqual([
       20, 20,
     ]);
