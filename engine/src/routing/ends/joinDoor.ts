@@ -1,4 +1,4 @@
-import {metresBetween, type XY} from '../../geometry/plane';
+import {between, metresBetween, type XY} from '../../geometry/plane';
 import {isFlight, isStreet} from '../../pack/facts';
 import {isOnFloor} from '../../pack/floors';
 import {SAME_NODE_M, type End} from '../search/anchors';
@@ -14,6 +14,8 @@ const WALL_SLACK_M = 5;
 /** A way is plainly the door's own where every other is twice as far, and this much more. */
 const PLAINLY_NEARER_M = 4;
 const KERBSIDE_M = 3;
+/** Of two ways that are about as near, the public one is taken. */
+const PRIVATE_M = 1;
 
 /** A door, or a facility, as the network needs it. */
 export interface Doorway {
@@ -74,6 +76,12 @@ function linkDoor(
     !footing.isFragment(line) && !isReachable(line);
 
   const wayOut = wayOutOf(footing, doorway);
+  // From within a building, a square that is drawn up to its wall is reached only by a door.
+  const isOutside = ({way, a, b}: NearbyLine) =>
+    wayOut.staysIn.length > 0 &&
+    floor === null &&
+    !way.indoor &&
+    network.obstacles.buildingsAround(between(a, b, 0.5)).length === 0;
   let search: LinkSearch | undefined;
   let link: Link | null = null;
   for (let i = 0; i < RADII_M.length && !link; i++) {
@@ -92,8 +100,9 @@ function linkDoor(
         line.way.kind !== 'lift' &&
         line.way.oneWay === 0 &&
         !line.way.hidesFloorChange &&
+        !isOutside(line) &&
         isReachable(line)
-          ? 0
+          ? Number(line.way.permission === 'private') * PRIVATE_M
           : Infinity,
       isInTheWay: line =>
         isFlight(line.way) ||

@@ -97,7 +97,8 @@ const isBridgeInReach = ({way, metres}: NearbyLine) =>
 function handicapsFor(footing: Footing, {from, floor, isOnBridge}: Standing) {
   let isOwnFloorNear: boolean | undefined;
 
-  function levelHandicapM({way, metres}: NearbyLine): number {
+  function levelHandicapM(line: NearbyLine): number {
+    const {way, metres} = line;
     if (isOnBridge ? way.tier === 'bridge' : isOnFloor(way, floor)) {
       return 0;
     }
@@ -108,7 +109,8 @@ function handicapsFor(footing: Footing, {from, floor, isOnBridge}: Standing) {
       return Infinity;
     }
     if (way.tier === 'bridge') {
-      return HANDICAP_M.bridge;
+      const isAbreast = metres - offsetM(line, from) < SIDE_KNOWN_FROM_M;
+      return isAbreast ? HANDICAP_M.bridge : Infinity;
     }
     // Someone whom a kerb or a fence keeps from the street is not in the subway beneath it.
     isOwnFloorNear ??= linesNear(

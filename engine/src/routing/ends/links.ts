@@ -99,10 +99,10 @@ function sightFrom({obstacles}: IndexedNetwork, search: LinkSearch) {
 
   function endsOnFarSide(link: Link): boolean {
     const {line: target, metres} = link;
-    if (isStreet(target.way)) {
+    const foothold = footholdOn(link);
+    if (isStreet(target.way) && foothold === link.to) {
       return false;
     }
-    const foothold = footholdOn(link);
     const floor = floorOf(target);
     const isBehindWall = () => {
       const wall = obstacles.blocker(from, foothold, floor, wayOut);
@@ -114,7 +114,8 @@ function sightFrom({obstacles}: IndexedNetwork, search: LinkSearch) {
     };
     return (
       lines.some(
-        ({way, a, b, metres: apartM}) =>
+        ({way, a, b, shape, metres: apartM}) =>
+          shape !== target.shape &&
           apartM >= search.sideKnownFromM &&
           apartM <= metres + FOOTHOLD_M &&
           isStreet(way) &&

@@ -1,7 +1,16 @@
 // Ways of drawing that real extracts have, and tidy maps do not.
 import {recordsOf} from '../../import/osm/__tests__/tinyCity';
 import {at, box, spotOf} from '../../import/osm/__tests__/tinyExtract';
-import {fork, node, path, stairs, street, way} from './tinyMap';
+import {
+  door,
+  fork,
+  node,
+  path,
+  recordsOf as doorRecords,
+  stairs,
+  street,
+  way,
+} from './tinyMap';
 import {blind, spotsOf, wheel} from './tinyRouter';
 
 const SQUARE = {highway: 'pedestrian', area: 'yes'};
@@ -174,6 +183,57 @@ test('a swing gate is called so', () => {
       step => step.cautions ?? [],
     ),
   ).toMatchObject([{name: 'swing gate'}]);
+});
+
+describe('the way to the door', () => {
+  test('does not begin on the side street opposite', () => {
+    const ways = [
+      street('Mill Lane', [100, 0], [100, -300]),
+      street('High Street', [-200, -30], [100, 0], [400, -30]),
+    ];
+    expect(crossingsOf(blind({ways}, {from: [0, -5], to: [100, 10]}))).toEqual(
+      [],
+    );
+  });
+
+  test('leads no wheelchair from a square through a door with steps to a desk inside', () => {
+    const map = {
+      nodes: [node([100, 0], {entrance: 'main', wheelchair: 'no'})],
+      ways: [
+        path([-300, 0], [20, 0]),
+        way(SQUARE, [20, 0], [100, -30], [100, 0], [100, 30], [20, 0]),
+        way(
+          {building: 'yes'},
+          [100, -30],
+          [140, 0],
+          [100, 30],
+          [100, 0],
+          [100, -30],
+        ),
+      ],
+    };
+    for (const y of [-20, -8, -3, 0, 3, 8]) {
+      const desk = {
+        ...door([101, y]),
+        id: 'desk',
+        type: 'service_desk',
+        editions: ['wheelchair'],
+      };
+      const to = doorRecords([door([100, 0], {access: 'no'})], [desk]);
+      const request = {entranceId: undefined, facilityId: 'desk'};
+      expect(wheel(map, {to, request}).cause).toEqual({kind: 'door'});
+    }
+  });
+});
+
+test('a path into a fenced area is open to a walker, who is told of the fence', () => {
+  const ways = [
+    path([-300, 0], [100, 0]),
+    way({natural: 'scrub', fenced: 'yes'}, ...box(50, -50, 150, 50)),
+  ];
+  expect(
+    blind({ways}).steps.flatMap(step => step.cautions ?? []),
+  ).toMatchObject([{name: 'fence'}]);
 });
 
 describe('the way to the path', () => {

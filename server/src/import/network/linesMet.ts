@@ -65,7 +65,9 @@ function readLine(tags: Tags): Line | null {
     return null;
   }
   // An enclosure's other tags are about what lies within it.
-  const {height, kerb, curb, foot} = tags;
+  const {height, kerb, curb} = tags;
+  // `fenced` does not say where the gaps are, so a path through it is open, and the fence is told.
+  const foot = tags.fenced && !tags.barrier ? 'yes' : tags.foot;
   const own = barrier === 'gate' || isKerb ? tags : {foot, height, kerb, curb};
   return {
     floors: levelsOf(tags),
