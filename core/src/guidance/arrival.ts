@@ -34,6 +34,14 @@ const homeStretchM = (state: Guidance) =>
     ),
   );
 
+/** Drift may have put her at the door while she still waits at this kerb. */
+function crossingByDoor({steps, lengthM}: RouteLine) {
+  const near = steps.filter(
+    ({crossing, endM}) => crossing && lengthM - endM <= NEAR_END_M,
+  );
+  return near[near.length - 1]?.crossing;
+}
+
 /** How much of the route counts as its end, after this long on the last stretch. */
 function endOfRouteM(stretchM: number, nearForMs: number): number {
   const overdueS =
@@ -83,6 +91,7 @@ export function noticeArrival(state: Guidance): GuidanceChange {
   const sentences = arrivalSentences(route, {
     distanceM: distanceM(position, door),
     accuracyM: position.accuracyM,
+    beyond: crossingByDoor(line),
     angleDeg: turnDeg(
       bearingUpTo(line, progress.alongM),
       bearingDeg(position, door),

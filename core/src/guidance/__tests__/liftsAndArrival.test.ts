@@ -148,6 +148,37 @@ describe('arrival', () => {
     expect(trip.walkTo(66).stay(1).state.phase.state).toBe('active');
   });
 
+  test.each([
+    [69, true],
+    [100, false],
+  ])(
+    '%i m on, says that a crossing at 60 m comes first: %s',
+    (doorM, isSaid) => {
+      const crossing = {
+        names: ['Markt'],
+        road: 'road',
+        kind: 'zebra',
+        endIndex: 1,
+      };
+      const step: any = {
+        kind: 'crossing',
+        instruction: 'Cross',
+        brief: 'Cross',
+        crossing,
+      };
+      const route = routeThrough([
+        [0, 0],
+        [0, 60, step],
+        [0, doorM],
+      ]);
+      const heard = new Walker(route).walkTo().stay(30).texts.join(' ');
+      expect(heard).toContain('You have arrived');
+      expect(heard.includes('It lies just beyond the crossing of Markt.')).toBe(
+        isSaid,
+      );
+    },
+  );
+
   test('waits for a last turn that the match leapt past', () => {
     const route = routeThrough([
       [0, 0],

@@ -1,4 +1,4 @@
-import type {Route} from '../../contract';
+import type {Route, RouteCrossing} from '../../contract';
 import {spokenDistance} from '../measures';
 import {
   arrivalHelp,
@@ -17,7 +17,12 @@ export interface DoorSighting {
   distanceM: number;
   accuracyM: number;
   angleDeg: number;
+  /** A crossing so near that no fix can tell whether she is over it. */
+  beyond?: RouteCrossing;
 }
+
+const beyondCrossingWords = ({road, names}: RouteCrossing) =>
+  `It lies just beyond the ${road ? `crossing of ${names[names.length - 1] ?? `a ${road}`}` : 'tracks'}`;
 
 /** Nearer than the fix can be wrong, only the map can say on which hand the door lies. */
 function doorWords({destination, steps}: Route, door: DoorSighting): string {
@@ -37,12 +42,12 @@ function doorWords({destination, steps}: Route, door: DoorSighting): string {
 
 /** With no full stops. That the door is a guess comes first, and a guess gets no distance. */
 export function arrivalSentences(route: Route, door: DoorSighting): string[] {
-  const name = arrivalName(route);
+  const {approximate} = route.entrance;
   return [
     ...(isGuessedDoor(route) ? [GUESSED_DOOR_WORDS] : []),
-    ...(route.entrance.approximate
-      ? [`${ARRIVED} near ${name}`]
-      : [`${ARRIVED} at ${name}`, doorWords(route, door)]),
+    `${ARRIVED} ${approximate ? 'near' : 'at'} ${arrivalName(route)}`,
+    ...(door.beyond ? [beyondCrossingWords(door.beyond)] : []),
+    ...(approximate ? [] : [doorWords(route, door)]),
     ...arrivalHelp(route),
   ];
 }
