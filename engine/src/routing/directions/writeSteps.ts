@@ -166,10 +166,14 @@ export function writeSteps(
     0,
     Math.min(SETTING_OFF_SPAN_M, firstLegM || Infinity),
   );
+  // A caution at the start ends no leg.
+  const firstEnd = legEnd(
+    moves.findLastIndex(({event}) => event?.type === 'startCaution') + 1,
+  );
   const first = mainSpot(
     trace,
-    firstSpotHeaded(trace, bearing, legEnd(0)),
-    legEnd(0),
+    firstSpotHeaded(trace, bearing, firstEnd),
+    firstEnd,
   );
   const crossed = moves.find(({from, event}) => from === 0 && event?.crossing)
     ?.event?.crossing;

@@ -117,7 +117,7 @@ function handicapsFor(footing: Footing, {from, floor, isOnBridge}: Standing) {
       footing.network,
       from,
       OTHER_LEVEL_REACH_M,
-    ).some(line => isOnFloor(line.way, floor));
+    ).some(near => isOnFloor(near.way, floor));
     return isOwnFloorNear ? Infinity : HANDICAP_M.otherFloor;
   }
 
