@@ -1,4 +1,5 @@
 import {
+  bearingBetween,
   between,
   meetingFraction,
   metresBetween,
@@ -10,8 +11,9 @@ import {
 } from '@navmap/engine';
 
 import {isLift} from '../osm/vocabulary';
-import type {Draft, Joint} from './Draft';
+import {headingFrom, type Draft, type Joint} from './Draft';
 import {findLooseEnds} from './looseEnds';
+import {degreesApart} from './sectors';
 import {connectOnce, type Square} from './squares';
 import type {SteppedGround} from './steppedAreas';
 import {Walks} from './Walks';
@@ -48,6 +50,14 @@ function opensTowards(corner: Corner, to: Joint): boolean {
     ? leftOfBefore || leftOfAfter
     : leftOfBefore && leftOfAfter;
 }
+
+/** A line down a street's middle would be on neither side of it. */
+const followsStreet = (from: Joint, to: Joint) =>
+  from.segments.some(
+    arm =>
+      arm.street &&
+      degreesApart(headingFrom(from, arm), bearingBetween(from, to)) < 1,
+  );
 
 function crossSquare(
   draft: Draft,
@@ -110,6 +120,7 @@ function crossSquare(
     const to = corners[b].joint;
     if (
       walks.between(a, b) > lengthM * WORTHWHILE_DETOUR &&
+      !followsStreet(from, to) &&
       isWithin(from, to) &&
       isClear(from, to)
     ) {

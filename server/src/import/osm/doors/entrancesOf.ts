@@ -9,7 +9,7 @@ import {streetOf} from '../places/addresses';
 import {guessedEntrance} from '../places/Destination';
 import type {Site} from '../places/findSites';
 import {asSharedDoor} from '../recordRules';
-import {floorOf, isUnderground, parseAccess} from '../vocabulary';
+import {floorOf, parseAccess} from '../vocabulary';
 import {doorNames, whereWords} from './doorNames';
 import {doorAccess, doorFacts, doorNote} from './doorTags';
 import type {Door} from './findDoors';
@@ -54,10 +54,6 @@ function likelySpot(
   {element, building, tags, category}: Site,
 ) {
   const outline = building ?? element;
-  // The streets above say nothing of where a shop in a subway has its door.
-  if (outline.shape === 'node' && isUnderground(element.tags)) {
-    return element.point;
-  }
   return outline.shape === 'node' || category === 'square'
     ? openAirSpot(map, element)
     : streetSide(
