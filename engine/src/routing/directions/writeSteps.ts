@@ -241,7 +241,15 @@ export function writeSteps(
           before,
           tellsSide,
           bearing:
-            step.kind === 'lift' ? trace.headingFrom(done, LEAVING_LIFT_M) : 0,
+            step.kind === 'lift'
+              ? trace.headingFrom(
+                  done,
+                  Math.min(
+                    LEAVING_LIFT_M,
+                    Math.max(0, trace.metres(done, legEnd(m + 1))) || Infinity,
+                  ),
+                )
+              : 0,
         }),
       ),
     );
