@@ -41,10 +41,15 @@ export default function RouteMap({
   );
   const problem = mapProblem();
   const inView = useFacilitiesInView(problem ? null : camera, size);
-  // The destination's own marker stands for its door.
+  // Other places' doors would bury the line, and the destination's own marker stands for its door.
   const facilities = useMemo(
-    () => inView.facilities.filter(({id}) => id !== route.entranceId),
-    [inView.facilities, route.entranceId],
+    () =>
+      inView.facilities.filter(
+        ({type, id, placeId}) =>
+          id !== route.entranceId &&
+          (type !== 'entrance' || placeId === route.placeId),
+      ),
+    [inView.facilities, route.entranceId, route.placeId],
   );
   const dashed = useMemo(
     () =>
