@@ -87,24 +87,3 @@ for (const edition of editions) {
       );
   });
 }
-
-test('a wheelchair user is led by lift to Brezelkönig, below ground in Zurich', async ({
-  page,
-  traveller,
-  cityUrl,
-}) => {
-  await traveller.open({
-    stored: {edition: 'wheelchair'},
-    at: {lat: 47.3773934, lng: 8.5397425},
-    url: await cityUrl('zurich'),
-  });
-  const route = await planRoute(page, traveller, 'Brezelkönig');
-  expect(route.placeId).toBe('n4424939142');
-  await expectShown(page, /no stairs on the map$/);
-  const heard = await follow(page, traveller, route);
-  await expect
-    .poll(heard)
-    .toMatch(
-      /take the lift down to floor minus 1.*You have arrived near Brezelkönig, on floor minus 1/i,
-    );
-});

@@ -199,6 +199,7 @@ test('in Zurich, a wheelchair user is talked from the street to Brezelkönig by 
   });
   const route = await planRoute(page, traveller, 'Brezelkönig');
   expect(route.placeId).toBe('n4424939142');
+  await expect(page.getByText(/no stairs on the map$/)).toBeVisible();
   expect(route.steps.flatMap(({climb}) => climb?.by ?? [])).toEqual(['lift']);
   await traveller.press('Start navigation');
   await walkAlong(page, traveller, route, {

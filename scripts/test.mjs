@@ -1,23 +1,31 @@
 // npm test: every check, quickest first. It needs nothing installed.
-import {run} from './run.mjs';
+import {availableParallelism} from 'node:os';
+
+import {root, run} from './run.mjs';
 import {ensureReady} from './upToDate.mjs';
 
-const checks = [
-  ['prettier', '--check', '.'],
-  ['eslint', '--max-warnings', '0', '.'],
-  ...['core', 'engine', 'server', 'app', '.'].map(project => [
-    'tsc',
-    '--project',
-    project,
-  ]),
+/** Each keeps about one core busy. The longest come first. */
+const sideBySide = [
+  'tsx scripts/checkPhoneBuilds.ts',
+  'eslint --max-warnings 0 .',
+  'prettier --check .',
+  ...['app', 'server', '.', 'engine', 'core'].map(
+    project => `tsc --project ${project}`,
+  ),
+];
+const inTurn = [
   ['jest', '--maxWorkers', '100%'],
-  ['tsx', 'scripts/checkPhoneBuilds.ts'],
   ['tsx', 'scripts/getChromium.ts'],
   ['playwright', 'test'],
 ];
 
 ensureReady();
-for (const check of checks) {
+const {concurrently} = await import('concurrently');
+await concurrently(
+  sideBySide.map(name => ({name, command: `npx ${name}`})),
+  {cwd: root, maxProcesses: availableParallelism()},
+).result.catch(() => process.exit(1));
+for (const check of inTurn) {
   console.log(`\n> ${check.join(' ')}`);
   run('npx', check);
 }

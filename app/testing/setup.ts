@@ -11,6 +11,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React notes a stack for each element, and Jest's 100 frames are a seventh of a test's time.
+Error.stackTraceLimit = 12;
+
 Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1}});
 
 beforeEach(() => {
