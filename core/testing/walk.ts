@@ -38,5 +38,3 @@ export function walkOf(path: readonly LngLat[]) {
     },
   };
 }
-
-export type Walk = ReturnType<typeof walkOf>;

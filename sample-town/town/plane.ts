@@ -21,7 +21,7 @@ export const gap = (a: Point, b: Point) => Math.hypot(b[0] - a[0], b[1] - a[1]);
 export const angleTo = (from: Point, to: Point) =>
   Math.atan2(to[1] - from[1], to[0] - from[0]);
 
-export interface Pose {
+interface Pose {
   at: Point;
   angle: number;
 }

@@ -3,7 +3,7 @@ import type {Access, Edition, NamedFacility, Place} from '@navmap/core';
 import {readSavedFacilities, readSavedSurroundings} from './areaReads';
 
 /** What the saved areas know of a place. Its doors and facilities may be only some of those that it has. */
-export type PlaceOutline = Place & {facilities: NamedFacility[]};
+type PlaceOutline = Place & {facilities: NamedFacility[]};
 
 const withAccess = (access: Access) => ({access, accessible: access === 'yes'});
 

@@ -11,7 +11,7 @@ const avoidedSpotSchema = z.object({
   name: z.string(),
   at: z.number(),
 });
-export type AvoidedSpot = z.infer<typeof avoidedSpotSchema>;
+type AvoidedSpot = z.infer<typeof avoidedSpotSchema>;
 
 /** Where the traveller could not get through, oldest first. Read it through `stillAvoided`. */
 export const avoidedSpotsAtom = storedAtom<readonly AvoidedSpot[]>(

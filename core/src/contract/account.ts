@@ -62,7 +62,7 @@ export type FavouritesAnswer = z.infer<typeof favouritesAnswerSchema>;
 export const feedbackCategories = ['bug', 'data_error', 'suggestion'] as const;
 
 /** Where a traveller could not get through. `name` is what was in the way, such as "the lift". */
-export const feedbackSpotSchema = spotSchema.extend({
+const feedbackSpotSchema = spotSchema.extend({
   name: storableTextSchema.max(400).optional(),
 });
 

@@ -11,7 +11,6 @@ export type Side = z.infer<typeof sideSchema>;
 
 /** 1 is up and -1 is down. */
 export const riseSchema = z.literal([-1, 1]);
-export type Rise = z.infer<typeof riseSchema>;
 
 const wayAheadSchema = z.object({
   noun: z.enum([

@@ -39,7 +39,7 @@ function areasIn([west, south, east, north]: Bounds): Area[] {
   return areas;
 }
 
-export type AreaPlan = Area[] | 'outside_city' | 'too_wide';
+type AreaPlan = Area[] | 'outside_city' | 'too_wide';
 
 /** The areas to load for a view, or why there are none. */
 export function planAreas(view: Bounds, city: Bounds): AreaPlan {

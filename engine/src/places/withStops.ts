@@ -19,7 +19,7 @@ import {spellingsOf, wordsOf} from './search/words';
 const SAME_STOP_M = {named: 30, any: 6};
 const MOST_DESTINATIONS = 2;
 
-export interface TimetabledStop extends LatLng {
+interface TimetabledStop extends LatLng {
   id: string;
   name: string;
   /** The commonest first. */

@@ -31,7 +31,7 @@ import {toRoute} from './toRoute';
 import {Trip, type Terms} from './Trip';
 
 /** What a router holds of one city. */
-export interface RoutedCity {
+interface RoutedCity {
   network: IndexedNetwork;
   priced: Record<Profile, PricedNetwork>;
   destinations: Destinations;

@@ -37,7 +37,7 @@ function objectionOn(trip: Trip, {arcs}: Walk): RefusalCause | null {
   return null;
 }
 
-export interface Diagnosis {
+interface Diagnosis {
   cause: RefusalCause | null;
   /** Someone on foot, with no limits, could get there. */
   isWalkable: boolean;

@@ -5,7 +5,7 @@ import type {Contact} from './contact';
 export type SendCode = (address: string, code: string) => Promise<void>;
 export type Delivery = Partial<Record<Contact['kind'], SendCode>>;
 
-export interface DeliverySettings {
+interface DeliverySettings {
   smtpUrl?: string;
   mailFrom?: string;
   smsUrl?: string;

@@ -15,7 +15,7 @@ const TIDY_EVERY_MS = 10 * 60 * 1000;
 /** The app gives up on a call after 10 s, so nobody is waiting for a later answer. */
 const SHUT_DOWN_GRACE_MS = 10_000;
 
-export interface ServerOptions {
+interface ServerOptions {
   settings: Settings;
   dataDir: string;
   host: string;

@@ -22,7 +22,7 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export interface DatabaseLocation {
+interface DatabaseLocation {
   /** PostgreSQL's address. Without it, SQLite in `dataDir` is used. */
   databaseUrl?: string;
   dataDir: string;

@@ -30,7 +30,7 @@ type Boardings = Record<number, Arrival['boarding']>;
 const BY_ROUTE_TYPE: Boardings = {712: 'school', 715: 'book'};
 const BY_PICKUP_TYPE: Boardings = {2: 'book', 3: 'hail'};
 
-export interface BusService {
+interface BusService {
   stopsNear(from: LatLng): BusStopsAnswer;
   /** Soonest first. Undefined for an unknown stop. */
   arrivals(stopId: string): ArrivalsAnswer | undefined;

@@ -18,7 +18,7 @@ interface Box {
   height: number;
 }
 
-export const NAMES_FROM_ZOOM = 18;
+const NAMES_FROM_ZOOM = 18;
 /** An entrance this far from the middle of another marker is not under it. */
 const CLEAR_DP = 34;
 /** Straight away from that marker first, and then ever further round it. */

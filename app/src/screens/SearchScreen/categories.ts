@@ -5,7 +5,7 @@ export interface Category {
   name: string;
 }
 
-export const EVERYTHING: Category = {name: 'Everything'};
+const EVERYTHING: Category = {name: 'Everything'};
 
 /** The kinds of facility that an edition has, whichever layers are on. */
 export function categoriesOf(edition: Edition): Category[] {

@@ -13,7 +13,7 @@ export const ARRIVED = 'You have arrived';
 const GRAIN_M = 5;
 
 /** The end of the route, as the last fix has it. `angleDeg` is from the way that the traveller was walking, right positive. */
-export interface DoorSighting {
+interface DoorSighting {
   distanceM: number;
   accuracyM: number;
   angleDeg: number;

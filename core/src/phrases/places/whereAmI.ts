@@ -24,7 +24,7 @@ const ROAD_WITHIN_M = 30;
 /** A street is mapped as its middle line, and this close to that one may be standing on it. */
 const ROAD_HALF_WIDTH_M = 3;
 
-export interface Whereabouts {
+interface Whereabouts {
   place: string;
   /** Null with no compass. */
   facing: string | null;

@@ -56,7 +56,7 @@ function rangeHolds(range: string, number: number, letter: string): boolean {
 }
 
 /** `beside` is the same number with another letter, which is another house. */
-export type NumberFit = 'same' | 'among' | 'beside';
+type NumberFit = 'same' | 'among' | 'beside';
 
 /** Returns a function that tells how a house's numbers fit those that were typed. */
 export function numberMatcher(typed: string) {

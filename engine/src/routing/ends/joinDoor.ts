@@ -18,7 +18,7 @@ const KERBSIDE_M = 3;
 const PRIVATE_M = 1;
 
 /** A door, or a facility, as the network needs it. */
-export interface Doorway {
+interface Doorway {
   at: XY;
   floor: number | null;
   /** `guessed` is somewhere in its building; `facility` stands where it is drawn, so no outer wall is passed to reach it. */

@@ -30,7 +30,7 @@ const SIGNALS_M = 25;
 type KerbFacts = Pick<Passage, 'kerb' | 'kerbCm'>;
 
 /** What the map says of crossing at one joint, whichever road or rails run through it. */
-export interface CrossingPlace {
+interface CrossingPlace {
   aids: CrossingAids;
   passage: KerbFacts & Pick<Passage, 'tactile' | 'wheelchair' | 'permission'>;
 }

@@ -53,7 +53,7 @@ function shapeOf(tags: Tags): number {
   return isWalledOff(tags) || isSet(tags.building) ? Shape.line : Shape.edge;
 }
 
-export function floorsBlockedBy(tags: Tags): number[] {
+function floorsBlockedBy(tags: Tags): number[] {
   // Open water is tagged with a layer below its bridges, and is in the way all the same.
   const isOpenWater =
     (tags.waterway ?? tags.natural) !== undefined && !isSet(tags.tunnel);

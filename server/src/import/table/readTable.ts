@@ -19,7 +19,7 @@ const CSV: Options = {
   trim: true,
 };
 
-export interface TableShape {
+interface TableShape {
   /** The header is the first row that names this column. */
   keyColumn: string;
   /** Other names for columns, in lower case. */

@@ -33,7 +33,7 @@ const KIND_OF = {
   closures: 'closure',
 } as const satisfies Record<string, Kind>;
 
-export type ExportChoice = keyof typeof KIND_OF | 'indoor';
+type ExportChoice = keyof typeof KIND_OF | 'indoor';
 export const exportChoices = [
   ...Object.keys(KIND_OF),
   'indoor',

@@ -29,7 +29,7 @@ export class ElementIndex extends BoxIndex<MapElement> {
   }
 }
 
-export interface NearestLine {
+interface NearestLine {
   line: MapElement;
   point: XY;
   distanceM: number;
@@ -89,7 +89,7 @@ export class LineIndex {
 }
 
 /** The point of a node, line or outline that is nearest `to`. */
-export function closestOf(element: MapElement, to: XY): XY {
+function closestOf(element: MapElement, to: XY): XY {
   let best = element.pointAt(element.nodeLists[0][0]);
   for (const nodes of element.nodeLists) {
     for (let at = 1; at < nodes.length; at++) {

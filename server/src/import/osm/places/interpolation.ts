@@ -7,7 +7,7 @@ import {streetOf} from './addresses';
 /** More between two mapped numbers is a slip of the mapper's. */
 const MOST_NUMBERS_BETWEEN = 250;
 
-export interface InterpolatedHouse {
+interface InterpolatedHouse {
   line: MapElement;
   street: string;
   number: string;
