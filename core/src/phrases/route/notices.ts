@@ -60,6 +60,7 @@ const NOTICE_WORDS: Record<NoticeKind, Words> = {
   tide: 'The tide can cover part of the route',
   ladder: count('ladder'),
   climbing: 'Part of the route is a steep mountain path',
+  hazard: 'The map marks a hazard on the way',
   key: 'A key is needed on the way',
   fee: 'There is a fee on the way',
   customers: 'Part of the route is for customers only',
@@ -71,6 +72,8 @@ const NOTICE_WORDS: Record<NoticeKind, Words> = {
       : stretch('of private path')(notice),
   start_door: "The route starts from the building's door",
   start_building: 'The route starts on the path outside the building',
+  start_floor:
+    'The route starts above or below the street, and the map shows no way there',
   start_gap: notice =>
     `The first mapped path is ${length(notice)} from the start`,
   unmapped_end: ({metres = 0}, {entrance, destination}) =>

@@ -15,6 +15,8 @@ import {toDecimetre, type Trace} from './Trace';
 /** Shorter than this, a start is at the path and a stretch is not worth a notice. */
 const FAR_START_M = 15;
 const NOTABLE_M = 0.5;
+/** With no floor given, someone farther than this from a way may be in the street beneath it. */
+const ON_THE_WAY_M = 3;
 /** A guessed door is no more exact than this. */
 const GUESS_M = 5;
 
@@ -22,6 +24,7 @@ const DANGERS_AND_CONDITIONS = [
   'ford',
   'stepping_stones',
   'tide',
+  'hazard',
   'ladder',
   'climbing',
   'key',
@@ -68,7 +71,6 @@ function cautionNotice({kind, name}: Caution): NoticeKind | null {
     case 'barrier':
       return name === 'door' ? null : name ? 'barriers' : 'unknown_barriers';
     case 'pier':
-    case 'hazard':
       return null;
     default:
       return kind;
@@ -198,6 +200,11 @@ export function findNotices(
     add(`start_${start.from}`);
   } else if (start.gapM >= FAR_START_M) {
     add('start_gap', start.gapM);
+  }
+  const isTakenForStreet =
+    trace.journey.origin.floor == null && start.gapM > ON_THE_WAY_M;
+  if (isTakenForStreet && start.from === 'path' && told.steps[0].floor) {
+    add('start_floor');
   }
   if (
     (lengths.get('slopes_not_mapped') ?? 0) >

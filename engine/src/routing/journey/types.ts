@@ -1,7 +1,7 @@
 import type {
   Entrance,
   Facility,
-  LatLng,
+  RouteRequest,
   LocalPlane,
   Place,
   Profile,
@@ -55,7 +55,7 @@ export interface LinkCrossings {
 /** A path that the search has found, with its two ends. */
 export interface Journey {
   profile: Profile;
-  origin: LatLng;
+  origin: RouteRequest['origin'];
   plane: LocalPlane;
   /** From where the traveller joins the network to where she leaves it. There is at least one. */
   waypoints: Waypoint[];

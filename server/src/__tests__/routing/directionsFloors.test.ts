@@ -146,3 +146,20 @@ describe('a path that leads to another floor', () => {
     expect(route.notices).toContain(unexplained);
   });
 });
+
+test.each([
+  [{from: [0, 8]}, true],
+  [{from: [0, 8], floor: 1}, false],
+  [{from: [0, 0]}, false],
+])(
+  'a start at %j beside a way on floor 1 is warned of: %s',
+  (start: any, isTold) => {
+    const route = blind(
+      {ways: [onFloor('1', [0, 0], [100, 0])]},
+      {...start, ...doorOn(1)},
+    );
+    expect(route.noticeFacts.some(({kind}) => kind === 'start_floor')).toBe(
+      isTold,
+    );
+  },
+);

@@ -112,3 +112,12 @@ describe('a blind traveller is told', () => {
     ).toMatchObject({severity: 'warning'});
   });
 });
+
+test('a marked hazard is among the warnings, before she sets off', () => {
+  const route = blind({
+    ways: [
+      way({highway: 'footway', hazard: 'falling_rocks'}, [0, 0], [100, 0]),
+    ],
+  });
+  expect(route.notices).toContain('The map marks a hazard on the way');
+});

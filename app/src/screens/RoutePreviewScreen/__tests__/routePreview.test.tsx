@@ -451,3 +451,27 @@ test('an accessible place whose door is unknown is offered as that, and no more'
     'Post Office, Place accessible, Front door, Access unknown',
   );
 });
+
+test("the route's map shows her layers, but no other place's door", async () => {
+  const facilities = [
+    aFacility('toilet', {
+      id: 't',
+      placeId: 'p8',
+      placeName: 'Cafe',
+      ...spot(20, 20),
+    }),
+    aFacility('entrance', {
+      id: 'd',
+      placeId: 'p9',
+      placeName: 'Shop',
+      ...spot(20, 20),
+    }),
+  ];
+  await openApp({stored: {edition: 'wheelchair'}, data: {facilities}});
+  await showRoute();
+  const markers = onMap('marker')
+    .map(({props}) => props.accessibilityLabel)
+    .join();
+  expect(markers).toContain('Cafe');
+  expect(markers).not.toContain('Shop');
+});
