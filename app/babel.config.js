@@ -5,5 +5,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     ['module-resolver', {alias: {'@': './src'}, cwd: __dirname}],
     './babel.inlineIcons.js',
+    'react-native-paper/babel',
   ],
 };

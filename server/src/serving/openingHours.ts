@@ -45,7 +45,7 @@ export function hoursReaderFor({
     }
   }
 
-  // One request asks about many hours at one moment.
+  // Hours are given to the minute, and one request asks about many in the same.
   let last = {atMs: 0, ...cityClock(zone, 0)};
   const clockAt = (atMs: number) =>
     atMs === last.atMs ? last : (last = {atMs, ...cityClock(zone, atMs)});
@@ -57,7 +57,7 @@ export function hoursReaderFor({
     }
     const followsSun = /sun|dawn|dusk/i.test(hours);
     return (atMs): Openness => {
-      const {date, minutesAhead} = clockAt(atMs);
+      const {date, minutesAhead} = clockAt(atMs - (atMs % MINUTE_MS));
       const rules = rulesFor(followsSun ? minutesAhead : 0);
       try {
         const state = date && rules?.getStateString(date, true);

@@ -20,8 +20,7 @@ export function* priceNetwork(
   hierarchy: Hierarchy,
   rules: Rules,
 ): Steps<PricedNetwork> {
-  const prices = new Prices(network.graph, rules);
-  yield;
+  const prices = yield* Prices.of(network.graph, rules);
   const regions = yield* findRegions(network, prices);
   const bounds = new LowerBounds(yield* findShortcuts(hierarchy, prices));
   return {

@@ -1,5 +1,6 @@
 import {lesserHazards, type LesserHazard} from '@navmap/core';
 
+import {forEachInSteps, mapInSteps, type Steps} from '../../collections/steps';
 import type {NodeFacts, Way} from '../../pack/facts';
 import type {Graph} from '../../pack/network';
 import {DISLIKES, limitBroken, STRICTEST_NEEDS} from '../rules/limits';
@@ -42,30 +43,38 @@ export class Prices {
   private readonly once: Float64Array;
   private readonly halfNode: Float64Array;
 
-  constructor(
+  private constructor(
     readonly graph: Graph,
     readonly rules: Rules,
   ) {
+    this.perMetre = new Float64Array(graph.ways.length);
+    this.once = new Float64Array(graph.ways.length);
+    this.halfNode = new Float64Array(graph.nodes.length);
+    this.ofArc = new Float64Array(graph.arcTail.length);
+    this.concerns = new Uint8Array(graph.edgeWay.length);
+  }
+
+  static *of(graph: Graph, rules: Rules): Steps<Prices> {
+    const prices = new Prices(graph, rules);
     const {ways, nodes, edgeWay, vertexNode, arcTail, edgeLengthM} = graph;
-    this.perMetre = new Float64Array(
-      ways.map(way => 1 + costBy(rules.along, way)),
-    );
-    this.once = new Float64Array(ways.map(way => costBy(rules.onto, way)));
-    this.halfNode = new Float64Array(
-      nodes.map(node => toCost(costBy(rules.through, node) / 2)),
-    );
-    const [ofWay, ofNode] = [ways.map(concernsOf), nodes.map(concernsOf)];
-    this.ofArc = new Float64Array(arcTail.length);
-    this.concerns = new Uint8Array(edgeWay.length);
-    for (let arc = 0; arc < arcTail.length; arc++) {
+    yield* forEachInSteps(ways, (way, at) => {
+      prices.perMetre[at] = 1 + costBy(rules.along, way);
+      prices.once[at] = costBy(rules.onto, way);
+    });
+    yield* forEachInSteps(nodes, (node, at) => {
+      prices.halfNode[at] = toCost(costBy(rules.through, node) / 2);
+    });
+    const ofWay = yield* mapInSteps(ways, concernsOf);
+    const ofNode = yield* mapInSteps(nodes, concernsOf);
+    yield* forEachInSteps(arcTail, (tail, arc) => {
       const edge = arc >> 1;
-      this.ofArc[arc] =
-        this.halfOf(arcTail[arc]) +
-        this.along(arc, edgeLengthM[edge]) +
-        this.halfOf(arcTail[arc ^ 1]);
-      this.concerns[edge] |=
-        ofWay[edgeWay[edge]] | ofNode[vertexNode[arcTail[arc]]];
-    }
+      prices.ofArc[arc] =
+        prices.halfOf(tail) +
+        prices.along(arc, edgeLengthM[edge]) +
+        prices.halfOf(arcTail[arc ^ 1]);
+      prices.concerns[edge] |= ofWay[edgeWay[edge]] | ofNode[vertexNode[tail]];
+    });
+    return prices;
   }
 
   /** Of coming to a vertex, or of leaving it. */

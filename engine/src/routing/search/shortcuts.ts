@@ -1,4 +1,4 @@
-import type {Steps} from '../../collections/steps';
+import {forEachInSteps, type Steps} from '../../collections/steps';
 import type {Hierarchy} from './hierarchy';
 import type {Prices} from './prices';
 
@@ -67,14 +67,14 @@ function* priceUpwards(
 ): Steps<Int32Array> {
   const {rankOf, core, firstLink, linkTo} = hierarchy;
   const costs = new Int32Array(linkTo.length).fill(NO_WAY);
-  for (let arc = 0; arc < arcTail.length; arc++) {
-    const from = rankOf[arcTail[arc]];
+  yield* forEachInSteps(arcTail, (tail, arc) => {
+    const from = rankOf[tail];
     const to = rankOf[arcTail[arc ^ 1]];
     if (from < to) {
       const link = linkBetween(hierarchy, from, to);
       costs[link] = Math.min(costs[link], ofArc[arc], ofArc[arc ^ 1]);
     }
-  }
+  });
   const passThrough = (one: number, other: number, third: number) => {
     costs[third] = Math.min(costs[third], costs[one] + costs[other]);
   };
