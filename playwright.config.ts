@@ -13,6 +13,8 @@ export default defineConfig({
   use: {
     viewport: {width: 390, height: 844},
     launchOptions: chromiumLaunch,
+    // With no graphics card, each frame of a moving map is dear.
+    contextOptions: {reducedMotion: 'reduce'},
     screenshot: 'only-on-failure',
     actionTimeout: 20_000,
   },

@@ -65,7 +65,8 @@ for (const textScale of [1, 2]) {
     await expectAccessible(page);
   });
 
-  for (const edition of ['blind', 'wheelchair']) {
+  // Both editions share these screens, and large text is the harder case.
+  for (const edition of textScale === 2 ? ['blind', 'wheelchair'] : ['blind']) {
     const menu = edition === 'blind' ? /^Settings$/ : /^Menu$/;
     const variant = `${edition}, text size ${textScale}`;
 

@@ -4,7 +4,9 @@ import path from 'node:path';
 const onPath = (process.env.PATH ?? '')
   .split(path.delimiter)
   .flatMap(folder =>
-    ['chromium', 'chromium-browser'].map(name => path.join(folder, name)),
+    ['chromium-headless-shell', 'chromium', 'chromium-browser'].map(name =>
+      path.join(folder, name),
+    ),
   );
 
 /** With no Chromium on PATH, Playwright starts the one that it installed. */

@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 
 import {inRoot, type Platform, read, run, runReactNative} from './project';
@@ -24,6 +25,7 @@ export async function bundle(platform: Platform, out: string): Promise<Bundle> {
     'bundle',
     ...['--platform', platform, '--entry-file', 'index.js'],
     ...['--dev', 'false', '--minify', 'false'],
+    ...['--max-workers', String(availableParallelism())],
     ...['--bundle-output', file, '--sourcemap-output', `${file}.map`],
   ]);
   const {sources} = JSON.parse(read(`${file}.map`)) as {sources: string[]};
