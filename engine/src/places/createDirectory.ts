@@ -36,8 +36,9 @@ const inEdition = (edition?: Edition) => (facility: Facility) =>
   !edition || facility.editions.includes(edition);
 
 const withDistanceFrom = (from: LatLng) => (place: FoundPlace) => ({
-  ...place,
   distanceM: Math.round(distanceM(from, place.facility ?? place) * 10) / 10,
+  // Last: V8 makes a new class for each object that gains a key after a leading spread.
+  ...place,
 });
 
 /** Beyond this, a building's door no longer tells where a tenant is: all of a station's shops would stand on one spot. */

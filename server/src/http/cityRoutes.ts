@@ -16,16 +16,21 @@ import {
   surroundingsAnswerSchema,
   surroundingsQuerySchema,
   tileParamsSchema,
+  type FacilitiesAnswer,
+  type SurroundingsAnswer,
 } from '@navmap/core';
 
 import type {LiveCity} from '../serving/watchCity';
 import {answers, type Api, NOT_RATE_LIMITED} from './api';
+import {areaAnswers} from './areaAnswers';
 import {found} from './errors';
 
 /** An hour fresh, then a week in which the last viewed tiles still show offline. */
 const TILE_CACHING = 'max-age=3600, stale-while-revalidate=604800';
 
 export function addCityRoutes(api: Api, city: LiveCity) {
+  const sendArea = areaAnswers(city);
+
   api.get(
     '/health',
     {
@@ -102,9 +107,10 @@ export function addCityRoutes(api: Api, city: LiveCity) {
         response: answers({200: facilitiesAnswerSchema}),
       },
     },
-    ({query: {bbox, edition}}) => ({
-      facilities: city.current().directory.facilities(bbox, edition),
-    }),
+    ({query: {bbox, edition}}, reply) =>
+      sendArea(reply, (directory): FacilitiesAnswer => ({
+        facilities: directory.facilities(bbox, edition),
+      })),
   );
 
   api.get(
@@ -116,7 +122,10 @@ export function addCityRoutes(api: Api, city: LiveCity) {
         response: answers({200: surroundingsAnswerSchema}),
       },
     },
-    ({query}) => city.current().directory.surroundings(query.bbox),
+    ({query}, reply) =>
+      sendArea(reply, (directory): SurroundingsAnswer =>
+        directory.surroundings(query.bbox),
+      ),
   );
 
   api.get(
