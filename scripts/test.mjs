@@ -1,4 +1,4 @@
-// npm test: every check, quickest first. It needs nothing installed.
+// npm test: every check. It needs nothing installed.
 import {availableParallelism} from 'node:os';
 
 import {root, run} from './run.mjs';
