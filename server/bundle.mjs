@@ -1,43 +1,40 @@
 // node server/bundle.mjs DIR: bundles the navmap command, with core and the engine, as DIR/navmap.mjs.
-import esbuild from 'esbuild';
 import {readdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
+import {build} from 'rolldown';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const outdir = path.resolve(process.argv[2] ?? `${root}/dist`);
-const read = file => readFileSync(path.join(root, file), 'utf8');
+const read = file => readFileSync(path.resolve(root, file), 'utf8');
 const {dependencies} = JSON.parse(read('package.json'));
 
 // Finding and compiling the hundreds of files of these would be a quarter of the time to start.
 const BUNDLED = /^(@fastify\/|fastify-type|kysely|libphonenumber-js|uuid|zod)/;
 
-const bundle = entryPoints =>
-  esbuild.build({
-    absWorkingDir: root,
-    entryPoints,
-    outdir,
-    outExtension: {'.js': '.mjs'},
-    bundle: true,
-    // So that a command loads only its own libraries.
-    splitting: true,
-    chunkNames: 'commands/[name]-[hash]',
+// Unlike esbuild, Rolldown leaves a `const` a `const`, which Node compiles to faster code.
+const bundle = input =>
+  build({
+    cwd: root,
+    input,
     platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    external: Object.keys(dependencies).filter(name => !BUNDLED.test(name)),
-    metafile: true,
-    // For the CommonJS among them.
-    banner: {
-      js: "import {createRequire as requireFrom} from 'node:module'; const require = requireFrom(import.meta.url);",
+    tsconfig: 'tsconfig.base.json',
+    transform: {target: 'node20'},
+    external: Object.keys(dependencies)
+      .filter(name => !BUNDLED.test(name))
+      .map(name => new RegExp(`^${name}(/|$)`)),
+    output: {
+      dir: outdir,
+      entryFileNames: '[name].mjs',
+      // So that a command loads only its own libraries.
+      chunkFileNames: 'commands/[name]-[hash].mjs',
+      comments: false,
     },
   });
 
 function licenceOf(folder) {
   const {name, license} = JSON.parse(read(`${folder}/package.json`));
-  const file = readdirSync(path.join(root, folder)).find(one =>
-    /^licen[cs]e/i.test(one),
-  );
+  const file = readdirSync(folder).find(one => /^licen[cs]e/i.test(one));
   return `${name}\n\n${file ? read(`${folder}/${file}`) : license}\n`;
 }
 
@@ -53,7 +50,7 @@ const builds = await Promise.all([
 ]);
 const libraries = new Set(
   builds
-    .flatMap(({metafile}) => Object.keys(metafile.inputs))
+    .flatMap(({output}) => output.flatMap(chunk => chunk.moduleIds))
     .flatMap(file => file.match(/^.*node_modules\/(?:@[^/]+\/)?[^/]+/) ?? []),
 );
 writeFileSync(
