@@ -4,11 +4,26 @@ import {IANAZone} from 'luxon';
 import OpeningHours, {type nominatim_object} from 'opening_hours';
 
 const MINUTE_MS = 60_000;
+const MINUTES_KEPT = 128;
 const SUN_MINUTES_PER_DEGREE = 4;
 
-function cached<K, V>(make: (key: K) => V): (key: K) => V {
+function cached<K, V>(make: (key: K) => V, most = Infinity): (key: K) => V {
   const made = new Map<K, V>();
-  return key => (made.has(key) ? made : made.set(key, make(key))).get(key)!;
+  return key => {
+    if (made.size > most) {
+      made.clear();
+    }
+    return (made.has(key) ? made : made.set(key, make(key))).get(key)!;
+  };
+}
+
+/** Hours are given to the minute, and all requests ask about the next hour or two. */
+function byMinute<V>(make: (atMs: number) => V) {
+  const ofMinute = cached(
+    (minute: number) => make(minute * MINUTE_MS),
+    MINUTES_KEPT,
+  );
+  return (atMs: number) => ofMinute(Math.floor(atMs / MINUTE_MS));
 }
 
 /** A date that reads in the process's zone, the only one that the library knows, as the city's clocks do. */
@@ -45,10 +60,7 @@ export function hoursReaderFor({
     }
   }
 
-  // Hours are given to the minute, and one request asks about many in the same.
-  let last = {atMs: 0, ...cityClock(zone, 0)};
-  const clockAt = (atMs: number) =>
-    atMs === last.atMs ? last : (last = {atMs, ...cityClock(zone, atMs)});
+  const clockAt = byMinute(atMs => cityClock(zone, atMs));
 
   return cached(hours => {
     const rulesFor = cached((minutes: number) => parse(hours, minutes));
@@ -56,8 +68,8 @@ export function hoursReaderFor({
       return null;
     }
     const followsSun = /sun|dawn|dusk/i.test(hours);
-    return (atMs): Openness => {
-      const {date, minutesAhead} = clockAt(atMs - (atMs % MINUTE_MS));
+    return byMinute((atMs): Openness => {
+      const {date, minutesAhead} = clockAt(atMs);
       const rules = rulesFor(followsSun ? minutesAhead : 0);
       try {
         const state = date && rules?.getStateString(date, true);
@@ -66,6 +78,6 @@ export function hoursReaderFor({
         // A day with no sunset, or a year whose holidays it does not know.
         return 'unknown';
       }
-    };
+    });
   });
 }
