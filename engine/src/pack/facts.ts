@@ -1,6 +1,8 @@
 // What the map says of the walking network. Nothing here is a cost or a verdict: the rule tables judge it.
 import type {Access, CrossingKind} from '@navmap/core';
 
+import {crossingLike, nodeLike, wayLike} from './alike';
+
 /** What traffic a way carries, from none to most. */
 export const Traffic = {
   none: 0,
@@ -165,15 +167,15 @@ const PLAIN_PASSAGE: Passage = {
 };
 
 /** A node of which nothing is known. */
-export const PLAIN_NODE: NodeFacts = {
+export const PLAIN_NODE = nodeLike({
   ...PLAIN_PASSAGE,
   barrier: null,
   crossing: null,
   signals: false,
-};
+});
 
 /** A path of which nothing is known. */
-export const PLAIN_WAY: Way = {
+export const PLAIN_WAY = wayLike({
   ...PLAIN_PASSAGE,
   kind: 'path',
   name: '',
@@ -193,9 +195,9 @@ export const PLAIN_WAY: Way = {
   stepCount: null,
   floors: [],
   hidesFloorChange: false,
-};
+});
 
-export const PLAIN_CROSSING: Crossing = {
+export const PLAIN_CROSSING = crossingLike({
   traffic: Traffic.none,
   name: '',
   kind: 'unmapped',
@@ -206,7 +208,7 @@ export const PLAIN_CROSSING: Crossing = {
   cycleLane: false,
   rails: null,
   trafficFrom: 0,
-};
+});
 
 /** A street has two sides, and its carriageway between them. A minor road is walked down its middle. */
 export const isStreet = ({kind, traffic}: Way) =>
@@ -218,10 +220,11 @@ export const isFlight = ({kind}: Way) =>
 export const isSlope = ({slopes}: Way) => slopes;
 
 /** Kerbs are taken to be there, of unknown height, until the map says more. */
-export const wayAcross = (crossing: Crossing, tier: Way['tier']): Way => ({
-  ...PLAIN_WAY,
-  kind: 'across',
-  kerb: crossing.traffic >= Traffic.street ? 'unknown' : null,
-  crossing,
-  tier,
-});
+export function wayAcross(crossing: Crossing, tier: Way['tier']): Way {
+  const way = wayLike(PLAIN_WAY);
+  way.kind = 'across';
+  way.kerb = crossing.traffic >= Traffic.street ? 'unknown' : null;
+  way.crossing = crossing;
+  way.tier = tier;
+  return way;
+}

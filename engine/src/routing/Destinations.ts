@@ -103,7 +103,7 @@ export class Destinations {
     return this.facilities.get(id);
   }
 
-  placeOf({placeId}: Facility): Place | undefined {
+  placeOf({placeId}: Facility | Entrance): Place | undefined {
     return this.places.get(placeId);
   }
 
@@ -150,11 +150,8 @@ export class Destinations {
   }
 
   /** Nearest first. */
-  doorsNear = (from: LatLng, radiusM: number): Target[] => {
-    return this.doors
-      .within(from, radiusM)
-      .map(door => doorOf(this.places.get(door.placeId)!, door));
-  };
+  doorsNear = (from: LatLng, radiusM: number): Entrance[] =>
+    this.doors.within(from, radiusM);
 
   /** The accessible doors of other buildings, nearest first. */
   *accessibleNear({place, entrance}: Target): Generator<Target> {

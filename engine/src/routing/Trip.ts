@@ -8,17 +8,11 @@ import {
   type RouteRequest,
 } from '@navmap/core';
 
-import {metresBetween, type XY} from '../geometry/plane';
-import {metresToLine} from '../geometry/sightlines';
+import {metresBetween} from '../geometry/plane';
 import type {Passage, Period} from '../pack/facts';
 import {nodeOf, wayOf} from '../pack/network';
 import type {Target} from './Destinations';
-import {
-  addBlocks,
-  isOnSpotsFloor,
-  SPOT_RADIUS_M,
-  type BlockedSpot,
-} from './ends/blocks';
+import {addBlocks, spotOn, type BlockedSpot} from './ends/blocks';
 import type {Footing} from './ends/Footing';
 import {joinDoor, type Approach, type NoApproach} from './ends/joinDoor';
 import type {Start} from './ends/joinStart';
@@ -28,11 +22,16 @@ import {
   gatesOf,
   SAME_NODE_M,
   walkWithinEdge,
+  type Gate,
   type Walk,
 } from './search/anchors';
+import {Flood} from './search/Flood';
 import {onPlane} from './search/IndexedNetwork';
 import {Concern} from './search/prices';
 import type {Reached} from './search/Reach';
+
+/** How many vertices around an end are looked at, to see whether it is shut in. */
+const FLOOD = {atFirst: 32, shareOfSearch: 1 / 8};
 
 /** What a request means for the network, whatever its destination. */
 export interface Terms {
@@ -53,6 +52,7 @@ export interface Found {
 /** One traveller's ways from one start. */
 export class Trip {
   readonly reached: Reached;
+  private fromStart: Flood | null = null;
 
   constructor(
     readonly footing: Footing,
@@ -62,14 +62,6 @@ export class Trip {
     this.reached = footing.reach.from(start.ends);
   }
 
-  private spotOn(a: XY, b: XY, floor: number | null) {
-    return this.terms.spots.find(
-      spot =>
-        isOnSpotsFloor(spot, floor) &&
-        metresToLine(spot, a, b) <= SPOT_RADIUS_M,
-    );
-  }
-
   /** Why she could not use the door even if she got to it. `anyway` sets aside all but a blocked spot. */
   objectionTo(
     {entrance, facility}: Target,
@@ -77,7 +69,7 @@ export class Trip {
   ): RefusalCause | null {
     const {network, tariff} = this.footing;
     const at = onPlane(network, entrance);
-    const spot = this.spotOn(at, at, entrance.floor);
+    const spot = spotOn(this.terms.spots, at, at, entrance.floor);
     if (spot || anyway) {
       return spot ? {kind: spot.cause} : null;
     }
@@ -126,7 +118,8 @@ export class Trip {
         isKnownAccessible: entrance.access === 'yes' && !entrance.fromPlace,
       },
       end =>
-        this.reached.end(end) && !this.spotOn(end.anchor, at, entrance.floor),
+        this.reached.end(end) &&
+        !spotOn(this.terms.spots, end.anchor, at, entrance.floor),
     );
   }
 
@@ -175,16 +168,39 @@ export class Trip {
     return false;
   }
 
+  /** Blocks may shut either end in. A search alone would flood the city to learn that, and again for each other door. */
+  private searchPastBlocks(starts: Gate[], ends: Gate[], direct: Walk | null) {
+    const {network, tariff, priced} = this.footing;
+    const fromStart = (this.fromStart ??= new Flood(
+      network,
+      tariff,
+      starts,
+      'leaving',
+    ));
+    const toEnd = new Flood(network, tariff, ends, 'arriving');
+    const walk = priced.finder.find(tariff, starts, ends, direct, effort => {
+      const most = FLOOD.atFirst + effort * FLOOD.shareOfSearch;
+      return (
+        fromStart.fallsShortOf(ends, 0) || toEnd.fallsShortOf(starts, most)
+      );
+    });
+    if (!walk && !toEnd.isWhole) {
+      fromStart.spread(Infinity);
+    }
+    return walk;
+  }
+
   walkTo({ends}: Approach): Walk | null {
-    const {tariff, reach, priced} = this.footing;
+    const {tariff, priced} = this.footing;
     const starts = gatesOf(tariff, this.start.ends, 'leaving');
     const gates = gatesOf(tariff, ends, 'arriving').filter(({vertex}) =>
       this.reached.vertex(vertex),
     );
     const direct = walkWithinEdge(tariff, this.start.ends, ends);
-    const walk = reach.isShutIn(starts, gates)
-      ? direct
-      : priced.finder.find(tariff, starts, gates, direct);
+    const walk =
+      tariff.demands.blocks.size === 0
+        ? priced.finder.find(tariff, starts, gates, direct)
+        : this.searchPastBlocks(starts, gates, direct);
     return walk && this.blockWhatShuts(walk)
       ? this.walkTo({ends, isInStreet: false})
       : walk;

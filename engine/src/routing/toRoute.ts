@@ -34,8 +34,8 @@ function journeyOf(
     origin,
     plane: network.plane,
     waypoints,
-    armsAt: index => armsAt(network, waypoints[index].vertex),
-    junctionNear: index => junctionNear(network, waypoints[index].vertex),
+    armsAt: vertex => armsAt(network, vertex),
+    junctionNear: vertex => junctionNear(network, vertex),
     start: {
       from: start.from,
       isDoor: start.leaves === 'door',
@@ -57,6 +57,7 @@ function journeyOf(
       link: crossedByLink(network, walk.to.anchor, at),
     },
     doorsNear: radiusM => destinations.doorsNear(target.entrance, radiusM),
+    placeOf: door => destinations.placeOf(door)!,
   };
 }
 

@@ -8,6 +8,7 @@ import {
 } from '../../geometry/plane';
 import {isFlight, PLAIN_NODE} from '../../pack/facts';
 import type {Arm, Journey, Waypoint} from '../journey/types';
+import {bendAt} from '../journey/waypoints';
 
 /** Where a path runs this far up to a road's middle with no vertex, one is put in, so that the crossing is told at the kerb. */
 const LONG_APPROACH_M = 15;
@@ -17,12 +18,7 @@ const SAME_SPOT_M = 0.05;
 const SHORTEST_LINK_M = 0.5;
 
 /** One vertex of a route's path, and the leg that leads on from it. */
-export interface Spot extends Omit<Waypoint, 'vertex' | 'acrossHeading'> {
-  /** The journey's waypoint, where this is a vertex of the graph. Else -1. */
-  waypoint: number;
-  /** The streets and rails that are crossed here, in order. */
-  across: readonly Waypoint[];
-}
+export type Spot = Waypoint;
 
 type OtherArm = Pick<Arm, 'way'> & {angleDeg: number};
 
@@ -41,21 +37,6 @@ export const sideAt = ({way, direction}: Spot) => signOf(way.side * direction);
 
 export const toDecimetre = (metres: number) => Math.round(metres * 10) / 10;
 
-const spotAt = ({x, y}: XY, atM: number, leg: Spot | Waypoint): Spot => ({
-  x,
-  y,
-  atM,
-  floor: leg.floor,
-  floorIsTagged: leg.floorIsTagged,
-  node: PLAIN_NODE,
-  way: leg.way,
-  line: leg.line,
-  direction: leg.direction,
-  waypoint: -1,
-  roadArms: 0,
-  across: NOTHING,
-});
-
 /** Whether the leg from a spot is there to be told, though it has no length. */
 const changesLevel = ({way, floor}: Spot, next: Waypoint) =>
   way.kind === 'lift' ||
@@ -63,7 +44,7 @@ const changesLevel = ({way, floor}: Spot, next: Waypoint) =>
   isFlight(way) ||
   (floor !== next.floor && floor !== null && next.floor !== null);
 
-/** A journey laid out by the vertices of its path. Waypoints on one spot are one vertex, unless the floor changes between them. */
+/** A journey laid out by the vertices of its path. Waypoints on one spot are merged into the first, unless the floor changes between them. */
 export class Trace {
   readonly spots: Spot[] = [];
   /** The last spot on the network. Any beyond it is the door, at the end of an unmapped link. */
@@ -81,7 +62,7 @@ export class Trace {
     }
     const linkM = metresBetween(last, end.at);
     if (this.lastMapped === 0 || linkM > SAME_SPOT_M) {
-      spots.push(spotAt(end.at, last.atM + linkM, last));
+      spots.push(bendAt(end.at, last.atM + linkM, last));
     }
     this.arms = new Array(spots.length);
   }
@@ -96,7 +77,7 @@ export class Trace {
     }
     const isSameSpot =
       before && gapM <= SAME_SPOT_M && !changesLevel(before, waypoint);
-    const spot = isSameSpot ? before : spotAt(waypoint, atM, waypoint);
+    const spot = isSameSpot ? before : waypoint;
     if (!isSameSpot) {
       if (
         before &&
@@ -105,7 +86,7 @@ export class Trace {
         !['road', 'crossing', 'stairs', 'escalator'].includes(before.way.kind)
       ) {
         const kerb = between(spot, before, KERB_TO_MIDDLE_M / gapM);
-        this.spots.push(spotAt(kerb, atM - KERB_TO_MIDDLE_M, before));
+        this.spots.push(bendAt(kerb, atM - KERB_TO_MIDDLE_M, before));
       }
       this.spots.push(spot);
     }
@@ -113,15 +94,15 @@ export class Trace {
     spot.line = waypoint.line;
     spot.direction = waypoint.direction;
     if (waypoint.vertex >= 0) {
-      spot.waypoint = index;
+      spot.vertex = waypoint.vertex;
       spot.roadArms = waypoint.roadArms;
     }
     if (spot.node === PLAIN_NODE) {
       spot.node = node;
     }
     if (way.kind === 'across' && index < this.journey.waypoints.length - 1) {
-      spot.across =
-        spot.across.length > 0 ? [...spot.across, waypoint] : [waypoint];
+      const {direction, acrossHeading} = waypoint;
+      spot.across = [...spot.across, {way, direction, acrossHeading}];
     }
   }
 
@@ -193,8 +174,8 @@ export class Trace {
     const spot = spots[index];
     const isBetweenEnds = index > 0 && index < this.lastMapped;
     const arms =
-      spot.waypoint >= 0 && isBetweenEnds
-        ? this.journey.armsAt(spot.waypoint)
+      spot.vertex >= 0 && isBetweenEnds
+        ? this.journey.armsAt(spot.vertex)
         : NOTHING;
     if (arms.length <= 2) {
       return NOTHING;

@@ -96,7 +96,7 @@ export function findCarriageways(trace: Trace, isBlind: boolean) {
     });
 
   for (let index = 0; index <= lastMapped; index++) {
-    const {across, node, waypoint} = spots[index];
+    const {across, node, vertex} = spots[index];
     for (let leg = 0; leg < across.length; leg++) {
       const {way, acrossHeading, direction} = across[leg];
       all.push({
@@ -108,7 +108,7 @@ export function findCarriageways(trace: Trace, isBlind: boolean) {
         isOnLink: false,
       });
     }
-    if (across.length === 0 && waypoint >= 0 && index > 0) {
+    if (across.length === 0 && vertex >= 0 && index > 0) {
       const facts = index < lastMapped && minorRoadAt(trace, index, isBlind);
       if (facts) {
         addAhead(index, facts, node);

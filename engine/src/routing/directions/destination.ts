@@ -60,23 +60,25 @@ function neighboursOf(trace: Trace): (string | undefined)[] {
   const east = Math.sin((facing * Math.PI) / 180);
   const north = Math.cos((facing * Math.PI) / 180);
   const names: (string | undefined)[] = [];
-  for (const other of journey.doorsNear(NEIGHBOUR_REACH_M)) {
-    const dx = journey.plane.x(other.entrance.lng) - end.x;
-    const dy = journey.plane.y(other.entrance.lat) - end.y;
+  for (const door of journey.doorsNear(NEIGHBOUR_REACH_M)) {
+    const dx = journey.plane.x(door.lng) - end.x;
+    const dy = journey.plane.y(door.lat) - end.y;
     const rightM = dx * north - dy * east;
-    if (
+    const other =
       Math.abs(rightM) >= NEAREST_NEIGHBOUR_M &&
       Math.abs(dx * east + dy * north) <= SAME_WALL_M &&
-      (other.place.floor ?? other.entrance.floor ?? 0) ===
-        (entrance.floor ?? 0) &&
-      !isNamesake(other.place.name, place.name) &&
-      !names.includes(other.place.name) &&
-      !other.entrance.shared &&
-      !other.place.standalone &&
-      !isHouseOrStreet(other.place) &&
-      !isStop(other.place)
+      !door.shared &&
+      journey.placeOf(door);
+    if (
+      other &&
+      !other.standalone &&
+      !isHouseOrStreet(other) &&
+      !isStop(other) &&
+      (other.floor ?? door.floor ?? 0) === (entrance.floor ?? 0) &&
+      !isNamesake(other.name, place.name) &&
+      !names.includes(other.name)
     ) {
-      names[rightM < 0 ? 0 : 1] ??= other.place.name;
+      names[rightM < 0 ? 0 : 1] ??= other.name;
     }
   }
   return names;

@@ -8,18 +8,22 @@ import {signOf, type Span, type Spot, type Trace} from './Trace';
 const LANDING_M = 4;
 const STRAIGHT_LANDING_DEG = 35;
 
-const MEANS = new Map<Way['kind'], Climb['by']>([
-  ['stairs', 'stairs'],
-  ['escalator', 'escalator'],
-  ['travelator', 'moving walkway'],
-  ['lift', 'lift'],
-]);
 const TIER_HEIGHT = {tunnel: -1, ground: 0, bridge: 1};
 
 interface Stage extends Span {
   by: Climb['by'];
   /** As tagged. */
   rise: number;
+}
+
+function meansOf({kind, hidesFloorChange}: Way): Climb['by'] | null {
+  if (hidesFloorChange) {
+    return 'unknown';
+  }
+  if (kind === 'stairs' || kind === 'escalator' || kind === 'lift') {
+    return kind;
+  }
+  return kind === 'travelator' ? 'moving walkway' : null;
 }
 
 const riseAt = ({way, direction}: Spot) => way.rise * direction || 0;
@@ -35,11 +39,14 @@ function findStages(trace: Trace): Stage[] {
   const stages: Stage[] = [];
   for (let i = 0; i < lastMapped; i++) {
     const {way, node} = spots[i];
-    const by = way.hidesFloorChange ? 'unknown' : MEANS.get(way.kind);
+    const by = meansOf(way);
+    if (!by && node.barrier !== 'step') {
+      continue;
+    }
     const last = stages.at(-1);
     const rise = riseAt(spots[i]);
     if (!by) {
-      if (node.barrier === 'step' && last?.to !== i) {
+      if (last?.to !== i) {
         stages.push({from: i, to: i, by: 'step', rise: 0});
       }
     } else if (
@@ -65,6 +72,19 @@ function findStages(trace: Trace): Stage[] {
   return stages;
 }
 
+function rampWithin(
+  spots: Spot[],
+  stages: Stage[],
+  {from: since, to}: Span,
+): Stage[] {
+  const from = spots.findIndex(
+    ({way}, i) => i >= since && i < to && isSlope(way),
+  );
+  return from < 0 || stages.some(stage => stage.from < to && stage.to > since)
+    ? []
+    : [{from, to, by: 'ramp', rise: riseAt(spots[from])}];
+}
+
 /** Slopes that lead to another floor, where no stage lies between the two. */
 function findRamps({spots, lastMapped}: Trace, stages: Stage[]): Stage[] {
   const ramps: Stage[] = [];
@@ -73,22 +93,10 @@ function findRamps({spots, lastMapped}: Trace, stages: Stage[]): Stage[] {
     if (spots[to].floor === null) {
       continue;
     }
-    const since = known;
+    if (known >= 0 && spots[known].floor !== spots[to].floor) {
+      ramps.push(...rampWithin(spots, stages, {from: known, to}));
+    }
     known = to;
-    if (
-      since < 0 ||
-      spots[since].floor === spots[to].floor ||
-      stages.some(stage => stage.from < to && stage.to > since)
-    ) {
-      continue;
-    }
-    const from = spots.findIndex(
-      ({way}, i) => i >= since && i < to && isSlope(way),
-    );
-    if (from >= 0) {
-      const rise = riseAt(spots[from]);
-      ramps.push({from, to, by: 'ramp', rise});
-    }
   }
   return ramps;
 }
@@ -123,11 +131,11 @@ function riseOf(trace: Trace, {from, to, rise, by}: Stage): number {
 }
 
 /** Whether a leg's mapped way goes on past a spot at the leg's end; and if so, whether along the other leg. */
-function goesOn({journey}: Trace, {waypoint}: Spot, leg: Spot, other?: Spot) {
-  if (waypoint < 0) {
+function goesOn({journey}: Trace, {vertex}: Spot, leg: Spot, other?: Spot) {
+  if (vertex < 0) {
     return other?.line === leg.line ? 'walked' : 'unwalked';
   }
-  const arms = journey.armsAt(waypoint);
+  const arms = journey.armsAt(vertex);
   const own = arms.find(({line}) => line === leg.line);
   const rest = arms.find(arm => arm !== own && arm.osmId === own?.osmId);
   return rest && (rest.line === other?.line ? 'walked' : 'unwalked');

@@ -37,8 +37,8 @@ export function junctionAt(
   index: number,
   heading: number,
 ): Junction | undefined {
-  const {waypoint} = spots[index];
-  const near = waypoint < 0 ? null : journey.junctionNear(waypoint);
+  const {vertex} = spots[index];
+  const near = vertex < 0 ? null : journey.junctionNear(vertex);
   if (!near) {
     return undefined;
   }

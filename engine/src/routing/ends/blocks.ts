@@ -20,13 +20,14 @@ export const SPOT_RADIUS_M = 2;
 const FARTHEST_SPOT_M = 15;
 
 /** A spot that is not to be passed. Without a floor, it is on every floor. */
-export interface BlockedSpot extends XY {
+export interface BlockedSpot {
+  at: XY;
   floor: number | null;
   cause: Block['cause'];
   isAtDoor: boolean;
 }
 
-export const isOnSpotsFloor = (spot: BlockedSpot, floor: number | null) =>
+const isOnSpotsFloor = (spot: BlockedSpot, floor: number | null) =>
   spot.floor === null || spot.floor === (floor ?? 0);
 
 /** The first of the spots that a straight line passes. */
@@ -38,7 +39,8 @@ export const spotOn = (
 ) =>
   spots.find(
     spot =>
-      isOnSpotsFloor(spot, floor) && metresToLine(spot, a, b) <= SPOT_RADIUS_M,
+      isOnSpotsFloor(spot, floor) &&
+      metresToLine(spot.at, a, b) <= SPOT_RADIUS_M,
   );
 
 export const blockedSpot = (
@@ -47,7 +49,7 @@ export const blockedSpot = (
   cause: Block['cause'],
   doorsNear: (at: LatLng, radiusM: number) => unknown[],
 ): BlockedSpot => ({
-  ...onPlane(network, spot),
+  at: onPlane(network, spot),
   floor: spot.floor ?? null,
   cause,
   isAtDoor: doorsNear(spot, SPOT_RADIUS_M).length > 0,
@@ -61,7 +63,7 @@ export function blocksOf(
   const {graph} = network;
   const {floor, cause} = spot;
   const near = (radiusM: number) =>
-    linesNear(network, spot, radiusM).filter(
+    linesNear(network, spot.at, radiusM).filter(
       ({way}) =>
         floor === null ||
         isOnFloor(way, floor) ||
@@ -83,7 +85,7 @@ export function blocksOf(
         graph.arcTail[edge * 2],
         graph.arcTail[edge * 2 + 1],
       ]) {
-        if (metresBetween(spot, vertexAt(graph, vertex)) <= SPOT_RADIUS_M) {
+        if (metresBetween(spot.at, vertexAt(graph, vertex)) <= SPOT_RADIUS_M) {
           vertices.add(vertex);
         }
       }

@@ -40,13 +40,14 @@ function leaveByDoor(
   const doors = network.doors
     .around(from, buildings.length > 0 ? FARTHEST_DOOR_M : 0)
     .filter(({floor, node}) => !floor && tariff.mayPass(node))
-    .sort((a, b) => metresBetween(from, a) - metresBetween(from, b));
+    .sort((a, b) => metresBetween(from, a.at) - metresBetween(from, b.at));
   const candidates = buildings.flatMap(building =>
     doors.filter(
-      door => network.obstacles.metresToWall(building, door) < DOOR_IN_WALL_M,
+      door =>
+        network.obstacles.metresToWall(building, door.at) < DOOR_IN_WALL_M,
     ),
   );
-  for (const at of candidates.slice(0, MOST_DOORS_TRIED)) {
+  for (const {at, floor, node} of candidates.slice(0, MOST_DOORS_TRIED)) {
     if (isAcrossStreet(network, from, at)) {
       continue;
     }
@@ -54,11 +55,11 @@ function leaveByDoor(
       footing,
       {
         at,
-        floor: at.floor,
+        floor,
         kind: 'mapped',
-        isKnownAccessible: at.node.wheelchair === 'yes',
+        isKnownAccessible: node.wheelchair === 'yes',
       },
-      end => reach.leadsOut([end]) && !spotOn(spots, at, end.anchor, at.floor),
+      end => reach.leadsOut([end]) && !spotOn(spots, at, end.anchor, floor),
     );
     if (typeof approach !== 'string') {
       return {

@@ -167,7 +167,7 @@ export function joinStart(
   const handicapM = handicapsFor(footing, standing);
 
   const spotsAhead = spots.filter(
-    spot => metresBetween(from, spot) > AT_SPOT_M,
+    spot => metresBetween(from, spot.at) > AT_SPOT_M,
   );
 
   function isInTheWay(line: NearbyLine, target: NearbyLine): boolean {

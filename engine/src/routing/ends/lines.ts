@@ -95,10 +95,15 @@ export function endsAt(
   const ends: End[] = tariff.isUsable(edge)
     ? [{anchor, across: null, cost: 0}]
     : [];
-  const opposite = {...anchor, edge: otherSideOf(line)};
-  if (!isStreet(way) || !tariff.isUsable(opposite.edge)) {
+  if (!isStreet(way) || !tariff.isUsable(otherSideOf(line))) {
     return ends;
   }
+  const opposite = anchorAt(
+    network.graph,
+    otherSideOf(line),
+    shape,
+    bend ?? at,
+  );
   if (!isSideKnown) {
     ends.push({anchor: opposite, across: null, cost: 0});
   } else if (way.crossing && !isByBarredCrossing(network, tariff, anchor)) {

@@ -3,6 +3,7 @@ import type {Openness} from '@navmap/core';
 import {TOUCH_M} from '../../geometry/ObstacleMap';
 import {metresBetween, type XY} from '../../geometry/plane';
 import {meetingFraction, towards} from '../../geometry/sightlines';
+import {nodeLike, wayLike} from '../../pack/alike';
 import {
   isStreet,
   PLAIN_NODE,
@@ -29,10 +30,10 @@ function drawnArcs(network: IndexedNetwork, vertex: number): number[] {
   const {graph} = network;
   const {vertexJoint, edgeLine, lineEdge, arcHeading} = graph;
   const arcs: number[] = [];
-  const joint = vertex < 0 ? -1 : vertexJoint[vertex];
+  const joint = vertexJoint[vertex];
   for (
     let corner = joint;
-    joint >= 0 && vertexJoint[corner] === joint;
+    corner < vertexJoint.length && vertexJoint[corner] === joint;
     corner++
   ) {
     for (
@@ -137,7 +138,11 @@ export function markUncertainHours(
   opennessAfter: (periods: Period[], metres: number) => Openness,
 ) {
   const marked = new Map<Passage, Passage>();
-  function checked<Facts extends Passage>(facts: Facts, atM: number): Facts {
+  function checked<Facts extends Passage>(
+    facts: Facts,
+    atM: number,
+    like: (facts: Facts) => Facts,
+  ): Facts {
     if (facts.conditions.includes('hours')) {
       return facts;
     }
@@ -145,17 +150,19 @@ export function markUncertainHours(
       const isOpen = opennessAfter(facts.periods, atM) === 'open';
       marked.set(
         facts,
-        isOpen ? facts : {...facts, conditions: [...facts.conditions, 'hours']},
+        isOpen
+          ? facts
+          : like({...facts, conditions: [...facts.conditions, 'hours']}),
       );
     }
     return marked.get(facts) as Facts;
   }
   for (const waypoint of waypoints) {
     if (waypoint.way.periods.length > 0) {
-      waypoint.way = checked(waypoint.way, waypoint.atM);
+      waypoint.way = checked(waypoint.way, waypoint.atM, wayLike);
     }
     if (waypoint.node.periods.length > 0) {
-      waypoint.node = checked(waypoint.node, waypoint.atM);
+      waypoint.node = checked(waypoint.node, waypoint.atM, nodeLike);
     }
   }
 }

@@ -34,6 +34,8 @@ export interface Waypoint extends XY {
   direction: number;
   /** For a leg of kind `across`, the heading on which it is crossed. Else -1. */
   acrossHeading: number;
+  /** The legs of that kind on this spot, in order. The trace gathers them. */
+  across: readonly Pick<Waypoint, 'way' | 'direction' | 'acrossHeading'>[];
 }
 
 /** A drawn way that leaves a waypoint's spot on its floor, the route's own included. A street is one arm, with its left side's facts. */
@@ -59,10 +61,9 @@ export interface Journey {
   plane: LocalPlane;
   /** From where the traveller joins the network to where she leaves it. There is at least one. */
   waypoints: Waypoint[];
-  /** Empty at a mere bend. */
-  armsAt(index: number): Arm[];
-  /** The junction of three or more arms of street at a waypoint, or a few metres along its street. */
-  junctionNear(index: number): {arms: Arm[]; signals: boolean} | null;
+  armsAt(vertex: number): Arm[];
+  /** The junction of three or more arms of street at a vertex, or a few metres along its street. */
+  junctionNear(vertex: number): {arms: Arm[]; signals: boolean} | null;
   start: {
     /** The origin; or, where she is in a building or its yard, the door that she leaves by. */
     from: XY;
@@ -90,5 +91,6 @@ export interface Journey {
     reachesFacility: boolean;
   };
   /** The doors around the end, nearest first. */
-  doorsNear(radiusM: number): {place: Place; entrance: Entrance}[];
+  doorsNear(radiusM: number): Entrance[];
+  placeOf(door: Entrance): Place;
 }

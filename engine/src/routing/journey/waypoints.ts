@@ -1,4 +1,4 @@
-import {bearingBetween} from '../../geometry/plane';
+import {bearingBetween, type XY} from '../../geometry/plane';
 import {hypot} from '../../geometry/sightlines';
 import {PLAIN_NODE, PLAIN_WAY, wayAcross, type Way} from '../../pack/facts';
 import {NO_LINE, nodeOf, wayOf, type Graph} from '../../pack/network';
@@ -11,13 +11,29 @@ import {
 import type {IndexedNetwork} from '../search/IndexedNetwork';
 import type {Waypoint} from './types';
 
+const NOTHING_CROSSED: readonly never[] = [];
+
 const directionOf = (arc: number) => (arc & 1 ? -1 : 1);
 
-/** A stored city has its own copy of the plain node, and the directions know it by identity. */
 const nodeAt = (graph: Graph, vertex: number) =>
-  vertex < 0 || graph.vertexNode[vertex] === 0
-    ? PLAIN_NODE
-    : nodeOf(graph, vertex);
+  vertex < 0 ? PLAIN_NODE : nodeOf(graph, vertex);
+
+/** A mere bend on a waypoint's leg. */
+export const bendAt = ({x, y}: XY, atM: number, leg: Waypoint): Waypoint => ({
+  x,
+  y,
+  atM,
+  floor: leg.floor,
+  floorIsTagged: leg.floorIsTagged,
+  node: PLAIN_NODE,
+  vertex: -1,
+  roadArms: 0,
+  way: leg.way,
+  line: leg.line,
+  direction: leg.direction,
+  acrossHeading: -1,
+  across: NOTHING_CROSSED,
+});
 
 /** Lays a walk out leg by leg. The last waypoint is where she stands, and takes each leg as it is added. */
 class Layout {
@@ -51,6 +67,7 @@ class Layout {
       line: last?.line ?? NO_LINE,
       direction: last?.direction ?? 1,
       acrossHeading: -1,
+      across: NOTHING_CROSSED,
     });
   }
 

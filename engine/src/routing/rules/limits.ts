@@ -37,6 +37,11 @@ export function needsOf({
   };
 }
 
+export const hasLimits = (needs: Needs) =>
+  needs.avoidStairs ||
+  needs.minWidthCm > 0 ||
+  Math.min(needs.maxKerbCm, needs.maxSlopePercent) < Infinity;
+
 type Facts = Way | NodeFacts;
 
 const isStairs = (facts: Facts) =>

@@ -4,11 +4,13 @@ import {DisjointSets} from '../../collections/DisjointSets';
 import {BoxIndex} from '../../geometry/BoxIndex';
 import {ObstacleMap} from '../../geometry/ObstacleMap';
 import type {XY} from '../../geometry/plane';
-import {Traffic, type NodeFacts} from '../../pack/facts';
+import {nodeLike, wayLike} from '../../pack/alike';
+import {PLAIN_NODE, Traffic, type NodeFacts} from '../../pack/facts';
 import {NO_LINE, wayOf, type Graph, type Network} from '../../pack/network';
-import type {Steps} from '../../collections/steps';
+import {mapInSteps, type Steps} from '../../collections/steps';
 
-export interface MappedDoor extends XY {
+export interface MappedDoor {
+  at: XY;
   floor: number | null;
   node: NodeFacts;
 }
@@ -85,15 +87,22 @@ function countRoadArms(graph: Graph) {
   return counts;
 }
 
-const mappedDoors = ({doors: {doorFacts, facts, x, y, floor}}: Network) =>
-  Array.from(doorFacts, (own, door): MappedDoor => ({
-    x: x[door],
-    y: y[door],
+function mappedDoors({doors: {doorFacts, facts, x, y, floor}}: Network) {
+  const nodes = facts.map(nodeLike);
+  return Array.from(doorFacts, (own, door): MappedDoor => ({
+    at: {x: x[door], y: y[door]},
     floor: Number.isNaN(floor[door]) ? null : floor[door],
-    node: facts[own],
+    node: nodes[own],
   }));
+}
 
-export function* indexNetwork(graph: Network): Steps<IndexedNetwork> {
+export function* indexNetwork(stored: Network): Steps<IndexedNetwork> {
+  const graph = {
+    ...stored,
+    ways: yield* mapInSteps(stored.ways, wayLike),
+    // The directions know the plain node by identity.
+    nodes: [PLAIN_NODE, ...stored.nodes.slice(1).map(nodeLike)],
+  };
   const {firstShape, shapeX, shapeY} = graph;
   const shapeLine = new Int32Array(shapeX.length).fill(NO_LINE);
   for (let line = 0; line < graph.lineEdge.length; line++) {
@@ -124,7 +133,7 @@ export function* indexNetwork(graph: Network): Steps<IndexedNetwork> {
     shapeLine,
     shapes,
     pieceOf,
-    doors: new BoxIndex(mappedDoors(graph), ({x, y}) => [x, y, x, y]),
+    doors: new BoxIndex(mappedDoors(graph), ({at: {x, y}}) => [x, y, x, y]),
     obstacles,
     tramTracks: new ObstacleMap(graph.tramTracks),
   };

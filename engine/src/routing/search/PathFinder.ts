@@ -6,212 +6,234 @@ import type {IndexedNetwork} from './IndexedNetwork';
 import type {LowerBounds} from './LowerBounds';
 import {Concern, toCost, type Prices} from './prices';
 import {NO_POCKET, type Regions} from './regions';
+import {
+  backIn,
+  concernsIn,
+  headingIn,
+  layOut,
+  Slot,
+  Vertex,
+} from './searchTables';
 import {NO_WAY} from './shortcuts';
 import type {Tariff} from './Tariff';
 
-const MOST_START_GATES = 16;
+const EFFORT_PER_CHECK = 1024;
+const NONE = -1;
+
+/** One way of coming to a vertex. An arrival goes by where its fields begin. */
+const enum Arrival {
+  vertex,
+  /** `NO_WAY` once another has made it needless. */
+  cost,
+  /** Of the rest of the trip. */
+  estimate,
+  /** The heading behind her. */
+  back,
+  /** At a start, this is the number of its gate, and `cameFrom` is `NONE`. */
+  slot,
+  cameFrom,
+  /** The one before it at the same vertex. */
+  earlier,
+  size,
+}
 
 /** Whether someone who arrived with `back` as the heading behind her turns, to leave on `heading`. */
 const isTurn = (back: number, heading: number) =>
-  back >= 0 &&
-  heading >= 0 &&
+  (back | heading) >= 0 &&
   Math.abs(Math.abs(heading - back) - 180) > TURN_FROM_DEG;
 
-/** The open arcs, side by side in the order of the vertices that they leave. Spare slots follow for a search's start. */
-function openSlots(
-  {graph, firstArc, arcs}: IndexedNetwork,
-  {ofArc, concerns}: Prices,
-) {
-  const {arcTail, arcHeading} = graph;
-  const size = arcs.length + MOST_START_GATES;
-  const slots = {
-    first: new Uint32Array(firstArc.length),
-    arc: new Uint32Array(size),
-    head: new Uint32Array(size),
-    cost: new Int32Array(size),
-    concerns: new Uint8Array(size),
-    heading: new Int16Array(size),
-    back: new Int16Array(size).fill(-1),
-  };
-  for (let vertex = 0, slot = 0; vertex < firstArc.length - 1; vertex++) {
-    for (let i = firstArc[vertex]; i < firstArc[vertex + 1]; i++) {
-      const arc = arcs[i];
-      if (ofArc[arc] < Infinity) {
-        slots.arc[slot] = arc;
-        slots.head[slot] = arcTail[arc ^ 1];
-        slots.cost[slot] = ofArc[arc];
-        slots.concerns[slot] = concerns[arc >> 1];
-        slots.heading[slot] = arcHeading[arc];
-        slots.back[slot++] = arcHeading[arc ^ 1];
-      }
-    }
-    slots.first[vertex + 1] = slot;
-  }
-  return slots;
-}
-
 /**
- * An exact A*. A turn's cost depends on the way in, so it is arcs that are reached; but an arc that comes to
- * a vertex a whole turn dearer than another is dropped, so most vertices are still seen once. Its scratch arrays are stamped
- * with the search's number, and so never cleared.
+ * An exact A*. A turn's cost depends on the way in, so a vertex may have several arrivals; but one that is
+ * a whole turn dearer than another is dropped, so most vertices are still left only once.
  */
 export class PathFinder {
-  private readonly slots: ReturnType<typeof openSlots>;
-  private readonly turnCost: number;
+  private readonly vertices: Int32Array;
+  private readonly slots: Int32Array;
+  private readonly arrivals: Int32Array;
   private readonly queue: FlatQueue;
+  private readonly turnCost: number;
 
   private search = 0;
-  private readonly vertexSeenIn: Uint32Array;
-  private readonly isEndIn: Uint32Array;
-  private readonly cheapest: Int32Array;
-  private readonly estimate: Int32Array;
-  private readonly slotSeenIn: Uint32Array;
-  private readonly costVia: Int32Array;
-  private readonly cameFrom: Int32Array;
+  private nextArrival = 0;
+  /** How many arrivals this search has gone on from. */
+  private effort = 0;
 
   constructor(
-    network: IndexedNetwork,
+    private readonly network: IndexedNetwork,
     prices: Prices,
     private readonly regions: Regions,
     private readonly bounds: LowerBounds,
   ) {
-    const vertices = network.graph.vertexNode.length;
-    this.slots = openSlots(network, prices);
-    const {length} = this.slots.arc;
-    this.turnCost = toCost(prices.rules.turnM);
-    this.queue = new FlatQueue(length * 2);
-    this.vertexSeenIn = new Uint32Array(vertices);
-    this.isEndIn = new Uint32Array(vertices);
-    this.cheapest = new Int32Array(vertices);
-    this.estimate = new Int32Array(vertices);
-    this.slotSeenIn = new Uint32Array(length);
-    this.costVia = new Int32Array(length);
-    this.cameFrom = new Int32Array(length);
+    ({vertices: this.vertices, slots: this.slots} = layOut(network, prices));
+    this.turnCost = toCost(prices.rules.turnM) | 0;
+    // An arc is taken at most twice, with a turn and without; and each may hold a start.
+    const mostArrivals = network.arcs.length * 4;
+    this.arrivals = new Int32Array(mostArrivals * Arrival.size);
+    this.queue = new FlatQueue(mostArrivals, Int32Array, Int32Array);
   }
 
-  private reach(slot: number, cost: number, cameFrom: number) {
-    const {search, cheapest} = this;
-    const vertex = this.slots.head[slot];
-    if (this.vertexSeenIn[vertex] !== search) {
-      this.vertexSeenIn[vertex] = search;
-      this.estimate[vertex] = this.bounds.from(vertex);
-      cheapest[vertex] = cost;
-    } else if (
-      cost >= cheapest[vertex] + this.turnCost ||
-      (this.slotSeenIn[slot] === search && cost >= this.costVia[slot])
+  private arrive(
+    vertex: number,
+    cost: number,
+    back: number,
+    slot: number,
+    cameFrom: number,
+  ) {
+    const {vertices, arrivals, search} = this;
+    const own = vertex * Vertex.size;
+    const latest =
+      vertices[own + Vertex.seenIn] === search
+        ? vertices[own + Vertex.arrival]
+        : NONE;
+    for (
+      let other = latest;
+      other >= 0;
+      other = arrivals[other + Arrival.earlier]
     ) {
-      return;
-    } else if (cost < cheapest[vertex]) {
-      cheapest[vertex] = cost;
+      const margin =
+        arrivals[other + Arrival.back] === back ? 0 : this.turnCost;
+      if (cost >= arrivals[other + Arrival.cost] + margin) {
+        return;
+      }
+      if (arrivals[other + Arrival.cost] >= cost + margin) {
+        arrivals[other + Arrival.cost] = NO_WAY;
+      }
     }
-    this.slotSeenIn[slot] = search;
-    this.costVia[slot] = cost;
-    this.cameFrom[slot] = cameFrom;
-    this.queue.push(slot, cost + this.estimate[vertex]);
+    const estimate =
+      latest < 0
+        ? this.bounds.from(vertex)
+        : arrivals[latest + Arrival.estimate];
+    const arrival = this.nextArrival;
+    this.nextArrival += Arrival.size;
+    vertices[own + Vertex.seenIn] = search;
+    vertices[own + Vertex.arrival] = arrival;
+    arrivals[arrival + Arrival.vertex] = vertex;
+    arrivals[arrival + Arrival.cost] = cost;
+    arrivals[arrival + Arrival.estimate] = estimate;
+    arrivals[arrival + Arrival.back] = back;
+    arrivals[arrival + Arrival.slot] = slot;
+    arrivals[arrival + Arrival.cameFrom] = cameFrom;
+    arrivals[arrival + Arrival.earlier] = latest;
+    this.queue.push(arrival, cost + estimate);
   }
 
-  private entersOtherPocket(slot: number, ends: Gate[]): boolean {
+  /** What the request adds to a slot's cost, or `NO_WAY`. */
+  private extraOf(slot: number, tariff: Tariff, ends: Gate[]): number {
     const {pocketOf} = this.regions;
-    const pocket = pocketOf[this.slots.head[slot]];
-    return (
-      pocket !== NO_POCKET &&
-      !ends.some(({vertex}) => pocketOf[vertex] === pocket)
+    const arc = this.network.arcs[slot / Slot.size];
+    const pocket =
+      concernsIn(this.slots[slot + Slot.bits]) & Concern.pocket
+        ? pocketOf[this.slots[slot + Slot.head]]
+        : NO_POCKET;
+    const isBarred =
+      (pocket !== NO_POCKET &&
+        !ends.some(({vertex}) => pocketOf[vertex] === pocket)) ||
+      tariff.demands.blocks.has(arc >> 1);
+    return isBarred ? NO_WAY : Math.min(tariff.extraOf(arc), NO_WAY) | 0;
+  }
+
+  private goOn(from: number, isMarked: boolean, tariff: Tariff, ends: Gate[]) {
+    const {vertices, slots, arrivals, turnCost} = this;
+    const own = arrivals[from + Arrival.vertex] * Vertex.size;
+    const sofar = arrivals[from + Arrival.cost];
+    const back = arrivals[from + Arrival.back];
+    const end = vertices[own + Vertex.size + Vertex.firstSlot];
+    for (
+      let slot = vertices[own + Vertex.firstSlot];
+      slot < end;
+      slot += Slot.size
+    ) {
+      const bits = slots[slot + Slot.bits];
+      let cost =
+        sofar +
+        slots[slot + Slot.cost] +
+        (isTurn(back, headingIn(bits)) ? turnCost : 0);
+      if ((isMarked || concernsIn(bits) & tariff.mask) && cost < NO_WAY) {
+        cost += this.extraOf(slot, tariff, ends);
+      }
+      if (cost < NO_WAY) {
+        this.arrive(slots[slot + Slot.head], cost, backIn(bits), slot, from);
+      }
+    }
+  }
+
+  /** Goes on from the arrivals that may still beat `cost`, and gives the last: at a marked vertex, or after a while. */
+  private advance(cost: number, tariff: Tariff, ends: Gate[]): number {
+    const {queue, vertices, arrivals} = this;
+    while (queue.length > 0 && queue.peekValue()! < cost) {
+      const arrival = queue.pop()!;
+      if (arrivals[arrival + Arrival.cost] < NO_WAY) {
+        const own = arrivals[arrival + Arrival.vertex] * Vertex.size;
+        const isMarked = vertices[own + Vertex.markedIn] === this.search;
+        this.goOn(arrival, isMarked, tariff, ends);
+        if (++this.effort % EFFORT_PER_CHECK === 0 || isMarked) {
+          return arrival;
+        }
+      }
+    }
+    return NONE;
+  }
+
+  private mark(vertex: number) {
+    this.vertices[vertex * Vertex.size + Vertex.markedIn] = this.search;
+  }
+
+  private setOut({demands}: Tariff, starts: Gate[], ends: Gate[]) {
+    const {arcTail} = this.network.graph;
+    this.search++;
+    this.nextArrival = this.effort = 0;
+    this.queue.clear();
+    this.bounds.aimAt(ends);
+    ends.forEach(({vertex}) => this.mark(vertex));
+    demands.blocks.forEach((_, edge) => {
+      this.mark(arcTail[edge * 2]);
+      this.mark(arcTail[edge * 2 + 1]);
+    });
+    starts.forEach(({vertex, cost}, gate) =>
+      this.arrive(vertex, Math.min(cost, NO_WAY) | 0, NONE, gate, NONE),
     );
   }
 
-  private expand(via: number, tariff: Tariff, ends: Gate[]) {
-    const {slots, search, turnCost} = this;
-    const {mask} = tariff;
-    const {blocks} = tariff.demands;
-    const vertex = slots.head[via];
-    for (
-      let slot = slots.first[vertex];
-      slot < slots.first[vertex + 1];
-      slot++
-    ) {
-      const head = slots.head[slot];
-      let cost = this.costVia[via] + slots.cost[slot];
-      if (
-        this.vertexSeenIn[head] === search &&
-        cost >= this.cheapest[head] + turnCost
-      ) {
-        continue;
-      }
-      const concerns = slots.concerns[slot] & mask;
-      if (concerns !== 0) {
-        const isBarred =
-          concerns & Concern.pocket && this.entersOtherPocket(slot, ends);
-        const extra = isBarred ? Infinity : tariff.extraOf(slots.arc[slot]);
-        if (extra === Infinity) {
-          continue;
-        }
-        cost += extra | 0;
-      }
-      if (blocks.size === 0 || !blocks.has(slots.arc[slot] >> 1)) {
-        this.reach(
-          slot,
-          cost + (isTurn(slots.back[via], slots.heading[slot]) ? turnCost : 0),
-          via,
-        );
-      }
-    }
-  }
-
-  /** The cheapest walk from one of the starts to one of the ends, if it beats `best`. */
+  /** The cheapest walk from one of the starts to one of the ends, if it beats `best`. `isHopeless` is asked now and then. */
   find(
     tariff: Tariff,
     starts: Gate[],
     ends: Gate[],
     best: Walk | null,
+    isHopeless?: (effort: number) => boolean,
   ): Walk | null {
-    if (starts.length === 0 || ends.length === 0) {
+    if (starts.length === 0 || ends.length === 0 || isHopeless?.(0)) {
       return best;
     }
-    const {queue, slots, costVia, cheapest, estimate} = this;
-    const search = ++this.search;
-    const firstSpare = slots.arc.length - MOST_START_GATES;
-    queue.clear();
-    this.bounds.aimAt(ends);
-    ends.forEach(({vertex}) => (this.isEndIn[vertex] = search));
-    starts.slice(0, MOST_START_GATES).forEach(({vertex, arc, cost}, i) => {
-      slots.head[firstSpare + i] = vertex;
-      slots.arc[firstSpare + i] = arc;
-      this.reach(firstSpare + i, cost, -1);
-    });
-
-    let cost = best?.cost ?? NO_WAY;
-    let last = -1;
+    const {arrivals} = this;
+    this.setOut(tariff, starts, ends);
+    let cost = (best?.cost ?? NO_WAY) | 0;
+    let last = NONE;
     let lastGate = ends[0];
-    while (queue.length > 0 && queue.peekValue()! < cost) {
-      const key = queue.peekValue()!;
-      const via = queue.pop()!;
-      const vertex = slots.head[via];
-      if (
-        key > costVia[via] + estimate[vertex] ||
-        costVia[via] >= cheapest[vertex] + this.turnCost
-      ) {
-        continue;
+    for (let at; (at = this.advance(cost, tariff, ends)) !== NONE;) {
+      if (this.effort % EFFORT_PER_CHECK === 0 && isHopeless?.(this.effort)) {
+        return best;
       }
-      for (let i = 0; this.isEndIn[vertex] === search && i < ends.length; i++) {
-        if (ends[i].vertex === vertex && costVia[via] + ends[i].cost < cost) {
-          [cost, last, lastGate] = [costVia[via] + ends[i].cost, via, ends[i]];
+      for (const gate of ends) {
+        const whole = arrivals[at + Arrival.cost] + gate.cost;
+        if (gate.vertex === arrivals[at + Arrival.vertex] && whole < cost) {
+          [cost, last, lastGate] = [whole | 0, at, gate];
         }
       }
-      this.expand(via, tariff, ends);
     }
-    if (last < 0) {
+    if (last === NONE) {
       return best;
     }
     const arcs = [lastGate.arc];
-    for (; last < firstSpare; last = this.cameFrom[last]) {
-      arcs.push(slots.arc[last]);
+    for (
+      ;
+      arrivals[last + Arrival.cameFrom] !== NONE;
+      last = arrivals[last + Arrival.cameFrom]
+    ) {
+      arcs.push(this.network.arcs[arrivals[last + Arrival.slot] / Slot.size]);
     }
-    arcs.push(slots.arc[last]);
-    return {
-      from: starts[last - firstSpare].end,
-      to: lastGate.end,
-      arcs: arcs.reverse(),
-      cost,
-    };
+    const firstGate = starts[arrivals[last + Arrival.slot]];
+    arcs.push(firstGate.arc);
+    return {from: firstGate.end, to: lastGate.end, arcs: arcs.reverse(), cost};
   }
 }

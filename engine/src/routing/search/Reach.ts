@@ -1,10 +1,7 @@
-import {gatesOf, walkWithinEdge, type End, type Gate} from './anchors';
-import {arcsFrom, type IndexedNetwork} from './IndexedNetwork';
+import {gatesOf, walkWithinEdge, type End} from './anchors';
+import type {IndexedNetwork} from './IndexedNetwork';
 import {NO_POCKET, type Regions} from './regions';
 import type {Tariff} from './Tariff';
-
-/** Blocks that shut a door in do so close to it. */
-const MOST_VERTICES_SHUT_IN = 300;
 
 /**
  * Where one request can get to, with no search: most of a city is one cell, so it floods from cell to cell and sees few.
@@ -104,27 +101,6 @@ export class Reach {
       gatesOf(tariff, [goal], 'arriving').some(gate => vertex(gate.vertex)) ||
       walkWithinEdge(tariff, starts, [goal]) !== null;
     return {vertex, end};
-  }
-
-  /** Whether blocks cut the ends off from the starts, where that is quick to see. A search would first flood the city. */
-  isShutIn(starts: Gate[], ends: Gate[]): boolean {
-    const {network, tariff} = this;
-    const {blocks} = tariff.demands;
-    const seen = new Set(blocks.size > 0 ? ends.map(({vertex}) => vertex) : []);
-    for (const vertex of seen) {
-      if (
-        seen.size > MOST_VERTICES_SHUT_IN ||
-        starts.some(start => start.vertex === vertex)
-      ) {
-        return false;
-      }
-      for (const arc of arcsFrom(network, vertex)) {
-        if (!blocks.has(arc >> 1) && tariff.isOpen(arc ^ 1)) {
-          seen.add(network.graph.arcTail[arc ^ 1]);
-        }
-      }
-    }
-    return blocks.size > 0;
   }
 }
 

@@ -3,7 +3,7 @@ import type {LesserHazard, Needs, Openness, RefusalCause} from '@navmap/core';
 import type {XY} from '../../geometry/plane';
 import type {NodeFacts, Period, Way} from '../../pack/facts';
 import {nodeOf, wayOf} from '../../pack/network';
-import {DISLIKES, limitBroken} from '../rules/limits';
+import {DISLIKES, hasLimits, limitBroken} from '../rules/limits';
 import {costBy} from '../rules/types';
 import {vertexAt} from './IndexedNetwork';
 import {Concern, toCost, type Prices} from './prices';
@@ -40,7 +40,9 @@ export class Tariff {
   ) {
     this.mask = demands.dislikes.reduce(
       (mask, [hazard]) => mask | Concern[hazard],
-      Concern.limits | Concern.hours | Concern.pocket,
+      (hasLimits(demands.needs) ? Concern.limits : 0) |
+        Concern.hours |
+        Concern.pocket,
     );
   }
 

@@ -12,12 +12,12 @@ const LINKS_PER_STEP = 50_000;
  * Its links lead to the neighbours that it then had, all of higher rank; in the core, to every neighbour.
  */
 export interface Hierarchy {
-  rankOf: Uint32Array;
+  rankOf: Int32Array;
   /** The lowest rank in the core. */
   core: number;
   /** The links of rank r lead to `linkTo[firstLink[r]]` up to `linkTo[firstLink[r + 1]]`, in ascending order. */
-  firstLink: Uint32Array;
-  linkTo: Uint32Array;
+  firstLink: Int32Array;
+  linkTo: Int32Array;
 }
 
 function* neighboursOf({vertexNode, arcTail}: Graph): Steps<number[][]> {
@@ -79,22 +79,48 @@ function* removeInTurn(neighbours: number[][]): Steps<number[]> {
   return order;
 }
 
+/**
+ * A vertex's parent is the first of its neighbours to be removed after it. Any order that has each before its parent gives
+ * the same links. This one keeps each family together, so that a search reads nearby memory.
+ */
+function* byFamily(order: number[], neighbours: number[][]): Steps<number[]> {
+  const turnOf = new Int32Array(neighbours.length).fill(order.length);
+  order.forEach((vertex, turn) => (turnOf[vertex] = turn));
+  const parentOf = new Int32Array(order.length).fill(order.length);
+  const sizeOf = new Int32Array(order.length + 1).fill(1);
+  yield* forEachInSteps(order, (vertex, turn) => {
+    for (const neighbour of neighbours[vertex]) {
+      parentOf[turn] = Math.min(parentOf[turn], turnOf[neighbour]);
+    }
+    sizeOf[parentOf[turn]] += sizeOf[turn];
+  });
+  // Each family takes the last free places before its parent.
+  const freeUntil = new Int32Array(order.length + 1).fill(order.length);
+  const grouped = order.slice();
+  for (let turn = order.length - 1; turn >= 0; turn--) {
+    freeUntil[turn] = freeUntil[parentOf[turn]] - 1;
+    freeUntil[parentOf[turn]] -= sizeOf[turn];
+    grouped[freeUntil[turn]] = order[turn];
+  }
+  return grouped;
+}
+
 export function* buildHierarchy(graph: Graph): Steps<Hierarchy> {
   const neighbours = yield* neighboursOf(graph);
   yield;
-  const order = yield* removeInTurn(neighbours);
+  const order = yield* byFamily(yield* removeInTurn(neighbours), neighbours);
   const core = order.length;
-  const rankOf = new Uint32Array(neighbours.length).fill(core);
+  const rankOf = new Int32Array(neighbours.length).fill(core);
   order.forEach((vertex, rank) => (rankOf[vertex] = rank));
   rankOf.forEach((rank, vertex) => {
     rankOf[vertex] = rank < core ? rank : order.push(vertex) - 1;
   });
-  const firstLink = new Uint32Array(order.length + 1);
+  const firstLink = new Int32Array(order.length + 1);
   order.forEach(
     (vertex, rank) =>
       (firstLink[rank + 1] = firstLink[rank] + neighbours[vertex].length),
   );
-  const linkTo = new Uint32Array(firstLink[order.length]);
+  const linkTo = new Int32Array(firstLink[order.length]);
   for (let rank = 0; rank < order.length; rank++) {
     const own = neighbours[order[rank]];
     const links = linkTo.subarray(firstLink[rank], firstLink[rank + 1]);

@@ -3,13 +3,21 @@ import type {Hierarchy} from './hierarchy';
 import type {Prices} from './prices';
 
 /** Far more than any route costs, and small enough that two can be added. */
-export const NO_WAY = 2 ** 29;
+export const NO_WAY = 1 << 29;
 const LINKS_PER_STEP = 10_000;
 
+export const enum Link {
+  to,
+  /** In whichever direction is cheaper. */
+  cost,
+  size,
+}
+
 /** A hierarchy with one profile's costs, and only the links that a cheapest way can use. */
-export interface Shortcuts extends Hierarchy {
-  /** Of each link, in whichever direction is cheaper. */
-  costs: Int32Array;
+export interface Shortcuts extends Omit<Hierarchy, 'linkTo'> {
+  links: Int32Array;
+  /** For each rank below the core. One with no neighbours has `core`. */
+  parentOf: Int32Array;
 }
 
 const linkBetween = (
@@ -111,25 +119,26 @@ export function* findShortcuts(
     forEachTriangle(hierarchy, rank, goRound),
   );
 
-  const kept = {
-    firstLink: new Uint32Array(firstLink.length),
-    linkTo: linkTo.slice(),
-  };
-  let count = 0;
-  for (let rank = 0; rank < rankOf.length; rank++) {
+  const firstKept = new Int32Array(firstLink.length);
+  const links = new Int32Array(linkTo.length * Link.size);
+  let end = 0;
+  yield* forEachRank(hierarchy, 0, rankOf.length, rank => {
     for (let link = firstLink[rank]; link < firstLink[rank + 1]; link++) {
       if (costs[link] === cheapest[link] && costs[link] < NO_WAY) {
-        kept.linkTo[count] = linkTo[link];
-        costs[count++] = costs[link];
+        links[end + Link.to] = linkTo[link];
+        links[end + Link.cost] = costs[link];
+        end += Link.size;
       }
     }
-    kept.firstLink[rank + 1] = count;
-  }
+    firstKept[rank + 1] = end;
+  });
   return {
     rankOf,
     core,
-    firstLink: kept.firstLink,
-    linkTo: kept.linkTo.slice(0, count),
-    costs: costs.slice(0, count),
+    parentOf: firstLink
+      .subarray(0, core)
+      .map((link, rank) => (link < firstLink[rank + 1] ? linkTo[link] : core)),
+    firstLink: firstKept,
+    links: links.slice(0, end),
   };
 }

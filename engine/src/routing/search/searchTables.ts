@@ -1,0 +1,51 @@
+// A search mostly waits for memory, so what it reads of one thing lies together, and is small.
+import type {IndexedNetwork} from './IndexedNetwork';
+import type {Prices} from './prices';
+import {NO_WAY} from './shortcuts';
+
+export const enum Vertex {
+  firstSlot,
+  /** The last search that had an end here, or a block on one of its edges. */
+  markedIn,
+  /** The last search that came here, and its latest arrival. */
+  seenIn,
+  arrival,
+  size,
+}
+
+/** An arc, in the order of `IndexedNetwork.arcs`. A slot goes by where its fields begin. */
+export const enum Slot {
+  head,
+  cost,
+  /** Its concerns and its two headings. */
+  bits,
+  size,
+}
+
+export const concernsIn = (bits: number) => bits & 0xff;
+/** On which the arc leaves its tail. */
+export const headingIn = (bits: number) => (bits << 12) >> 20;
+/** On which the way back leaves its head. */
+export const backIn = (bits: number) => bits >> 20;
+
+export function layOut(
+  {graph: {arcTail, arcHeading}, firstArc, arcs}: IndexedNetwork,
+  {ofArc, concerns}: Prices,
+) {
+  const vertices = new Int32Array(firstArc.length * Vertex.size);
+  for (let vertex = 0; vertex < firstArc.length; vertex++) {
+    vertices[vertex * Vertex.size + Vertex.firstSlot] =
+      firstArc[vertex] * Slot.size;
+  }
+  const slots = new Int32Array(arcs.length * Slot.size);
+  for (let i = 0; i < arcs.length; i++) {
+    const arc = arcs[i];
+    slots[i * Slot.size + Slot.head] = arcTail[arc ^ 1];
+    slots[i * Slot.size + Slot.cost] = Math.min(ofArc[arc], NO_WAY);
+    slots[i * Slot.size + Slot.bits] =
+      (arcHeading[arc ^ 1] << 20) |
+      ((arcHeading[arc] & 0xfff) << 8) |
+      concerns[arc >> 1];
+  }
+  return {vertices, slots};
+}
