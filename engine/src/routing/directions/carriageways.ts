@@ -12,7 +12,8 @@ import {sideAt, type Trace} from './Trace';
 
 /** A crossing's heading is read from this much of the path, where the network gives none. */
 const HEADING_SPAN_M = 3;
-const STEEPEST_SLANT_DEG = 80;
+/** A line that is further off square than this does not lead over the street. */
+export const STEEPEST_SLANT_DEG = 80;
 
 /** One road, or one line of rails, that the route passes over. */
 export interface Carriageway {
@@ -22,6 +23,8 @@ export interface Carriageway {
   /** What holds its kerb and its tactile paving. */
   holder: Passage;
   heading: number;
+  /** Straight over it, where the network gives that. */
+  squareHeading: number | null;
   /** The hand from which one-way traffic comes, or 0. */
   trafficFrom: number;
   /** It lies somewhere on the unmapped link that begins at `index`. */
@@ -91,6 +94,7 @@ export function findCarriageways(trace: Trace, isBlind: boolean) {
       facts,
       holder,
       heading: trace.headingFrom(index, HEADING_SPAN_M),
+      squareHeading: null,
       trafficFrom: 0,
       isOnLink: index === lastMapped,
     });
@@ -104,6 +108,7 @@ export function findCarriageways(trace: Trace, isBlind: boolean) {
         facts: way.crossing!,
         holder: way,
         heading: headingOver(trace, index, acrossHeading),
+        squareHeading: acrossHeading,
         trafficFrom: way.crossing!.trafficFrom * direction,
         isOnLink: false,
       });

@@ -9,6 +9,7 @@ export interface PathCrossing extends Span {
   /** The spot in the middle of its first carriageway. `from` is at the kerb, where the path has a vertex there. */
   middle: number;
   heading: number;
+  squareHeading: number;
   /** The path leads straight on from it, so a corner just before it can be told with it. */
   isStraightOver: boolean;
 }

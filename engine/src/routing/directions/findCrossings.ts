@@ -181,7 +181,7 @@ export function findCrossings(trace: Trace, isBlind: boolean): PathCrossing[] {
   }
   let earliest = 0;
   return groups.map((parts, g) => {
-    const {index: middle, heading, isOnLink} = parts[0];
+    const {index: middle, heading, squareHeading, isOnLink} = parts[0];
     const lastMiddle = parts[parts.length - 1].index;
     const nextMiddle = groups.at(g + 1)?.[0].index ?? trace.lastMapped + 1;
     const from = isOnLink ? middle : kerbSpot(trace, middle, -1, earliest);
@@ -194,11 +194,11 @@ export function findCrossings(trace: Trace, isBlind: boolean): PathCrossing[] {
       junction?.shape === 'side_street' && road?.facts.traffic === Traffic.big;
     const isLast = middle === trace.spots.length - 1;
     return {
-      type: 'crossing',
       from,
       to,
       middle,
       heading,
+      squareHeading: squareHeading ?? heading,
       isStraightOver:
         from < middle ||
         isLast ||

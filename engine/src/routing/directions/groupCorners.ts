@@ -1,7 +1,7 @@
 import {STRAIGHT_UNDER_DEG} from '@navmap/core';
 
 import {isStreet} from '../../pack/facts';
-import {findCorners, type Corner} from './corners';
+import {DOUBLING_BACK_DEG, findCorners, type Corner} from './corners';
 import type {PathEvent} from './events';
 import {isLift, isWeak, moveAt, type Move} from './Move';
 import type {Trace} from './Trace';
@@ -55,6 +55,8 @@ function takesCorner(trace: Trace, move: Move, {index, angleDeg}: Corner) {
   const {event} = move;
   if (
     move.from === 0 ||
+    // She must get to the spot itself, such as a door in the wall that she follows.
+    (Math.abs(angleDeg) >= DOUBLING_BACK_DEG && move.angleDeg !== 0) ||
     (event && !leadsInto(event, index) && !isOnlyPassed(event))
   ) {
     return false;

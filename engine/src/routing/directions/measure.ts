@@ -1,6 +1,8 @@
 import {turnDeg} from '@navmap/core';
 
 import {bearingBetween, metresBetween} from '../../geometry/plane';
+import {STEEPEST_SLANT_DEG} from './carriageways';
+import {DOUBLING_BACK_DEG} from './corners';
 import type {PathCrossing} from './events';
 import {isLift, type Move} from './Move';
 import {signOf, type Trace} from './Trace';
@@ -22,19 +24,22 @@ const crossingOn = (index: number, move?: Move) =>
 
 /** The path shows one turn where a street's middle is followed, but she may turn before the crossing, beyond it, or both. */
 function placeTurn(
-  {told, heading}: PathCrossing,
+  {told, heading, squareHeading}: PathCrossing,
   before: number,
   after: number,
 ) {
   const toKerb = turnDeg(before, heading);
   const fromKerb = turnDeg(heading, after);
   const least = Math.min(Math.abs(toKerb), Math.abs(fromKerb));
+  const slant = (own: number) => Math.abs(turnDeg(squareHeading, own));
   if (least >= TURNING_DEG) {
     told.toSide = signOf(toKerb);
     told.turnAfterDeg = Math.round(fromKerb);
   } else if (
-    Math.abs(fromKerb) > Math.abs(toKerb) &&
-    Math.abs(turnDeg(before, after)) >= TURNING_DEG
+    (Math.abs(fromKerb) > Math.abs(toKerb) &&
+      Math.abs(turnDeg(before, after)) >= TURNING_DEG) ||
+    // Where a street forks off sharply, even a slight turn would face her along it.
+    slant(after) > Math.max(slant(before), STEEPEST_SLANT_DEG)
   ) {
     told.beforeTurn = true;
     told.turnAfterDeg = Math.round(turnDeg(before, after));
@@ -108,6 +113,13 @@ export function measure(trace: Trace, moves: Move[], index: number) {
     : Math.round(angleDeg) || 0;
   if (crossing) {
     placeTurn(crossing, before, after);
+  } else if (turned === from && Math.abs(angleDeg) >= DOUBLING_BACK_DEG) {
+    // A square's ground is on the left of its outline, so she turns about the wall on the right.
+    const {way, direction} = spots[from];
+    move.angleDeg =
+      way.kind === 'square'
+        ? Math.abs(move.angleDeg) * direction
+        : move.angleDeg;
   } else if (turned > from) {
     const offDeg = turnDeg(before, bearingBetween(spots[from], spots[turned]));
     move.shiftM =

@@ -9,6 +9,41 @@ describe('corners that lie close together', () => {
     expect(anglesOf(blind({ways}, {to: [0, -6]}))).toEqual([90, 90]);
   });
 
+  test.each([1, -1])(
+    'lead along a wall to its door, and about on that hand',
+    north => {
+      const at = (x, y): any => [x, y * north || 0];
+      const wall = [at(0, -20), at(0, -3), at(0, 0), at(0, 60)];
+      const map = {
+        nodes: [node(at(0, -3), {entrance: 'yes'})],
+        ways: [
+          way({building: 'yes'}, ...wall, at(30, 60), at(30, -20), wall[0]),
+          way({highway: 'corridor', level: '0'}, at(20, 0), at(0, 0)),
+          way(
+            {indoor: 'area', level: '0'},
+            ...wall,
+            at(2, 60),
+            at(2, -20),
+            wall[0],
+          ),
+          way(
+            {highway: 'pedestrian', area: 'yes'},
+            ...wall,
+            at(0, 80),
+            at(-9, 80),
+            at(-9, -20),
+            wall[0],
+          ),
+          path(at(0, 80), at(0, 160)),
+        ],
+      };
+      expect(anglesOf(blind(map, {from: at(20, 0), to: at(0, 160)}))).toEqual([
+        -90 * north,
+        180 * north,
+      ]);
+    },
+  );
+
   test('are two turns in a wide zigzag that changes the heading', () => {
     const ways = [path([0, 0], [50, 0], [50, 6], [100, 35])];
     expect(anglesOf(blind({ways}, {to: [100, 35]}))).toEqual([-90, 60]);

@@ -98,6 +98,16 @@ describe('a start on one side of a street with no sidewalks drawn', () => {
     );
   });
 
+  test('crosses a street that joins from behind before it bears away from it', () => {
+    const ways = [
+      street('Markt', [-50, 0], [40, 0], [140, -50]),
+      street('Kiln Row', [40, 0], [-10, 25]),
+    ];
+    expect(
+      middleOf(blind({ways}, {from: [-20, 4], to: [123, -34]}))[0],
+    ).toMatch(/^Cross Kiln Row.*, then bear right about 30 degrees/);
+  });
+
   test('crosses the street ahead before a turn, to follow its far side', () => {
     const ways = [
       way({highway: 'secondary', name: 'Markt', sidewalk: 'right'}, ...line),
