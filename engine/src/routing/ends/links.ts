@@ -4,6 +4,7 @@ import {
   leftOf,
   meetingFraction,
   metresBetweenLines,
+  sideOf,
   towards,
 } from '../../geometry/sightlines';
 import {isFlight, isStreet} from '../../pack/facts';
@@ -45,12 +46,20 @@ export interface LinkSearch {
 }
 
 /** A step onto the line. A line that ends at a wall or in a street's middle is on one side of it, and so is a square. */
-function footholdOn({line: {a, b, way}, to}: Link): XY {
+function footholdsOn(from: XY, {line: {a, b, way}, to, metres}: Link): XY[] {
   const middle = between(a, b, 0.5);
   const isAtEnd =
     Math.min(metresBetween(to, a), metresBetween(to, b)) < FOOTHOLD_M;
   const onLine = isAtEnd ? towards(to, middle, FOOTHOLD_M) : to;
-  return way.kind === 'square' ? leftOf(onLine, a, b, FOOTHOLD_M) : onLine;
+  if (way.kind !== 'square') {
+    return [onLine];
+  }
+  // One step alone can miss the square's fence: at a sharp corner, or from a slant.
+  const footholds = [leftOf(onLine, a, b, FOOTHOLD_M), onLine];
+  if (sideOf(from, a, b) < 0 && metres > TOUCH_M) {
+    footholds.push(between(from, to, 1 + FOOTHOLD_M / metres));
+  }
+  return footholds;
 }
 
 /** Whether one wall or line rules out a link to this point of the target. */
@@ -99,13 +108,15 @@ function sightFrom({obstacles}: IndexedNetwork, search: LinkSearch) {
 
   function endsOnFarSide(link: Link): boolean {
     const {line: target, metres} = link;
-    const foothold = footholdOn(link);
+    const footholds = footholdsOn(from, link);
+    const foothold = footholds[0];
     if (isStreet(target.way) && foothold === link.to) {
       return false;
     }
     const floor = floorOf(target);
-    const isBehindWall = () => {
-      const wall = obstacles.blocker(from, foothold, floor, wayOut);
+    const isBehindWall = (spot: XY) => {
+      const wall =
+        spot === link.to ? null : obstacles.blocker(from, spot, floor, wayOut);
       return (
         wall !== null &&
         wall !== 'inside' &&
@@ -121,8 +132,7 @@ function sightFrom({obstacles}: IndexedNetwork, search: LinkSearch) {
           isStreet(way) &&
           meetingFraction(from, foothold, a, b) >= 0 &&
           isOnFloor(way, floor),
-      ) ||
-      (foothold !== link.to && isBehindWall())
+      ) || footholds.some(isBehindWall)
     );
   }
 

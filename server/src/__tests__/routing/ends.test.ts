@@ -294,6 +294,20 @@ describe.each(['wheelchair', 'walk_blind'] as const)(
       );
     });
 
+    test("is not reached at a slant over the fence on a square's edge", () => {
+      const edge: any = [
+        [60, 10],
+        [80, 10],
+      ];
+      expect(
+        linkOf(
+          [70, 11],
+          way({highway: 'pedestrian', area: 'yes'}, [50, 0], ...edge, [50, 0]),
+          way({barrier: 'fence'}, ...edge, [70, 20], edge[0]),
+        ),
+      ).toBe('no_mapped_path');
+    });
+
     test('is not reached through its own building', () => {
       expect(
         linkOf([70, 20], way({building: 'yes'}, ...box(20, 0.1, 120, 20))),

@@ -270,6 +270,17 @@ describe('a place with no mapped door', () => {
     expect(spotOf(entrances[0])[1]).toBeCloseTo(20.5, 1);
   });
 
+  it('gets it at the railing, if it is a fountain behind one', () => {
+    const railing = {highway: 'pedestrian', barrier: 'fence'};
+    const {entrances} = recordsOf({
+      ways: [
+        {line: box(10, 30, 14, 34), tags: {amenity: 'fountain', name: 'Well'}},
+        {line: box(8, 27, 17, 37), tags: railing},
+      ],
+    });
+    expect(spotOf(entrances[0])[0]).toBeCloseTo(8, 1);
+  });
+
   it('gets it on the street of its address', () => {
     const corner = {
       ...library({'addr:street': 'Mill Lane'}),

@@ -8,13 +8,14 @@ import {
 } from '@navmap/engine';
 
 import type {MapElement} from '../indexed/MapElement';
-import type {IndexedMap} from '../indexed/IndexedMap';
+import {type IndexedMap, isBuilding} from '../indexed/IndexedMap';
 
 /** Off the wall, so that the spot is plainly outdoors. */
 const STAND_OFF_M = 0.5;
 /** A spot on a corner would face no street in particular. */
 const CORNER_MARGIN_M = 1.5;
 const SPOT_SPACING_M = 15;
+const AT_RAILING_M = 5;
 const SHORT_LINK_M = 10;
 const LONGEST_LINK_M = 30;
 const FARTHEST_OWN_STREET_M = 48;
@@ -128,7 +129,11 @@ export function streetSide(
   // What lies within or behind another building is entered by that one's front.
   const outer = map.buildingAt(point);
   if (!outer || outer === outline) {
-    return point;
+    // A fountain behind a railing is reached at the railing.
+    const beside = isBuilding(outline.tags)
+      ? undefined
+      : map.pathIndex.nearest(point, AT_RAILING_M);
+    return beside?.point ?? point;
   }
   return passed.includes(outer)
     ? facing

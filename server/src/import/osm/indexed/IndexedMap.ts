@@ -1,5 +1,5 @@
 import {type LatLng, localPlane, type LocalPlane} from '@navmap/core';
-import {boxArea, ringsContain, type XY} from '@navmap/engine';
+import {between, boxArea, ringsContain, type XY} from '@navmap/engine';
 
 import type {OsmExtract, OsmNodes, Tags} from '../extract';
 import {isPrivate, isUnderground} from '../vocabulary';
@@ -145,10 +145,13 @@ export class IndexedMap {
 
   /** Whether a straight walk meets no building, barrier or stairs. */
   isClear(from: XY, to: XY): boolean {
-    const isInTheWay = (element: MapElement) => crosses(element, from, to);
+    // A square's edge may itself be a fence.
+    const onto = between(from, to, 1.001);
     return !(
-      this.buildings.along(from, to).some(isInTheWay) ||
-      this.obstacles.along(from, to).some(isInTheWay)
+      this.buildings.along(from, to).some(one => crosses(one, from, to)) ||
+      this.obstacles
+        .along(from, onto)
+        .some(one => crosses(one, from, one.tags.barrier ? onto : to))
     );
   }
 }
