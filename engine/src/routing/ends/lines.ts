@@ -16,6 +16,8 @@ import type {Tariff} from '../search/Tariff';
 /** Nobody is sent over a street this near to where that is forbidden, or beyond her. */
 const BARRED_CROSSING_M = 15;
 
+const TIE_BREAK = 1e-6;
+
 /** One straight piece of a drawn line, as seen from a position. */
 export interface NearbyLine extends Side {
   shape: number;
@@ -37,8 +39,10 @@ export function linesNear(
     const a = shapePoint(graph, shape);
     const b = shapePoint(graph, shape + 1);
     const closest = closestOn(a, b, from);
-    const metres = metresBetween(from, closest);
-    if (metres <= radiusM) {
+    const apartM = metresBetween(from, closest);
+    if (apartM <= radiusM) {
+      // Beyond a bend both its lines are as near, and only the one that is more abreast shows the side.
+      const metres = apartM + (apartM - offsetM({a, b}, from) || 0) * TIE_BREAK;
       const first = graph.lineEdge[shapeLine[shape]];
       const edge =
         first + Number(isStreet(wayOf(graph, first)) && sideOf(from, a, b) < 0);

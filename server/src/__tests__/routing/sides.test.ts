@@ -41,6 +41,19 @@ describe('a start on one side of a street with no sidewalks drawn', () => {
     expect(route.notices.join()).toMatch(/1 (road )?crossing/);
   });
 
+  test.each([
+    [107, 0.5],
+    [100.5, 7],
+  ])(
+    'crosses to a door at %d, %d, in line with one arm of a bend',
+    (...to: any) => {
+      const ways = [street('Markt', [-50, 0], [100, 0], [100, -50])];
+      const route = blind({ways}, {from: south, to});
+      expect(crossingsOf(route)).toHaveLength(1);
+      expect(route.destination.sideUnknown).toBeUndefined();
+    },
+  );
+
   test('crosses to a door straight opposite', () => {
     expect(
       middleOf(blind({ways: [markt]}, {from: [100, -5], to: northDoor})),
