@@ -2,7 +2,7 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import {createStore, Provider as StoreProvider} from 'jotai';
 import {useState} from 'react';
 import {StatusBar} from 'react-native';
-import {ThemeProvider} from 'react-native-paper';
+import {PaperProvider} from 'react-native-paper';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -13,7 +13,7 @@ import {createQueryClient} from '@/api/createQueryClient';
 import {ApiContext} from '@/api/useApi';
 import AppServices from '@/AppServices';
 import {loseSessionAtom} from '@/atoms/session';
-import {paperTheme} from '@/constant/theme';
+import {paperSettings, paperTheme} from '@/constant/theme';
 import type {Device} from '@/device/types';
 import {DeviceContext} from '@/device/useDevice';
 import LookProvider from '@/LookProvider';
@@ -33,13 +33,13 @@ export default function App({api, device}: {api: Api; device: Device}) {
         <DeviceContext value={device}>
           <QueryClientProvider client={queryClient}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <ThemeProvider theme={paperTheme}>
+              <PaperProvider theme={paperTheme} settings={paperSettings}>
                 <StatusBar barStyle="dark-content" />
                 <LookProvider>
                   <AppServices />
                   <Navigator />
                 </LookProvider>
-              </ThemeProvider>
+              </PaperProvider>
             </SafeAreaProvider>
           </QueryClientProvider>
         </DeviceContext>

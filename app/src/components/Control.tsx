@@ -15,6 +15,7 @@ import {
 } from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 
+import {colour, paperSettings} from '@/constant/theme';
 import {ReadingPlaceContext} from '@/hooks/useReadingPlace';
 
 import {classes} from './classes';
@@ -25,6 +26,8 @@ const Ripple = cssInterop(TouchableRipple, {className: 'style'});
 const KEEP_COLOUR = Platform.select({
   web: {backgroundColor: null} as unknown as ViewStyle,
 });
+
+const WITHOUT_RIPPLE = 'transition-none active:opacity-60';
 
 type RoleAndState =
   | {role: 'button' | 'link'; checked?: never}
@@ -64,6 +67,9 @@ export default function Control({
       {...rest}
       ref={view}
       borderless
+      // Paper would otherwise work these out in each render.
+      rippleColor={colour.pressed}
+      underlayColor={colour.pressed}
       aria-label={label}
       aria-checked={checked}
       accessibilityHint={hint}
@@ -75,6 +81,7 @@ export default function Control({
       style={[KEEP_COLOUR, style]}
       className={classes(
         'min-h-12 min-w-12 justify-center',
+        !paperSettings.rippleEffectEnabled && WITHOUT_RIPPLE,
         disabled && 'opacity-50',
         className,
       )}>

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {configureFonts, MD3LightTheme} from 'react-native-paper';
 
 import tokens from './tokens.json';
@@ -34,6 +34,9 @@ function styleSheetOf<Name extends string, Style extends object>(
 export const textStyles = (scale: number) =>
   styleSheetOf(tokens.type, variant => textStyle(variant, scale));
 export const textTones = styleSheetOf(colour, tone => ({color: colour[tone]}));
+
+/** A phone draws the ripple itself. In a browser it is script and layout, which delay what the press asked for. */
+export const paperSettings = {rippleEffectEnabled: Platform.OS !== 'web'};
 
 export const paperTheme = {
   ...MD3LightTheme,
