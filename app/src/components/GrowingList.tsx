@@ -17,6 +17,7 @@ export default function GrowingList<Item>({
   renderRows,
   header,
   footer,
+  heightDp,
   restartOn,
   onScroll,
 }: {
@@ -25,14 +26,17 @@ export default function GrowingList<Item>({
   renderRows: (drawn: Item[]) => ReactNode;
   header: ReactNode;
   footer?: ReactNode;
+  /** Where the list is known to be lower than the window. */
+  heightDp?: number;
   /** When this changes, the list returns to its top. */
   restartOn?: unknown;
   onScroll?: () => void;
 }) {
   const scroller = useRef<ScrollView>(null);
   const rowDp = LEAST_ROW_DP.frame + LEAST_ROW_DP.text * useTextScale();
+  const window = useWindowDimensions();
   const rowsAhead = Math.ceil(
-    (useWindowDimensions().height * SCREENS_DRAWN) / rowDp,
+    ((heightDp ?? window.height) * SCREENS_DRAWN) / rowDp,
   );
   const [furthest, setFurthest] = useState({rows: 0, restartOn});
   if (furthest.restartOn !== restartOn) {

@@ -12,9 +12,8 @@ import {radarRadiusAtom} from '@/atoms/settings';
 
 import {useAreas} from './useAreas';
 import {useFacilities} from './useFacilities';
-import {useThroughLayers} from './useThroughLayers';
 
-/** What is within the radar radius, through the layers. Radar and Settings read this one result. */
+/** What is within the radar radius, whatever is switched on. Radar and Settings read this one result. */
 export function useLandmarksAround(position: LatLng | null) {
   const radiusM = useAtomValue(radarRadiusAtom);
   const bounds = position && boundsAround(position, radiusM);
@@ -28,13 +27,13 @@ export function useLandmarksAround(position: LatLng | null) {
     () => (position ? withinRadius(loaded, position, radiusM) : []),
     [loaded, position, radiusM],
   );
-  const {counts, total, hidden, allOff} = useThroughLayers(inRange);
   const gaps = [inside.coverage, outside.coverage].filter(
     one => one !== 'complete',
   );
   return {
-    ...{counts, total, hidden, allOff, radiusM},
-    /** All of the areas around, whatever their layer. */
+    radiusM,
+    inRange,
+    /** All of the areas around, which reach past the radius. */
     loaded,
     coverage: gaps.includes('loading') ? 'loading' : (gaps.at(0) ?? 'complete'),
     showingSaved: inside.showingSaved || outside.showingSaved,

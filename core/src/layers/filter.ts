@@ -70,12 +70,17 @@ export function layerFilter<F extends Layerable>(
     );
   };
   const totalWithAllOn = totalOf(tallies);
+  // None and all need no search. Each is always the same array, so a caller can tell that a switch changed nothing.
+  const ready = new Map<number, F[]>([
+    [0, []],
+    [showable.length, showable],
+  ]);
 
   return layersOn => {
     const on = tallies.filter(({layer}) => layersOn.includes(layer.id));
     const types = typesOf(on);
     const total = totalOf(on);
-    let shown: F[] | undefined;
+    let shown = ready.get(total);
     return {
       // Most callers need only the counts.
       get shown() {

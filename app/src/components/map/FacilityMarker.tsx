@@ -47,7 +47,11 @@ function appearance(cluster: Cluster, small: boolean) {
   };
 }
 
-/** A toggle makes every cluster anew, but only those that it changed are drawn again. */
+const holdSame = (a: Cluster, b: Cluster) =>
+  a === b ||
+  (a.length === b.length && a.every((one, index) => one === b[index]));
+
+/** A toggle makes clusters anew, but only those that it changed are drawn again. */
 export default memo(
   function FacilityMarker({
     cluster,
@@ -73,6 +77,5 @@ export default memo(
     before.at.lng === after.at.lng &&
     before.caption?.rightDp === after.caption?.rightDp &&
     before.caption?.downDp === after.caption?.downDp &&
-    before.cluster.length === after.cluster.length &&
-    before.cluster.every((one, index) => one === after.cluster[index]),
+    holdSame(before.cluster, after.cluster),
 );

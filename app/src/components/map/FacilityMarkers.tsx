@@ -1,15 +1,15 @@
 import type {NamedFacility} from '@navmap/core';
-import {useEffect, useMemo, useRef} from 'react';
+import {useMemo} from 'react';
 
 import {useTextScale} from '@/hooks/useTextScale';
-import {useThroughLayers} from '@/hooks/useThroughLayers';
 
 import type {Camera, Size} from './camera';
 import type {Cluster} from './clusters';
 import FacilityMarker from './FacilityMarker';
-import {layoutMarkers, type PlacedMarker} from './layoutMarkers';
+import {layoutMarkers} from './layoutMarkers';
+import {useClusters} from './useClusters';
 
-/** Filters, then clusters. It stands inside the map, so that a switch leaves the map itself alone. */
+/** It stands inside the map, so that a switch leaves the map itself alone. */
 export default function FacilityMarkers({
   facilities,
   unfiltered,
@@ -25,25 +25,28 @@ export default function FacilityMarkers({
   small: boolean;
   onPress: (cluster: Cluster) => void;
 }) {
-  const filtered = useThroughLayers(facilities);
-  const shown = unfiltered ? facilities : filtered.shown;
+  // Entrances are grouped apart from the rest, so that hundreds of shops cannot bury one toilet.
+  const apart = useMemo(
+    () => ({
+      entrances: facilities.filter(({type}) => type === 'entrance'),
+      others: facilities.filter(({type}) => type !== 'entrance'),
+    }),
+    [facilities],
+  );
+  const entrances = useClusters(apart.entrances, unfiltered, camera);
+  const others = useClusters(apart.others, unfiltered, camera);
   // Names grow less than other text, or few would fit.
   const nameScale = Math.sqrt(useTextScale());
-  const drawn = useRef<PlacedMarker[]>([]);
   const markers = useMemo(
     () =>
       layoutMarkers(
-        shown,
+        {entrances, others},
         camera,
         size,
-        drawn.current,
         small ? null : nameScale,
       ),
-    [shown, camera, size, small, nameScale],
+    [entrances, others, camera, size, small, nameScale],
   );
-  useEffect(() => {
-    drawn.current = markers;
-  }, [markers]);
   return markers.map(marker => (
     <FacilityMarker
       key={`${marker.cluster[0].type} ${marker.cluster[0].id}`}

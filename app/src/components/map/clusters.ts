@@ -35,26 +35,37 @@ function isWithin(a: LatLng, b: LatLng, reachDeg: number, stretch: number) {
 /** Null as soon as it would take more than `most`. There are so few that trying each is quicker than a spatial index. */
 function gather(
   facilities: readonly NamedFacility[],
+  anchors: readonly NamedFacility[],
   reachDeg: number,
   stretch: number,
   most: number,
 ): Cluster[] | null {
   const clusters: Cluster[] = [];
-  for (const facility of facilities) {
-    let near = 0;
-    while (
-      near < clusters.length &&
-      !isWithin(facility, clusters[near][0], reachDeg, stretch)
-    ) {
-      near++;
+  // Plain numbers, as each is read thousands of times.
+  const easts: number[] = [];
+  const norths: number[] = [];
+  function clusterOf(facility: NamedFacility) {
+    const east = facility.lng / reachDeg;
+    const north = (facility.lat * stretch) / reachDeg;
+    for (let at = 0; at < clusters.length; at++) {
+      const across = east - easts[at];
+      const up = north - norths[at];
+      if (across * across + up * up <= 1) {
+        return clusters[at];
+      }
     }
-    if (near < clusters.length) {
-      clusters[near].push(facility);
-    } else if (clusters.push([facility]) > most) {
-      return null;
+    easts.push(east);
+    norths.push(north);
+    return clusters[clusters.push([facility]) - 1];
+  }
+  anchors.forEach(clusterOf);
+  for (let at = 0; at < facilities.length && clusters.length <= most; at++) {
+    const cluster = clusterOf(facilities[at]);
+    if (cluster[0] !== facilities[at]) {
+      cluster.push(facilities[at]);
     }
   }
-  return clusters;
+  return clusters.length <= most ? clusters : null;
 }
 
 /**
@@ -66,15 +77,15 @@ export function clusterFacilities(
   {centre, zoom}: Camera,
   before: readonly Cluster[],
 ): Cluster[] {
-  const anchors = new Set(before.map(([first]) => first));
-  const [kept, rest]: NamedFacility[][] = [[], []];
-  facilities.forEach(one => (anchors.has(one) ? kept : rest).push(one));
-  const anchorsFirst = kept.concat(rest);
+  const anchors = before
+    .map(([first]) => first)
+    .filter(first => facilities.includes(first));
+  const stretch = northStretch(centre);
   const most =
     facilities.length > CROWD.facilities ? CROWD.maxMarkers : MAX_MARKERS / 2;
   for (let gapDp = MARKER_SPACING_DP; ; gapDp *= WIDER_BY) {
     const reachDeg = gapDp / dpPerDegree(zoom);
-    const clusters = gather(anchorsFirst, reachDeg, northStretch(centre), most);
+    const clusters = gather(facilities, anchors, reachDeg, stretch, most);
     if (clusters) {
       return clusters.sort(([a], [b]) => b.lat - a.lat);
     }

@@ -1,7 +1,7 @@
-import type {LatLng, NamedFacility} from '@navmap/core';
+import type {LatLng} from '@navmap/core';
 
 import {type Camera, dpPerDegree, northStretch, type Size} from './camera';
-import {type Cluster, clusterFacilities} from './clusters';
+import type {Cluster} from './clusters';
 import {type Caption, CAPTION_DP} from './surfaceTypes';
 
 export interface PlacedMarker {
@@ -30,8 +30,6 @@ const LONGEST_NAME = 20;
 const LETTER_WIDTH = {narrow: 0.58, wide: 1};
 /** Chinese, Japanese and Korean letters, and emoji, come after this code point. */
 const FIRST_WIDE_LETTER = 0x2e80;
-
-const isEntrance = ({type}: NamedFacility) => type === 'entrance';
 
 const overlap = (a: Box, b: Box) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 &&
@@ -87,34 +85,28 @@ function captionOf(name: string, textScale: number) {
 }
 
 /**
- * The markers for what the layers show. Entrances are grouped apart from the rest, so that hundreds of shops cannot
- * bury one toilet, and step aside from a marker that would hide them. With a `textScale`, at close zoom, each lone
- * entrance has its place's name beside it, wherever that covers no marker and no other name.
+ * A marker for each cluster. Entrances step aside from a marker that would hide them. With a `textScale`, at close
+ * zoom, each lone entrance has its place's name beside it, wherever that covers no marker and no other name.
  */
 export function layoutMarkers(
-  shown: readonly NamedFacility[],
+  clusters: Record<'entrances' | 'others', readonly Cluster[]>,
   camera: Camera,
   size: Size,
-  before: readonly PlacedMarker[],
   textScale: number | null,
 ): PlacedMarker[] {
   const {centre, zoom} = camera;
   const east = dpPerDegree(zoom);
   const south = -east * northStretch(centre);
-  const clustersBefore = before.map(({cluster}) => cluster);
-  const place = (some: NamedFacility[], side: number) =>
-    clusterFacilities(some, camera, clustersBefore).map(cluster => ({
+  const place = (some: readonly Cluster[], side: number) =>
+    some.map(cluster => ({
       marker: {cluster, at: cluster[0]} as PlacedMarker,
       x: (cluster[0].lng - centre.lng) * east,
       y: (cluster[0].lat - centre.lat) * south,
       width: side,
       height: side,
     }));
-  const others = place(
-    shown.filter(one => !isEntrance(one)),
-    FACE_DP.other,
-  );
-  const entrances = place(shown.filter(isEntrance), FACE_DP.entrance);
+  const others = place(clusters.others, FACE_DP.other);
+  const entrances = place(clusters.entrances, FACE_DP.entrance);
 
   for (const box of entrances) {
     const aside = stepAside(box, others);

@@ -23,6 +23,7 @@ export function useRadar(position: LatLng) {
   const floor = useAtomValue(floorAtom);
   const around = useLandmarksAround(position);
   const {coverage, radiusM} = around;
+  const {hidden, allOff} = useThroughLayers(around.inRange);
 
   // It reaches past the radius, so that a held list keeps its rows.
   const {shown} = useThroughLayers(around.loaded);
@@ -45,10 +46,10 @@ export function useRadar(position: LatLng) {
       (coverage === 'outside_city' || coverage === 'offline') &&
         COVERAGE_WORDS[coverage],
     ].filter(caveat => caveat !== false),
-    summary: around.allOff
+    summary: allOff
       ? EMPTY_VIEW_WORDS.layers_off
       : radarSummary(inRange.length, radiusM, coverage === 'complete'),
-    hidden: hiddenWords(around.hidden, coverage),
+    hidden: hiddenWords(hidden, coverage),
     /** Changes when the traveller asks for something else. */
     request: `${radiusM} ${layers.map(isOn).join()}`,
   };

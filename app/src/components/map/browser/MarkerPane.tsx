@@ -21,7 +21,7 @@ export default function MarkerPane({
   useEffect(() => {
     if (pins) {
       void document.fonts.load(`1em ${COUNT_FONT}`).then(pins.draw, () => {});
-      return map.on('move', pins.draw).unsubscribe;
+      return map.on('move', pins.followMap).unsubscribe;
     }
   }, [map, pins]);
   return createPortal(

@@ -1,3 +1,4 @@
+import type {LatLng} from '@navmap/core';
 import type {Map as MapLibre} from 'maplibre-gl';
 import {createContext} from 'react';
 
@@ -17,7 +18,20 @@ export const PinContext = createContext<Pin | null>(null);
 export function createPins(map: MapLibre, canvas: HTMLCanvasElement) {
   const pinned = new Map<HTMLElement, Pinned>();
   const pen = canvas.getContext('2d')!;
+  /** True until the map moves, so that a switch places only the markers that are new. */
+  let spots = new WeakMap<HTMLElement, {at: LatLng; x: number; y: number}>();
   let waiting = false;
+
+  function place(element: HTMLElement, at: LatLng) {
+    let spot = spots.get(element);
+    if (spot?.at !== at) {
+      const {x, y} = map.project(at).round();
+      element.style.translate = `${x}px ${y}px`;
+      spot = {at, x, y};
+      spots.set(element, spot);
+    }
+    return spot;
+  }
 
   function draw() {
     waiting = false;
@@ -29,28 +43,33 @@ export function createPins(map: MapLibre, canvas: HTMLCanvasElement) {
     pen.resetTransform();
     pen.clearRect(0, 0, width, height);
     const lowestFirst = [...pinned]
-      .map(([element, marker]) => {
-        const {x, y} = map.project(marker.at).round();
-        element.style.translate = `${x}px ${y}px`;
-        return {...marker, x, y};
-      })
-      .sort((a, b) => MARKER_LEVELS[a.level] - MARKER_LEVELS[b.level]);
+      .map(([element, marker]) => ({marker, spot: place(element, marker.at)}))
+      .sort(
+        (a, b) => MARKER_LEVELS[a.marker.level] - MARKER_LEVELS[b.marker.level],
+      );
     // Only once every element is placed, as each count that is drawn makes the browser work out what changed in the page's styles.
-    for (const {x, y, face, caption, rotationDeg = 0} of lowestFirst) {
+    for (const {marker, spot} of lowestFirst) {
       pen.setTransform(
         1,
         0,
         0,
         1,
-        Math.round(x * ratio),
-        Math.round(y * ratio),
+        Math.round(spot.x * ratio),
+        Math.round(spot.y * ratio),
       );
-      if (caption) {
-        paintCaption(pen, caption, ratio);
+      if (marker.caption) {
+        paintCaption(pen, marker.caption, ratio);
       }
-      pen.rotate((rotationDeg * Math.PI) / 180);
-      paintFace(pen, face, ratio);
+      if (marker.rotationDeg) {
+        pen.rotate((marker.rotationDeg * Math.PI) / 180);
+      }
+      paintFace(pen, marker.face, ratio);
     }
+  }
+
+  function followMap() {
+    spots = new WeakMap();
+    draw();
   }
 
   /** Once for all the markers of a render, and still before its frame. */
@@ -69,5 +88,5 @@ export function createPins(map: MapLibre, canvas: HTMLCanvasElement) {
       drawSoon();
     };
   };
-  return {pin, draw};
+  return {pin, draw, followMap};
 }

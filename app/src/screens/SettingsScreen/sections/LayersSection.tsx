@@ -1,11 +1,14 @@
 import {
+  ALL_LAYER_IDS,
   countWithin,
   COVERAGE_WORDS,
   type Layer,
+  layerFilter,
+  layersOf,
   layersSwitchedWords,
   SHOWING_SAVED_DATA,
 } from '@navmap/core';
-import {useCallback, useEffect, useRef} from 'react';
+import {useCallback, useEffect, useMemo, useRef} from 'react';
 import {AccessibilityInfo, Platform, View} from 'react-native';
 
 import Button from '@/components/Button';
@@ -14,17 +17,22 @@ import Notice from '@/components/Notice';
 import Section from '@/components/Section';
 import Words from '@/components/Words';
 import {useLandmarksAround} from '@/hooks/useLandmarksAround';
-import {useLayers} from '@/hooks/useLayers';
+import {useTurnLayers} from '@/hooks/useLayers';
 import {usePosition} from '@/hooks/usePosition';
 
-import LayerSwitch from '../components/LayerSwitch';
+import LayerSwitches from '../components/LayerSwitches';
 import {useLatestSpoken} from '../useLatestSpoken';
 
 export default function LayersSection({takesFocus}: {takesFocus: boolean}) {
-  const {layers, isOn, turn} = useLayers();
+  const layers = layersOf('blind');
+  const turn = useTurnLayers();
   const {position} = usePosition('ambient');
-  const {counts, total, hidden, coverage, showingSaved, radiusM} =
+  const {inRange, coverage, showingSaved, radiusM} =
     useLandmarksAround(position);
+  const {counts, total} = useMemo(
+    () => layerFilter(inRange, 'blind')(ALL_LAYER_IDS),
+    [inRange],
+  );
   const say = useLatestSpoken('layers');
   const first = useRef<View>(null);
 
@@ -46,16 +54,10 @@ export default function LayersSection({takesFocus}: {takesFocus: boolean}) {
     },
     [turn, say],
   );
-  const switchFor = (layer: Layer) => (
-    <LayerSwitch
-      key={layer.id}
-      ref={layer === layers[0] ? first : undefined}
-      layer={layer}
-      on={isOn(layer)}
-      countWords={within(counts[layer.id])}
-      onTurn={turnAloud}
-    />
-  );
+  const switching = {
+    countWordsOf: (layer: Layer) => within(counts[layer.id]),
+    onTurn: turnAloud,
+  };
 
   return (
     <Section title="Layers">
@@ -70,18 +72,25 @@ export default function LayersSection({takesFocus}: {takesFocus: boolean}) {
             title={on ? 'All on' : 'All off'}
             look="secondary"
             className="grow"
-            onPress={() => turnAloud(layers, on, within(total + hidden))}
+            onPress={() => turnAloud(layers, on, within(total))}
           />
         ))}
       </View>
       <Heading level={3} variant="label" tone="deep" className="pt-5">
         Facilities and crossings
       </Heading>
-      {layers.filter(layer => !layer.ofPlaces).map(switchFor)}
+      <LayerSwitches
+        {...switching}
+        layers={layers.filter(layer => !layer.ofPlaces)}
+        firstRef={first}
+      />
       <Heading level={3} variant="label" tone="deep" className="pt-5">
         Places
       </Heading>
-      {layers.filter(layer => layer.ofPlaces).map(switchFor)}
+      <LayerSwitches
+        {...switching}
+        layers={layers.filter(layer => layer.ofPlaces)}
+      />
       {showingSaved && <Notice text={SHOWING_SAVED_DATA} className="mt-3" />}
       {coverage !== 'complete' && coverage !== 'loading' && (
         <Notice text={COVERAGE_WORDS[coverage]} className="mt-3" />

@@ -37,6 +37,7 @@ export default function FacilityList({
     <NearestFirst
       facilities={around.facilities}
       from={around.origin ?? camera.centre}
+      heightDp={home.size.height}
       onOpen={onOpen}
       header={
         <View className="gap-1 pb-1 pt-2">

@@ -4,32 +4,32 @@ import {type ReactNode, useDeferredValue, useMemo} from 'react';
 
 import {layersOnAtom} from '@/atoms/settings';
 import GrowingList from '@/components/GrowingList';
-import FacilityRow from '@/components/map/FacilityRow';
 
 import {nearestFirst} from '../useAround';
+import RowsStillOn from './RowsStillOn';
 
 /** A row for each of `facilities` that the layers show. A switch takes rows away at once, and adds rows a frame later. */
 export default function NearestFirst({
   facilities,
   from,
+  heightDp,
   header,
   footer,
   onOpen,
 }: {
   facilities: NamedFacility[];
   from: LatLng;
+  heightDp: number;
   header: ReactNode;
   footer: ReactNode;
   onOpen: (facility: NamedFacility) => void;
 }) {
-  const layersOn = useAtomValue(layersOnAtom);
-  const layersBefore = useDeferredValue(layersOn);
+  const layersBefore = useDeferredValue(useAtomValue(layersOnAtom));
   // Sorted before it is filtered, so that a switch sorts nothing.
   const filter = useMemo(
     () =>
       layerFilter(
         nearestFirst(facilities, from).map(({facility, awayM}) => ({
-          facility,
           awayM,
           ...facility,
         })),
@@ -41,25 +41,18 @@ export default function NearestFirst({
     () => filter(layersBefore).shown,
     [filter, layersBefore],
   );
-  return (
-    <GrowingList
-      items={rows}
-      restartOn={layersBefore}
-      header={header}
-      footer={footer}
-      renderRows={drawn =>
-        layerFilter(
-          drawn,
-          'wheelchair',
-        )(layersOn).shown.map(({facility, awayM}) => (
-          <FacilityRow
-            key={`${facility.type} ${facility.id}`}
-            facility={facility}
-            distanceM={awayM}
-            onOpen={onOpen}
-          />
-        ))
-      }
-    />
+  // The same element, so that the frame of the switch passes the list by.
+  return useMemo(
+    () => (
+      <GrowingList
+        items={rows}
+        heightDp={heightDp}
+        restartOn={layersBefore}
+        header={header}
+        footer={footer}
+        renderRows={drawn => <RowsStillOn rows={drawn} onOpen={onOpen} />}
+      />
+    ),
+    [rows, heightDp, layersBefore, header, footer, onOpen],
   );
 }
