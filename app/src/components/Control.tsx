@@ -27,7 +27,7 @@ const KEEP_COLOUR = Platform.select({
   web: {backgroundColor: null} as unknown as ViewStyle,
 });
 
-const WITHOUT_RIPPLE = 'transition-none active:opacity-60';
+const WITHOUT_RIPPLE = 'select-none transition-none active:opacity-60';
 
 type RoleAndState =
   | {role: 'button' | 'link'; checked?: never}

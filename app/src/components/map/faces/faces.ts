@@ -23,6 +23,10 @@ const DISC_TONES = {
 const CLUSTER_ICONS = {...FACILITY_ICONS, more: mdiDotsHorizontal};
 const CLUSTER_GLYPHS = 3;
 const CLUSTER_GLYPH_DP = 12;
+const CLUSTER_BOXES = {
+  narrow: roundedBox(40, 40, 14),
+  wide: roundedBox(46, 40, 14),
+};
 
 /** The round marker: a soft shadow, a white rim and a white glyph. */
 const disc = (icon: string, tone: Colour, radius: number): Shape[] => [
@@ -73,12 +77,12 @@ export function clusterFace(value: number, types: FacilityType[]): Face {
     types.length > CLUSTER_GLYPHS
       ? [...types.slice(0, CLUSTER_GLYPHS - 1), 'more']
       : types;
-  const width = row.length < CLUSTER_GLYPHS && value < 1000 ? 40 : 46;
+  const width = row.length < CLUSTER_GLYPHS && value < 1000 ? 'narrow' : 'wide';
   return {
     look: `cluster ${width} ${row.join()}`,
     sideDp: TARGET_DP,
     shapes: [
-      {path: roundedBox(width, 40, 14), fill: 'action', rim: WHITE_RIM},
+      {path: CLUSTER_BOXES[width], fill: 'action', rim: WHITE_RIM},
       ...row.map((name, index) => {
         const x = (index - (row.length - 1) / 2) * CLUSTER_GLYPH_DP;
         return glyph(CLUSTER_ICONS[name], 'white', CLUSTER_GLYPH_DP, x, 8);

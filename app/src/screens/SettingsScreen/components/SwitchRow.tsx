@@ -1,4 +1,4 @@
-import type {ReactNode, Ref} from 'react';
+import {type ReactNode, type Ref, useMemo} from 'react';
 import {View} from 'react-native';
 
 import {classes} from '@/components/classes';
@@ -23,6 +23,20 @@ export default function SwitchRow({
   onTurn: (on: boolean) => void;
   ref?: Ref<View>;
 }) {
+  // All on and All off turn a dozen rows at once.
+  const words = useMemo(
+    () => (
+      <View aria-hidden className="flex-1">
+        <Words variant="label">{title}</Words>
+        {detail ? (
+          <Words variant="small" tone="muted">
+            {detail}
+          </Words>
+        ) : null}
+      </View>
+    ),
+    [title, detail],
+  );
   return (
     <Control
       ref={ref}
@@ -33,18 +47,11 @@ export default function SwitchRow({
       onPress={() => onTurn(!on)}
       className="min-h-16 flex-row items-center gap-3 border-b border-hairline py-2">
       {leading}
-      <View aria-hidden className="flex-1">
-        <Words variant="label">{title}</Words>
-        {detail ? (
-          <Words variant="small" tone="muted">
-            {detail}
-          </Words>
-        ) : null}
-      </View>
-      <View aria-hidden className="items-center">
+      {words}
+      <View aria-hidden className="w-12">
         <View
           className={classes(
-            'w-12 rounded-full border-2 p-0.5',
+            'rounded-full border-2 p-0.5',
             on ? 'items-end border-action bg-action' : 'border-outline',
           )}>
           <View
@@ -54,7 +61,10 @@ export default function SwitchRow({
             )}
           />
         </View>
-        <Words variant="caption" tone={on ? 'deep' : 'muted'}>
+        <Words
+          variant="caption"
+          tone={on ? 'deep' : 'muted'}
+          className="text-center">
           {on ? 'On' : 'Off'}
         </Words>
       </View>
