@@ -2,7 +2,7 @@ import {expectAccessible} from './support/accessibility';
 import {expect, SMALL_PHONE, test} from './support/fixtures';
 import {expectShown} from './support/places';
 
-test("at text size 2.0 a field's error is in view, a hovered button keeps its colour, and Back returns to her place", async ({
+test("at text size 2.0 a field's error is in view, a button dims when pressed but not when hovered, and Back returns to her place", async ({
   page,
   traveller,
 }) => {
@@ -14,7 +14,10 @@ test("at text size 2.0 a field's error is in view, a hovered button keeps its co
   await page.getByRole('radio').last().scrollIntoViewIfNeeded();
 
   const send = page.getByRole('button', {name: /^Send/}).last();
-  await send.click();
+  await send.hover();
+  await page.mouse.down();
+  await expect(send).toHaveCSS('opacity', '0.6');
+  await page.mouse.up();
   const field = page.locator('[aria-invalid=true]');
   const error = page.locator(
     `[id="${await field.getAttribute('aria-describedby')}"]`,

@@ -3,6 +3,7 @@ import {type Access, accessWords} from '@navmap/core';
 import {View} from 'react-native';
 
 import {useEdition} from '@/hooks/useEdition';
+import {useTextScale} from '@/hooks/useTextScale';
 
 import {classes} from './classes';
 import Icon from './Icon';
@@ -30,7 +31,7 @@ export default function AccessBadge({
         'max-w-full flex-row items-center gap-1 self-start rounded px-2 py-0.5',
         surface,
       )}>
-      <Icon path={icon} tone={tone} size={14} />
+      <Icon path={icon} tone={tone} size={14 * Math.sqrt(useTextScale())} />
       <Words variant="tag" tone={tone} className="shrink">
         {text ?? accessWords(access, edition)}
       </Words>

@@ -23,6 +23,9 @@ const AT_TOP_LEFT = {alignSelf: 'flex-start', marginLeft: -4} as const;
 /** Past this, the words need the marker's room. */
 const LARGEST_SCALE_WITH_MARKER = 1.5;
 
+/** So that no line breaks between "floor" and its number. */
+const withNumbersTied = (text: string) => text.replace(/ (?=-?\d)/g, '\u00a0');
+
 export default memo(function FacilityRow({
   facility,
   distanceM,
@@ -36,7 +39,10 @@ export default memo(function FacilityRow({
   const title = facilityTitle(facility);
   const facts = facilityFacts(facility);
   const distance = distanceM === undefined ? '' : writtenDistance(distanceM);
-  const details = [capitalised(facts.join(' · ')), facility.note]
+  const details = [
+    capitalised(withNumbersTied(facts.join(' · '))),
+    facility.note,
+  ]
     .filter(Boolean)
     .join('. ');
   return (

@@ -15,8 +15,8 @@ import {useFacilitiesInView} from './useFacilitiesInView';
 import {useMapSize} from './useMapSize';
 
 const FOLLOWING_ZOOM = STREET_ZOOM + 1;
-/** Keeps the ends of the route clear of the buttons. */
-const MARGIN_DP = {x: 72, y: 36};
+/** Keeps the markers at the route's ends clear of the buttons. */
+const MARGIN_DP = {x: 84, y: 36};
 /** Below this the three buttons do not fit one above another. */
 const TALL_ENOUGH_DP = 200;
 

@@ -1,5 +1,6 @@
 import {
   mdiAlert,
+  mdiCircleMedium,
   mdiEscalator,
   mdiFlag,
   mdiHelp,
@@ -25,6 +26,7 @@ import MapMarker from './MapMarker';
 const CAUTION = {icon: mdiAlert, tone: 'caution-mark'} as const;
 const SIGNS: Partial<Record<RouteStep['kind'], {icon: string; tone: Colour}>> =
   {
+    depart: {icon: mdiCircleMedium, tone: 'ink'},
     crossing: {icon: mdiWalk, tone: 'deep'},
     lift: {icon: FACILITY_ICONS.lift, tone: 'deep'},
     stairs: {icon: mdiStairs, tone: 'bad'},

@@ -21,6 +21,8 @@ interface Box {
 const NAMES_FROM_ZOOM = 18;
 /** An entrance this far from the middle of another marker is not under it. */
 const CLEAR_DP = 34;
+/** More along the diagonal, where one's badge of access would be under the other, or over it. */
+const BADGE_DP = 8;
 /** Straight away from that marker first, and then ever further round it. */
 const TURNS_ASIDE = [0, 1, -1, 2, -2, 3, -3, 4].map(n => (n * Math.PI) / 4);
 /** What a face covers of its 48 dp target. */
@@ -35,19 +37,30 @@ const overlap = (a: Box, b: Box) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 &&
   Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 
+function clearDp(east: number, south: number) {
+  const alongBadges = (east - south) ** 2 / (2 * (east ** 2 + south ** 2) || 1);
+  return CLEAR_DP + BADGE_DP * alongBadges ** 2;
+}
+
 /** The nearest spot that is clear of `others`, or null if it is clear where it stands. */
 function stepAside(box: Box, others: readonly Box[]) {
   const over = ({x, y}: Pick<Box, 'x' | 'y'>) =>
-    others.find(other => Math.hypot(other.x - x, other.y - y) < CLEAR_DP - 1);
+    others.find(other => {
+      const east = x - other.x;
+      const south = y - other.y;
+      return east ** 2 + south ** 2 < (clearDp(east, south) - 1) ** 2;
+    });
   const cover = over(box);
   if (!cover) {
     return null;
   }
   const away = Math.atan2(box.y - cover.y, box.x - cover.x);
-  const spots = TURNS_ASIDE.map(turn => ({
-    x: cover.x + CLEAR_DP * Math.cos(away + turn),
-    y: cover.y + CLEAR_DP * Math.sin(away + turn),
-  }));
+  const spots = TURNS_ASIDE.map(turn => {
+    const east = Math.cos(away + turn);
+    const south = Math.sin(away + turn);
+    const dp = clearDp(east, south);
+    return {x: cover.x + dp * east, y: cover.y + dp * south};
+  });
   return spots.find(spot => !over(spot)) ?? spots[0];
 }
 

@@ -7,6 +7,7 @@ import {
   dpPerDegree,
   MAX_ZOOM,
   MIN_ZOOM,
+  northStretch,
   visibleBounds,
 } from '../camera';
 import {clusterFacilities, MAX_MARKERS} from '../clusters';
@@ -33,11 +34,12 @@ const views = fc
     return {camera, size, facilities};
   });
 
+const ids = some => some.map(({id}) => id).sort();
+
 it('puts each facility in one marker, within the bound, and no marker on another', () => {
   fc.assert(
     fc.property(views, ({camera, facilities}) => {
       const clusters = clusterFacilities(facilities, camera, []);
-      const ids = some => some.map(({id}) => id).sort();
       expect(ids(clusters.flat())).toEqual(ids(facilities));
       expect(clusters.length).toBeLessThanOrEqual(MAX_MARKERS / 2);
       const dpPerM =
@@ -64,6 +66,12 @@ it('leaves markers where they stood, whatever order the facilities come in', () 
       );
       const anchors = clusters => clusters.map(([{id}]) => id).sort();
       expect(anchors(after)).toEqual(expect.arrayContaining(anchors(before)));
+      // Zoomed out, some of them merge, and some have been switched off.
+      const half = facilities.filter((_, index) => index % 2);
+      const wider = {...camera, zoom: camera.zoom - 1};
+      expect(ids(clusterFacilities(half, wider, before).flat())).toEqual(
+        ids(half),
+      );
     }),
     {seed: 3, numRuns: 20},
   );
@@ -124,6 +132,25 @@ it('keeps entrances in sight, and no name on a marker or on another name', () =>
     {seed: 3, numRuns: 60},
   );
   expect(named).toBeGreaterThan(50);
+});
+
+it("keeps an entrance's badge out from under a toilet", () => {
+  const camera = {centre: CENTRE, zoom: 17};
+  const dp = dpPerDegree(camera.zoom);
+  const southWest = {lat: CENTRE.lat - 20 / dp, lng: CENTRE.lng - 24 / dp};
+  const [, {at}] = layoutMarkers(
+    {
+      entrances: [[aFacility('entrance', southWest)]],
+      others: [[aFacility('toilet', CENTRE)]],
+    },
+    camera,
+    {width: 360, height: 400},
+    1,
+  );
+  // The badge is 6 dp in radius, 11 dp right of the middle and above it. The toilet is 18 dp in radius.
+  const right = (at.lng - CENTRE.lng) * dp + 11;
+  const up = (at.lat - CENTRE.lat) * dp * northStretch(CENTRE) + 11;
+  expect(Math.hypot(right, up)).toBeGreaterThan(6 + 18);
 });
 
 it('names a place at the edge of the view on its inner side', () => {

@@ -18,7 +18,7 @@ export const PinContext = createContext<Pin | null>(null);
 export function createPins(map: MapLibre, canvas: HTMLCanvasElement) {
   const pinned = new Map<HTMLElement, Pinned>();
   const pen = canvas.getContext('2d')!;
-  /** True until the map moves, so that a switch places only the markers that are new. */
+  /** Kept until the map moves, so that a switch places only the markers that are new. */
   let spots = new WeakMap<HTMLElement, {at: LatLng; x: number; y: number}>();
   let waiting = false;
 

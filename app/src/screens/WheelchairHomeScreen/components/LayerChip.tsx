@@ -47,7 +47,7 @@ export default memo(function LayerChip({
       onPress={() => onTurn([layer], !on)}
       className={classes(
         'grow flex-row items-center gap-1 rounded-full border px-1.5 py-0.5',
-        inSheet && 'justify-start rounded-xl',
+        inSheet && 'justify-start gap-2.5 rounded-xl pl-3',
         on ? 'border-brand bg-tint' : 'border-dashed border-outline',
       )}>
       <Icon

@@ -41,7 +41,7 @@ export default function NearestFirst({
     () => filter(layersBefore).shown,
     [filter, layersBefore],
   );
-  // The same element, so that the frame of the switch passes the list by.
+  // The same element, so that the list is not drawn again until its rows are ready.
   return useMemo(
     () => (
       <GrowingList
