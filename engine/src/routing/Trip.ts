@@ -173,11 +173,12 @@ export class Trip {
     const {network, tariff, priced} = this.footing;
     const fromStart = (this.fromStart ??= new Flood(
       network,
+      priced.regions,
       tariff,
       starts,
       'leaving',
     ));
-    const toEnd = new Flood(network, tariff, ends, 'arriving');
+    const toEnd = new Flood(network, priced.regions, tariff, ends, 'arriving');
     const walk = priced.finder.find(tariff, starts, ends, direct, effort => {
       const most = FLOOD.atFirst + effort * FLOOD.shareOfSearch;
       return (

@@ -2,6 +2,7 @@ import FlatQueue from 'flatqueue';
 
 import {TURN_FROM_DEG} from '../rules/types';
 import type {Gate, Walk} from './anchors';
+import {findDeadEnds, NO_DEAD_END} from './deadEnds';
 import type {IndexedNetwork} from './IndexedNetwork';
 import type {LowerBounds} from './LowerBounds';
 import {Concern, toCost, type Prices} from './prices';
@@ -49,6 +50,7 @@ const isTurn = (back: number, heading: number) =>
 export class PathFinder {
   private readonly vertices: Int32Array;
   private readonly slots: Int32Array;
+  private readonly wayOut: Int32Array;
   private readonly arrivals: Int32Array;
   private readonly queue: FlatQueue;
   private readonly turnCost: number;
@@ -64,7 +66,10 @@ export class PathFinder {
     private readonly regions: Regions,
     private readonly bounds: LowerBounds,
   ) {
-    ({vertices: this.vertices, slots: this.slots} = layOut(network, prices));
+    this.wayOut = findDeadEnds(network, prices);
+    const {vertices, slots} = layOut(network, prices, this.wayOut);
+    this.vertices = vertices;
+    this.slots = slots;
     this.turnCost = toCost(prices.rules.turnM) | 0;
     // An arc is taken at most twice, with a turn and without; and each may hold a start.
     const mostArrivals = network.arcs.length * 4;
@@ -144,6 +149,13 @@ export class PathFinder {
       slot += Slot.size
     ) {
       const bits = slots[slot + Slot.bits];
+      if (
+        bits & Concern.deadEnd &&
+        vertices[slots[slot + Slot.head] * Vertex.size + Vertex.markedIn] !==
+          this.search
+      ) {
+        continue;
+      }
       let cost =
         sofar +
         slots[slot + Slot.cost] +
@@ -184,7 +196,11 @@ export class PathFinder {
     this.nextArrival = this.effort = 0;
     this.queue.clear();
     this.bounds.aimAt(ends);
-    ends.forEach(({vertex}) => this.mark(vertex));
+    for (let {vertex} of ends) {
+      for (; vertex !== NO_DEAD_END; vertex = this.wayOut[vertex]) {
+        this.mark(vertex);
+      }
+    }
     demands.blocks.forEach((_, edge) => {
       this.mark(arcTail[edge * 2]);
       this.mark(arcTail[edge * 2 + 1]);

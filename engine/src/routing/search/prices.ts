@@ -11,7 +11,7 @@ export const toCost = (metres: number) => Math.ceil(metres * 100);
 
 /** Why an edge may cost one request more than another. The search looks closer only at these. */
 export const Concern: Record<
-  LesserHazard | 'limits' | 'hours' | 'pocket',
+  LesserHazard | 'limits' | 'hours' | 'pocket' | 'deadEnd',
   number
 > = {
   limits: 1,
@@ -21,6 +21,7 @@ export const Concern: Record<
   rough: 16,
   slopes: 32,
   kerbs: 64,
+  deadEnd: 128,
 };
 
 function concernsOf(facts: Way | NodeFacts): number {

@@ -1,11 +1,11 @@
 // A search mostly waits for memory, so what it reads of one thing lies together, and is small.
 import type {IndexedNetwork} from './IndexedNetwork';
-import type {Prices} from './prices';
+import {Concern, type Prices} from './prices';
 import {NO_WAY} from './shortcuts';
 
 export const enum Vertex {
   firstSlot,
-  /** The last search that had an end here, or a block on one of its edges. */
+  /** The last search that had an end here or further into this dead end, or a block on one of its edges. */
   markedIn,
   /** The last search that came here, and its latest arrival. */
   seenIn,
@@ -31,6 +31,7 @@ export const backIn = (bits: number) => bits >> 20;
 export function layOut(
   {graph: {arcTail, arcHeading}, firstArc, arcs}: IndexedNetwork,
   {ofArc, concerns}: Prices,
+  wayOut: Int32Array,
 ) {
   const vertices = new Int32Array(firstArc.length * Vertex.size);
   for (let vertex = 0; vertex < firstArc.length; vertex++) {
@@ -45,7 +46,8 @@ export function layOut(
     slots[i * Slot.size + Slot.bits] =
       (arcHeading[arc ^ 1] << 20) |
       ((arcHeading[arc] & 0xfff) << 8) |
-      concerns[arc >> 1];
+      concerns[arc >> 1] |
+      (wayOut[arcTail[arc ^ 1]] === arcTail[arc] ? Concern.deadEnd : 0);
   }
   return {vertices, slots};
 }
