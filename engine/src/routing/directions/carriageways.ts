@@ -8,6 +8,7 @@ import {
   type Crossing,
   type Passage,
 } from '../../pack/facts';
+import {TURNING_BACK_DEG} from './corners';
 import {sideAt, type Trace} from './Trace';
 
 /** A crossing's heading is read from this much of the path, where the network gives none. */
@@ -57,7 +58,8 @@ function headingOver(trace: Trace, index: number, square: number): number {
   const into = trace.headingInto(index, HEADING_SPAN_M);
   const onward = trace.headingFrom(index, HEADING_SPAN_M);
   const own = slant(into) <= slant(onward) ? into : onward;
-  return slant(own) < STEEPEST_SLANT_DEG ? own : square;
+  const turnsBack = Math.abs(turnDeg(into, onward)) >= TURNING_BACK_DEG;
+  return slant(own) < STEEPEST_SLANT_DEG && !turnsBack ? own : square;
 }
 
 /** A road with no sides of its own: a mapped crossing of it, or, for a blind traveller, a service road that runs over her path. */

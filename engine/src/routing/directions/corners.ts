@@ -9,6 +9,7 @@ const WOBBLE_M = 1.5;
 /** A corner this soon after the start, or after a lift, is part of setting off. */
 export const SETTING_OFF_M = 3;
 
+export const TURNING_BACK_DEG = 135;
 /** The path goes back along itself, so its shape does not show which way round. */
 export const DOUBLING_BACK_DEG = 170;
 

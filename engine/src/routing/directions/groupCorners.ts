@@ -1,7 +1,12 @@
 import {STRAIGHT_UNDER_DEG} from '@navmap/core';
 
 import {isStreet} from '../../pack/facts';
-import {DOUBLING_BACK_DEG, findCorners, type Corner} from './corners';
+import {
+  DOUBLING_BACK_DEG,
+  findCorners,
+  TURNING_BACK_DEG,
+  type Corner,
+} from './corners';
 import type {PathEvent} from './events';
 import {isLift, isWeak, moveAt, type Move} from './Move';
 import type {Trace} from './Trace';
@@ -15,7 +20,6 @@ export const NOTABLE_SHIFT_M = 4;
 const STREET_JOG_M = 10.5;
 const LONGEST_TURN_M = 10;
 const AT_LINK_M = 2;
-const TURNING_BACK_DEG = 135;
 
 /** Whether a corner at this spot is still the turn into the event, and not one after it. */
 const leadsInto = ({from, crossing}: PathEvent, index: number) =>
