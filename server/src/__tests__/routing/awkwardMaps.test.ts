@@ -74,6 +74,35 @@ describe('a crossing', () => {
     expect(crossingsOf(route)).toMatchObject([{kind: 'unmapped'}]);
   });
 
+  test('on each carriageway is not promised on a path over the spot where they part', () => {
+    const zebra = {highway: 'crossing', crossing: 'zebra'};
+    const half = {highway: 'residential', name: 'Mill Lane', oneway: 'yes'};
+    const route = blind({
+      nodes: [node([45, 18], zebra), node([55, 18], zebra)],
+      ways: [
+        street('Mill Lane', [50, -300], [50, 0]),
+        way(half, [50, 0], [55, 18], [55, 300]),
+        way(half, [45, 300], [45, 18], [50, 0]),
+        path([0, 0], [50, 0], [100, 0]),
+      ],
+    });
+    expect(crossingsOf(route)).toMatchObject([{kind: 'unmapped'}]);
+  });
+
+  test('up the street is not promised where the street has another name there', () => {
+    const map = {
+      nodes: [node([50, 18], {highway: 'crossing', crossing: 'zebra'})],
+      ways: [
+        street('Markt', [-50, 0], [50, 0], [300, 0]),
+        street('Mill Lane', [50, 0], [50, 9]),
+        street('Mill Bridge', [50, 9], [50, 18], [50, 300]),
+      ],
+    };
+    expect(crossingsOf(wheel(map, {from: [0, 5], to: [100, 8]}))).toMatchObject(
+      [{names: ['Mill Lane'], kind: 'unmapped'}],
+    );
+  });
+
   test('of a pedestrian street is not one of the road that it ends on', () => {
     const route = wheel({
       nodes: [node([43, 0], {highway: 'crossing', crossing: 'zebra'})],
@@ -117,6 +146,22 @@ describe('a crossing', () => {
     });
     expect(crossingsOf(route)).toMatchObject([{kind: 'unmapped'}]);
   });
+});
+
+test("a flight across a square's edge is met, however short the pieces of that edge", () => {
+  const edge = y => [20, 49, 50.1, 51, 80].map((x): any => [x, y]);
+  const ways = [
+    way(
+      {highway: 'pedestrian', area: 'yes'},
+      ...edge(0),
+      ...edge(5).reverse(),
+      [20, 0],
+    ),
+    way({highway: 'steps'}, [50, -9], [50, 9]),
+    path([0, 0], [20, 0]),
+    path([80, 0], [100, 0]),
+  ];
+  expect(wheel({ways}).code).toBe('no_step_free_route');
 });
 
 test("a flight that ends at a slant on a square's edge does not make that edge stairs", () => {

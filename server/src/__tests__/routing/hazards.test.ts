@@ -72,6 +72,7 @@ describe.each(profiles)('a %s route', profile => {
   test.each([
     ['tide', {tidal: 'yes'}, undefined],
     ['fee', {fee: 'yes'}, undefined],
+    ['hours', {}, {amenity: 'parking_entrance', opening_hours: 'ask us'}],
     ['key', {}, {barrier: 'gate', centralkey: 'eurokey'}],
     ['hazard', {hazard: 'slippery'}, undefined],
     ['customers', {access: 'customers'}, undefined],

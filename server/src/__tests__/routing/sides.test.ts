@@ -121,6 +121,17 @@ describe('a start on one side of a street with no sidewalks drawn', () => {
     ).toMatch(/^Cross Kiln Row.*, then bear right about 30 degrees/);
   });
 
+  test('crosses the bent end of a street to its other side, and not along it', () => {
+    const ways = [
+      street('Markt', [120, -170], [1.4, -5.3], [0.8, -2.2], [0, 0]),
+      way({highway: 'steps'}, [0, 0], [-7, 10]),
+      path([0.8, -2.2], [-0.4, -3], [-30, -35]),
+    ];
+    expect(
+      crossingsOf(wheel({ways}, {from: [25, -28], to: [-30, -35]})),
+    ).toMatchObject([{crossing: {toSide: -1}}]);
+  });
+
   test('crosses the street ahead before a turn, to follow its far side', () => {
     const ways = [
       way({highway: 'secondary', name: 'Markt', sidewalk: 'right'}, ...line),

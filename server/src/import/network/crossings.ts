@@ -234,7 +234,11 @@ export class CrossingPlaces {
     const isOpen = (place?: CrossingPlace) =>
       place && place.passage.permission !== 'closed';
     const found = [...jointsAlong(joint, arm, JUNCTION_M, onwardStreet)]
-      .filter(near => !isJunction(near))
+      .filter(
+        near =>
+          !isJunction(near) &&
+          streetsAt(near).some(({way}) => way.name === arm.way.name),
+      )
       .map(near => this.places.get(near));
     return own && !isOpen(own)
       ? own

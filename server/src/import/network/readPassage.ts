@@ -9,6 +9,7 @@ import {
   isLift,
   isOutOfUse,
   isSolid,
+  isVenue,
   kerbOf,
   oneOf,
   parseAccess,
@@ -68,7 +69,7 @@ export function readPassage(
 const standsBeside = (tags: Tags) =>
   tags.barrier === undefined &&
   !isLift(tags) &&
-  (tags.amenity ?? tags.shop ?? tags.tourism ?? tags.highway) !== undefined;
+  (isVenue(tags) || (tags.tourism ?? tags.highway) !== undefined);
 
 export function readNode(tags: Tags): NodeFacts {
   const barrier = barrierOf(tags);
@@ -78,8 +79,9 @@ export function readNode(tags: Tags): NodeFacts {
     isSolid(barrier ?? undefined) ? 'closed' : isStaffDoor,
   );
   if (barrier === null && standsBeside(tags)) {
-    passage.permission =
-      tags.amenity || tags.shop ? 'public' : parsePermission(footAccess(tags));
+    passage.permission = isVenue(tags)
+      ? 'public'
+      : parsePermission(footAccess(tags));
     passage.conditions = [];
     if (tags.highway !== 'crossing') {
       // They describe the stop or the shop, and not the way past it.

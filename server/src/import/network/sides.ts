@@ -9,6 +9,7 @@ import {clockwise, degreesApart, groundHeading, sectorOf} from './sectors';
 /** Rails that leave a joint this close to a street run in it. */
 const IN_STREET_DEG = 20;
 const ALONG_DEG = 0.2;
+const FORK_DEG = 100;
 
 /** A street, or a line that is crossed, as it leaves the joint. */
 interface Divider {
@@ -152,6 +153,15 @@ export function cornersAt(
         segment.way.permission !== 'closed' &&
         sectorOf(groundHeading(joint, segment), dividers) === corner,
     );
+  /** Beyond the tip of a median, where a street parts into two carriageways. */
+  const leadsToPath = (corner: number, beyond: number) => {
+    const [one, other] = [dividers[corner], dividers[(corner + 1) % count]];
+    const isMedian =
+      isSameRoad(one.crossing, other.crossing) &&
+      one.crossing.trafficFrom * other.crossing.trafficFrom !== 0 &&
+      degreesApart(one.heading, other.heading) < FORK_DEG;
+    return hasPath(corner) || (isMedian && hasPath(beyond));
+  };
   return {
     count,
     of(segment, side) {
@@ -169,7 +179,9 @@ export function cornersAt(
         joint,
         divider,
         places,
-        count > 2 && hasPath(before(to)) && hasPath(to),
+        count > 2 &&
+          leadsToPath(before(to), before(before(to))) &&
+          leadsToPath(to, (to + 1) % count),
       );
       return way
         ? {from: before(to), to, way, heading: divider.heading + 90}

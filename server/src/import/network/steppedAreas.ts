@@ -32,7 +32,8 @@ export interface SteppedArea {
   way: Way;
   /** It reaches well beyond a drawn line, or has none. */
   isWide: boolean;
-  isOutlined: boolean;
+  /** Null where it is drawn as an outline. */
+  middle: [XY, XY] | null;
 }
 
 function areaUnder({from, to, way}: Segment): SteppedArea {
@@ -46,7 +47,7 @@ function areaUnder({from, to, way}: Segment): SteppedArea {
     ring: [first, corner(b, 1), corner(b, -1), corner(a, -1), first],
     way,
     isWide: widthM > USUAL_WIDTH_M,
-    isOutlined: false,
+    middle: [a, b],
   };
 }
 
@@ -66,7 +67,7 @@ export function findSteppedAreas(
           floors: levelsOf(tags),
         },
         isWide: true,
-        isOutlined: true,
+        middle: null,
       })),
     );
   const drawn = draft.segments
@@ -78,8 +79,8 @@ export function findSteppedAreas(
 }
 
 /** A flight between floors may pass under a hall's edge, or over it. */
-const isLevelWith = ({isOutlined, way}: SteppedArea) =>
-  isOutlined || way.floors.length < 2;
+const isLevelWith = ({middle, way}: SteppedArea) =>
+  !middle || way.floors.length < 2;
 
 export class SteppedGround {
   private readonly index: BoxIndex<SteppedArea>;
@@ -115,10 +116,12 @@ export class SteppedGround {
 function spanOnEdge(ground: SteppedGround, {from, to, way}: Segment) {
   const [a, b] = [from, to].map(end => leftOf(end, from, to, INSIDE_M));
   const span = ground.spanOn(a, b, way, isLevelWith);
+  const isSurelyMet = ({isWide, middle}: SteppedArea) =>
+    isWide || meetingFraction(a, b, ...middle!) >= 0;
   // A flight that ends on the edge at a slant reaches over it only by a corner of its guessed width.
   return span &&
     (span[1] - span[0]) * metresBetween(a, b) < USUAL_WIDTH_M - INSIDE_M
-    ? ground.spanOn(a, b, way, area => area.isWide && isLevelWith(area))
+    ? ground.spanOn(a, b, way, area => isSurelyMet(area) && isLevelWith(area))
     : span;
 }
 
@@ -133,7 +136,7 @@ export function markStairsUnderfoot(draft: Draft, ground: SteppedGround) {
     const isRamp = way.slopes || way.wheelchair === 'yes';
     const span = source.isSurface
       ? spanOnEdge(ground, segment)
-      : ground.spanOn(from, to, way, area => area.isOutlined && !isRamp);
+      : ground.spanOn(from, to, way, area => !area.middle && !isRamp);
     const lengthM = metresBetween(from, to);
     if (span && (span[1] - span[0]) * lengthM >= SHORTEST_FLIGHT_M) {
       const flight =

@@ -50,6 +50,10 @@ export const isOutOfUse = (tags: Tags) =>
   isBroken(tags.operational_status) ||
   /^(closed|off)$/.test(tags.opening_hours ?? '');
 
+/** The way into a car park is passed through, so its terms hold for whoever passes. */
+export const isVenue = ({shop, amenity}: Tags) =>
+  (shop ?? amenity) !== undefined && amenity !== 'parking_entrance';
+
 export function conditionsOf(tags: Tags): Condition[] {
   const access = footAccess(tags);
   const isForCars = tags.amenity?.startsWith('parking');

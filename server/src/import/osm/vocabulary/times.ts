@@ -1,7 +1,7 @@
 import {seasons, type Period, type Season} from '@navmap/engine';
 
 import type {Tags} from '../extract';
-import {parsePermission} from './access';
+import {isVenue, parsePermission} from './access';
 import {isSet, oneOf} from './values';
 
 export interface Times {
@@ -34,7 +34,7 @@ const isForVehicles = oneOf(
 );
 
 /** The hours of a shop or a market are not those of the path that it is drawn on. */
-const hasOwnHours = (tags: Tags) => !tags.shop && !tags.amenity;
+const hasOwnHours = (tags: Tags) => !isVenue(tags);
 
 /** `isOpenOtherwise`: whether the plain tags let a walker pass. */
 export function timesOf(tags: Tags, isOpenOtherwise: boolean): Times {
