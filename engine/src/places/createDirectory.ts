@@ -20,17 +20,12 @@ import {
 
 import {groupBy} from '../collections/groupBy';
 import {PointIndex} from '../geometry/PointIndex';
+import {placesById} from '../pack/byId';
 import type {HoursReader} from '../pack/hours';
 import type {CityRecords} from '../pack/records';
 import {facilitiesOfPlaces} from './facilitiesOfPlaces';
 import {buildPlaceSearch} from './search/buildPlaceSearch';
-import {
-  addTo,
-  atOnce,
-  filterInSteps,
-  forEachInSteps,
-  mapInSteps,
-} from '../collections/steps';
+import {atOnce, filterInSteps, mapInSteps} from '../collections/steps';
 
 const inEdition = (edition?: Edition) => (facility: Facility) =>
   !edition || facility.editions.includes(edition);
@@ -77,12 +72,7 @@ export function* buildDirectory(
   centre: LatLng,
   {cityName, readHours, now = Date.now}: DirectoryOptions = {},
 ) {
-  const places = new Map<string, Place>();
-  const entrancesOf = new Map<string, Entrance[]>();
-  yield* forEachInSteps(records.places, place => places.set(place.id, place));
-  yield* forEachInSteps(records.entrances, door =>
-    addTo(entrancesOf, door.placeId, door),
-  );
+  const {places, entrancesOf} = yield* placesById(records);
   const told = yield* filterInSteps(
     records.places,
     place => !place.standalone && !isHouseOrStreet(place),

@@ -66,7 +66,7 @@ function placeAsFacility(place: Place, only?: Entrance): Facility {
 export function* facilitiesOfPlaces(
   records: CityRecords,
   premises: Place[],
-  doorsOf: Map<string, Entrance[]>,
+  doorsOf: ReadonlyMap<string, Entrance[]>,
 ): Steps<{listed: Facility[]; drawn: Facility[]}> {
   const places = new Map(premises.map(place => [place.id, place]));
   const takenIds = new Set(records.facilities.map(({id}) => id));

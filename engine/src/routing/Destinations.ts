@@ -8,8 +8,9 @@ import {
   type Place,
 } from '@navmap/core';
 
-import {addTo, forEachInSteps, type Steps} from '../collections/steps';
+import {forEachInSteps, type Steps} from '../collections/steps';
 import {PointIndex} from '../geometry/PointIndex';
+import {placesById} from '../pack/byId';
 import type {CityRecords} from '../pack/records';
 
 /** How far from the door that was asked for another building is looked for, in widening circles. */
@@ -44,9 +45,9 @@ export class Destinations {
   private readonly facilityIndex: PointIndex<Facility>;
 
   private constructor(
-    private readonly places: Map<string, Place>,
+    private readonly places: ReadonlyMap<string, Place>,
     private readonly ownerOf: Map<string, string>,
-    private readonly byPlace: Map<string, Entrance[]>,
+    private readonly byPlace: ReadonlyMap<string, Entrance[]>,
     private readonly doors: PointIndex<Entrance>,
     private readonly accessibleDoors: PointIndex<Entrance>,
     facilities: Facility[],
@@ -56,17 +57,14 @@ export class Destinations {
   }
 
   static *of(records: CityRecords): Steps<Destinations> {
-    const places = new Map<string, Place>();
-    yield* forEachInSteps(records.places, place => places.set(place.id, place));
+    const {places, entrancesOf} = yield* placesById(records);
     const ownerOf = new Map<string, string>();
-    const byPlace = new Map<string, Entrance[]>();
     const doors: Entrance[] = [];
     const accessibleDoors: Entrance[] = [];
     yield* forEachInSteps(records.entrances, door => {
       const place = places.get(door.placeId);
       if (place) {
         doors.push(door);
-        addTo(byPlace, place.id, door);
         if (!ownerOf.has(door.id)) {
           ownerOf.set(door.id, place.id);
         }
@@ -79,7 +77,7 @@ export class Destinations {
     return new Destinations(
       places,
       ownerOf,
-      byPlace,
+      entrancesOf,
       new PointIndex(doors),
       new PointIndex(accessibleDoors),
       records.facilities,
@@ -88,15 +86,16 @@ export class Destinations {
 
   /** The most usable first. */
   doorsOf(placeId: string, from: LatLng | null): Target[] {
-    return rankEntrances(this.byPlace.get(placeId) ?? [], from).map(entrance =>
-      doorOf(this.places.get(placeId)!, entrance),
-    );
+    const place = this.places.get(placeId);
+    const doors = rankEntrances(this.byPlace.get(placeId) ?? [], from);
+    return place ? doors.map(entrance => doorOf(place, entrance)) : [];
   }
 
   /** Without a place, a shared door is its owner's. */
   door(id: string, placeId = this.ownerOf.get(id) ?? ''): Target | undefined {
     const entrance = this.byPlace.get(placeId)?.find(door => door.id === id);
-    return entrance && doorOf(this.places.get(placeId)!, entrance);
+    const place = this.places.get(placeId);
+    return entrance && place && doorOf(place, entrance);
   }
 
   facility(id: string): Facility | undefined {

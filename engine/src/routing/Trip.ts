@@ -31,7 +31,7 @@ import {Concern} from './search/prices';
 import type {Reached} from './search/Reach';
 
 /** How many vertices around an end are looked at, to see whether it is shut in. */
-const FLOOD = {atFirst: 32, shareOfSearch: 1 / 8};
+const FLOOD = {atFirst: 12, shareOfSearch: 1 / 24};
 
 /** What a request means for the network, whatever its destination. */
 export interface Terms {

@@ -33,7 +33,7 @@ const SPELT_OUT: Record<string, string> = {
 };
 
 const replaced = (word: string, letters: Record<string, string>) =>
-  word.replace(/[^a-z]/g, letter => letters[letter] ?? letter);
+  word.replace(/[^a-z0-9]/g, letter => letters[letter] ?? letter);
 
 const withoutAccents = (word: string) =>
   replaced(
@@ -56,6 +56,9 @@ export function wordsOf(text: string): string[] {
   );
 }
 
+const isFirst = (word: string, at: number, all: string[]) =>
+  all.indexOf(word) === at;
+
 /** "müller" gives "muller" and "mueller". A single s for ß keeps a slip at that letter one typo. */
 export function spellingsOf(word: string): string[] {
   if (PLAIN_WORD.test(word)) {
@@ -65,8 +68,8 @@ export function spellingsOf(word: string): string[] {
     word,
     replaced(word, SPELT_OUT),
     word.replaceAll('ß', 's'),
-  ].map(withoutAccents);
-  return [...new Set(spellings)];
+  ];
+  return spellings.filter(isFirst).map(withoutAccents).filter(isFirst);
 }
 
 export const isUnspaced = (word: string) => word.search(UNSPACED) === 0;

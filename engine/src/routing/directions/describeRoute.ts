@@ -59,16 +59,23 @@ function findEvents(
     .sort((a, b) => a.from - b.from || rankAtSpot(a) - rankAtSpot(b));
 }
 
+function pathOf({spots, journey: {plane}}: Trace) {
+  const path: LngLat[] = [];
+  const pathFloors: Route['pathFloors'] = [];
+  for (const {x, y, floor} of spots) {
+    path.push([toSevenDecimals(plane.lng(x)), toSevenDecimals(plane.lat(y))]);
+    pathFloors.push(wholeFloor(floor));
+  }
+  return {path, pathFloors};
+}
+
 export function describeRoute(journey: Journey): Route {
-  const {profile, origin, plane} = journey;
+  const {profile, origin} = journey;
   const {entrance, place} = journey.end;
   const isBlind = profile === 'walk_blind';
   const trace = new Trace(journey);
-  const {spots, end} = trace;
-  const path = spots.map(({x, y}): LngLat => [
-    toSevenDecimals(plane.lng(x)),
-    toSevenDecimals(plane.lat(y)),
-  ]);
+  const {end} = trace;
+  const {path, pathFloors} = pathOf(trace);
 
   const crossings = findCrossings(trace, isBlind);
   const events = findEvents(trace, crossings, isBlind);
@@ -108,7 +115,7 @@ export function describeRoute(journey: Journey): Route {
     destination,
     steps,
     path,
-    pathFloors: spots.map(({floor}) => wholeFloor(floor)),
+    pathFloors,
     hazards,
     notices: noticeFacts.map(notice => noticeWords(notice, ending)),
     noticeFacts,

@@ -33,11 +33,24 @@ export interface Demands {
 export class Tariff {
   /** The concerns that matter to it. */
   readonly mask: number;
+  private readonly dislikes: {
+    perMetre: number;
+    once: number;
+    when(facts: Way | NodeFacts): boolean;
+  }[] = [];
 
   constructor(
     readonly prices: Prices,
     readonly demands: Demands,
   ) {
+    for (const [hazard, strength] of demands.dislikes) {
+      const [perMetre, once, when] = DISLIKES[hazard];
+      this.dislikes.push({
+        perMetre: perMetre * strength,
+        once: once * strength,
+        when,
+      });
+    }
     this.mask = demands.dislikes.reduce(
       (mask, [hazard]) => mask | Concern[hazard],
       (hasLimits(demands.needs) ? Concern.limits : 0) |
@@ -70,9 +83,8 @@ export class Tariff {
     }
     let extraM =
       this.opennessOf(facts, vertex) === 'unknown' ? MAYBE_SHUT_M : 0;
-    for (const [hazard, strength] of this.demands.dislikes) {
-      const [perMetre, once, when] = DISLIKES[hazard];
-      extraM += when(facts) ? (perMetre * metres + once) * strength : 0;
+    for (const {perMetre, once, when} of this.dislikes) {
+      extraM += when(facts) ? perMetre * metres + once : 0;
     }
     return toCost(extraM);
   }
