@@ -22,9 +22,4 @@ export class DisjointSets {
     const b = this.setOf(other);
     this.parent[Math.max(a, b)] = Math.min(a, b);
   }
-
-  /** The set of each member. */
-  toArray(): Int32Array {
-    return this.parent.map((_, member) => this.setOf(member));
-  }
 }

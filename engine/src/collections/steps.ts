@@ -2,6 +2,7 @@
 export type Steps<T> = Generator<void, T>;
 
 const ITEMS_PER_STEP = 250;
+const NUMBERS_PER_STEP = 4000;
 
 export function atOnce<T>(steps: Steps<T>): T {
   for (;;) {
@@ -22,6 +23,28 @@ export function* forEachInSteps<T>(
     }
     visit(items[at], at);
   }
+}
+
+/** For the numbers below `length`, where each is little work. */
+export function* countInSteps(
+  length: number,
+  visit: (at: number) => void,
+): Steps<void> {
+  for (let first = 0; first < length; first += NUMBERS_PER_STEP) {
+    yield;
+    const end = Math.min(length, first + NUMBERS_PER_STEP);
+    for (let at = first; at < end; at++) {
+      visit(at);
+    }
+  }
+}
+
+export function* fillInSteps<T extends Uint8Array | Int32Array>(
+  array: T,
+  valueAt: (at: number) => number,
+): Steps<T> {
+  yield* countInSteps(array.length, at => (array[at] = valueAt(at)));
+  return array;
 }
 
 export function* mapInSteps<T, U>(

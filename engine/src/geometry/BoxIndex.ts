@@ -1,31 +1,49 @@
 import Flatbush from 'flatbush';
 
+import {atOnce, countInSteps, type Steps} from '../collections/steps';
 import type {Box, XY} from './plane';
 
 type Items<T> = Pick<readonly T[], 'length' | 'at'>;
 
+type BoxOf<T> = (item: T, index: number) => Box;
+/** Flatbush cannot be empty. */
+export type Tree = Flatbush | null;
+
+/** For what is kept in arrays. */
+export const numbersBelow = (length: number): Items<number> => ({
+  length,
+  at: index => index,
+});
+
+export function* treeOf<T>(items: Items<T>, boxOf: BoxOf<T>): Steps<Tree> {
+  if (items.length === 0) {
+    return null;
+  }
+  const tree = new Flatbush(items.length);
+  yield* countInSteps(items.length, at => {
+    const box = boxOf(items.at(at)!, at);
+    tree.add(box[0], box[1], box[2], box[3]);
+  });
+  yield;
+  tree.finish();
+  yield;
+  return tree;
+}
+
 /** Finds items by their boxes, which may be in metres or in degrees. */
 export class BoxIndex<T> {
-  /** Flatbush cannot be empty. */
-  protected readonly tree?: Flatbush;
+  protected readonly tree: Tree;
 
   constructor(
     protected readonly items: Items<T>,
-    boxOfItem: (item: T, index: number) => Box,
+    boxes: BoxOf<T> | Tree,
   ) {
-    if (items.length > 0) {
-      this.tree = new Flatbush(items.length);
-      for (let at = 0; at < items.length; at++) {
-        const box = boxOfItem(items.at(at)!, at);
-        this.tree.add(box[0], box[1], box[2], box[3]);
-      }
-      this.tree.finish();
-    }
+    this.tree =
+      typeof boxes === 'function' ? atOnce(treeOf(items, boxes)) : boxes;
   }
 
-  /** For what is kept in arrays: the items are the numbers below `length`. */
-  static ofNumbers(length: number, boxOfItem: (item: number) => Box) {
-    return new BoxIndex<number>({length, at: index => index}, boxOfItem);
+  static *inSteps<T>(items: Items<T>, boxOf: BoxOf<T>): Steps<BoxIndex<T>> {
+    return new BoxIndex(items, yield* treeOf(items, boxOf));
   }
 
   private search(west: number, south: number, east: number, north: number) {

@@ -1,5 +1,6 @@
+import {atOnce, type Steps} from '../collections/steps';
 import {Shape, type Obstacles} from '../pack/network';
-import {BoxIndex} from './BoxIndex';
+import {BoxIndex, numbersBelow} from './BoxIndex';
 import {between, metresBetween, type Box, type XY} from './plane';
 import {meetingFraction, metresToLine, rayCrosses} from './sightlines';
 
@@ -33,14 +34,20 @@ function boxOfShape({firstSide, sides}: Obstacles, shape: number): Box {
   return box;
 }
 
+const indexOf = (obstacles: Obstacles) =>
+  BoxIndex.inSteps(numbersBelow(obstacles.kind.length), shape =>
+    boxOfShape(obstacles, shape),
+  );
+
 /** Answers whether a straight line can be walked. */
 export class ObstacleMap {
-  private readonly boxes: BoxIndex<number>;
+  constructor(
+    private readonly obstacles: Obstacles,
+    private readonly boxes = atOnce(indexOf(obstacles)),
+  ) {}
 
-  constructor(private readonly obstacles: Obstacles) {
-    this.boxes = BoxIndex.ofNumbers(obstacles.kind.length, shape =>
-      boxOfShape(obstacles, shape),
-    );
+  static *of(obstacles: Obstacles): Steps<ObstacleMap> {
+    return new ObstacleMap(obstacles, yield* indexOf(obstacles));
   }
 
   /** The first side of the shape that passes the test. */

@@ -1,10 +1,18 @@
 import {boundsAround, distanceM, type LatLng} from '@navmap/core';
 
-import {BoxIndex} from './BoxIndex';
+import type {Steps} from '../collections/steps';
+import {BoxIndex, treeOf, type Tree} from './BoxIndex';
+import type {Box} from './plane';
+
+const boxOf = ({lat, lng}: LatLng): Box => [lng, lat, lng, lat];
 
 export class PointIndex<T extends LatLng> extends BoxIndex<T> {
-  constructor(points: readonly T[]) {
-    super(points, ({lat, lng}) => [lng, lat, lng, lat]);
+  constructor(points: readonly T[], tree?: Tree) {
+    super(points, tree ?? boxOf);
+  }
+
+  static *of<T extends LatLng>(points: readonly T[]): Steps<PointIndex<T>> {
+    return new PointIndex(points, yield* treeOf(points, boxOf));
   }
 
   /** Nearest first. */

@@ -94,9 +94,8 @@ export function* buildDirectory(
   );
   yield;
 
-  const placeIndex = new PointIndex(told);
-  yield;
-  const doorIndex = new PointIndex(
+  const placeIndex = yield* PointIndex.of(told);
+  const doorIndex = yield* PointIndex.of(
     yield* mapInSteps(
       told.filter(({id}) => entrancesOf.has(id)),
       place => atBestDoor(place, entrancesOf.get(place.id)!),

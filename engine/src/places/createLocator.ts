@@ -1,5 +1,4 @@
 import {
-  type Bounds,
   boundsAround,
   closestFraction,
   type LatLng,
@@ -8,12 +7,12 @@ import {
   type NearbyAnswer,
 } from '@navmap/core';
 
-import {BoxIndex} from '../geometry/BoxIndex';
+import {BoxIndex, numbersBelow} from '../geometry/BoxIndex';
 import {lowest, ringsContain, type XY} from '../geometry/plane';
 import type {Addresses, Streets} from '../pack/addresses';
 import {type Basemap, BASEMAP_KINDS} from '../pack/basemap';
 import {boundsOfLines, type PackedLines} from '../pack/lines';
-import {atOnce, filterInSteps, mapInSteps} from '../collections/steps';
+import {atOnce, countInSteps} from '../collections/steps';
 
 /** Farther than these, an address or a street is no longer "here". */
 const ADDRESS_REACH_M = 50;
@@ -59,15 +58,10 @@ function offsetTo(lines: XY[][], to: XY): XY {
 const metresToWalls = (rings: XY[][], from: XY) =>
   ringsContain(rings, from) ? 0 : lengthTo(offsetTo(rings, from));
 
-function* indexOf(items: number[], boundsOf: (item: number) => Bounds) {
-  const boxes = yield* mapInSteps(items, boundsOf);
-  yield;
-  return new BoxIndex(items, (_, at) => boxes[at]);
-}
-
 function* streetFinder(streets: Streets) {
-  const index = yield* indexOf([...streets.names.keys()], line =>
-    boundsOfLines(streets, line),
+  const index = yield* BoxIndex.inSteps(
+    numbersBelow(streets.names.length),
+    line => boundsOfLines(streets, line),
   );
   return (from: LatLng, plane: LocalPlane) => {
     const near = index
@@ -88,19 +82,22 @@ function* addressFinder(
   {labels, points, ofBuilding}: Addresses,
   basemap: Basemap,
 ) {
-  const addressIndex = yield* indexOf([...labels.keys()], at => {
-    const [lng, lat] = [points[2 * at], points[2 * at + 1]];
-    return [lng, lat, lng, lat];
-  });
-  yield;
+  const addressIndex = yield* BoxIndex.inSteps(
+    numbersBelow(labels.length),
+    at => {
+      const [lng, lat] = [points[2 * at], points[2 * at + 1]];
+      return [lng, lat, lng, lat];
+    },
+  );
   const {firstLines, kinds} = basemap;
   const buildingKind = BASEMAP_KINDS.indexOf('buildings');
-  const buildings = yield* filterInSteps(
-    [...kinds.keys()],
-    at => kinds[at] === buildingKind,
+  const buildings: number[] = [];
+  yield* countInSteps(
+    kinds.length,
+    at => kinds[at] === buildingKind && buildings.push(at),
   );
   const boundsOf = (shape: number) => boundsOfLines(basemap, firstLines[shape]);
-  const buildingIndex = yield* indexOf(buildings, boundsOf);
+  const buildingIndex = yield* BoxIndex.inSteps(buildings, boundsOf);
 
   return (from: LatLng, plane: LocalPlane) => {
     const pointOf = (at: number) => ({

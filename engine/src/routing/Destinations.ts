@@ -78,7 +78,7 @@ export class Destinations {
       places,
       ownerOf,
       entrancesOf,
-      new PointIndex(doors),
+      yield* PointIndex.of(doors),
       new PointIndex(accessibleDoors),
       records.facilities,
     );

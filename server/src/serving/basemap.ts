@@ -6,6 +6,7 @@ import {
   type BasemapKind,
   boundsOfLines,
   BoxIndex,
+  numbersBelow,
 } from '@navmap/engine';
 import type {Feature} from 'geojson';
 import geojsonvt from 'geojson-vt';
@@ -57,7 +58,7 @@ export function createBasemap(basemap: Basemap) {
   }
 
   function shapesIn(bounds: Bounds): number[] {
-    index ??= BoxIndex.ofNumbers(kinds.length, shape =>
+    index ??= new BoxIndex(numbersBelow(kinds.length), shape =>
       boundsOfLines(basemap, firstLines[shape], firstLines[shape + 1]),
     );
     return index.touching(bounds);

@@ -1,6 +1,10 @@
 import {localPlane, type Access, type Facility} from '@navmap/core';
 
-import {forEachInSteps, type Steps} from '../../collections/steps';
+import {
+  countInSteps,
+  forEachInSteps,
+  type Steps,
+} from '../../collections/steps';
 import {metresBetween} from '../../geometry/plane';
 import type {Passage} from '../../pack/facts';
 import {wayOf, type Network} from '../../pack/network';
@@ -81,7 +85,8 @@ export function* corrected(
   const {doors} = network;
   const facts = [...doors.facts];
   const edgeWay = network.edgeWay.slice();
-  yield* forEachInSteps(edgeWay, (way, edge) => {
+  yield* countInSteps(edgeWay.length, edge => {
+    const way = edgeWay[edge];
     const change = changeOfEdge(edge);
     edgeWay[edge] = change ? ways.push({...ways[way], ...change}) - 1 : way;
   });

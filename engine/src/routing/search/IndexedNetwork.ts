@@ -7,7 +7,12 @@ import type {XY} from '../../geometry/plane';
 import {nodeLike, wayLike} from '../../pack/alike';
 import {PLAIN_NODE, Traffic, type NodeFacts} from '../../pack/facts';
 import {NO_LINE, wayOf, type Graph, type Network} from '../../pack/network';
-import {mapInSteps, type Steps} from '../../collections/steps';
+import {
+  countInSteps,
+  fillInSteps,
+  mapInSteps,
+  type Steps,
+} from '../../collections/steps';
 
 export interface MappedDoor {
   at: XY;
@@ -48,37 +53,40 @@ export const vertexAt = ({vertexX, vertexY}: Graph, vertex: number): XY => ({
 });
 
 /** The set that each vertex is in, when joined by the edges that pass the test. */
-export function joinedBy(graph: Graph, joins: (edge: number) => boolean) {
+export function* joinedBy(graph: Graph, joins: (edge: number) => boolean) {
   const {arcTail, vertexNode, edgeWay} = graph;
   const sets = new DisjointSets(vertexNode.length);
-  for (let edge = 0; edge < edgeWay.length; edge++) {
+  yield* countInSteps(edgeWay.length, edge => {
     if (joins(edge)) {
       sets.join(arcTail[edge * 2], arcTail[edge * 2 + 1]);
     }
-  }
-  return sets.toArray();
+  });
+  return yield* fillInSteps(new Int32Array(vertexNode.length), vertex =>
+    sets.setOf(vertex),
+  );
 }
 
-function adjacency({arcTail, vertexNode}: Graph) {
+function* adjacency({arcTail, vertexNode}: Graph) {
   const firstArc = new Uint32Array(vertexNode.length + 1);
-  for (let arc = 0; arc < arcTail.length; arc++) {
-    firstArc[arcTail[arc] + 1]++;
-  }
-  for (let vertex = 0; vertex < vertexNode.length; vertex++) {
-    firstArc[vertex + 1] += firstArc[vertex];
-  }
+  yield* countInSteps(arcTail.length, arc => firstArc[arcTail[arc] + 1]++);
+  yield* countInSteps(
+    vertexNode.length,
+    vertex => (firstArc[vertex + 1] += firstArc[vertex]),
+  );
   const arcs = new Uint32Array(arcTail.length);
   const nextSlot = firstArc.slice();
-  for (let arc = 0; arc < arcTail.length; arc++) {
-    arcs[nextSlot[arcTail[arc]]++] = arc;
-  }
+  yield* countInSteps(
+    arcTail.length,
+    arc => (arcs[nextSlot[arcTail[arc]]++] = arc),
+  );
   return {firstArc, arcs};
 }
 
-function countRoadArms(graph: Graph) {
+function* countRoadArms(graph: Graph) {
   const {arcTail, lineEdge, vertexJoint} = graph;
   const counts = new Uint8Array(vertexJoint.length);
-  lineEdge.forEach(edge => {
+  yield* countInSteps(lineEdge.length, line => {
+    const edge = lineEdge[line];
     if (wayOf(graph, edge).traffic >= Traffic.service) {
       counts[vertexJoint[arcTail[edge * 2]]]++;
       counts[vertexJoint[arcTail[edge * 2 + 1]]]++;
@@ -105,36 +113,41 @@ export function* indexNetwork(stored: Network): Steps<IndexedNetwork> {
   };
   const {firstShape, shapeX, shapeY} = graph;
   const shapeLine = new Int32Array(shapeX.length).fill(NO_LINE);
-  for (let line = 0; line < graph.lineEdge.length; line++) {
-    shapeLine.fill(line, firstShape[line], firstShape[line + 1] - 1);
-  }
-  const starts = shapeLine
-    .map((_, shape) => shape)
-    .filter(shape => shapeLine[shape] !== NO_LINE);
-  yield;
-  const shapes = new BoxIndex(starts, shape => [
+  // Every shape point but the last of each line.
+  const starts = new Int32Array(shapeX.length - graph.lineEdge.length);
+  yield* countInSteps(graph.lineEdge.length, line => {
+    for (
+      let shape = firstShape[line];
+      shape < firstShape[line + 1] - 1;
+      shape++
+    ) {
+      shapeLine[shape] = line;
+      starts[shape - line] = shape;
+    }
+  });
+  const shapes = yield* BoxIndex.inSteps(starts, shape => [
     Math.min(shapeX[shape], shapeX[shape + 1]),
     Math.min(shapeY[shape], shapeY[shape + 1]),
     Math.max(shapeX[shape], shapeX[shape + 1]),
     Math.max(shapeY[shape], shapeY[shape + 1]),
   ]);
-  yield;
-  const obstacles = new ObstacleMap(graph.obstacles);
-  yield;
-  const {firstArc, arcs} = adjacency(graph);
-  const pieceOf = joinedBy(graph, () => true);
-  yield;
+  const {firstArc, arcs} = yield* adjacency(graph);
   return {
     graph,
     plane: localPlane(graph.origin),
     firstArc,
     arcs,
-    roadArms: countRoadArms(graph),
+    roadArms: yield* countRoadArms(graph),
     shapeLine,
     shapes,
-    pieceOf,
-    doors: new BoxIndex(mappedDoors(graph), ({at: {x, y}}) => [x, y, x, y]),
-    obstacles,
-    tramTracks: new ObstacleMap(graph.tramTracks),
+    pieceOf: yield* joinedBy(graph, () => true),
+    doors: yield* BoxIndex.inSteps(mappedDoors(graph), ({at: {x, y}}) => [
+      x,
+      y,
+      x,
+      y,
+    ]),
+    obstacles: yield* ObstacleMap.of(graph.obstacles),
+    tramTracks: yield* ObstacleMap.of(graph.tramTracks),
   };
 }

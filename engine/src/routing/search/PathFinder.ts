@@ -1,17 +1,17 @@
 import FlatQueue from 'flatqueue';
 
-import {TURN_FROM_DEG} from '../rules/types';
+import {TURN_FROM_DEG, type Rules} from '../rules/types';
 import type {Gate, Walk} from './anchors';
-import {findDeadEnds, NO_DEAD_END} from './deadEnds';
+import {NO_DEAD_END} from './deadEnds';
 import type {IndexedNetwork} from './IndexedNetwork';
 import type {LowerBounds} from './LowerBounds';
-import {Concern, toCost, type Prices} from './prices';
+import {Concern, toCost} from './prices';
 import {NO_POCKET, type Regions} from './regions';
 import {
   backIn,
   concernsIn,
   headingIn,
-  layOut,
+  type SearchTables,
   Slot,
   Vertex,
 } from './searchTables';
@@ -62,15 +62,15 @@ export class PathFinder {
 
   constructor(
     private readonly network: IndexedNetwork,
-    prices: Prices,
+    {vertices, slots, wayOut}: SearchTables,
+    {turnM}: Rules,
     private readonly regions: Regions,
     private readonly bounds: LowerBounds,
   ) {
-    this.wayOut = findDeadEnds(network, prices);
-    const {vertices, slots} = layOut(network, prices, this.wayOut);
+    this.wayOut = wayOut;
     this.vertices = vertices;
     this.slots = slots;
-    this.turnCost = toCost(prices.rules.turnM) | 0;
+    this.turnCost = toCost(turnM) | 0;
     // An arc is taken at most twice, with a turn and without; and each may hold a start.
     const mostArrivals = network.arcs.length * 4;
     this.arrivals = new Int32Array(mostArrivals * Arrival.size);

@@ -5,6 +5,7 @@ import {LowerBounds} from './LowerBounds';
 import {PathFinder} from './PathFinder';
 import {Prices} from './prices';
 import {findRegions, type Regions} from './regions';
+import {layOut} from './searchTables';
 import {findShortcuts} from './shortcuts';
 import type {Steps} from '../../collections/steps';
 
@@ -26,6 +27,12 @@ export function* priceNetwork(
   return {
     prices,
     regions,
-    finder: new PathFinder(network, prices, regions, bounds),
+    finder: new PathFinder(
+      network,
+      yield* layOut(network, prices),
+      rules,
+      regions,
+      bounds,
+    ),
   };
 }

@@ -1,11 +1,15 @@
 // The shape of a customisable contraction hierarchy. It depends on no rule, so both profiles share it.
 
 import type {Graph} from '../../pack/network';
-import {forEachInSteps, type Steps} from '../../collections/steps';
+import {
+  countInSteps,
+  forEachInSteps,
+  type Steps,
+} from '../../collections/steps';
 
 /** The work of removing a vertex grows with the square of its neighbours. What has more than this stays, as the core. */
 const MOST_NEIGHBOURS = 64;
-const LINKS_PER_STEP = 50_000;
+const LINKS_PER_STEP = 10_000;
 
 /**
  * Vertices are removed one by one, and the neighbours of each are linked to one another. A vertex's rank is its turn.
@@ -22,8 +26,9 @@ export interface Hierarchy {
 
 function* neighboursOf({vertexNode, arcTail}: Graph): Steps<number[][]> {
   const neighbours: number[][] = [];
-  yield* forEachInSteps(vertexNode, () => neighbours.push([]));
-  yield* forEachInSteps(arcTail, (tail, arc) => {
+  yield* countInSteps(vertexNode.length, () => neighbours.push([]));
+  yield* countInSteps(arcTail.length, arc => {
+    const tail = arcTail[arc];
     const head = arcTail[arc ^ 1];
     if (head !== tail && !neighbours[tail].includes(head)) {
       neighbours[tail].push(head);
@@ -39,7 +44,9 @@ function* removeInTurn(neighbours: number[][]): Steps<number[]> {
   const knownIn = new Float64Array(neighbours.length);
   // By how many neighbours each had when it was filed.
   const waiting = Array.from({length: MOST_NEIGHBOURS + 1}, (): number[] => []);
-  neighbours.forEach(({length}, vertex) => waiting[length]?.push(vertex));
+  yield* forEachInSteps(neighbours, ({length}, vertex) =>
+    waiting[length]?.push(vertex),
+  );
   let turn = 0;
   let links = 0;
   for (let count = 0; count <= MOST_NEIGHBOURS;) {
@@ -85,7 +92,7 @@ function* removeInTurn(neighbours: number[][]): Steps<number[]> {
  */
 function* byFamily(order: number[], neighbours: number[][]): Steps<number[]> {
   const turnOf = new Int32Array(neighbours.length).fill(order.length);
-  order.forEach((vertex, turn) => (turnOf[vertex] = turn));
+  yield* forEachInSteps(order, (vertex, turn) => (turnOf[vertex] = turn));
   const parentOf = new Int32Array(order.length).fill(order.length);
   const sizeOf = new Int32Array(order.length + 1).fill(1);
   yield* forEachInSteps(order, (vertex, turn) => {
@@ -111,26 +118,25 @@ export function* buildHierarchy(graph: Graph): Steps<Hierarchy> {
   const order = yield* byFamily(yield* removeInTurn(neighbours), neighbours);
   const core = order.length;
   const rankOf = new Int32Array(neighbours.length).fill(core);
-  order.forEach((vertex, rank) => (rankOf[vertex] = rank));
-  rankOf.forEach((rank, vertex) => {
+  yield* forEachInSteps(order, (vertex, rank) => (rankOf[vertex] = rank));
+  yield* countInSteps(rankOf.length, vertex => {
+    const rank = rankOf[vertex];
     rankOf[vertex] = rank < core ? rank : order.push(vertex) - 1;
   });
   const firstLink = new Int32Array(order.length + 1);
-  order.forEach(
+  yield* forEachInSteps(
+    order,
     (vertex, rank) =>
       (firstLink[rank + 1] = firstLink[rank] + neighbours[vertex].length),
   );
   const linkTo = new Int32Array(firstLink[order.length]);
-  for (let rank = 0; rank < order.length; rank++) {
-    const own = neighbours[order[rank]];
+  yield* forEachInSteps(order, (vertex, rank) => {
+    const own = neighbours[vertex];
     const links = linkTo.subarray(firstLink[rank], firstLink[rank + 1]);
     for (let i = 0; i < own.length; i++) {
       links[i] = rankOf[own[i]];
     }
     links.sort();
-    if (rank % 10_000 === 0) {
-      yield;
-    }
-  }
+  });
   return {rankOf, core, firstLink, linkTo};
 }

@@ -1,6 +1,11 @@
 import {lesserHazards, type LesserHazard} from '@navmap/core';
 
-import {forEachInSteps, mapInSteps, type Steps} from '../../collections/steps';
+import {
+  countInSteps,
+  forEachInSteps,
+  mapInSteps,
+  type Steps,
+} from '../../collections/steps';
 import type {NodeFacts, Way} from '../../pack/facts';
 import type {Graph} from '../../pack/network';
 import {DISLIKES, limitBroken, STRICTEST_NEEDS} from '../rules/limits';
@@ -67,7 +72,8 @@ export class Prices {
     });
     const ofWay = yield* mapInSteps(ways, concernsOf);
     const ofNode = yield* mapInSteps(nodes, concernsOf);
-    yield* forEachInSteps(arcTail, (tail, arc) => {
+    yield* countInSteps(arcTail.length, arc => {
+      const tail = arcTail[arc];
       const edge = arc >> 1;
       prices.ofArc[arc] =
         prices.halfOf(tail) +

@@ -1,9 +1,13 @@
-import {groupBy} from '../../collections/groupBy';
 import {isFlight} from '../../pack/facts';
 import {nodeOf, wayOf, type Graph} from '../../pack/network';
 import {joinedBy, type IndexedNetwork} from './IndexedNetwork';
 import {Concern, type Prices} from './prices';
-import type {Steps} from '../../collections/steps';
+import {
+  addTo,
+  countInSteps,
+  fillInSteps,
+  type Steps,
+} from '../../collections/steps';
 
 /** Connected public way of this length is a network in its own right. */
 const NETWORK_M = 1000;
@@ -25,22 +29,28 @@ export interface Regions {
   isInObstructedPiece: Uint8Array;
 }
 
+const marks = (setOf: Int32Array, holds: (set: number) => unknown) =>
+  fillInSteps(new Uint8Array(setOf.length), vertex =>
+    holds(setOf[vertex]) ? 1 : 0,
+  );
+
 /** Marks the vertices of the long sets, and of the longest. */
-function inLongSets(
+function* inLongSets(
   {edgeLengthM, arcTail}: Graph,
   setOf: Int32Array,
-): Uint8Array {
+): Steps<Uint8Array> {
   const metres = new Float32Array(setOf.length);
   let longest = 0;
-  for (let edge = 0; edge < edgeLengthM.length; edge++) {
+  yield* countInSteps(edgeLengthM.length, edge => {
     const own = setOf[arcTail[edge * 2]];
     if (own === setOf[arcTail[edge * 2 + 1]]) {
       metres[own] += edgeLengthM[edge];
       longest = metres[own] > metres[longest] ? own : longest;
     }
-  }
-  return new Uint8Array(
-    setOf.map(set => Number(metres[set] >= NETWORK_M || set === longest)),
+  });
+  return yield* marks(
+    setOf,
+    set => metres[set] >= NETWORK_M || set === longest,
   );
 }
 
@@ -57,20 +67,19 @@ export function* findRegions(
     wayOf(graph, edge).permission === 'private' ||
     nodeOf(graph, arcTail[edge * 2]).permission === 'private' ||
     nodeOf(graph, arcTail[edge * 2 + 1]).permission === 'private';
-  const isPublic = inLongSets(
+  const isPublic = yield* inLongSets(
     graph,
-    joinedBy(graph, edge => isOpen(edge) && !isPrivate(edge)),
+    yield* joinedBy(graph, edge => isOpen(edge) && !isPrivate(edge)),
   );
   const publicEnds = (edge: number) =>
     isPublic[arcTail[edge * 2]] + isPublic[arcTail[edge * 2 + 1]];
-  yield;
 
   const isPublicPiece = new Uint8Array(pieceOf.length);
   const isObstructedPiece = new Uint8Array(pieceOf.length);
   const isObstructedAt = (arc: number) =>
     ofArc[arc] === Infinity ||
     (nodeOf(graph, arcTail[arc]).barrier ?? 'door') !== 'door';
-  for (let edge = 0; edge < edgeWay.length; edge++) {
+  yield* countInSteps(edgeWay.length, edge => {
     const piece = pieceOf[arcTail[edge * 2]];
     const ends = publicEnds(edge);
     isPublicPiece[piece] |= Number(ends > 0);
@@ -84,46 +93,41 @@ export function* findRegions(
     } else if (ends === 2 && isPrivate(edge)) {
       ofArc.fill(Infinity, edge * 2, edge * 2 + 2);
     }
-  }
-  yield;
+  });
 
-  const pocketOf = joinedBy(
+  const pocketOf = yield* joinedBy(
     graph,
     edge => isOpen(edge) && publicEnds(edge) === 0,
-  ).map((pocket, vertex) => (isPublic[vertex] ? NO_POCKET : pocket));
-  yield;
+  );
   const mayClose = Concern.limits | Concern.hours | Concern.pocket;
-  const cellOf = joinedBy(
+  const cellOf = yield* joinedBy(
     graph,
     edge =>
       ofArc[edge * 2] + ofArc[edge * 2 + 1] < Infinity &&
       !(concerns[edge] & mayClose),
   );
-  yield;
-  const isInNetwork = inLongSets(graph, cellOf).map(
-    (isLong, vertex) => isLong & isPublic[vertex],
-  );
-  yield;
+  const isInNetwork = yield* inLongSets(graph, cellOf);
+  yield* countInSteps(isPublic.length, vertex => {
+    pocketOf[vertex] = isPublic[vertex] ? NO_POCKET : pocketOf[vertex];
+    isInNetwork[vertex] &= isPublic[vertex];
+  });
+  const exits = new Map<number, number[]>();
+  yield* countInSteps(arcTail.length, arc => {
+    const cell = cellOf[arcTail[arc]];
+    if (cell !== cellOf[arcTail[arc ^ 1]] && isOpen(arc >> 1)) {
+      addTo(exits, cell, arc);
+    }
+  });
   return {
     pocketOf,
     cellOf,
-    exits: groupBy(
-      arcTail
-        .map((_, arc) => arc)
-        .filter(
-          arc =>
-            cellOf[arcTail[arc]] !== cellOf[arcTail[arc ^ 1]] &&
-            isOpen(arc >> 1),
-        ),
-      arc => cellOf[arcTail[arc]],
-    ),
+    exits,
     // In a very small map the longest cell may be private, or every way may have a width.
     isInNetwork: isInNetwork.includes(1) ? isInNetwork : isPublic,
-    isInFragment: new Uint8Array(
-      pieceOf.map(piece => 1 - isPublicPiece[piece]),
-    ),
-    isInObstructedPiece: new Uint8Array(
-      pieceOf.map(piece => isObstructedPiece[piece]),
+    isInFragment: yield* marks(pieceOf, piece => !isPublicPiece[piece]),
+    isInObstructedPiece: yield* marks(
+      pieceOf,
+      piece => isObstructedPiece[piece],
     ),
   };
 }

@@ -1,4 +1,6 @@
 // A search mostly waits for memory, so what it reads of one thing lies together, and is small.
+import {countInSteps, type Steps} from '../../collections/steps';
+import {findDeadEnds} from './deadEnds';
 import type {IndexedNetwork} from './IndexedNetwork';
 import {Concern, type Prices} from './prices';
 import {NO_WAY} from './shortcuts';
@@ -28,18 +30,23 @@ export const headingIn = (bits: number) => (bits << 12) >> 20;
 /** On which the way back leaves its head. */
 export const backIn = (bits: number) => bits >> 20;
 
-export function layOut(
-  {graph: {arcTail, arcHeading}, firstArc, arcs}: IndexedNetwork,
-  {ofArc, concerns}: Prices,
-  wayOut: Int32Array,
-) {
+export type SearchTables = Record<'vertices' | 'slots' | 'wayOut', Int32Array>;
+
+export function* layOut(
+  network: IndexedNetwork,
+  prices: Prices,
+): Steps<SearchTables> {
+  const {firstArc, arcs} = network;
+  const {arcTail, arcHeading} = network.graph;
+  const {ofArc, concerns} = prices;
+  const wayOut = yield* findDeadEnds(network, prices);
   const vertices = new Int32Array(firstArc.length * Vertex.size);
-  for (let vertex = 0; vertex < firstArc.length; vertex++) {
+  yield* countInSteps(firstArc.length, vertex => {
     vertices[vertex * Vertex.size + Vertex.firstSlot] =
       firstArc[vertex] * Slot.size;
-  }
+  });
   const slots = new Int32Array(arcs.length * Slot.size);
-  for (let i = 0; i < arcs.length; i++) {
+  yield* countInSteps(arcs.length, i => {
     const arc = arcs[i];
     slots[i * Slot.size + Slot.head] = arcTail[arc ^ 1];
     slots[i * Slot.size + Slot.cost] = Math.min(ofArc[arc], NO_WAY);
@@ -48,6 +55,6 @@ export function layOut(
       ((arcHeading[arc] & 0xfff) << 8) |
       concerns[arc >> 1] |
       (wayOut[arcTail[arc ^ 1]] === arcTail[arc] ? Concern.deadEnd : 0);
-  }
-  return {vertices, slots};
+  });
+  return {vertices, slots, wayOut};
 }

@@ -1,10 +1,10 @@
-import {forEachInSteps, type Steps} from '../../collections/steps';
+import {countInSteps, fillInSteps, type Steps} from '../../collections/steps';
 import type {Hierarchy} from './hierarchy';
 import type {Prices} from './prices';
 
 /** Far more than any route costs, and small enough that two can be added. */
 export const NO_WAY = 1 << 29;
-const LINKS_PER_STEP = 10_000;
+const LINKS_PER_STEP = 2000;
 
 export const enum Link {
   to,
@@ -75,8 +75,8 @@ function* priceUpwards(
 ): Steps<Int32Array> {
   const {rankOf, core, firstLink, linkTo} = hierarchy;
   const costs = new Int32Array(linkTo.length).fill(NO_WAY);
-  yield* forEachInSteps(arcTail, (tail, arc) => {
-    const from = rankOf[tail];
+  yield* countInSteps(arcTail.length, arc => {
+    const from = rankOf[arcTail[arc]];
     const to = rankOf[arcTail[arc ^ 1]];
     if (from < to) {
       const link = linkBetween(hierarchy, from, to);
@@ -135,9 +135,9 @@ export function* findShortcuts(
   return {
     rankOf,
     core,
-    parentOf: firstLink
-      .subarray(0, core)
-      .map((link, rank) => (link < firstLink[rank + 1] ? linkTo[link] : core)),
+    parentOf: yield* fillInSteps(new Int32Array(core), rank =>
+      firstLink[rank] < firstLink[rank + 1] ? linkTo[firstLink[rank]] : core,
+    ),
     firstLink: firstKept,
     links: links.slice(0, end),
   };

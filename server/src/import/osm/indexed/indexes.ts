@@ -4,6 +4,7 @@ import {
   boxOf,
   closestOn,
   metresBetween,
+  numbersBelow,
   segmentsCross,
   type XY,
 } from '@navmap/engine';
@@ -50,7 +51,7 @@ export class LineIndex {
       }
     });
     this.numbers = new Uint32Array(numbers);
-    this.segments = BoxIndex.ofNumbers(numbers.length / 3, segment =>
+    this.segments = new BoxIndex(numbersBelow(numbers.length / 3), segment =>
       boxOf([this.end(segment, 1), this.end(segment, 2)]),
     );
   }
