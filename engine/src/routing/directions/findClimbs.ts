@@ -37,9 +37,9 @@ const isLanding = (trace: Trace, from: number, to: number) =>
 function findStages(trace: Trace): Stage[] {
   const {spots, lastMapped} = trace;
   const stages: Stage[] = [];
-  for (let i = 0; i < lastMapped; i++) {
+  for (let i = 0; i <= lastMapped; i++) {
     const {way, node} = spots[i];
-    const by = meansOf(way);
+    const by = i < lastMapped && meansOf(way);
     if (!by && node.barrier !== 'step') {
       continue;
     }

@@ -1,5 +1,5 @@
 import type {XY} from '../../geometry/plane';
-import {isFlight} from '../../pack/facts';
+import {isFlight, type NodeFacts} from '../../pack/facts';
 import {anchorAt, type End} from '../search/anchors';
 import type {IndexedNetwork} from '../search/IndexedNetwork';
 import type {PricedNetwork} from '../search/PricedNetwork';
@@ -23,6 +23,12 @@ export class Footing {
 
   endsAt(line: NearbyLine, at: XY, isSideKnown: boolean): End[] {
     return endsAt(this.network, this.tariff, line, at, isSideKnown);
+  }
+
+  /** Notes on the ends what their link goes through. False where she cannot. */
+  passThrough(ends: End[], node: NodeFacts | null): boolean {
+    ends.forEach(end => (end.passes = node));
+    return node === null || this.tariff.mayPass(node);
   }
 
   /** On either side, if it is a street. */

@@ -4,7 +4,13 @@ import {isOnFloor} from '../../pack/floors';
 import {SAME_NODE_M, type End} from '../search/anchors';
 import type {Footing} from './Footing';
 import {linesNear, offsetM, type NearbyLine} from './lines';
-import {findLink, HALF_WIDTH_M, type Link, type LinkSearch} from './links';
+import {
+  findLink,
+  HALF_WIDTH_M,
+  nodePassed,
+  type Link,
+  type LinkSearch,
+} from './links';
 
 export const LONGEST_LINK_M = 30;
 /** Most doors are beside a path, so a small circle is searched first. */
@@ -113,6 +119,12 @@ function linkDoor(
   const ends = link ? endsOf(link.line, link.to) : [];
   if (!link || !search || ends.length === 0) {
     return 'unreached';
+  }
+  if (
+    link.metres > HALF_WIDTH_M &&
+    !footing.passThrough(ends, nodePassed(network, at, link))
+  ) {
+    return 'obstructed';
   }
   // A longer link must not stand in for the stairs or the cut-off terrace that plainly serves the door.
   const isPlainlyNearer = ({metres}: {metres: number}) =>

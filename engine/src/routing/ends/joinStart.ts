@@ -8,7 +8,7 @@ import type {End} from '../search/anchors';
 import {spotOn, type BlockedSpot} from './blocks';
 import type {Footing} from './Footing';
 import {linesNear, offsetM, type NearbyLine} from './lines';
-import {findLink, HALF_WIDTH_M, type Link} from './links';
+import {findLink, HALF_WIDTH_M, nodePassed, type Link} from './links';
 
 /** Most starts are beside a path, so a small circle is searched first. */
 const RADII_M = [15, 45, 120];
@@ -221,6 +221,12 @@ export function joinStart(
   const isSideKnown = offsetM(line, from) >= SIDE_KNOWN_FROM_M;
   const isOwn = ({name}: Way) => isStreet(line.way) && name === line.way.name;
   const ends = footing.endsAt(line, to, isSideKnown);
+  if (
+    metres >= SIDE_KNOWN_FROM_M &&
+    !footing.passThrough(ends, nodePassed(network, from, link))
+  ) {
+    return 'barred';
+  }
   return ends.length === 0
     ? null
     : {

@@ -97,7 +97,7 @@ export function endsAt(
   const bend = [a, b].find(end => metresBetween(end, at) <= SAME_NODE_M);
   const anchor = anchorAt(network.graph, edge, shape, bend ?? at);
   const ends: End[] = tariff.isUsable(edge)
-    ? [{anchor, across: null, cost: 0}]
+    ? [{anchor, across: null, passes: null, cost: 0}]
     : [];
   if (!isStreet(way) || !tariff.isUsable(otherSideOf(line))) {
     return ends;
@@ -109,12 +109,13 @@ export function endsAt(
     bend ?? at,
   );
   if (!isSideKnown) {
-    ends.push({anchor: opposite, across: null, cost: 0});
+    ends.push({anchor: opposite, across: null, passes: null, cost: 0});
   } else if (way.crossing && !isByBarredCrossing(network, tariff, anchor)) {
     const across = wayAcross(way.crossing, way.tier);
     ends.push({
       anchor: opposite,
       across,
+      passes: null,
       cost: tariff.across(across, network.graph.arcTail[edge * 2]),
     });
   }

@@ -1,5 +1,12 @@
+import {turnDeg} from '@navmap/core';
+
 import {TOUCH_M, type WayOut} from '../../geometry/ObstacleMap';
-import {between, metresBetween, type XY} from '../../geometry/plane';
+import {
+  bearingBetween,
+  between,
+  metresBetween,
+  type XY,
+} from '../../geometry/plane';
 import {
   leftOf,
   meetingFraction,
@@ -7,8 +14,10 @@ import {
   sideOf,
   towards,
 } from '../../geometry/sightlines';
-import {isFlight, isStreet} from '../../pack/facts';
+import {isFlight, isStreet, type NodeFacts} from '../../pack/facts';
 import {isOnFloor, nearestFloor} from '../../pack/floors';
+import {nodeOf} from '../../pack/network';
+import {anchorAt} from '../search/anchors';
 import type {IndexedNetwork} from '../search/IndexedNetwork';
 import type {NearbyLine} from './lines';
 
@@ -17,6 +26,8 @@ export const HALF_WIDTH_M = 0.75;
 /** A link may end where stairs begin. */
 const LANDING_M = 1;
 const FOOTHOLD_M = 0.5;
+/** A link that turns more than this stays before a gate, along its fence. */
+const ASIDE_DEG = 82;
 const TRY_EVERY_M = 1.5;
 const MOST_TRIES_PER_LINE = 24;
 
@@ -60,6 +71,27 @@ function footholdsOn(from: XY, {line: {a, b, way}, to, metres}: Link): XY[] {
     footholds.push(between(from, to, 1 + FOOTHOLD_M / metres));
   }
   return footholds;
+}
+
+/** The barrier or kerb at which the link's line ends, where the position lies beyond it. */
+export function nodePassed(
+  {graph}: IndexedNetwork,
+  from: XY,
+  {line, to}: Link,
+): NodeFacts | null {
+  const {edge, shape, a, b} = line;
+  const {alongM} = anchorAt(graph, edge, shape, to);
+  if (alongM > 0 && alongM < graph.edgeLengthM[edge]) {
+    return null;
+  }
+  const node = nodeOf(graph, graph.arcTail[edge * 2 + Number(alongM > 0)]);
+  const asideDeg = turnDeg(
+    bearingBetween(between(a, b, 0.5), to),
+    bearingBetween(to, from),
+  );
+  return (node.barrier ?? node.kerb) && Math.abs(asideDeg) < ASIDE_DEG
+    ? node
+    : null;
 }
 
 /** Whether one wall or line rules out a link to this point of the target. */

@@ -175,6 +175,7 @@ export function waypointsOf(
   const layout = new Layout(graph, roadArms);
   const sideOf = ({edge}: Anchor) => wayOf(graph, edge).side;
   layout.addAnchor(from.anchor);
+  layout.here.node = from.passes ?? PLAIN_NODE;
   layout.setOff(wayOf(graph, arcs[0] >> 1), directionOf(arcs[0]));
   if (from.across) {
     layout.cross(from.across, sideOf(from.anchor), from.anchor.shape);
@@ -206,6 +207,7 @@ export function waypointsOf(
     }
     layout.follow(arc, start, stop);
   }
+  layout.here.node = to.passes ?? layout.here.node;
   if (to.across) {
     layout.cross(to.across, -sideOf(to.anchor), to.anchor.shape);
   }

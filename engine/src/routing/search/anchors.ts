@@ -1,6 +1,6 @@
 import type {XY} from '../../geometry/plane';
 import {hypot} from '../../geometry/sightlines';
-import type {Way} from '../../pack/facts';
+import type {NodeFacts, Way} from '../../pack/facts';
 import type {Graph} from '../../pack/network';
 import type {Tariff} from './Tariff';
 
@@ -19,6 +19,8 @@ export interface End {
   anchor: Anchor;
   /** The crossing between the anchor's side of the street and the traveller's, or the door's. */
   across: Way | null;
+  /** The barrier or kerb at the anchor, where the link goes through it. */
+  passes: NodeFacts | null;
   cost: number;
 }
 

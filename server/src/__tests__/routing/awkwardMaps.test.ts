@@ -340,3 +340,23 @@ describe('the way to the path', () => {
     expect(route.start).toMatchObject({from: 'building', side: 1});
   });
 });
+
+describe.each([
+  ['door', {from: [0, 0], to: [56, 3]}],
+  ['start', {from: [56, 3], to: [0, 0]}],
+])('a %s beyond a barrier at the end of a path', (_, trip: any) => {
+  const endingAt = barrier => ({
+    nodes: [node([50, 0], {barrier})],
+    ways: [path([-300, 0], [0, 0], [50, 0])],
+  });
+
+  test('is reached with a word of that barrier', () => {
+    expect(blind(endingAt('gate'), trip).notices).toContain(
+      '1 gate or barrier',
+    );
+  });
+
+  test('is not reached through one that stops a wheelchair', () => {
+    expect(wheel(endingAt('stile'), trip).code).toBe('no_step_free_route');
+  });
+});
