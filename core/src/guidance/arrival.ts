@@ -2,7 +2,7 @@ import {bearingDeg, distanceM, turnDeg} from '../geometry';
 import {arrivalSentences} from '../phrases/guidance';
 import {causing, type GuidanceChange, quietly} from './events';
 import {isStillToTell} from './prompts';
-import {bearingUpTo, pointAlong, type RouteLine} from './routeLine';
+import {bearingUpTo, pointAlong} from './routeLine';
 import {type Guidance, isInLift} from './state';
 import {AT_STEP_M, wanderM} from './whereabouts';
 
@@ -16,31 +16,18 @@ const END_WAITS_MS_PER_M = 500;
 const END_GROWS_MPS = 3;
 const LONGEST_END_M = 15;
 
-/** From the last kerb or lift, where people wait, to the end. */
-function clearRunM({steps, lengthM}: RouteLine): number {
-  const waits = steps.filter(
-    ({kind}) => kind === 'crossing' || kind === 'lift',
-  );
-  return lengthM - (waits[waits.length - 1]?.alongM ?? -Infinity);
-}
-
 /** The last stretch. It begins clear of where people wait, so that waiting is not taken for walking it. */
 const homeStretchM = (state: Guidance) =>
   Math.max(
     END_OF_ROUTE_M,
     Math.min(
       NEAR_END_M,
-      clearRunM(state.line) - AT_STEP_M - wanderM(state) / 2,
+      state.line.lengthM -
+        state.line.lastWaitM -
+        AT_STEP_M -
+        wanderM(state) / 2,
     ),
   );
-
-/** Drift may have put her at the door while she still waits at this kerb. */
-function crossingByDoor({steps, lengthM}: RouteLine) {
-  const near = steps.filter(
-    ({crossing, endM}) => crossing && lengthM - endM <= NEAR_END_M,
-  );
-  return near[near.length - 1]?.crossing;
-}
 
 /** How much of the route counts as its end, after this long on the last stretch. */
 function endOfRouteM(stretchM: number, nearForMs: number): number {
@@ -91,7 +78,7 @@ export function noticeArrival(state: Guidance): GuidanceChange {
   const sentences = arrivalSentences(route, {
     distanceM: distanceM(position, door),
     accuracyM: position.accuracyM,
-    beyond: crossingByDoor(line),
+    beyond: line.crossingByDoor,
     angleDeg: turnDeg(
       bearingUpTo(line, progress.alongM),
       bearingDeg(position, door),

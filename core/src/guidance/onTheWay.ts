@@ -1,8 +1,11 @@
 import type {WayAhead} from '../contract';
 import {turnDeg} from '../geometry';
-import {FACING_RIGHT_WAY, reminderWords} from '../phrases/guidance';
+import {
+  FACING_RIGHT_WAY,
+  passedWords,
+  reminderWords,
+} from '../phrases/guidance';
 import {afterCrossingWords, hazardWords} from '../phrases/route';
-import {speakingTimeMs} from '../speech';
 import {
   ACROSS_M,
   announceAheadM,
@@ -18,13 +21,14 @@ import {
 import {setOffFromM} from './repeat';
 import {bearingOnward, type PlacedHazard} from './routeLine';
 import type {Guidance} from './state';
+import {walkedDuringM} from './utterances';
 import {AT_STEP_M, currentLeg} from './whereabouts';
 
-const BRISK_SPEED_MPS = 1.4;
 const ANNOUNCEMENT_LASTS_M = 12;
 const FACING_WITHIN_DEG = 15;
 const TURNING_ON_THE_SPOT_M = 10;
 const LATEST_CONFIRMATION_M = 25;
+const LATEST_CATCHING_UP_M = 40;
 const HAZARD_AHEAD_M = 12;
 /** A hazard that reads like the last of its kind is not said again within this. */
 const SAME_HAZARD_M = 40;
@@ -32,9 +36,6 @@ const SHORTEST_COBBLES_ON_FOOT_M = 30;
 const REMINDER_EVERY_M = 150;
 /** No reminder comes this soon before an announcement. */
 const REMINDER_CLEARANCE_M = 50;
-
-const walkedDuringM = ({settings}: Guidance, text: string) =>
-  (BRISK_SPEED_MPS * speakingTimeMs(text, settings.speechRate)) / 1000;
 
 /** The words would be over before the next cue is due, and the next announcement. */
 export function hasTimeFor(
@@ -127,6 +128,25 @@ export function dueConfirmation(state: Guidance): Prompt | null {
   // The street has just been named.
   const {text, nextAtM} = reminder(state, undefined);
   return {text: `${words}. ${text}`, heard: {...heard, remindAtM: nextAtM}};
+}
+
+/** A step that went by while the voice was busy. She has yet to hear its road and its side, and the match may be wrong. */
+export function duePassedStep(state: Guidance): Prompt | null {
+  const index = state.told.findIndex(
+    (status, at) =>
+      status === 'untold' &&
+      -metresTo(state, at) <= LATEST_CATCHING_UP_M &&
+      !isStillToTell(state, at),
+  );
+  if (index < 0) {
+    return null;
+  }
+  const told = [...state.told];
+  told[index] = 'cued';
+  return {
+    text: passedWords(state.line.steps[index].instruction),
+    heard: {told},
+  };
 }
 
 function isEcho({line}: Guidance, hazard: PlacedHazard, index: number) {

@@ -5,9 +5,14 @@ import {
   thenWords,
 } from '../phrases/guidance';
 import {stepLabel, STRAIGHT_UNDER_DEG} from '../phrases/route';
-import {bearingOnward, kerbBeforeM, type PlacedStep} from './routeLine';
+import {
+  bearingOnward,
+  isWaitedAt,
+  kerbBeforeM,
+  type PlacedStep,
+} from './routeLine';
 import {type Guidance, type Heard, isInLift} from './state';
-import {fitsOneUtterance} from './utterances';
+import {fitsOneUtterance, walkedDuringM} from './utterances';
 import {AT_STEP_M, wanderM} from './whereabouts';
 
 /** Half the walk between two fixes, so that the set distance is met on average. */
@@ -98,11 +103,36 @@ const isFollowerPressing = (state: Guidance, index: number) =>
   metresTo(state, index) < CHAIN_GAP_M &&
   hasTightFollower(state, index);
 
-/** A step that was chained is followed on from, where it would otherwise have to be named again at once. */
-const chained = (state: Guidance, told: Heard['told'], index: number) => ({
-  told,
-  justTold: isFollowerPressing({...state, told}, index) ? index : null,
-});
+/** The words would be over before she reaches a step that is still to be cued. */
+const endsBeforeNextStep = (state: Guidance, text: string) =>
+  state.line.steps.every(
+    (step, index) =>
+      state.told[index] !== 'announced' ||
+      !needsCue(step) ||
+      index < state.stepIndex ||
+      metresTo(state, index) - cueAheadM(step) >= walkedDuringM(state, text),
+  );
+
+/**
+ * A step that was chained is followed on from, where it would otherwise have to be named again at
+ * once. So is a crossing or a lift while there is time, since none is left between it and the next.
+ */
+function chained(
+  before: Guidance,
+  told: Heard['told'],
+  index: number,
+  text: string,
+): Prompt {
+  const state = {...before, told};
+  const [step, next] = state.line.steps.slice(index, index + 2);
+  const goesOn =
+    isFollowerPressing(state, index) ||
+    (hasTightFollower(state, index) &&
+      (told[index - 1] === 'cued' ||
+        (isWaitedAt(step) &&
+          endsBeforeNextStep(state, text + next.instruction))));
+  return {text, heard: {told, justTold: goesOn ? index : null}};
+}
 
 export const isShortLeg = ({settings}: Guidance, legM: number) =>
   legM <= settings.announceDistanceM + SHORT_LEG_EXTRA_M;
@@ -143,16 +173,20 @@ function follower(state: Guidance, head: number, isCue: boolean) {
     next.kind !== 'lift' &&
     !next.crossing;
   const status = sharesCue ? ('cued' as const) : ('announced' as const);
+  // Once she is on her way to it, the whole gap would put it farther off than it is.
+  const leftM = Math.min(gapM, metresTo(state, head + 1));
   const then = (words: string) =>
-    isBeyond ? thenWords(0, beyondWords(step, words)) : thenWords(gapM, words);
+    isBeyond ? thenWords(0, beyondWords(step, words)) : thenWords(leftM, words);
   if (state.told[head + 1] === 'untold') {
     // The arrival itself names the door.
     const words = next.kind === 'arrive' ? next.brief : next.instruction;
     return {text: then(words), status};
   }
   const isBehind = metresTo(state, head + 1) < -LATEST_CUE_M;
-  return sharesCue && needsCue(next) && !isBehind
-    ? {text: then(next.brief), status}
+  // The ride is not known to be over until she is past such a step.
+  const isAfterRide = isCue && step.kind === 'lift';
+  return (sharesCue || isAfterRide) && needsCue(next) && !isBehind
+    ? {text: then(sharesCue ? next.brief : stepLabel(next)), status}
     : null;
 }
 
@@ -182,10 +216,7 @@ function tell(state: Guidance, head: number): Prompt {
   const then = follower(state, head, isCue);
   if (then && fitsOneUtterance(`${text} ${then.text}`)) {
     told[head + 1] = then.status;
-    return {
-      text: `${text} ${then.text}`,
-      heard: chained(state, told, head + 1),
-    };
+    return chained(state, told, head + 1, `${text} ${then.text}`);
   }
   return {text, heard: {told, justTold: head}};
 }
@@ -207,7 +238,7 @@ export function dueFollower(state: Guidance): Prompt | null {
   }
   const told = [...state.told];
   told[head + 1] = 'announced';
-  return {text: then.text, heard: chained(state, told, head + 1)};
+  return chained(state, told, head + 1, then.text);
 }
 
 /** How far ahead a step is announced. On a short leg after a crossing, that waits until the road is behind the traveller. */

@@ -1,5 +1,5 @@
 import {aheadWords, leavingLiftWords, setOffWords} from '../phrases/guidance';
-import {arrivalHelp, hazardWords} from '../phrases/route';
+import {arrivalHelp, hazardWords, keepTrafficWords} from '../phrases/route';
 import {CHAIN_GAP_M, cueWords, isAtStep, type Prompt} from './prompts';
 import {bearingOnward} from './routeLine';
 import {type Guidance, isByHand, isInLift} from './state';
@@ -29,13 +29,14 @@ export function setOffPrompt(state: Guidance): string {
   )!;
   // A step that is close must not wait for the name of the street, but the side is always settled.
   const hasTime = firstMove.alongM - fromM >= CHAIN_GAP_M;
+  const more = hasTime ? leg.brief : leg.side && keepTrafficWords(leg.side);
   return setOffWords(
     {
       bearing: bearingOnward(line, fromM),
       heading,
       course: isByHand(state) ? null : courseOverGround(state),
     },
-    leg.kind === 'depart' && (hasTime || leg.side) ? leg : null,
+    leg.kind === 'depart' ? more : undefined,
   );
 }
 

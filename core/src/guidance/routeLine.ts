@@ -16,6 +16,7 @@ const SHORTEST_DIRECTION_SPAN_M = 2;
 const COARSE_STRIDE_M = 40;
 /** A path down a street's middle meets the crossed street at its middle too. */
 const HALF_A_ROAD_M = 5;
+const BY_DOOR_M = 20;
 
 /** Where something begins and ends, in metres from the start. */
 interface Placed {
@@ -34,6 +35,11 @@ export interface RouteLine {
   /** How far along each vertex of the route's path lies. */
   vertexM: readonly number[];
   lengthM: number;
+  /** The metres at a kerb or a lift. */
+  waitingPlaces: ReadonlySet<number>;
+  lastWaitM: number;
+  /** Drift may put her at the door while she still waits at its kerb. */
+  crossingByDoor: PlacedStep | undefined;
   plane: LocalPlane;
   xs: Float64Array;
   ys: Float64Array;
@@ -53,6 +59,28 @@ function placeStep(step: RouteStep, vertexM: readonly number[]): PlacedStep {
 /** How far before its step the kerb of a crossing lies. */
 export const kerbBeforeM = ({crossing, pathIndex}: RouteStep) =>
   crossing?.endIndex === pathIndex ? HALF_A_ROAD_M : 0;
+
+export const isWaitedAt = ({kind}: RouteStep) =>
+  kind === 'crossing' || kind === 'lift';
+
+function placeWaits(steps: readonly PlacedStep[], lengthM: number) {
+  const waits = steps.filter(isWaitedAt);
+  const waitingPlaces = new Set<number>();
+  for (const step of waits) {
+    const kerbM = Math.round(step.alongM - kerbBeforeM(step));
+    for (let metre = kerbM - 1; metre < step.alongM + 1; metre++) {
+      waitingPlaces.add(metre);
+    }
+  }
+  const byDoor = waits.filter(
+    ({crossing, endM}) => crossing && lengthM - endM <= BY_DOOR_M,
+  );
+  return {
+    waitingPlaces,
+    lastWaitM: waits[waits.length - 1]?.alongM ?? -Infinity,
+    crossingByDoor: byDoor[byDoor.length - 1],
+  };
+}
 
 export function layOutRoute(route: Route): RouteLine {
   const origin = {lat: route.originLat, lng: route.originLng};
@@ -89,7 +117,17 @@ export function layOutRoute(route: Route): RouteLine {
       alongM: vertexM[hazard.fromIndex],
       endM: vertexM[hazard.toIndex],
     }));
-  const line = {route, steps, hazards, vertexM, lengthM, plane, xs, ys};
+  const line = {
+    route,
+    steps,
+    hazards,
+    vertexM,
+    lengthM,
+    ...placeWaits(steps, lengthM),
+    plane,
+    xs,
+    ys,
+  };
   if (!approaches) {
     return line;
   }

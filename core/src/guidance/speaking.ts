@@ -5,6 +5,7 @@ import {
   dueConfirmation,
   dueFacing,
   dueHazards,
+  duePassedStep,
   dueReminder,
   isFacingOnward,
 } from './onTheWay';
@@ -110,7 +111,8 @@ function dueInstruction(state: Guidance): Prompt | null {
   return (
     dueFollower(state) ??
     underfoot.find(prompt => prompt && canGoFirst(state, prompt.text)) ??
-    duePrompt(state)
+    duePrompt(state) ??
+    duePassedStep(state)
   );
 }
 

@@ -1,12 +1,13 @@
 import {bearingDeg, distanceM} from '../geometry';
 import {floorAlong, type PlacedStep} from './routeLine';
-import {type Guidance, isByHand} from './state';
+import {type Footprint, type Guidance, isByHand} from './state';
 
 /** A step is at hand from this far before it, and done this far after it. */
 export const AT_STEP_M = 4;
 export const PAST_STEP_M = 2;
 /** Over less than this, the course over the ground is mostly drift. */
 const SHORTEST_COURSE_M = 11;
+const TURNED_ROUND_M = 5;
 const MOST_WANDER_M = 3;
 
 /** Where the traveller is taken to be. On a leg reached by hand, that is its start. */
@@ -41,12 +42,21 @@ export function believedFloor(state: Guidance): number | null {
   return measured ?? (isJustOut ? leg.floor : floorAlong(line, atM));
 }
 
+/** Where she turned round, or else the first of these. */
+function lastTurningPoint(trail: readonly Footprint[]): Footprint {
+  const outM = trail.map(footprint => distanceM(trail[0], footprint));
+  const farthestM = Math.max(...outM);
+  return farthestM - outM[outM.length - 1] >= TURNED_ROUND_M
+    ? trail[outM.indexOf(farthestM)]
+    : trail[0];
+}
+
 /** The way that the traveller has just been moving, for a phone in a pocket. */
 export function courseOverGround({trail}: Guidance): number | null {
   const last = trail[trail.length - 1];
   for (let index = trail.length - 2; index >= 0; index--) {
     if (distanceM(trail[index], last) >= SHORTEST_COURSE_M) {
-      return bearingDeg(trail[index], last);
+      return bearingDeg(lastTurningPoint(trail.slice(index)), last);
     }
   }
   return null;

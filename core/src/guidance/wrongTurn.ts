@@ -46,9 +46,14 @@ function hasMovedAside({progress, trail}: Guidance, asideM: number): boolean {
     trail.some(then => {
       const movedM = distanceM(then, trail[trail.length - 1]);
       const grownM = Math.min(offsetM - then.offsetM, movedM);
+      // The match can leap to a later part of the route, which she is leaving too.
+      const onwardM = Math.min(
+        alongM - then.alongM,
+        Math.sqrt(movedM ** 2 - grownM ** 2),
+      );
       return (
         grownM >= asideM - ASIDE_BEFORE_M &&
-        alongM - then.alongM <= MOST_PROGRESS_PER_M * grownM + offsetM - asideM
+        onwardM <= MOST_PROGRESS_PER_M * grownM + offsetM - asideM
       );
     })
   );
@@ -118,8 +123,9 @@ export function noticeWrongTurn(
   if (lostM <= 0 || progress.corrected) {
     return quietly({...state, walking: {way, farthestM: atM}});
   }
+  // Drift may have lengthened the farthest that she got, as well as shortened this.
   return way === 'back' ||
-    lostM < WRONG_WAY_M + wanderM(state) ||
+    lostM < WRONG_WAY_M + 2 * wanderM(state) ||
     isInLift(state)
     ? quietly(state)
     : alerting(

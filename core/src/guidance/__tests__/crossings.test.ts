@@ -58,6 +58,52 @@ describe('what follows at once', () => {
     expect(new Walker(route).walkTo(72).texts.at(-1)).toBe(cue);
   });
 
+  const wordy = (name: string, endIndex: number) => ({
+    ...crossing(name, endIndex),
+    instruction: `Continue straight and cross ${name} and tram tracks at signals with sound, towards the station`,
+    brief: `Crossing ahead: ${name}, signals with sound. Push button, tactile paving. Tram tracks, cycle lane. One-way, cars from the left`,
+  });
+  const threeRoads = routeThrough([
+    [0, 0],
+    [0, 100, wordy('Ring', 2)],
+    [0, 104, wordy('Quay', 3)],
+    [0, 108, wordy('Dock', 4)],
+    [0, 112, turn('left', 'Mill Row')],
+    [-90, 112],
+  ] as any);
+
+  test('a run of crossings is told before the first kerb, where there is time', () => {
+    const trip = new Walker(threeRoads, {announceDistanceM: 50}).walkTo(90);
+    expect(trip.texts.join()).toMatch(/Ring.*Quay.*Dock.*Mill Row/);
+    expect(trip.walkTo(97).texts.at(-1)).toMatch(/^Crossing ahead: Ring/);
+  });
+
+  test('the rest of a run does not hold up the cue at the first kerb', () => {
+    const trip = new Walker(threeRoads, {announceDistanceM: 20}).walkTo(97);
+    expect(trip.texts.at(-1)).toMatch(/^Crossing ahead: Ring/);
+  });
+
+  test('a step that goes by during a slow voice is still told, but not as a command', () => {
+    const speechMs = (text: string) => 170 * text.length;
+    const trip = new Walker(threeRoads, {announceDistanceM: 10, speechMs});
+    expect(trip.walkTo().texts.filter(text => /Mill Row/.test(text))).toEqual([
+      'You seem to be past this step: turn left about 90 degrees onto Mill Row.',
+    ]);
+  });
+
+  test('a second road, told on the way to it, gets the distance that is left', () => {
+    const route = routeThrough([
+      [0, 0],
+      [0, 100, wordy('Ring', 2)],
+      [0, 106],
+      [0, 114, wordy('Quay', 4)],
+      [0, 120],
+      [0, 200],
+    ] as any);
+    const trip = new Walker(route, {announceDistanceM: 10}).walkTo(108);
+    expect(trip.texts.at(-1)).toMatch(/^Then after 10 metres, .* Quay/);
+  });
+
   test('a first road is not confirmed while she is in a second', () => {
     const route = routeThrough(
       [

@@ -46,6 +46,21 @@ describe('a lift', () => {
     expect(trip.texts.join()).not.toMatch(/arrived/);
   });
 
+  test('turns that come before the ride is known to be over are told in the lift', () => {
+    const tight = routeThrough([
+      [0, 0],
+      [0, 60, lift],
+      [7, 60, turn('left', 'the hall')],
+      [7, 67, turn('right', 'the bridge')],
+      [70, 67],
+    ]);
+    const trip = new Walker(tight).walkTo(55);
+    expect(trip.during(() => trip.walkTo(60).stay(20))).toEqual([
+      'Take the lift to floor 1. When you leave it, head east. Then after 7 metres, turn left.',
+      'Then after 7 metres, turn right about 90 degrees onto the bridge.',
+    ]);
+  });
+
   test('a door 11 m on is arrived at without waiting the ride out', () => {
     const near = routeThrough([
       [0, 0],
@@ -164,6 +179,7 @@ describe('arrival', () => {
         kind: 'crossing',
         instruction: 'Cross',
         brief: 'Cross',
+        turnAngleDeg: 90,
         crossing,
       };
       const route = routeThrough([

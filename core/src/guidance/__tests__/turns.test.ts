@@ -141,6 +141,18 @@ describe('turns', () => {
     );
   });
 
+  test('a turn near the start waits for the side, but not for the name of the street', () => {
+    const route = routeThrough([
+      [0, 0, {side: -1}],
+      [0, 6, turn('right', 'Book Lane')],
+      [90, 6],
+    ]);
+    expect(new Walker(route).walkTo(5).texts).toEqual([
+      'Head north. Keep the traffic on your right.',
+      'Turn right about 90 degrees onto Book Lane.',
+    ]);
+  });
+
   test('stairs at the very start are told even if the first fix is past them', () => {
     const stairs = {
       kind: 'stairs',

@@ -1,12 +1,14 @@
-import type {Route, RouteCrossing} from '../../contract';
+import type {Route, RouteStep} from '../../contract';
 import {spokenDistance} from '../measures';
 import {
   arrivalHelp,
   arrivalName,
   GUESSED_DOOR_WORDS,
   isGuessedDoor,
+  stepLabel,
 } from '../route';
 import {handWords, roughDistance} from './bearings';
+import {continued} from './prompts';
 
 export const ARRIVED = 'You have arrived';
 
@@ -18,11 +20,12 @@ interface DoorSighting {
   accuracyM: number;
   angleDeg: number;
   /** A crossing so near that no fix can tell whether she is over it. */
-  beyond?: RouteCrossing;
+  beyond?: RouteStep;
 }
 
-const beyondCrossingWords = ({road, names}: RouteCrossing) =>
-  `It lies just beyond the ${road ? `crossing of ${names[names.length - 1] ?? `a ${road}`}` : 'tracks'}`;
+/** Named without the turn that led to it. */
+const beyondCrossingWords = (step: RouteStep) =>
+  `It lies just beyond the ${continued(stepLabel({...step, turnAngleDeg: 0, shiftM: 0}))}`;
 
 /** Nearer than the fix can be wrong, only the map can say on which hand the door lies. */
 function doorWords({destination, steps}: Route, door: DoorSighting): string {

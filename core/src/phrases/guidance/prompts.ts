@@ -24,13 +24,17 @@ export function thenWords(gap: number, command: string): string {
     : `Then after ${metres(gap)}, ${continued(command)}.`;
 }
 
+/** Too late to be given as a command. */
+export const passedWords = (command: string) =>
+  `You seem to be past this step: ${continued(command)}.`;
+
 /** "Once across, turn left", "After the stairs, turn left" */
 export const beyondWords = ({climb}: RouteStep, command: string) =>
   `${climb ? `After the ${climb.by}` : 'Once across'}, ${continued(command)}`;
 
 /** "Head towards 2 o'clock. Follow Markt.", or "Head north-east." with no compass. */
-export function setOffWords(way: Direction, depart: RouteStep | null): string {
-  return `Head ${towardsWords(way)}.${depart ? ` ${depart.brief}.` : ''}`;
+export function setOffWords(way: Direction, more?: string): string {
+  return `Head ${towardsWords(way)}.${more ? ` ${more}.` : ''}`;
 }
 
 /** By the compass, since the traveller may turn round in the lift. */
