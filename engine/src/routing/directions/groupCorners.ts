@@ -53,12 +53,20 @@ const isInReach = (
 const sidewaysShare = (angleDeg: number) =>
   Math.abs(Math.sin((angleDeg * Math.PI) / 180));
 
+/** Its corners cancel out, but leave her well to one side. With one more, that would go untold. */
+const isSidestep = (trace: Trace, {from, turned, angleDeg}: Move) =>
+  Math.abs(angleDeg) < STRAIGHT_UNDER_DEG &&
+  trace.metres(from, turned) >= NOTABLE_SHIFT_M &&
+  !isStreet(trace.spots[from - 1].way) &&
+  !isStreet(trace.spots[turned].way);
+
 /** Whether one turn can stand for a move and the corner after it. */
 function takesCorner(trace: Trace, move: Move, {index, angleDeg}: Corner) {
   const {spots} = trace;
   const {event} = move;
   if (
     move.from === 0 ||
+    isSidestep(trace, move) ||
     // She must get to the spot itself, such as a door in the wall that she follows.
     (Math.abs(angleDeg) >= DOUBLING_BACK_DEG && move.angleDeg !== 0) ||
     (event && !leadsInto(event, index) && !isOnlyPassed(event))

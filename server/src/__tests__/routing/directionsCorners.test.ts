@@ -49,6 +49,14 @@ describe('corners that lie close together', () => {
     expect(anglesOf(blind({ways}, {to: [100, 35]}))).toEqual([-90, 60]);
   });
 
+  test('are a sidestep and then a turn, where the turn alone would lead the other way', () => {
+    const ways = [path([0, 0], [50, 0], [50, -5], [54, -5], [54, 50])];
+    expect(blind({ways}, {to: [54, 50]}).steps.slice(1, -1)).toMatchObject([
+      {shiftM: 5},
+      {turnAngleDeg: -90},
+    ]);
+  });
+
   test('are a sidestep onto a service road, which has no side to keep to', () => {
     const ways = [
       path([0, 0], [50, 0], [50, 6]),
