@@ -19,6 +19,7 @@ export const NOTABLE_SHIFT_M = 4;
 /** A step between a street's middle and its sidewalk is this long at most, and is no turn for someone on foot. */
 const STREET_JOG_M = 10.5;
 const LONGEST_TURN_M = 10;
+const WIDEST_TURN_DEG = 205;
 const AT_LINK_M = 2;
 
 /** Whether a corner at this spot is still the turn into the event, and not one after it. */
@@ -66,7 +67,7 @@ function takesCorner(trace: Trace, move: Move, {index, angleDeg}: Corner) {
   const {event} = move;
   if (
     move.from === 0 ||
-    isSidestep(trace, move) ||
+    (!event && isSidestep(trace, move)) ||
     // She must get to the spot itself, such as a door in the wall that she follows.
     (Math.abs(angleDeg) >= DOUBLING_BACK_DEG && move.angleDeg !== 0) ||
     (event && !leadsInto(event, index) && !isOnlyPassed(event))
@@ -79,7 +80,11 @@ function takesCorner(trace: Trace, move: Move, {index, angleDeg}: Corner) {
     const isWideU =
       netDeg >= TURNING_BACK_DEG &&
       trace.metres(move.from, index) >= NOTABLE_SHIFT_M;
-    return !isWideU && isInReach(trace, move, index, SAME_TURN_M);
+    return (
+      !isWideU &&
+      netDeg <= WIDEST_TURN_DEG &&
+      isInReach(trace, move, index, SAME_TURN_M)
+    );
   }
   const leavesStreet = isStreet(spots[move.from - 1].way);
   if (leavesStreet !== isStreet(spots[index].way)) {

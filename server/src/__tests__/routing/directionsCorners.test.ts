@@ -57,6 +57,24 @@ describe('corners that lie close together', () => {
     ]);
   });
 
+  test('are two turns where together they go further round than a U', () => {
+    const ways = [path([0, 50], [0, 0], [-1.5, 2.6], [40, -40])];
+    expect(
+      anglesOf(blind({ways}, {from: [0, 50], to: [40, -40]})),
+    ).toHaveLength(2);
+  });
+
+  test('are not told ahead of the flight that they lie on', () => {
+    const ways = [
+      path([-68.3, 50.5], [-31.9, 23.7], [-4.4, 5.2], [0, 0]),
+      way({highway: 'steps'}, [0, 0], [-0.8, -2.2], [4.9, -4.1]),
+      path([4.9, -4.1], [7.3, -4.8], [5.7, -9], [-11.9, -2.7]),
+    ];
+    const {steps} = blind({ways}, {from: [-68.3, 50.5], to: [-0.6, -11.4]});
+    const flight = steps.findIndex(({kind}) => kind === 'stairs');
+    expect(steps[flight + 1].pathIndex).toBeGreaterThan(3);
+  });
+
   test('are a sidestep onto a service road, which has no side to keep to', () => {
     const ways = [
       path([0, 0], [50, 0], [50, 6]),
