@@ -103,6 +103,19 @@ describe('a crossing', () => {
     );
   });
 
+  test('of tram tracks is not one of the street that they run over', () => {
+    const map = {
+      nodes: [node([50, 12], {railway: 'tram_level_crossing'})],
+      ways: [
+        street('Markt', [-50, 0], [50, 0], [300, 0]),
+        street('Mill Lane', [50, 0], [50, 12], [50, 300]),
+      ],
+    };
+    expect(crossingsOf(wheel(map, {from: [0, 5], to: [100, 8]}))).toMatchObject(
+      [{kind: 'unmapped'}],
+    );
+  });
+
   test('of a pedestrian street is not one of the road that it ends on', () => {
     const route = wheel({
       nodes: [node([43, 0], {highway: 'crossing', crossing: 'zebra'})],

@@ -4,6 +4,7 @@ import {
   PLAIN_CROSSING,
   PLAIN_NODE,
   Traffic,
+  type Crossing,
   type Passage,
 } from '@navmap/engine';
 
@@ -32,6 +33,8 @@ type KerbFacts = Pick<Passage, 'kerb' | 'kerbCm'>;
 /** What the map says of crossing at one joint, whichever road or rails run through it. */
 interface CrossingPlace {
   aids: CrossingAids;
+  /** Where these cross the street, and nothing is said of how a walker does. */
+  onlyRails: Crossing['rails'];
   passage: KerbFacts & Pick<Passage, 'tactile' | 'wheelchair' | 'permission'>;
 }
 
@@ -115,6 +118,10 @@ function readPlace(joint: Joint, described: Set<Joint>): CrossingPlace | null {
   const {kerb, kerbCm} = own ?? worstKerb(kerbNodes);
   return {
     aids: aidsOf(tags),
+    onlyRails:
+      sources.length === 0 && !crossingOf(joint.tags) && !forbidsCrossing(tags)
+        ? railsOf(joint.tags)
+        : null,
     passage: {
       kerb,
       kerbCm,
@@ -239,7 +246,8 @@ export class CrossingPlaces {
           !isJunction(near) &&
           streetsAt(near).some(({way}) => way.name === arm.way.name),
       )
-      .map(near => this.places.get(near));
+      .map(near => this.places.get(near))
+      .filter(place => !place?.onlyRails);
     return own && !isOpen(own)
       ? own
       : (found.find(isOpen) ?? found.find(Boolean) ?? own);

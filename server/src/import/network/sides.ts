@@ -99,7 +99,7 @@ function wayOver(
   const way = wayAcross(
     {
       ...crossing,
-      ...place?.aids,
+      ...(arm && place?.onlyRails ? {rails: place.onlyRails} : place?.aids),
       atJunction: arm !== undefined && isJunction(joint),
       trafficFrom: crossing.trafficFrom * direction || 0,
     },
