@@ -24,7 +24,7 @@ export interface BlockedSpot {
   at: XY;
   floor: number | null;
   cause: Block['cause'];
-  isAtDoor: boolean;
+  isAtDoor(): boolean;
 }
 
 const isOnSpotsFloor = (spot: BlockedSpot, floor: number | null) =>
@@ -52,7 +52,7 @@ export const blockedSpot = (
   at: onPlane(network, spot),
   floor: spot.floor ?? null,
   cause,
-  isAtDoor: doorsNear(spot, SPOT_RADIUS_M).length > 0,
+  isAtDoor: () => doorsNear(spot, SPOT_RADIUS_M).length > 0,
 });
 
 /** The edges that a spot closes, and where along each. */
@@ -72,7 +72,7 @@ export function blocksOf(
   const within = near(SPOT_RADIUS_M);
   const blocks: [number, Block][] = [];
   const vertices = new Set<number>();
-  for (const line of within.length > 0 || spot.isAtDoor
+  for (const line of within.length > 0 || spot.isAtDoor()
     ? within
     : near(FARTHEST_SPOT_M).slice(0, 1)) {
     const {alongM} = anchorAt(graph, line.edge, line.shape, line.closest);

@@ -43,6 +43,9 @@ const isTurn = (back: number, heading: number) =>
   (back | heading) >= 0 &&
   Math.abs(Math.abs(heading - back) - 180) > TURN_FROM_DEG;
 
+const hasGateIn = (pocket: number, pocketOf: Int32Array, gates: Gate[]) =>
+  gates.some(({vertex}) => pocketOf[vertex] === pocket);
+
 /**
  * An exact A*. A turn's cost depends on the way in, so a vertex may have several arrivals; but one that is
  * a whole turn dearer than another is dropped, so most vertices are still left only once.
@@ -110,6 +113,10 @@ export class PathFinder {
         : arrivals[latest + Arrival.estimate];
     const arrival = this.nextArrival;
     this.nextArrival += Arrival.size;
+    vertices[own + Vertex.tooDear] = Math.min(
+      cost + this.turnCost,
+      latest < 0 ? NO_WAY : vertices[own + Vertex.tooDear],
+    );
     vertices[own + Vertex.seenIn] = search;
     vertices[own + Vertex.arrival] = arrival;
     arrivals[arrival + Arrival.vertex] = vertex;
@@ -123,7 +130,12 @@ export class PathFinder {
   }
 
   /** What the request adds to a slot's cost, or `NO_WAY`. */
-  private extraOf(slot: number, tariff: Tariff, ends: Gate[]): number {
+  private extraOf(
+    slot: number,
+    isMarked: boolean,
+    tariff: Tariff,
+    ends: Gate[],
+  ): number {
     const {pocketOf} = this.regions;
     const arc = this.network.arcs[slot / Slot.size];
     const pocket =
@@ -131,14 +143,13 @@ export class PathFinder {
         ? pocketOf[this.slots[slot + Slot.head]]
         : NO_POCKET;
     const isBarred =
-      (pocket !== NO_POCKET &&
-        !ends.some(({vertex}) => pocketOf[vertex] === pocket)) ||
-      tariff.demands.blocks.has(arc >> 1);
+      (pocket !== NO_POCKET && !hasGateIn(pocket, pocketOf, ends)) ||
+      (isMarked && tariff.demands.blocks.has(arc >> 1));
     return isBarred ? NO_WAY : Math.min(tariff.extraOf(arc), NO_WAY) | 0;
   }
 
   private goOn(from: number, isMarked: boolean, tariff: Tariff, ends: Gate[]) {
-    const {vertices, slots, arrivals, turnCost} = this;
+    const {vertices, slots, arrivals, turnCost, search} = this;
     const own = arrivals[from + Arrival.vertex] * Vertex.size;
     const sofar = arrivals[from + Arrival.cost];
     const back = arrivals[from + Arrival.back];
@@ -149,22 +160,23 @@ export class PathFinder {
       slot += Slot.size
     ) {
       const bits = slots[slot + Slot.bits];
-      if (
-        bits & Concern.deadEnd &&
-        vertices[slots[slot + Slot.head] * Vertex.size + Vertex.markedIn] !==
-          this.search
-      ) {
+      const head = slots[slot + Slot.head];
+      const theirs = head * Vertex.size;
+      let cost = sofar + slots[slot + Slot.cost];
+      const isNeedless =
+        vertices[theirs + Vertex.seenIn] === search
+          ? cost >= vertices[theirs + Vertex.tooDear]
+          : bits & Concern.deadEnd &&
+            vertices[theirs + Vertex.markedIn] !== search;
+      if (isNeedless) {
         continue;
       }
-      let cost =
-        sofar +
-        slots[slot + Slot.cost] +
-        (isTurn(back, headingIn(bits)) ? turnCost : 0);
+      cost += isTurn(back, headingIn(bits)) ? turnCost : 0;
       if ((isMarked || concernsIn(bits) & tariff.mask) && cost < NO_WAY) {
-        cost += this.extraOf(slot, tariff, ends);
+        cost += this.extraOf(slot, isMarked, tariff, ends);
       }
       if (cost < NO_WAY) {
-        this.arrive(slots[slot + Slot.head], cost, backIn(bits), slot, from);
+        this.arrive(head, cost, backIn(bits), slot, from);
       }
     }
   }

@@ -12,6 +12,8 @@ export const enum Vertex {
   /** The last search that came here, and its latest arrival. */
   seenIn,
   arrival,
+  /** A whole turn more than its cheapest arrival. */
+  tooDear,
   size,
 }
 
