@@ -373,3 +373,19 @@ describe.each([
     expect(wheel(endingAt('stile'), trip).code).toBe('no_step_free_route');
   });
 });
+
+test.each([blind, wheel])('tracks in a service road are told with it', go => {
+  const line: any = [
+    [50, -300],
+    [50, 0],
+    [50, 300],
+  ];
+  const ways = [
+    path([0, 0], [50, 0], [100, 0]),
+    way({highway: 'service'}, ...line),
+    way({railway: 'tram'}, ...line),
+  ];
+  expect(crossingsOf(go({ways}))).toMatchObject([
+    {road: 'service road', rails: 'tram'},
+  ]);
+});

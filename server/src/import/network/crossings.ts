@@ -23,6 +23,7 @@ import {
   type Segment,
 } from './Draft';
 import type {Ray} from './linesMet';
+import {follows} from './sectors';
 
 /** From a road's middle. */
 const FARTHEST_KERB_M = 15;
@@ -185,6 +186,25 @@ function markMinorCrossing(joint: Joint) {
   }
 }
 
+/** Rails that lie in a service road cut no corners, so they are told with that road. */
+function markRailsInLane(joint: Joint, rays: Ray[], aids?: CrossingAids) {
+  const tracks = rays.filter(({line}) => line.crossing!.rails);
+  const lane = joint.segments.find(
+    arm => arm.way.kind === 'road' && follows(joint, arm, tracks),
+  );
+  if (
+    lane &&
+    joint.segments.filter(isPath).length > 1 &&
+    streetsAt(joint).length === 0
+  ) {
+    const {traffic, name} = lane.way;
+    const {rails} = tracks[0].line.crossing!;
+    amend(joint, {
+      crossing: {...PLAIN_CROSSING, ...aids, traffic, name, rails},
+    });
+  }
+}
+
 export class CrossingPlaces {
   private readonly places = new Map<Joint, CrossingPlace>();
 
@@ -197,6 +217,9 @@ export class CrossingPlaces {
         joint.segments.some(({street}) => street) || raysAt(joint).length > 0;
       const isMapped = joint.node !== PLAIN_NODE || joint.segments.some(isPath);
       const place = isCrossed && isMapped ? readPlace(joint, described) : null;
+      if (raysAt(joint).length > 0) {
+        markRailsInLane(joint, raysAt(joint), place?.aids);
+      }
       if (place) {
         this.places.set(joint, place);
       } else if (

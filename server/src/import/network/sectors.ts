@@ -3,8 +3,21 @@ import {turnDeg} from '@navmap/core';
 import {headingFrom, type Joint, type Segment} from './Draft';
 
 const INSIDE_DEG = 0.5;
+const ALONG_DEG = 0.2;
 
 export const degreesApart = (a: number, b: number) => Math.abs(turnDeg(a, b));
+
+/** Whether a way with no sides of its own leaves the joint along one of the lines. */
+export const follows = (
+  joint: Joint,
+  arm: Segment,
+  lines: {heading: number}[],
+) =>
+  !arm.street &&
+  !arm.source.isSurface &&
+  lines.some(
+    ({heading}) => degreesApart(heading, headingFrom(joint, arm)) < ALONG_DEG,
+  );
 
 /** The heading of the ground that a segment stands for. An outline stands for the area on its left. */
 export function groundHeading(joint: Joint, segment: Segment): number {

@@ -4,11 +4,16 @@ import {wayAcross, type Crossing, type Way} from '@navmap/engine';
 import {isJunction, type CrossingPlaces} from './crossings';
 import {headingFrom, type Joint, type Segment} from './Draft';
 import type {Ray} from './linesMet';
-import {clockwise, degreesApart, groundHeading, sectorOf} from './sectors';
+import {
+  clockwise,
+  degreesApart,
+  follows,
+  groundHeading,
+  sectorOf,
+} from './sectors';
 
 /** Rails that leave a joint this close to a street run in it. */
 const IN_STREET_DEG = 20;
-const ALONG_DEG = 0.2;
 const FORK_DEG = 100;
 
 /** A street, or a line that is crossed, as it leaves the joint. */
@@ -39,14 +44,7 @@ function dividersAt(joint: Joint, rays: Ray[]): Divider[] {
       direction: arm.from === joint ? 1 : -1,
       arm,
     }));
-  const isFollowed = rays.some(({heading}) =>
-    arms.some(
-      arm =>
-        !arm.street &&
-        !arm.source.isSurface &&
-        degreesApart(heading, headingFrom(joint, arm)) < ALONG_DEG,
-    ),
-  );
+  const isFollowed = arms.some(arm => follows(joint, arm, rays));
   const lines: Divider[] = [];
   for (const {heading, direction, line} of isFollowed ? [] : rays) {
     const crossing = line.crossing!;
