@@ -9,7 +9,13 @@ import {
 } from './common';
 import {entranceSchema, facilitySchema} from './records';
 import {profileSchema} from './routeRequest';
-import {flagSchema, riseSchema, routeStepSchema, sideSchema} from './routeStep';
+import {
+  dangersAndConditions,
+  flagSchema,
+  riseSchema,
+  routeStepSchema,
+  sideSchema,
+} from './routeStep';
 
 export * from './routeStep';
 
@@ -71,16 +77,7 @@ const noticeKinds = [
   'platform',
   'barriers',
   'unknown_barriers',
-  'ford',
-  'stepping_stones',
-  'tide',
-  'hazard',
-  'ladder',
-  'climbing',
-  'key',
-  'fee',
-  'customers',
-  'hours',
+  ...dangersAndConditions,
   'indoors',
   'private',
   'start_door',

@@ -110,19 +110,24 @@ const climbSchema = z.object({
 });
 export type Climb = z.infer<typeof climbSchema>;
 
+/** Each is both a step's caution and a notice. */
+export const dangersAndConditions = [
+  'ford',
+  'stepping_stones',
+  'tide',
+  'hazard',
+  'ladder',
+  'climbing',
+  'key',
+  'fee',
+  'customers',
+  'hours',
+] as const;
+
 const cautionSchema = z.object({
   kind: z.enum([
     'barrier',
-    'ford',
-    'stepping_stones',
-    'tide',
-    'hazard',
-    'ladder',
-    'climbing',
-    'key',
-    'fee',
-    'customers',
-    'hours',
+    ...dangersAndConditions,
     'no_sidewalk',
     'platform',
     'pier',

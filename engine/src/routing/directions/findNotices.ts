@@ -1,4 +1,5 @@
 import {
+  dangersAndConditions,
   isGuessedDoor,
   type Caution,
   type Climb,
@@ -19,19 +20,6 @@ const NOTABLE_M = 0.5;
 const ON_THE_WAY_M = 3;
 /** A guessed door is no more exact than this. */
 const GUESS_M = 5;
-
-const DANGERS_AND_CONDITIONS = [
-  'ford',
-  'stepping_stones',
-  'tide',
-  'hazard',
-  'ladder',
-  'climbing',
-  'key',
-  'fee',
-  'customers',
-  'hours',
-] as const;
 
 /** All others are warnings. */
 const SEVERITIES: Partial<Record<NoticeKind, Notice['severity']>> = {
@@ -148,7 +136,7 @@ export function findNotices(
   if (destination.remainder) {
     add('remainder');
   }
-  DANGERS_AND_CONDITIONS.forEach(count);
+  dangersAndConditions.forEach(count);
   if (isWheelchair) {
     count('raised_kerbs');
     count('unknown_kerb_crossings');
