@@ -24,7 +24,8 @@ export function areaAnswers(city: LiveCity) {
       });
     caches.set(current, cache);
     const {url} = reply.request;
-    const json = cache.get(url) ?? Buffer.from(JSON.stringify(find(current.directory)));
+    const json =
+      cache.get(url) ?? Buffer.from(JSON.stringify(find(current.directory)));
     cache.set(url, json);
     reply.type('application/json; charset=utf-8').send(json);
   };
