@@ -13,31 +13,25 @@ export function atOnce<T>(steps: Steps<T>): T {
   }
 }
 
-export function* forEachInSteps<T>(
-  items: ArrayLike<T>,
-  visit: (item: T, at: number) => void,
-): Steps<void> {
-  for (let at = 0; at < items.length; at++) {
-    if (at % ITEMS_PER_STEP === 0) {
-      yield;
-    }
-    visit(items[at], at);
-  }
-}
-
-/** For the numbers below `length`, where each is little work. */
+/** Visits the numbers below `length`. By default each is taken to be little work. */
 export function* countInSteps(
   length: number,
   visit: (at: number) => void,
+  perStep = NUMBERS_PER_STEP,
 ): Steps<void> {
-  for (let first = 0; first < length; first += NUMBERS_PER_STEP) {
+  for (let first = 0; first < length; first += perStep) {
     yield;
-    const end = Math.min(length, first + NUMBERS_PER_STEP);
+    const end = Math.min(length, first + perStep);
     for (let at = first; at < end; at++) {
       visit(at);
     }
   }
 }
+
+export const forEachInSteps = <T>(
+  items: ArrayLike<T>,
+  visit: (item: T, at: number) => void,
+) => countInSteps(items.length, at => visit(items[at], at), ITEMS_PER_STEP);
 
 export function* fillInSteps<T extends Uint8Array | Int32Array>(
   array: T,

@@ -24,8 +24,8 @@ export interface Carriageway {
   /** What holds its kerb and its tactile paving. */
   holder: Passage;
   heading: number;
-  /** Straight over it, where the network gives that. */
-  squareHeading: number | null;
+  /** Straight over it, where the network gives that. Else `heading`. */
+  squareHeading: number;
   /** The hand from which one-way traffic comes, or 0. */
   trafficFrom: number;
   /** It lies somewhere on the unmapped link that begins at `index`. */
@@ -90,16 +90,18 @@ function minorRoadAt(trace: Trace, index: number, isBlind: boolean) {
 export function findCarriageways(trace: Trace, isBlind: boolean) {
   const {spots, lastMapped, journey} = trace;
   const all: Carriageway[] = [];
-  const addAhead = (index: number, facts: Crossing, holder: Passage) =>
+  function addAhead(index: number, facts: Crossing, holder: Passage) {
+    const heading = trace.headingFrom(index, HEADING_SPAN_M);
     all.push({
       index,
       facts,
       holder,
-      heading: trace.headingFrom(index, HEADING_SPAN_M),
-      squareHeading: null,
+      heading,
+      squareHeading: heading,
       trafficFrom: 0,
       isOnLink: index === lastMapped,
     });
+  }
 
   for (let index = 0; index <= lastMapped; index++) {
     const {across, node, vertex} = spots[index];

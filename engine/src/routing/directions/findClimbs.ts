@@ -40,13 +40,10 @@ function findStages(trace: Trace): Stage[] {
   for (let i = 0; i <= lastMapped; i++) {
     const {way, node} = spots[i];
     const by = i < lastMapped && meansOf(way);
-    if (!by && node.barrier !== 'step') {
-      continue;
-    }
     const last = stages.at(-1);
     const rise = riseAt(spots[i]);
     if (!by) {
-      if (last?.to !== i) {
+      if (node.barrier === 'step' && last?.to !== i) {
         stages.push({from: i, to: i, by: 'step', rise: 0});
       }
     } else if (

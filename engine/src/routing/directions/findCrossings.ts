@@ -198,7 +198,7 @@ export function findCrossings(trace: Trace, isBlind: boolean): PathCrossing[] {
       to,
       middle,
       heading,
-      squareHeading: squareHeading ?? heading,
+      squareHeading,
       isStraightOver:
         from < middle ||
         isLast ||

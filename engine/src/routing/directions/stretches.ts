@@ -36,35 +36,25 @@ export type StretchLengths = Map<StretchKind, number>;
 
 const STRETCH_KINDS = Object.keys(STRETCHES) as StretchKind[];
 
-/** Bit i stands for kind i. Equal ways share one description, so a city has few to judge. */
-const kindsByWay = new WeakMap<Way, number>();
+/** Equal ways share one description, so a city has few to judge. */
+const kindsByWay = new WeakMap<Way, StretchKind[]>();
 
-function judge(way: Way): number {
-  const bits = STRETCH_KINDS.reduce(
-    (all, kind, i) => (STRETCHES[kind](way) ? all | (1 << i) : all),
-    0,
-  );
-  kindsByWay.set(way, bits);
-  return bits;
+function judge(way: Way): StretchKind[] {
+  const kinds = STRETCH_KINDS.filter(kind => STRETCHES[kind](way));
+  kindsByWay.set(way, kinds);
+  return kinds;
 }
 
 export function measureStretches({spots, lastMapped}: Trace): StretchLengths {
-  const metres = STRETCH_KINDS.map(() => NaN);
+  const lengths: StretchLengths = new Map();
   for (let from = 0, to = 1; to <= lastMapped; to++) {
     const {way, atM} = spots[from];
     if (to === lastMapped || spots[to].way !== way) {
-      const bits = kindsByWay.get(way) ?? judge(way);
-      for (let i = 0; bits >> i > 0; i++) {
-        if ((bits >> i) & 1) {
-          metres[i] = (metres[i] || 0) + spots[to].atM - atM;
-        }
+      for (const kind of kindsByWay.get(way) ?? judge(way)) {
+        lengths.set(kind, (lengths.get(kind) ?? 0) + spots[to].atM - atM);
       }
       from = to;
     }
   }
-  const lengths: StretchLengths = new Map();
-  STRETCH_KINDS.forEach(
-    (kind, i) => metres[i] >= 0 && lengths.set(kind, metres[i]),
-  );
   return lengths;
 }

@@ -3,7 +3,7 @@ import {turnDeg} from '@navmap/core';
 import {headingFrom, type Joint, type Segment} from './Draft';
 
 const INSIDE_DEG = 0.5;
-const ALONG_DEG = 0.2;
+export const ALONG_DEG = 0.2;
 
 export const degreesApart = (a: number, b: number) => Math.abs(turnDeg(a, b));
 

@@ -20,9 +20,14 @@ import {
   type Segment,
 } from './Draft';
 import type {Ray} from './linesMet';
-import {clockwise, degreesApart, groundHeading, sectorOf} from './sectors';
+import {
+  ALONG_DEG,
+  clockwise,
+  degreesApart,
+  groundHeading,
+  sectorOf,
+} from './sectors';
 
-const ALONG_DEG = 0.2;
 const JUST_INSIDE_M = 1;
 
 const drawnArms = ({segments}: Joint) => segments.filter(({isJump}) => !isJump);
